@@ -1,0 +1,29 @@
+const LETTERS_WITHOUT_MARKS = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ' };
+const ACCENTS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
+// Chinese, Japanese and Thai put no spaces between words, so each of their characters is a word.
+const UNSPACED = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/g;
+
+/** Lower case without accents: the form in which names and words are compared. */
+export const foldText = (text) =>
+    text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(ACCENTS, '')
+        .replace(/[ßøłđæœıς]/g, (letter) => LETTERS_WITHOUT_MARKS[letter])
+        .normalize('NFC');
+
+/** The folded words of a text, in order. */
+export const wordsOf = (text) =>
+    foldText(text)
+        .replace(UNSPACED, ' $& ')
+        .match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+
+/** One line of at most `length` characters. */
+export const excerpt = (text, length = 120) => {
+    const characters = [...text.replace(/\s+/g, ' ').trim()];
+    return characters.length > length ? `${characters.slice(0, length - 1).join('')}…` : characters.join('');
+};
+
+/** "1 person", "1,200 people". */
+export const counted = (count, one, many = `${one}s`) =>
+    `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
