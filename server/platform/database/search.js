@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import { wordsOf } from '../../../rules/text.js';
+
+const LONGEST_WORD = 40;
+const MOST_INDEXED_WORDS = 20_000;
+const MOST_SEARCHED_WORDS = 12;
+
+const distinctWords = (text, most) =>
+    [...new Set(wordsOf(text).map((word) => [...word].slice(0, LONGEST_WORD).join('')))].slice(0, most);
+
+/**
+ * A word index (made by `dialect.createWordIndex`) over the rows of another table, keyed by their `seq`.
+ * Search ignores case and accents, and finds rows that have a word starting with each word asked for.
+ */
+export function wordIndex(table) {
+    const remove = (tx, seq) => tx.db.deleteFrom(table).where('rowid', '=', seq).execute();
+    const add = (tx, seq, text) => {
+        const words = distinctWords(text, MOST_INDEXED_WORDS).join(' ');
+        return tx.db.insertInto(table).values({ rowid: seq, words }).execute();
+    };
+    return {
+        add,
+        remove,
+        replace: async (tx, seq, text) => {
+            await remove(tx, seq);
+            await add(tx, seq, text);
+        },
+        /** Sorting matches by this column, in place of `seq`, lets the index stop after one page. */
+        order: `${table}.rowid`,
+        filter: (ctx, query, seqColumn, text) => {
+            const words = distinctWords(text, MOST_SEARCHED_WORDS);
+            return query
+                .innerJoin(table, `${table}.rowid`, seqColumn)
+                .where(words.length > 0 ? ctx.dialect.wordsMatch(table, words) : sql`false`);
+        },
+    };
+}

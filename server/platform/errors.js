@@ -1,0 +1,30 @@
+/** A refusal whose message is written for the person who asked. */
+export class Refusal extends Error {
+    constructor(status, message, code) {
+        super(message);
+        this.status = status;
+        this.code = code;
+    }
+}
+
+const refusal =
+    (status, usualCode) =>
+    (message, code = usualCode) =>
+        new Refusal(status, message, code);
+
+export const invalid = refusal(400, 'invalid');
+export const unauthenticated = refusal(401, 'unauthenticated');
+export const forbidden = refusal(403, 'forbidden');
+export const conflict = refusal(409, 'conflict');
+export const tooLarge = refusal(413, 'too_large');
+export const wrongType = refusal(415, 'wrong_type');
+export const tooFast = refusal(429, 'too_fast');
+
+/** Absent, or not the caller's to see: the two must look alike. */
+export const notFound = (thing) => new Refusal(404, `This ${thing} is not available.`, 'not_found');
+
+/** The row, or a 404 that names the thing. */
+export const found = (row, thing) => {
+    if (!row) throw notFound(thing);
+    return row;
+};

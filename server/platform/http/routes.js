@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { idField } from '../../../rules/fields.js';
+import { found } from '../errors.js';
+import { BYTES, NO_CONTENT, parseInput, serialize } from './schemas.js';
+
+/** The schema of a route's path. A parameter is a UUID unless the route says otherwise. */
+export const paramsOf = ({ url, params }) =>
+    z.object(
+        Object.fromEntries([...url.matchAll(/:(\w+)/g)].map(([, name]) => [name, params?.[name] ?? idField])),
+    );
+
+export const statusOf = ({ response, status }) => (response === NO_CONTENT ? 204 : (status ?? 200));
+
+/**
+ * Mounts one declared route:
+ * `{ method, url, access, summary, params?, query?, body?, bodyLimit?, response, status?, handler }`.
+ * `guards(access)` gives the hooks that decide who may call. The handler gets
+ * `(ctx, { viewer, params, query, body, request, reply })` and returns the response.
+ */
+export function mountRoute(app, ctx, route, guards) {
+    const { method, url, access, summary, query, body, bodyLimit, response, handler } = route;
+    if (!access || !summary || !response) {
+        throw new Error(`${method} ${url} must declare its access, summary and response.`);
+    }
+    const params = paramsOf(route);
+    const status = statusOf(route);
+    app.route({
+        method,
+        url,
+        bodyLimit,
+        config: { route },
+        onRequest: guards(access),
+        async handler(request, reply) {
+            const result = await handler(ctx, {
+                request,
+                reply: reply.code(status),
+                viewer: request.viewer,
+                params: found(params.safeParse(request.params).data, 'item'),
+                query: query && parseInput(query, request.query),
+                body: body && parseInput(body, request.body ?? {}),
+            });
+            if (response === BYTES) return reply.send(result);
+            if (response === NO_CONTENT) return reply.send();
+            return reply.type('application/json; charset=utf-8').send(serialize(response, result));
+        },
+    });
+}

@@ -1,0 +1,33 @@
+import compileSerializer from 'fast-json-stringify';
+import * as z from 'zod';
+import { invalid } from '../errors.js';
+
+export const pageOf = (item, more) =>
+    z.object({ items: z.array(item), nextCursor: z.string().nullable(), ...more });
+
+/** The response of a route that answers 204. */
+export const NO_CONTENT = Symbol('no content');
+
+/** The response of a route that sends a file. */
+export const BYTES = Symbol('bytes');
+
+export const toJsonSchema = (schema, io) =>
+    z.toJSONSchema(schema, { target: 'openapi-3.0', io, unrepresentable: 'any' });
+
+const serializers = new WeakMap();
+
+/** JSON with the schema's fields alone. Each schema is compiled on first use, which keeps start-up short. */
+export function serialize(schema, value) {
+    if (!serializers.has(schema)) serializers.set(schema, compileSerializer(toJsonSchema(schema, 'output')));
+    return serializers.get(schema)(value);
+}
+
+/** The input as the schema reads it, or a 400 with the first fault. */
+export function parseInput(schema, input) {
+    const { data, error } = schema.safeParse(input);
+    if (!error) return data;
+    const [{ path, message }] = error.issues;
+    // Our own messages are sentences that name their field; zod's are not.
+    const isOurs = message.endsWith('.') && !message.startsWith('Expected');
+    throw invalid(isOurs || path.length === 0 ? message : `${path.join('.')}: ${message}`);
+}

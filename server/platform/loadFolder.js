@@ -1,0 +1,13 @@
+import { readdir } from 'node:fs/promises';
+
+/** Imports a folder's modules, or `entry` in each of its subfolders. Returns them by name, in name order. */
+export async function loadFolder(folder, entry) {
+    const names = (await readdir(folder, { withFileTypes: true }))
+        .filter((item) => (entry ? item.isDirectory() : /(?<!\.test)\.js$/.test(item.name)))
+        .map(({ name }) => name)
+        .sort();
+    const modules = await Promise.all(
+        names.map((name) => import(new URL(entry ? `${name}/${entry}` : name, folder))),
+    );
+    return new Map(names.map((name, index) => [name.replace(/\.js$/, ''), modules[index]]));
+}

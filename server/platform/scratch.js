@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import { readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+
+/** Files in the making, on the same disk as the store. */
+export function scratchFolder(root) {
+    mkdirSync(root, { recursive: true, mode: 0o700 });
+    const discard = (path) => rm(path, { force: true, recursive: true });
+    return {
+        /** Calls `use` with a function that names new files, and removes those that are left afterwards. */
+        async use(work) {
+            const paths = [];
+            try {
+                return await work(() => paths[paths.push(join(root, randomUUID())) - 1]);
+            } finally {
+                await Promise.all(paths.map(discard));
+            }
+        },
+        /** Removes what a crash left behind. */
+        async sweep(olderThanMs) {
+            for (const name of await readdir(root)) {
+                const file = await stat(join(root, name)).catch(() => null);
+                if (file?.mtimeMs < Date.now() - olderThanMs) await discard(join(root, name));
+            }
+        },
+    };
+}

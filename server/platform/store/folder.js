@@ -1,0 +1,35 @@
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+async function sync(path) {
+    const handle = await open(path, 'r');
+    try {
+        await handle.sync();
+    } finally {
+        await handle.close();
+    }
+}
+
+// Windows cannot open a folder, and journals a rename by itself.
+const syncFolder = process.platform === 'win32' ? async () => {} : sync;
+
+/** Stored files in a folder. A key starts with a UUID and is written once. */
+export function folderStore(root) {
+    const pathOf = (key) => join(root, key.slice(0, 2), key);
+    return {
+        /** Takes over a scratch file. It is on disk for good when this resolves. */
+        async put(key, scratchPath) {
+            const path = pathOf(key);
+            if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) await syncFolder(root);
+            await sync(scratchPath);
+            await rename(scratchPath, path);
+            await syncFolder(dirname(path));
+        },
+        /** A stream of the bytes, or of `{start, end}` inclusive. */
+        read: async (key, range) =>
+            (await open(pathOf(key))).createReadStream({ ...range, highWaterMark: 256 * 1024 }),
+        /** Calls `use` with a local path that it may read until it resolves. */
+        withPath: (key, use) => use(pathOf(key)),
+        remove: (key) => rm(pathOf(key), { force: true }),
+    };
+}
