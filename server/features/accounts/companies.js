@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { hasAny } from '../../platform/database/rows.js';
+import { forbidden } from '../../platform/errors.js';
+import { sameSecret } from '../../platform/keys.js';
+import { addPerson, shownInviteCode } from '../people/index.js';
+import { hashPassword } from './passwords.js';
+import { acceptInvite } from './signIn.js';
+
+const MOOD_MIN_GROUP = 5;
+const FIRST_ADMIN_NUMBER = 'ADMIN';
+
+export const createCompany = (ctx, { name, timeZone, currency, adminName, adminEmail }) =>
+    ctx.transaction(async (tx) => {
+        const companyId = randomUUID();
+        await tx.db
+            .insertInto('companies')
+            .values({
+                id: companyId,
+                name,
+                timeZone,
+                currency,
+                moodMinGroup: MOOD_MIN_GROUP,
+                createdAt: tx.now(),
+            })
+            .execute();
+        const admin = {
+            employeeNumber: FIRST_ADMIN_NUMBER,
+            fullName: adminName,
+            email: adminEmail,
+            role: 'admin',
+        };
+        return {
+            companyId,
+            inviteCode: await shownInviteCode(tx, await addPerson(tx, { companyId }, admin)),
+        };
+    });
+
+/** The token of the one-time set-up link, or null once a company exists. */
+export const setupToken = async (ctx) =>
+    (await hasAny(ctx.db.selectFrom('companies'))) ? null : ctx.keys.sign('setup', 'first company');
+
+async function checkSetupToken(ctx, token) {
+    const expected = await setupToken(ctx);
+    if (!expected || !sameSecret(token, expected))
+        throw forbidden('This set-up link is wrong or was already used.');
+}
+
+export async function setUpFirstCompany(ctx, { token, password, ...company }) {
+    await checkSetupToken(ctx, token);
+    const passwordHash = await hashPassword(password);
+    return ctx.transaction(async (tx) => {
+        await tx.lock('setup');
+        await checkSetupToken(tx, token);
+        const { inviteCode } = await createCompany(tx, company);
+        return acceptInvite(tx, inviteCode, passwordHash);
+    });
+}

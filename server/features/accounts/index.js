@@ -1,0 +1,2 @@
+export { createCompany, setupToken } from './companies.js';
+export { hashPassword, isPassword } from './passwords.js';

@@ -1,0 +1,73 @@
+import * as z from 'zod';
+import { redeemSchema, setupSchema, signInSchema } from '../../../rules/accounts.js';
+import { NO_CONTENT } from '../../platform/http/schemas.js';
+import {
+    clearCookie,
+    endSessionHolding,
+    handOver,
+    originOf,
+    presentedRefreshToken,
+    renewSession,
+    tokensSchema,
+} from '../sessions/index.js';
+import { setUpFirstCompany } from './companies.js';
+import { meSchema, readMe } from './me.js';
+import { redeemInvite, signIn } from './signIn.js';
+
+const refreshSchema = z.object({ refreshToken: z.string().max(200).nullish() });
+
+/** A public route that answers with tokens and the employee, who is null for a kiosk. */
+const entrance = (url, summary, body, enter) => ({
+    method: 'POST',
+    url,
+    access: 'public',
+    summary,
+    body,
+    response: tokensSchema.extend({ employee: meSchema.nullable() }),
+    handler: async (ctx, call) => {
+        const { viewer, ...tokens } = await enter(ctx, call);
+        const employee =
+            viewer.role === 'kiosk'
+                ? null
+                : await readMe(ctx, { ...viewer, origin: originOf(ctx, call.request) });
+        return { ...handOver(ctx, call, tokens), employee };
+    },
+});
+
+export const routes = [
+    entrance('/auth/setup', 'Set up the first company and its admin', setupSchema, (ctx, { body }) =>
+        setUpFirstCompany(ctx, body),
+    ),
+    entrance('/auth/login', 'Sign in', signInSchema, (ctx, { body, request }) =>
+        signIn(ctx, body, request.ip),
+    ),
+    entrance(
+        '/auth/redeem',
+        'Choose a password with an invite code',
+        redeemSchema,
+        (ctx, { body, request }) => redeemInvite(ctx, body, request.ip),
+    ),
+    entrance('/auth/refresh', 'Renew both tokens', refreshSchema, (ctx, call) =>
+        renewSession(ctx, presentedRefreshToken(call)),
+    ),
+    {
+        method: 'POST',
+        url: '/auth/logout',
+        access: 'public',
+        summary: 'Sign out',
+        body: refreshSchema,
+        response: NO_CONTENT,
+        handler: async (ctx, call) => {
+            await ctx.transaction((tx) => endSessionHolding(tx, presentedRefreshToken(call)));
+            clearCookie(ctx, call);
+        },
+    },
+    {
+        method: 'GET',
+        url: '/me',
+        access: 'member',
+        summary: 'Read the signed-in employee and their company',
+        response: meSchema,
+        handler: (ctx, { viewer }) => readMe(ctx, viewer),
+    },
+];

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { DAY, MINUTE } from '../../../rules/days.js';
+import { MAX_UPLOAD_BYTES } from '../../../rules/files.js';
+import { makePdf } from '../../demo/pdf.js';
+import { suiteHub } from '../../testing/suite.js';
+
+const hub = await suiteHub();
+const { admin, hire } = await hub.company();
+const pdf = await makePdf(['Contract']);
+const linkTo = async (file) => (await admin.get(`/files/${file.id}/link`)).url;
+
+test('a link gives the same bytes with no token, answers Range, and lasts five minutes', async () => {
+    const url = await linkTo(await admin.upload('document', 'Férias "2027"/契約.pdf', pdf));
+    const whole = await fetch(url);
+    assert.deepEqual(Buffer.from(await whole.arrayBuffer()), pdf);
+    assert.equal(whole.headers.get('cache-control'), 'no-store');
+    assert.match(
+        decodeURIComponent(whole.headers.get('content-disposition').split("''")[1]),
+        /^Férias 2027 契約\.pdf$/,
+    );
+    const part = await fetch(url, { headers: { range: 'bytes=0-1' } });
+    assert.deepEqual([part.status, await part.text()], [206, '%P']);
+    assert.equal((await fetch(url, { headers: { range: 'bytes=999999-' } })).status, 416);
+    await hub.travel(5 * MINUTE);
+    assert.equal((await fetch(url)).status, 403);
+});
+
+test('a link is bound to its file, and an unclaimed upload to its uploader', async () => {
+    const [one, other] = [
+        await admin.upload('document', 'a.pdf', pdf),
+        await admin.upload('document', 'b.pdf', pdf),
+    ];
+    assert.equal((await fetch((await linkTo(one)).replace(one.id, other.id))).status, 404);
+    await assert.rejects((await hire({ role: 'hr' })).get(`/files/${one.id}/link`), { status: 404 });
+});
+
+test('the type is judged by the bytes', async () => {
+    await assert.rejects(admin.upload('document', 'page.pdf', '<html><script>1</script>'), { status: 415 });
+    await assert.rejects(admin.upload('document', 'empty.pdf', ''), { status: 400 });
+    const offset = await admin.upload('document', 'scan.txt', Buffer.concat([Buffer.alloc(656, ' '), pdf]));
+    assert.equal(offset.mime, 'application/pdf');
+    await assert.rejects((await hire()).upload('document', 'a.pdf', pdf), { status: 403 });
+});
+
+test('an oversize upload is refused and leaves nothing behind', async () => {
+    await assert.rejects(
+        admin.upload('attachment', 'big.txt', Buffer.alloc(MAX_UPLOAD_BYTES.attachment + 1, 'a')),
+        { status: 413 },
+    );
+    assert.deepEqual(await readdir(join(hub.ctx.settings.data, 'scratch')), []);
+});
+
+test('an upload can be repeated, and is swept if nothing claims it', async () => {
+    const id = randomUUID();
+    assert.deepEqual(
+        await admin.upload('document', 'a.pdf', pdf, id),
+        await admin.upload('document', 'a.pdf', pdf, id),
+    );
+    await assert.rejects(admin.upload('document', 'a.pdf', await makePdf(['Other']), id), { status: 409 });
+    await hub.travel(8 * DAY);
+    await assert.rejects(linkTo({ id }), { status: 404 });
+    const stored = await readdir(join(hub.ctx.settings.data, 'files'), {
+        recursive: true,
+        withFileTypes: true,
+    });
+    assert.deepEqual(
+        stored.filter((entry) => entry.isFile()),
+        [],
+    );
+});

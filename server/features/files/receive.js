@@ -1,0 +1,53 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import * as z from 'zod';
+import { idField } from '../../../rules/fields.js';
+import { FILE_PURPOSES, MAX_UPLOAD_BYTES, tooLargeMessage } from '../../../rules/files.js';
+import { invalid, tooLarge, wrongType } from '../../platform/errors.js';
+import { parseInput } from '../../platform/http/schemas.js';
+import { wrongRole } from '../sessions/index.js';
+import { mayUpload } from './access.js';
+import { saveFile } from './save.js';
+
+export const uploadFields = z.object({
+    id: idField.optional(),
+    purpose: z.enum(FILE_PURPOSES, {
+        error: `Send "purpose" before the file, as one of ${FILE_PURPOSES.join(', ')}.`,
+    }),
+    name: z.string().optional(),
+});
+
+const LIMITS = { files: 1, fields: 8, fieldSize: 2048, fileSize: Infinity };
+
+const atMostFor = (purpose) =>
+    async function* (chunks) {
+        let size = 0;
+        for await (const chunk of chunks) {
+            size += chunk.length;
+            if (size > MAX_UPLOAD_BYTES[purpose]) throw tooLarge(tooLargeMessage(purpose));
+            yield chunk;
+        }
+    };
+
+// Errors of our own disk have a `syscall`; any other comes from the body or the connection.
+const brokenUpload = (error) => {
+    throw error.status || error.syscall ? error : invalid('The upload did not arrive whole. Send it again.');
+};
+
+/** Streams a multipart upload to disk and saves it. */
+export async function receiveUpload(ctx, viewer, request) {
+    if (!request.isMultipart()) throw wrongType('Send the file as multipart/form-data.');
+    const part = await request.file({ limits: LIMITS }).catch(brokenUpload);
+    if (!part) throw invalid('The upload has no file.');
+    const given = Object.entries(part.fields).map(([name, field]) => [name, field.value]);
+    const { id, purpose, name } = parseInput(uploadFields, Object.fromEntries(given));
+    if (!mayUpload(viewer, purpose)) throw wrongRole();
+
+    return ctx.scratch.use(async (newPath) => {
+        const path = newPath();
+        await pipeline(part.file, atMostFor(purpose), createWriteStream(path, { mode: 0o600 })).catch(
+            brokenUpload,
+        );
+        return saveFile(ctx, viewer, { id, purpose, name: name || part.filename || '', path });
+    });
+}

@@ -1,0 +1,2 @@
+/** Everyone in a company may see a colleague's name and photo. */
+export const personVisibleTo = (ctx, viewer) => (eb) => eb('employees.companyId', '=', viewer.companyId);

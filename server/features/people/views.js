@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { PERSON_STATUSES } from '../../../rules/people.js';
+import { ROLES } from '../../../rules/roles.js';
+import { signLink } from '../files/index.js';
+
+const nullableText = z.string().nullable();
+
+/** What any colleague may know of a person. Events carry this. */
+export const colleagueSchema = z.object({
+    id: z.string(),
+    fullName: z.string(),
+    departmentName: nullableText,
+    former: z.boolean(),
+    photoFileId: nullableText,
+});
+
+/** The same with a link to the photo, for one viewer. */
+export const picturedColleagueSchema = colleagueSchema.extend({ photoUrl: nullableText });
+
+export const employeeSchema = picturedColleagueSchema.extend({
+    companyId: z.string(),
+    employeeNumber: z.string(),
+    email: z.string(),
+    departmentId: nullableText,
+    role: z.enum(ROLES),
+    status: z.enum(PERSON_STATUSES),
+    photoPath: nullableText,
+    createdAt: z.string(),
+});
+
+export const departmentViewSchema = z.object({
+    id: z.string(),
+    companyId: z.string(),
+    name: z.string(),
+    memberCount: z.int(),
+});
+
+const photoUrlOf = (ctx, viewer, photoFileId) =>
+    viewer && photoFileId ? signLink(ctx, viewer, photoFileId) : null;
+
+/** Joins the person whose id is in `column` under the name `as`, for `colleagueOf` to read. */
+export const withColleague = (column, as) => (query) =>
+    query
+        .leftJoin(`employees as ${as}`, `${as}.id`, column)
+        .leftJoin(`departments as ${as}Department`, `${as}Department.id`, `${as}.departmentId`)
+        .select([
+            `${as}.fullName as ${as}FullName`,
+            `${as}.status as ${as}Status`,
+            `${as}.photoFileId as ${as}PhotoFileId`,
+            `${as}Department.name as ${as}DepartmentName`,
+        ]);
+
+/**
+ * Returns `(ctx, viewer, row) => colleague` for rows from `withColleague(column, as)` that also have
+ * `<as>Id`. With no viewer the colleague has no link.
+ */
+export function colleagueOf(as) {
+    const [id, fullName, status, photo, department] = [
+        'Id',
+        'FullName',
+        'Status',
+        'PhotoFileId',
+        'DepartmentName',
+    ].map((suffix) => as + suffix);
+    return (ctx, viewer, row) =>
+        row[id] && {
+            id: row[id],
+            fullName: row[fullName],
+            departmentName: row[department],
+            former: row[status] === 'deactivated',
+            photoFileId: row[photo],
+            photoUrl: photoUrlOf(ctx, viewer, row[photo]),
+        };
+}
+
+export const employeeView = (ctx, viewer, row) => ({
+    ...row,
+    former: row.status === 'deactivated',
+    photoPath: row.photoFileId && `/files/${row.photoFileId}/link`,
+    photoUrl: photoUrlOf(ctx, viewer, row.photoFileId),
+});

@@ -1,0 +1,33 @@
+import { prepared } from '../../platform/database/prepared.js';
+import { forbidden, unauthenticated } from '../../platform/errors.js';
+
+export const deactivated = () => forbidden('Access removed, contact HR', 'deactivated');
+export const signedOut = () => unauthenticated('Sign in to continue.');
+
+const sessionRows = prepared(({ db }, $) =>
+    db
+        .selectFrom('sessions')
+        .leftJoin('employees', 'employees.id', 'sessions.employeeId')
+        .select(['sessions.companyId', 'employeeId', 'kioskId', 'ended', 'role', 'departmentId', 'status'])
+        .where('sessions.id', '=', $.sessionId),
+);
+
+/**
+ * Who a session is right now: `{ id, companyId, role, departmentId, sessionId }`. A kiosk has its own id
+ * and the role `kiosk`. Nothing is cached, so a move or a deactivation holds from the next call on.
+ */
+export async function viewerOfSession(ctx, sessionId) {
+    const [session] = await sessionRows(ctx, { sessionId });
+    if (session?.status === 'deactivated') throw deactivated();
+    if (!session || session.ended) throw signedOut();
+    const { companyId, employeeId, kioskId, role, departmentId } = session;
+    return { id: employeeId ?? kioskId, companyId, role: role ?? 'kiosk', departmentId, sessionId };
+}
+
+export async function viewerOfToken(ctx, accessToken) {
+    const token = ctx.keys.unseal('access', accessToken);
+    if (!token) throw signedOut();
+    if (token.expiresMs <= ctx.nowMs())
+        throw unauthenticated('Your sign-in needs renewing.', 'token_expired');
+    return viewerOfSession(ctx, token.value);
+}
