@@ -1,0 +1,1 @@
+export { notify, notifyEach, withdrawNotices } from './send.js';

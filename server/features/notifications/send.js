@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+import { inChunks } from '../../platform/database/rows.js';
+import { emit } from '../../platform/events.js';
+import { peopleAmong } from '../people/index.js';
+import { noticeSchema } from './views.js';
+
+const RECIPIENTS_A_STEP = 500;
+
+const announce = (tx, notice, employeeIds) =>
+    emit(tx, {
+        companyId: notice.companyId,
+        to: { employeeIds },
+        type: 'notification.created',
+        schema: noticeSchema,
+        data: notice,
+    });
+
+async function insertNotices(tx, contents) {
+    const seqs = await tx.nextSeqs(contents.length);
+    const notices = contents.map(({ companyId, kind, subjectType, subjectId, title, body = '' }, index) => ({
+        seq: seqs[index],
+        id: randomUUID(),
+        companyId,
+        kind,
+        subjectType,
+        subjectId,
+        title,
+        body,
+        createdAt: tx.now(),
+    }));
+    await tx.db.insertInto('notices').values(notices).execute();
+    return notices;
+}
+
+/**
+ * Gives each of these notices to its one `employeeId`, inside the transaction.
+ * A notice is `{ companyId, kind, subjectType, subjectId, title, body? }`.
+ */
+export async function notifyEach(tx, contents) {
+    for (const chunk of inChunks(contents)) {
+        const notices = await insertNotices(tx, chunk);
+        const rows = chunk.map(({ employeeId }, index) => ({ employeeId, noticeSeq: notices[index].seq }));
+        await tx.db.insertInto('notifications').values(rows).execute();
+        notices.forEach((notice, index) => announce(tx, notice, [chunk[index].employeeId]));
+    }
+}
+
+/** Gives one notice to everyone that `to` names, less `exceptId`. A job does the work, so the caller need not wait. */
+export async function notify(tx, { to, exceptId = null, ...content }) {
+    const [{ seq }] = await insertNotices(tx, [content]);
+    await tx.enqueue('notifications.deliver', { seq, companyId: content.companyId, to, exceptId });
+}
+
+async function recipientsOf(ctx, { companyId, to: { employeeIds = [], ...groups }, exceptId }) {
+    const ids = new Set();
+    for (const to of [groups, ...[...inChunks(employeeIds)].map((chunk) => ({ employeeIds: chunk }))]) {
+        for (const { id } of await peopleAmong(ctx, companyId, to).select('id').execute()) ids.add(id);
+    }
+    ids.delete(exceptId);
+    return [...ids];
+}
+
+export async function deliverNotice(ctx, { seq, ...address }) {
+    for (const employeeIds of inChunks(await recipientsOf(ctx, address), RECIPIENTS_A_STEP)) {
+        await ctx.transaction(async (tx) => {
+            const notice = await tx.db
+                .selectFrom('notices')
+                .selectAll()
+                .where('seq', '=', seq)
+                .executeTakeFirst();
+            if (!notice) return;
+            const added = await tx.db
+                .insertInto('notifications')
+                .values(employeeIds.map((employeeId) => ({ employeeId, noticeSeq: seq })))
+                .onConflict((clash) => clash.doNothing())
+                .returning('employeeId')
+                .execute();
+            announce(
+                tx,
+                notice,
+                added.map(({ employeeId }) => employeeId),
+            );
+        });
+    }
+}
+
+/** Takes back every notice about these subjects. */
+export async function withdrawNotices(tx, companyId, subjectIds) {
+    for (const chunk of inChunks(subjectIds)) {
+        const notices = tx.db.selectFrom('notices').select('seq').where('subjectId', 'in', chunk);
+        const holders = await tx.db
+            .deleteFrom('notifications')
+            .where('noticeSeq', 'in', notices)
+            .returning('employeeId')
+            .execute();
+        await tx.db.deleteFrom('notices').where('subjectId', 'in', chunk).execute();
+        const to = { employeeIds: holders.map(({ employeeId }) => employeeId) };
+        emit(tx, { companyId, to, type: 'notifications.changed', schema: z.object({}), data: {} });
+    }
+}
