@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { Button } from 'react-native-paper';
+import { colors, radius, sizes, tones, typeScale } from '../../theme/tokens';
+import Icon from './Icon';
+
+/** `kind` is `filled`, `tinted` or `plain`. While `busy` it spins and ignores presses. */
+function ActionButton({
+    title,
+    label = title,
+    kind = 'filled',
+    tone = 'primary',
+    icon,
+    busy,
+    small,
+    onPress,
+    style,
+    ...props
+}) {
+    const { ink, tint } = tones[tone];
+    const isFilled = kind === 'filled';
+    return (
+        <Button
+            mode={kind === 'plain' ? 'text' : 'contained'}
+            accessibilityLabel={label}
+            buttonColor={{ filled: ink, tinted: tint }[kind]}
+            textColor={isFilled ? colors.onFill : ink}
+            icon={icon && (() => <Icon name={icon} size={14} color={isFilled ? 'onFill' : tone} />)}
+            loading={busy}
+            compact={kind === 'plain'}
+            onPress={() => busy || onPress()}
+            style={[styles.button, style]}
+            contentStyle={small ? styles.small : styles.usual}
+            labelStyle={[
+                small ? typeScale.strong : typeScale.subtitle,
+                small && kind !== 'plain' && !icon && styles.smallLabel,
+            ]}
+            {...props}
+        >
+            {title}
+        </Button>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { borderRadius: radius.button },
+    usual: { minHeight: 50 },
+    small: { minHeight: sizes.touch },
+    smallLabel: { marginHorizontal: 16 },
+});
+
+export default ActionButton;

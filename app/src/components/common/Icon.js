@@ -1,0 +1,16 @@
+import { FontAwesome5 } from '@react-native-vector-icons/fontawesome5/static';
+import { colorOf } from '../../theme/tokens';
+
+/** A solid Font Awesome 5 icon. It is decoration: the control around it has the name. */
+const Icon = ({ name, size = 16, color = 'text', style }) => (
+    <FontAwesome5
+        name={name}
+        iconStyle="solid"
+        size={size}
+        color={colorOf(color)}
+        style={style}
+        aria-hidden
+    />
+);
+
+export default Icon;

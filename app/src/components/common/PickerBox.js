@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space, tones } from '../../theme/tokens';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** Looks like a text field, and opens a picker. */
+const PickerBox = ({ label, text, placeholder, icon = 'chevron-down', invalid, onPress }) => (
+    <Touchable
+        label={`${label}: ${text || placeholder}`}
+        onPress={onPress}
+        style={[styles.box, invalid && styles.invalid]}
+    >
+        <Text variant="prose" color={text ? 'text' : 'secondary'} style={styles.text}>
+            {text || placeholder}
+        </Text>
+        <Icon name={icon} size={14} color="secondary" />
+    </Touchable>
+);
+
+const styles = StyleSheet.create({
+    box: {
+        minHeight: 48,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.sm,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.sm,
+        borderWidth: 1,
+        borderColor: colors.outline,
+        borderRadius: radius.field,
+        backgroundColor: colors.field,
+    },
+    invalid: { borderColor: tones.error.ink },
+    text: { flex: 1 },
+});
+
+export default PickerBox;

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, sizes } from '../../theme/tokens';
+import CountBadge from './CountBadge';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** An icon on a pale disc, or `bare`. `label` is its name. */
+const RoundButton = ({ icon, color = 'label', count, bare, style, ...props }) => (
+    <Touchable style={[styles.disc, !bare && styles.pale, style]} {...props}>
+        <Icon name={icon} size={17} color={color} />
+        <CountBadge count={count} style={styles.count} />
+    </Touchable>
+);
+
+const styles = StyleSheet.create({
+    disc: {
+        width: sizes.touch,
+        height: sizes.touch,
+        borderRadius: radius.round,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    pale: { backgroundColor: colors.divider },
+    count: { position: 'absolute', top: -2, right: -4 },
+});
+
+export default RoundButton;

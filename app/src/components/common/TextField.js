@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { colors, radius, space } from '../../theme/tokens';
+import Labelled from './Labelled';
+import RoundButton from './RoundButton';
+import Text from './Text';
+
+/** `limit` shows a used/limit counter; `secret` hides the text behind an eye toggle. */
+function TextField({ label, error, hint, limit, secret, multiline, value, style, ...props }) {
+    const [isShown, setShown] = useState(false);
+    const counter = limit && (
+        <Text variant="caption" color={value.length > limit ? 'error' : 'secondary'}>
+            {value.length}/{limit}
+        </Text>
+    );
+    return (
+        <Labelled label={label} error={error} hint={hint} counter={counter} style={style}>
+            <View>
+                <TextInput
+                    mode="outlined"
+                    aria-label={label}
+                    value={value}
+                    error={Boolean(error)}
+                    multiline={multiline}
+                    secureTextEntry={secret && !isShown}
+                    {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
+                    style={[styles.input, !multiline && styles.line]}
+                    contentStyle={[multiline && styles.lines, secret && styles.beforeEye]}
+                    outlineStyle={styles.outline}
+                    {...props}
+                />
+                {secret && (
+                    <RoundButton
+                        bare
+                        icon={isShown ? 'eye-slash' : 'eye'}
+                        color="secondary"
+                        label={isShown ? 'Hide what is typed' : 'Show what is typed'}
+                        onPress={() => setShown(!isShown)}
+                        style={styles.eye}
+                    />
+                )}
+            </View>
+        </Labelled>
+    );
+}
+
+const styles = StyleSheet.create({
+    input: { backgroundColor: colors.field },
+    line: { height: 48 },
+    lines: { minHeight: 128, paddingTop: space.md, paddingBottom: space.md, textAlignVertical: 'top' },
+    outline: { borderRadius: radius.field },
+    beforeEye: { paddingRight: 48 },
+    eye: { position: 'absolute', top: 2, right: 2 },
+});
+
+export default TextField;

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { OtpInput } from 'react-native-otp-entry';
+import { colors, radius, space, tones, typeScale } from '../../theme/tokens';
+import Labelled from '../common/Labelled';
+import { useFormField } from './useFormField';
+
+/** A code with one box a character. `clean` tidies what is typed or pasted; other props go to OtpInput. */
+function FormCode({ name, label, hint, length, clean = String, ...props }) {
+    const { onChange, error } = useFormField(name);
+    return (
+        <Labelled label={label} hint={hint} error={error}>
+            <OtpInput
+                numberOfDigits={length}
+                focusColor={tones.primary.ink}
+                onTextChange={(text) => onChange(clean(text))}
+                textInputProps={{ 'aria-label': label, autoCapitalize: 'characters', autoCorrect: false }}
+                theme={{
+                    containerStyle: styles.boxes,
+                    pinCodeContainerStyle: styles.box,
+                    pinCodeTextStyle: styles.character,
+                }}
+                {...props}
+            />
+        </Labelled>
+    );
+}
+
+const styles = StyleSheet.create({
+    boxes: { gap: space.xs },
+    box: {
+        flex: 1,
+        width: 'auto',
+        height: 48,
+        borderRadius: radius.field,
+        borderColor: colors.outline,
+        backgroundColor: colors.field,
+    },
+    character: { ...typeScale.title, color: colors.text, textTransform: 'uppercase' },
+});
+
+export default FormCode;

@@ -1,0 +1,29 @@
+import { usePersonQuery } from '../../services/people.service';
+import Labelled from '../common/Labelled';
+import PickerBox from '../common/PickerBox';
+import { choosePerson } from '../people/choosePerson';
+import { useFormField } from './useFormField';
+
+/** For HR: the id of one person, found by search. */
+function FormPerson({ name, label, hint }) {
+    const { value, onChange, error } = useFormField(name);
+    const { currentData: person } = usePersonQuery(value, { skip: !value });
+    async function choose() {
+        const chosen = await choosePerson(label);
+        if (chosen) onChange(chosen.id);
+    }
+    const text = value && person && `${person.fullName} · ${person.employeeNumber}`;
+    return (
+        <Labelled label={label} hint={hint} error={error}>
+            <PickerBox
+                label={label}
+                text={text}
+                placeholder="Choose a person"
+                invalid={Boolean(error)}
+                onPress={choose}
+            />
+        </Labelled>
+    );
+}
+
+export default FormPerson;

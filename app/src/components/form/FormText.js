@@ -1,0 +1,31 @@
+import { useForm } from 'react-final-form';
+import TextField from '../common/TextField';
+import { useFormField } from './useFormField';
+
+const KEYBOARDS = {
+    email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
+    password: { secret: true, autoComplete: 'current-password' },
+    newPassword: { secret: true, autoComplete: 'new-password' },
+    url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
+    name: { autoCapitalize: 'words', autoCorrect: false },
+    code: { autoCapitalize: 'none', autoCorrect: false },
+};
+
+/** `kind` picks the keyboard and autofill. With `submits`, Enter submits the form. */
+function FormText({ name, kind, submits, ...props }) {
+    const { value, onChange, error } = useFormField(name);
+    const form = useForm();
+    const enter = submits && { enterKeyHint: 'go', onSubmitEditing: () => form.submit() };
+    return (
+        <TextField
+            value={value ?? ''}
+            onChangeText={onChange}
+            error={error}
+            {...KEYBOARDS[kind]}
+            {...enter}
+            {...props}
+        />
+    );
+}
+
+export default FormText;

@@ -1,0 +1,61 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../hooks/useIsWide';
+import { colors, radius, space } from '../../theme/tokens';
+import RoundButton from '../common/RoundButton';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+
+/** A sheet on a phone and a centred box on a desk. iOS shows one at a time: open the next from `onHidden`. */
+function Dialog({ visible, title, onClose, onHidden, children }) {
+    const isWide = useIsWide();
+    const { top, bottom } = useSafeAreaInsets();
+    return (
+        <Modal
+            isVisible={visible}
+            aria-label={title}
+            onBackdropPress={onClose}
+            onBackButtonPress={onClose}
+            onModalHide={onHidden}
+            animationIn={isWide ? 'fadeIn' : 'slideInUp'}
+            animationOut={isWide ? 'fadeOut' : 'slideOutDown'}
+            animationInTiming={180}
+            animationOutTiming={140}
+            backdropTransitionOutTiming={1}
+            backdropColor={colors.scrim}
+            backdropOpacity={1}
+            avoidKeyboard
+            style={[styles.modal, { paddingTop: top + space.xxl }, isWide && styles.centred]}
+        >
+            <View style={[styles.sheet, { paddingBottom: bottom }, isWide && styles.box]}>
+                <Stack row style={styles.heading}>
+                    <Text variant="title" role="heading" aria-level={2} style={styles.title}>
+                        {title}
+                    </Text>
+                    <RoundButton icon="times" label="Close" onPress={onClose} />
+                </Stack>
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                    {children}
+                </ScrollView>
+            </View>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    modal: { margin: 0, justifyContent: 'flex-end' },
+    centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xxl },
+    sheet: {
+        maxHeight: '100%',
+        borderTopLeftRadius: radius.sheet,
+        borderTopRightRadius: radius.sheet,
+        backgroundColor: colors.card,
+    },
+    box: { width: 480, borderRadius: radius.sheet },
+    heading: { padding: space.lg, paddingBottom: space.sm },
+    title: { flex: 1 },
+    content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },
+});
+
+export default Dialog;

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space, tones } from '../../theme/tokens';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import IconTile from './IconTile';
+
+/** A tinted figure. One that is not known shows a dash, never zero. */
+function MetricTile({ icon, tone = 'primary', value, caption, onPress }) {
+    const Frame = onPress ? Touchable : View;
+    return (
+        <Frame onPress={onPress} style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+            <IconTile icon={icon} tone={tone} size={36} style={styles.icon} />
+            <Text variant="headline">{value?.toLocaleString('en-US') ?? '–'}</Text>
+            <Text variant="caption" color="onTint" center>
+                {caption}
+            </Text>
+        </Frame>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: {
+        flex: 1,
+        alignSelf: 'stretch',
+        alignItems: 'center',
+        paddingVertical: space.md,
+        paddingHorizontal: space.xs,
+        borderRadius: radius.card,
+    },
+    icon: { marginBottom: space.xs, backgroundColor: colors.card },
+});
+
+export default MetricTile;

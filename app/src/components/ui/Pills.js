@@ -1,0 +1,79 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, radius, sizes, space, tones } from '../../theme/tokens';
+import Icon from '../common/Icon';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+
+/**
+ * A choice among `options` of `{ value, label, icon?, count? }`. With `multiple`, `value` is a list.
+ * The pills wrap, or `scroll` sideways, or share the width as `segments`.
+ */
+function Pills({ label, options, value, onChange, multiple, scroll, segments }) {
+    const isChosen = (option) => (multiple ? value.includes(option) : option === value);
+    const toggled = (option) =>
+        isChosen(option) ? value.filter((other) => other !== option) : [...value, option];
+    const pills = (
+        <Stack
+            row
+            wrap={!scroll && !segments}
+            gap="sm"
+            role={multiple ? 'group' : 'radiogroup'}
+            aria-label={label}
+        >
+            {options.map((option) => {
+                const chosen = isChosen(option.value);
+                const color = chosen ? 'onFill' : 'label';
+                const icon = multiple && chosen ? 'check' : option.icon;
+                return (
+                    <Touchable
+                        key={String(option.value)}
+                        role={multiple ? 'checkbox' : 'radio'}
+                        aria-checked={chosen}
+                        onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
+                        style={[styles.pill, chosen && styles.chosen, segments && styles.segment]}
+                    >
+                        {icon && <Icon name={icon} size={13} color={color} />}
+                        <Text variant="strong" color={color} style={styles.label}>
+                            {option.count === undefined ? option.label : `${option.label} · ${option.count}`}
+                        </Text>
+                    </Touchable>
+                );
+            })}
+        </Stack>
+    );
+    return scroll ? (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.strip}
+        >
+            {pills}
+        </ScrollView>
+    ) : (
+        pills
+    );
+}
+
+const styles = StyleSheet.create({
+    pill: {
+        minHeight: sizes.touch,
+        maxWidth: '100%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.sm,
+        paddingHorizontal: space.lg,
+        borderWidth: 1,
+        borderColor: colors.border,
+        borderRadius: radius.sheet,
+        backgroundColor: colors.card,
+    },
+    chosen: { borderColor: tones.primary.ink, backgroundColor: tones.primary.ink },
+    segment: { flex: 1, paddingHorizontal: space.sm },
+    label: { flexShrink: 1 },
+    strip: { flexGrow: 0 },
+});
+
+export default Pills;

@@ -1,0 +1,62 @@
+import { useNavigationState } from '@react-navigation/native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, column, radius, shadow, space, tones } from '../../theme/tokens';
+import RoundButton from '../common/RoundButton';
+import OfflineBanner from './OfflineBanner';
+import TopBar from './TopBar';
+
+/**
+ * The frame of a screen: top bar, safe areas and keyboard avoidance. Its child is a `Page` or a `PagedList`.
+ * `add` is `{ label, onPress }` for the round add button; `footer` stays below what scrolls.
+ */
+function Screen({ title, actions, add, footer, children }) {
+    const { left, right, bottom } = useSafeAreaInsets();
+    const isTab = useNavigationState(({ type }) => type === 'tab');
+    return (
+        <KeyboardAvoidingView
+            behavior="padding"
+            style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+        >
+            <TopBar title={title} actions={actions} />
+            <OfflineBanner />
+            <View style={styles.body}>
+                {children}
+                {add && (
+                    <View style={styles.addAnchor}>
+                        <RoundButton icon="plus" color="onFill" style={styles.add} {...add} />
+                    </View>
+                )}
+            </View>
+            {footer && (
+                <View style={styles.footer}>
+                    <View style={column}>{footer}</View>
+                </View>
+            )}
+            {!isTab && <View style={[{ height: bottom }, footer && styles.belowFooter]} />}
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.page },
+    body: { flex: 1 },
+    addAnchor: { position: 'absolute', right: space.lg, bottom: space.lg },
+    add: {
+        width: 56,
+        height: 56,
+        borderRadius: radius.round,
+        backgroundColor: tones.primary.ink,
+        ...shadow.raised,
+    },
+    footer: {
+        paddingHorizontal: space.lg,
+        paddingVertical: space.md,
+        borderTopWidth: 1,
+        borderTopColor: colors.border,
+        backgroundColor: colors.card,
+    },
+    belowFooter: { backgroundColor: colors.card },
+});
+
+export default Screen;

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { radius, space, tones } from '../../theme/tokens';
+import Icon from '../common/Icon';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+
+const ICONS = { error: 'exclamation-circle', warning: 'exclamation-triangle', success: 'check-circle' };
+
+/** A tinted line of information, or an error. */
+const Strip = ({ tone = 'primary', icon = ICONS[tone] ?? 'info-circle', text, action }) => (
+    <Stack
+        row
+        role={tone === 'error' ? 'alert' : undefined}
+        style={[styles.strip, { backgroundColor: tones[tone].tint }]}
+    >
+        <Icon name={icon} color={tone} />
+        <Text color={tone} style={styles.text}>
+            {text}
+        </Text>
+        {action}
+    </Stack>
+);
+
+const styles = StyleSheet.create({
+    strip: { padding: space.md, borderRadius: radius.button },
+    text: { flex: 1 },
+});
+
+export default Strip;

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { shadow, sizes, space } from '../../theme/tokens';
+import Text from '../common/Text';
+import Card from './Card';
+
+const toastWith =
+    (edge) =>
+    ({ text1, isVisible }) =>
+        isVisible && (
+            <Card edge={edge} role="status" style={styles.toast}>
+                <Text variant="strong">{text1}</Text>
+            </Card>
+        );
+
+const LOOKS = { success: toastWith('success'), error: toastWith('error') };
+
+// The offset keeps the top bar's buttons in reach.
+const ToastHost = () => <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 64 + space.xs} />;
+
+const styles = StyleSheet.create({ toast: { width: '90%', maxWidth: sizes.narrowColumn, ...shadow.raised } });
+
+export default ToastHost;

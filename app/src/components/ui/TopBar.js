@@ -1,0 +1,60 @@
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useSession } from '../../hooks/useSession';
+import { colors, sizes, space } from '../../theme/tokens';
+import RoundButton from '../common/RoundButton';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Bell from '../notifications/Bell';
+import Logo from './Logo';
+
+/** A tab's bar has the logo and the bell; any other screen's has Back. `actions` are more round buttons. */
+function TopBar({ title, actions }) {
+    const navigation = useNavigation();
+    const isTab = useNavigationState(({ type }) => type === 'tab');
+    const isMember = useSession().status === 'member';
+    const isRoot = isTab || !isMember;
+    const hasRail = useIsWide() && isMember;
+    const { top } = useSafeAreaInsets();
+    return (
+        <Stack row gap="sm" style={[styles.bar, { paddingTop: top + space.sm }]}>
+            <View style={styles.end}>
+                {isRoot && !hasRail && <Logo size={36} />}
+                {!isRoot && <RoundButton icon="arrow-left" label="Back" onPress={navigation.goBack} />}
+            </View>
+            <Text variant="title" role="heading" aria-level={1} numberOfLines={1} center style={styles.title}>
+                {title}
+            </Text>
+            <View style={[styles.end, styles.actions]}>
+                {actions}
+                {isTab && <Bell />}
+            </View>
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        paddingBottom: space.sm,
+        paddingHorizontal: space.lg,
+        borderBottomWidth: 1,
+        borderBottomColor: colors.border,
+        backgroundColor: colors.card,
+    },
+    // Both ends grow alike, which centres the title while there is room.
+    end: {
+        flexGrow: 1,
+        flexShrink: 0,
+        flexBasis: 'auto',
+        minWidth: sizes.touch,
+        minHeight: sizes.touch,
+        flexDirection: 'row',
+        alignItems: 'center',
+    },
+    actions: { justifyContent: 'flex-end', gap: space.sm },
+    title: { flexShrink: 1 },
+});
+
+export default TopBar;

@@ -1,0 +1,71 @@
+import { useEffect, useState } from 'react';
+import ActionButton from '../common/ActionButton';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Card from './Card';
+import Dialog from './Dialog';
+import MenuRow from './MenuRow';
+
+let present = () => {};
+
+/**
+ * Shows `render(answer)` in a dialog. Resolves, once the dialog has gone, to what `answer` was given, or to
+ * undefined if it was dismissed.
+ */
+export const ask = (title, render) => new Promise((resolve) => present({ title, render, resolve }));
+
+/** Resolves to whether the person agreed. `action` names the button that agrees. */
+export const confirm = async ({ title, message, action, cancel = 'Cancel', danger }) =>
+    Boolean(
+        await ask(title, (answer) => (
+            <>
+                {Boolean(message) && (
+                    <Text variant="prose" color="label">
+                        {message}
+                    </Text>
+                )}
+                <Stack gap="sm">
+                    <ActionButton
+                        title={action}
+                        tone={danger ? 'error' : 'primary'}
+                        onPress={() => answer(true)}
+                    />
+                    <ActionButton title={cancel} kind="tinted" tone="neutral" onPress={() => answer(false)} />
+                </Stack>
+            </>
+        )),
+    );
+
+/** Offers `actions` of `{ title, hint?, icon, tone?, run }`, skipping falsy ones, and runs the one chosen. */
+export async function offer(title, actions) {
+    const chosen = await ask(title, (answer) => (
+        <Card flush>
+            {actions.filter(Boolean).map(({ run, ...row }) => (
+                <MenuRow key={row.title} {...row} trailing={false} onPress={() => answer({ run })} />
+            ))}
+        </Card>
+    ));
+    return chosen?.run();
+}
+
+/** Mounted once; shows what `ask` asks, in turn. */
+export function DialogHost() {
+    const [[question], setQuestions] = useState([]);
+    const [answered, setAnswered] = useState(null);
+    useEffect(() => {
+        present = (next) => setQuestions((questions) => [...questions, next]);
+    }, []);
+    if (!question) return null;
+
+    const answer = (value) => setAnswered((first) => first ?? { value });
+    function finish() {
+        setQuestions((questions) => questions.filter((other) => other !== question));
+        setAnswered(null);
+        question.resolve(answered?.value);
+    }
+    return (
+        <Dialog visible={!answered} title={question.title} onClose={() => answer()} onHidden={finish}>
+            {question.render(answer)}
+        </Dialog>
+    );
+}
