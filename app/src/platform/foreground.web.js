@@ -1,0 +1,2 @@
+/** A hidden tab keeps running, and keeps its socket so that it can notify. */
+export const watchForeground = () => () => {};

@@ -1,0 +1,5 @@
+import { defineEndpoints } from './endpoints';
+
+export const accountApi = defineEndpoints(({ read }) => ({
+    me: read({ query: () => '/me', topics: ['me'] }),
+}));

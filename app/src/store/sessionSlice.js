@@ -1,0 +1,31 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { accountApi } from '../services/account.service';
+
+/** `status` is `starting`, `guest`, `member` or `kiosk`. `notice` says why a sign-in ended. */
+export const sessionSlice = createSlice({
+    name: 'session',
+    initialState: { status: 'starting', server: null, employee: null, notice: null },
+    reducers: {
+        serverChosen: (state, { payload: server }) => ({ ...state, server }),
+        sessionBegan: ({ server }, { payload: employee }) => ({
+            status: employee ? 'member' : 'kiosk',
+            server,
+            employee,
+            notice: null,
+        }),
+        sessionEnded: ({ server }, { payload: notice = null }) => ({
+            status: 'guest',
+            server,
+            employee: null,
+            notice,
+        }),
+    },
+    extraReducers: (builder) =>
+        builder.addMatcher(accountApi.endpoints.me.matchFulfilled, (state, { payload }) => {
+            if (payload.id === state.employee?.id) state.employee = payload;
+        }),
+});
+
+export const { serverChosen, sessionBegan, sessionEnded } = sessionSlice.actions;
+
+export const accountIdOf = (state) => state.session.employee?.id;
