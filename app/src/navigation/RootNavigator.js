@@ -1,0 +1,86 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Logo from '../components/ui/Logo';
+import { useIsWide } from '../hooks/useIsWide';
+import { useSession } from '../hooks/useSession';
+import { navigationTheme } from '../theme/libraryThemes';
+import { linkingFor } from './linking';
+import { screensFor } from './routeTable';
+import './routes';
+import { inBoundary } from './ScreenBoundary';
+import SideRail from './SideRail';
+import { navigationRef } from './subjects';
+import TabsNavigator from './TabsNavigator';
+
+const Stack = createNativeStackNavigator();
+const PRELOAD_AFTER_MS = 1000;
+const DOCUMENT_TITLE = { formatter: (options) => (options?.title ? `${options.title} · HR Hub` : 'HR Hub') };
+
+/** Fetches the other screens once the first has shown, so that they open at once and offline. */
+function usePreload({ status, employee }) {
+    const role = employee?.role;
+    useEffect(() => {
+        const screens = screensFor({ status, employee: role && { role } });
+        const timer = setTimeout(
+            () => screens.forEach(({ load }) => load().catch(() => {})),
+            PRELOAD_AFTER_MS,
+        );
+        return () => clearTimeout(timer);
+    }, [status, role]);
+}
+
+/** Mounts the screens that the session's state admits, and no others. */
+function RootNavigator() {
+    const session = useSession();
+    const isMember = session.status === 'member';
+    const hasRail = useIsWide() && isMember;
+    const linking = useMemo(() => linkingFor(session.status), [session.status]);
+    usePreload(session);
+    if (session.status === 'starting')
+        return (
+            <View style={styles.splash}>
+                <Logo size={96} />
+            </View>
+        );
+
+    const layout = ({ children, ...stack }) => (
+        <View style={styles.frame}>
+            {hasRail && <SideRail {...stack} />}
+            <View role="main" style={styles.main}>
+                {children}
+            </View>
+        </View>
+    );
+    return (
+        <NavigationContainer
+            ref={navigationRef}
+            theme={navigationTheme}
+            linking={linking}
+            documentTitle={DOCUMENT_TITLE}
+        >
+            <Stack.Navigator
+                key={session.status}
+                layout={layout}
+                screenLayout={inBoundary}
+                screenOptions={{ headerShown: false }}
+            >
+                {isMember && <Stack.Screen name="Home" component={TabsNavigator} />}
+                {screensFor(session)
+                    .filter(({ tab }) => !tab)
+                    .map(({ name, component }) => (
+                        <Stack.Screen key={name} name={name} component={component} />
+                    ))}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}
+
+const styles = StyleSheet.create({
+    splash: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    frame: { flex: 1, flexDirection: 'row' },
+    main: { flex: 1 },
+});
+
+export default RootNavigator;

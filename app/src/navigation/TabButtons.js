@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import CountBadge from '../components/common/CountBadge';
+import Icon from '../components/common/Icon';
+import Text from '../components/common/Text';
+import Touchable from '../components/common/Touchable';
+import { useSession } from '../hooks/useSession';
+import { useUnreadCount } from '../hooks/useUnreadCount';
+import { radius, sizes, space, tones } from '../theme/tokens';
+import { tabsFor } from './routeTable';
+
+function TabButton({ tab: { title, shortTitle = title, icon, subjects }, isCurrent, inRail, onPress }) {
+    const count = useUnreadCount(subjects ?? []);
+    const color = isCurrent ? 'primary' : 'onTint';
+    return (
+        <Touchable
+            role="tab"
+            label={count > 0 ? `${title}, ${count} new` : title}
+            aria-selected={isCurrent}
+            onPress={onPress}
+            style={inRail ? [styles.railTab, isCurrent && styles.current] : styles.barTab}
+        >
+            <View style={[styles.icon, !inRail && styles.pill, isCurrent && styles.current]}>
+                <Icon name={icon} size={18} color={color} />
+                {!inRail && <CountBadge count={count} style={styles.count} />}
+            </View>
+            <Text
+                variant={inRail ? 'subtitle' : 'caption'}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                style={inRail && styles.railTitle}
+            >
+                {inRail ? title : shortTitle}
+            </Text>
+            {inRail && <CountBadge count={count} />}
+        </Touchable>
+    );
+}
+
+/** The person's tabs, for the bottom bar or the side rail. */
+const TabButtons = ({ current, inRail, onOpen, style }) => (
+    <View role="tablist" style={style}>
+        {tabsFor(useSession()).map(({ name, tab }) => (
+            <TabButton
+                key={name}
+                tab={tab}
+                inRail={inRail}
+                isCurrent={name === current}
+                onPress={() => onOpen(name)}
+            />
+        ))}
+    </View>
+);
+
+const styles = StyleSheet.create({
+    barTab: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: sizes.touch,
+        alignItems: 'center',
+        gap: 2,
+        paddingVertical: 6,
+    },
+    railTab: {
+        minHeight: 48,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        paddingHorizontal: space.md,
+        borderRadius: radius.button,
+    },
+    railTitle: { flex: 1 },
+    icon: { width: 24, alignItems: 'center', justifyContent: 'center' },
+    pill: { width: sizes.touch, height: 30, borderRadius: radius.round },
+    current: { backgroundColor: tones.primary.tint },
+    count: { position: 'absolute', top: -4, left: 26 },
+});
+
+export default TabButtons;

@@ -1,0 +1,34 @@
+import { lazy } from 'react';
+import { isStaff } from '../../../rules/roles';
+
+const ADMITS = {
+    guest: ({ status }) => status === 'guest',
+    kiosk: ({ status }) => status === 'kiosk',
+    member: ({ status }) => status === 'member',
+    staff: ({ employee }) => Boolean(employee) && isStaff(employee),
+    admin: ({ employee }) => employee?.role === 'admin',
+};
+
+/** Every screen of the app, as the files in routes/ declare them. */
+export const routeTable = [];
+
+/**
+ * Declares screens, by name. Each is `{ path, load, access?, tab?, menu?, subject? }`:
+ * - `path` is its address below /app/, and `load` imports it.
+ * - `access` is `member` (the default), `staff`, `admin`, `guest` or `kiosk`.
+ * - `tab: { order, title, icon, subjects? }` makes it a tab, whose badge counts notices about those subjects.
+ * - `menu: { group, order, title, hint, icon, figure? }` lists it in the HR Console, or with the group `account` in Profile.
+ * - `subject` is the type of thing that it shows, given `{ id }`; notices about such a thing open it.
+ */
+export function defineScreens(screens) {
+    for (const [name, { access = 'member', ...screen }] of Object.entries(screens)) {
+        routeTable.push({ name, access, component: lazy(screen.load), ...screen });
+    }
+}
+
+export const screensFor = (session) => routeTable.filter(({ access }) => ADMITS[access](session));
+
+export const tabsFor = (session) =>
+    screensFor(session)
+        .filter(({ tab }) => tab)
+        .sort((one, other) => one.tab.order - other.tab.order);

@@ -1,0 +1,6 @@
+import '../../services/inbox.service';
+import { defineScreens } from '../routeTable';
+
+defineScreens({
+    Inbox: { path: 'notifications', load: () => import('../../screens/employee/InboxScreen') },
+});

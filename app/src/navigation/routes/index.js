@@ -1,0 +1,6 @@
+// Each file declares one area's screens, and loads the services that must hear events from the start.
+import './auth';
+import './documents';
+import './feed';
+import './inbox';
+import './people';

@@ -1,0 +1,49 @@
+import { defineScreens } from '../routeTable';
+
+defineScreens({
+    Account: {
+        path: 'profile',
+        tab: { order: 5, title: 'Profile', icon: 'user' },
+        load: () => import('../../screens/employee/AccountScreen'),
+    },
+    Console: {
+        path: 'console',
+        access: 'staff',
+        tab: { order: 6, title: 'HR Console', shortTitle: 'HR', icon: 'briefcase' },
+        load: () => import('../../screens/admin/ConsoleScreen'),
+    },
+    People: {
+        path: 'console/people',
+        access: 'admin',
+        menu: {
+            group: 'company',
+            order: 1,
+            title: 'People',
+            hint: 'Invite, move and deactivate',
+            icon: 'users',
+        },
+        load: () => import('../../screens/admin/PeopleScreen'),
+    },
+    InvitePerson: {
+        path: 'console/people/invite',
+        access: 'admin',
+        load: () => import('../../screens/admin/InvitePersonScreen'),
+    },
+    Person: {
+        path: 'console/people/:id',
+        access: 'admin',
+        load: () => import('../../screens/admin/PersonScreen'),
+    },
+    Departments: {
+        path: 'console/departments',
+        access: 'admin',
+        menu: {
+            group: 'company',
+            order: 2,
+            title: 'Departments',
+            hint: 'Add, rename and remove',
+            icon: 'sitemap',
+        },
+        load: () => import('../../screens/admin/DepartmentsScreen'),
+    },
+});

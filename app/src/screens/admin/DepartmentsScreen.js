@@ -1,0 +1,84 @@
+import { v4 as newId } from 'uuid';
+import { departmentSchema } from '../../../../rules/people';
+import { counted } from '../../../../rules/text';
+import FormText from '../../components/form/FormText';
+import SchemaForm from '../../components/form/SchemaForm';
+import SubmitButton from '../../components/form/SubmitButton';
+import BlankSlate from '../../components/ui/BlankSlate';
+import Card from '../../components/ui/Card';
+import { ask, offer } from '../../components/ui/dialogs';
+import Loaded from '../../components/ui/Loaded';
+import MenuRow from '../../components/ui/MenuRow';
+import Page from '../../components/ui/Page';
+import Screen from '../../components/ui/Screen';
+import {
+    useAddDepartmentMutation,
+    useDepartmentsQuery,
+    useRemoveDepartmentMutation,
+    useRenameDepartmentMutation,
+} from '../../services/people.service';
+import { report } from '../../utils/toast';
+
+const askName = (title, department, save) =>
+    ask(title, (close) => (
+        <SchemaForm
+            schema={departmentSchema}
+            initialValues={department}
+            onSubmit={(fields) => save(fields).unwrap().then(close)}
+        >
+            <FormText name="name" label="Department name" kind="name" autoFocus submits />
+            <SubmitButton title="Save" />
+        </SchemaForm>
+    ));
+
+function DepartmentsScreen() {
+    const query = useDepartmentsQuery();
+    const [add] = useAddDepartmentMutation();
+    const [rename] = useRenameDepartmentMutation();
+    const [remove] = useRemoveDepartmentMutation();
+    const manage = (department) =>
+        offer(department.name, [
+            { title: 'Rename', icon: 'pen', run: () => askName('Rename department', department, rename) },
+            {
+                title: 'Remove',
+                icon: 'trash',
+                tone: 'error',
+                run: () => report(remove(department.id), 'Department removed'),
+            },
+        ]);
+    return (
+        <Screen
+            title="Departments"
+            add={{ label: 'New department', onPress: () => askName('New department', { id: newId() }, add) }}
+        >
+            <Page onRefresh={query.refetch} style={{ paddingBottom: 88 }}>
+                <Loaded query={query}>
+                    {(departments) =>
+                        departments.length === 0 ? (
+                            <BlankSlate
+                                icon="sitemap"
+                                title="No departments yet"
+                                hint="Add them to address announcements and documents to a team."
+                            />
+                        ) : (
+                            <Card flush>
+                                {departments.map((department) => (
+                                    <MenuRow
+                                        key={department.id}
+                                        icon="sitemap"
+                                        tone="violet"
+                                        title={department.name}
+                                        hint={counted(department.memberCount, 'person', 'people')}
+                                        onPress={() => manage(department)}
+                                    />
+                                ))}
+                            </Card>
+                        )
+                    }
+                </Loaded>
+            </Page>
+        </Screen>
+    );
+}
+
+export default DepartmentsScreen;

@@ -1,0 +1,20 @@
+@font-face {
+    font-family: 'FontAwesome5Free-Solid';
+    src: url('@react-native-vector-icons/fontawesome5/fonts/FontAwesome5_Solid.ttf');
+    font-display: block;
+}
+
+html,
+body,
+#root {
+    height: 100%;
+    margin: 0;
+}
+
+body {
+    overflow: hidden;
+}
+
+#root {
+    display: flex;
+}
