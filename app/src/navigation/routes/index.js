@@ -1,6 +1,11 @@
 // Each file declares one area's screens, and loads the services that must hear events from the start.
+import './audit';
 import './auth';
 import './documents';
 import './feed';
 import './inbox';
+import './kiosk';
+import './mood';
+import './payslips';
 import './people';
+import './requests';

@@ -1,0 +1,3 @@
+import { defineScreens } from '../routeTable';
+
+defineScreens({});
