@@ -16,10 +16,16 @@ const KIND_OF_MIME = {
     'image/webp': 'image',
     'image/gif': 'image',
     'image/avif': 'image',
+    'image/heic': 'image',
+    'image/heif': 'image',
+    'video/mp4': 'video',
+    'video/quicktime': 'video',
+    'video/x-m4v': 'video',
+    'video/3gpp': 'video',
 };
 
 const ACCEPTED = {
-    media: { kinds: ['image'], as: 'a photo' },
+    media: { kinds: ['image', 'video'], as: 'a photo, or an MP4 or MOV video' },
     photo: { kinds: ['image'], as: 'a photo' },
     document: { kinds: ['pdf'], as: 'a PDF' },
     attachment: {

@@ -1,0 +1,33 @@
+import { tokenize } from 'linkifyjs';
+import { useMemo } from 'react';
+import { Linking, StyleSheet, Text as Span } from 'react-native';
+import { tones } from '../../theme/tokens';
+import { toastError } from '../../utils/toast';
+import Text from './Text';
+
+// Anything else, such as `file:`, stays text.
+const OPENABLE = /^(https?|mailto):/i;
+
+function partOf(token, index) {
+    const address = token.isLink ? token.toHref('https') : '';
+    if (!OPENABLE.test(address)) return token.toString();
+    const open = () =>
+        Linking.openURL(address).catch(() =>
+            toastError(new Error('Nothing on this device opens that link.')),
+        );
+    return (
+        <Span key={index} role="link" onPress={open} style={styles.link}>
+            {token.toString()}
+        </Span>
+    );
+}
+
+/** Text whose web and e-mail addresses can be tapped. Takes Text's props. */
+function LinkedText({ children, ...props }) {
+    const parts = useMemo(() => tokenize(children).map(partOf), [children]);
+    return <Text {...props}>{parts}</Text>;
+}
+
+const styles = StyleSheet.create({ link: { color: tones.primary.ink, textDecorationLine: 'underline' } });
+
+export default LinkedText;

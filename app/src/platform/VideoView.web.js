@@ -1,0 +1,7 @@
+const VideoView = ({ uri, onError }) => (
+    <video src={uri} aria-label="Video" controls autoPlay playsInline onError={onError} style={style} />
+);
+
+const style = { position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' };
+
+export default VideoView;
