@@ -13,6 +13,7 @@ import { logRequest } from './platform/log.js';
 import { version } from './version.js';
 
 const CALLS_A_MINUTE = 60_000;
+const SILENT_CONNECTION_MS = 5 * MINUTE;
 
 function keepPrivate(request, reply, done) {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
@@ -25,6 +26,8 @@ export async function buildApp(settings, options) {
     const app = Fastify({
         loggerInstance: ctx.log,
         logController: new LogController({ disableRequestLogging: true }),
+        trustProxy: settings.trustProxy ?? false,
+        connectionTimeout: SILENT_CONNECTION_MS,
         routerOptions: { maxParamLength: 200 },
     });
     app.decorate('ctx', ctx).decorateRequest('viewer', null);

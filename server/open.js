@@ -4,10 +4,4 @@ import { loadRegistry } from './registry.js';
 
 /** Opens the database and stores, migrated and ready for actions. Nothing listens and no job runs. */
 export const openHub = async (settings, { clock = Date.now, log = createLog(settings) } = {}) =>
-    openContext({
-        settings,
-        log,
-        clock,
-        registry: await loadRegistry(),
-        migrations: new URL('./migrations/', import.meta.url),
-    });
+    openContext({ settings, log, clock, registry: await loadRegistry() });

@@ -1,21 +1,12 @@
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { localBus } from './bus/local.js';
 import { migrate } from './database/migrate.js';
 import { insertJob, jobRunner } from './jobs.js';
 import { loadKeys } from './keys.js';
 import { openMail } from './mail.js';
-import { scratchFolder } from './scratch.js';
-import { folderStore } from './store/folder.js';
+import { openDatabase, openFiles } from './storage.js';
 import { workerPool } from './workers.js';
-
-async function openDatabase(settings, log) {
-    if (settings.databaseUrl)
-        return (await import('./database/postgres.js')).openPostgres(settings.databaseUrl, log);
-    const { openSqlite } = await import('./database/sqlite.js');
-    return openSqlite(settings.memory ? ':memory:' : join(settings.data, 'hr-hub.sqlite'));
-}
 
 /** The context inside a transaction: everything that `ctx` has, with a `db` that can write. */
 function transactionContext(ctx, db, outcome) {
@@ -40,49 +31,49 @@ function transactionContext(ctx, db, outcome) {
 
 /**
  * Opens everything that actions work with. `ctx.db` only reads; writes go through `ctx.transaction`.
- * On SQLite transactions run one at a time, so they wait for nothing but the database.
+ * On SQLite transactions run one at a time, so they wait for nothing but the database. On PostgreSQL one
+ * that loses a deadlock runs again.
  */
-export async function openContext({ settings, log, clock, migrations, registry }) {
-    const folder = settings.memory ? await mkdtemp(join(tmpdir(), 'hr-hub-')) : settings.data;
-    await mkdir(folder, { recursive: true, mode: 0o700 });
+export async function openContext({ settings, log, clock, registry }) {
+    const data = settings.memory ? await mkdtemp(join(tmpdir(), 'hr-hub-')) : settings.data;
+    const files = await openFiles({ ...settings, data });
     const database = await openDatabase(settings, log);
-    await migrate(database, migrations).catch(async (error) => {
+    await migrate(database).catch(async (error) => {
         await database.close();
         throw error;
     });
 
     const ctx = {
+        ...files,
         settings,
         log,
         registry,
         db: database.db,
         dialect: database.dialect,
         keys: await loadKeys(database),
-        bus: localBus(),
-        store: folderStore(join(folder, 'files')),
-        scratch: scratchFolder(join(folder, 'scratch')),
+        bus: await database.openBus(),
         workers: workerPool(),
         mail: await openMail(settings),
         nowMs: clock,
         now: () => new Date(clock()).toISOString(),
         async transaction(work) {
-            const outcome = { messages: [], hasJobs: false };
-            const result = await database.transaction(async (db) => {
-                const value = await work(transactionContext(ctx, db, outcome));
-                await ctx.bus.stage(db, outcome.messages);
-                return value;
+            const { value, tell, hasJobs } = await database.transaction(async (db) => {
+                const outcome = { messages: [], hasJobs: false };
+                outcome.value = await work(transactionContext(ctx, db, outcome));
+                if (outcome.messages.length > 0) outcome.tell = await ctx.bus.stage(db, outcome.messages);
+                return outcome;
             });
-            ctx.bus.flush(outcome.messages);
-            if (outcome.hasJobs) ctx.jobs.wake();
-            return result;
+            if (hasJobs) ctx.jobs.wake();
+            await tell?.();
+            return value;
         },
         async close() {
             await ctx.jobs.stop();
             await Promise.all([ctx.bus.close(), ctx.workers.close(), ctx.mail?.close()]);
             await database.close();
-            if (settings.memory) await rm(folder, { recursive: true, force: true });
+            if (settings.memory) await rm(data, { recursive: true, force: true });
         },
     };
-    ctx.jobs = jobRunner(ctx, registry.jobs);
+    ctx.jobs = jobRunner(ctx, registry.jobs, database.presence);
     return ctx;
 }

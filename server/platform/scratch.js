@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync } from 'node:fs';
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** Files in the making, on the same disk as the store. */
 export function scratchFolder(root) {
-    mkdirSync(root, { recursive: true, mode: 0o700 });
     const discard = (path) => rm(path, { force: true, recursive: true });
     return {
         /** Calls `use` with a function that names new files, and removes those that are left afterwards. */

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
+import { unavailable } from '../../platform/http/errorReplies.js';
 import { BYTES } from '../../platform/http/schemas.js';
 
 export const routes = [
@@ -11,6 +12,7 @@ export const routes = [
         response: z.object({ product: z.literal('hr-hub') }),
         handler: async (ctx) => {
             await sql`select 1`.execute(ctx.db);
+            if (!ctx.bus.isConnected()) throw unavailable();
             return { product: 'hr-hub' };
         },
     },

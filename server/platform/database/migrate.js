@@ -1,32 +1,37 @@
+import { sql } from 'kysely';
 import { loadFolder } from '../loadFolder.js';
 import { SetupError } from '../settings.js';
 
-/**
- * Runs the folder's migrations that have not run, in name order and in one transaction.
- * Processes that start together take turns.
- */
-export async function migrate({ transaction, dialect }, folder) {
-    const migrations = await loadFolder(folder);
-    await transaction(async (db) => {
-        await dialect.lock(db, 'migrations');
-        await db.schema
-            .createTable('migrations')
-            .ifNotExists()
-            .addColumn('name', 'text', (column) => column.primaryKey())
-            .execute();
-        const done = (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
-        if (done.some((name) => !migrations.has(name))) {
-            throw new SetupError(
-                'This database was written by a newer HR Hub. Upgrade the program to open it.',
-            );
-        }
-        for (const [name, { up }] of migrations) {
-            if (done.includes(name)) continue;
-            await up(schemaTools(db, dialect));
-            await db.insertInto('migrations').values({ name }).execute();
-        }
-    });
+const FOLDER = new URL('../../migrations/', import.meta.url);
+
+export const migrationsDone = async (db) =>
+    (await db.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+
+/** The program's migrations, by name. Refuses a database that has had one which the program does not know. */
+export async function migrationsCovering(names) {
+    const migrations = await loadFolder(FOLDER);
+    if (names.every((name) => migrations.has(name))) return migrations;
+    throw new SetupError('This database was written by a newer HR Hub. Upgrade the program to open it.');
 }
+
+/** Inside a transaction, runs the migrations that have not run, in name order; with `only`, just those. */
+export async function applyMigrations(db, dialect, only) {
+    await dialect.lock(db, 'migrations');
+    await db.schema
+        .createTable('migrations')
+        .ifNotExists()
+        .addColumn('name', 'text', (column) => column.primaryKey())
+        .execute();
+    const done = await migrationsDone(db);
+    for (const [name, { up }] of await migrationsCovering(only ?? done)) {
+        if (done.includes(name) || (only && !only.includes(name))) continue;
+        await up(schemaTools(db, dialect));
+        await db.insertInto('migrations').values({ name }).execute();
+    }
+}
+
+/** Brings a database up to date, in one transaction. Processes that start together take turns. */
+export const migrate = ({ transaction, dialect }) => transaction((db) => applyMigrations(db, dialect));
 
 /**
  * What a migration works with. A column is declared in words, as in `'key null -> departments'`:
@@ -42,7 +47,8 @@ function schemaTools(db, dialect) {
             if (!marks.includes('null')) column = column.notNull();
             if (marks.includes('primary')) column = column.primaryKey();
             if (marks.includes('unique')) column = column.unique();
-            return target ? column.references(`${target}.id`) : column;
+            // Deferrable, so that a whole database can be copied in any order.
+            return target ? column.references(`${target}.id`).modifyEnd(sql`deferrable`) : column;
         });
     };
     return {

@@ -1,6 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { postgresBus } from '../bus/postgres.js';
+import { SetupError } from '../settings.js';
 import { statementNameOf } from './prepared.js';
+
+const DEADLOCK = '40P01';
+const MOST_TRIES = 4;
 
 const { INT8, NUMERIC } = pg.types.builtins;
 const types = {
@@ -39,21 +45,58 @@ const dialect = {
     isDuplicate: (error) => error.code === '23505',
 };
 
-export function openPostgres(url, log) {
+/** Processes know each other by the name on their connections, which end when a process does. */
+const presenceOf = (db, id) => ({
+    id,
+    isAlive: async (other) =>
+        (await sql`select 1 from pg_stat_activity where application_name = ${other} limit 1`.execute(db)).rows
+            .length > 0,
+});
+
+async function transact(db, work, tries = 1) {
+    try {
+        return await db.transaction().execute(work);
+    } catch (error) {
+        if (error.code !== DEADLOCK || tries === MOST_TRIES) throw error;
+        return transact(db, work, tries + 1);
+    }
+}
+
+async function checkConnection(pool) {
+    const { rows } = await pool.query('show server_encoding').catch((error) => {
+        throw new SetupError(
+            `Cannot use PostgreSQL (${error.message || error.code}). Check HR_HUB_DATABASE_URL.`,
+        );
+    });
+    if (rows[0].server_encoding !== 'UTF8')
+        throw new SetupError("The database cannot hold every script. Create it with ENCODING 'UTF8'.");
+}
+
+export async function openPostgres(url, log) {
+    const id = `hr-hub-${randomUUID()}`;
+    const connectionString = `${url}${url.includes('?') ? '&' : '?'}application_name=${id}`;
+    const connection = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
     const pool = new pg.Pool({
-        connectionString: url,
+        ...connection,
         Client: PreparingClient,
         types,
-        connectionTimeoutMillis: 10_000,
+        // A machine that vanishes in the middle of a transaction must not keep its locks.
+        idle_in_transaction_session_timeout: 30_000,
     });
     pool.on('error', (error) => log.warn({ err: error }, 'an idle database connection dropped'));
     // A connection that drops while in use fails its query; without a listener it would also end the process.
     pool.on('connect', (client) => client.on('error', () => {}));
+    await checkConnection(pool).catch(async (error) => {
+        await pool.end();
+        throw error;
+    });
     const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
     return {
         dialect,
         db,
-        transaction: (work) => db.transaction().execute(work),
-        close: () => db.destroy(),
+        presence: presenceOf(db, id),
+        transaction: (work) => transact(db, work),
+        openBus: () => postgresBus((options) => new pg.Client({ ...connection, ...options }), log),
+        close: () => pool.end(),
     };
 }

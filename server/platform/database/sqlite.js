@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { localBus } from '../bus/local.js';
 
 const DECODERS = { boolean: Boolean, jsontext: JSON.parse };
 const MOST_WRITES_A_COMMIT = 64;
@@ -128,6 +130,19 @@ const dialect = {
     isDuplicate: (error) => /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)$/.test(error.code),
 };
 
+/** A process is known by its id on this machine. Another under our own id came before us, as in a container. */
+const presence = {
+    id: `${process.pid} ${randomUUID()}`,
+    async isAlive(other) {
+        const pid = parseInt(other, 10);
+        try {
+            return pid !== process.pid && process.kill(pid, 0);
+        } catch {
+            return false;
+        }
+    },
+};
+
 /** Opens a SQLite file, or `:memory:`. Reads have a connection of their own and never wait for a write. */
 export function openSqlite(path) {
     const writer = new Database(path, { timeout: 10_000 });
@@ -139,7 +154,9 @@ export function openSqlite(path) {
     return {
         dialect,
         db: queryBuilder(reader),
+        presence,
         transaction: writes.run,
+        openBus: localBus,
         close: async () => {
             await writes.idle();
             reader.close();

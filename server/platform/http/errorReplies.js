@@ -1,23 +1,42 @@
 import { Refusal, conflict, notFound } from '../errors.js';
 
+const FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/;
+const AWAY =
+    /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E\w+UNREACH|STORE_UNAVAILABLE|SQLITE_BUSY|57P0.|08...|53300)$/;
+// The PostgreSQL driver's own errors have no code.
+const DROPPED =
+    /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying)/;
+
+export const unavailable = () =>
+    new Refusal(503, 'The server is unavailable for a moment. Try again.', 'unavailable');
+
 function refusalFor(ctx, error) {
     if (error instanceof Refusal) return error;
     if (ctx.dialect.isDuplicate(error)) return conflict('This already exists.');
     if (error.statusCode >= 400 && error.statusCode < 500)
-        return new Refusal(error.statusCode, error.message, 'invalid');
-    return null;
+        return new Refusal(
+            error.statusCode,
+            error.message,
+            error.statusCode === 413 ? 'too_large' : 'invalid',
+        );
+    if (FULL.test(error.code))
+        return new Refusal(
+            507,
+            "The server's disk is full, so nothing was saved. Tell your admin.",
+            'disk_full',
+        );
+    if (AWAY.test(error.code) || DROPPED.test(error.message)) return unavailable();
+    return new Refusal(500, 'Something went wrong on the server. Try again.', 'server_error');
 }
 
-/** Every failure answers `{message, code}`. What we did not foresee is logged and not shown. */
+/** Every failure answers `{message, code}`. What is not the caller's fault is logged, and its detail not shown. */
 export function registerErrorReplies(app, ctx) {
     app.setNotFoundHandler(() => {
         throw notFound('address');
     });
     app.setErrorHandler((error, request, reply) => {
-        const refusal = refusalFor(ctx, error);
-        if (!refusal) request.log.error({ err: error }, 'a request failed');
-        const { status, message, code } =
-            refusal ?? new Refusal(500, 'Something went wrong on the server. Try again.', 'server_error');
+        const { status, message, code } = refusalFor(ctx, error);
+        if (status >= 500) request.log.error({ err: error }, 'a request failed');
         return reply.code(status).type('application/json; charset=utf-8').send({ message, code });
     });
 }

@@ -1,0 +1,29 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { scratchFolder } from './scratch.js';
+import { SetupError } from './settings.js';
+import { folderStore } from './store/folder.js';
+
+export const sqlitePathOf = ({ data }) => join(data, 'hr-hub.sqlite');
+
+/** The database that the settings name, as it is: not migrated. */
+export async function openDatabase(settings, log) {
+    if (settings.databaseUrl)
+        return (await import('./database/postgres.js')).openPostgres(settings.databaseUrl, log);
+    const { openSqlite } = await import('./database/sqlite.js');
+    return openSqlite(settings.memory ? ':memory:' : sqlitePathOf(settings));
+}
+
+/** The data folder's `scratch` space, and the `store` that the settings name. */
+export async function openFiles({ data, s3 }) {
+    await mkdir(join(data, 'scratch'), { recursive: true, mode: 0o700 }).catch(({ code }) => {
+        throw new SetupError(
+            `Cannot write to ${data} (${code}). Choose another --data, or change its owner.`,
+        );
+    });
+    const scratch = scratchFolder(join(data, 'scratch'));
+    const store = s3
+        ? await (await import('./store/s3.js')).s3Store(s3, scratch)
+        : folderStore(join(data, 'files'));
+    return { scratch, store };
+}
