@@ -1,3 +1,6 @@
+import { cp } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, transformWithOxc } from 'vite';
 import { compression } from 'vite-plugin-compression2';
@@ -14,12 +17,27 @@ const jsxInJs = {
     },
 };
 
+/** pdf.js fetches these as a file needs them, and the page's policy allows no other origin. */
+const pdfJsData = {
+    name: 'pdfjs-data',
+    async writeBundle({ dir }) {
+        const require = createRequire(import.meta.url);
+        const source = dirname(require.resolve('pdfjs-dist/package.json'));
+        const target = join(dir, `assets/pdfjs-${require('pdfjs-dist/package.json').version}`);
+        // QuickJS would run a file's scripts.
+        const filter = (path) => !/quickjs[^/\\]*$/i.test(path);
+        for (const folder of ['cmaps', 'iccs', 'standard_fonts', 'wasm'])
+            await cp(join(source, folder), join(target, folder), { recursive: true, filter });
+    },
+};
+
 export default defineConfig({
     root: here('.'),
     base: '/app/',
     logLevel: 'warn',
     plugins: [
         jsxInJs,
+        pdfJsData,
         compression({
             include: /\.(m?js|css|ttf|wasm)$/,
             algorithms: ['gzip', 'brotliCompress'],

@@ -1,42 +1,33 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { colors } from '../theme/tokens';
 
-async function loadPdfJs() {
-    const [pdfjs, worker] = await Promise.all([
-        import('pdfjs-dist/legacy/build/pdf.mjs'),
-        import('pdfjs-dist/legacy/build/pdf.worker.min.mjs?url'),
-        import('pdfjs-dist/legacy/web/pdf_viewer.css'),
-    ]);
-    pdfjs.GlobalWorkerOptions.workerSrc = worker.default;
-    // The viewer finds the library on the global object, so it loads second.
-    return { ...pdfjs, ...(await import('pdfjs-dist/legacy/web/pdf_viewer.mjs')) };
-}
+const loadEngine = () => import('./PdfView.engine.web');
 
-function PdfView({ copy, onLoad, onError }) {
+/** Fetches pdf.js while the file is still on its way. */
+export const preparePdfView = () => void loadEngine().catch(() => {});
+
+function PdfView({ ref, copy: { blob }, password, onPage, onLocked, onError }) {
     const container = useRef();
+    const shown = useRef();
+    const tellPage = useEffectEvent(onPage);
+    const fail = useEffectEvent((error) =>
+        error.name === 'PasswordException' ? onLocked() : onError(error),
+    );
+    useImperativeHandle(ref, () => ({
+        zoomBy: (factor) => shown.current.zoomBy(factor),
+        goTo: (page) => shown.current.goTo(page),
+    }));
     useEffect(() => {
-        let task;
-        let isGone = false;
-        async function show() {
-            const [{ getDocument, EventBus, PDFViewer }, data] = await Promise.all([
-                loadPdfJs(),
-                copy.blob.arrayBuffer(),
-            ]);
-            if (isGone) return;
-            task = getDocument({ data });
-            const pdf = await task.promise;
-            const eventBus = new EventBus();
-            const viewer = new PDFViewer({ container: container.current, eventBus });
-            eventBus.on('pagesinit', () => (viewer.currentScaleValue = 'auto'));
-            viewer.setDocument(pdf);
-            onLoad({ pageCount: pdf.numPages });
-        }
-        show().catch((error) => isGone || onError(error));
-        return () => {
-            isGone = true;
-            task?.destroy();
-        };
-    }, [copy, onLoad, onError]);
+        const stop = new AbortController();
+        const options = { blob, password, signal: stop.signal, onPage: (place) => tellPage(place) };
+        loadEngine()
+            .then(({ showPdf }) => showPdf(container.current, options))
+            .then(
+                (controls) => (shown.current = controls),
+                (error) => stop.signal.aborted || fail(error),
+            );
+        return () => stop.abort();
+    }, [blob, password]);
 
     return (
         <div style={styles.frame}>
@@ -49,7 +40,14 @@ function PdfView({ copy, onLoad, onError }) {
 
 const styles = {
     frame: { flex: 1, position: 'relative' },
-    pages: { position: 'absolute', inset: 0, overflow: 'auto', background: colors.border },
+    pages: {
+        position: 'absolute',
+        inset: 0,
+        overflow: 'auto',
+        scrollbarGutter: 'stable',
+        touchAction: 'pan-x pan-y',
+        background: colors.border,
+    },
 };
 
 export default PdfView;

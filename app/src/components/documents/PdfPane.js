@@ -1,33 +1,102 @@
-import { useCallback, useState } from 'react';
-import { counted } from '../../../../rules/text';
+import { useEffect, useRef, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { safeFileName } from '../../../../rules/files';
 import { useOpenFile } from '../../hooks/useOpenFile';
-import PdfView from '../../platform/PdfView';
+import PdfView, { preparePdfView } from '../../platform/PdfView';
+import { colors, space } from '../../theme/tokens';
+import Stack from '../common/Stack';
 import Text from '../common/Text';
+import BlankSlate from '../ui/BlankSlate';
 import Failure from '../ui/Failure';
 import Page from '../ui/Page';
 import ProgressBar from '../ui/ProgressBar';
+import PasswordPrompt from './PasswordPrompt';
+import ViewerBar from './ViewerBar';
 
-function PdfPane({ fileId }) {
-    const { copy, progress, error, retry } = useOpenFile(fileId);
-    const [{ pageCount, fault }, setShown] = useState({});
-    const onError = useCallback(() => setShown({ fault: new Error('This PDF cannot be displayed.') }), []);
-    if (error || fault) return <Failure error={error ?? fault} onRetry={error && retry} />;
-    if (!copy)
+const Opening = ({ progress, style }) => (
+    <View style={[styles.cover, style]}>
+        <Stack center style={styles.progress}>
+            <ProgressBar label="Loading" value={progress} />
+            <Text color="secondary">Opening…</Text>
+        </Stack>
+    </View>
+);
+
+const NoPreview = (slate) => (
+    <Page>
+        <BlankSlate icon="file-alt" hint="Download it to open it in another app." {...slate} />
+    </Page>
+);
+
+function OpenCopy({ copy }) {
+    const viewer = useRef();
+    const [place, setPlace] = useState(null);
+    const [{ stage, password }, setState] = useState({ stage: 'showing' });
+    const stopAs = (next) => () => {
+        setPlace(null);
+        setState({ stage: next, password });
+    };
+
+    function content() {
+        if (stage === 'failed') return <NoPreview tone="warning" title="This file cannot be displayed" />;
+        if (copy.mime.startsWith('image/')) {
+            const picture = { source: { uri: copy.uri }, alt: copy.name, 'aria-label': copy.name };
+            return (
+                <Image {...picture} resizeMode="contain" onError={stopAs('failed')} style={styles.picture} />
+            );
+        }
+        if (copy.mime !== 'application/pdf') return <NoPreview title={copy.name} />;
+        if (stage === 'locked') {
+            const unlock = (typed) => setState({ stage: 'showing', password: typed });
+            return <PasswordPrompt wasWrong={Boolean(password)} onSubmit={unlock} />;
+        }
         return (
-            <Page>
-                <ProgressBar label="Loading" value={progress} />
-            </Page>
+            <>
+                <PdfView
+                    ref={viewer}
+                    copy={copy}
+                    password={password}
+                    onPage={setPlace}
+                    onLocked={stopAs('locked')}
+                    onError={stopAs('failed')}
+                />
+                {!place && <Opening progress={1} style={StyleSheet.absoluteFill} />}
+            </>
         );
+    }
     return (
         <>
-            <PdfView copy={copy} onLoad={setShown} onError={onError} />
-            {pageCount && (
-                <Text variant="caption" color="secondary" center>
-                    {counted(pageCount, 'page')}
-                </Text>
-            )}
+            <View style={styles.content}>{content()}</View>
+            <ViewerBar copy={copy} place={place} viewer={viewer} />
         </>
     );
 }
+
+function FetchedFile({ fileId, name, keep }) {
+    const { copy, progress, error, retry } = useOpenFile(fileId, { keep });
+    useEffect(preparePdfView, []);
+    if (error) return <Failure error={error} onRetry={retry} />;
+    if (!copy) return <Opening progress={progress} />;
+    return <OpenCopy key={copy.uri} copy={name ? { ...copy, name: safeFileName(name) } : copy} />;
+}
+
+/**
+ * Shows a stored PDF or picture, with Download and Share for a file of any type. `name`, with its ending,
+ * replaces the name that it was uploaded under. `keep` marks the person's own file, which may stay on the device.
+ */
+const PdfPane = (props) => <FetchedFile key={props.fileId} {...props} />;
+
+const styles = StyleSheet.create({
+    content: { flex: 1 },
+    cover: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        padding: space.xl,
+        backgroundColor: colors.page,
+    },
+    progress: { width: 200 },
+    picture: { flex: 1, backgroundColor: colors.stage },
+});
 
 export default PdfPane;

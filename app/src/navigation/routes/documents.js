@@ -12,6 +12,7 @@ defineScreens({
         subject: 'document',
         load: () => import('../../screens/employee/DocumentScreen'),
     },
+    File: { path: 'files/:fileId', load: () => import('../../screens/employee/FileScreen') },
     UploadDocument: {
         path: 'console/upload',
         access: 'staff',

@@ -1,0 +1,57 @@
+import { useSession } from '../../hooks/useSession';
+import { useOpensInfiniteQuery } from '../../services/opens.service';
+import { momentLabel } from '../../utils/dates';
+import ActionButton from '../common/ActionButton';
+import Text from '../common/Text';
+import Avatar from '../ui/Avatar';
+import Card from '../ui/Card';
+import { ask } from '../ui/dialogs';
+import Loaded from '../ui/Loaded';
+import MenuRow from '../ui/MenuRow';
+import Tag from '../ui/Tag';
+
+function OpenRow({ open: { opener, openedAt, via } }) {
+    const { employee } = useSession();
+    return (
+        <MenuRow
+            leading={<Avatar person={opener} size={36} />}
+            title={opener.id === employee.id ? `${opener.fullName} (you)` : opener.fullName}
+            hint={[momentLabel(openedAt), opener.departmentName].filter(Boolean).join(' · ')}
+            trailing={via === 'archive' && <Tag icon="file-archive" label="In a ZIP" />}
+        />
+    );
+}
+
+/** Every access to a file, from a route such as `/documents/:id/opens`. */
+function OpensList({ url }) {
+    const query = useOpensInfiniteQuery(url, { refetchOnMountOrArgChange: true });
+    const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+    function renderPages({ pages }) {
+        const opens = pages.flatMap(({ items }) => items);
+        if (opens.length === 0) return <Text color="secondary">No one has opened it.</Text>;
+        return (
+            <>
+                <Card flush>
+                    {opens.map((open) => (
+                        <OpenRow key={open.id} open={open} />
+                    ))}
+                </Card>
+                {hasNextPage && (
+                    <ActionButton
+                        kind="plain"
+                        small
+                        title="Show earlier"
+                        busy={isFetchingNextPage}
+                        onPress={fetchNextPage}
+                    />
+                )}
+            </>
+        );
+    }
+    return <Loaded query={query}>{renderPages}</Loaded>;
+}
+
+/** The same list in a sheet. */
+export const showOpens = (url, title = 'Who opened this') => ask(title, () => <OpensList url={url} />);
+
+export default OpensList;

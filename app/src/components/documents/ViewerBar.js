@@ -1,0 +1,105 @@
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
+import { canShare, shareCopy } from '../../platform/saveAndShare';
+import { colors, column, radius, sizes, space } from '../../theme/tokens';
+import { report } from '../../utils/toast';
+import RoundButton from '../common/RoundButton';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import FormText from '../form/FormText';
+import SchemaForm from '../form/SchemaForm';
+import SubmitButton from '../form/SubmitButton';
+import { ask } from '../ui/dialogs';
+import { saveAndTell } from './saveAndTell';
+
+const ZOOM_STEP = 1.25;
+
+function askForPage(pageCount) {
+    const error = `Enter a page from 1 to ${pageCount}.`;
+    const schema = z.object({
+        page: z.coerce.number({ error }).int(error).min(1, error).max(pageCount, error),
+    });
+    return ask('Go to a page', (answer) => (
+        <SchemaForm schema={schema} onSubmit={({ page }) => answer(page)}>
+            <FormText
+                name="page"
+                label="Page"
+                hint={`1 to ${pageCount}`}
+                inputMode="numeric"
+                autoFocus
+                submits
+            />
+            <SubmitButton title="Go" />
+        </SchemaForm>
+    ));
+}
+
+function PageControls({ place: { page, pageCount }, viewer }) {
+    async function choosePage() {
+        const chosen = await askForPage(pageCount);
+        if (chosen) viewer.current?.goTo(chosen);
+    }
+    const zoomBy = (factor) => () => viewer.current.zoomBy(factor);
+    return (
+        <>
+            <Touchable
+                label={`Page ${page} of ${pageCount}. Go to a page`}
+                onPress={choosePage}
+                style={styles.place}
+            >
+                <Text variant="strong" color="label" numberOfLines={1}>
+                    {page} of {pageCount}
+                </Text>
+            </Touchable>
+            <RoundButton bare icon="search-minus" label="Zoom out" onPress={zoomBy(1 / ZOOM_STEP)} />
+            <RoundButton bare icon="search-plus" label="Zoom in" onPress={zoomBy(ZOOM_STEP)} />
+        </>
+    );
+}
+
+/** Below a file: its page and zoom once it shows, and Download and Share whether it shows or not. */
+const ViewerBar = ({ copy, place, viewer }) => (
+    <View style={styles.bar}>
+        <Stack row gap="xs" style={column}>
+            {place && <PageControls place={place} viewer={viewer} />}
+            <Stack row gap="sm" style={styles.end}>
+                {canShare(copy) && (
+                    <RoundButton
+                        icon="share-alt"
+                        color="primary"
+                        label="Share"
+                        onPress={() => report(shareCopy(copy))}
+                    />
+                )}
+                <RoundButton
+                    icon="download"
+                    color="primary"
+                    label="Download"
+                    onPress={() => report(saveAndTell(copy))}
+                />
+            </Stack>
+        </Stack>
+    </View>
+);
+
+const styles = StyleSheet.create({
+    bar: {
+        paddingHorizontal: space.lg,
+        paddingVertical: space.sm,
+        borderTopWidth: 1,
+        borderTopColor: colors.border,
+        backgroundColor: colors.card,
+    },
+    place: {
+        flexShrink: 1,
+        minHeight: sizes.touch,
+        justifyContent: 'center',
+        paddingHorizontal: space.md,
+        borderRadius: radius.button,
+        backgroundColor: colors.divider,
+    },
+    end: { marginLeft: 'auto' },
+});
+
+export default ViewerBar;

@@ -1,0 +1,11 @@
+import PdfPane from '../../components/documents/PdfPane';
+import Screen from '../../components/ui/Screen';
+
+/** Any stored file, such as a request's attachment. */
+const FileScreen = ({ route: { params } }) => (
+    <Screen title={params.title ?? 'File'}>
+        <PdfPane fileId={params.fileId} />
+    </Screen>
+);
+
+export default FileScreen;

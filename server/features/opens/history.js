@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { pageFields } from '../../../rules/fields.js';
+import { mapPage, paginate } from '../../platform/database/paging.js';
+import { pageOf } from '../../platform/http/schemas.js';
+import { audit } from '../audit/index.js';
+import { colleagueOf, picturedColleagueSchema, withColleague } from '../people/index.js';
+
+const openSchema = z.object({
+    id: z.string(),
+    subjectId: z.string(),
+    fileId: z.string(),
+    via: z.enum(['link', 'archive']),
+    openedAt: z.string(),
+    opener: picturedColleagueSchema,
+});
+
+const openerOf = colleagueOf('opener');
+
+/**
+ * Notes that the viewer was handed a subject's file, in its history and in the audit log. `what` names it
+ * for the log, as in "the April 2025 payslip of Ana Reis". `via` is what `onFileLink` was given.
+ */
+export const recordOpen = (ctx, viewer, { subjectType, subjectId, fileId, via = 'link', what }) =>
+    ctx.transaction(async (tx) => {
+        await tx.db
+            .insertInto('opens')
+            .values({
+                seq: await tx.nextSeq(),
+                subjectId,
+                fileId,
+                openerId: viewer.id,
+                via,
+                openedAt: tx.now(),
+            })
+            .execute();
+        const summary = via === 'archive' ? `Downloaded ${what} in a ZIP` : `Opened ${what}`;
+        await audit(tx, viewer, { action: `${subjectType}.opened`, subjectId, summary });
+    });
+
+export const forgetOpens = (tx, subjectId) =>
+    tx.db.deleteFrom('opens').where('subjectId', '=', subjectId).execute();
+
+/** A `where` argument: this person has opened the file whose id is in `column`. */
+export const wasOpenedBy = (employeeId, column) => (eb) =>
+    eb(
+        eb
+            .selectFrom('opens')
+            .select('opens.fileId')
+            .where('opens.openerId', '=', employeeId)
+            .whereRef('opens.fileId', '=', column)
+            .limit(1),
+        'is not',
+        null,
+    );
+
+/**
+ * The route that lists who opened something, newest first. `scope(ctx, viewer, id)` refuses, or resolves to
+ * `{ subjectIds, openerId? }`: a list of ids or a query for them, and the one person whose opens may be shown.
+ */
+export const opensRoute = ({ url, access = 'member', summary, scope }) => ({
+    method: 'GET',
+    url,
+    access,
+    summary,
+    query: z.object(pageFields),
+    response: pageOf(openSchema),
+    async handler(ctx, { viewer, params, query }) {
+        const { subjectIds, openerId } = await scope(ctx, viewer, params.id);
+        const opens = ctx.db
+            .selectFrom('opens')
+            .selectAll('opens')
+            .$call(withColleague('opens.openerId', 'opener'))
+            .where('opens.subjectId', 'in', subjectIds)
+            .$if(Boolean(openerId), (all) => all.where('opens.openerId', '=', openerId));
+        return mapPage(await paginate(opens, query, { by: { 'opens.seq': 'number' } }), (row) => ({
+            ...row,
+            id: String(row.seq),
+            opener: openerOf(ctx, viewer, row),
+        }));
+    },
+});
