@@ -1,3 +1,4 @@
+import '../../services/payslips.service';
 import { defineScreens } from '../routeTable';
 
 defineScreens({});

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { payslipTitle } from '../../../../rules/payslips';
+import { colors, radius, shadow, space, tones } from '../../theme/tokens';
+import Icon from '../common/Icon';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import { amountText } from './amountText';
+
+/** The latest net amount. Tapping it hides or shows every amount in the list. */
+function NetPayCard({ payslip, isHidden, onToggle }) {
+    const amount = amountText(payslip, isHidden);
+    const heading = `Net pay · ${payslipTitle(payslip)}`;
+    return (
+        <Touchable
+            label={isHidden ? 'Show amounts' : `Hide amounts. ${heading}, ${amount}`}
+            onPress={onToggle}
+            style={styles.card}
+        >
+            <Stack fill gap="xs">
+                <Text color="onFill">{heading}</Text>
+                <Text variant="display" color="onFill">
+                    {amount}
+                </Text>
+                <Text variant="caption" color="onFill">
+                    {isHidden ? 'Tap to show amounts' : 'Tap to hide amounts'}
+                </Text>
+            </Stack>
+            <View style={styles.eye}>
+                <Icon name={isHidden ? 'eye' : 'eye-slash'} size={18} color="onFill" />
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        padding: space.xl,
+        borderRadius: radius.card,
+        backgroundColor: tones.primary.ink,
+        ...shadow.card,
+    },
+    eye: {
+        width: 48,
+        height: 48,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.round,
+        backgroundColor: colors.veil,
+    },
+});
+
+export default NetPayCard;

@@ -1,0 +1,1 @@
+export { payslipFilesOf } from './queries.js';

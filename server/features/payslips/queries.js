@@ -1,0 +1,46 @@
+import { safeFileName } from '../../../rules/files.js';
+import { mapPage, paginate } from '../../platform/database/paging.js';
+import { countAll } from '../../platform/database/rows.js';
+import { found } from '../../platform/errors.js';
+import { payslipVisibleTo } from './access.js';
+import { payslipView, withNetAmount } from './views.js';
+
+const NEWEST_FIRST = { 'payslips.year': 'number', 'payslips.month': 'number', 'payslips.seq': 'number' };
+
+export const payslipsFor = (ctx, viewer) =>
+    ctx.db.selectFrom('payslips').where(payslipVisibleTo(ctx, viewer));
+
+export const payslipById = async (ctx, viewer, id) =>
+    found(await payslipsFor(ctx, viewer).selectAll().where('id', '=', id).executeTakeFirst(), 'payslip');
+
+/** One person's payslips, newest month first, with the total of the known amounts for each year. */
+export async function listPayslips(ctx, viewer, { employeeId = viewer.id, ...page }) {
+    const theirs = payslipsFor(ctx, viewer).where('employeeId', '=', employeeId);
+    const years = await theirs
+        .select(({ fn }) => [fn.sum('netMinor').as('netMinor'), fn.count('netMinor').as('knownCount')])
+        .select(['year', 'currency', countAll])
+        .groupBy(['year', 'currency'])
+        .orderBy('year', 'desc')
+        .execute();
+    return {
+        ...mapPage(await paginate(theirs.selectAll('payslips'), page, { by: NEWEST_FIRST }), payslipView),
+        years: years.map(withNetAmount),
+    };
+}
+
+/** "Payslip 2025-04 Bonus Sofia Almeida.pdf". */
+export const fileNameOf = ({ year, month, label, fullName }) =>
+    safeFileName(`Payslip ${year}-${String(month).padStart(2, '0')} ${label ?? ''} ${fullName}.pdf`);
+
+/** An employee's payslips that the viewer may see, oldest first, as `{ id, fileId, name }`. `year` is optional. */
+export async function payslipFilesOf(ctx, viewer, employeeId, year) {
+    const rows = await payslipsFor(ctx, viewer)
+        .innerJoin('employees', 'employees.id', 'payslips.employeeId')
+        .select(['payslips.id', 'fileId', 'year', 'month', 'label', 'fullName'])
+        .where((eb) => eb.and({ employeeId, year }))
+        .orderBy('year')
+        .orderBy('month')
+        .orderBy('seq')
+        .execute();
+    return rows.map((row) => ({ id: row.id, fileId: row.fileId, name: fileNameOf(row) }));
+}
