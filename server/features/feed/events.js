@@ -1,24 +1,52 @@
 import * as z from 'zod';
+import { isReleased } from '../../../rules/posts.js';
 import { emit } from '../../platform/events.js';
 import { readersOf } from './access.js';
-import { sharedPostSchema } from './views.js';
+import { commentView, postView, sharedCommentSchema, sharedPostSchema } from './views.js';
 
-const removalSchema = z.object({ id: z.string() });
+const idSchema = z.object({ id: z.string() });
+const commentRemovalSchema = idSchema.extend({ postId: z.string() });
+const ownReactionSchema = idSchema.extend({ myReaction: z.string().nullable() });
+
+const onFeed = (tx, { companyId }, event) => emit(tx, { companyId, channel: 'feed', ...event });
 
 /** Tells a post's readers of it, and those who could read it `before` and no longer can of its removal. */
 export function tellReaders(tx, post, before) {
-    const address = { companyId: post.companyId, channel: 'feed' };
     const readers = readersOf(post);
-    const type = before ? 'post.updated' : 'post.created';
-    emit(tx, { ...address, to: readers, type, schema: sharedPostSchema, data: post });
-    if (before) {
-        emit(tx, {
-            ...address,
-            to: readersOf(before),
-            except: readers,
-            type: 'post.removed',
-            schema: removalSchema,
-            data: post,
-        });
+    const wasReleased = Boolean(before) && isReleased(before);
+    if (post.state === 'visible') {
+        const type = wasReleased ? 'post.updated' : 'post.created';
+        onFeed(tx, post, { to: readers, type, schema: sharedPostSchema, data: postView(tx, null, post) });
     }
+    const isSameAudience = String(post.audienceDeptIds) === String(before?.audienceDeptIds);
+    if (before?.state === 'visible' && !(post.state === 'visible' && isSameAudience)) {
+        const losers = { to: readersOf(before), except: readers };
+        onFeed(tx, post, { ...losers, type: 'post.removed', schema: idSchema, data: post });
+    }
+    if (post.isAnnouncement && post.state !== before?.state) tellStaff(tx, post);
 }
+
+/** HR's list has drafts too, of which no feed hears. */
+export const tellStaff = (tx, post) =>
+    onFeed(tx, post, { to: { staff: true }, type: 'announcement.changed', schema: idSchema, data: post });
+
+/** A person's other devices learn of their own reaction. */
+export const tellReactor = (tx, viewer, post) =>
+    onFeed(tx, post, {
+        to: { employeeIds: [viewer.id] },
+        type: 'post.reacted',
+        schema: ownReactionSchema,
+        data: post,
+    });
+
+/** Tells those who have a post open what became of a comment. `type` is used while it is visible. */
+export const tellThread = (tx, post, comment, type) =>
+    emit(tx, {
+        companyId: post.companyId,
+        channel: `post:${post.id}`,
+        to: readersOf(post),
+        data: commentView(tx, null, comment),
+        ...(comment.state === 'visible'
+            ? { type, schema: sharedCommentSchema }
+            : { type: 'comment.removed', schema: commentRemovalSchema }),
+    });

@@ -1,7 +1,18 @@
-import { postVisibleTo } from './access.js';
+import { commentVisibleTo, postVisibleTo } from './access.js';
+import { commentRoutes } from './commentRoutes.js';
+import { findPostRow } from './queries.js';
+import { postRoutes } from './routes.js';
 
-export { routes } from './routes.js';
+export { jobs } from './release.js';
 
-export const subjects = { post: { table: 'posts', visibleTo: postVisibleTo } };
+export const routes = [...postRoutes, ...commentRoutes];
 
-export const channels = { feed: () => true };
+export const subjects = {
+    post: { table: 'posts', visibleTo: postVisibleTo },
+    comment: { table: 'comments', visibleTo: commentVisibleTo },
+};
+
+export const channels = {
+    feed: () => true,
+    'post:id': async (ctx, viewer, id) => Boolean(await findPostRow(ctx, viewer, id)),
+};

@@ -1,28 +1,108 @@
 import { sql } from 'kysely';
-import { mapPage, paginate } from '../../platform/database/paging.js';
+import { isStaff } from '../../../rules/roles.js';
+import { mapPage, paginate, readCursor, toPage } from '../../platform/database/paging.js';
+import { prepared } from '../../platform/database/prepared.js';
+import { wordIndex } from '../../platform/database/search.js';
 import { found } from '../../platform/errors.js';
 import { withColleague } from '../people/index.js';
-import { postVisibleTo } from './access.js';
+import { isLive, postVisibleTo } from './access.js';
 import { postView } from './views.js';
 
-const postsFor = (ctx, viewer) =>
+export const postWords = wordIndex('postWords');
+
+const BY_SEQ = { by: { 'posts.seq': 'number' } };
+
+/** The posts that a viewer may see, as rows for `postView`. */
+export const postsFor = (ctx, viewer) =>
     ctx.db
         .selectFrom('posts')
         .selectAll('posts')
         .$call(withColleague('posts.authorId', 'author'))
+        .select((eb) =>
+            eb
+                .selectFrom('reactions')
+                .select('kind')
+                .whereRef('reactions.postId', '=', 'posts.id')
+                .where('reactions.employeeId', '=', viewer.id)
+                .as('myReaction'),
+        )
         .where(postVisibleTo(ctx, viewer));
 
-export const readPost = async (ctx, viewer, id) =>
-    postView(
-        ctx,
-        viewer,
-        found(await postsFor(ctx, viewer).where('posts.id', '=', id).executeTakeFirst(), 'post'),
-    );
+export const isAnnouncement = sql`posts."isAnnouncement" = true`;
 
-export async function readFeed(ctx, viewer, page) {
-    const view = (row) => postView(ctx, viewer, row);
-    const posts = (pinned) => postsFor(ctx, viewer).where('pinned', '=', sql.lit(pinned));
-    const pinned = page.cursor ? [] : await posts(true).orderBy('posts.seq', 'desc').execute();
-    const rest = await paginate(posts(false), page, { by: { 'posts.seq': 'number' } });
-    return { pinned: pinned.map(view), ...mapPage(rest, view) };
+/** A hot query over `postsFor`. The access rule has one form for HR and one for everyone else. */
+function preparedPosts(build) {
+    const [forStaff, forEmployees] = ['hr', 'employee'].map((role) =>
+        prepared((ctx, $) => {
+            const viewer = { role, id: $.viewerId, companyId: $.companyId, departmentId: $.departmentId };
+            return build(postsFor(ctx, viewer), $, ctx);
+        }),
+    );
+    return (ctx, viewer, values) => {
+        const { id: viewerId, companyId, departmentId } = viewer;
+        return (isStaff(viewer) ? forStaff : forEmployees)(ctx, {
+            viewerId,
+            companyId,
+            departmentId,
+            ...values,
+        });
+    };
+}
+
+const rowsById = preparedPosts((posts, $) => posts.where('posts.id', '=', $.id));
+
+export const findPostRow = async (ctx, viewer, id) => (await rowsById(ctx, viewer, { id }))[0];
+
+export const postRow = async (ctx, viewer, id) => found(await findPostRow(ctx, viewer, id), 'post');
+
+export const readPost = async (ctx, viewer, id) => postView(ctx, viewer, await postRow(ctx, viewer, id));
+
+/** One page of a query built on `postsFor`, newest first. */
+export const pageOfPosts = async (ctx, viewer, posts, page, order = BY_SEQ) =>
+    mapPage(await paginate(posts, page, order), (row) => postView(ctx, viewer, row));
+
+const flowing = (posts, $) =>
+    posts
+        .where(isLive)
+        .where('posts.pinOrder', 'is', null)
+        .where('posts.seq', '<', $.before)
+        .orderBy('posts.seq', 'desc')
+        .limit($.count);
+
+// Pins and posts come from one statement, so a pin that changes meanwhile is in exactly one of the two.
+const pinsAnd = (posts, $, { db }) =>
+    posts
+        .where(isLive)
+        .where('posts.pinOrder', 'is not', null)
+        .unionAll(db.selectFrom(flowing(posts, $).as('page')).selectAll());
+
+const pagesOf = (narrow) => ({
+    first: preparedPosts((posts, $, ctx) => pinsAnd(narrow(posts), $, ctx)),
+    later: preparedPosts((posts, $) => flowing(narrow(posts), $)),
+});
+
+const PAGES = {
+    all: pagesOf((posts) => posts),
+    announcements: pagesOf((posts) => posts.where(isAnnouncement)),
+};
+
+/** Pinned posts are found like any other, in their place by date. */
+async function searchFeed(ctx, viewer, { q, filter, ...page }) {
+    const posts = postsFor(ctx, viewer)
+        .where(isLive)
+        .$if(filter === 'announcements', (all) => all.where(isAnnouncement));
+    const matches = postWords.filter(ctx, posts, 'posts.seq', q);
+    const order = { by: { [postWords.order]: 'number' } };
+    return { pinned: [], ...(await pageOfPosts(ctx, viewer, matches, page, order)) };
+}
+
+export async function readFeed(ctx, viewer, query) {
+    if (query.q) return searchFeed(ctx, viewer, query);
+    const { filter, cursor, limit } = query;
+    const [before] = cursor ? readCursor(cursor, ['number']) : [Number.MAX_SAFE_INTEGER];
+    const rows = await PAGES[filter][cursor ? 'later' : 'first'](ctx, viewer, { before, count: limit + 1 });
+    const posts = rows.map((row) => postView(ctx, viewer, row));
+    const pinned = posts.filter((post) => post.pinned).sort((one, other) => other.pinOrder - one.pinOrder);
+    const rest = posts.filter((post) => !post.pinned).sort((one, other) => other.seq - one.seq);
+    return { pinned, ...toPage(rest, limit, ({ seq }) => [seq]) };
 }

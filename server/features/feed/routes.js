@@ -1,18 +1,32 @@
 import * as z from 'zod';
-import { pageFields } from '../../../rules/fields.js';
-import { newPostSchema, postChangeSchema } from '../../../rules/posts.js';
+import { pageFields, searchField } from '../../../rules/fields.js';
+import { REACTION_KINDS, newPostSchema, postChangeSchema } from '../../../rules/posts.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
-import { changePost, createPost, deletePost } from './actions.js';
+import { picturedColleagueSchema } from '../people/index.js';
 import { readFeed, readPost } from './queries.js';
+import { listReactions, setReaction } from './reactions.js';
 import { postSchema } from './views.js';
+import { changePost, createPost, deletePost } from './write.js';
 
-export const routes = [
+const reactionSchema = z.object({
+    postId: z.string(),
+    employeeId: z.string(),
+    employee: picturedColleagueSchema,
+    kind: z.string(),
+    createdAt: z.string(),
+});
+
+export const postRoutes = [
     {
         method: 'GET',
         url: '/posts',
         access: 'member',
-        summary: 'Read the feed, newest first; the first page also has the pinned announcements',
-        query: z.object(pageFields),
+        summary: 'Read or search the feed, newest first; its first page also has the pinned announcements',
+        query: z.object({
+            ...pageFields,
+            q: searchField,
+            filter: z.enum(['all', 'announcements']).default('all'),
+        }),
         response: pageOf(postSchema, { pinned: z.array(postSchema) }),
         handler: (ctx, { viewer, query }) => readFeed(ctx, viewer, query),
     },
@@ -20,7 +34,7 @@ export const routes = [
         method: 'POST',
         url: '/posts',
         access: 'member',
-        summary: 'Publish a post or an announcement',
+        summary: 'Publish a post, or publish, schedule or draft an announcement',
         body: newPostSchema,
         status: 201,
         response: postSchema,
@@ -38,7 +52,7 @@ export const routes = [
         method: 'PATCH',
         url: '/posts/:id',
         access: 'member',
-        summary: 'Change a post',
+        summary: 'Change a post; `draft: false` releases or schedules a draft',
         body: postChangeSchema,
         response: postSchema,
         handler: (ctx, { viewer, params, body }) => changePost(ctx, viewer, params.id, body),
@@ -47,8 +61,34 @@ export const routes = [
         method: 'DELETE',
         url: '/posts/:id',
         access: 'member',
-        summary: 'Delete a post',
+        summary: 'Delete a post with its comments and files',
         response: NO_CONTENT,
         handler: (ctx, { viewer, params }) => deletePost(ctx, viewer, params.id),
+    },
+    {
+        method: 'PUT',
+        url: '/posts/:id/reaction',
+        access: 'member',
+        summary: "Set the caller's one reaction to a post",
+        body: z.object({ kind: z.enum(REACTION_KINDS) }),
+        response: postSchema,
+        handler: (ctx, { viewer, params, body }) => setReaction(ctx, viewer, params.id, body.kind),
+    },
+    {
+        method: 'DELETE',
+        url: '/posts/:id/reaction',
+        access: 'member',
+        summary: "Take back the caller's reaction",
+        response: postSchema,
+        handler: (ctx, { viewer, params }) => setReaction(ctx, viewer, params.id, null),
+    },
+    {
+        method: 'GET',
+        url: '/posts/:id/reactions',
+        access: 'member',
+        summary: 'List who reacted to a post',
+        query: z.object(pageFields),
+        response: pageOf(reactionSchema),
+        handler: (ctx, { viewer, params, query }) => listReactions(ctx, viewer, params.id, query),
     },
 ];

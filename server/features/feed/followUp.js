@@ -1,0 +1,44 @@
+import { isReleased } from '../../../rules/posts.js';
+import { excerpt } from '../../../rules/text.js';
+import { notify, withdrawNotices } from '../notifications/index.js';
+import { audienceOf } from '../people/index.js';
+import { postWords } from './queries.js';
+import { isPdf } from './views.js';
+
+const searchedText = ({ title, text, files }) =>
+    [title, text, ...(files ?? []).filter(isPdf).map(({ name }) => name)].join(' ');
+
+// A timer that is no longer wanted finds nothing to do, so none is cancelled.
+async function setTimers(tx, { id, companyId, state, publishAt, pinnedUntil }) {
+    const set = (name, runAt) => tx.enqueue(name, { id, companyId }, { runAt, key: `${name}:${id}` });
+    if (state === 'scheduled') await set('posts.release', publishAt);
+    if (pinnedUntil) await set('posts.unpin', pinnedUntil);
+}
+
+const noticeOf = (post) => ({
+    companyId: post.companyId,
+    to: audienceOf(post.audienceDeptIds),
+    exceptId: post.authorId,
+    kind: 'announcement',
+    subjectType: 'post',
+    subjectId: post.id,
+    title: `${post.requiresAck ? 'Must read: ' : ''}${post.title ?? 'New announcement'}`,
+    body: excerpt(post.text),
+});
+
+async function tellAudience(tx, post, before) {
+    const asksAnew =
+        before && post.requiresAck && (!before.requiresAck || post.ackVersion > before.ackVersion);
+    if (asksAnew) await withdrawNotices(tx, post.companyId, [post.id]);
+    if (asksAnew || !before) await notify(tx, noticeOf(post));
+}
+
+/** What follows from writing a post: its words become searchable, its timers are set, its audience is told. */
+export async function followUp(tx, post, before) {
+    const wasOut = Boolean(before) && isReleased(before);
+    if (isReleased(post) && !wasOut) await postWords.add(tx, post.seq, searchedText(post));
+    if (wasOut && post.version > before.version) await postWords.replace(tx, post.seq, searchedText(post));
+    if (!post.isAnnouncement) return;
+    await setTimers(tx, post);
+    if (post.state === 'visible') await tellAudience(tx, post, wasOut && before);
+}

@@ -1,0 +1,45 @@
+import { mapPage, paginate } from '../../platform/database/paging.js';
+import { colleagueOf, withColleague } from '../people/index.js';
+import { tellReactor } from './events.js';
+import { postRow } from './queries.js';
+import { lockLivePost, savePost } from './store.js';
+import { postView } from './views.js';
+
+const reactorOf = colleagueOf('employee');
+
+/** Makes `kind` the viewer's one reaction to a post; null takes it back. */
+export const setReaction = (ctx, viewer, postId, kind) =>
+    ctx.transaction(async (tx) => {
+        const before = await lockLivePost(tx, viewer, postId);
+        if (kind === before.myReaction) return postView(tx, viewer, before);
+        const own = { postId, employeeId: viewer.id };
+        const counts = {};
+        if (before.myReaction) {
+            await tx.db
+                .deleteFrom('reactions')
+                .where((eb) => eb.and(own))
+                .execute();
+            counts[`${before.myReaction}Count`] = before[`${before.myReaction}Count`] - 1;
+        }
+        if (kind) {
+            await tx.db
+                .insertInto('reactions')
+                .values({ ...own, kind, createdAt: tx.now() })
+                .execute();
+            counts[`${kind}Count`] = before[`${kind}Count`] + 1;
+        }
+        const post = { ...(await savePost(tx, before, counts)), myReaction: kind };
+        tellReactor(tx, viewer, post);
+        return postView(tx, viewer, post);
+    });
+
+export async function listReactions(ctx, viewer, postId, page) {
+    await postRow(ctx, viewer, postId);
+    const reactions = ctx.db
+        .selectFrom('reactions')
+        .selectAll('reactions')
+        .$call(withColleague('reactions.employeeId', 'employee'))
+        .where('postId', '=', postId);
+    const rows = await paginate(reactions, page, { by: { 'reactions.employeeId': 'string' } });
+    return mapPage(rows, (row) => ({ ...row, employee: reactorOf(ctx, viewer, row) }));
+}

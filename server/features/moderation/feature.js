@@ -1,0 +1,8 @@
+import { caseVisibleTo } from './access.js';
+import { countOpenReports } from './queries.js';
+
+export { routes } from './routes.js';
+
+export const subjects = { moderation: { table: 'moderationCases', visibleTo: caseVisibleTo } };
+
+export const figures = { openReports: countOpenReports };

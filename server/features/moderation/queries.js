@@ -1,0 +1,75 @@
+import { isStaff } from '../../../rules/roles.js';
+import { paginate } from '../../platform/database/paging.js';
+import { countOf } from '../../platform/database/rows.js';
+import { found } from '../../platform/errors.js';
+import { authorOf, mediaOf } from '../feed/index.js';
+import { colleagueOf, withColleague } from '../people/index.js';
+import { caseVisibleTo } from './access.js';
+
+const reporterOf = colleagueOf('reporter');
+
+const allReports = (ctx) =>
+    ctx.db.selectFrom('reports').innerJoin('moderationCases', 'moderationCases.id', 'reports.caseId');
+
+const withTarget = (reports) =>
+    reports.selectAll('reports').select(['moderationCases.postId', 'moderationCases.commentId']);
+
+export const reportById = (ctx, id) =>
+    withTarget(allReports(ctx)).where('reports.id', '=', id).executeTakeFirstOrThrow();
+
+export const countOpenReports = (ctx, viewer) =>
+    countOf(
+        allReports(ctx)
+            .where(caseVisibleTo(ctx, viewer))
+            .where('moderationCases.status', '=', 'open')
+            .where('reports.status', '=', 'open'),
+    );
+
+const casesFor = (ctx, viewer) =>
+    ctx.db
+        .selectFrom('moderationCases')
+        .innerJoin('posts', 'posts.id', 'moderationCases.postId')
+        .leftJoin('comments', 'comments.id', 'moderationCases.commentId')
+        .selectAll('moderationCases')
+        .select(['posts.title', 'posts.files'])
+        .select((eb) =>
+            ['text', 'state'].map((name) => eb.fn.coalesce(`comments.${name}`, `posts.${name}`).as(name)),
+        )
+        .$call(withColleague('moderationCases.authorId', 'author'))
+        .where(caseVisibleTo(ctx, viewer));
+
+async function reportsFor(ctx, viewer, cases) {
+    if (!isStaff(viewer) || cases.length === 0) return [];
+    const reports = await withTarget(allReports(ctx))
+        .$call(withColleague('reports.reporterId', 'reporter'))
+        .where(
+            'caseId',
+            'in',
+            cases.map(({ id }) => id),
+        )
+        .orderBy('reports.createdAt', 'desc')
+        .execute();
+    return reports.map((report) => ({ ...report, reporter: reporterOf(ctx, viewer, report) }));
+}
+
+async function caseViews(ctx, viewer, cases) {
+    const reports = await reportsFor(ctx, viewer, cases);
+    return cases.map((row) => ({
+        ...row,
+        author: authorOf(ctx, viewer, row),
+        title: row.commentId ? null : row.title,
+        media: row.commentId || !isStaff(viewer) ? [] : mediaOf(ctx, viewer, row),
+        reports: reports.filter(({ caseId }) => caseId === row.id),
+    }));
+}
+
+export async function listCases(ctx, viewer, { status, ...page }) {
+    const cases = casesFor(ctx, viewer).where('moderationCases.status', '=', status);
+    const { items, nextCursor } = await paginate(cases, page, { by: { 'moderationCases.seq': 'number' } });
+    return { items: await caseViews(ctx, viewer, items), nextCursor };
+}
+
+export async function readCase(ctx, viewer, id) {
+    const row = await casesFor(ctx, viewer).where('moderationCases.id', '=', id).executeTakeFirst();
+    return (await caseViews(ctx, viewer, [found(row, 'item')]))[0];
+}
