@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 export async function up({ table, index }) {
     await table('notices', {
         seq: 'bigint primary',
@@ -14,8 +16,17 @@ export async function up({ table, index }) {
 
     await table(
         'notifications',
-        { employeeId: 'key', noticeSeq: 'bigint', readAt: 'key null' },
+        { employeeId: 'key', noticeSeq: 'bigint', subjectType: 'key', readAt: 'key null' },
         { primaryKey: ['employeeId', 'noticeSeq'] },
     );
     await index('notifications', ['noticeSeq']);
+    await index('notifications', ['employeeId', 'subjectType', 'noticeSeq'], {
+        name: 'notifications_unread',
+        where: sql`"readAt" is null`,
+    });
+
+    await table('mutedKinds', { employeeId: 'key', kind: 'key' }, { primaryKey: ['employeeId', 'kind'] });
+
+    await table('pushTokens', { sessionId: 'key primary', employeeId: 'key', token: 'text' });
+    await index('pushTokens', ['employeeId']);
 }

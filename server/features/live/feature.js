@@ -1,5 +1,6 @@
 import { WebSocketServer } from 'ws';
 import { converse } from './conversation.js';
+import { presenceBook } from './presence.js';
 import { switchboard } from './switchboard.js';
 
 const HEARTBEAT_MS = 45_000;
@@ -26,7 +27,8 @@ export function attach(app, ctx) {
         maxPayload: 4096,
         closeTimeout: 2000,
     });
-    const board = switchboard();
+    const presence = presenceBook(ctx);
+    const board = switchboard(presence);
     const heartbeat = watchHeartbeats(server);
     const dropAll = () => server.clients.forEach((socket) => socket.close(SERVICE_RESTART));
 
@@ -35,13 +37,19 @@ export function attach(app, ctx) {
     server.on('connection', (socket) => converse(ctx, board, socket));
     ctx.bus.on('message', (message) => {
         if (message.kind === 'event') board.deliver(message);
+        if (message.kind === 'roll') board.callTheRoll(message);
         if (message.kind === 'access') board.named(message.ids).forEach((client) => client.recheck());
     });
     // Events were missed, perhaps a deactivation among them: clients sign in again and refetch.
     ctx.bus.on('gap', dropAll);
+    app.addHook('onSend', ({ viewer }, reply, payload, done) => {
+        if (viewer) presence.note(viewer.id);
+        done();
+    });
     app.addHook('preClose', async () => {
         clearInterval(heartbeat);
         dropAll();
         server.close();
+        await presence.close();
     });
 }

@@ -5,7 +5,7 @@ const TEXT = { binary: false };
 const NOBODY = new Set();
 
 /** Who is connected to this process, and which of them hear an event. A client is `{ socket, viewer }`. */
-export function switchboard() {
+export function switchboard(presence) {
     // Topics are a company, a channel of a company, and each id that names a viewer or their session.
     const clientsByTopic = new Map();
     const topicsByClient = new Map();
@@ -25,20 +25,28 @@ export function switchboard() {
 
     const named = (ids) => new Set(ids.flatMap((id) => [...on(id)]));
 
-    function deliver({ companyId, channel, to, except, frame }) {
-        const bytes = Buffer.from(frame);
+    /** Calls `visit` with each client that an address names, and with each whose viewer is being looked up again. */
+    function eachAddressed({ companyId, channel, to, except }, visit) {
         const listeners = on(channel ? channelTopic(companyId, channel) : companyId);
         const { employeeIds = [], ...groups } = to;
         const byName = named(employeeIds);
         for (const client of Object.keys(groups).length > 0 ? listeners : byName) {
-            const { socket, viewer } = client;
-            const isAddressed = isAmong(viewer, groups) || (byName.has(client) && listeners.has(client));
-            if (!isAddressed || (except && isAmong(viewer, except))) continue;
+            const { viewer, held } = client;
+            const isNamed = byName.has(client) && listeners.has(client);
+            const isAddressed = (isNamed || isAmong(viewer, groups)) && !(except && isAmong(viewer, except));
+            if (isAddressed || (held && listeners.has(client))) visit(client);
+        }
+    }
+
+    function deliver(event) {
+        const bytes = Buffer.from(event.frame);
+        eachAddressed(event, (client) => {
+            const { socket, held } = client;
             // A client that has stopped reading is dropped; it fetches afresh when it comes back.
             if (socket.bufferedAmount > MOST_UNREAD_BYTES) socket.terminate();
-            else if (client.held) client.held.push(() => deliverLate(client, { to, except }, bytes));
+            else if (held) held.push(() => deliverLate(client, event, bytes));
             else socket.send(bytes, TEXT);
-        }
+        });
     }
 
     function deliverLate({ socket, viewer }, { to, except }, bytes) {
@@ -48,8 +56,10 @@ export function switchboard() {
     return {
         deliver,
         named,
+        callTheRoll: (roll) => eachAddressed(roll, ({ viewer }) => presence.note(viewer.id, roll.atMs)),
         add(client) {
             const { companyId, id, sessionId } = client.viewer;
+            presence.note(id);
             topicsByClient.set(client, new Set());
             [companyId, id, sessionId].forEach((topic) => join(client, topic));
         },

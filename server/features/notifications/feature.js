@@ -1,20 +1,10 @@
-import * as z from 'zod';
-import { pageFields } from '../../../rules/fields.js';
-import { pageOf } from '../../platform/http/schemas.js';
-import { readInbox } from './inbox.js';
+import { DAY } from '../../../rules/days.js';
+import { forgetStaleTokens } from './push.js';
 import { deliverNotice } from './send.js';
-import { notificationSchema } from './views.js';
 
-export const routes = [
-    {
-        method: 'GET',
-        url: '/notifications',
-        access: 'member',
-        summary: "List the caller's notifications, newest first",
-        query: z.object(pageFields),
-        response: pageOf(notificationSchema, { unreadCount: z.int() }),
-        handler: (ctx, { viewer, query }) => readInbox(ctx, viewer, query),
-    },
-];
+export { routes } from './routes.js';
 
-export const jobs = { 'notifications.deliver': deliverNotice };
+export const jobs = {
+    'notifications.deliver': deliverNotice,
+    'notifications.forgetTokens': { everyMs: DAY, run: forgetStaleTokens },
+};

@@ -1,18 +1,81 @@
-import { paginate } from '../../platform/database/paging.js';
-import { countOf } from '../../platform/database/rows.js';
+import { mapPage, paginate } from '../../platform/database/paging.js';
+import { countAll } from '../../platform/database/rows.js';
+import { emit } from '../../platform/events.js';
 import { subjectIsVisible } from '../../platform/subjects.js';
+import { mutedKindsOf } from './settings.js';
+import { emptySchema } from './views.js';
 
-const inboxOf = (ctx, viewer) =>
+// Badges stop at "99+", and counting on would cost a person who never reads more each month.
+const MOST_COUNTED = 200;
+
+const noticesOf = (ctx, viewer) =>
     ctx.db
         .selectFrom('notifications')
         .innerJoin('notices', 'notices.seq', 'notifications.noticeSeq')
-        .where('notifications.employeeId', '=', viewer.id)
-        .where(subjectIsVisible(ctx, viewer, 'notices'));
+        .where('notifications.employeeId', '=', viewer.id);
 
-export async function readInbox(ctx, viewer, page) {
-    const notifications = inboxOf(ctx, viewer).selectAll('notices').select('readAt');
+/** For each type of subject, how many unread notices are about one that the viewer may still see. */
+function countUnread(ctx, viewer) {
+    const counts = Object.entries(ctx.registry.subjects).map(([type, { table, visibleTo }]) => {
+        const subject = ctx.db
+            .selectFrom(table)
+            .select(`${table}.id`)
+            .whereRef(`${table}.id`, '=', 'notices.subjectId')
+            .where(visibleTo(ctx, viewer));
+        const unread = noticesOf(ctx, viewer)
+            .select('noticeSeq')
+            .where('notifications.subjectType', '=', type)
+            .where('readAt', 'is', null)
+            .where(subject, 'is not', null)
+            .limit(MOST_COUNTED);
+        return ctx.db.selectFrom(unread.as('unread')).select(countAll).as(type);
+    });
+    return ctx.db.selectNoFrom(counts).executeTakeFirstOrThrow();
+}
+
+export async function readInbox(ctx, viewer, { unread, ...page }) {
+    const notices = noticesOf(ctx, viewer)
+        .selectAll('notices')
+        .select('readAt')
+        .where(subjectIsVisible(ctx, viewer, 'notices'))
+        .$if(Boolean(unread), (all) => all.where('readAt', 'is', null));
+    const [listed, unreadBySubject, muted] = await Promise.all([
+        paginate(notices, page, { by: { 'notifications.noticeSeq': 'number' } }),
+        countUnread(ctx, viewer),
+        mutedKindsOf(ctx, viewer),
+    ]);
     return {
-        ...(await paginate(notifications, page, { by: { 'notifications.noticeSeq': 'number' } })),
-        unreadCount: await countOf(inboxOf(ctx, viewer).where('readAt', 'is', null)),
+        ...mapPage(listed, (notice) => ({ ...notice, silent: muted.includes(notice.kind) })),
+        unreadCount: Object.values(unreadBySubject).reduce((sum, count) => sum + count, 0),
+        unreadBySubject,
     };
+}
+
+/** Tells these people's devices to read their inbox again. */
+export const inboxChanged = (tx, companyId, employeeIds) =>
+    emit(tx, {
+        companyId,
+        to: { employeeIds },
+        type: 'notifications.changed',
+        schema: emptySchema,
+        data: {},
+    });
+
+/** Marks the viewer's notices read: all of them, or those that fit each of the lists given. */
+export async function markRead(tx, viewer, { ids, subjectIds, kinds }) {
+    const filters = Object.entries({ id: ids, subjectId: subjectIds, kind: kinds }).filter(
+        ([, list]) => list,
+    );
+    const chosen = tx.db
+        .selectFrom('notices')
+        .select('seq')
+        .where((eb) => eb.and(filters.map(([column, list]) => eb(column, 'in', list))));
+    const { numUpdatedRows } = await tx.db
+        .updateTable('notifications')
+        .set({ readAt: tx.now() })
+        .where('employeeId', '=', viewer.id)
+        .where('readAt', 'is', null)
+        .$if(filters.length > 0, (unread) => unread.where('noticeSeq', 'in', chosen))
+        .executeTakeFirst();
+    if (numUpdatedRows > 0) inboxChanged(tx, viewer.companyId, [viewer.id]);
 }

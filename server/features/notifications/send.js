@@ -1,20 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import * as z from 'zod';
 import { inChunks } from '../../platform/database/rows.js';
-import { emit } from '../../platform/events.js';
 import { peopleAmong } from '../people/index.js';
-import { noticeSchema } from './views.js';
+import { inboxChanged } from './inbox.js';
+import { sendPush } from './push.js';
 
 const RECIPIENTS_A_STEP = 500;
 
-const announce = (tx, notice, employeeIds) =>
-    emit(tx, {
-        companyId: notice.companyId,
-        to: { employeeIds },
-        type: 'notification.created',
-        schema: noticeSchema,
-        data: notice,
-    });
+const copyOf = ({ seq, subjectType }, employeeId) => ({ employeeId, noticeSeq: seq, subjectType });
 
 async function insertNotices(tx, contents) {
     const seqs = await tx.nextSeqs(contents.length);
@@ -40,9 +32,12 @@ async function insertNotices(tx, contents) {
 export async function notifyEach(tx, contents) {
     for (const chunk of inChunks(contents)) {
         const notices = await insertNotices(tx, chunk);
-        const rows = chunk.map(({ employeeId }, index) => ({ employeeId, noticeSeq: notices[index].seq }));
+        const rows = chunk.map(({ employeeId }, index) => copyOf(notices[index], employeeId));
         await tx.db.insertInto('notifications').values(rows).execute();
-        notices.forEach((notice, index) => announce(tx, notice, [chunk[index].employeeId]));
+        await sendPush(
+            tx,
+            notices.map((notice, index) => ({ notice, employeeIds: [chunk[index].employeeId] })),
+        );
     }
 }
 
@@ -72,15 +67,11 @@ export async function deliverNotice(ctx, { seq, ...address }) {
             if (!notice) return;
             const added = await tx.db
                 .insertInto('notifications')
-                .values(employeeIds.map((employeeId) => ({ employeeId, noticeSeq: seq })))
+                .values(employeeIds.map((employeeId) => copyOf(notice, employeeId)))
                 .onConflict((clash) => clash.doNothing())
                 .returning('employeeId')
                 .execute();
-            announce(
-                tx,
-                notice,
-                added.map(({ employeeId }) => employeeId),
-            );
+            await sendPush(tx, [{ notice, employeeIds: added.map(({ employeeId }) => employeeId) }]);
         });
     }
 }
@@ -95,7 +86,7 @@ export async function withdrawNotices(tx, companyId, subjectIds) {
             .returning('employeeId')
             .execute();
         await tx.db.deleteFrom('notices').where('subjectId', 'in', chunk).execute();
-        const to = { employeeIds: holders.map(({ employeeId }) => employeeId) };
-        emit(tx, { companyId, to, type: 'notifications.changed', schema: z.object({}), data: {} });
+        if (holders.length > 0)
+            inboxChanged(tx, companyId, [...new Set(holders.map(({ employeeId }) => employeeId))]);
     }
 }

@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { NOTICE_KINDS } from '../../../rules/notifications.js';
+import { pageOf } from '../../platform/http/schemas.js';
 
 export const noticeSchema = z.object({
     id: z.string(),
@@ -7,7 +9,15 @@ export const noticeSchema = z.object({
     subjectId: z.string(),
     title: z.string(),
     body: z.string(),
+    silent: z.boolean(),
     createdAt: z.string(),
 });
 
-export const notificationSchema = noticeSchema.extend({ readAt: z.string().nullable() });
+export const inboxSchema = pageOf(noticeSchema.extend({ readAt: z.string().nullable() }), {
+    unreadCount: z.int(),
+    unreadBySubject: z.record(z.string(), z.int()),
+});
+
+export const settingsSchema = z.object(Object.fromEntries(NOTICE_KINDS.map((kind) => [kind, z.boolean()])));
+
+export const emptySchema = z.object({});

@@ -1,0 +1,9 @@
+export const NOTICE_KINDS = [
+    'announcement',
+    'reminder',
+    'comment',
+    'document',
+    'payslip',
+    'request',
+    'moderation',
+];

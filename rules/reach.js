@@ -1,0 +1,46 @@
+import { HOUR, instantIn, later, shiftDay } from './days.js';
+
+/** Why someone is missing, from furthest to nearest. */
+export const REASONS = ['never_signed_in', 'not_online', 'not_seen', 'not_confirmed'];
+
+export const STANDING_LABELS = {
+    never_signed_in: 'Never signed in',
+    not_online: 'Not online since it was published',
+    not_seen: 'Online but has not seen it',
+    not_confirmed: 'Seen but not confirmed',
+    seen: 'Seen',
+    confirmed: 'Confirmed',
+};
+
+/** Where a person of the audience stands: missing for a reason, or done. */
+export const STANDINGS = Object.keys(STANDING_LABELS);
+
+export const MOST_SEEN_A_CALL = 100;
+
+const REMINDER_TIME = '09:00';
+
+const confirmationCounts = ({ ackVersion }, acknowledgedVersion) => (acknowledgedVersion ?? 0) >= ackVersion;
+
+/** Whether a subject that carries the viewer's receipt waits for their confirmation. */
+export const needsConfirming = (subject) =>
+    subject.requiresAck && !confirmationCounts(subject, subject.acknowledgedVersion);
+
+/** A receipt as it reads under a subject's `ackVersion`: an outdated confirmation keeps its version and loses its time. */
+export const receiptUnder = (
+    subject,
+    { seenAt = null, acknowledgedAt = null, acknowledgedVersion = null } = {},
+) => ({
+    seenAt,
+    acknowledgedAt: confirmationCounts(subject, acknowledgedVersion) ? acknowledgedAt : null,
+    acknowledgedVersion,
+});
+
+/** Whether a person is in a subject's audience. HR can read more than is addressed to them. */
+export const isAddressedTo = ({ employeeId, audienceDeptIds }, person) =>
+    employeeId ? employeeId === person.id : !audienceDeptIds || audienceDeptIds.includes(person.departmentId);
+
+/** When to remind by itself: the morning before the due day, else that morning, and never right after asking. */
+export const reminderInstant = (timeZone, dueDay, now) =>
+    [shiftDay(dueDay, -1), dueDay]
+        .map((day) => instantIn(timeZone, day, REMINDER_TIME))
+        .find((instant) => instant >= later(now, HOUR)) ?? null;

@@ -1,0 +1,1 @@
+export { callTheRoll, savePresence } from './presence.js';

@@ -1,0 +1,32 @@
+import { found } from '../../platform/errors.js';
+import { subjectIsVisible } from '../../platform/subjects.js';
+import { audienceIncludes, audienceOf } from '../people/index.js';
+
+/** The tracked subjects that the viewer may see, by each subject's own rule. */
+export const trackedFor = (ctx, viewer) =>
+    ctx.db
+        .selectFrom('trackedSubjects')
+        .selectAll('trackedSubjects')
+        .where(subjectIsVisible(ctx, viewer, 'trackedSubjects'));
+
+/** One of them, or a 404. */
+export const subjectFor = async (ctx, viewer, subjectType, subjectId) =>
+    found(
+        await trackedFor(ctx, viewer)
+            .where((eb) => eb.and({ subjectType, subjectId }))
+            .executeTakeFirst(),
+        subjectType,
+    );
+
+/** A subject's audience, as the `to` of an event or a notice. */
+export const addresseesOf = ({ employeeId, audienceDeptIds }) =>
+    employeeId ? { employeeIds: [employeeId] } : audienceOf(audienceDeptIds);
+
+/** The same rule from the other side, as two `where` arguments that each have an index: for the viewer alone, and for a group. */
+export const addressedTo = (ctx, viewer) => [
+    (eb) => eb('trackedSubjects.employeeId', '=', viewer.id),
+    (eb) =>
+        eb('trackedSubjects.employeeId', 'is', null).and(
+            audienceIncludes(ctx, 'trackedSubjects.audienceDeptIds', viewer.departmentId)(eb),
+        ),
+];

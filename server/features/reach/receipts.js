@@ -1,0 +1,101 @@
+import { receiptUnder } from '../../../rules/reach.js';
+import { conflict, invalid } from '../../platform/errors.js';
+import { markRead } from '../notifications/index.js';
+import { subjectFor, trackedFor } from './access.js';
+import { tellHr, tellReader } from './events.js';
+
+// Seeing a post says nothing of the comments under it, so their notices stay unread.
+const KINDS_ANSWERED_BY_SEEING = ['announcement', 'document', 'reminder'];
+
+/**
+ * Adds the viewer's `seenAt`, `acknowledgedAt` and `acknowledgedVersion` to a query over `table`.
+ * These are subqueries because a join makes PostgreSQL scan a paged table.
+ */
+export const withReceipt = (table, viewerId) => (query) =>
+    query.select(({ selectFrom }) => {
+        const own = selectFrom('receipts')
+            .whereRef('receipts.subjectId', '=', `${table}.id`)
+            .where('receipts.employeeId', '=', viewerId);
+        const current = own.whereRef('receipts.acknowledgedVersion', '>=', `${table}.ackVersion`);
+        return [
+            own.select('receipts.seenAt').as('seenAt'),
+            own.select('receipts.acknowledgedVersion').as('acknowledgedVersion'),
+            current.select('receipts.acknowledgedAt').as('acknowledgedAt'),
+        ];
+    });
+
+/** Applies `change(receipt)`, which gives the fields to set or nothing, and returns the receipt as its owner reads it. */
+async function amendReceipt(tx, viewer, subject, change) {
+    const { subjectType, subjectId } = subject;
+    const key = { subjectId, employeeId: viewer.id };
+    const before = await tx.db
+        .selectFrom('receipts')
+        .selectAll()
+        .where((eb) => eb.and(key))
+        .executeTakeFirst();
+    const fields = change(before ?? { seenVersion: 0 });
+    const after = { ...key, ...before, ...fields };
+    const receipt = { subjectType, subjectId, ...receiptUnder(subject, after) };
+    if (!fields) return receipt;
+    await tx.db
+        .insertInto('receipts')
+        .values(after)
+        .onConflict((clash) => clash.columns(Object.keys(key)).doUpdateSet(fields))
+        .execute();
+    tellReader(tx, viewer, receipt);
+    tellHr(tx, subject);
+    return receipt;
+}
+
+const seeing = (tx, version, { seenAt = tx.now(), seenVersion }) =>
+    version > seenVersion ? { seenAt, seenVersion: version } : null;
+
+const readNotices = (tx, viewer, subjects) =>
+    subjects.length > 0 &&
+    markRead(tx, viewer, {
+        subjectIds: subjects.map(({ subjectId }) => subjectId),
+        kinds: KINDS_ANSWERED_BY_SEEING,
+    });
+
+/** Records that these `{ id, version? }` were on the viewer's screen. What is gone, or not theirs to see, is passed over. */
+export const recordSeen = (ctx, viewer, sightings) =>
+    ctx.transaction(async (tx) => {
+        await tx.lock(`receipts:${viewer.id}`);
+        const versions = new Map(sightings.map(({ id, version = Infinity }) => [id, version]));
+        const subjects = await trackedFor(tx, viewer)
+            .where('subjectId', 'in', [...versions.keys()])
+            .where('isLive', '=', true)
+            .execute();
+        const shown = ({ subjectId, version }) => Math.min(version, versions.get(subjectId));
+        const receipts = [];
+        for (const subject of subjects) {
+            receipts.push(await amendReceipt(tx, viewer, subject, (old) => seeing(tx, shown(subject), old)));
+        }
+        await readNotices(
+            tx,
+            viewer,
+            subjects.filter((subject) => shown(subject) >= subject.ackVersion),
+        );
+        return receipts;
+    });
+
+function checkConfirmable(subject, version) {
+    if (!subject.requiresAck || !subject.isLive) throw invalid('This does not need confirming.');
+    if (version > subject.version) throw invalid('That version does not exist.');
+    if (version < subject.ackVersion)
+        throw conflict('This has changed. Read the new version and confirm again.', 'version_outdated');
+}
+
+export const acknowledge = (ctx, viewer, subjectType, id, { version }) =>
+    ctx.transaction(async (tx) => {
+        await tx.lock(`receipts:${viewer.id}`);
+        const subject = await subjectFor(tx, viewer, subjectType, id);
+        checkConfirmable(subject, version);
+        await readNotices(tx, viewer, [subject]);
+        const confirmation = { acknowledgedAt: tx.now(), acknowledgedVersion: version };
+        return amendReceipt(tx, viewer, subject, (old) =>
+            version > (old.acknowledgedVersion ?? 0)
+                ? { ...seeing(tx, version, old), ...confirmation }
+                : null,
+        );
+    });

@@ -1,0 +1,69 @@
+import { REASONS } from '../../../rules/reach.js';
+import { mapPage, paginate } from '../../platform/database/paging.js';
+import { countAll } from '../../platform/database/rows.js';
+import { savePresence } from '../live/index.js';
+import { pushDevices } from '../notifications/index.js';
+import { colleagueOf, withColleague } from '../people/index.js';
+import { audienceWithReceipts, lastOnline, readersOf, standingIn } from './standings.js';
+import { recentReminders } from './reminders.js';
+
+const sumOf = (tallies, standings) =>
+    tallies.reduce(
+        (sum, { standing, count }) => sum + (!standings || standings.includes(standing) ? count : 0),
+        0,
+    );
+
+const countsOf = (tallies) => ({
+    audience: sumOf(tallies),
+    seen: sumOf(tallies, ['not_confirmed', 'seen', 'confirmed']),
+    acknowledged: sumOf(tallies, ['confirmed']),
+});
+
+async function byDepartment(ctx, { companyId }, tallies) {
+    const departments = await ctx.db
+        .selectFrom('departments')
+        .select(['id', 'name'])
+        .where('companyId', '=', companyId)
+        .orderBy('sortName')
+        .execute();
+    const groups = new Map(
+        [...departments, { id: null, name: null }].map((one) => [one.id, { ...one, own: [] }]),
+    );
+    tallies.forEach((tally) => groups.get(tally.departmentId)?.own.push(tally));
+    return [...groups.values()]
+        .filter(({ own }) => own.length > 0)
+        .map(({ own, ...department }) => ({ ...department, ...countsOf(own) }));
+}
+
+export async function readReach(ctx, subject) {
+    await savePresence(ctx);
+    const tallies = await audienceWithReceipts(ctx, subject)
+        .select(['employees.departmentId', standingIn(subject).as('standing'), countAll])
+        .groupBy(['employees.departmentId', 'standing'])
+        .execute();
+    return {
+        ...subject,
+        ...countsOf(tallies),
+        sendsMail: Boolean(ctx.mail),
+        missing: Object.fromEntries(REASONS.map((reason) => [reason, sumOf(tallies, [reason])])),
+        departments: await byDepartment(ctx, subject, tallies),
+        reminders: await recentReminders(ctx, subject),
+    };
+}
+
+const personOf = colleagueOf('person');
+
+/** A page of the audience by name, each with where they stand. */
+export async function listReaders(ctx, viewer, subject, { standing, departmentId, ...page }) {
+    await savePresence(ctx);
+    const readers = readersOf(ctx, subject, { standing, departmentId })
+        .$call(withColleague('employees.id', 'person'))
+        .select(['employees.id as personId', 'employees.employeeNumber', 'employees.email'])
+        .select(['seenAt', 'acknowledgedAt', 'acknowledgedVersion'])
+        .select([standingIn(subject).as('standing'), lastOnline.as('onlineAt'), pushDevices]);
+    const by = { 'employees.sortName': 'string', 'employees.id': 'string' };
+    return mapPage(await paginate(readers, page, { by, direction: 'asc' }), (row) => ({
+        ...row,
+        ...personOf(ctx, viewer, row),
+    }));
+}
