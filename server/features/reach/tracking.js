@@ -1,9 +1,12 @@
 import { json } from '../../platform/database/rows.js';
 import { callTheRoll } from '../live/index.js';
 import { addresseesOf } from './access.js';
-import { tellHr } from './events.js';
+import { tellAudience, tellHr } from './events.js';
 import { queueMail } from './mail.js';
 import { lockSubject, planReminder } from './reminders.js';
+
+const AUDIENCE_FIELDS = ['isLive', 'employeeId', 'audienceDeptIds'];
+const SHOWN_FIELDS = [...AUDIENCE_FIELDS, 'title', 'requiresAck', 'ackVersion', 'ackDueDay'];
 
 const differs = (before, after, fields) => fields.some((field) => json(before[field]) !== json(after[field]));
 
@@ -32,12 +35,14 @@ export async function trackReach(tx, { id: subjectId, subjectType, companyId, ti
         .onConflict((clash) => clash.column('subjectId').doUpdateSet(row))
         .execute();
 
-    if (isAsking || differs(before, subject, ['isLive', 'employeeId', 'audienceDeptIds'])) {
+    if (isAsking || differs(before, subject, AUDIENCE_FIELDS)) {
         callTheRoll(tx, companyId, addresseesOf(subject));
         if (subject.requiresAck) await queueMail(tx, { subjectId, round: subject.seq });
     }
     if (isAsking || differs(before, subject, ['isLive', 'requiresAck', 'ackDueDay']))
         await planReminder(tx, subject);
+    if (!before || differs(before, subject, SHOWN_FIELDS))
+        [before, subject].forEach((one) => tellAudience(tx, one));
     tellHr(tx, subject);
 }
 
@@ -51,5 +56,6 @@ export async function stopReach(tx, subjectId) {
         .where('subjectId', '=', subjectId)
         .execute();
     await planReminder(tx, { ...subject, isLive: false });
+    tellAudience(tx, subject);
     tellHr(tx, subject);
 }

@@ -53,3 +53,5 @@ export const readerSchema = picturedColleagueSchema.extend({
 });
 
 export const changeSchema = z.object(subjectFields);
+
+export const nothingSchema = z.object({});

@@ -1,4 +1,5 @@
 import '../../services/inbox.service';
+import '../../services/reach.service';
 import { defineScreens } from '../routeTable';
 
 defineScreens({

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useQueued } from '../../hooks/useQueued';
+import { openSubject } from '../../navigation/subjects';
+import { confirmationSlot, useAttentionInfiniteQuery } from '../../services/reach.service';
+import { colors, space } from '../../theme/tokens';
+import ActionButton from '../common/ActionButton';
+import Icon from '../common/Icon';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import Card from '../ui/Card';
+import IconTile from '../ui/IconTile';
+import Tag from '../ui/Tag';
+import DueTag from './DueTag';
+
+const SHOWN_FOLDED = 3;
+const LOOKS = { post: { icon: 'bullhorn', tone: 'primary' }, document: { icon: 'file-alt', tone: 'info' } };
+
+const MustReadRow = ({ item, isPending }) => (
+    <Touchable onPress={() => openSubject(item)} style={styles.row}>
+        <IconTile size={36} {...LOOKS[item.subjectType]} />
+        <Stack fill gap="xs">
+            <Text variant="strong" numberOfLines={2}>
+                {item.title}
+            </Text>
+            {(isPending || item.ackDueDay) && (
+                <Stack row>
+                    {isPending ? (
+                        <Tag label="Pending" tone="warning" icon="clock" />
+                    ) : (
+                        <DueTag day={item.ackDueDay} />
+                    )}
+                </Stack>
+            )}
+        </Stack>
+        <Icon name="chevron-right" size={13} color="outline" />
+    </Touchable>
+);
+
+/** What the person has yet to confirm, of one type of subject or of all. With nothing due there is no card. */
+function AttentionCard({ subjectType }) {
+    const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = useAttentionInfiniteQuery();
+    const pendingSlots = useQueued('confirmation').map(({ slot }) => slot);
+    const [isOpen, setIsOpen] = useState(false);
+    const items = (data?.pages.flatMap((page) => page.items) ?? []).filter(
+        (item) => !subjectType || item.subjectType === subjectType,
+    );
+    if (items.length === 0) return null;
+
+    const shown = isOpen ? items : items.slice(0, SHOWN_FOLDED);
+    const showMore = () => (shown.length < items.length ? setIsOpen(true) : fetchNextPage());
+    return (
+        <Card flush edge="warning" role="region" aria-label="Needs your attention">
+            <Stack row gap="sm" style={styles.heading}>
+                <Icon name="exclamation-circle" color="warning" />
+                <Stack fill>
+                    <Text variant="subtitle" role="heading" aria-level={2}>
+                        Needs your attention
+                    </Text>
+                </Stack>
+                <Tag tone="warning" label={`${items.length}${hasNextPage ? '+' : ''} to confirm`} />
+            </Stack>
+            {shown.map((item) => (
+                <MustReadRow
+                    key={item.subjectId}
+                    item={item}
+                    isPending={pendingSlots.includes(confirmationSlot(item.subjectId))}
+                />
+            ))}
+            {(shown.length < items.length || hasNextPage) && (
+                <ActionButton
+                    small
+                    kind="plain"
+                    title="Show more"
+                    busy={isFetchingNextPage}
+                    onPress={showMore}
+                />
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { paddingHorizontal: space.lg, paddingVertical: space.md },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.md,
+        borderTopWidth: 1,
+        borderTopColor: colors.divider,
+    },
+});
+
+export default AttentionCard;

@@ -1,0 +1,46 @@
+import { useDispatch } from 'react-redux';
+import { isAddressedTo, needsConfirming } from '../../../../rules/reach';
+import { useQueued } from '../../hooks/useQueued';
+import { useSession } from '../../hooks/useSession';
+import { confirmationSlot, queueConfirmation } from '../../services/reach.service';
+import { momentLabel } from '../../utils/dates';
+import { report } from '../../utils/toast';
+import ActionButton from '../common/ActionButton';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Strip from '../ui/Strip';
+import DueTag from './DueTag';
+
+/** The one tap that confirms a must-read, and what became of it. */
+function ConfirmBar({ subjectType, subject }) {
+    const dispatch = useDispatch();
+    const { employee } = useSession();
+    const queued = useQueued('confirmation').find(({ slot }) => slot === confirmationSlot(subject.id));
+    if (!subject.requiresAck || !isAddressedTo(subject, employee)) return null;
+    if (!needsConfirming(subject))
+        return <Strip tone="success" text={`You confirmed this on ${momentLabel(subject.acknowledgedAt)}`} />;
+    if (queued && !queued.error && queued.body.version >= subject.ackVersion)
+        return <Strip tone="warning" icon="clock" text="Pending: your confirmation is on its way." />;
+
+    const request = subject.acknowledgedVersion
+        ? 'This has changed. Please confirm again.'
+        : 'HR asks you to confirm.';
+    return (
+        <Stack gap="sm">
+            <Stack row wrap gap="sm">
+                <Text variant="strong" color="label">
+                    {request}
+                </Text>
+                <DueTag day={subject.ackDueDay} />
+            </Stack>
+            <ActionButton
+                small
+                icon="check"
+                title="I have read this"
+                onPress={() => report(dispatch(queueConfirmation(subjectType, subject)))}
+            />
+        </Stack>
+    );
+}
+
+export default ConfirmBar;

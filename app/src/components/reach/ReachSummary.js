@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, tones } from '../../theme/tokens';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+
+const figure = (count) => count.toLocaleString('en-US');
+
+/** One bar and one line: how much of an audience has seen, and within that confirmed. */
+function ReachSummary({ counts: { audience, seen, acknowledged }, requiresAck }) {
+    const fill = (count, tone) => [
+        styles.fill,
+        { width: `${(100 * count) / (audience || 1)}%`, backgroundColor: tones[tone].accent },
+    ];
+    const confirmed = requiresAck ? ` · ${figure(acknowledged)} confirmed` : '';
+    return (
+        <Stack gap="xs">
+            <View aria-hidden style={styles.track}>
+                <View style={fill(seen, 'primary')} />
+                {requiresAck && <View style={fill(acknowledged, 'success')} />}
+            </View>
+            <Text variant="caption" color="secondary">
+                {audience === 0
+                    ? 'No one is in the audience'
+                    : `${figure(seen)} of ${figure(audience)} seen${confirmed}`}
+            </Text>
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    track: { height: 8, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.border },
+    fill: { position: 'absolute', height: '100%', borderRadius: radius.round },
+});
+
+export default ReachSummary;
