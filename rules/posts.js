@@ -51,7 +51,3 @@ export const isReleased = ({ state }) => state !== 'draft' && state !== 'schedul
 /** Authors change their own posts; any of HR changes an announcement. */
 export const mayChangePost = (person, post) =>
     post.isAnnouncement ? isStaff(person) : post.authorId === person.id;
-
-/** HR sees every announcement, but is asked to read only those meant for their own department. */
-export const isMeantFor = (person, { audienceDeptIds }) =>
-    !audienceDeptIds || audienceDeptIds.includes(person.departmentId);

@@ -32,7 +32,6 @@ export async function up({ db, dialect, table, index }) {
     await partial('flowing', ['companyId', 'seq'], sql`state = 'visible' and "pinOrder" is null`);
     await partial('pinned', ['companyId', 'pinOrder'], sql`"pinOrder" is not null`);
     await partial('announcements', ['companyId', 'state', 'seq'], sql`"isAnnouncement" = true`);
-    await partial('mustReads', ['companyId', 'state', 'seq'], sql`"requiresAck" = true`);
     await dialect.createWordIndex(db, 'postWords');
 
     await table(

@@ -6,7 +6,7 @@ import { commentView, postView, sharedCommentSchema, sharedPostSchema } from './
 
 const idSchema = z.object({ id: z.string() });
 const commentRemovalSchema = idSchema.extend({ postId: z.string() });
-const ownReactionSchema = idSchema.extend({ myReaction: z.string().nullable() });
+const ownReactionSchema = sharedPostSchema.extend({ myReaction: z.string().nullable() });
 
 const onFeed = (tx, { companyId }, event) => emit(tx, { companyId, channel: 'feed', ...event });
 
@@ -30,13 +30,13 @@ export function tellReaders(tx, post, before) {
 export const tellStaff = (tx, post) =>
     onFeed(tx, post, { to: { staff: true }, type: 'announcement.changed', schema: idSchema, data: post });
 
-/** A person's other devices learn of their own reaction. */
+/** A person's own devices get the new counts together with their own reaction. */
 export const tellReactor = (tx, viewer, post) =>
     onFeed(tx, post, {
         to: { employeeIds: [viewer.id] },
         type: 'post.reacted',
         schema: ownReactionSchema,
-        data: post,
+        data: postView(tx, null, post),
     });
 
 /** Tells those who have a post open what became of a comment. `type` is used while it is visible. */

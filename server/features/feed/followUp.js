@@ -2,11 +2,12 @@ import { isReleased } from '../../../rules/posts.js';
 import { excerpt } from '../../../rules/text.js';
 import { notify, withdrawNotices } from '../notifications/index.js';
 import { audienceOf } from '../people/index.js';
+import { trackReach } from '../reach/index.js';
 import { postWords } from './queries.js';
-import { isPdf } from './views.js';
+import { attachmentsOf } from './views.js';
 
-const searchedText = ({ title, text, files }) =>
-    [title, text, ...(files ?? []).filter(isPdf).map(({ name }) => name)].join(' ');
+const searchedText = (post) =>
+    [post.title, post.text, ...attachmentsOf(post).map(({ name }) => name)].join(' ');
 
 // A timer that is no longer wanted finds nothing to do, so none is cancelled.
 async function setTimers(tx, { id, companyId, state, publishAt, pinnedUntil }) {
@@ -26,7 +27,11 @@ const noticeOf = (post) => ({
     body: excerpt(post.text),
 });
 
+export const followReach = (tx, post) =>
+    trackReach(tx, { ...post, subjectType: 'post', title: post.title ?? excerpt(post.text, 60) });
+
 async function tellAudience(tx, post, before) {
+    await followReach(tx, post);
     const asksAnew =
         before && post.requiresAck && (!before.requiresAck || post.ackVersion > before.ackVersion);
     if (asksAnew) await withdrawNotices(tx, post.companyId, [post.id]);

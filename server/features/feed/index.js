@@ -1,6 +1,15 @@
-export { isLive } from './access.js';
 export { lockComment, saveComment } from './comments.js';
-export { isAnnouncement, pageOfPosts, postRow, postsFor } from './queries.js';
+export { tellStaff } from './events.js';
+export { isAnnouncement, postRow, postsFor } from './queries.js';
 export { BLANK_POST, lockPost, savePost } from './store.js';
-export { authorOf, commentView, commentViewSchema, mediaOf, postSchema, postView } from './views.js';
+export {
+    attachmentsOf,
+    authorOf,
+    commentView,
+    commentViewSchema,
+    mediaOf,
+    postSchema,
+    postView,
+    sharedPostSchema,
+} from './views.js';
 export { restorePost, withdrawPost } from './write.js';

@@ -5,12 +5,11 @@ import { prepared } from '../../platform/database/prepared.js';
 import { wordIndex } from '../../platform/database/search.js';
 import { found } from '../../platform/errors.js';
 import { withColleague } from '../people/index.js';
+import { withReceipt } from '../reach/index.js';
 import { isLive, postVisibleTo } from './access.js';
 import { postView } from './views.js';
 
 export const postWords = wordIndex('postWords');
-
-const BY_SEQ = { by: { 'posts.seq': 'number' } };
 
 /** The posts that a viewer may see, as rows for `postView`. */
 export const postsFor = (ctx, viewer) =>
@@ -26,6 +25,7 @@ export const postsFor = (ctx, viewer) =>
                 .where('reactions.employeeId', '=', viewer.id)
                 .as('myReaction'),
         )
+        .$call(withReceipt('posts', viewer.id))
         .where(postVisibleTo(ctx, viewer));
 
 export const isAnnouncement = sql`posts."isAnnouncement" = true`;
@@ -56,10 +56,6 @@ export const findPostRow = async (ctx, viewer, id) => (await rowsById(ctx, viewe
 export const postRow = async (ctx, viewer, id) => found(await findPostRow(ctx, viewer, id), 'post');
 
 export const readPost = async (ctx, viewer, id) => postView(ctx, viewer, await postRow(ctx, viewer, id));
-
-/** One page of a query built on `postsFor`, newest first. */
-export const pageOfPosts = async (ctx, viewer, posts, page, order = BY_SEQ) =>
-    mapPage(await paginate(posts, page, order), (row) => postView(ctx, viewer, row));
 
 const flowing = (posts, $) =>
     posts
@@ -92,8 +88,8 @@ async function searchFeed(ctx, viewer, { q, filter, ...page }) {
         .where(isLive)
         .$if(filter === 'announcements', (all) => all.where(isAnnouncement));
     const matches = postWords.filter(ctx, posts, 'posts.seq', q);
-    const order = { by: { [postWords.order]: 'number' } };
-    return { pinned: [], ...(await pageOfPosts(ctx, viewer, matches, page, order)) };
+    const rows = await paginate(matches, page, { by: { [postWords.order]: 'number' } });
+    return { pinned: [], ...mapPage(rows, (row) => postView(ctx, viewer, row)) };
 }
 
 export async function readFeed(ctx, viewer, query) {

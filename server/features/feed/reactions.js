@@ -28,8 +28,10 @@ export const setReaction = (ctx, viewer, postId, kind) =>
                 .execute();
             counts[`${kind}Count`] = before[`${kind}Count`] + 1;
         }
-        const post = { ...(await savePost(tx, before, counts)), myReaction: kind };
+        const post = { ...before, ...counts, revision: before.revision + 1, myReaction: kind };
+        // Told first, or the reactor's screen would for a moment count their reaction twice.
         tellReactor(tx, viewer, post);
+        await savePost(tx, before, counts);
         return postView(tx, viewer, post);
     });
 

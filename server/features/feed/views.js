@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { REACTION_KINDS } from '../../../rules/posts.js';
 import { signLink } from '../files/index.js';
 import { colleagueOf, colleagueSchema, picturedColleagueSchema } from '../people/index.js';
+import { receiptFields } from '../reach/index.js';
 
 const nullableText = z.string().nullable();
 
@@ -50,9 +51,7 @@ export const postSchema = sharedPostSchema.extend({
     author: picturedColleagueSchema,
     media: z.array(mediaSchema.extend({ thumbUrl: nullableText })),
     myReaction: nullableText,
-    seenAt: nullableText,
-    acknowledgedAt: nullableText,
-    acknowledgedVersion: z.int().nullable(),
+    ...receiptFields,
 });
 
 export const sharedCommentSchema = z.object({
@@ -88,6 +87,8 @@ const mediaView = (ctx, viewer, { fileId, kind, width, height, durationSec }) =>
 export const mediaOf = (ctx, viewer, { files }) =>
     files?.filter((file) => !isPdf(file)).map((file) => mediaView(ctx, viewer, file)) ?? NONE;
 
+export const attachmentsOf = ({ files }) => files?.filter(isPdf) ?? NONE;
+
 /** A row of `postsFor` as the API shows it. With no viewer it has no links. */
 export const postView = (ctx, viewer, row) => ({
     id: row.id,
@@ -101,7 +102,7 @@ export const postView = (ctx, viewer, row) => ({
     title: row.title,
     text: row.text,
     media: mediaOf(ctx, viewer, row),
-    attachments: row.files?.filter(isPdf) ?? NONE,
+    attachments: attachmentsOf(row),
     isAnnouncement: row.isAnnouncement,
     audienceDeptIds: row.audienceDeptIds,
     pinned: row.pinOrder !== null,
@@ -119,9 +120,9 @@ export const postView = (ctx, viewer, row) => ({
     createdAt: row.createdAt,
     editedAt: row.editedAt,
     myReaction: row.myReaction,
-    seenAt: row.seenAt ?? null,
-    acknowledgedAt: row.acknowledgedAt ?? null,
-    acknowledgedVersion: row.acknowledgedVersion ?? null,
+    seenAt: row.seenAt,
+    acknowledgedAt: row.acknowledgedAt,
+    acknowledgedVersion: row.acknowledgedVersion,
 });
 
 export const commentView = (ctx, viewer, row) => ({ ...row, author: authorOf(ctx, viewer, row) });

@@ -4,8 +4,9 @@ import { json } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
 import { deleteFilesOf } from '../files/index.js';
 import { withdrawNotices } from '../notifications/index.js';
+import { stopReach } from '../reach/index.js';
 import { tellReaders, tellStaff } from './events.js';
-import { followUp } from './followUp.js';
+import { followReach, followUp } from './followUp.js';
 import { planPost } from './plan.js';
 import { postRow, postWords } from './queries.js';
 import { goingOut } from './release.js';
@@ -71,10 +72,14 @@ export const changePost = (ctx, viewer, id, { askAgain = true, ...fields }) =>
 export async function withdrawPost(tx, post, columns) {
     const comments = await tx.db.selectFrom('comments').select('id').where('postId', '=', post.id).execute();
     await withdrawNotices(tx, post.companyId, [post.id, ...comments.map(({ id }) => id)]);
+    await stopReach(tx, post.id);
     return savePost(tx, post, columns);
 }
 
-export const restorePost = (tx, post) => savePost(tx, post, { state: 'visible' });
+export async function restorePost(tx, post) {
+    if (post.isAnnouncement) await followReach(tx, post);
+    return savePost(tx, post, { state: 'visible' });
+}
 
 export const deletePost = (ctx, viewer, id) =>
     ctx.transaction(async (tx) => {

@@ -1,0 +1,81 @@
+import { receiptUnder } from './reach.js';
+
+/*
+ * How live events change the pages of a feed or a thread that a client holds, so that they stay what a
+ * fresh fetch would give. Each function changes its first argument in place, touches only the item that
+ * the event is about, and is safe to repeat.
+ */
+
+/** A fetched page of a newest-first list as it is held. Items from `floor` up belong to it or an earlier page. */
+export const heldPage = (page) => ({ ...page, floor: page.nextCursor ? page.items.at(-1).seq : 0 });
+
+const listsOf = (pages) => pages.flatMap(({ pinned = [], items }) => [pinned, items]);
+
+export const heldItems = (pages) => listsOf(pages).flat();
+
+export const findHeld = (pages, id) => heldItems(pages).find((item) => item.id === id);
+
+export function removeHeld(pages, id) {
+    for (const list of listsOf(pages)) {
+        const at = list.findIndex((item) => item.id === id);
+        if (at >= 0) list.splice(at, 1);
+    }
+}
+
+/** The list that a fresh fetch would have an item in, or undefined if paging has yet to reach it. */
+const homeOf = (pages, item) =>
+    item.pinned ? pages[0].pinned : pages.find(({ floor }) => floor <= item.seq)?.items;
+
+const rankOf = ({ pinOrder, seq }) => pinOrder ?? seq;
+
+/** Puts a post or a comment in its place. */
+export function placeHeld(pages, item) {
+    removeHeld(pages, item.id);
+    const list = homeOf(pages, item) ?? [];
+    const at = list.findIndex((other) => rankOf(other) < rankOf(item));
+    list.splice(at < 0 ? list.length : at, 0, item);
+}
+
+/** Brings a held post up to date. It keeps the viewer's own fields, and ignores news older than it is. */
+export function updatePost(held, post) {
+    if (post.revision >= held.revision) Object.assign(held, post, receiptUnder(post, held));
+}
+
+export const applyReceipt = (held, receipt) => Object.assign(held, receiptUnder(held, receipt));
+
+/** Shows a colleague's new name, department or photo on what they wrote. */
+export function updateAuthor(items, colleague) {
+    for (const item of items) if (item.authorId === colleague.id) item.author = colleague;
+}
+
+/**
+ * Takes a post that `isNew` or has changed into a feed with a `filter` or a search `q`. Returns whether the
+ * feed must be fetched again: an event cannot say how the viewer reacted to an older post that comes into view.
+ */
+function takePost(pages, post, { isNew, filter, q } = {}) {
+    const held = findHeld(pages, post.id);
+    if (held) {
+        const rank = rankOf(held);
+        updatePost(held, post);
+        if (!q && rankOf(held) !== rank) placeHeld(pages, held);
+        return false;
+    }
+    const belongs = !q && post.state === 'visible' && (filter !== 'announcements' || post.isAnnouncement);
+    if (!belongs || !homeOf(pages, post)) return false;
+    if (isNew) placeHeld(pages, { myReaction: null, ...receiptUnder(post), ...post });
+    return !isNew;
+}
+
+/** What each event means to a feed, as `(pages, data, view) => mustFetch`. */
+export const FEED_EVENTS = {
+    'post.created': (pages, post, view) => takePost(pages, post, { ...view, isNew: true }),
+    'post.updated': takePost,
+    'post.reacted': takePost,
+    'post.removed': (pages, { id }) => removeHeld(pages, id),
+    'colleague.updated': (pages, colleague) => updateAuthor(heldItems(pages), colleague),
+    'colleagues.changed': () => true,
+    'receipt.updated': (pages, receipt) => {
+        const held = findHeld(pages, receipt.subjectId);
+        if (held) applyReceipt(held, receipt);
+    },
+};
