@@ -11,21 +11,23 @@ export const MAX_UPLOAD_BYTES = {
 
 export const FILE_PURPOSES = Object.keys(MAX_UPLOAD_BYTES);
 export const LINK_SECONDS = 300;
-const MAX_NAME_LENGTH = 200;
+// File systems allow 255 bytes, and a copy needs room for its suffix.
+const MAX_NAME_BYTES = 200;
 
 export const tooLargeMessage = (purpose) =>
     `This file is larger than the limit of ${MAX_UPLOAD_BYTES[purpose] / MEGABYTE} MB.`;
 
-/** A name in any script that every file system and archive takes as one plain file. */
-export const safeFileName = (name) => {
-    const characters = [
-        ...name
-            .normalize('NFC')
-            .replace(/[\p{Cc}\p{Surrogate}\u202a-\u202e\u2066-\u2069/\\:*?"<>|]+/gu, ' ')
-            .replace(/\s+/g, ' ')
-            .replace(/^[. ]+|[. ]$/g, ''),
-    ];
-    // The middle goes, so that the extension stays.
-    characters.splice(MAX_NAME_LENGTH - 20, Math.max(0, characters.length - MAX_NAME_LENGTH));
-    return characters.join('') || 'file';
-};
+const utf8Length = (text) => encodeURIComponent(text).replace(/%../g, '.').length;
+
+/** A name in any script that every file system and archive takes as one plain file. A long one keeps its extension. */
+export function safeFileName(name) {
+    const plain = name
+        .replace(/[\p{Cc}\p{Surrogate}\u202a-\u202e\u2066-\u2069/\\:*?"<>|]+/gu, ' ')
+        .normalize('NFC')
+        .replace(/\s+/g, ' ');
+    const [extension] = /\.\w{1,8}$/.exec(plain) ?? [''];
+    const stem = [...plain.slice(0, plain.length - extension.length)].slice(0, MAX_NAME_BYTES);
+    while (utf8Length(stem.join('') + extension) > MAX_NAME_BYTES) stem.pop();
+    const trimmed = stem.join('').replace(/^[. ]+|[. ]+$/g, '');
+    return (trimmed || 'file') + extension;
+}

@@ -1,4 +1,6 @@
 import { DAY, later } from '../../../rules/days.js';
+import { safeFileName } from '../../../rules/files.js';
+import { prepared } from '../../platform/database/prepared.js';
 import { inChunks } from '../../platform/database/rows.js';
 import { invalid } from '../../platform/errors.js';
 import { keysOf } from './save.js';
@@ -37,6 +39,21 @@ export async function claimFiles(tx, viewer, ids, { purposes, subjectType, subje
     const byId = new Map(files.map((file) => [file.id, file]));
     return ids.map((id) => byId.get(id));
 }
+
+const moveRow = prepared(({ db }, $) =>
+    db
+        .updateTable('files')
+        .set((eb) => ({
+            subjectType: $.subjectType,
+            subjectId: $.subjectId,
+            name: eb.fn.coalesce(eb.val($.name), 'name'),
+        }))
+        .where('id', '=', $.id),
+);
+
+/** Ties a file that was already claimed to another subject, and perhaps renames it. */
+export const moveFile = (tx, id, { name, ...subject }) =>
+    moveRow(tx, { ...subject, id, name: name ? safeFileName(name) : null });
 
 async function deleteWhere(tx, which) {
     const files = await tx.db.deleteFrom('files').where(which).returning('variants').execute();

@@ -1,13 +1,18 @@
+import { stat } from 'node:fs/promises';
 import { PHOTO_MAX_SIDE } from '../../../rules/media.js';
+import { invalid } from '../../platform/errors.js';
 
+const pdfWorker = new URL('../../platform/pdf/text.worker.js', import.meta.url);
 const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);
 const withExtension = (name, extension) => name.replace(/(\.\w{2,5})?$/, extension);
+const sourceAt = async (path) => ({ path, size: (await stat(path)).size });
 
 async function image(ctx, { path, name, purpose }, newPath) {
     const paths = { full: newPath(), thumb: newPath() };
     const sides = { full: PHOTO_MAX_SIDE, thumb: purpose === 'photo' ? 288 : 800 };
     const facts = await ctx.workers.run(worker('image'), 'convertImage', { path, paths, sides });
-    return { paths, facts, mime: 'image/jpeg', name: withExtension(name, '.jpg') };
+    const sources = { full: await sourceAt(paths.full), thumb: await sourceAt(paths.thumb) };
+    return { sources, facts, mime: 'image/jpeg', name: withExtension(name, '.jpg') };
 }
 
 async function video(ctx, { path, name }, newPath) {
@@ -16,11 +21,31 @@ async function video(ctx, { path, name }, newPath) {
         path,
         paths,
     });
-    return { paths, facts, mime, name: withExtension(name, extension) };
+    return {
+        sources: { full: await sourceAt(paths.full) },
+        facts,
+        mime,
+        name: withExtension(name, extension),
+    };
 }
 
-const CONVERTERS = { image, video };
+/** A PDF is kept as it is. Some whole ones have padding after their end mark, so one without it is opened to be sure. */
+async function pdf(ctx, { path, tail }) {
+    if (tail.includes('%%EOF')) return;
+    const { state } = await ctx.workers.run(pdfWorker, 'pageTexts', { path, mostPages: 1 });
+    if (state === 'damaged') throw invalid('This PDF is cut short or damaged. Export it again.');
+}
 
-/** What is stored of an upload: `{ paths, facts, mime, name }`, with a path for each variant. */
-export const convert = (ctx, upload, newPath) =>
-    CONVERTERS[upload.kind]?.(ctx, upload, newPath) ?? { ...upload, paths: { full: upload.path }, facts: {} };
+const CONVERTERS = { image, video, pdf };
+
+/** The upload as it is stored, with its `facts` and the `sources` of its variants. */
+export async function convert(ctx, upload, newPath) {
+    const { kind, path, size } = upload;
+    const converted = await CONVERTERS[kind]?.(ctx, upload, newPath);
+    return {
+        ...upload,
+        sources: { full: { path, size } },
+        ...converted,
+        facts: { kind, ...converted?.facts },
+    };
+}

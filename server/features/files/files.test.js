@@ -72,3 +72,27 @@ test('an upload can be repeated, and is swept if nothing claims it', async () =>
         [],
     );
 });
+
+test('a PDF that is cut short is refused, and a whole one with padding is not', async () => {
+    await assert.rejects(admin.upload('document', 'cut.pdf', pdf.subarray(0, 200)), {
+        status: 400,
+        message: /cut short/,
+    });
+    const padded = Buffer.concat([pdf, Buffer.alloc(20_000)]);
+    assert.equal((await admin.upload('document', 'padded.pdf', padded)).size, padded.length);
+});
+
+test('asking which files are readable names only the caller’s', async () => {
+    const [{ id }, colleague] = [await admin.upload('document', 'a.pdf', pdf), await hire()];
+    const body = { fileIds: [id, randomUUID()] };
+    assert.deepEqual(await admin.post('/files/readable', body), { fileIds: [id] });
+    assert.deepEqual(await colleague.post('/files/readable', body), { fileIds: [] });
+});
+
+test('an upload that is not a form with a purpose and a file is told what it lacks', async () => {
+    const form = new FormData();
+    form.append('purpose', 'document');
+    await assert.rejects(admin.post('/files', form), { status: 400, message: 'The upload has no file.' });
+    await assert.rejects(admin.post('/files', {}), { status: 415 });
+    await assert.rejects(admin.upload('other', 'a.pdf', pdf), { status: 400, message: /purpose/ });
+});

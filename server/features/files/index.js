@@ -1,3 +1,3 @@
-export { claimFiles, deleteFiles, deleteFilesOf, ownUpload } from './claims.js';
+export { claimFiles, deleteFiles, deleteFilesOf, moveFile, ownUpload } from './claims.js';
 export { signLink } from './links.js';
-export { saveFile } from './save.js';
+export { storeFiles } from './save.js';

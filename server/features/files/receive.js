@@ -1,13 +1,14 @@
-import { createWriteStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
-import { FILE_PURPOSES, MAX_UPLOAD_BYTES, tooLargeMessage } from '../../../rules/files.js';
-import { invalid, tooLarge, wrongType } from '../../platform/errors.js';
+import { FILE_PURPOSES } from '../../../rules/files.js';
+import { invalid, wrongType } from '../../platform/errors.js';
 import { parseInput } from '../../platform/http/schemas.js';
 import { wrongRole } from '../sessions/index.js';
 import { mayUpload } from './access.js';
-import { saveFile } from './save.js';
+import { convert } from './convert.js';
+import { identify } from './kinds.js';
+import { saveUpload } from './save.js';
+import { spool } from './spool.js';
 
 export const uploadFields = z.object({
     id: idField.optional(),
@@ -19,22 +20,12 @@ export const uploadFields = z.object({
 
 const LIMITS = { files: 1, fields: 8, fieldSize: 2048, fileSize: Infinity };
 
-const atMostFor = (purpose) =>
-    async function* (chunks) {
-        let size = 0;
-        for await (const chunk of chunks) {
-            size += chunk.length;
-            if (size > MAX_UPLOAD_BYTES[purpose]) throw tooLarge(tooLargeMessage(purpose));
-            yield chunk;
-        }
-    };
-
 // Errors of our own disk have a `syscall`; any other comes from the body or the connection.
 const brokenUpload = (error) => {
     throw error.status || error.syscall ? error : invalid('The upload did not arrive whole. Send it again.');
 };
 
-/** Streams a multipart upload to disk and saves it. */
+/** Streams a multipart upload to disk, checks it by its bytes, and saves it. */
 export async function receiveUpload(ctx, viewer, request) {
     if (!request.isMultipart()) throw wrongType('Send the file as multipart/form-data.');
     const part = await request.file({ limits: LIMITS }).catch(brokenUpload);
@@ -45,9 +36,9 @@ export async function receiveUpload(ctx, viewer, request) {
 
     return ctx.scratch.use(async (newPath) => {
         const path = newPath();
-        await pipeline(part.file, atMostFor(purpose), createWriteStream(path, { mode: 0o600 })).catch(
-            brokenUpload,
-        );
-        return saveFile(ctx, viewer, { id, purpose, name: name || part.filename || '', path });
+        const bytes = await spool(part.file, path, purpose).catch(brokenUpload);
+        const type = await identify(bytes.head, purpose);
+        const upload = { ...bytes, ...type, id, purpose, path, name: name || part.filename || 'file' };
+        return saveUpload(ctx, viewer, await convert(ctx, upload, newPath));
     });
 }

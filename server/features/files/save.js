@@ -1,73 +1,83 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { DAY, later } from '../../../rules/days.js';
 import { safeFileName } from '../../../rules/files.js';
 import { createOnce } from '../../platform/database/createOnce.js';
-import { json } from '../../platform/database/rows.js';
-import { convert } from './convert.js';
-import { identify } from './kinds.js';
+import { inChunks, json } from '../../platform/database/rows.js';
 import { fileById } from './queries.js';
 
-async function fingerprint(path) {
-    const hash = createHash('sha256');
-    let head;
-    let size = 0;
-    for await (const chunk of createReadStream(path)) {
-        head ??= chunk;
-        size += chunk.length;
-        hash.update(chunk);
-    }
-    return { head: head ?? Buffer.alloc(0), size, sha256: hash.digest('hex') };
-}
+const PUTS_AT_ONCE = 16;
 
 export const keysOf = (variants) => Object.values(variants).map(({ key }) => key);
 
-/**
- * Checks a scratch file by its bytes, converts it, makes it durable, and only then writes its row.
- * The file belongs to its uploader until a subject claims it.
- */
-export function saveFile(ctx, viewer, { id, purpose, name, path }) {
-    return ctx.scratch.use(async (newPath) => {
-        const { head, size, sha256 } = await fingerprint(path);
-        const type = await identify(head, purpose);
-        const stored = await convert(ctx, { ...type, purpose, path, name: safeFileName(name) }, newPath);
+/** The row of a file whose `sources` give each variant's scratch `{ path, size }`. */
+const rowOf = (ctx, viewer, { purpose, name, mime, sha256, facts, sources }) => ({
+    id: randomUUID(),
+    companyId: viewer.companyId,
+    uploaderId: viewer.id,
+    purpose,
+    name: safeFileName(name),
+    mime,
+    sha256,
+    facts,
+    variants: Object.fromEntries(
+        Object.entries(sources).map(([variant, { size }]) => [variant, { key: randomUUID(), size }]),
+    ),
+    subjectType: null,
+    subjectId: null,
+    createdAt: ctx.now(),
+});
 
-        const variants = {};
-        let isNamed = false;
-        try {
-            for (const [variant, source] of Object.entries(stored.paths)) {
-                variants[variant] = {
-                    key: randomUUID(),
-                    size: source === path ? size : (await stat(source)).size,
-                };
-                await ctx.store.put(variants[variant].key, source);
-            }
-            const file = await ctx.transaction(async (tx) => {
-                const owner = { uploaderId: viewer.id, sha256 };
-                const fileId = await createOnce(tx, { table: 'files', id, owner }, (newId) =>
-                    tx.db
-                        .insertInto('files')
-                        .values({
-                            ...owner,
-                            id: newId,
-                            companyId: viewer.companyId,
-                            purpose,
-                            name: stored.name,
-                            mime: stored.mime,
-                            variants: json(variants),
-                            facts: json({ kind: type.kind, ...stored.facts }),
-                            createdAt: tx.now(),
-                        })
-                        .execute(),
-                );
-                const row = await fileById(tx, viewer, fileId);
-                // From here the row may commit even if the reply is lost, so its bytes must stay.
-                isNamed = row.variants.full.key === variants.full.key;
-                return row;
-            });
-            return file;
-        } finally {
-            if (!isNamed) await Promise.all(keysOf(variants).map(ctx.store.remove));
-        }
+/**
+ * Makes the files' bytes durable, and only then calls `name(tx, rows, insert)`. A job to erase the bytes is
+ * set beforehand and cancelled by `insert`, so that a crash or a failure leaves nothing behind for long.
+ */
+async function storeThenName(ctx, viewer, files, name) {
+    const rows = files.map((file) => rowOf(ctx, viewer, file));
+    const keys = rows.flatMap(({ variants }) => keysOf(variants));
+    const paths = files.flatMap(({ sources }) => Object.values(sources).map(({ path }) => path));
+    await ctx.transaction((tx) =>
+        tx.enqueue('files.erase', { keys }, { key: keys[0], runAt: later(tx.now(), DAY) }),
+    );
+    for (const indexes of inChunks([...keys.keys()], PUTS_AT_ONCE)) {
+        await Promise.all(indexes.map((index) => ctx.store.put(keys[index], paths[index])));
+    }
+    return ctx.transaction((tx) =>
+        name(tx, rows, async (named) => {
+            const stored = named.map((row) => ({
+                ...row,
+                variants: json(row.variants),
+                facts: json(row.facts),
+            }));
+            await tx.db.insertInto('files').values(stored).execute();
+            await tx.cancelJob(keys[0]);
+        }),
+    );
+}
+
+/** Stores a checked upload. It belongs to its uploader until a subject claims it. */
+export const saveUpload = (ctx, viewer, { id, ...file }) =>
+    storeThenName(ctx, viewer, [file], async (tx, [row], insert) => {
+        const owner = { uploaderId: viewer.id, sha256: file.sha256 };
+        const fileId = await createOnce(tx, { table: 'files', id, owner }, (newId) =>
+            insert([{ ...row, id: newId }]),
+        );
+        return fileById(tx, viewer, fileId);
     });
+
+/** Stores scratch PDFs of `{ name, path, size, sha256 }` as the viewer's uploads. Returns their rows in order. */
+export async function storeFiles(ctx, viewer, pdfs) {
+    const saved = [];
+    for (const chunk of inChunks(pdfs, 200)) {
+        const files = chunk.map(({ path, size, ...pdf }) => ({
+            ...pdf,
+            purpose: 'document',
+            mime: 'application/pdf',
+            facts: { kind: 'pdf' },
+            sources: { full: { path, size } },
+        }));
+        await storeThenName(ctx, viewer, files, (tx, rows, insert) =>
+            insert(rows).then(() => saved.push(...rows)),
+        );
+    }
+    return saved;
 }
