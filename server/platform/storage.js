@@ -14,6 +14,16 @@ export async function openDatabase(settings, log) {
     return openSqlite(settings.memory ? ':memory:' : sqlitePathOf(settings));
 }
 
+/** Runs `work` on a database that is opening, and closes it afterwards. */
+export async function withDatabase(opening, work) {
+    const database = await opening;
+    try {
+        return await work(database);
+    } finally {
+        await database.close();
+    }
+}
+
 /** The data folder's `scratch` space, and the `store` that the settings name. */
 export async function openFiles({ data, s3 }) {
     await mkdir(join(data, 'scratch'), { recursive: true, mode: 0o700 }).catch(({ code }) => {

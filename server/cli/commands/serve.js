@@ -1,6 +1,7 @@
 import { Option } from 'commander';
-import { SetupError, readSettings } from '../../platform/settings.js';
+import { SetupError, readSettings, settingsWarnings } from '../../platform/settings.js';
 import { dataOption } from '../options.js';
+import { closeOnSignals } from '../shutdown.js';
 
 async function listen(app, { host, port }) {
     try {
@@ -22,7 +23,8 @@ async function serve(flags) {
     const demo = flags.demo && (await (await import('../../demo/build.js')).buildDemo(settings));
     const app = demo ? demo.app : await buildApp(settings);
     const address = await listen(app, settings);
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => app.close());
+    closeOnSignals(app);
+    for (const warning of settingsWarnings(settings)) app.log.warn(warning);
 
     const home = `${settings.publicUrl ?? address}/app/`;
     const token = await setupToken(app.ctx);

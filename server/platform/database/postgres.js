@@ -43,6 +43,22 @@ const dialect = {
     wordsMatch: (table, words) =>
         sql`${sql.table(table)}.words @@ ${words.map((word) => `${word}:*`).join(' & ')}::tsquery`,
     isDuplicate: (error) => error.code === '23505',
+    readCounter: async (db) => (await sql`select last_value from counter`.execute(db)).rows[0].last_value,
+    deferReferences: (db) => sql`set constraints all deferred`.execute(db),
+    async finishCopy(db, seq) {
+        await sql`select setval('counter', ${Math.max(seq, 1)})`.execute(db);
+        // Without statistics, the first queries would scan whole tables.
+        await sql`analyze`.execute(db);
+    },
+    async *readAll(db, { name, isWordIndex }, size) {
+        const columns = isWordIndex
+            ? sql`rowid, array_to_string(tsvector_to_array(words), ' ') as words`
+            : sql`*`;
+        await sql`declare copying cursor for select ${columns} from ${sql.table(name)}`.execute(db);
+        const fetchRows = async () => (await sql`fetch ${sql.lit(size)} from copying`.execute(db)).rows;
+        for (let rows = await fetchRows(); rows.length > 0; rows = await fetchRows()) yield rows;
+        await sql`close copying`.execute(db);
+    },
 };
 
 /** Processes know each other by the name on their connections, which end when a process does. */
@@ -96,6 +112,7 @@ export async function openPostgres(url, log) {
         db,
         presence: presenceOf(db, id),
         transaction: (work) => transact(db, work),
+        snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
         openBus: () => postgresBus((options) => new pg.Client({ ...connection, ...options }), log),
         close: () => pool.end(),
     };

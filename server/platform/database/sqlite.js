@@ -128,6 +128,17 @@ const dialect = {
     wordsMatch: (table, words) =>
         sql`${sql.table(table)} match ${words.map((word) => `"${word}"*`).join(' ')}`,
     isDuplicate: (error) => /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)$/.test(error.code),
+    readCounter: async (db) => (await db.selectFrom('counter').select('seq').executeTakeFirstOrThrow()).seq,
+    deferReferences: (db) => sql`pragma defer_foreign_keys = on`.execute(db),
+    finishCopy: (db, seq) => db.updateTable('counter').set({ seq }).execute(),
+    async *readAll(db, { name, isWordIndex }, size) {
+        const all = db.selectFrom(name).selectAll().select('rowid as rowid').orderBy('rowid').limit(size);
+        let rows = await all.execute();
+        while (rows.length > 0) {
+            yield isWordIndex ? rows : rows.map(({ rowid, ...row }) => row);
+            rows = await all.where('rowid', '>', rows.at(-1).rowid).execute();
+        }
+    },
 };
 
 /** A process is known by its id on this machine. Another under our own id came before us, as in a container. */
@@ -151,9 +162,14 @@ export function openSqlite(path) {
     writer.pragma('foreign_keys = ON');
     const reader = writer.memory ? writer : new Database(path, { readonly: true });
     const writes = writeQueue(writer);
+    const db = queryBuilder(reader);
     return {
         dialect,
-        db: queryBuilder(reader),
+        db,
+        async snapshot(work) {
+            reader.exec('begin');
+            return work(db).finally(() => reader.exec('commit'));
+        },
         presence,
         transaction: writes.run,
         openBus: localBus,
@@ -163,4 +179,17 @@ export function openSqlite(path) {
             writer.close();
         },
     };
+}
+
+/** Whether a process has the file open: SQLite leaves WAL mode only for a connection that is alone. */
+export function isSqliteInUse(path) {
+    const connection = new Database(path, { timeout: 0 });
+    try {
+        return connection.pragma('journal_mode = DELETE', { simple: true }) !== 'delete';
+    } catch (error) {
+        if (error.code === 'SQLITE_BUSY') return true;
+        throw error;
+    } finally {
+        connection.close();
+    }
 }

@@ -1,7 +1,7 @@
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-async function sync(path) {
+export async function sync(path) {
     const handle = await open(path, 'r');
     try {
         await handle.sync();
@@ -11,7 +11,7 @@ async function sync(path) {
 }
 
 // Windows cannot open a folder, and journals a rename by itself.
-const syncFolder = process.platform === 'win32' ? async () => {} : sync;
+export const syncFolder = process.platform === 'win32' ? async () => {} : sync;
 
 /** Stored files in a folder. A key starts with a UUID and is written once. */
 export function folderStore(root) {

@@ -1,0 +1,81 @@
+import { createReadStream, existsSync } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { text } from 'node:stream/consumers';
+import { sql } from 'kysely';
+import { copyDatabase, holdsTables } from '../platform/database/copy.js';
+import { migrationsCovering, migrationsDone } from '../platform/database/migrate.js';
+import { openSqlite } from '../platform/database/sqlite.js';
+import { holdJobs } from '../platform/jobHolds.js';
+import { SetupError } from '../platform/settings.js';
+import { openDatabase, openFiles, sqlitePathOf, withDatabase } from '../platform/storage.js';
+import { version } from '../version.js';
+import { ABOUT, DATABASE, entryNameOf, writeArchive } from './archive.js';
+import { countStored, fileCounter, storedFiles } from './storedFiles.js';
+
+async function refuseToOverwrite(file) {
+    const start = existsSync(file) ? await text(createReadStream(file, { end: ABOUT.length - 1 })) : '';
+    if (start !== '' && start !== ABOUT)
+        throw new SetupError(`${file} exists and is not an earlier backup. Choose another name.`);
+}
+
+/** Writes one moment of the database as a SQLite file, whichever kind it is. */
+async function takeSnapshot(database, path) {
+    if (database.dialect.name === 'sqlite') {
+        await sql`vacuum into ${path}`.execute(database.db);
+        await withDatabase(openSqlite(path), ({ transaction }) =>
+            transaction((db) => db.deleteFrom('jobHolds').execute()),
+        );
+    } else await withDatabase(openSqlite(path), (copy) => copyDatabase(database, copy, () => {}));
+}
+
+async function archive(file, snapshotPath, store, report) {
+    const lost = [];
+    async function* entries(snapshot) {
+        const files = await countStored(snapshot);
+        const about = Buffer.from(JSON.stringify({ version, createdAt: new Date(), files }));
+        yield { name: ABOUT, size: about.length, chunks: [about] };
+        yield {
+            name: DATABASE,
+            size: (await stat(snapshotPath)).size,
+            chunks: createReadStream(snapshotPath),
+        };
+        const counted = fileCounter(files, report);
+        for await (const { key, size } of storedFiles(snapshot)) {
+            const chunks = await store.read(key).catch((error) => {
+                if (error.code !== 'ENOENT') throw error;
+                lost.push(key);
+            });
+            if (chunks) yield { name: entryNameOf(key), size, chunks };
+            counted();
+        }
+    }
+    await withDatabase(openSqlite(snapshotPath), (snapshot) => writeArchive(file, entries(snapshot)));
+    if (lost.length === 0) return;
+    throw new SetupError(
+        `${file} was written, but lacks ${lost.length} files that are missing from the store, such as ${lost[0]}. Check --data and HR_HUB_S3_*.`,
+    );
+}
+
+/**
+ * Copies the database and its files while servers run. The database is not migrated, so a newer program
+ * can back up an older installation. Files that are deleted meanwhile keep their bytes until it is done.
+ */
+export async function backUp(settings, file, { log, report }) {
+    const nothingThere = () =>
+        new SetupError('There is no installation here. Check --data and HR_HUB_DATABASE_URL.');
+    if (!settings.databaseUrl && !existsSync(sqlitePathOf(settings))) throw nothingThere();
+    await refuseToOverwrite(file);
+    const { store, scratch } = await openFiles(settings);
+    await withDatabase(openDatabase(settings, log), async (database) => {
+        if (!(await holdsTables(database))) throw nothingThere();
+        await migrationsCovering(await migrationsDone(database.db));
+        await holdJobs(database, 'files.erase', () =>
+            scratch.use(async (newPath) => {
+                const snapshotPath = newPath();
+                report('Copying the database');
+                await takeSnapshot(database, snapshotPath);
+                await archive(file, snapshotPath, store, report);
+            }),
+        );
+    });
+}
