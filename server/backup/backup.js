@@ -74,6 +74,7 @@ export async function backUp(settings, file, { log, report }) {
                 const snapshotPath = newPath();
                 report('Copying the database');
                 await takeSnapshot(database, snapshotPath);
+                await report('Copying the files');
                 await archive(file, snapshotPath, store, report);
             }),
         );

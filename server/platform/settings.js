@@ -63,7 +63,7 @@ const S3_NEEDS = ['s3Endpoint', 's3Bucket', 's3AccessKeyId', 's3SecretAccessKey'
 // A server in memory must never reach a real database, store or mailbox that the environment names.
 const NOT_IN_MEMORY = ['data', 'databaseUrl', 'smtpUrl', ...S3_NEEDS];
 
-const variableOf = (name) => `HR_HUB_${name.replace(/[A-Z]/g, '_$&').toUpperCase()}`;
+export const variableOf = (name) => `HR_HUB_${name.replace(/[A-Z]/g, '_$&').toUpperCase()}`;
 
 function s3Of(settings) {
     const missing = S3_NEEDS.filter((name) => !settings[name]);

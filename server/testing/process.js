@@ -1,6 +1,7 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { variableOf } from '../platform/settings.js';
 
 export const CLI = fileURLToPath(new URL('../cli/hr-hub.js', import.meta.url));
 
@@ -11,8 +12,8 @@ export async function startListening(args, { env, stderr = 'inherit' } = {}) {
         stdio: ['ignore', 'pipe', stderr],
     });
     const exited = once(child, 'exit');
+    let printed = '';
     const url = await new Promise((resolve, reject) => {
-        let printed = '';
         child.stdout.on('data', (chunk) => {
             const [address] = /http:\/\/[\d.]+:\d+(?=\D)/.exec((printed += chunk)) ?? [];
             if (address) resolve(address);
@@ -22,16 +23,35 @@ export async function startListening(args, { env, stderr = 'inherit' } = {}) {
     return {
         url,
         child,
+        printed: () => printed,
         async stop(signal = 'SIGTERM') {
             child.kill(signal);
-            await exited;
+            return (await exited)[0];
         },
     };
 }
 
+/** The environment that gives a command these settings, and none from the developer's own. */
+export const environmentOf = (flags) => ({
+    ...Object.fromEntries(
+        Object.keys(process.env)
+            .filter((name) => name.startsWith('HR_HUB_'))
+            .map((name) => [name, '']),
+    ),
+    ...Object.fromEntries(
+        Object.entries(flags).map(([name, value]) => [variableOf(name), String(value ?? '')]),
+    ),
+});
+
 /** `hr-hub serve` in a process of its own, on an installation's `flags`. */
-export const spawnHub = ({ data, databaseUrl, port = 0 }, { env, ...options } = {}) =>
-    startListening([CLI, 'serve', '--data', data, '--port', String(port)], {
-        ...options,
-        env: { HR_HUB_DATABASE_URL: databaseUrl ?? '', ...env },
+export const spawnHub = (flags, { env, ...options } = {}) =>
+    startListening([CLI, 'serve'], { ...options, env: { ...environmentOf({ port: 0, ...flags }), ...env } });
+
+/** Runs a command to its end. Resolves to `{ code, stdout, stderr }` whether or not it fails. */
+export const runCli = (args, flags = {}, program = CLI) =>
+    new Promise((resolve) => {
+        const env = { ...process.env, ...environmentOf(flags) };
+        execFile(process.execPath, [program, ...args], { env }, (error, stdout, stderr) =>
+            resolve({ code: error?.code ?? 0, stdout, stderr }),
+        );
     });

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { readFile, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { makePdf } from '../demo/pdf.js';
+import { deleteFiles } from '../features/files/index.js';
+import { contentsOf, emptyPlace, quietly, settingsOf } from '../testing/contents.js';
+import { startHub } from '../testing/hub.js';
+import { runCli } from '../testing/process.js';
+import { download } from '../testing/remote.js';
+import { suiteHub } from '../testing/suite.js';
+import { backUp } from './backup.js';
+import { restore } from './restore.js';
+
+const hub = await suiteHub();
+const { data, databaseUrl } = hub.ctx.settings;
+const live = { data, databaseUrl };
+const { admin } = await hub.company();
+const pdf = await makePdf(['Contract']);
+const shelf = (await emptyPlace(null)).data;
+const storedPath = (folder, key) => join(folder, 'files', key.slice(0, 2), key);
+
+async function uploaded() {
+    const { id } = await admin.upload('document', 'a.pdf', pdf);
+    const { variants } = await hub.ctx.db
+        .selectFrom('files')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirst();
+    return { id, path: storedPath(data, variants.full.key) };
+}
+
+async function backupNamed(name, output = quietly) {
+    await backUp(settingsOf(live), join(shelf, name), output);
+    return join(shelf, name);
+}
+
+test('the commands copy a running server whole, with progress, for its owner alone', async () => {
+    await uploaded();
+    await admin.post('/posts', { text: 'Before the backup' });
+    await hub.settle();
+    const [file, target] = [join(shelf, 'whole.tar'), await emptyPlace()];
+    const backup = await runCli(['backup', '--data', data, file], live);
+    assert.match(backup.stderr, /Files: 1 of 1/);
+    assert.equal((await runCli(['restore', '--data', target.data, file], target)).code, 0);
+    assert.deepEqual(await contentsOf(target), await contentsOf(live));
+    const written = (await readdir(target.data, { recursive: true })).map((name) => join(target.data, name));
+    for (const path of [file, ...written]) assert.equal((await stat(path)).mode & 0o077, 0, path);
+});
+
+test('a file that is deleted during a backup is in it, and is erased afterwards', async () => {
+    const { id, path } = await uploaded();
+    async function report(step) {
+        if (step !== 'Copying the files') return;
+        await hub.ctx.transaction((tx) => deleteFiles(tx, [id]));
+        await hub.settle();
+    }
+    const target = await emptyPlace();
+    await restore(settingsOf(target), await backupNamed('busy.tar', { ...quietly, report }), quietly);
+    const restored = await startHub(target);
+    assert.deepEqual(await download(restored.withToken(admin.token()), id).finally(restored.close), pdf);
+    await hub.settle();
+    await assert.rejects(stat(path), { code: 'ENOENT' });
+});
+
+test('restore refuses a damaged backup before it writes, and a place that holds data', async () => {
+    const file = await backupNamed('sound.tar');
+    const sound = await readFile(file);
+    const flipped = (at) => sound.with(at, sound[at] ^ 1);
+    const target = settingsOf(await emptyPlace());
+    const damaged = [
+        flipped(2000),
+        flipped(sound.indexOf('%PDF-') + 20),
+        flipped(sound.indexOf('files/') + 8),
+        sound.subarray(0, sound.length / 2),
+        sound.subarray(0, sound.lastIndexOf('checksum')),
+        pdf,
+        '',
+    ];
+    for (const bytes of damaged) {
+        await writeFile(join(shelf, 'damaged.tar'), bytes);
+        await assert.rejects(restore(target, join(shelf, 'damaged.tar'), quietly), /is damaged/);
+        assert.deepEqual(await readdir(target.data, { recursive: true }), ['scratch']);
+    }
+    await assert.rejects(restore(target, join(shelf, 'absent.tar'), quietly), { code: 'ENOENT' });
+    await assert.rejects(restore(settingsOf(live), file, quietly), /already holds data/);
+    if (databaseUrl) await assert.rejects(restore({ ...target, databaseUrl }, file, quietly), /holds tables/);
+});
+
+test('backup replaces only an earlier backup, and needs an installation', async () => {
+    await backupNamed('again.tar');
+    await backupNamed('again.tar');
+    await writeFile(join(shelf, 'notes.txt'), 'Keep me');
+    await assert.rejects(backupNamed('notes.txt'), /not an earlier backup/);
+    await assert.rejects(backupNamed('absent/folder.tar'), { code: 'ENOENT' });
+    await assert.rejects(
+        backUp(settingsOf(await emptyPlace()), join(shelf, 'x.tar'), quietly),
+        /no installation/,
+    );
+});
+
+test('a file that the store has lost is reported, and everything else is backed up', async () => {
+    await rm((await uploaded()).path);
+    await assert.rejects(backupNamed('lacking.tar'), /was written, but lacks 1 files/);
+    await restore(settingsOf(await emptyPlace()), join(shelf, 'lacking.tar'), quietly);
+});
