@@ -10,6 +10,8 @@ const PASSWORD_MAX = 256;
 /** A code as it is stored, whatever its case, spaces and dashes when typed. */
 export const plainInviteCode = (code) => code.toUpperCase().replace(/[\s\p{Pd}]/gu, '');
 
+export const inviteLink = (origin, code) => `${origin}/app/invite?code=${code}`;
+
 const passwordField = (missing) =>
     z.string({ error: missing }).min(1, missing).max(PASSWORD_MAX, 'That password is too long.');
 
@@ -29,6 +31,11 @@ export const redeemSchema = z.object({
         .overwrite(plainInviteCode)
         .min(1, 'Enter your invite code.'),
     password: newPasswordField,
+});
+
+export const passwordChangeSchema = z.object({
+    currentPassword: givenPasswordField,
+    newPassword: newPasswordField,
 });
 
 export const companySchema = z.object({

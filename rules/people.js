@@ -25,3 +25,11 @@ export const newPersonSchema = z.object({
 });
 
 export const personChangeSchema = z.object(personFields).partial();
+
+export const newCodeSchema = z.object({ byMailOnly: z.boolean().default(false) });
+
+export const rosterImportSchema = z.object({
+    fileId: idField,
+    dryRun: z.boolean().default(false),
+    mailInvites: z.boolean().default(true),
+});

@@ -29,6 +29,7 @@ export async function up({ table, index }) {
         status: 'key',
         photoFileId: 'key null',
         passwordHash: 'text null',
+        emailChangedAt: 'key null',
         resetByAdminAt: 'key null',
         createdAt: 'key',
     });
@@ -43,6 +44,9 @@ export async function up({ table, index }) {
         nonce: 'text',
         codeHash: 'key unique',
         seenByAdmin: 'boolean',
+        mailBatch: 'key null',
+        mailedAt: 'key null',
         expiresAt: 'key',
     });
+    await index('invites', ['mailBatch', 'mailedAt']);
 }

@@ -10,5 +10,6 @@ export async function up({ table, index }) {
         expiresAt: 'key',
     });
     await index('sessions', ['employeeId']);
+    await index('sessions', ['kioskId']);
     await index('sessions', ['expiresAt']);
 }

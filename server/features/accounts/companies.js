@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { hasAny } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
 import { sameSecret } from '../../platform/keys.js';
-import { addPerson, shownInviteCode } from '../people/index.js';
+import { addPerson } from '../people/index.js';
 import { hashPassword } from './passwords.js';
 import { acceptInvite } from './signIn.js';
 
 const MOOD_MIN_GROUP = 5;
-const FIRST_ADMIN_NUMBER = 'ADMIN';
+export const FIRST_ADMIN_NUMBER = 'ADMIN';
 
 export const createCompany = (ctx, { name, timeZone, currency, adminName, adminEmail }) =>
     ctx.transaction(async (tx) => {
@@ -29,10 +29,8 @@ export const createCompany = (ctx, { name, timeZone, currency, adminName, adminE
             email: adminEmail,
             role: 'admin',
         };
-        return {
-            companyId,
-            inviteCode: await shownInviteCode(tx, await addPerson(tx, { companyId }, admin)),
-        };
+        const { inviteCode } = await addPerson(tx, { companyId }, admin);
+        return { companyId, inviteCode };
     });
 
 /** The token of the one-time set-up link, or null once a company exists. */

@@ -1,2 +1,2 @@
-export { createCompany, setupToken } from './companies.js';
+export { FIRST_ADMIN_NUMBER, createCompany, setupToken } from './companies.js';
 export { hashPassword, isPassword } from './passwords.js';

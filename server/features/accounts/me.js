@@ -8,10 +8,11 @@ export const meSchema = employeeSchema.extend({
         timeZone: z.string(),
         currency: z.string(),
         moodMinGroup: z.int(),
+        sendsMail: z.boolean(),
     }),
 });
 
 export const readMe = async (ctx, viewer) => ({
     ...(await readPerson(ctx, viewer, viewer.id)),
-    company: await companyOf(ctx, viewer),
+    company: { ...(await companyOf(ctx, viewer)), sendsMail: Boolean(ctx.mail) },
 });

@@ -1,6 +1,8 @@
 import * as z from 'zod';
-import { redeemSchema, setupSchema, signInSchema } from '../../../rules/accounts.js';
+import { passwordChangeSchema, redeemSchema, setupSchema, signInSchema } from '../../../rules/accounts.js';
+import { photoSchema } from '../../../rules/photos.js';
 import { NO_CONTENT } from '../../platform/http/schemas.js';
+import { employeeSchema, setPhoto } from '../people/index.js';
 import {
     clearCookie,
     endSessionHolding,
@@ -12,7 +14,7 @@ import {
 } from '../sessions/index.js';
 import { setUpFirstCompany } from './companies.js';
 import { meSchema, readMe } from './me.js';
-import { redeemInvite, signIn } from './signIn.js';
+import { changePassword, redeemInvite, signIn } from './signIn.js';
 
 const refreshSchema = z.object({ refreshToken: z.string().max(200).nullish() });
 
@@ -69,5 +71,23 @@ export const routes = [
         summary: 'Read the signed-in employee and their company',
         response: meSchema,
         handler: (ctx, { viewer }) => readMe(ctx, viewer),
+    },
+    {
+        method: 'PUT',
+        url: '/me/photo',
+        access: 'member',
+        summary: 'Replace your photo',
+        body: photoSchema,
+        response: employeeSchema,
+        handler: (ctx, { viewer, body }) => setPhoto(ctx, viewer, viewer.id, body),
+    },
+    {
+        method: 'PUT',
+        url: '/me/password',
+        access: 'member',
+        summary: 'Change your password, which signs out your other devices',
+        body: passwordChangeSchema,
+        response: NO_CONTENT,
+        handler: (ctx, { viewer, body }) => changePassword(ctx, viewer, body),
     },
 ];

@@ -1,7 +1,7 @@
 import { limitFailures } from '../../platform/attempts.js';
-import { unauthenticated } from '../../platform/errors.js';
-import { findInvite, spendInvite } from '../people/index.js';
-import { deactivated, endSessionsOf, startSession, viewerOfSession } from '../sessions/index.js';
+import { forbidden, unauthenticated } from '../../platform/errors.js';
+import { endInvite, findInvite, personById, spendInvite, tellStaff } from '../people/index.js';
+import { deactivated, endSessions, endSessionsOf, startSession, viewerOfSession } from '../sessions/index.js';
 import { hashPassword, isPassword } from './passwords.js';
 
 const wrongPassword = () => unauthenticated('Wrong e-mail or password.', 'wrong_credentials');
@@ -27,18 +27,23 @@ async function accountFor(ctx, email, password) {
     return null;
 }
 
+/** Resolves to false if the password is no longer the one that was checked. */
+async function replacePassword(tx, { id, passwordHash: checked }, passwordHash) {
+    const { numUpdatedRows } = await tx.db
+        .updateTable('employees')
+        .set({ passwordHash })
+        .where((eb) => eb.and({ id, passwordHash: checked }))
+        .executeTakeFirst();
+    return numUpdatedRows > 0n;
+}
+
 export async function signIn(ctx, { email, password }, address) {
     const limits = { [`login ${address} ${email}`]: 10, [`login ${email}`]: 100, [`login ${address}`]: 1000 };
     const account = await limitFailures(ctx, limits, () => accountFor(ctx, email, password));
     if (!account) throw wrongPassword();
     return ctx.transaction(async (tx) => {
         // Writing the row waits for a reset or deactivation under way, so no sign-in slips past one.
-        const { numUpdatedRows } = await tx.db
-            .updateTable('employees')
-            .set({ passwordHash: account.passwordHash })
-            .where((eb) => eb.and({ id: account.id, passwordHash: account.passwordHash }))
-            .executeTakeFirst();
-        if (numUpdatedRows === 0n) throw wrongPassword();
+        if (!(await replacePassword(tx, account, account.passwordHash))) throw wrongPassword();
         return enter(tx, account);
     });
 }
@@ -63,6 +68,7 @@ export async function acceptInvite(tx, code, passwordHash) {
         .executeTakeFirst();
     if (!account) throw deactivated();
     await endSessionsOf(tx, account.id);
+    tellStaff(tx, account);
     return enter(tx, account);
 }
 
@@ -71,4 +77,19 @@ export async function redeemInvite(ctx, { code, password }, address) {
         throw wrongCode();
     const passwordHash = await hashPassword(password);
     return ctx.transaction((tx) => acceptInvite(tx, code, passwordHash));
+}
+
+/** Ends the person's other sign-ins, and any code that could undo the change. */
+export async function changePassword(ctx, viewer, { currentPassword, newPassword }) {
+    // A 401 would tell the client that its sign-in has ended.
+    const refusal = forbidden('That is not your current password.', 'wrong_password');
+    const account = await personById(ctx, viewer, viewer.id);
+    const check = () => isPassword(account.passwordHash, currentPassword);
+    if (!(await limitFailures(ctx, { [`password ${viewer.id}`]: 10 }, check))) throw refusal;
+    const passwordHash = await hashPassword(newPassword);
+    await ctx.transaction(async (tx) => {
+        await endInvite(tx, viewer.id);
+        if (!(await replacePassword(tx, account, passwordHash))) throw refusal;
+        await endSessions(tx, (eb) => eb('employeeId', '=', viewer.id).and('id', '!=', viewer.sessionId));
+    });
 }

@@ -6,11 +6,10 @@ import { accessChanged } from '../../platform/events.js';
 import { audit } from '../audit/index.js';
 import { endSessionsOf } from '../sessions/index.js';
 import { checkDepartments } from './audiences.js';
-import { issueInvite, shownInviteCode } from './invites.js';
-import { personById, readPerson } from './queries.js';
-
-/** Changes to a company's people and departments run one at a time. */
-export const lockRoster = (tx, { companyId }) => tx.lock(`roster:${companyId}`);
+import { firstCodeOf, sendCode } from './codes.js';
+import { tellOfPerson, tellStaff } from './events.js';
+import { endInvite } from './invites.js';
+import { lockRoster, personById, readPerson } from './queries.js';
 
 const searchColumns = ({ fullName, employeeNumber, email }) => ({
     sortName: foldText(fullName),
@@ -19,6 +18,9 @@ const searchColumns = ({ fullName, employeeNumber, email }) => ({
 
 const othersIn = (tx, { companyId, id }) =>
     tx.db.selectFrom('employees').where('companyId', '=', companyId).where('id', '!=', id);
+
+const updatePerson = (tx, id, columns) =>
+    tx.db.updateTable('employees').set(columns).where('id', '=', id).execute();
 
 async function checkPerson(tx, person) {
     await checkDepartments(tx, person, person.departmentId && [person.departmentId]);
@@ -38,74 +40,97 @@ async function keepAnAdmin(tx, person) {
     throw conflict('This is the last admin. Make someone else an admin first.', 'last_admin');
 }
 
-/** Adds an invited person to a company. Returns their id. */
-export async function addPerson(tx, actor, { id, ...fields }) {
-    await lockRoster(tx, actor);
-    const { companyId } = actor;
-    return createOnce(tx, { table: 'employees', id, owner: { companyId } }, async (newId) => {
-        const person = { ...fields, id: newId, companyId, status: 'invited', createdAt: tx.now() };
-        await checkPerson(tx, person);
-        await tx.db
-            .insertInto('employees')
-            .values({ ...person, ...searchColumns(person) })
-            .execute();
-        await issueInvite(tx, newId);
-        if (person.role !== 'employee') {
-            await audit(tx, actor, {
-                action: 'person.role',
-                subjectId: newId,
-                summary: `Invited ${person.fullName} as ${person.role}`,
-            });
-        }
+const withCode = async (tx, person) => ({ ...person, inviteCode: await firstCodeOf(tx, person) });
+
+export const newPersonRow = (tx, { companyId }, fields) => ({
+    ...fields,
+    ...searchColumns(fields),
+    companyId,
+    status: 'invited',
+    createdAt: tx.now(),
+});
+
+/** Records that someone was invited with more than an employee's rights. */
+export async function auditRole(tx, actor, { id, fullName, role }) {
+    if (role === 'employee') return;
+    await audit(tx, actor, {
+        action: 'person.role',
+        subjectId: id,
+        summary: `Invited ${fullName} as ${role}`,
     });
 }
 
-export const invitePerson = (ctx, viewer, fields) =>
+/** Invites a person to the actor's company. Returns them with their `inviteCode`. */
+export const addPerson = (ctx, actor, { id, ...fields }) =>
     ctx.transaction(async (tx) => {
-        const person = await readPerson(tx, viewer, await addPerson(tx, viewer, fields));
-        return {
-            ...person,
-            inviteCode: person.status === 'invited' ? await shownInviteCode(tx, person.id) : null,
-        };
+        await lockRoster(tx, actor);
+        const owner = { companyId: actor.companyId };
+        const personId = await createOnce(tx, { table: 'employees', id, owner }, async (newId) => {
+            const person = newPersonRow(tx, actor, { ...fields, id: newId });
+            await checkPerson(tx, person);
+            await tx.db.insertInto('employees').values(person).execute();
+            await sendCode(tx, actor, newId);
+            await auditRole(tx, actor, person);
+            tellStaff(tx, actor);
+        });
+        return withCode(tx, await readPerson(tx, actor, personId));
+    });
+
+/** A code that was mailed to the old address ends, and one who has not joined is invited at the new one. */
+async function changeAddress(tx, viewer, { id, fullName, email, status }, newEmail) {
+    const wasMailed = await endInvite(tx, id, { ifMailed: true });
+    if (wasMailed && status === 'invited') await sendCode(tx, viewer, id);
+    if (status === 'invited') return;
+    await updatePerson(tx, id, { emailChangedAt: tx.now() });
+    const summary = `Changed the e-mail address of ${fullName} from ${email} to ${newEmail}`;
+    await audit(tx, viewer, { action: 'person.email', subjectId: id, summary });
+}
+
+/** Writes changes that are known to clash with no one, under the roster's lock. */
+export async function savePerson(tx, viewer, before, changes) {
+    const after = { ...before, ...changes };
+    if (after.role !== before.role) {
+        await keepAnAdmin(tx, before);
+        const summary = `Changed the role of ${after.fullName} from ${before.role} to ${after.role}`;
+        await audit(tx, viewer, { action: 'person.role', subjectId: before.id, summary });
+    }
+    if (after.email !== before.email) await changeAddress(tx, viewer, before, after.email);
+    await updatePerson(tx, before.id, { ...changes, ...searchColumns(after) });
+}
+
+/** Runs `work(tx, person)` under the roster's lock, and returns the person as they then are. */
+const amend = (ctx, viewer, id, work) =>
+    ctx.transaction(async (tx) => {
+        await lockRoster(tx, viewer);
+        await work(tx, await personById(tx, viewer, id));
+        accessChanged(tx, [id]);
+        return tellOfPerson(tx, viewer, id);
     });
 
 export const changePerson = (ctx, viewer, id, changes) =>
-    ctx.transaction(async (tx) => {
-        await lockRoster(tx, viewer);
-        const before = await personById(tx, viewer, id);
-        const after = { ...before, ...changes };
-        await checkPerson(tx, after);
-        if (after.role !== before.role) {
-            await keepAnAdmin(tx, before);
-            const summary = `Changed the role of ${after.fullName} from ${before.role} to ${after.role}`;
-            await audit(tx, viewer, { action: 'person.role', subjectId: id, summary });
-        }
-        await tx.db
-            .updateTable('employees')
-            .set({ ...changes, ...searchColumns(after) })
-            .where('id', '=', id)
-            .execute();
-        accessChanged(tx, [id]);
-        return readPerson(tx, viewer, id);
+    amend(ctx, viewer, id, async (tx, person) => {
+        await checkPerson(tx, { ...person, ...changes });
+        await savePerson(tx, viewer, person, changes);
     });
 
 export const deactivatePerson = (ctx, viewer, id) =>
-    ctx.transaction(async (tx) => {
-        await lockRoster(tx, viewer);
-        const person = await personById(tx, viewer, id);
-        if (person.status !== 'deactivated') {
-            await keepAnAdmin(tx, person);
-            await tx.db
-                .updateTable('employees')
-                .set({ status: 'deactivated' })
-                .where('id', '=', id)
-                .execute();
-            await endSessionsOf(tx, id);
-            await audit(tx, viewer, {
-                action: 'person.deactivated',
-                subjectId: id,
-                summary: `Deactivated ${person.fullName}`,
-            });
-        }
-        return readPerson(tx, viewer, id);
+    amend(ctx, viewer, id, async (tx, person) => {
+        if (person.status === 'deactivated') return;
+        await keepAnAdmin(tx, person);
+        await updatePerson(tx, id, { status: 'deactivated' });
+        await endSessionsOf(tx, id);
+        const summary = `Deactivated ${person.fullName}`;
+        await audit(tx, viewer, { action: 'person.deactivated', subjectId: id, summary });
     });
+
+/** Their password works again. Their old sign-ins and codes do not. */
+export async function reactivatePerson(ctx, viewer, id) {
+    const person = await amend(ctx, viewer, id, async (tx, { status, passwordHash, fullName }) => {
+        if (status !== 'deactivated') return;
+        await (passwordHash ? endInvite(tx, id) : sendCode(tx, viewer, id));
+        await updatePerson(tx, id, { status: passwordHash ? 'active' : 'invited' });
+        const summary = `Reactivated ${fullName}`;
+        await audit(tx, viewer, { action: 'person.reactivated', subjectId: id, summary });
+    });
+    return withCode(ctx, person);
+}

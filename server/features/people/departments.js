@@ -3,8 +3,9 @@ import { createOnce } from '../../platform/database/createOnce.js';
 import { paginate } from '../../platform/database/paging.js';
 import { countAll, hasAny } from '../../platform/database/rows.js';
 import { conflict, found } from '../../platform/errors.js';
-import { lockRoster } from './actions.js';
 import { peopleAmong } from './audiences.js';
+import { tellOfEveryone, tellStaff } from './events.js';
+import { lockRoster } from './queries.js';
 
 const departmentsOf = (ctx, { companyId }) =>
     ctx.db.selectFrom('departments').where('departments.companyId', '=', companyId);
@@ -43,6 +44,7 @@ export const addDepartment = (ctx, viewer, { id, name }) =>
                 .insertInto('departments')
                 .values({ id: newId, ...owner, ...names })
                 .execute();
+            tellStaff(tx, viewer);
         });
         return departmentById(tx, viewer, departmentId);
     });
@@ -56,6 +58,7 @@ export const renameDepartment = (ctx, viewer, id, { name }) =>
             .set(await freeName(tx, viewer, id, name))
             .where('id', '=', id)
             .execute();
+        tellOfEveryone(tx, viewer, { deptIds: [id] });
         return { ...department, name };
     });
 
@@ -71,4 +74,5 @@ export const removeDepartment = (ctx, viewer, id) =>
             .where('departmentId', '=', id)
             .execute();
         await tx.db.deleteFrom('departments').where('id', '=', id).execute();
+        tellStaff(tx, viewer);
     });

@@ -1,9 +1,12 @@
 import { countOf } from '../../platform/database/rows.js';
 import { personVisibleTo } from './access.js';
 import { departmentRoutes } from './departmentRoutes.js';
+import { mailInvites } from './inviteMail.js';
 import { peopleRoutes } from './routes.js';
 
 export const routes = [...peopleRoutes, ...departmentRoutes];
+
+export const jobs = { 'people.mailInvites': mailInvites };
 
 export const subjects = { person: { table: 'employees', visibleTo: personVisibleTo } };
 

@@ -1,7 +1,12 @@
-export { addPerson } from './actions.js';
+export { addPerson, auditRole, newPersonRow, savePerson } from './actions.js';
 export { audienceIncludes, audienceOf, checkDepartments, isAmong, peopleAmong } from './audiences.js';
-export { findInvite, issueInvite, shownInviteCode, spendInvite } from './invites.js';
-export { companyOf, listPeople, personById, readPerson } from './queries.js';
+export { newCodeForAdmin } from './codes.js';
+export { addDepartment } from './departments.js';
+export { tellOfEveryone, tellStaff } from './events.js';
+export { mailBatchFor } from './inviteMail.js';
+export { endInvite, findInvite, issueInvites, spendInvite } from './invites.js';
+export { setPhoto } from './photos.js';
+export { companyOf, listPeople, lockRoster, pageOfPeople, personById, readPerson } from './queries.js';
 export {
     colleagueOf,
     colleagueSchema,

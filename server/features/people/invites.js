@@ -5,46 +5,62 @@ import { digest, randomToken } from '../../platform/keys.js';
 // No 0, 1, I or O, which look alike.
 const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 
-/** A code is derived from its nonce, so a repeated create can give it again though only its hash is stored. */
-const codeOf = (ctx, nonce) =>
+/** A code is derived from its nonce, so it can be shown or mailed later though only its hash is stored. */
+export const codeOf = (ctx, nonce) =>
     [...Buffer.from(ctx.keys.sign('invite', nonce), 'base64url').subarray(0, INVITE_CODE_LENGTH)]
         .map((byte) => ALPHABET[byte % ALPHABET.length])
         .join('');
 
-/** Gives a person a new single-use code, which ends any earlier one. */
-export async function issueInvite(tx, employeeId, { seenByAdmin = true } = {}) {
-    const nonce = randomToken();
-    const code = codeOf(tx, nonce);
-    const invite = {
-        nonce,
-        codeHash: digest(code),
-        seenByAdmin,
-        expiresAt: later(tx.now(), INVITE_DAYS * DAY),
-    };
+/** Gives each person a new single-use code, which ends any earlier one. Returns the codes in order. */
+export async function issueInvites(tx, employeeIds, { seenByAdmin = true, mailBatch = null } = {}) {
+    if (employeeIds.length === 0) return [];
+    const terms = { seenByAdmin, mailBatch, mailedAt: null, expiresAt: later(tx.now(), INVITE_DAYS * DAY) };
+    const nonces = employeeIds.map(randomToken);
+    const codes = nonces.map((nonce) => codeOf(tx, nonce));
     await tx.db
         .insertInto('invites')
-        .values({ employeeId, ...invite })
-        .onConflict((clash) => clash.column('employeeId').doUpdateSet(invite))
+        .values(
+            employeeIds.map((employeeId, at) => ({
+                ...terms,
+                employeeId,
+                nonce: nonces[at],
+                codeHash: digest(codes[at]),
+            })),
+        )
+        .onConflict((clash) =>
+            clash.column('employeeId').doUpdateSet(({ ref }) => ({
+                ...terms,
+                nonce: ref('excluded.nonce'),
+                codeHash: ref('excluded.codeHash'),
+            })),
+        )
         .execute();
-    return code;
+    return codes;
 }
 
-/** The open code that an admin was already shown, or null. */
-export async function shownInviteCode(ctx, employeeId) {
-    const invite = await ctx.db
-        .selectFrom('invites')
-        .selectAll()
-        .where('employeeId', '=', employeeId)
-        .executeTakeFirst();
-    return invite?.seenByAdmin ? codeOf(ctx, invite.nonce) : null;
-}
-
-const isOpen = (ctx, code) => (eb) =>
-    eb.and([eb('codeHash', '=', digest(code)), eb('expiresAt', '>', ctx.now())]);
+export const openInvites = (ctx) => ctx.db.selectFrom('invites').where('expiresAt', '>', ctx.now());
 
 export const findInvite = (ctx, code) =>
-    ctx.db.selectFrom('invites').selectAll().where(isOpen(ctx, code)).executeTakeFirst();
+    openInvites(ctx).selectAll().where('codeHash', '=', digest(code)).executeTakeFirst();
 
 /** Uses a code up. Of two callers only one gets the invite. */
 export const spendInvite = (tx, code) =>
-    tx.db.deleteFrom('invites').where(isOpen(tx, code)).returningAll().executeTakeFirst();
+    tx.db
+        .deleteFrom('invites')
+        .where('codeHash', '=', digest(code))
+        .where('expiresAt', '>', tx.now())
+        .returningAll()
+        .executeTakeFirst();
+
+/**
+ * Ends a person's code, or with `ifMailed` only one that goes by e-mail. Returns whether there was one.
+ * Call it before writing the person's row: redeeming takes the two locks in that order.
+ */
+export async function endInvite(tx, employeeId, { ifMailed = false } = {}) {
+    const { numDeletedRows } = await tx.db
+        .deleteFrom('invites')
+        .where('employeeId', '=', employeeId)
+        .$if(ifMailed, (invites) => invites.where('mailBatch', 'is not', null))
+        .executeTakeFirst();
+    return numDeletedRows > 0n;
+}

@@ -59,3 +59,35 @@ test('a department is renamed, and removed once empty', async () => {
     await admin.delete(`/departments/${id}`);
     assert.deepEqual((await admin.get('/departments')).items, []);
 });
+
+test('HR hears of every change to people; colleagues hear only what the feed shows', async () => {
+    const { admin, hire, department } = await hub.company();
+    const [person, colleague] = [await hire(), await hire()];
+    const [desk, feed] = [await hub.listen(admin), await hub.listen(colleague, 'feed')];
+    const sales = await department('Sales');
+    await desk.next('people.changed');
+    await admin.patch(`/people/${person.id}`, { departmentId: sales.id, fullName: 'New Name' });
+    await admin.patch(`/departments/${sales.id}`, { name: 'Trade' });
+    const shown = {
+        id: person.id,
+        fullName: 'New Name',
+        departmentName: 'Sales',
+        former: false,
+        photoFileId: null,
+    };
+    assert.deepEqual(await feed.events(), [
+        { type: 'colleague.updated', data: shown },
+        { type: 'colleagues.changed', data: {} },
+    ]);
+    assert.equal((await desk.events()).length, 3);
+});
+
+test('people are filtered by department, status and role', async () => {
+    const { admin, invite, hire, department } = await hub.company();
+    const { id: departmentId } = await department('Sales');
+    await invite({ fullName: 'Al', departmentId });
+    await hire({ fullName: 'Bo', departmentId, role: 'hr' });
+    assert.deepEqual(names(await admin.get(`/people?departmentId=${departmentId}`)), ['Al', 'Bo']);
+    assert.deepEqual(names(await admin.get('/people?status=invited')), ['Al']);
+    assert.deepEqual(names(await admin.get('/people?role=hr&status=active')), ['Bo']);
+});

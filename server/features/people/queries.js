@@ -3,6 +3,9 @@ import { mapPage, paginate } from '../../platform/database/paging.js';
 import { found } from '../../platform/errors.js';
 import { employeeView } from './views.js';
 
+/** Changes to a company's people and departments run one at a time. */
+export const lockRoster = (tx, { companyId }) => tx.lock(`roster:${companyId}`);
+
 const employeesOf = (ctx, { companyId }) =>
     ctx.db
         .selectFrom('employees')
@@ -18,7 +21,15 @@ export const personById = async (ctx, viewer, id) =>
 export const readPerson = async (ctx, viewer, id) =>
     employeeView(ctx, viewer, await personById(ctx, viewer, id));
 
-export async function listPeople(ctx, viewer, { q = '', departmentId, status, role, ...page }) {
+/** One page of a query over employees, by name. */
+export async function pageOfPeople(ctx, viewer, people, page) {
+    const by = { 'employees.sortName': 'string', 'employees.id': 'string' };
+    return mapPage(await paginate(people, page, { by, direction: 'asc' }), (row) =>
+        employeeView(ctx, viewer, row),
+    );
+}
+
+export function listPeople(ctx, viewer, { q = '', departmentId, status, role, ...page }) {
     const filters = Object.entries({ departmentId, status, role }).filter(([, value]) => value);
     const people = employeesOf(ctx, viewer).where((eb) =>
         eb.and([
@@ -26,10 +37,7 @@ export async function listPeople(ctx, viewer, { q = '', departmentId, status, ro
             ...wordsOf(q).map((word) => ctx.dialect.contains('searchText', word)),
         ]),
     );
-    const by = { 'employees.sortName': 'string', 'employees.id': 'string' };
-    return mapPage(await paginate(people, page, { by, direction: 'asc' }), (row) =>
-        employeeView(ctx, viewer, row),
-    );
+    return pageOfPeople(ctx, viewer, people, page);
 }
 
 export const companyOf = (ctx, { companyId }) =>

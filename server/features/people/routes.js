@@ -1,11 +1,19 @@
 import * as z from 'zod';
 import { idField, pageFields, searchField } from '../../../rules/fields.js';
-import { PERSON_STATUSES, newPersonSchema, personChangeSchema } from '../../../rules/people.js';
+import {
+    PERSON_STATUSES,
+    newCodeSchema,
+    newPersonSchema,
+    personChangeSchema,
+} from '../../../rules/people.js';
 import { ROLES } from '../../../rules/roles.js';
-import { pageOf } from '../../platform/http/schemas.js';
-import { changePerson, deactivatePerson, invitePerson } from './actions.js';
+import { BYTES, pageOf } from '../../platform/http/schemas.js';
+import { addPerson, changePerson, deactivatePerson, reactivatePerson } from './actions.js';
+import { exportCodes, giveNewCode } from './codes.js';
 import { listPeople, readPerson } from './queries.js';
 import { employeeSchema } from './views.js';
+
+const withCodeSchema = employeeSchema.extend({ inviteCode: z.string().nullable() });
 
 export const peopleRoutes = [
     {
@@ -30,8 +38,8 @@ export const peopleRoutes = [
         summary: 'Invite a person',
         body: newPersonSchema,
         status: 201,
-        response: employeeSchema.extend({ inviteCode: z.string().nullable() }),
-        handler: (ctx, { viewer, body }) => invitePerson(ctx, viewer, body),
+        response: withCodeSchema,
+        handler: (ctx, { viewer, body }) => addPerson(ctx, viewer, body),
     },
     {
         method: 'GET',
@@ -57,5 +65,34 @@ export const peopleRoutes = [
         summary: "End a person's access",
         response: employeeSchema,
         handler: (ctx, { viewer, params }) => deactivatePerson(ctx, viewer, params.id),
+    },
+    {
+        method: 'POST',
+        url: '/people/:id/reactivate',
+        access: 'admin',
+        summary: "Restore a person's access; one who never joined gets a new code",
+        response: withCodeSchema,
+        handler: (ctx, { viewer, params }) => reactivatePerson(ctx, viewer, params.id),
+    },
+    {
+        method: 'POST',
+        url: '/people/:id/code',
+        access: 'admin',
+        summary: 'Give a new code for a lost invite or password',
+        body: newCodeSchema,
+        response: withCodeSchema,
+        handler: (ctx, { viewer, params, body }) => giveNewCode(ctx, viewer, params.id, body),
+    },
+    {
+        method: 'POST',
+        url: '/people/codes',
+        access: 'admin',
+        summary: 'Export the codes of everyone who has not joined as CSV, renewing expired ones',
+        response: BYTES,
+        handler: async (ctx, { viewer, reply }) => {
+            const csv = await exportCodes(ctx, viewer);
+            reply.type('text/csv; charset=utf-8');
+            return csv;
+        },
     },
 ];

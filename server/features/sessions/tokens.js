@@ -62,6 +62,7 @@ export async function endSessions(tx, which) {
         .updateTable('sessions')
         .set({ ended: true })
         .where(which)
+        .where('ended', '=', false)
         .returning('id')
         .execute();
     accessChanged(

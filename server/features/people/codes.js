@@ -1,0 +1,97 @@
+import { inviteLink } from '../../../rules/accounts.js';
+import { conflict, invalid } from '../../platform/errors.js';
+import { audit } from '../audit/index.js';
+import { mailBatchFor } from './inviteMail.js';
+import { codeOf, issueInvites, openInvites } from './invites.js';
+import { lockRoster, readPerson } from './queries.js';
+
+const EXPORTED_A_TURN = 500;
+
+/** A person's new code, which is also mailed where mail is set up. */
+export async function sendCode(tx, actor, id, { seenByAdmin } = {}) {
+    const [code] = await issueInvites(tx, [id], { seenByAdmin, mailBatch: await mailBatchFor(tx, actor) });
+    return code;
+}
+
+/** The open code of someone who has not joined, or null. */
+export async function firstCodeOf(ctx, { id, status }) {
+    if (status !== 'invited') return null;
+    const invite = await openInvites(ctx).select('nonce').where('employeeId', '=', id).executeTakeFirst();
+    return invite ? codeOf(ctx, invite.nonce) : null;
+}
+
+const auditCode = (tx, actor, { id, fullName }, how) =>
+    audit(tx, actor, { action: 'person.code', subjectId: id, summary: `Gave ${fullName} a new code ${how}` });
+
+export const giveNewCode = (ctx, viewer, id, { byMailOnly }) =>
+    ctx.transaction(async (tx) => {
+        if (byMailOnly && !tx.mail) throw invalid('This server sends no e-mail.');
+        await lockRoster(tx, viewer);
+        const person = await readPerson(tx, viewer, id);
+        if (person.status === 'deactivated') throw conflict('Reactivate this person first.');
+        // An admin who changed the address may be the one who reads its mail.
+        const seenByAdmin = !byMailOnly || Boolean(person.emailChangedAt);
+        const code = await sendCode(tx, viewer, id, { seenByAdmin });
+        await auditCode(tx, viewer, person, byMailOnly ? 'by e-mail' : 'on screen');
+        return { ...person, inviteCode: byMailOnly ? null : code };
+    });
+
+/** For the operator: a new code for the admin with an address. Resolves to `{ companyId, inviteCode }`. */
+export const newCodeForAdmin = (ctx, { email, companyId }) =>
+    ctx.transaction(async (tx) => {
+        const admins = await tx.db
+            .selectFrom('employees')
+            .innerJoin('companies', 'companies.id', 'employees.companyId')
+            .select(['employees.id', 'companyId', 'fullName', 'companies.name'])
+            .where((eb) => eb.and({ email, role: 'admin', ...(companyId && { companyId }) }))
+            .where('status', '!=', 'deactivated')
+            .execute();
+        if (admins.length === 0) throw invalid(`No current admin has the address ${email}.`);
+        if (admins.length > 1) {
+            const choices = admins.map((admin) => `${admin.companyId} (${admin.name})`).join(', ');
+            throw conflict(`Several companies have this admin. Give --company as one of ${choices}.`);
+        }
+        const operator = { companyId: admins[0].companyId };
+        await auditCode(tx, operator, admins[0], 'from the command line');
+        return { ...operator, inviteCode: await sendCode(tx, operator, admins[0].id) };
+    });
+
+/** The next people who have not joined, each with a code that works. */
+async function waitingAfter(tx, viewer, lastNumber) {
+    await lockRoster(tx, viewer);
+    const people = await tx.db
+        .selectFrom('employees')
+        .select(['id', 'employeeNumber', 'fullName', 'email'])
+        .select(openInvites(tx).select('nonce').whereRef('employeeId', '=', 'employees.id').as('nonce'))
+        .where((eb) => eb.and({ companyId: viewer.companyId, status: 'invited' }))
+        .where('employeeNumber', '>', lastNumber)
+        .orderBy('employeeNumber')
+        .limit(EXPORTED_A_TURN)
+        .execute();
+    const lapsed = people.filter(({ nonce }) => !nonce).map(({ id }) => id);
+    const renewed = await issueInvites(tx, lapsed);
+    return people.map((person) => ({
+        ...person,
+        code: person.nonce ? codeOf(tx, person.nonce) : renewed.shift(),
+    }));
+}
+
+export async function exportCodes(ctx, viewer) {
+    const people = [];
+    let next;
+    do {
+        next = await ctx.transaction((tx) => waitingAfter(tx, viewer, people.at(-1)?.employeeNumber ?? ''));
+        people.push(...next);
+    } while (next.length === EXPORTED_A_TURN);
+    const summary = `Exported the invite codes of people who have not joined (${people.length})`;
+    await ctx.transaction((tx) => audit(tx, viewer, { action: 'people.codes', summary }));
+    const { default: Papa } = await import('papaparse');
+    const rows = people.map(({ employeeNumber, fullName, email, code }) => [
+        employeeNumber,
+        fullName,
+        email,
+        code,
+        inviteLink(viewer.origin, code),
+    ]);
+    return `\ufeff${Papa.unparse([['Employee number', 'Name', 'E-mail', 'Code', 'Link'], ...rows], { escapeFormulae: true })}`;
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { ROSTER_COLUMNS } from '../../../rules/rosterColumns.js';
+import { counted, foldText } from '../../../rules/text.js';
+import { paginate } from '../../platform/database/paging.js';
+import { inChunks } from '../../platform/database/rows.js';
+import { readTable } from '../../platform/tables/index.js';
+import { audit } from '../audit/index.js';
+import { ownUpload } from '../files/index.js';
+import { tellOfEveryone } from '../people/index.js';
+import { entryOf, layoutOf } from './entries.js';
+import { rosterPlanner } from './plan.js';
+import { departmentIds, saveChanges, saveNewPeople } from './save.js';
+
+const ROWS_A_TURN = 250;
+
+/** Maps a long list a piece at a time, so that other calls are answered meanwhile. */
+async function inTurns(list, work) {
+    const results = [];
+    for (const chunk of inChunks(list, ROWS_A_TURN)) {
+        results.push(...(await work(chunk)));
+        await letOthersRun();
+    }
+    return results;
+}
+
+async function plannerFor(ctx, { companyId }) {
+    const planner = rosterPlanner();
+    const people = ctx.db
+        .selectFrom('employees')
+        .leftJoin('departments', 'departments.id', 'employees.departmentId')
+        .select([
+            'employees.id',
+            'employeeNumber',
+            'fullName',
+            'email',
+            'role',
+            'status',
+            'name as departmentName',
+        ])
+        .where('employees.companyId', '=', companyId);
+    let cursor;
+    do {
+        const page = await paginate(people, { limit: 1000, cursor }, { by: { employeeNumber: 'string' } });
+        page.items.forEach(planner.know);
+        cursor = await letOthersRun(page.nextCursor);
+    } while (cursor);
+    return planner;
+}
+
+async function newDepartmentsIn(ctx, viewer, steps) {
+    const known = await departmentIds(ctx, viewer);
+    const names = new Set(steps.map(({ entry, changes }) => (entry ?? changes).departmentName));
+    return [...names].filter((name) => name && !known.has(foldText(name)) && known.set(foldText(name)));
+}
+
+/** Each turn commits by itself. An import that is cut short is finished by running it again. */
+async function apply(ctx, viewer, { additions, updates }, mailInvites) {
+    const batch = mailInvites ? randomUUID() : null;
+    const saved = {
+        additions: await inTurns(additions, (steps) => saveNewPeople(ctx, viewer, steps, { batch })),
+        updates: await inTurns(updates, (steps) => saveChanges(ctx, viewer, steps)),
+    };
+    await ctx.transaction(async (tx) => {
+        const added = counted(saved.additions.filter(({ id }) => id).length, 'person', 'people');
+        const summary = `Imported a roster: ${added} added, ${updates.length} updated`;
+        await audit(tx, viewer, { action: 'people.imported', summary });
+        tellOfEveryone(tx, viewer);
+    });
+    return saved;
+}
+
+const NOT_GIVEN = { id: null, inviteCode: null, departmentName: null, role: 'employee' };
+
+export async function importRoster(ctx, viewer, { fileId, dryRun, mailInvites }) {
+    const table = await readTable(ctx, await ownUpload(ctx, viewer, fileId, ['import']), ROSTER_COLUMNS);
+    const layout = layoutOf(table);
+    const { decide } = await plannerFor(ctx, viewer);
+    const steps = await inTurns(table.rows, (records) =>
+        records.map((record) => ({ row: record.row, ...decide(record.row, entryOf(record, layout)) })),
+    );
+    const matched = steps.filter(({ person }) => person);
+    const plan = {
+        additions: steps.filter(({ entry }) => entry),
+        updates: matched.filter(({ changes }) => Object.keys(changes).length > 0),
+    };
+    const newDepartments = await newDepartmentsIn(ctx, viewer, [...plan.additions, ...plan.updates]);
+    const { additions, updates } = dryRun ? plan : await apply(ctx, viewer, plan, mailInvites);
+    return {
+        created: additions
+            .filter(({ entry }) => entry)
+            .map(({ entry, ...step }) => ({ ...NOT_GIVEN, ...step, ...entry })),
+        updated: updates.map(({ row, person, changes }) => ({
+            row,
+            ...person,
+            ...changes,
+            changed: Object.keys(changes),
+        })),
+        problems: [...steps, ...additions]
+            .filter(({ problem }) => problem)
+            .map(({ row, problem }) => ({ row, message: problem })),
+        unchanged: matched.length - updates.length,
+        newDepartments,
+        columns: layout.titles,
+    };
+}

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND, later } from '../../../rules/days.js';
+import { foldText } from '../../../rules/text.js';
+import { accessChanged } from '../../platform/events.js';
+import {
+    addDepartment,
+    auditRole,
+    issueInvites,
+    lockRoster,
+    mailBatchFor,
+    newPersonRow,
+    savePerson,
+} from '../people/index.js';
+
+const MAIL_AFTER_MS = 2 * SECOND;
+const OVERTAKEN = 'Someone changed this person during the import. Import the file again.';
+
+/** The company's departments, by folded name. */
+export async function departmentIds(ctx, { companyId }) {
+    const all = await ctx.db
+        .selectFrom('departments')
+        .selectAll()
+        .where('companyId', '=', companyId)
+        .execute();
+    return new Map(all.map(({ sortName, id }) => [sortName, id]));
+}
+
+/** Returns a function that turns the `departmentName` among some fields into an id, adding the department if new. */
+async function departmentResolver(tx, viewer) {
+    const ids = await departmentIds(tx, viewer);
+    return async ({ departmentName: name, ...fields }) => {
+        if (!name) return fields;
+        const key = foldText(name);
+        if (!ids.has(key)) ids.set(key, (await addDepartment(tx, viewer, { name })).id);
+        return { ...fields, departmentId: ids.get(key) };
+    };
+}
+
+/** Writes some steps of a plan in one transaction. Returns them as they turned out. */
+const inTurn = (write) => (ctx, viewer, steps, options) =>
+    ctx.transaction(async (tx) => {
+        await lockRoster(tx, viewer);
+        return write(tx, viewer, steps, { ...options, resolve: await departmentResolver(tx, viewer) });
+    });
+
+export const saveNewPeople = inTurn(async (tx, viewer, steps, { resolve, batch }) => {
+    const people = [];
+    for (const { entry } of steps) {
+        const fields = { id: randomUUID(), role: 'employee', departmentId: null, ...(await resolve(entry)) };
+        people.push(newPersonRow(tx, viewer, fields));
+    }
+    const added = await tx.db
+        .insertInto('employees')
+        .values(people)
+        .onConflict((clash) => clash.doNothing())
+        .returning(['id', 'fullName', 'role'])
+        .execute();
+    for (const person of added) await auditRole(tx, viewer, person);
+    // Each turn puts the batch's one job off, so that mailing starts when the import is done.
+    const mailBatch =
+        batch && (await mailBatchFor(tx, viewer, { batch, runAt: later(tx.now(), MAIL_AFTER_MS) }));
+    const ids = added.map(({ id }) => id);
+    const codes = new Map((await issueInvites(tx, ids, { mailBatch })).map((code, at) => [ids[at], code]));
+    return steps.map((step, at) => {
+        const { id } = people[at];
+        return codes.has(id)
+            ? { ...step, id, inviteCode: codes.get(id) }
+            : { row: step.row, problem: OVERTAKEN };
+    });
+});
+
+export const saveChanges = inTurn(async (tx, viewer, steps, { resolve }) => {
+    const ids = steps.map(({ person }) => person.id);
+    const current = await tx.db.selectFrom('employees').selectAll().where('id', 'in', ids).execute();
+    const byId = new Map(current.map((person) => [person.id, person]));
+    for (const { person, changes } of steps)
+        await savePerson(tx, viewer, byId.get(person.id), await resolve(changes));
+    accessChanged(tx, ids);
+    return steps;
+});
