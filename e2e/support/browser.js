@@ -57,11 +57,14 @@ export async function openVisitor(browser, url, { viewport = PHONE, ...options }
         },
         sees: (content, timeout) => text(content).first().waitFor({ timeout }),
         seesNo: (content) => text(content).first().waitFor({ state: 'hidden' }),
-        async signIn({ email }, password = SAMPLE_PASSWORD) {
-            await visitor.go('sign-in');
+        /** Signs in, and arrives at `path` or else the feed. */
+        async signIn({ email }, password = SAMPLE_PASSWORD, path = 'sign-in') {
+            await visitor.go(path);
             await visitor.fill({ 'E-mail': email, Password: password });
             await visitor.press('Sign in');
-            await role('heading', 'Feed').waitFor();
+            await role('heading', path === 'sign-in' ? 'Feed' : /^(?!HR Hub$)/)
+                .first()
+                .waitFor();
         },
     };
     return visitor;

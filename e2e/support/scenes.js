@@ -25,8 +25,7 @@ export async function openStage() {
     async function show({ as, path, open }, viewport, look) {
         const visitor = await openVisitor(browser, url, { viewport });
         try {
-            if (as) await visitor.signIn(cast.people[as]);
-            if (path !== undefined) await visitor.go(path);
+            await (as ? visitor.signIn(cast.people[as], undefined, path) : visitor.go(path ?? ''));
             await open?.(visitor, cast);
             await visitor.page.getByRole('heading').first().waitFor();
             await visitor.role('progressbar', 'Loading').first().waitFor({ state: 'hidden' });

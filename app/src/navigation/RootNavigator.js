@@ -6,7 +6,7 @@ import Logo from '../components/ui/Logo';
 import { useIsWide } from '../hooks/useIsWide';
 import { useSession } from '../hooks/useSession';
 import { navigationTheme } from '../theme/libraryThemes';
-import { linkingFor } from './linking';
+import { linkingFor, takeWantedState } from './linking';
 import { screensFor } from './routeTable';
 import './routes';
 import { inBoundary } from './ScreenBoundary';
@@ -38,6 +38,10 @@ function RootNavigator() {
     const hasRail = useIsWide() && isMember;
     const linking = useMemo(() => linkingFor(session.status), [session.status]);
     usePreload(session);
+    useEffect(() => {
+        const wanted = isMember && takeWantedState();
+        if (wanted) navigationRef.resetRoot(wanted);
+    }, [isMember]);
     if (session.status === 'starting')
         return (
             <View style={styles.splash}>

@@ -1,11 +1,29 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { routeTable } from './routeTable';
 
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+const isForGuests = ({ routes }) =>
+    routeTable.some(({ name, access }) => name === routes.at(-1).name && access === 'guest');
+
+let wanted;
+
+/** Where the last link that was opened while signed out leads, once. */
+export function takeWantedState() {
+    const state = wanted;
+    wanted = undefined;
+    return state;
+}
 
 /** Addresses for browsers and `hrhub://` links. A screen opened by its address has the tabs beneath it. */
 export const linkingFor = (status) => ({
     enabled: status !== 'kiosk',
     prefixes: ['hrhub://'],
+    getStateFromPath(path, config) {
+        const state = getStateFromPath(path, config);
+        if (status === 'guest' && state && !isForGuests(state)) wanted = state;
+        return state;
+    },
     config: {
         path: 'app',
         initialRouteName: 'Home',

@@ -1,4 +1,5 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -18,6 +19,8 @@ function TopBar({ title, actions }) {
     const isRoot = isTab || !isMember;
     const hasRail = useIsWide() && isMember;
     const { top } = useSafeAreaInsets();
+    // A browser shows this as the page's title.
+    useEffect(() => navigation.setOptions({ title }), [navigation, title]);
     return (
         <Stack row gap="sm" style={[styles.bar, { paddingTop: top + space.sm }]}>
             <View style={styles.end}>
