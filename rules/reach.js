@@ -15,7 +15,13 @@ export const STANDING_LABELS = {
 /** Where a person of the audience stands: missing for a reason, or done. */
 export const STANDINGS = Object.keys(STANDING_LABELS);
 
+/** The `departmentId` that stands for people who have none. */
+export const NO_DEPARTMENT = 'none';
+
 export const MOST_SEEN_A_CALL = 100;
+
+/** Must-reads sort by due day; one with none sorts as this. */
+export const NO_DUE_DAY = '9999-12-31';
 
 const REMINDER_TIME = '09:00';
 

@@ -1,7 +1,9 @@
-import { useInboxInfiniteQuery } from '../services/inbox.service';
+import { useSelector } from 'react-redux';
+import { newestPageOf } from '../services/inbox.service';
 
-/** How many unread notices are about these types of subject. */
+/** How many unread notices are about these types of subject, or with none given about anything. */
 export const useUnreadCount = (subjectTypes) =>
-    useInboxInfiniteQuery().data?.pages[0].items.filter(
-        ({ readAt, subjectType }) => !readAt && subjectTypes.includes(subjectType),
-    ).length ?? 0;
+    useSelector((state) => {
+        const { unreadCount = 0, unreadBySubject = {} } = newestPageOf(state) ?? {};
+        return subjectTypes?.reduce((sum, type) => sum + (unreadBySubject[type] ?? 0), 0) ?? unreadCount;
+    });

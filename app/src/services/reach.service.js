@@ -1,13 +1,15 @@
-import { MOST_SEEN_A_CALL } from '../../../rules/reach';
+import { MOST_SEEN_A_CALL, NO_DUE_DAY } from '../../../rules/reach';
 import { keepOffline } from '../store/keptQueries';
 import { liveEvent, patchOn, refetchOn } from '../store/liveEvents';
 import { defineOutboxKind, queueWrite } from '../store/outbox';
 import { accountIdOf } from '../store/sessionSlice';
-import { defineEndpoints, patchCached } from './endpoints';
+import { toastError } from '../utils/toast';
+import { defineEndpoints, patchCached, refetch } from './endpoints';
+import { REMOVAL_EVENTS } from './inbox.service';
 
 const SEEN_BATCH_MS = 500;
 
-const urlOf = ({ subjectType, id }, part) => `/${subjectType}s/${id}/${part}`;
+export const reachUrl = ({ subjectType, id }, part) => `/${subjectType}s/${id}/${part}`;
 
 export const {
     useAttentionInfiniteQuery,
@@ -16,17 +18,17 @@ export const {
     useRemindMutation,
     useSetAutoRemindMutation,
 } = defineEndpoints(({ read, readPages, write }) => {
-    const topics = ({ id }) => [`reach:${id}`];
+    const topics = ['reach'];
     const send = (method, part) =>
         write({
-            query: ({ body, ...subject }) => ({ method, url: urlOf(subject, part), data: body }),
+            query: ({ body, ...subject }) => ({ method, url: reachUrl(subject, part), data: body }),
             topics,
         });
     return {
         attention: readPages({ query: () => ({ url: '/attention' }), topics: ['attention'] }),
-        reach: read({ query: (subject) => urlOf(subject, 'reach'), topics }),
+        reach: read({ query: (subject) => reachUrl(subject, 'reach'), topics }),
         readers: readPages({
-            query: ({ filter, ...subject }) => ({ url: urlOf(subject, 'reach/people'), params: filter }),
+            query: ({ filter, ...subject }) => ({ url: reachUrl(subject, 'reach/people'), params: filter }),
             topics,
         }),
         remind: send('POST', 'remind'),
@@ -34,20 +36,49 @@ export const {
     };
 });
 
+const dropMustReads = (isGone) =>
+    patchCached('attention', ({ pages }) => {
+        for (const page of pages.filter(({ items }) => items.some(isGone)))
+            page.items = page.items.filter((item) => !isGone(item));
+    });
+
+const byUrgency = (one, other) =>
+    (one.ackDueDay ?? NO_DUE_DAY).localeCompare(other.ackDueDay ?? NO_DUE_DAY) || one.seq - other.seq;
+
+/** Puts a must-read where a fresh fetch would have it. One beyond the loaded pages is left to paging. */
+const placeMustRead = (mustRead) => (dispatch) => {
+    dispatch(dropMustReads(({ subjectId }) => subjectId === mustRead.subjectId));
+    dispatch(
+        patchCached('attention', ({ pages }) => {
+            const page = pages.find(
+                ({ items, nextCursor }) => !nextCursor || items.some((item) => byUrgency(mustRead, item) < 0),
+            );
+            if (page) page.items = [...page.items, mustRead].sort(byUrgency);
+        }),
+    );
+};
+
 keepOffline('attention');
 refetchOn('attention.changed', ['attention']);
-refetchOn('reach.updated', ({ subjectId }) => ['reach', `reach:${subjectId}`]);
+refetchOn('reach.updated', ['reach']);
+patchOn('attention.added', placeMustRead);
 patchOn('receipt.updated', ({ subjectId, acknowledgedVersion }) =>
-    patchCached('attention', ({ pages }) => {
-        const isAnswered = (item) => item.subjectId === subjectId && acknowledgedVersion >= item.ackVersion;
-        pages.forEach((page) => (page.items = page.items.filter((item) => !isAnswered(item))));
-    }),
+    dropMustReads((item) => item.subjectId === subjectId && acknowledgedVersion >= item.ackVersion),
 );
+for (const type of REMOVAL_EVENTS)
+    patchOn(type, ({ id }) => dropMustReads(({ subjectId }) => subjectId === id));
 
 // A reply is shown as its event would be, since the socket may be down when the outbox gets through.
 const showReceipt = (data) => liveEvent({ type: 'receipt.updated', data });
 
-defineOutboxKind('confirmation', { onSent: showReceipt });
+defineOutboxKind('confirmation', {
+    onSent: showReceipt,
+    // The subject changed or went while the confirmation waited, so what is shown of it is out of date.
+    onRefused(error) {
+        toastError(error);
+        return refetch();
+    },
+});
 defineOutboxKind('seen', {
     isQuiet: true,
     onSent:
@@ -62,7 +93,7 @@ export const queueConfirmation = (subjectType, { id, version }) =>
     queueWrite({
         kind: 'confirmation',
         method: 'POST',
-        url: urlOf({ subjectType, id }, 'acknowledge'),
+        url: reachUrl({ subjectType, id }, 'acknowledge'),
         body: { version },
         slot: confirmationSlot(id),
     });

@@ -1,10 +1,11 @@
 import { DAY } from '../../../rules/days.js';
 import { forgetStaleTokens } from './push.js';
-import { deliverNotice } from './send.js';
+import { clearCopies, deliverNotice } from './send.js';
 
 export { routes } from './routes.js';
 
 export const jobs = {
     'notifications.deliver': deliverNotice,
+    'notifications.clear': clearCopies,
     'notifications.forgetTokens': { everyMs: DAY, run: forgetStaleTokens },
 };

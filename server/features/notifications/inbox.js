@@ -52,10 +52,10 @@ export async function readInbox(ctx, viewer, { unread, ...page }) {
 }
 
 /** Tells these people's devices to read their inbox again. */
-export const inboxChanged = (tx, companyId, employeeIds) =>
+export const inboxChanged = (tx, companyId, to) =>
     emit(tx, {
         companyId,
-        to: { employeeIds },
+        to,
         type: 'notifications.changed',
         schema: emptySchema,
         data: {},
@@ -77,5 +77,5 @@ export async function markRead(tx, viewer, { ids, subjectIds, kinds }) {
         .where('readAt', 'is', null)
         .$if(filters.length > 0, (unread) => unread.where('noticeSeq', 'in', chosen))
         .executeTakeFirst();
-    if (numUpdatedRows > 0) inboxChanged(tx, viewer.companyId, [viewer.id]);
+    if (numUpdatedRows > 0) inboxChanged(tx, viewer.companyId, { employeeIds: [viewer.id] });
 }

@@ -41,10 +41,29 @@ export async function notifyEach(tx, contents) {
     }
 }
 
+const queueDelivery = (tx, { seq, companyId }, { to, exceptId = null }) =>
+    tx.enqueue('notifications.deliver', { seq, companyId, to, exceptId });
+
 /** Gives one notice to everyone that `to` names, less `exceptId`. A job does the work, so the caller need not wait. */
-export async function notify(tx, { to, exceptId = null, ...content }) {
-    const [{ seq }] = await insertNotices(tx, [content]);
-    await tx.enqueue('notifications.deliver', { seq, companyId: content.companyId, to, exceptId });
+export async function notify(tx, content) {
+    const [notice] = await insertNotices(tx, [content]);
+    await queueDelivery(tx, notice, content);
+}
+
+/** After an edit, rewords a subject's latest notice of this `kind`, and gives it to those of `to` who lack it. */
+export async function reviseNotice(tx, { companyId, subjectId, kind, title, body = '', ...address }) {
+    const notice = await tx.db
+        .selectFrom('notices')
+        .selectAll()
+        .where((eb) => eb.and({ companyId, subjectId, kind }))
+        .orderBy('seq', 'desc')
+        .executeTakeFirst();
+    if (!notice) return;
+    if (notice.title !== title || notice.body !== body) {
+        await tx.db.updateTable('notices').set({ title, body }).where('seq', '=', notice.seq).execute();
+        inboxChanged(tx, companyId, address.to);
+    }
+    await queueDelivery(tx, notice, address);
 }
 
 async function recipientsOf(ctx, { companyId, to: { employeeIds = [], ...groups }, exceptId }) {
@@ -76,17 +95,40 @@ export async function deliverNotice(ctx, { seq, ...address }) {
     }
 }
 
-/** Takes back every notice about these subjects. */
+/** Takes back every notice about these subjects. People's copies mean nothing without it, and a job clears them. */
 export async function withdrawNotices(tx, companyId, subjectIds) {
     for (const chunk of inChunks(subjectIds)) {
-        const notices = tx.db.selectFrom('notices').select('seq').where('subjectId', 'in', chunk);
         const holders = await tx.db
-            .deleteFrom('notifications')
-            .where('noticeSeq', 'in', notices)
-            .returning('employeeId')
+            .selectFrom('notices')
+            .innerJoin('notifications', 'notifications.noticeSeq', 'notices.seq')
+            .select('employeeId')
+            .where('subjectId', 'in', chunk)
             .execute();
-        await tx.db.deleteFrom('notices').where('subjectId', 'in', chunk).execute();
-        if (holders.length > 0)
-            inboxChanged(tx, companyId, [...new Set(holders.map(({ employeeId }) => employeeId))]);
+        const gone = await tx.db
+            .deleteFrom('notices')
+            .where('subjectId', 'in', chunk)
+            .returning('seq')
+            .execute();
+        if (holders.length === 0) continue;
+        await tx.enqueue('notifications.clear', { seqs: gone.map(({ seq }) => seq) });
+        inboxChanged(tx, companyId, {
+            employeeIds: [...new Set(holders.map(({ employeeId }) => employeeId))],
+        });
     }
+}
+
+export async function clearCopies(ctx, { seqs }) {
+    const clearSome = (chunk) =>
+        ctx.transaction(({ db }) => {
+            const some = db
+                .selectFrom('notifications')
+                .select(['employeeId', 'noticeSeq'])
+                .where('noticeSeq', 'in', chunk)
+                .limit(RECIPIENTS_A_STEP);
+            return db
+                .deleteFrom('notifications')
+                .where((eb) => eb(eb.refTuple('employeeId', 'noticeSeq'), 'in', some))
+                .executeTakeFirst();
+        });
+    for (const chunk of inChunks(seqs)) while ((await clearSome(chunk)).numDeletedRows > 0);
 }

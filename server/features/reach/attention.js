@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
+import { NO_DUE_DAY } from '../../../rules/reach.js';
 import { paginate } from '../../platform/database/paging.js';
 import { addressedTo, trackedFor } from './access.js';
-
-const NO_DUE_DAY = '9999-12-31';
 
 /** The ids of must-reads that `isAddressed` picks and the viewer has not confirmed. */
 const unconfirmed = (ctx, viewer, isAddressed) =>

@@ -1,6 +1,6 @@
 import { emit } from '../../platform/events.js';
 import { addresseesOf } from './access.js';
-import { changeSchema, nothingSchema, receiptSchema } from './views.js';
+import { changeSchema, mustReadSchema, nothingSchema, receiptSchema } from './views.js';
 
 /** Tells HR's open reports that a subject's figures have moved. */
 export const tellHr = (tx, subject) =>
@@ -23,14 +23,16 @@ export const tellReader = (tx, { companyId, id }, receipt) =>
         data: receipt,
     });
 
-/** Tells the audience of a must-read that what waits for them may have changed. It names no subject: some may have lost access. */
-export const tellAudience = (tx, subject) =>
-    subject?.requiresAck &&
-    subject.isLive &&
-    emit(tx, {
-        companyId: subject.companyId,
-        to: addresseesOf(subject),
-        type: 'attention.changed',
-        schema: nothingSchema,
-        data: {},
-    });
+/**
+ * Tells a subject's audience how their must-reads have changed. A new request is sent whole, so that 10,000
+ * apps need not all fetch at once. Those who lose access hear of the subject's removal, which is enough.
+ */
+export function tellAudience(tx, subject, before) {
+    const address = { companyId: subject.companyId, to: addresseesOf(subject) };
+    const changed = { ...address, type: 'attention.changed', schema: nothingSchema, data: {} };
+    if (subject.requiresAck && subject.ackVersion > (before?.ackVersion ?? 0)) {
+        emit(tx, { ...address, type: 'attention.added', schema: mustReadSchema, data: subject });
+    } else if (subject.requiresAck || before?.requiresAck) emit(tx, changed);
+    // HR keeps sight of what is no longer addressed to them.
+    if (before?.requiresAck) emit(tx, { ...changed, to: { staff: true }, except: address.to });
+}

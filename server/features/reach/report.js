@@ -17,6 +17,7 @@ const countsOf = (tallies) => ({
     audience: sumOf(tallies),
     seen: sumOf(tallies, ['not_confirmed', 'seen', 'confirmed']),
     acknowledged: sumOf(tallies, ['confirmed']),
+    missing: Object.fromEntries(REASONS.map((reason) => [reason, sumOf(tallies, [reason])])),
 });
 
 async function byDepartment(ctx, { companyId }, tallies) {
@@ -45,7 +46,6 @@ export async function readReach(ctx, subject) {
         ...subject,
         ...countsOf(tallies),
         sendsMail: Boolean(ctx.mail),
-        missing: Object.fromEntries(REASONS.map((reason) => [reason, sumOf(tallies, [reason])])),
         departments: await byDepartment(ctx, subject, tallies),
         reminders: await recentReminders(ctx, subject),
     };

@@ -1,13 +1,12 @@
 import * as z from 'zod';
 import { idField, pageFields } from '../../../rules/fields.js';
-import { MOST_SEEN_A_CALL, REASONS, STANDINGS } from '../../../rules/reach.js';
+import { MOST_SEEN_A_CALL, NO_DEPARTMENT, REASONS, STANDINGS } from '../../../rules/reach.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { subjectFor } from './access.js';
 import { listMustReads } from './attention.js';
 import { acknowledge, recordSeen } from './receipts.js';
 import { remind, setAutoRemind } from './reminders.js';
 import { listReaders, readReach } from './report.js';
-import { NO_DEPARTMENT } from './standings.js';
 import { mustReadSchema, reachSchema, readerSchema, receiptSchema, reminderSchema } from './views.js';
 
 const versionField = z.int32({ error: 'Say which version was read.' }).min(1);

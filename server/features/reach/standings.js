@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
-import { REASONS } from '../../../rules/reach.js';
+import { NO_DEPARTMENT, REASONS } from '../../../rules/reach.js';
 import { peopleAmong } from '../people/index.js';
 import { addresseesOf } from './access.js';
-
-/** The `departmentId` that stands for people who have none. */
-export const NO_DEPARTMENT = 'none';
 
 /** A query over a subject's audience as it is now, each person with their receipt. */
 export const audienceWithReceipts = (ctx, subject) =>

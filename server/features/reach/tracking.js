@@ -41,8 +41,7 @@ export async function trackReach(tx, { id: subjectId, subjectType, companyId, ti
     }
     if (isAsking || differs(before, subject, ['isLive', 'requiresAck', 'ackDueDay']))
         await planReminder(tx, subject);
-    if (!before || differs(before, subject, SHOWN_FIELDS))
-        [before, subject].forEach((one) => tellAudience(tx, one));
+    if (!before || differs(before, subject, SHOWN_FIELDS)) tellAudience(tx, subject, before);
     tellHr(tx, subject);
 }
 
@@ -56,6 +55,5 @@ export async function stopReach(tx, subjectId) {
         .where('subjectId', '=', subjectId)
         .execute();
     await planReminder(tx, { ...subject, isLive: false });
-    tellAudience(tx, subject);
     tellHr(tx, subject);
 }

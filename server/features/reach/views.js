@@ -17,6 +17,7 @@ export const receiptSchema = z.object({ ...subjectFields, ...receiptFields });
 
 export const mustReadSchema = z.object({
     ...subjectFields,
+    seq: z.int(),
     title: z.string(),
     ackVersion: z.int(),
     ackDueDay: nullableText,
@@ -32,15 +33,18 @@ export const reminderSchema = z.object({
     createdAt: z.string(),
 });
 
-export const reachSchema = reachCountsSchema.extend({
+const tallySchema = reachCountsSchema.extend({
+    missing: z.object(Object.fromEntries(REASONS.map((reason) => [reason, z.int()]))),
+});
+
+export const reachSchema = tallySchema.extend({
     ...mustReadSchema.shape,
     requiresAck: z.boolean(),
     isLive: z.boolean(),
     autoRemind: z.boolean(),
     remindAt: nullableText,
     sendsMail: z.boolean(),
-    missing: z.object(Object.fromEntries(REASONS.map((reason) => [reason, z.int()]))),
-    departments: z.array(reachCountsSchema.extend({ id: nullableText, name: nullableText })),
+    departments: z.array(tallySchema.extend({ id: nullableText, name: nullableText })),
     reminders: z.array(reminderSchema),
 });
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInboxInfiniteQuery } from '../../services/inbox.service';
+import { useUnreadCount } from '../../hooks/useUnreadCount';
 import RoundButton from '../common/RoundButton';
 
 function Bell() {
     const navigation = useNavigation();
-    const count = useInboxInfiniteQuery().data?.pages[0].unreadCount ?? 0;
+    const count = useUnreadCount();
     return (
         <RoundButton
             icon="bell"

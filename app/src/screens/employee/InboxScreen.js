@@ -1,24 +1,83 @@
-import Card from '../../components/ui/Card';
-import MenuRow from '../../components/ui/MenuRow';
+import { useCallback, useState } from 'react';
+import ActionButton from '../../components/common/ActionButton';
+import RoundButton from '../../components/common/RoundButton';
+import Stack from '../../components/common/Stack';
+import NoticeCard from '../../components/notifications/NoticeCard';
+import PermissionStrip from '../../components/notifications/PermissionStrip';
 import PagedList from '../../components/ui/PagedList';
+import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
+import { useUnreadCount } from '../../hooks/useUnreadCount';
 import { openSubject } from '../../navigation/subjects';
-import { useInboxInfiniteQuery } from '../../services/inbox.service';
+import { useInboxInfiniteQuery, useMarkReadMutation } from '../../services/inbox.service';
+import { report } from '../../utils/toast';
 
-const renderNotice = ({ item }) => (
-    <Card flush>
-        <MenuRow icon="bell" title={item.title} hint={item.body} onPress={() => openSubject(item)} />
-    </Card>
-);
+const VIEWS = {
+    all: {
+        empty: {
+            icon: 'bell',
+            title: 'No notifications yet',
+            hint: 'Announcements, documents, payslips and replies from HR will show here.',
+        },
+    },
+    unread: {
+        filter: { unread: true },
+        empty: { icon: 'check', tone: 'success', title: 'You are all caught up' },
+    },
+};
 
-const InboxScreen = () => (
-    <Screen title="Notifications">
-        <PagedList
-            query={useInboxInfiniteQuery()}
-            renderItem={renderNotice}
-            empty={{ icon: 'bell', title: 'Nothing new' }}
+function InboxScreen({ navigation }) {
+    const [view, setView] = useState('all');
+    const unreadCount = useUnreadCount();
+    const inbox = useInboxInfiniteQuery(VIEWS[view].filter);
+    const [markRead] = useMarkReadMutation();
+    const open = useCallback(
+        (notice) => {
+            if (!notice.readAt) markRead({ ids: [notice.id] });
+            openSubject(notice);
+        },
+        [markRead],
+    );
+
+    const options = [
+        { value: 'all', label: 'All' },
+        { value: 'unread', label: 'Unread', count: unreadCount > 99 ? '99+' : unreadCount || undefined },
+    ];
+    const header = (
+        <>
+            <PermissionStrip offerOnly />
+            <Stack row wrap gap="sm">
+                <Stack fill>
+                    <Pills label="Show" options={options} value={view} onChange={setView} />
+                </Stack>
+                {unreadCount > 0 && (
+                    <ActionButton
+                        small
+                        kind="plain"
+                        title="Mark all read"
+                        onPress={() => report(markRead({}))}
+                    />
+                )}
+            </Stack>
+        </>
+    );
+    const settings = (
+        <RoundButton
+            icon="cog"
+            label="Notification settings"
+            onPress={() => navigation.navigate('NoticeSettings')}
         />
-    </Screen>
-);
+    );
+    return (
+        <Screen title="Notifications" actions={settings}>
+            <PagedList
+                query={inbox}
+                header={header}
+                renderItem={({ item }) => <NoticeCard notice={item} onOpen={open} />}
+                empty={VIEWS[view].empty}
+            />
+        </Screen>
+    );
+}
 
 export default InboxScreen;

@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, tones } from '../../theme/tokens';
+import { agoLabel } from '../../utils/dates';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Card from '../ui/Card';
+import IconTile from '../ui/IconTile';
+import { lookOfKind } from './kindLooks';
+
+function NoticeCard({ notice, onOpen }) {
+    const { kind, title, body, readAt, createdAt } = notice;
+    const { icon, tone, name } = lookOfKind(kind);
+    const age = agoLabel(createdAt);
+    return (
+        <Card
+            edge={readAt ? 'neutral' : tone}
+            label={[!readAt && 'Unread', name, title, body, age].filter(Boolean).join(', ')}
+            onPress={() => onOpen(notice)}
+        >
+            <Stack row style={styles.row}>
+                <IconTile round icon={icon} tone={tone} />
+                <Stack fill gap="xs">
+                    <Stack row gap="sm">
+                        <Text variant="caption" color={tone} style={styles.kind}>
+                            {name}
+                        </Text>
+                        <Text variant="caption" color="secondary">
+                            {age}
+                        </Text>
+                        {!readAt && <View style={styles.dot} />}
+                    </Stack>
+                    <Text
+                        variant={readAt ? 'prose' : 'subtitle'}
+                        color={readAt ? 'label' : 'text'}
+                        numberOfLines={2}
+                    >
+                        {title}
+                    </Text>
+                    {Boolean(body) && (
+                        <Text color="secondary" numberOfLines={2}>
+                            {body}
+                        </Text>
+                    )}
+                </Stack>
+            </Stack>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { alignItems: 'flex-start' },
+    kind: { flex: 1, fontWeight: '700' },
+    dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: tones.primary.ink },
+});
+
+export default memo(NoticeCard);

@@ -1,0 +1,84 @@
+import { StyleSheet } from 'react-native';
+import { NO_DEPARTMENT, REASONS, STANDING_LABELS } from '../../../../rules/reach';
+import { colors, space } from '../../theme/tokens';
+import Icon from '../common/Icon';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import MenuRow from '../ui/MenuRow';
+import Tag from '../ui/Tag';
+import TitledGroup from '../ui/TitledGroup';
+import ReachSummary from './ReachSummary';
+import { STANDING_LOOKS } from './standingLooks';
+
+const Chevron = () => <Icon name="chevron-right" size={13} color="outline" />;
+
+/** How many of an audience have done what was asked: confirmed a must-read, or seen anything else. */
+export const doneOf = (counts, requiresAck) => (requiresAck ? counts.acknowledged : counts.seen);
+
+/** A share in whole percent. It reads 100 only when no one is missing. */
+export const percentOf = (count, audience) => `${Math.floor((100 * count) / (audience || 1))}%`;
+
+/** A row for each reason that someone is missing. `onOpen(filter)` lists those people. */
+export const MissingGroup = ({ reach: { missing }, onOpen }) => (
+    <TitledGroup flush title="Who is missing, and why" icon="search" tone="warning">
+        {REASONS.filter((standing) => missing[standing] > 0).map((standing) => {
+            const { icon, tone, advice } = STANDING_LOOKS[standing];
+            const count = missing[standing].toLocaleString('en-US');
+            return (
+                <MenuRow
+                    key={standing}
+                    label={`${STANDING_LABELS[standing]}: ${count}`}
+                    icon={icon}
+                    tone={tone}
+                    title={STANDING_LABELS[standing]}
+                    hint={advice}
+                    trailing={
+                        <>
+                            <Tag label={count} tone={tone} />
+                            <Chevron />
+                        </>
+                    }
+                    onPress={() => onOpen({ standing })}
+                />
+            );
+        })}
+    </TitledGroup>
+);
+
+export const DepartmentGroup = ({ reach: { departments, requiresAck }, onOpen }) => (
+    <TitledGroup flush title="By department" icon="sitemap" tone="info">
+        {departments.map(({ id, name, ...counts }) => (
+            <Touchable
+                key={id}
+                onPress={() => onOpen({ departmentId: id ?? NO_DEPARTMENT })}
+                style={styles.row}
+            >
+                <Stack fill gap="xs">
+                    <Stack row>
+                        <Stack fill>
+                            <Text variant="subtitle">{name ?? 'No department'}</Text>
+                        </Stack>
+                        <Text variant="strong">
+                            {percentOf(doneOf(counts, requiresAck), counts.audience)}
+                        </Text>
+                    </Stack>
+                    <ReachSummary counts={counts} requiresAck={requiresAck} />
+                </Stack>
+                <Chevron />
+            </Touchable>
+        ))}
+    </TitledGroup>
+);
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.md,
+        borderBottomWidth: 1,
+        borderBottomColor: colors.divider,
+    },
+});

@@ -1,0 +1,105 @@
+import Stack from '../../components/common/Stack';
+import Text from '../../components/common/Text';
+import ArchiveButton from '../../components/documents/ArchiveButton';
+import DueTag from '../../components/reach/DueTag';
+import { DepartmentGroup, MissingGroup, doneOf, percentOf } from '../../components/reach/ReachGroups';
+import ReachSummary from '../../components/reach/ReachSummary';
+import RemindButton from '../../components/reach/RemindButton';
+import ReminderLog from '../../components/reach/ReminderLog';
+import { useLiveReach } from '../../components/reach/useLiveReach';
+import Card from '../../components/ui/Card';
+import Loaded from '../../components/ui/Loaded';
+import MetricTile from '../../components/ui/MetricTile';
+import Page from '../../components/ui/Page';
+import Screen from '../../components/ui/Screen';
+import Strip from '../../components/ui/Strip';
+import Tag from '../../components/ui/Tag';
+import { reachUrl } from '../../services/reach.service';
+import { momentLabel } from '../../utils/dates';
+
+const missingOf = (reach) => reach.audience - doneOf(reach, reach.requiresAck);
+
+function Overview({ reach, onOpen }) {
+    const { title, askedAt, ackVersion, ackDueDay, requiresAck, isLive, audience, seen, acknowledged } =
+        reach;
+    const share = (count) => percentOf(count, audience);
+    return (
+        <>
+            <Card>
+                <Stack gap="xs">
+                    <Text variant="title">{title}</Text>
+                    <Text variant="caption" color="secondary">
+                        {ackVersion > 1 ? `Counting from version ${ackVersion}, of ` : 'Published '}
+                        {momentLabel(askedAt)}
+                    </Text>
+                </Stack>
+                {(requiresAck || !isLive) && (
+                    <Stack row wrap gap="sm">
+                        {!isLive && <Tag label="Withdrawn" icon="ban" />}
+                        {requiresAck && <Tag label="Must read" tone="primary" icon="check-double" />}
+                        {requiresAck && isLive && missingOf(reach) > 0 && <DueTag day={ackDueDay} />}
+                    </Stack>
+                )}
+                <ReachSummary counts={reach} requiresAck={requiresAck} />
+            </Card>
+            <Stack row gap="sm">
+                <MetricTile
+                    icon="users"
+                    tone="cyan"
+                    value={audience}
+                    caption="Audience"
+                    onPress={() => onOpen({ standing: 'all' })}
+                />
+                <MetricTile icon="eye" value={seen} caption={`Seen · ${share(seen)}`} />
+                {requiresAck && (
+                    <MetricTile
+                        icon="check"
+                        tone="success"
+                        value={acknowledged}
+                        caption={`Confirmed · ${share(acknowledged)}`}
+                        onPress={() => onOpen({ standing: 'done' })}
+                    />
+                )}
+            </Stack>
+        </>
+    );
+}
+
+function ReachScreen({ navigation, route: { params } }) {
+    const { subjectType, id } = params;
+    const query = useLiveReach(params);
+    const onOpen = (filter) => navigation.navigate('Readers', { subjectType, id, ...filter });
+    const latest = query.currentData;
+    const footer = latest?.isLive && missingOf(latest) > 0 && (
+        <RemindButton reach={latest} count={missingOf(latest)} />
+    );
+    return (
+        <Screen title="Reach" footer={footer}>
+            <Page onRefresh={query.refetch}>
+                <Loaded query={query}>
+                    {(reach) => (
+                        <>
+                            <Overview reach={reach} onOpen={onOpen} />
+                            {missingOf(reach) > 0 && <MissingGroup reach={reach} onOpen={onOpen} />}
+                            {missingOf(reach) === 0 && reach.audience > 0 && (
+                                <Strip
+                                    tone="success"
+                                    text={`Everyone has ${reach.requiresAck ? 'confirmed' : 'seen'} it.`}
+                                />
+                            )}
+                            {reach.audience > 0 && <DepartmentGroup reach={reach} onOpen={onOpen} />}
+                            <ReminderLog reach={reach} />
+                            <ArchiveButton
+                                icon="file-csv"
+                                title="Export as CSV"
+                                url={reachUrl(params, 'reach/export')}
+                            />
+                        </>
+                    )}
+                </Loaded>
+            </Page>
+        </Screen>
+    );
+}
+
+export default ReachScreen;
