@@ -1,3 +1,4 @@
+import { createReadStream } from 'node:fs';
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
 import { FILE_PURPOSES } from '../../../rules/files.js';
@@ -25,7 +26,19 @@ const brokenUpload = (error) => {
     throw error.status || error.syscall ? error : invalid('The upload did not arrive whole. Send it again.');
 };
 
-/** Streams a multipart upload to disk, checks it by its bytes, and saves it. */
+/** Streams a file to disk, checks it by its bytes, and saves it. */
+const saveStream = (ctx, viewer, stream, fields) =>
+    ctx.scratch.use(async (newPath) => {
+        const path = newPath();
+        const bytes = await spool(stream, path, fields.purpose).catch(brokenUpload);
+        const type = await identify(bytes.head, fields.purpose);
+        return saveUpload(ctx, viewer, await convert(ctx, { ...fields, ...bytes, ...type, path }, newPath));
+    });
+
+/** Saves a file that the server made as if the viewer had uploaded it. */
+export const saveFile = (ctx, viewer, { path, ...fields }) =>
+    saveStream(ctx, viewer, createReadStream(path), fields);
+
 export async function receiveUpload(ctx, viewer, request) {
     if (!request.isMultipart()) throw wrongType('Send the file as multipart/form-data.');
     const part = await request.file({ limits: LIMITS }).catch(brokenUpload);
@@ -34,11 +47,5 @@ export async function receiveUpload(ctx, viewer, request) {
     const { id, purpose, name } = parseInput(uploadFields, Object.fromEntries(given));
     if (!mayUpload(viewer, purpose)) throw wrongRole();
 
-    return ctx.scratch.use(async (newPath) => {
-        const path = newPath();
-        const bytes = await spool(part.file, path, purpose).catch(brokenUpload);
-        const type = await identify(bytes.head, purpose);
-        const upload = { ...bytes, ...type, id, purpose, path, name: name || part.filename || 'file' };
-        return saveUpload(ctx, viewer, await convert(ctx, upload, newPath));
-    });
+    return saveStream(ctx, viewer, part.file, { id, purpose, name: name || part.filename || 'file' });
 }
