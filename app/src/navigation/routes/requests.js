@@ -1,3 +1,29 @@
+import '../../services/requests.service';
 import { defineScreens } from '../routeTable';
 
-defineScreens({});
+defineScreens({
+    Requests: {
+        path: 'requests',
+        tab: { order: 2, title: 'Requests', icon: 'paper-plane', subjects: ['request'] },
+        load: () => import('../../screens/employee/RequestsScreen'),
+    },
+    NewRequest: { path: 'requests/new', load: () => import('../../screens/employee/NewRequestScreen') },
+    Request: {
+        path: 'requests/:id',
+        subject: 'request',
+        load: () => import('../../screens/employee/RequestScreen'),
+    },
+    RequestQueue: {
+        path: 'console/requests',
+        access: 'staff',
+        menu: {
+            group: 'care',
+            order: 1,
+            title: 'Request queue',
+            hint: 'Assign, decide and reply',
+            icon: 'inbox',
+            figure: 'openRequests',
+        },
+        load: () => import('../../screens/admin/RequestQueueScreen'),
+    },
+});

@@ -1,0 +1,46 @@
+import { useAssigneesQuery, useChangeRequestMutation } from '../../services/requests.service';
+import { report } from '../../utils/toast';
+import PickerBox from '../common/PickerBox';
+import Avatar from '../ui/Avatar';
+import Card from '../ui/Card';
+import { ask } from '../ui/dialogs';
+import Loaded from '../ui/Loaded';
+import MenuRow from '../ui/MenuRow';
+
+const Assignees = ({ onChoose }) => (
+    <Loaded query={useAssigneesQuery(undefined, { refetchOnMountOrArgChange: true })}>
+        {({ items }) => (
+            <Card flush>
+                {items.map((person) => (
+                    <MenuRow
+                        key={person.id}
+                        leading={<Avatar person={person} />}
+                        title={person.fullName}
+                        trailing={false}
+                        onPress={() => onChoose(person.id)}
+                    />
+                ))}
+                <MenuRow
+                    icon="user-slash"
+                    tone="neutral"
+                    title="No one"
+                    trailing={false}
+                    onPress={() => onChoose(null)}
+                />
+            </Card>
+        )}
+    </Loaded>
+);
+
+/** For HR: who has a request. */
+function AssigneePicker({ request }) {
+    const [changeRequest] = useChangeRequestMutation();
+    async function choose() {
+        const assigneeId = await ask('Assign to', (answer) => <Assignees onChoose={answer} />);
+        if (assigneeId !== undefined) report(changeRequest({ request, assigneeId }));
+    }
+    const text = request.assignee && `With ${request.assignee.fullName}`;
+    return <PickerBox label="Assign" text={text} placeholder="Unassigned" onPress={choose} />;
+}
+
+export default AssigneePicker;

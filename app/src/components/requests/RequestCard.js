@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { agoLabel } from '../../utils/dates';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Avatar from '../ui/Avatar';
+import Card from '../ui/Card';
+import { REQUEST_STATUS_LOOKS } from './looks';
+import { datesLabel } from './requestDates';
+import RequestHeading from './RequestHeading';
+
+/** A request in a list. In HR's queue, `withPeople` adds who asked and who has it. */
+function RequestCard({ request, withPeople }) {
+    const navigation = useNavigation();
+    const { id, status, startDate, employee, assignee, updatedAt } = request;
+    const holder = assignee ? `With ${assignee.fullName}` : 'Unassigned';
+    return (
+        <Card edge={REQUEST_STATUS_LOOKS[status].tone} onPress={() => navigation.navigate('Request', { id })}>
+            <RequestHeading request={request} />
+            {withPeople && (
+                <Stack row gap="sm">
+                    <Avatar person={employee} size={28} />
+                    <Stack fill>
+                        <Text variant="strong" color="label">
+                            {[employee.fullName, employee.departmentName].filter(Boolean).join(' · ')}
+                        </Text>
+                    </Stack>
+                </Stack>
+            )}
+            <Stack gap="xs">
+                {startDate && <Text color="label">{datesLabel(request)}</Text>}
+                <Text variant="caption" color="secondary">
+                    {`Last update: ${agoLabel(updatedAt)}${withPeople ? ` · ${holder}` : ''}`}
+                </Text>
+            </Stack>
+        </Card>
+    );
+}
+
+export default memo(RequestCard);

@@ -1,0 +1,76 @@
+import { REQUEST_TEXT_MAX, movesFor, requestChangeSchema } from '../../../../rules/requests';
+import { useSession } from '../../hooks/useSession';
+import { useChangeRequestMutation } from '../../services/requests.service';
+import { report } from '../../utils/toast';
+import ActionButton from '../common/ActionButton';
+import Stack from '../common/Stack';
+import FormText from '../form/FormText';
+import SchemaForm from '../form/SchemaForm';
+import SubmitButton from '../form/SubmitButton';
+import { ask, confirm } from '../ui/dialogs';
+
+const BUTTONS = {
+    in_progress: { title: 'Start working on it', icon: 'play' },
+    approved: { title: 'Approve', icon: 'check', tone: 'success' },
+    rejected: { title: 'Reject', icon: 'times', tone: 'error' },
+    done: { title: 'Mark as done', icon: 'flag-checkered' },
+    cancelled: { title: 'Cancel request', kind: 'tinted', tone: 'error' },
+};
+
+const CANCEL_QUESTION = {
+    title: 'Cancel this request?',
+    message: 'HR will not act on it, and it cannot be reopened.',
+    action: 'Cancel request',
+    cancel: 'Keep it',
+    danger: true,
+};
+
+/** A button for each status that this person can give the request now. */
+function RequestMoves({ request }) {
+    const { employee } = useSession();
+    const [changeRequest, { isLoading }] = useChangeRequestMutation();
+    const change = (changes) => changeRequest({ request, ...changes });
+
+    const decide = (status) =>
+        ask(`${BUTTONS[status].title} this request?`, (close) => (
+            <SchemaForm
+                schema={requestChangeSchema}
+                initialValues={{ status }}
+                onSubmit={(changes) => change(changes).unwrap().then(close)}
+            >
+                <FormText
+                    name="note"
+                    label={`Note to ${request.employee.fullName} (optional)`}
+                    multiline
+                    limit={REQUEST_TEXT_MAX}
+                />
+                <SubmitButton {...BUTTONS[status]} />
+            </SchemaForm>
+        ));
+    const moves = {
+        in_progress: (status) => report(change({ status, assigneeId: request.assigneeId ?? employee.id })),
+        approved: decide,
+        rejected: decide,
+        done: (status) => report(change({ status })),
+        cancelled: async (status) => (await confirm(CANCEL_QUESTION)) && report(change({ status })),
+    };
+
+    const statuses = movesFor(employee, request);
+    return (
+        statuses.length > 0 && (
+            <Stack row={request.status !== 'open'} gap="sm">
+                {statuses.map((status) => (
+                    <Stack key={status} fill={request.status !== 'open'}>
+                        <ActionButton
+                            {...BUTTONS[status]}
+                            busy={isLoading}
+                            onPress={() => moves[status](status)}
+                        />
+                    </Stack>
+                ))}
+            </Stack>
+        )
+    );
+}
+
+export default RequestMoves;

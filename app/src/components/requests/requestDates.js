@@ -1,0 +1,11 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import { counted } from '../../../../rules/text';
+import { dayLabel } from '../../utils/dates';
+
+/** "4 Jan 2027 to 8 Jan 2027 · 5 days". Both ends count, and so do weekends. */
+export function datesLabel({ startDate, endDate }) {
+    if (startDate === endDate) return dayLabel(startDate);
+    const days = differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+    return `${dayLabel(startDate)} to ${dayLabel(endDate)} · ${counted(days, 'day')}`;
+}

@@ -1,0 +1,100 @@
+import { useDispatch } from 'react-redux';
+import {
+    MOST_ATTACHMENTS,
+    REQUEST_TEXT_MAX,
+    REQUEST_TITLE_MAX,
+    newRequestSchema,
+} from '../../../../rules/requests';
+import { excerpt } from '../../../../rules/text';
+import RoundButton from '../../components/common/RoundButton';
+import FormCalendar from '../../components/form/FormCalendar';
+import FormChoice from '../../components/form/FormChoice';
+import FormFiles from '../../components/form/FormFiles';
+import FormScreen from '../../components/form/FormScreen';
+import FormText from '../../components/form/FormText';
+import LinkedItem from '../../components/requests/LinkedItem';
+import { LINKED_ITEM_LOOKS, REQUEST_TYPE_LOOKS } from '../../components/requests/looks';
+import Card from '../../components/ui/Card';
+import Strip from '../../components/ui/Strip';
+import { optionsOf } from '../../config/labels';
+import { useQueued } from '../../hooks/useQueued';
+import { queueRequest } from '../../services/requests.service';
+
+function firstValues({ subjectType, subjectId, title = '' }) {
+    const linked = LINKED_ITEM_LOOKS[subjectType];
+    return {
+        type: linked?.type ?? 'time_off',
+        title: excerpt(title, REQUEST_TITLE_MAX),
+        description: '',
+        ...(linked && { subjectType, subjectId }),
+    };
+}
+
+const toInput = ({ startDate, endDate, subjectType, subjectId, ...values }) => ({
+    ...values,
+    ...(values.type === 'time_off' && { startDate, endDate }),
+    ...(subjectId && { subjectType, subjectId }),
+});
+
+/** Its params are `{ subjectType, subjectId, title? }` to ask about an item, or the `slot` of a refused request. */
+function NewRequestScreen({ navigation, route: { params = {} } }) {
+    const dispatch = useDispatch();
+    const refused = useQueued('request').find(({ slot }) => slot === params.slot);
+    async function send(body, { files }) {
+        await dispatch(queueRequest(body, files, refused?.slot));
+        navigation.popTo('Home', { screen: 'Requests' });
+    }
+    return (
+        <FormScreen
+            title="New request"
+            submit="Send request"
+            schema={newRequestSchema}
+            initialValues={refused ? { ...refused.body, files: refused.files } : firstValues(params)}
+            toInput={toInput}
+            onSubmit={send}
+        >
+            {({ values, form }) => (
+                <>
+                    {Boolean(values.subjectId) && (
+                        <LinkedItem
+                            subjectType={values.subjectType}
+                            hint="HR can open it from your request."
+                            trailing={
+                                <RoundButton
+                                    bare
+                                    icon="times"
+                                    label="Remove the link"
+                                    onPress={() => form.change('subjectId', undefined)}
+                                />
+                            }
+                        />
+                    )}
+                    <Card>
+                        <FormChoice name="type" label="Type" options={optionsOf(REQUEST_TYPE_LOOKS)} />
+                        {values.type === 'time_off' && (
+                            <>
+                                <FormCalendar name="startDate" label="Start date" />
+                                <FormCalendar name="endDate" label="End date" />
+                            </>
+                        )}
+                    </Card>
+                    <Card>
+                        <FormText name="title" label="Title" limit={REQUEST_TITLE_MAX} />
+                        <FormText name="description" label="Description" multiline limit={REQUEST_TEXT_MAX} />
+                        <FormFiles
+                            name="files"
+                            label="Attachments (optional)"
+                            hint={`Up to ${MOST_ATTACHMENTS} PDFs, photos, spreadsheets or Word files.`}
+                            action="Attach files"
+                            kinds={['pdf', 'image', 'table', 'word']}
+                            most={MOST_ATTACHMENTS}
+                        />
+                    </Card>
+                    <Strip icon="lock" text="Only you and HR can see this request." />
+                </>
+            )}
+        </FormScreen>
+    );
+}
+
+export default NewRequestScreen;

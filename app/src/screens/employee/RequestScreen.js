@@ -1,0 +1,88 @@
+import { isStaff } from '../../../../rules/roles';
+import Text from '../../components/common/Text';
+import AssigneePicker from '../../components/requests/AssigneePicker';
+import LinkedItem from '../../components/requests/LinkedItem';
+import ReplyBox from '../../components/requests/ReplyBox';
+import { datesLabel } from '../../components/requests/requestDates';
+import RequestHeading from '../../components/requests/RequestHeading';
+import RequestMoves from '../../components/requests/RequestMoves';
+import Timeline from '../../components/requests/Timeline';
+import Card from '../../components/ui/Card';
+import FactRow from '../../components/ui/FactRow';
+import Loaded from '../../components/ui/Loaded';
+import MenuRow from '../../components/ui/MenuRow';
+import Page from '../../components/ui/Page';
+import Screen from '../../components/ui/Screen';
+import TitledGroup from '../../components/ui/TitledGroup';
+import { useSession } from '../../hooks/useSession';
+import { openSubject } from '../../navigation/subjects';
+import { useOwnRequestsInfiniteQuery, useRequestQuery } from '../../services/requests.service';
+import { sizeLabel } from '../../utils/sizes';
+
+/** The request's own query. Until that answers, the copy in the list that is kept offline stands in. */
+function useRequest(id, employeeId) {
+    const query = useRequestQuery(id);
+    const { data: own } = useOwnRequestsInfiniteQuery(employeeId);
+    const kept = own?.pages.flatMap(({ items }) => items).find((request) => request.id === id);
+    return { ...query, currentData: query.currentData ?? kept };
+}
+
+const Summary = ({ request, isOwn, isHr }) => (
+    <Card>
+        <RequestHeading request={request} />
+        {!isOwn && <FactRow label="From" value={request.employee.fullName} />}
+        {!isOwn && <FactRow label="Department" value={request.employee.departmentName ?? 'None'} />}
+        {request.startDate && <FactRow label="Dates" value={datesLabel(request)} />}
+        <Text variant="prose" color="label" selectable>
+            {request.description}
+        </Text>
+        {isHr && <AssigneePicker request={request} />}
+        <RequestMoves request={request} />
+    </Card>
+);
+
+const Attachments = ({ files, navigation }) => (
+    <TitledGroup flush title="Attachments" icon="paperclip" tone="info">
+        {files.map(({ fileId, name, mime, size }) => (
+            <MenuRow
+                key={fileId}
+                icon={mime.startsWith('image/') ? 'image' : 'file-alt'}
+                title={name}
+                hint={sizeLabel(size)}
+                onPress={() => navigation.navigate('File', { fileId, title: name })}
+            />
+        ))}
+    </TitledGroup>
+);
+
+function RequestScreen({ navigation, route: { params } }) {
+    const { employee } = useSession();
+    const query = useRequest(params.id, employee.id);
+    const isOwn = query.currentData?.employeeId === employee.id;
+    return (
+        <Screen title="Request">
+            <Loaded query={query}>
+                {(request) => (
+                    <Page key={request.id} onRefresh={query.refetch}>
+                        <Summary request={request} isOwn={isOwn} isHr={isStaff(employee)} />
+                        {request.subjectType && (
+                            <LinkedItem
+                                subjectType={request.subjectType}
+                                onPress={() => openSubject(request)}
+                            />
+                        )}
+                        {request.files.length > 0 && (
+                            <Attachments files={request.files} navigation={navigation} />
+                        )}
+                        <TitledGroup title="Timeline" icon="stream">
+                            <Timeline request={request} />
+                        </TitledGroup>
+                        <ReplyBox request={request} label={isOwn ? 'Message to HR' : 'Reply'} />
+                    </Page>
+                )}
+            </Loaded>
+        </Screen>
+    );
+}
+
+export default RequestScreen;

@@ -1,0 +1,61 @@
+import { keepOffline } from '../store/keptQueries';
+import { listenAlways, refetchOn } from '../store/liveEvents';
+import { defineOutboxKind, queueWrite } from '../store/outbox';
+import { defineEndpoints, patchCached, refetch } from './endpoints';
+
+const topicsOf = ({ id, employeeId }) => [`request:${id}`, `requestsOf:${employeeId}`, 'queue', 'console'];
+
+export const {
+    useOwnRequestsInfiniteQuery,
+    useRequestQueueInfiniteQuery,
+    useRequestQuery,
+    useAssigneesQuery,
+    useChangeRequestMutation,
+    useSendRequestMessageMutation,
+} = defineEndpoints(({ read, readPages, write }) => ({
+    // With their timelines, so that each can be read in full with no connection.
+    ownRequests: readPages({
+        query: (employeeId) => ({ url: '/requests', params: { employeeId, timelines: true } }),
+        topics: (employeeId) => ['requests', `requestsOf:${employeeId}`],
+    }),
+    requestQueue: readPages({
+        query: (params) => ({ url: '/requests', params }),
+        topics: ['requests', 'queue'],
+    }),
+    request: read({ query: (id) => `/requests/${id}`, topics: (id) => ['requests', `request:${id}`] }),
+    assignees: read({ query: () => '/requests/assignees?limit=100', topics: ['people'] }),
+    changeRequest: write({
+        query: ({ request, ...data }) => ({ method: 'PATCH', url: `/requests/${request.id}`, data }),
+        topics: ({ request }) => topicsOf(request),
+    }),
+    sendRequestMessage: write({
+        query: ({ request, ...data }) => ({ method: 'POST', url: `/requests/${request.id}/messages`, data }),
+        topics: ({ request }) => topicsOf(request),
+    }),
+}));
+
+const showSent = (request) => (dispatch) => {
+    dispatch(
+        patchCached('ownRequests', ({ pages: [{ items }] }) => {
+            if (!items.some(({ id }) => id === request.id)) items.unshift(request);
+        }),
+    );
+    dispatch(refetch(topicsOf(request)));
+};
+
+listenAlways('requests');
+refetchOn('request.updated', topicsOf);
+keepOffline('ownRequests', (employeeId) => employeeId);
+defineOutboxKind('request', { onSent: showSent });
+
+/** `slot` is that of a refused request which this one replaces. */
+export const queueRequest = (body, files, slot) =>
+    queueWrite({
+        kind: 'request',
+        method: 'POST',
+        url: '/requests',
+        body,
+        files,
+        filePurpose: 'attachment',
+        slot,
+    });

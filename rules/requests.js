@@ -1,0 +1,82 @@
+import { isBefore } from 'date-fns/isBefore';
+import { parseISO } from 'date-fns/parseISO';
+import * as z from 'zod';
+import { dayField, idField, lineField, textField } from './fields.js';
+import { isStaff } from './roles.js';
+
+export const REQUEST_TYPES = ['time_off', 'document', 'data_change', 'payroll_question', 'other'];
+export const REQUEST_TITLE_MAX = 120;
+export const REQUEST_TEXT_MAX = 4000;
+export const MOST_ATTACHMENTS = 5;
+
+/** The status machine. Its author cancels a request; every other move is HR's. */
+const STATUSES = {
+    open: { label: 'Open', next: ['in_progress', 'cancelled'] },
+    in_progress: { label: 'In progress', next: ['approved', 'rejected'] },
+    approved: { label: 'Approved', next: ['done'] },
+    rejected: { label: 'Rejected', next: ['done'] },
+    done: { label: 'Done', next: [] },
+    cancelled: { label: 'Cancelled', next: [] },
+};
+
+export const REQUEST_STATUSES = Object.keys(STATUSES);
+
+export const statusLabel = (status) => STATUSES[status].label;
+
+export const leadsTo = (from, to) => STATUSES[from].next.includes(to);
+
+/** Whether giving a request this status is up to this person, wherever the request stands. */
+export const mayGiveStatus = (person, request, status) =>
+    status === 'cancelled' ? person.id === request.employeeId : isStaff(person);
+
+/** The statuses to which this person can move a request now. */
+export const movesFor = (person, request) =>
+    STATUSES[request.status].next.filter((status) => mayGiveStatus(person, request, status));
+
+function checkDates({ type, startDate, endDate }, fault) {
+    if (type !== 'time_off') {
+        if (startDate || endDate) fault('type', 'Only time off has dates.');
+        return;
+    }
+    if (!startDate) fault('startDate', 'The start date is required for time off.');
+    if (!endDate) fault('endDate', 'The end date is required for time off.');
+    if (startDate && endDate && isBefore(parseISO(endDate), parseISO(startDate)))
+        fault('endDate', 'The end date cannot be before the start date.');
+}
+
+export const newRequestSchema = z
+    .object({
+        id: idField.optional(),
+        type: z.enum(REQUEST_TYPES, { error: `The type is one of ${REQUEST_TYPES.join(', ')}.` }),
+        title: lineField('The title', REQUEST_TITLE_MAX),
+        description: textField('The description', REQUEST_TEXT_MAX),
+        startDate: dayField.nullish(),
+        endDate: dayField.nullish(),
+        fileIds: z
+            .array(idField)
+            .max(MOST_ATTACHMENTS, `A request can have at most ${MOST_ATTACHMENTS} attachments.`)
+            .nullish(),
+        subjectType: z.enum(['post', 'document', 'payslip']).nullish(),
+        subjectId: idField.nullish(),
+    })
+    .superRefine((request, check) => {
+        const fault = (field, message) => check.addIssue({ code: 'custom', path: [field], message });
+        checkDates(request, fault);
+        if (!request.subjectType !== !request.subjectId)
+            fault('subjectId', 'A linked item needs both its subjectType and its subjectId.');
+    });
+
+export const requestChangeSchema = z
+    .object({
+        status: z
+            .enum(REQUEST_STATUSES, { error: `The status is one of ${REQUEST_STATUSES.join(', ')}.` })
+            .optional(),
+        note: textField('The note', REQUEST_TEXT_MAX, { min: 0 }).nullish(),
+        assigneeId: idField.nullish(),
+    })
+    .refine(({ status, note }) => status || !note, 'A note goes with a change of status.');
+
+export const requestMessageSchema = z.object({
+    id: idField.optional(),
+    text: textField('The message', REQUEST_TEXT_MAX),
+});

@@ -1,0 +1,79 @@
+import * as z from 'zod';
+import { idField, pageFields } from '../../../rules/fields.js';
+import {
+    REQUEST_STATUSES,
+    REQUEST_TYPES,
+    newRequestSchema,
+    requestChangeSchema,
+    requestMessageSchema,
+} from '../../../rules/requests.js';
+import { pageOf } from '../../platform/http/schemas.js';
+import { colleagueSchema } from '../people/index.js';
+import { changeRequest, createRequest, sendMessage } from './actions.js';
+import { listAssignees, listRequests, readRequest } from './queries.js';
+import { entrySchema, requestSchema } from './views.js';
+
+export const routes = [
+    {
+        method: 'GET',
+        url: '/requests',
+        access: 'member',
+        summary: "List requests, newest first: an employee's own, or all for HR",
+        query: z.object({
+            ...pageFields,
+            status: z.enum(REQUEST_STATUSES).optional(),
+            type: z.enum(REQUEST_TYPES).optional(),
+            departmentId: idField.optional(),
+            employeeId: idField.optional(),
+            timelines: z.stringbool().optional(),
+        }),
+        response: pageOf(requestSchema),
+        handler: (ctx, { viewer, query }) => listRequests(ctx, viewer, query),
+    },
+    {
+        method: 'POST',
+        url: '/requests',
+        access: 'member',
+        summary: 'Send a request to HR',
+        body: newRequestSchema,
+        status: 201,
+        response: requestSchema,
+        handler: (ctx, { viewer, body }) => createRequest(ctx, viewer, body),
+    },
+    {
+        method: 'GET',
+        url: '/requests/assignees',
+        access: 'staff',
+        summary: 'List the people to whom a request can be assigned',
+        query: z.object(pageFields),
+        response: pageOf(colleagueSchema),
+        handler: (ctx, { viewer, query }) => listAssignees(ctx, viewer, query),
+    },
+    {
+        method: 'GET',
+        url: '/requests/:id',
+        access: 'member',
+        summary: 'Read a request and its timeline',
+        response: requestSchema,
+        handler: (ctx, { viewer, params }) => readRequest(ctx, viewer, params.id),
+    },
+    {
+        method: 'PATCH',
+        url: '/requests/:id',
+        access: 'member',
+        summary: 'Move or assign a request',
+        body: requestChangeSchema,
+        response: requestSchema,
+        handler: (ctx, { viewer, params, body }) => changeRequest(ctx, viewer, params.id, body),
+    },
+    {
+        method: 'POST',
+        url: '/requests/:id/messages',
+        access: 'member',
+        summary: "Write in a request's thread",
+        body: requestMessageSchema,
+        status: 201,
+        response: entrySchema,
+        handler: (ctx, { viewer, params, body }) => sendMessage(ctx, viewer, params.id, body),
+    },
+];
