@@ -1,0 +1,9 @@
+// A spreadsheet runs a cell that starts with one of these, in its wide form or after spaces too.
+const FORMULA = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
+
+/** Rows of cells as a CSV file in which every cell stays text. The byte order mark tells Excel that it is UTF-8. */
+export async function toCsv(rows) {
+    const { default: Papa } = await import('papaparse');
+    // Quotes keep a cell whole where the separator is a semicolon, so that no formula can start inside it.
+    return Buffer.from(`\ufeff${Papa.unparse(rows, { quotes: true, escapeFormulae: FORMULA })}\r\n`);
+}
