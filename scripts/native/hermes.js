@@ -14,16 +14,31 @@ export const nativeGlobals = Object.fromEntries(
     ].map((name) => [name, 'readonly']),
 );
 
-const missing = (property, object) => ({ object, property, message: 'Hermes does not have this.' });
+/** What Node and browsers have and Hermes lacks, by the name of the object that holds it. */
+export const NOT_IN_HERMES = {
+    'Array.prototype': ['toSorted'],
+    'Intl.NumberFormat.prototype': ['formatToParts'],
+    Intl: ['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter'],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+};
 
-/** What Node and browsers have and Hermes lacks. */
+const message = 'Hermes does not have this.';
+
 export const hermesRules = {
     'no-restricted-properties': [
         'error',
-        ...['toSorted', 'formatToParts'].map((property) => missing(property)),
-        ...['Object', 'Map'].map((object) => missing('groupBy', object)),
-        ...['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter'].map((property) =>
-            missing(property, 'Intl'),
+        ...Object.entries(NOT_IN_HERMES).flatMap(([holder, properties]) =>
+            properties.map((property) => ({
+                object: holder.endsWith('.prototype') ? undefined : holder,
+                property,
+                message,
+            })),
         ),
+    ],
+    'no-restricted-syntax': [
+        'error',
+        { selector: 'Property[key.name="notation"][value.value="compact"]', message },
+        { selector: 'Property[key.name="signDisplay"]', message },
     ],
 };

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">HRHub</string>
+    <string name="app_name">HR Hub</string>
 </resources>
