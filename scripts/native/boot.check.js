@@ -27,7 +27,7 @@ for (const platform of PLATFORMS) {
 
     test(`the ${platform} bundle starts offline for an admin, and mounts each screen that takes no id`, async (t) => {
         const app = await booted(t, bundle, platform, { server, signIn: { employee } });
-        const isShown = await app.shows('HR Console');
+        const isShown = await app.shows('Profile');
         assert.deepEqual(app.errors, []);
         assert.ok(isShown, app.text());
 

@@ -50,7 +50,9 @@ test('codegen refuses a spec that it cannot read', async () => {
         'spec/NativeFaulty.js',
         "export interface Spec extends TurboModule { run(): Unknown }\nexport default TurboModuleRegistry.get<Spec>('Faulty');",
     );
-    await assert.rejects(codegen('android', folder, join(folder, 'out')), /Unknown/);
+    await assert.rejects(codegen('android', folder, join(folder, 'out')), ({ stdout }) =>
+        /Unrecognized generic type 'Unknown'/.test(stdout),
+    );
 });
 
 test('lint refuses what Hermes lacks', async () => {

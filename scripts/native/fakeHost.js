@@ -46,11 +46,13 @@ function nativeModules({ platform, saved, errors, globals }) {
         },
         SourceCode: withConstants({ scriptURL: 'file:///main.jsbundle' }),
     };
-    // Left out, these make React Native use its own defaults.
-    const absent = ['NativeReactNativeFeatureFlagsCxx', 'NativePerformanceCxx', 'NativeDOMCxx', 'UIManager'];
+    const exceptions = {
+        NativePerformanceCxx: null,
+        NativeReactNativeFeatureFlagsCxx: new Proxy({}, { get: () => () => false }),
+    };
     return new Proxy(modules, {
         get: (known, name) =>
-            absent.includes(name) ? null : lenient({ getConstants: () => ({}), ...known[name] }),
+            name in exceptions ? exceptions[name] : lenient({ getConstants: () => ({}), ...known[name] }),
     });
 }
 
