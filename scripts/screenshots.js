@@ -1,23 +1,38 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { DESK, PHONE } from '../e2e/support/browser.js';
 import { allScenes, openStage } from '../e2e/support/scenes.js';
+import { filesIn } from './lib/files.js';
 import { ensureBuilt } from './lib/ready.js';
 import { root } from './lib/run.js';
 
-// Pictures the scenes whose names match the argument, at phone and desk width, into screenshots/.
-const pattern = new RegExp(process.argv[2] ?? '');
-const folder = join(root, 'screenshots');
+/*
+ * `screenshots PATTERN` pictures the scenes whose names match, at phone and desk width, into screenshots/.
+ * `screenshots --docs` makes again the pictures that the README and docs/ show.
+ */
+const [argument = ''] = process.argv.slice(2);
+const isForDocs = argument === '--docs';
+const folder = join(root, isForDocs ? 'docs/images' : 'screenshots');
+const pages = ['README.md', ...filesIn('docs').filter((file) => file.endsWith('.md'))];
+const isWanted = (scene, file) =>
+    isForDocs
+        ? pages.some((page) => readFileSync(join(root, page), 'utf8').includes(`images/${file}`))
+        : new RegExp(argument).test(scene);
+
 mkdirSync(folder, { recursive: true });
 await ensureBuilt();
 const stage = await openStage();
 try {
     for (const [name, scene] of Object.entries(await allScenes())) {
-        for (const viewport of pattern.test(name) ? [PHONE, DESK] : []) {
-            const path = join(folder, `${name}-${viewport.width}.png`);
+        for (const viewport of [PHONE, DESK]) {
+            const file = `${name}-${viewport.width}.png`;
+            if (!isWanted(name, file)) continue;
             await stage.show(scene, viewport, async ({ page, faults }) => {
-                await page.screenshot({ path });
-                console.log(path, ...faults);
+                await sharp(await page.screenshot())
+                    .png({ palette: isForDocs })
+                    .toFile(join(folder, file));
+                console.log(join(folder, file), ...faults);
             });
         }
     }

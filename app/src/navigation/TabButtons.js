@@ -8,7 +8,7 @@ import { useUnreadCount } from '../hooks/useUnreadCount';
 import { radius, sizes, space, tones } from '../theme/tokens';
 import { tabsFor } from './routeTable';
 
-function TabButton({ tab: { title, shortTitle = title, icon, subjects }, isCurrent, inRail, onPress }) {
+function TabButton({ tab: { title, icon, subjects }, isCurrent, inRail, onPress }) {
     const count = useUnreadCount(subjects ?? []);
     const color = isCurrent ? 'primary' : 'onTint';
     return (
@@ -21,7 +21,6 @@ function TabButton({ tab: { title, shortTitle = title, icon, subjects }, isCurre
         >
             <View style={[styles.icon, !inRail && styles.pill, isCurrent && styles.current]}>
                 <Icon name={icon} size={18} color={color} />
-                {!inRail && <CountBadge count={count} style={styles.count} />}
             </View>
             <Text
                 variant={inRail ? 'subtitle' : 'caption'}
@@ -30,9 +29,9 @@ function TabButton({ tab: { title, shortTitle = title, icon, subjects }, isCurre
                 maxFontSizeMultiplier={1.15}
                 style={inRail && styles.railTitle}
             >
-                {inRail ? title : shortTitle}
+                {title}
             </Text>
-            {inRail && <CountBadge count={count} />}
+            <CountBadge count={count} style={!inRail && styles.count} />
         </Touchable>
     );
 }
@@ -73,7 +72,7 @@ const styles = StyleSheet.create({
     icon: { width: 24, alignItems: 'center', justifyContent: 'center' },
     pill: { width: sizes.touch, height: 30, borderRadius: radius.round },
     current: { backgroundColor: tones.primary.tint },
-    count: { position: 'absolute', top: -4, left: 26 },
+    count: { position: 'absolute', top: 2, left: '50%', marginLeft: 2 },
 });
 
 export default TabButtons;

@@ -35,7 +35,11 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
                     </Text>
                     <RoundButton icon="times" label="Close" onPress={onClose} />
                 </Stack>
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    tabIndex={0}
+                    contentContainerStyle={styles.content}
+                >
                     {children}
                 </ScrollView>
             </View>

@@ -6,6 +6,7 @@ import { column, space } from '../../theme/tokens';
 const Page = ({ onRefresh, style, ...props }) => (
     <ScrollView
         keyboardShouldPersistTaps="handled"
+        tabIndex={0}
         refreshControl={useRefreshControl(onRefresh)}
         contentContainerStyle={[styles.content, style]}
         {...props}

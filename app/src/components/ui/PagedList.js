@@ -34,6 +34,7 @@ function PagedList({ query, items, header, empty, ...props }) {
             windowSize={9}
             refreshControl={useRefreshControl(refetch)}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             contentContainerStyle={styles.content}
             {...props}
         />
