@@ -1,3 +1,16 @@
 import { defineScreens } from '../routeTable';
 
-defineScreens({});
+defineScreens({
+    Audit: {
+        path: 'console/audit',
+        access: 'admin',
+        menu: {
+            group: 'company',
+            order: 9,
+            title: 'Audit log',
+            hint: 'Who changed, opened or exported what',
+            icon: 'history',
+        },
+        load: () => import('../../screens/admin/AuditScreen'),
+    },
+});
