@@ -6,6 +6,7 @@ import { admit } from './features/sessions/index.js';
 import { openHub } from './open.js';
 import { tooFast } from './platform/errors.js';
 import { registerBrowserApp } from './platform/http/browserApp.js';
+import { drainOnClose } from './platform/http/draining.js';
 import { registerErrorReplies } from './platform/http/errorReplies.js';
 import { registerOpenApi } from './platform/http/openapi.js';
 import { mountRoute } from './platform/http/routes.js';
@@ -32,6 +33,7 @@ export async function buildApp(settings, options) {
     });
     app.decorate('ctx', ctx).decorateRequest('viewer', null);
     app.addHook('onRequest', keepPrivate).addHook('onResponse', logRequest).addHook('onClose', ctx.close);
+    drainOnClose(app);
     registerErrorReplies(app, ctx);
     await registerOpenApi(app, version);
     await app.register(multipart);

@@ -9,8 +9,6 @@ export function closeOnSignals(app) {
         if (isClosing) return;
         isClosing = true;
         app.log.info({ signal }, 'stopping');
-        // A kept-alive connection would otherwise stay open after its last reply.
-        setInterval(() => app.server.closeIdleConnections(), 50).unref();
         setTimeout(() => {
             app.log.warn('stopped with work under way; unfinished jobs will run again');
             process.exit();

@@ -5,9 +5,13 @@ import { variableOf } from '../platform/settings.js';
 
 export const CLI = fileURLToPath(new URL('../cli/hr-hub.js', import.meta.url));
 
-/** Runs a Node program until it prints an `http://` address. `stderr` is a stdio setting. */
-export async function startListening(args, { env, stderr = 'inherit' } = {}) {
-    const child = spawn(process.execPath, args, {
+/**
+ * Runs a Node program until it prints an `http://` address. `stderr` is a stdio setting, and `under` a command
+ * that runs the one after it.
+ */
+export async function startListening(args, { env, stderr = 'inherit', under = [] } = {}) {
+    const [program, ...rest] = [...under, process.execPath, ...args];
+    const child = spawn(program, rest, {
         env: { ...process.env, ...env },
         stdio: ['ignore', 'pipe', stderr],
     });

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../errors.js';
+import { prepared } from './prepared.js';
+
+// Notices, receipts and sockets know a subject by its id alone, so one kind must not take the id of another.
+const subjectsWithId = prepared(({ db, registry }, $) =>
+    Object.values(registry.subjects)
+        .map(({ table }) => db.selectFrom(table).select('id').where('id', '=', $.id))
+        .reduce((all, one) => all.unionAll(one)),
+);
 
 /**
  * Makes a create repeatable. Runs `create(id)` unless the table already has a row with the client's id.
@@ -11,7 +19,8 @@ export async function createOnce(tx, { table, id, owner }, create) {
         const columns = Object.keys(owner);
         const earlier = await tx.db.selectFrom(table).select(columns).where('id', '=', id).executeTakeFirst();
         if (earlier && columns.every((column) => earlier[column] === owner[column])) return id;
-        if (earlier) throw conflict('That id is already in use.');
+        if (earlier || (await subjectsWithId(tx, { id })).length > 0)
+            throw conflict('That id is already in use.');
     }
     const newId = id ?? randomUUID();
     await create(newId);
