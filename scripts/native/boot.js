@@ -2,19 +2,21 @@ import { readFileSync } from 'node:fs';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createHost } from './fakeHost.js';
 
-const DEFINITION = /^\},(\d+),\[([\d,]*)\]\);$/gm;
+const DEFINITION = /\},(\d+),\[([\d,nul]*)\]\);$/gm;
 const isOurs = (path) => /\/(app\/src|rules)\//.test(path) && !path.includes('/node_modules/');
 
 /** A bundle's code, and its modules as `{ id, path, imports }`. */
 export function readBundle(file) {
     const code = readFileSync(file, 'utf8');
     const definitions = [...code.matchAll(DEFINITION)];
+    if (definitions.length !== code.match(/^__d\(/gm).length)
+        throw new Error('Metro has changed how it writes modules.');
     // The source map lists the polyfills and then the modules, in the bundle's order.
     const paths = JSON.parse(readFileSync(`${file}.map`, 'utf8')).sources.slice(-definitions.length);
     const modules = definitions.map(([, id, imports], index) => ({
         id: Number(id),
         path: paths[index].replaceAll('\\', '/'),
-        imports: JSON.parse(`[${imports}]`),
+        imports: JSON.parse(`[${imports}]`).filter((each) => each !== null),
     }));
     return { code, modules };
 }

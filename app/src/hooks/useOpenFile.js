@@ -1,15 +1,22 @@
 import { useCallback, useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { releaseCopy } from '../platform/downloads';
 import { openFile } from '../services/files.service';
+import { openAndKeep } from '../store/keptFiles';
 
-/** Fetches a file while mounted: `{ copy, progress, error, retry }`. */
-export function useOpenFile(fileId) {
+/**
+ * Fetches a file while mounted: `{ copy, progress, error, retry }`. With `keep`, for the person's own file, it
+ * stays on the device, and opens from there, marked `isOffline`, when the server is out of reach.
+ */
+export function useOpenFile(fileId, { keep = false } = {}) {
+    const dispatch = useDispatch();
     const [state, setState] = useState({ progress: 0 });
     const [tries, setTries] = useState(0);
     useEffect(() => {
         let isCurrent = true;
         const show = (next) => isCurrent && setState(next);
-        const opening = openFile(fileId, (progress) => show({ progress }));
+        const onProgress = (progress) => show({ progress });
+        const opening = keep ? dispatch(openAndKeep(fileId, onProgress)) : openFile(fileId, { onProgress });
         opening.then(
             (copy) => show({ copy }),
             (error) => show({ error }),
@@ -19,6 +26,6 @@ export function useOpenFile(fileId) {
             isCurrent = false;
             opening.then(releaseCopy, () => {});
         };
-    }, [fileId, tries]);
+    }, [dispatch, fileId, keep, tries]);
     return { ...state, retry: useCallback(() => setTries((count) => count + 1), []) };
 }

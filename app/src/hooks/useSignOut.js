@@ -1,11 +1,12 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { counted } from '../../../rules/text';
 import { confirm } from '../components/ui/dialogs';
+import { unsentCount } from '../store/outbox';
 import { signOut } from '../store/session';
 
 /** Returns `(action) => Promise<boolean>`: whether the sign-in may end. It asks first if writes are unsent. */
 export function useMayLeave() {
-    const unsent = useSelector((state) => state.outbox.length);
+    const unsent = useSelector(unsentCount);
     return async (action) =>
         unsent === 0 ||
         confirm({

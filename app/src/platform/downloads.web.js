@@ -11,3 +11,6 @@ export async function fetchCopy(url, onProgress) {
 }
 
 export const releaseCopy = async ({ uri }) => URL.revokeObjectURL(uri);
+
+/** A page's copies go with it. */
+export const forgetFetched = async () => {};

@@ -1,15 +1,20 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { releaseCopy } from './downloads.web';
+import { createShelf } from './shelf.web';
 
-// Here a picked file has a `blob` in place of a `uri`, and a kept one is in IndexedDB.
-const kept = createStore('hr-hub-outbox', 'files');
+// Here a picked file has a `blob` in place of a `uri`.
+export const outboxShelf = createShelf('outbox');
 
 export async function keepFile({ blob, ...file }) {
-    if (blob) await set(file.id, blob, kept);
+    if (blob) await outboxShelf.put(file.id, { blob });
     return file;
 }
 
-export const discardFile = ({ id }) => del(id, kept);
+export async function formPart(file) {
+    if (file.blob) return file.blob;
+    const copy = await outboxShelf.get(file.id);
+    if (copy) releaseCopy(copy);
+    return copy?.blob;
+}
 
-export const formPart = async (file) => file.blob ?? get(file.id, kept);
-
-export const previewUri = async (file) => URL.createObjectURL(await formPart(file));
+export const previewUri = async (file) =>
+    file.blob ? URL.createObjectURL(file.blob) : (await outboxShelf.get(file.id))?.uri;

@@ -32,14 +32,13 @@ export const serverAddress = () => client.defaults.baseURL;
  */
 export const setSignIn = (signIn) => (current = signIn);
 
-export const currentRefreshToken = () => current?.refreshToken;
-
 async function renewTokens(signIn) {
     const { employee, accessToken, refreshToken } = await callPublic('/auth/refresh', {
         refreshToken: signIn.refreshToken,
     });
     // Another tab may have signed in as someone else, and tabs share the cookie.
     if (signIn !== current || (employee?.id ?? null) !== signIn.accountId) throw signedOut();
+    // The token before stays good until this one is used, so it is saved first.
     await saveRefreshToken(refreshToken);
     Object.assign(signIn, { accessToken, refreshToken });
 }
@@ -70,17 +69,22 @@ client.interceptors.response.use(undefined, async (raw) => {
     return client.request({ ...raw.config, isRetry: true });
 });
 
-/** Calls the API as the person signed in, and resolves to the reply's body. Takes axios's options. */
-export async function call(options) {
-    const signIn = current;
-    const headers = { Authorization: `Bearer ${await accessToken()}` };
+async function callAs(signIn, options) {
+    const headers = { Authorization: `Bearer ${await accessToken(undefined, signIn)}` };
     // A function, because axios copies the objects in its options.
     const { data } = await client.request({ ...options, headers, signIn: () => signIn });
     if (signIn !== current) throw signedOut();
     return data;
 }
 
-export const callPublic = async (url, data) => (await client.post(url, data)).data;
+/** Calls the API as the person signed in, and resolves to the reply's body. Takes axios's options. */
+export const call = (options) => callAs(current, options);
+
+/** A `call` for work of several steps. It fails once the present sign-in has ended, or if that is another account's. */
+export const callerNow = (accountId = current?.accountId) =>
+    callAs.bind(null, current?.accountId === accountId ? current : null);
+
+export const callPublic = async (url, data, options) => (await client.post(url, data, options)).data;
 
 /** Whether an HR Hub answers at an address. */
 export const isHubAt = (address) =>

@@ -1,12 +1,19 @@
 import { storage } from '../platform/storage';
 import { api } from '../services/endpoints';
+import { detailEndpoints, detailsAmong, setDetails } from './keptDetails';
+import { forgetKeptFiles, matchKeptFiles, restoreKeptFiles, stopKeepingFiles } from './keptFiles';
+
+/*
+ * What the device holds for reading offline all hangs from a few lists. A detail, a picture or a PDF stays
+ * only while one of them names it, so whatever is recalled or hidden goes when they are next fetched.
+ */
 
 const PREFIX = 'kept:';
 const SAVE_DELAY_MS = 300;
 const MOST_PAGES = 3;
 
 const kept = [];
-let stop = () => {};
+let stopSaving = () => {};
 
 /**
  * Keeps one query fresh while someone is signed in, and on the device for reading offline. `argOf` makes its
@@ -14,10 +21,15 @@ let stop = () => {};
  */
 export const keepOffline = (endpoint, argOf = () => undefined) => void kept.push({ endpoint, argOf });
 
+/** Keeps the last opened results of an endpoint that takes an id, while a kept list has that id. */
+export const keepOpened = (endpoint) => void detailEndpoints.add(endpoint);
+
 const bounded = (data) =>
     data.pages
         ? { pages: data.pages.slice(0, MOST_PAGES), pageParams: data.pageParams.slice(0, MOST_PAGES) }
         : data;
+
+const detailsKeyOf = (accountId) => `${PREFIX}${accountId}:details`;
 
 const entriesOf = (accountId) =>
     kept.map(({ endpoint, argOf }) => ({
@@ -25,6 +37,21 @@ const entriesOf = (accountId) =>
         arg: argOf(accountId),
         key: `${PREFIX}${accountId}:${endpoint}:${JSON.stringify(argOf(accountId))}`,
     }));
+
+/** The ids of the things and files in some lists, and those of their pictures in order. */
+function namedIn(lists) {
+    const ids = new Set();
+    const pictureIds = new Set();
+    function visit(node) {
+        if (!node || typeof node !== 'object') return;
+        ids.add(node.id).add(node.fileId);
+        if (node.photoFileId) pictureIds.add(node.photoFileId);
+        if (node.kind === 'image' && node.fileId) pictureIds.add(node.fileId);
+        Object.values(node).forEach(visit);
+    }
+    visit(lists);
+    return { ids, pictureIds: [...pictureIds] };
+}
 
 export const restoreKeptQueries = (accountId) => async (dispatch) => {
     const saved = await Promise.all(
@@ -34,6 +61,8 @@ export const restoreKeptQueries = (accountId) => async (dispatch) => {
             value: await storage.read(key),
         })),
     );
+    setDetails((await storage.read(detailsKeyOf(accountId))) ?? []);
+    await restoreKeptFiles(accountId);
     dispatch(api.util.upsertQueryEntries(saved.filter(({ value }) => value)));
 };
 
@@ -44,24 +73,44 @@ export function startKeeping(store, accountId) {
         select: api.endpoints[endpointName].select(arg),
         subscription: store.dispatch(api.endpoints[endpointName].initiate(arg, { forceRefetch: true })),
     }));
+    const saved = new Map();
+    let named = null;
     let timer = null;
+
+    function saveIfChanged(key, data) {
+        if (!data || saved.get(key) === data) return false;
+        saved.set(key, data);
+        // A full disk costs only the offline copy.
+        storage.write(key, bounded(data)).catch(() => {});
+        return true;
+    }
     function save() {
         timer = null;
-        for (const entry of entries) {
-            const { data } = entry.select(store.getState());
-            // A full disk costs only the offline copy.
-            if (data && data !== entry.saved)
-                storage.write(entry.key, bounded((entry.saved = data))).catch(() => {});
+        const state = store.getState();
+        const changed = entries.filter(({ key, select }) => saveIfChanged(key, select(state).data));
+        if (changed.length > 0) {
+            const lists = entries
+                .filter(({ key }) => saved.has(key))
+                .map(({ key }) => bounded(saved.get(key)));
+            named = namedIn([state.session.employee, lists]);
         }
+        if (!named) return;
+        saveIfChanged(detailsKeyOf(accountId), detailsAmong(named.ids));
+        if (changed.length > 0) matchKeptFiles(named);
     }
+
     const unsubscribe = store.subscribe(() => (timer ??= setTimeout(save, SAVE_DELAY_MS)));
-    stop = () => {
+    stopSaving = () => {
         unsubscribe();
         clearTimeout(timer);
         entries.forEach(({ subscription }) => subscription.unsubscribe());
     };
 }
 
-export const stopKeeping = () => stop();
+export function stopKeeping() {
+    stopSaving();
+    stopKeepingFiles();
+    setDetails([]);
+}
 
-export const forgetKeptQueries = () => storage.removeUnder(PREFIX);
+export const forgetKeptQueries = () => Promise.all([storage.removeUnder(PREFIX), forgetKeptFiles()]);

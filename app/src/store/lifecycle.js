@@ -1,32 +1,38 @@
+import { wakeFor } from '../platform/background';
 import { watchForeground } from '../platform/foreground';
 import { watchNetwork } from '../platform/network';
+import { watchOtherTabs } from '../platform/tabs';
 import { accountApi } from '../services/account.service';
-import { connectionChanged } from './connectionSlice';
+import { refetch } from '../services/endpoints';
+import { startPush } from '../services/push.service';
+import { catchUp } from './catchUp';
+import { connectionChanged, isOffline } from './connectionSlice';
 import { startKeeping, stopKeeping } from './keptQueries';
 import { standingChannels } from './liveEvents';
-import { flushOutbox } from './outbox';
-import { rememberEmployee, restoreSession } from './session';
+import { flushOutbox, restoreOutbox, stopRetrying } from './outbox';
+import { settleSignOut, stopSettling } from './owedSignOut';
+import { followOtherTab, rememberEmployee, restoreSession } from './session';
 import { accountIdOf } from './sessionSlice';
-
-/** Calls `react` each time a selected value changes. */
-function whenChanged(store, select, react) {
-    let last = select(store.getState());
-    return store.subscribe(() => {
-        const value = select(store.getState());
-        if (value !== last) react((last = value));
-    });
-}
 
 const wantsSocket = (state) => Boolean(accountIdOf(state)) && state.connection.isForeground;
 
 /** Restores the session, and keeps the socket, the kept queries and the outbox in step with it. Returns a way to stop. */
 export function startLifecycle(store) {
-    const { dispatch, socket } = store;
+    const { dispatch, getState, socket } = store;
+
+    /** Calls `react` each time a selected value changes. */
+    function whenChanged(select, react) {
+        let last = select(getState());
+        return store.subscribe(() => {
+            const value = select(getState());
+            if (value !== last) react((last = value));
+        });
+    }
 
     function reconnect() {
         socket.close();
         dispatch(connectionChanged({ isLive: false }));
-        if (wantsSocket(store.getState())) socket.open();
+        if (wantsSocket(getState())) socket.open();
     }
 
     function onAccount(accountId) {
@@ -34,28 +40,55 @@ export function startLifecycle(store) {
         dispatch(accountApi.endpoints.me.initiate());
         startKeeping(store, accountId);
         dispatch(flushOutbox());
+        wakeFor(() => dispatch(catchUp()));
+    }
+
+    // This does not wait for the socket, which some proxies never let through.
+    function onOffline(offline) {
+        if (offline) return;
+        if (!getState().connection.isLive) dispatch(refetch());
+        dispatch(flushOutbox());
+        settleSignOut();
+    }
+
+    async function followOtherOutbox() {
+        const accountId = accountIdOf(getState());
+        if (!accountId) return;
+        const before = getState().outbox.length;
+        await dispatch(restoreOutbox(accountId));
+        // The tab that queued a write may close before it is sent.
+        if (getState().outbox.length > before) dispatch(flushOutbox());
     }
 
     const stops = [
         socket.close,
         stopKeeping,
+        stopRetrying,
+        stopSettling,
+        startPush(store),
         ...standingChannels.map(socket.listen),
         watchNetwork((hasNetwork) => dispatch(connectionChanged({ hasNetwork }))),
         watchForeground((isForeground) => dispatch(connectionChanged({ isForeground }))),
-        whenChanged(store, accountIdOf, onAccount),
-        whenChanged(store, wantsSocket, reconnect),
-        whenChanged(store, (state) => state.connection.hasNetwork, reconnect),
+        watchOtherTabs('session', () => dispatch(followOtherTab())),
+        watchOtherTabs('outbox', followOtherOutbox),
+        whenChanged(accountIdOf, onAccount),
+        whenChanged(wantsSocket, reconnect),
+        whenChanged(({ connection }) => connection.hasNetwork, reconnect),
+        // A dead socket can look live until its next heartbeat.
         whenChanged(
-            store,
-            (state) => state.connection.isLive,
+            ({ connection }) => connection.isReachable,
+            (isReachable) => isReachable === getState().connection.isLive || reconnect(),
+        ),
+        whenChanged(isOffline, onOffline),
+        whenChanged(
+            ({ connection }) => connection.isLive,
             (isLive) => isLive && dispatch(flushOutbox()),
         ),
         whenChanged(
-            store,
-            (state) => state.session.employee,
-            (employee) => employee && rememberEmployee(employee),
+            ({ session }) => session.employee,
+            (employee) => employee && rememberEmployee(employee).catch(() => {}),
         ),
     ];
-    dispatch(restoreSession());
+    dispatch(restoreSession()).then(() => settleSignOut());
     return () => stops.forEach((stop) => stop());
 }

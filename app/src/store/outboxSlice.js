@@ -1,16 +1,19 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { sessionEnded } from './sessionSlice';
 
-/** Unsent writes, oldest first. An item with an `error` waits for the person; the others are pending. */
+/**
+ * Unsent writes, oldest first. An item with an `error` waits for the person; the others are pending. One that
+ * replaces another has the same `key` and a new `revision`.
+ */
 export const outboxSlice = createSlice({
     name: 'outbox',
     initialState: [],
     reducers: {
         outboxRestored: (items, { payload }) => payload,
-        writeQueued: (items, { payload }) => [...items, payload],
+        writeQueued: (items, { payload }) => [...items.filter(({ key }) => key !== payload.key), payload],
         writeChanged: (items, { payload }) =>
-            items.map((item) => (item.key === payload.key ? { ...item, ...payload } : item)),
-        writeRemoved: (items, { payload: key }) => items.filter((item) => item.key !== key),
+            items.map((item) => (item.revision === payload.revision ? { ...item, ...payload } : item)),
+        writeRemoved: (items, { payload }) => items.filter(({ revision }) => revision !== payload),
     },
     extraReducers: (builder) => builder.addCase(sessionEnded, () => []),
 });

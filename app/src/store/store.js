@@ -1,9 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { api } from '../services/endpoints';
 import { connectionSlice } from './connectionSlice';
+import { keptDetailsMiddleware } from './keptDetails';
 import { liveEventsMiddleware } from './liveEvents';
 import { createLiveSocket } from './liveSocket';
 import { outboxSlice } from './outboxSlice';
+import { reachabilityMiddleware } from './reachability';
 import { sessionSlice } from './sessionSlice';
 
 /** The app's store. Thunks get `{ socket }` as their third argument. */
@@ -21,7 +23,7 @@ export function createStore() {
                 thunk: { extraArgument: { socket } },
                 immutableCheck: false,
                 serializableCheck: false,
-            }).concat(api.middleware, liveEventsMiddleware),
+            }).concat(api.middleware, liveEventsMiddleware, reachabilityMiddleware, keptDetailsMiddleware),
     });
     return { ...store, socket };
 }

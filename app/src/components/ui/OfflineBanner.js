@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { space, tones } from '../../theme/tokens';
 import Text from '../common/Text';
 
 const OfflineBanner = () =>
-    useSelector((state) => !state.connection.hasNetwork) && (
+    useIsOffline() && (
         <Text variant="caption" color="onTint" center role="status" style={styles.banner}>
             You are offline. Showing what is saved on this device.
         </Text>
