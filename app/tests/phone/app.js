@@ -1,0 +1,74 @@
+const WAIT = { timeout: 30_000, interval: 25 };
+
+/** Repeats `check` until it stops throwing, and returns its result. */
+export async function until(check) {
+    for (
+        const deadline = Date.now() + WAIT.timeout;
+        ;
+        await new Promise((resolve) => setTimeout(resolve, WAIT.interval))
+    ) {
+        try {
+            return await check();
+        } catch (error) {
+            if (Date.now() > deadline) throw error;
+        }
+    }
+}
+
+/** Starts the app from its entry point with no screen, and returns what that registered. */
+export function startProcess(phone) {
+    phone.startRuntime();
+    const { AppRegistry } = require('react-native');
+    const [component, task] = ['registerComponent', 'registerHeadlessTask'].map((name) =>
+        jest.spyOn(AppRegistry, name),
+    );
+    require('../../index');
+    return {
+        rootComponent: component.mock.lastCall[1],
+        headlessTask: (name) => task.mock.calls.find(([key]) => key === name)[1](),
+    };
+}
+
+/** Starts the app, to be worked by the roles and names that a screen reader would announce. */
+export function launch(phone) {
+    const App = startProcess(phone).rootComponent();
+    const { fireEvent, render } = require('@testing-library/react-native/pure');
+    const screen = render(require('react').createElement(App));
+    const role = (kind, name) => until(() => screen.getAllByRole(kind, { name, disabled: false }).at(-1));
+    const app = {
+        screen,
+        fireEvent,
+        role,
+        press: async (name, kind = 'button') => fireEvent.press(await role(kind, name)),
+        tab: (title) => app.press(new RegExp(`^${title}`), 'tab'),
+        async fill(values) {
+            for (const [label, value] of Object.entries(values))
+                fireEvent.changeText(await until(() => screen.getAllByLabelText(label).at(-1)), value);
+        },
+        sees: (text) => until(() => screen.getAllByText(text, { exact: false })),
+        seesNo: (text) => until(() => expect(screen.queryAllByText(text, { exact: false })).toHaveLength(0)),
+        /** The native views of one type that are on screen. */
+        views: (type) => screen.UNSAFE_root.findAll((node) => node.type === type),
+        /** Waits for the PDF view, has it report its pages, and resolves to the bytes that it was given. */
+        async shownPdf() {
+            const view = await until(() =>
+                screen.UNSAFE_root.find(
+                    (node) => typeof node.type === 'string' && node.props.path && 'fitPolicy' in node.props,
+                ),
+            );
+            fireEvent(view, 'change', { nativeEvent: { message: 'loadComplete|1|595|842' } });
+            return phone.disk.read(view.props.path);
+        },
+    };
+    return app;
+}
+
+/** The app on a phone that knows the server, signed in as someone. */
+export async function launchAs(phone, { email }) {
+    phone.storage.set('server', JSON.stringify(outside.hub.url));
+    const app = launch(phone);
+    await app.fill({ 'E-mail': email, Password: outside.password });
+    await app.press('Sign in');
+    await app.role('heading', 'Feed');
+    return app;
+}
