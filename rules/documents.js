@@ -1,15 +1,75 @@
 import * as z from 'zod';
-import { idField, lineField } from './fields.js';
+import { DAY } from './days.js';
+import { audienceField, dayField, idField, lineField, textField } from './fields.js';
 
 export const DOCUMENT_CATEGORIES = ['contract', 'policy', 'certificate', 'other'];
 export const DOCUMENT_TITLE_MAX = 160;
+export const DOCUMENT_NOTE_MAX = 500;
+
+/** A document is "expiring soon" from this many days before its last day until as many after. */
+export const EXPIRY_WINDOW_DAYS = 30;
 
 export const categoryField = z.enum(DOCUMENT_CATEGORIES, { error: 'Choose a category.' });
 
-export const newDocumentSchema = z.object({
-    id: idField.optional(),
-    fileId: idField,
+const optionalDay = dayField
+    .refine((day) => day >= '1970' && day < '3000', 'That date is out of range.')
+    .nullish();
+
+const details = {
     title: lineField('The title', DOCUMENT_TITLE_MAX),
     category: categoryField,
-    employeeId: z.string({ error: 'Choose who receives it.' }).pipe(idField),
+    requiresAck: z.boolean().optional(),
+    ackDueDay: optionalDay,
+    expiresOn: optionalDay,
+};
+
+// `deptIds` has no default, so that a misspelt key cannot send a document to everyone.
+const audience = z.object({ deptIds: audienceField });
+
+export const newDocumentSchema = z
+    .object({
+        id: idField.optional(),
+        fileId: idField,
+        ...details,
+        employeeId: idField.nullish(),
+        audience: audience.nullish(),
+    })
+    .refine((fields) => fields?.employeeId || fields?.audience, {
+        path: ['employeeId'],
+        error: 'Choose who receives it.',
+        when: () => true,
+    })
+    .refine((fields) => !(fields.employeeId && fields.audience), {
+        path: ['audience'],
+        error: 'Send it to one employee or to an audience, not both.',
+    });
+
+export const documentChangeSchema = z
+    .object({
+        ...details,
+        audience,
+        employeeId: z.never({ error: 'A document cannot change hands. Recall it and send it again.' }),
+        fileId: z.never({ error: 'Add a version to replace the file.' }),
+    })
+    .partial();
+
+export const newVersionSchema = z.object({
+    fileId: idField,
+    note: textField('The note', DOCUMENT_NOTE_MAX, { min: 0 }).nullish(),
+    /** False lets earlier confirmations stand, as after a typo. */
+    reconfirm: z.boolean().default(true),
+    ackDueDay: optionalDay,
+    expiresOn: optionalDay,
 });
+
+/** Whole days from `today` to the last day on which a document is valid; negative once it has expired. */
+export const daysLeft = (expiresOn, today) => Math.round((Date.parse(expiresOn) - Date.parse(today)) / DAY);
+
+/** "Expires in 12 days", "Expired yesterday". */
+export function expiryLabel(days) {
+    const near = { '-1': 'Expired yesterday', 0: 'Expires today', 1: 'Expires tomorrow' }[days];
+    return near ?? (days > 0 ? `Expires in ${days} days` : `Expired ${-days} days ago`);
+}
+
+/** The name under which a document is saved, shared and zipped. */
+export const documentFileName = ({ title }) => `${title.replace(/\.pdf$/i, '')}.pdf`;

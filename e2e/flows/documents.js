@@ -9,8 +9,13 @@ export async function giveDocument(hr, { file, person }) {
     await hr.sees('Document sent');
 }
 
+export async function openDocumentList(employee) {
+    await employee.tab('Documents');
+    await employee.choose('Documents');
+}
+
 /** Opens one of the person's own documents from the tab. */
 export async function openDocument(employee, title) {
-    await employee.tab('Documents');
+    await openDocumentList(employee);
     await employee.press(new RegExp(`^${title}`));
 }

@@ -1,13 +1,78 @@
+import { makePdf } from '../../server/demo/pdf.js';
+import { lockPdf } from '../../server/testing/documents.js';
 import { openDocument } from '../flows/documents.js';
 
+const OWN_LIST = 'documents?segment=documents';
+
+async function readContract(sofia) {
+    await openDocument(sofia, 'Employment contract');
+    await sofia.sees('Issued to');
+}
+
+const fromLibrary = (title, ...buttons) => ({
+    as: 'helena',
+    path: 'console/documents',
+    async open(hr) {
+        await hr.fill({ 'Search titles and text': title });
+        for (const button of [new RegExp(`^${title}`), ...buttons]) await hr.press(button);
+    },
+});
+
 export const scenes = {
-    documents: { as: 'sofia', path: 'documents' },
-    document: {
+    documents: { as: 'sofia', path: OWN_LIST },
+    'documents-search': {
         as: 'sofia',
+        path: OWN_LIST,
         async open(sofia) {
-            await openDocument(sofia, 'Employment contract');
-            await sofia.sees('Issued to');
+            await sofia.fill({ 'Search titles and text': 'forklift' });
+            await sofia.sees('Found in its text');
         },
     },
-    'document-upload': { as: 'helena', path: 'console/upload', open: (hr) => hr.press(/^Employee:/) },
+    document: { as: 'sofia', open: readContract },
+    'document-confirm': {
+        as: 'diego',
+        async open(diego) {
+            await openDocument(diego, 'Employee handbook');
+            await diego.sees('Welcome aboard');
+        },
+    },
+    'document-opens': {
+        as: 'sofia',
+        async open(sofia) {
+            await readContract(sofia);
+            await sofia.press('More');
+            await sofia.press(/^Who opened this/);
+        },
+    },
+    'document-locked': {
+        as: 'helena',
+        async open(hr, { people: { helena } }) {
+            const file = await helena.upload(
+                'document',
+                'Locked.pdf',
+                await lockPdf(await makePdf(['Locked']), 'key'),
+            );
+            await hr.go(`files/${file.id}?title=Tax%20certificate`);
+            await hr.sees('This PDF is locked');
+        },
+    },
+    'document-upload': { as: 'helena', path: 'console/upload', open: (hr) => hr.choose('A group') },
+    'document-library': { as: 'helena', path: 'console/documents' },
+    'document-details': fromLibrary('Employee handbook'),
+    'document-edit': fromLibrary('Warehouse safety rules', 'Edit details'),
+    'document-version': fromLibrary('Employee handbook', 'Upload a new version'),
+    'document-recalled': {
+        as: 'helena',
+        path: 'console/documents',
+        async open(hr) {
+            await hr.choose('Recalled');
+            await hr.press(/^Proof of employment/);
+        },
+    },
+    'document-expiring': { as: 'helena', path: 'console/expiring' },
+    'document-people': { as: 'helena', path: 'console/files' },
+    'document-employee-file': {
+        as: 'helena',
+        open: (hr, { people }) => hr.go(`console/files/${people.sofia.id}`),
+    },
 };

@@ -43,8 +43,8 @@ const styles = {
     pages: {
         position: 'absolute',
         inset: 0,
-        overflow: 'auto',
-        scrollbarGutter: 'stable',
+        overflowX: 'auto',
+        overflowY: 'scroll',
         touchAction: 'pan-x pan-y',
         background: colors.border,
     },

@@ -1,29 +1,251 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { makePdf } from '../../demo/pdf.js';
+import { bytesAt, EVERYONE, handOut, lockPdf, uploadPdf } from '../../testing/documents.js';
 import { suiteHub } from '../../testing/suite.js';
 
 const hub = await suiteHub();
 
+const titles = async (person, query = '') =>
+    (await person.get(`/documents?${query}`)).items.map(({ title }) => title);
+
+async function notices(person) {
+    await hub.settle();
+    return (await person.get('/notifications')).items.map(({ title, body }) => `${title}: ${body}`);
+}
+
+async function assertHidden(person, { id, fileId }) {
+    assert.deepEqual(await titles(person), []);
+    for (const path of ['', '/versions', '/opens'])
+        await assert.rejects(person.get(`/documents/${id}${path}`), { status: 404 });
+    await assert.rejects(person.get(`/files/${fileId}/link`), { status: 404 });
+    await assert.rejects(person.post(`/documents/${id}/acknowledge`, { version: 1 }), { status: 404 });
+}
+
 test('a document reaches its owner live, and no colleague or other company', async () => {
     const { admin, hire } = await hub.company();
     const [owner, colleague, stranger] = [await hire(), await hire(), (await hub.company()).admin];
-    const listener = await hub.listen(owner);
-    const pdf = await makePdf(['Contract']);
-    const { id: fileId } = await admin.upload('document', 'contract.pdf', pdf);
-    const { id } = await admin.post('/documents', {
-        fileId,
-        title: 'Contract',
-        category: 'contract',
-        employeeId: owner.id,
-    });
+    const [ownSocket, otherSocket] = [await hub.listen(owner), await hub.listen(colleague)];
+    const bytes = await makePdf(['Contract']);
+    const document = await handOut(admin, { bytes, employeeId: owner.id });
 
-    assert.equal((await listener.next('document.created')).data.id, id);
-    const { url } = await owner.get(`/files/${fileId}/link`);
-    assert.deepEqual(Buffer.from(await (await fetch(url)).arrayBuffer()), pdf);
-    for (const other of [colleague, stranger]) {
-        assert.deepEqual((await other.get(`/documents?employeeId=${owner.id}`)).items, []);
-        await assert.rejects(other.get(`/documents/${id}`), { status: 404 });
-        await assert.rejects(other.get(`/files/${fileId}/link`), { status: 404 });
+    assert.equal((await ownSocket.next('document.created')).data.id, document.id);
+    assert.deepEqual(await notices(owner), ['New document: Contract']);
+    assert.deepEqual(await bytesAt((await owner.get(document.filePath)).url), bytes);
+    assert.deepEqual(await otherSocket.events(), []);
+    assert.deepEqual(await titles(colleague, `employeeId=${owner.id}`), []);
+    for (const other of [colleague, stranger]) await assertHidden(other, document);
+    await assert.rejects(stranger.get(`/documents?employeeId=${owner.id}`), { status: 404 });
+    for (const [person, status] of [
+        [owner, 403],
+        [stranger, 404],
+    ]) {
+        await assert.rejects(person.patch(`/documents/${document.id}`, { title: 'Mine' }), { status });
+        await assert.rejects(person.post(`/documents/${document.id}/recall`), { status });
+        await assert.rejects(person.delete(`/documents/${document.id}`), { status });
     }
+});
+
+test('a shared document follows its audience: joiners and movers gain it, and those left out lose it', async () => {
+    const { admin, hire, department } = await hub.company();
+    const [sales, legal] = [await department('Sales'), await department('Legal')];
+    const [seller, lawyer, loner] = [
+        await hire({ departmentId: sales.id }),
+        await hire({ departmentId: legal.id }),
+        await hire(),
+    ];
+    const document = await handOut(admin, { title: 'Rates', audience: { deptIds: [sales.id] } });
+    for (const outsider of [lawyer, loner]) await assertHidden(outsider, document);
+
+    assert.deepEqual(await titles(await hire({ departmentId: sales.id })), ['Rates']);
+    const { url } = await seller.get(document.filePath);
+    const socket = await hub.listen(seller);
+    await admin.patch(`/documents/${document.id}`, { audience: { deptIds: [legal.id] } });
+    assert.equal((await fetch(url)).status, 404);
+    assert.deepEqual((await socket.next('file.withdrawn')).data, { fileIds: [document.fileId] });
+    assert.equal((await socket.next('document.removed')).data.id, document.id);
+    assert.deepEqual(await notices(seller), []);
+
+    await admin.patch(`/documents/${document.id}`, EVERYONE);
+    for (const person of [lawyer, loner]) assert.deepEqual(await notices(person), ['New document: Rates']);
+});
+
+test('lists filter, page and count by category, and mark what the viewer has not opened', async () => {
+    const { admin, hire } = await hub.company();
+    const [ana, rui] = [await hire(), await hire()];
+    const contract = await handOut(admin, { employeeId: ana.id });
+    await handOut(admin, { title: 'Handbook', category: 'policy', ...EVERYONE });
+    await handOut(admin, { title: 'Licence', category: 'certificate', employeeId: rui.id });
+
+    const first = await ana.get('/documents?limit=1');
+    assert.deepEqual(first.counts, { contract: 1, policy: 1, certificate: 0, other: 0 });
+    assert.deepEqual(await titles(ana, `cursor=${first.nextCursor}`), ['Contract']);
+    assert.deepEqual(await titles(ana, 'category=policy'), ['Handbook']);
+    assert.deepEqual(await titles(admin), ['Licence', 'Handbook', 'Contract']);
+    assert.deepEqual(await titles(admin, `employeeId=${rui.id}`), ['Licence', 'Handbook']);
+    assert.deepEqual(await titles(admin, `employeeId=${admin.id}`), ['Handbook']);
+    assert.deepEqual(await titles(admin, 'kind=personal'), ['Licence', 'Contract']);
+    assert.deepEqual(await titles(admin, 'kind=shared'), ['Handbook']);
+
+    const marks = async (person) => (await person.get('/documents')).items.map(({ isNew }) => isNew);
+    await admin.get(contract.filePath);
+    assert.deepEqual(await marks(ana), [true, true]);
+    await ana.get(contract.filePath);
+    assert.deepEqual(await marks(ana), [true, false]);
+    assert.deepEqual(await marks(admin), [false, true, false]);
+});
+
+test("search finds titles and the current file's text, within what the viewer may see", async () => {
+    const { admin, hire } = await hub.company();
+    const [ana, rui] = [await hire(), await hire()];
+    const { id } = await handOut(admin, { title: 'Férias', text: 'Parental leave', employeeId: ana.id });
+    await handOut(admin, {
+        title: 'Tax form',
+        bytes: await lockPdf(await makePdf(['Parental']), 'key'),
+        ...EVERYONE,
+    });
+    assert.deepEqual(await titles(ana, 'q=FERIAS'), ['Férias']);
+    await hub.settle();
+    assert.deepEqual(await titles(ana, 'q=parent+ferias'), ['Férias']);
+    assert.equal((await ana.get('/documents?q=tax')).counts.contract, 1);
+    assert.deepEqual(await titles(rui, 'q=parental'), []);
+    assert.deepEqual(await titles(ana, 'q=%22%25*'), []);
+
+    await admin.patch(`/documents/${id}`, { title: 'Holidays' });
+    await hub.settle();
+    assert.deepEqual(await titles(admin, 'q=holidays+parental'), ['Holidays']);
+    await admin.post(`/documents/${id}/versions`, { fileId: await uploadPdf(admin, 'Sabbatical') });
+    await hub.settle();
+    assert.deepEqual(await titles(ana, 'q=sabbatical'), ['Holidays']);
+    for (const gone of ['parental', 'ferias']) assert.deepEqual(await titles(ana, `q=${gone}`), []);
+});
+
+test('a new version asks for confirmation again, unless HR says not, and only HR reads the old file', async () => {
+    const { admin, hire } = await hub.company();
+    const ana = await hire();
+    const first = await handOut(admin, { employeeId: ana.id, requiresAck: true, ackDueDay: '2999-01-01' });
+    const path = `/documents/${first.id}`;
+    const { url } = await ana.get(first.filePath);
+    await ana.post(`${path}/acknowledge`, { version: 1 });
+    assert.deepEqual((await admin.get(path)).reach, { audience: 1, seen: 1, acknowledged: 1 });
+    assert.equal((await ana.get(path)).reach, null);
+
+    const typo = { fileId: await uploadPdf(admin, 'Typo'), reconfirm: false };
+    await admin.post(`${path}/versions`, typo);
+    assert.equal((await admin.post(`${path}/versions`, typo)).version, 2);
+    assert.ok((await ana.get(path)).acknowledgedAt);
+
+    await admin.post(`${path}/versions`, { fileId: await uploadPdf(admin, 'Raise'), note: 'New salary' });
+    const { version, isNew, acknowledgedAt, ackDueDay, note } = await ana.get(path);
+    assert.deepEqual([version, isNew, acknowledgedAt, ackDueDay, note], [3, true, null, null, 'New salary']);
+    assert.equal((await notices(ana))[0], 'New version to confirm: Contract');
+    await assert.rejects(ana.post(`${path}/acknowledge`, { version: 2 }), { status: 409 });
+    const history = (await ana.get(`${path}/versions`)).items.map((one) => [one.version, one.note]);
+    assert.deepEqual(history, [
+        [3, 'New salary'],
+        [2, null],
+        [1, null],
+    ]);
+
+    assert.equal((await fetch(url)).status, 404);
+    assert.equal((await fetch((await admin.get(first.filePath)).url)).status, 200);
+});
+
+test('versions that arrive together each get a number of their own', async () => {
+    const { admin } = await hub.company();
+    const { id } = await handOut(admin, EVERYONE);
+    const fileIds = await Promise.all(['a', 'b', 'c'].map((text) => uploadPdf(admin, text)));
+    const replies = await Promise.all(
+        fileIds.map((fileId) => admin.post(`/documents/${id}/versions`, { fileId })),
+    );
+    assert.deepEqual(replies.map(({ version }) => version).sort(), [2, 3, 4]);
+});
+
+test('an edit changes only what it names, and asking for confirmation tells the readers', async () => {
+    const { admin, hire, department } = await hub.company();
+    const sales = await department('Sales');
+    const ana = await hire({ departmentId: sales.id });
+    const before = await handOut(admin, { audience: { deptIds: [sales.id] }, expiresOn: '2999-01-01' });
+    assert.deepEqual(await admin.patch(`/documents/${before.id}`, {}), before);
+    assert.deepEqual(await admin.patch(`/documents/${before.id}`, { requiresAck: true }), {
+        ...before,
+        requiresAck: true,
+    });
+    assert.equal((await notices(ana))[0], 'Please confirm this document: Contract');
+    assert.equal((await admin.patch(`/documents/${before.id}`, { expiresOn: null })).expiresOn, null);
+});
+
+test('sending again makes one document and one notice, and bad requests say why', async () => {
+    const { admin, hire } = await hub.company();
+    const [ana, other] = [await hire(), await hub.company()];
+    const body = {
+        id: randomUUID(),
+        fileId: await uploadPdf(admin, 'Once'),
+        title: 'Once',
+        category: 'other',
+    };
+    const refusals = [
+        [{}, 400, /Choose who receives it/],
+        [{ audience: {} }, 400, /deptIds/],
+        [{ audience: { deptIds: [] } }, 400, /at least one department/],
+        [{ audience: { deptIds: [(await other.department('Theirs')).id] } }, 400, /does not exist/],
+        [{ employeeId: ana.id, ...EVERYONE }, 400, /not both/],
+        [{ employeeId: other.admin.id }, 404, /person/],
+        [{ employeeId: ana.id, category: 'memo' }, 400, /category/],
+        [{ employeeId: ana.id, expiresOn: '0000-01-01' }, 400, /out of range/],
+        [{ employeeId: ana.id, fileId: await uploadPdf(other.admin, 'Theirs') }, 400, /file/],
+    ];
+    for (const [fields, status, message] of refusals)
+        await assert.rejects(admin.post('/documents', { ...body, ...fields }), { status, message });
+
+    await Promise.all([1, 2].map(() => admin.post('/documents', { ...body, employeeId: ana.id })));
+    assert.deepEqual(await titles(ana), ['Once']);
+    assert.equal((await notices(ana)).length, 1);
+    for (const fields of [EVERYONE, { employeeId: admin.id }, { fileId: randomUUID() }])
+        await assert.rejects(admin.patch(`/documents/${body.id}`, fields), { status: 400 });
+});
+
+test('owners see every access to their own file, but only their own to a shared one', async () => {
+    const { admin, hire } = await hub.company();
+    const [ana, rui] = [await hire({ fullName: 'Ana' }), await hire({ fullName: 'Rui' })];
+    const [own, shared] = [await handOut(admin, { employeeId: ana.id }), await handOut(admin, EVERYONE)];
+    for (const person of [ana, admin, ana]) await person.get(own.filePath);
+    for (const person of [ana, rui]) await person.get(shared.filePath);
+
+    const openers = async (person, { id }) =>
+        (await person.get(`/documents/${id}/opens`)).items.map(({ opener }) => opener.fullName);
+    assert.deepEqual(await openers(ana, own), ['Ana', 'Ada Admin', 'Ana']);
+    assert.deepEqual(await openers(ana, shared), ['Ana']);
+    assert.deepEqual(await openers(admin, shared), ['Rui', 'Ana']);
+    const { items } = await admin.get('/audit?action=document.opened');
+    assert.equal(items.at(-1).summary, 'Opened the document "Contract" of Ana');
+});
+
+test('a recall ends links and notices and keeps who had opened it; deleting keeps nothing', async () => {
+    const { admin, hire } = await hub.company();
+    const ana = await hire();
+    const document = await handOut(admin, { text: 'Secret', employeeId: ana.id, requiresAck: true });
+    const path = `/documents/${document.id}`;
+    const links = [await ana.get(document.filePath), await admin.get(document.filePath)];
+    const socket = await hub.listen(ana);
+
+    const recalled = await admin.post(`${path}/recall`);
+    assert.deepEqual(await admin.post(`${path}/recall`), recalled);
+    assert.deepEqual((await socket.next('file.withdrawn')).data.fileIds, [document.fileId]);
+    for (const { url } of links) assert.equal((await fetch(url)).status, 404);
+    await assertHidden(ana, document);
+    assert.deepEqual(await notices(ana), []);
+    assert.deepEqual((await ana.get('/attention')).items, []);
+    assert.deepEqual(await titles(ana, 'recalled=true'), []);
+    assert.deepEqual(await titles(admin), []);
+    assert.deepEqual(await titles(admin, 'recalled=true&q=contract'), ['Contract']);
+    assert.deepEqual(await titles(admin, 'recalled=true&q=secret'), []);
+    assert.equal((await admin.get(`${path}/opens`)).items.at(-1).opener.id, ana.id);
+    assert.equal((await admin.get(path)).recalledAt, recalled.recalledAt);
+    await assert.rejects(admin.patch(path, { title: 'Again' }), { status: 409 });
+
+    await admin.delete(path);
+    await assertHidden(admin, document);
+    assert.equal((await admin.get('/audit?action=document.recalled')).items.length, 1);
 });

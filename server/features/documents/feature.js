@@ -1,5 +1,15 @@
-import { documentVisibleTo } from './access.js';
+import { documentVisibleTo, versionVisibleTo } from './access.js';
+import { countExpiring, noticeExpiry } from './expiry.js';
+import { noteOpening } from './opening.js';
+import { indexText } from './search.js';
 
 export { routes } from './routes.js';
 
-export const subjects = { document: { table: 'documents', visibleTo: documentVisibleTo } };
+export const subjects = {
+    document: { table: 'documents', visibleTo: documentVisibleTo },
+    documentVersion: { table: 'documentVersions', visibleTo: versionVisibleTo, onFileLink: noteOpening },
+};
+
+export const jobs = { 'documents.index': indexText, 'documents.expiry': noticeExpiry };
+
+export const figures = { expiringDocuments: countExpiring };

@@ -1,30 +1,53 @@
 import * as z from 'zod';
-import { categoryField, newDocumentSchema } from '../../../rules/documents.js';
-import { idField, pageFields } from '../../../rules/fields.js';
-import { pageOf } from '../../platform/http/schemas.js';
-import { giveDocument } from './actions.js';
-import { listDocuments, readDocument } from './queries.js';
-import { documentSchema } from './views.js';
+import {
+    categoryField,
+    documentChangeSchema,
+    newDocumentSchema,
+    newVersionSchema,
+} from '../../../rules/documents.js';
+import { idField, pageFields, searchField } from '../../../rules/fields.js';
+import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
+import { archiveRoutes, opensRoute } from '../opens/index.js';
+import { reachRoutes } from '../reach/index.js';
+import { openerShownTo } from './access.js';
+import { addVersion, changeDocument, giveDocument } from './actions.js';
+import { gatherEmployeeFile } from './archive.js';
+import { listExpiring } from './expiry.js';
+import { documentById, listDocuments, listVersions, readDocument, withReach } from './queries.js';
+import { documentPageSchema, documentSchema, versionSchema } from './views.js';
+import { deleteDocument, recallDocument } from './withdrawal.js';
 
 export const routes = [
     {
         method: 'GET',
         url: '/documents',
         access: 'member',
-        summary: 'List documents, newest first',
+        summary: "List documents, newest first: the caller's, or for HR one person's or all",
         query: z.object({
             ...pageFields,
+            q: searchField,
             category: categoryField.optional(),
             employeeId: idField.optional(),
+            kind: z.enum(['personal', 'shared']).optional(),
+            recalled: z.stringbool().optional(),
         }),
-        response: pageOf(documentSchema),
+        response: documentPageSchema,
         handler: (ctx, { viewer, query }) => listDocuments(ctx, viewer, query),
+    },
+    {
+        method: 'GET',
+        url: '/documents/expiring',
+        access: 'staff',
+        summary: 'List documents that expire soon or have just expired, earliest first',
+        query: z.object(pageFields),
+        response: pageOf(documentSchema),
+        handler: (ctx, { viewer, query }) => listExpiring(ctx, viewer, query),
     },
     {
         method: 'POST',
         url: '/documents',
         access: 'staff',
-        summary: 'Hand out a document',
+        summary: 'Hand a document to one employee, some departments or everyone',
         body: newDocumentSchema,
         status: 201,
         response: documentSchema,
@@ -36,6 +59,67 @@ export const routes = [
         access: 'member',
         summary: 'Read a document',
         response: documentSchema,
-        handler: (ctx, { viewer, params }) => readDocument(ctx, viewer, params.id),
+        handler: async (ctx, { viewer, params }) =>
+            withReach(ctx, viewer, await readDocument(ctx, viewer, params.id)),
     },
+    {
+        method: 'PATCH',
+        url: '/documents/:id',
+        access: 'staff',
+        summary: "Change a document's details or audience",
+        body: documentChangeSchema,
+        response: documentSchema,
+        handler: (ctx, { viewer, params, body }) => changeDocument(ctx, viewer, params.id, body),
+    },
+    {
+        method: 'DELETE',
+        url: '/documents/:id',
+        access: 'staff',
+        summary: 'Delete a document with its versions and history',
+        response: NO_CONTENT,
+        handler: (ctx, { viewer, params }) => deleteDocument(ctx, viewer, params.id),
+    },
+    {
+        method: 'POST',
+        url: '/documents/:id/recall',
+        access: 'staff',
+        summary: 'Take a document back, keeping the record of who had opened it',
+        response: documentSchema,
+        handler: (ctx, { viewer, params }) => recallDocument(ctx, viewer, params.id),
+    },
+    {
+        method: 'GET',
+        url: '/documents/:id/versions',
+        access: 'member',
+        summary: "List a document's versions, newest first",
+        query: z.object(pageFields),
+        response: pageOf(versionSchema),
+        handler: (ctx, { viewer, params, query }) => listVersions(ctx, viewer, params.id, query),
+    },
+    {
+        method: 'POST',
+        url: '/documents/:id/versions',
+        access: 'staff',
+        summary: "Replace a document's file with a new version",
+        body: newVersionSchema,
+        status: 201,
+        response: documentSchema,
+        handler: (ctx, { viewer, params, body }) => addVersion(ctx, viewer, params.id, body),
+    },
+    opensRoute({
+        url: '/documents/:id/opens',
+        summary: 'List who opened a document, newest first',
+        scope: async (ctx, viewer, id) => ({
+            subjectIds: [id],
+            openerId: openerShownTo(viewer, await documentById(ctx, viewer, id)),
+        }),
+    }),
+    ...archiveRoutes({
+        url: '/document-archives',
+        access: 'member',
+        summary: "Get a 5-minute link to a ZIP of one person's documents and payslips",
+        query: z.object({ employeeId: idField.optional() }),
+        gather: gatherEmployeeFile,
+    }),
+    ...reachRoutes('document', '/documents'),
 ];

@@ -1,2 +1,3 @@
 export { archiveRoutes } from './archives.js';
+export { downloadRoutes } from './downloads.js';
 export { forgetOpens, opensRoute, recordOpen, wasOpenedBy } from './history.js';

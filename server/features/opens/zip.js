@@ -44,5 +44,5 @@ export async function zipOf(ctx, entries) {
         });
         zip.end({}, resolve);
     });
-    return { stream: output, size };
+    return { body: output, size };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { safeFileName } from '../../../../rules/files';
 import { useOpenFile } from '../../hooks/useOpenFile';
@@ -72,9 +72,13 @@ function OpenCopy({ copy }) {
     );
 }
 
-function FetchedFile({ fileId, name, keep }) {
+function FetchedFile({ fileId, name, keep, onOpen }) {
     const { copy, progress, error, retry } = useOpenFile(fileId, { keep });
+    const tellOpened = useEffectEvent(() => onOpen?.());
     useEffect(preparePdfView, []);
+    useEffect(() => {
+        if (copy) tellOpened();
+    }, [copy]);
     if (error) return <Failure error={error} onRetry={retry} />;
     if (!copy) return <Opening progress={progress} />;
     return <OpenCopy key={copy.uri} copy={name ? { ...copy, name: safeFileName(name) } : copy} />;
@@ -83,6 +87,7 @@ function FetchedFile({ fileId, name, keep }) {
 /**
  * Shows a stored PDF or picture, with Download and Share for a file of any type. `name`, with its ending,
  * replaces the name that it was uploaded under. `keep` marks the person's own file, which may stay on the device.
+ * `onOpen` is called once its bytes are here.
  */
 const PdfPane = (props) => <FetchedFile key={props.fileId} {...props} />;
 

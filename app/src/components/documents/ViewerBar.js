@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { canShare, shareCopy } from '../../platform/saveAndShare';
 import { colors, column, radius, sizes, space } from '../../theme/tokens';
-import { report } from '../../utils/toast';
+import { report, toastError } from '../../utils/toast';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -58,6 +58,12 @@ function PageControls({ place: { page, pageCount }, viewer }) {
     );
 }
 
+/** The server has not vouched for a copy that was opened offline: it may have been recalled since. */
+const handOver = (action, copy) =>
+    copy.isOffline
+        ? toastError({ message: 'Downloading and sharing need a connection.' })
+        : report(action(copy));
+
 /** Below a file: its page and zoom once it shows, and Download and Share whether it shows or not. */
 const ViewerBar = ({ copy, place, viewer }) => (
     <View style={styles.bar}>
@@ -69,14 +75,14 @@ const ViewerBar = ({ copy, place, viewer }) => (
                         icon="share-alt"
                         color="primary"
                         label="Share"
-                        onPress={() => report(shareCopy(copy))}
+                        onPress={() => handOver(shareCopy, copy)}
                     />
                 )}
                 <RoundButton
                     icon="download"
                     color="primary"
                     label="Download"
-                    onPress={() => report(saveAndTell(copy))}
+                    onPress={() => handOver(saveAndTell, copy)}
                 />
             </Stack>
         </Stack>

@@ -1,6 +1,6 @@
 export const CATEGORY_LOOKS = {
-    contract: { label: 'Contract', icon: 'file-signature', tone: 'primary' },
-    policy: { label: 'Policy', icon: 'book', tone: 'cyan' },
-    certificate: { label: 'Certificate', icon: 'award', tone: 'success' },
-    other: { label: 'Other', icon: 'file-alt', tone: 'violet' },
+    contract: { label: 'Contract', plural: 'Contracts', icon: 'file-signature', tone: 'primary' },
+    policy: { label: 'Policy', plural: 'Policies', icon: 'book', tone: 'cyan' },
+    certificate: { label: 'Certificate', plural: 'Certificates', icon: 'award', tone: 'success' },
+    other: { label: 'Other', plural: 'Other', icon: 'file-alt', tone: 'violet' },
 };

@@ -12,6 +12,10 @@ defineScreens({
         subject: 'document',
         load: () => import('../../screens/employee/DocumentScreen'),
     },
+    DocumentDetails: {
+        path: 'documents/:id/details',
+        load: () => import('../../screens/employee/DocumentDetailsScreen'),
+    },
     File: { path: 'files/:fileId', load: () => import('../../screens/employee/FileScreen') },
     UploadDocument: {
         path: 'console/upload',
@@ -24,5 +28,57 @@ defineScreens({
             icon: 'file-upload',
         },
         load: () => import('../../screens/admin/UploadDocumentScreen'),
+    },
+    DocumentLibrary: {
+        path: 'console/documents',
+        access: 'staff',
+        menu: {
+            group: 'documents',
+            order: 4,
+            title: 'All documents',
+            hint: 'Versions, confirmations and recall',
+            icon: 'folder-open',
+        },
+        load: () => import('../../screens/admin/DocumentLibraryScreen'),
+    },
+    EmployeeFiles: {
+        path: 'console/files',
+        access: 'staff',
+        menu: {
+            group: 'documents',
+            order: 5,
+            title: 'Employee files',
+            hint: 'One person’s documents and payslips',
+            icon: 'id-badge',
+        },
+        load: () => import('../../screens/admin/EmployeeFilesScreen'),
+    },
+    ExpiringDocuments: {
+        path: 'console/expiring',
+        access: 'staff',
+        menu: {
+            group: 'documents',
+            order: 6,
+            title: 'Expiring soon',
+            hint: 'Contracts and certificates to renew',
+            icon: 'hourglass-half',
+            figure: 'expiringDocuments',
+        },
+        load: () => import('../../screens/admin/ExpiringDocumentsScreen'),
+    },
+    EmployeeFile: {
+        path: 'console/files/:id',
+        access: 'staff',
+        load: () => import('../../screens/admin/EmployeeFileScreen'),
+    },
+    EditDocument: {
+        path: 'console/documents/:id/edit',
+        access: 'staff',
+        load: () => import('../../screens/admin/EditDocumentScreen'),
+    },
+    NewDocumentVersion: {
+        path: 'console/documents/:id/version',
+        access: 'staff',
+        load: () => import('../../screens/admin/NewDocumentVersionScreen'),
     },
 });

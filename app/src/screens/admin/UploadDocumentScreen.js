@@ -1,63 +1,88 @@
-import { useState } from 'react';
-import * as z from 'zod';
 import { DOCUMENT_TITLE_MAX, newDocumentSchema } from '../../../../rules/documents';
-import { CATEGORY_LOOKS } from '../../components/documents/categoryLooks';
+import { excerpt } from '../../../../rules/text';
+import {
+    ConfirmationFields,
+    ExpiryField,
+    NameFields,
+    PdfField,
+} from '../../components/documents/DocumentFields';
+import UploadForm from '../../components/documents/UploadForm';
+import FormAudience from '../../components/form/FormAudience';
 import FormChoice from '../../components/form/FormChoice';
-import FormFiles from '../../components/form/FormFiles';
 import FormPerson from '../../components/form/FormPerson';
-import FormScreen from '../../components/form/FormScreen';
-import FormText from '../../components/form/FormText';
 import Card from '../../components/ui/Card';
-import ProgressBar from '../../components/ui/ProgressBar';
-import { optionsOf } from '../../config/labels';
+import { confirm } from '../../components/ui/dialogs';
 import { useNewId } from '../../hooks/useNewId';
 import { useGiveDocumentMutation } from '../../services/documents.service';
-import { uploadFile } from '../../services/files.service';
 import { toastSuccess } from '../../utils/toast';
 
-const schema = newDocumentSchema
-    .omit({ fileId: true })
-    .extend({ files: z.array(z.any()).min(1, 'Choose a PDF.') });
+const RECIPIENTS = [
+    { value: false, label: 'One employee', icon: 'user' },
+    { value: true, label: 'A group', icon: 'users' },
+];
 
-function UploadDocumentScreen({ navigation }) {
+const SHARED_CONTRACT = {
+    title: 'Share a contract with a group?',
+    message: 'A contract is usually for one person. Everyone in this audience will be able to read it.',
+    action: 'Share it',
+    cancel: 'Go back',
+};
+
+const titleOf = ({ name }) => excerpt(name.replace(/\.pdf$/i, '').replace(/_/g, ' '), DOCUMENT_TITLE_MAX);
+
+const toInput = ({ isShared, employeeId, audience: deptIds, ...values }) => ({
+    ...values,
+    ...(isShared ? { audience: { deptIds } } : { employeeId }),
+});
+
+const mayProceed = ({ audience, category }) =>
+    !audience || category !== 'contract' || confirm(SHARED_CONTRACT);
+
+function UploadDocumentScreen({ navigation, route }) {
     const [giveDocument] = useGiveDocumentMutation();
-    const [progress, setProgress] = useState(0);
-    async function send({ files: [file], ...fields }) {
-        await uploadFile(file, 'document', { onProgress: setProgress });
-        await giveDocument({ ...fields, fileId: file.id }).unwrap();
+    const { employeeId } = route.params ?? {};
+    async function send(request) {
+        await giveDocument(request).unwrap();
         toastSuccess('Document sent');
         navigation.goBack();
     }
     return (
-        <FormScreen
+        <UploadForm
             title="Upload a document"
             submit="Send document"
-            schema={schema}
-            initialValues={{ id: useNewId(), files: [] }}
+            schema={newDocumentSchema}
+            initialValues={{ id: useNewId(), files: [], isShared: false, employeeId, audience: null }}
+            toInput={toInput}
+            mayProceed={mayProceed}
             onSubmit={send}
         >
-            {({ form, values, submitting }) => (
+            {({ form, values }) => (
                 <>
                     <Card>
-                        <FormFiles
-                            name="files"
-                            label="File"
-                            action="Choose a PDF"
-                            kinds={['pdf']}
-                            onPicked={([{ name }]) =>
-                                values.title || form.change('title', name.replace(/\.pdf$/i, ''))
-                            }
+                        <PdfField
+                            onPicked={([file]) => values.title || form.change('title', titleOf(file))}
                         />
-                        <FormText name="title" label="Title" limit={DOCUMENT_TITLE_MAX} />
-                        <FormChoice name="category" label="Category" options={optionsOf(CATEGORY_LOOKS)} />
+                        <NameFields />
                     </Card>
                     <Card>
-                        <FormPerson name="employeeId" label="Employee" hint="Only they and HR can open it." />
+                        <FormChoice segments name="isShared" label="Send to" options={RECIPIENTS} />
+                        {values.isShared ? (
+                            <FormAudience name="audience" label="Audience, later joiners included" />
+                        ) : (
+                            <FormPerson
+                                name="employeeId"
+                                label="Employee"
+                                hint="Only they and HR can open it."
+                            />
+                        )}
                     </Card>
-                    {submitting && <ProgressBar label="Uploading" value={progress} />}
+                    <Card>
+                        <ConfirmationFields />
+                        <ExpiryField />
+                    </Card>
                 </>
             )}
-        </FormScreen>
+        </UploadForm>
     );
 }
 

@@ -1,15 +1,109 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { documentFileName } from '../../../../rules/documents';
+import { isAddressedTo, needsConfirming } from '../../../../rules/reach';
+import { excerpt } from '../../../../rules/text';
+import RoundButton from '../../components/common/RoundButton';
 import PdfPane from '../../components/documents/PdfPane';
+import { readerActions } from '../../components/documents/readerActions';
+import { useDocument } from '../../components/documents/useDocument';
+import ConfirmBar from '../../components/reach/ConfirmBar';
+import BlankSlate from '../../components/ui/BlankSlate';
+import { offer } from '../../components/ui/dialogs';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
-import { useDocumentQuery } from '../../services/documents.service';
+import Strip from '../../components/ui/Strip';
+import { useSession } from '../../hooks/useSession';
+import { documentOpened } from '../../services/documents.service';
+import { colors, column, space } from '../../theme/tokens';
 
-function DocumentScreen({ route }) {
-    const query = useDocumentQuery(route.params.id);
+const Band = ({ children }) => (
+    <View style={styles.band}>
+        <View style={column}>{children}</View>
+    </View>
+);
+
+function Reader({ document }) {
+    const dispatch = useDispatch();
+    const isOwn = isAddressedTo(document, useSession().employee);
+    const [isOpen, setOpen] = useState(false);
+    // The note is for those who have yet to read this version, and stays while they do.
+    const [hasNews, setNews] = useState(document.isNew || (isOwn && needsConfirming(document)));
+    function onOpen() {
+        setOpen(true);
+        dispatch(documentOpened(document));
+    }
     return (
-        <Screen title={query.data?.title ?? 'Document'}>
-            <Loaded query={query}>{({ fileId }) => <PdfPane key={fileId} fileId={fileId} />}</Loaded>
+        <>
+            {Boolean(hasNews && document.note) && (
+                <Band>
+                    <Strip
+                        icon="history"
+                        text={`New in version ${document.version}: ${excerpt(document.note, 200)}`}
+                        action={
+                            <RoundButton
+                                bare
+                                icon="times"
+                                color="primary"
+                                label="Hide the note"
+                                onPress={() => setNews(false)}
+                                style={styles.close}
+                            />
+                        }
+                    />
+                </Band>
+            )}
+            <PdfPane
+                fileId={document.fileId}
+                name={documentFileName(document)}
+                keep={isOwn}
+                onOpen={onOpen}
+            />
+            {isOpen && isOwn && document.requiresAck && (
+                <Band>
+                    <ConfirmBar subjectType="document" subject={document} />
+                </Band>
+            )}
+        </>
+    );
+}
+
+function DocumentScreen({ navigation, route }) {
+    const { id } = route.params;
+    const { employee } = useSession();
+    const query = useDocument(id);
+    const document = query.error?.status === 404 ? undefined : query.currentData;
+    const showDetails = () => navigation.navigate('DocumentDetails', { id });
+    const showMore = () =>
+        offer(document.title, [
+            { title: 'Details and versions', icon: 'info-circle', run: showDetails },
+            ...readerActions(navigation, employee, document),
+        ]);
+    const renderDocument = (shown) =>
+        shown.recalledAt ? (
+            <BlankSlate
+                icon="undo"
+                tone="error"
+                title="This document was recalled"
+                action={{ title: 'See its record', onPress: showDetails }}
+            />
+        ) : (
+            <Reader key={shown.fileId} document={shown} />
+        );
+    return (
+        <Screen
+            title={document?.title ?? 'Document'}
+            actions={document && <RoundButton icon="ellipsis-h" label="More" onPress={showMore} />}
+        >
+            <Loaded query={query}>{renderDocument}</Loaded>
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    band: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.card },
+    close: { margin: -space.sm },
+});
 
 export default DocumentScreen;

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { wordsOf } from '../../../../rules/text';
+import { useSearch } from '../../hooks/useSearch';
+import { useDocumentsInfiniteQuery } from '../../services/documents.service';
+import { isPassing } from '../../services/http.service';
+import SearchBox from '../common/SearchBox';
+import PagedList from '../ui/PagedList';
+import Pills from '../ui/Pills';
+import Strip from '../ui/Strip';
+import { CATEGORY_LOOKS } from './categoryLooks';
+import DocumentCard from './DocumentCard';
+
+const NO_MATCH = { icon: 'search', title: 'Nothing matches', hint: 'Try other words, or another category.' };
+
+function titleHas({ title }, q = '') {
+    const words = wordsOf(title);
+    return wordsOf(q).every((asked) => words.some((word) => word.startsWith(asked)));
+}
+
+const categoryOptions = (counts) => [
+    {
+        value: undefined,
+        label: 'All',
+        count: counts ? Object.values(counts).reduce((a, b) => a + b) : undefined,
+    },
+    ...Object.entries(CATEGORY_LOOKS).map(([value, { plural }]) => ({
+        value,
+        label: plural,
+        count: counts?.[value],
+    })),
+];
+
+/** Documents with search and categories. `filter` takes the query of `GET /documents`; `empty` a BlankSlate's props. */
+function DocumentList({ filter, asHr, header, empty }) {
+    const { q, box } = useSearch();
+    const [category, setCategory] = useState();
+    const whole = useDocumentsInfiniteQuery(filter);
+    const narrowed = useDocumentsInfiniteQuery({ ...filter, category, q });
+    const isNarrowed = Boolean(category || q);
+
+    const isCutOff = isNarrowed && whole.currentData && narrowed.error && isPassing(narrowed.error);
+    const fromDevice = () =>
+        whole.currentData.pages
+            .flatMap(({ items }) => items)
+            .filter((document) => (!category || document.category === category) && titleHas(document, q));
+    return (
+        <PagedList
+            query={isCutOff ? whole : narrowed}
+            items={isCutOff ? fromDevice() : undefined}
+            renderItem={({ item }) => (
+                <DocumentCard document={item} asHr={asHr} isFoundInText={!titleHas(item, q)} />
+            )}
+            header={
+                <>
+                    {header}
+                    <SearchBox label="Search titles and text" {...box} />
+                    <Pills
+                        scroll
+                        label="Category"
+                        options={categoryOptions((isCutOff && q ? null : narrowed.data)?.pages[0].counts)}
+                        value={category}
+                        onChange={setCategory}
+                    />
+                    {Boolean(isCutOff && q) && (
+                        <Strip
+                            tone="neutral"
+                            icon="wifi"
+                            text="With no connection, only titles are searched."
+                        />
+                    )}
+                </>
+            }
+            empty={isNarrowed ? NO_MATCH : empty}
+        />
+    );
+}
+
+export default DocumentList;

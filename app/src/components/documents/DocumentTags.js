@@ -1,0 +1,46 @@
+import { dayIn } from '../../../../rules/days';
+import { daysLeft, EXPIRY_WINDOW_DAYS, expiryLabel } from '../../../../rules/documents';
+import { isAddressedTo, needsConfirming } from '../../../../rules/reach';
+import { useSession } from '../../hooks/useSession';
+import { dayLabel } from '../../utils/dates';
+import Stack from '../common/Stack';
+import Tag from '../ui/Tag';
+
+function expiryTag({ expiresOn }, { timeZone }) {
+    const days = daysLeft(expiresOn, dayIn(timeZone, Date.now()));
+    const isNear = Math.abs(days) <= EXPIRY_WINDOW_DAYS;
+    const farLabel = `${days < 0 ? 'Expired' : 'Valid until'} ${dayLabel(expiresOn)}`;
+    const tone = days < 0 ? 'error' : isNear ? 'warning' : 'neutral';
+    return { label: isNear ? expiryLabel(days) : farLabel, icon: 'hourglass-half', tone };
+}
+
+function confirmationTag(document, isOwn) {
+    if (!isOwn) return { label: 'Must-read', icon: 'clipboard-check' };
+    return needsConfirming(document)
+        ? { label: 'Please confirm', icon: 'exclamation-circle', tone: 'warning' }
+        : { label: 'Confirmed', icon: 'check', tone: 'success' };
+}
+
+/** What is notable about a document. With `asHr`, the viewer's own standing is left out. */
+function DocumentTags({ document, asHr }) {
+    const { employee } = useSession();
+    const isOwn = !asHr && isAddressedTo(document, employee);
+    const tags = document.recalledAt
+        ? [{ label: 'Recalled', icon: 'undo', tone: 'error' }]
+        : [
+              isOwn &&
+                  document.isNew && { label: document.version > 1 ? 'New version' : 'New', tone: 'primary' },
+              document.requiresAck && confirmationTag(document, isOwn),
+              document.expiresOn && expiryTag(document, employee.company),
+          ].filter(Boolean);
+    if (tags.length === 0) return null;
+    return (
+        <Stack row wrap gap="xs">
+            {tags.map((tag) => (
+                <Tag key={tag.label} {...tag} />
+            ))}
+        </Stack>
+    );
+}
+
+export default DocumentTags;

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDocumentVersionsInfiniteQuery } from '../../services/documents.service';
+import { dayLabel } from '../../utils/dates';
+import ActionButton from '../common/ActionButton';
+import Loaded from '../ui/Loaded';
+import MenuRow from '../ui/MenuRow';
+import Tag from '../ui/Tag';
+import TitledGroup from '../ui/TitledGroup';
+
+/** A document's versions with their notes. `canOpen` lets HR read the replaced files. */
+function VersionHistory({ document, canOpen }) {
+    const navigation = useNavigation();
+    const query = useDocumentVersionsInfiniteQuery(document.id);
+    function renderVersion({ fileId, version, note, uploaderName, uploadedAt }) {
+        const isCurrent = version === document.version;
+        const open = () => navigation.navigate('File', { fileId, title: `Version ${version}` });
+        return (
+            <MenuRow
+                key={version}
+                title={`Version ${version}`}
+                hint={[note, `${dayLabel(uploadedAt)} · ${uploaderName}`].filter(Boolean).join('\n')}
+                trailing={
+                    isCurrent && !document.recalledAt ? <Tag label="Current" tone="success" /> : undefined
+                }
+                onPress={canOpen && !isCurrent ? open : undefined}
+            />
+        );
+    }
+    return (
+        <TitledGroup flush title="Versions" icon="history" tone="violet">
+            <Loaded query={query}>
+                {({ pages }) => pages.flatMap(({ items }) => items).map(renderVersion)}
+            </Loaded>
+            {query.hasNextPage && (
+                <ActionButton
+                    kind="plain"
+                    small
+                    title="Show earlier"
+                    busy={query.isFetchingNextPage}
+                    onPress={query.fetchNextPage}
+                />
+            )}
+        </TitledGroup>
+    );
+}
+
+export default VersionHistory;

@@ -1,0 +1,25 @@
+import { isAddressedTo } from '../../../../rules/reach';
+import { isStaff } from '../../../../rules/roles';
+import { showOpens } from './OpensList';
+
+/** What a reader can do besides reading, as `{ title, hint, icon, run }`. */
+export const readerActions = (navigation, employee, document) =>
+    [
+        (isStaff(employee) || document.employeeId) && {
+            title: 'Who opened this',
+            hint: 'Every access, with name and time',
+            icon: 'eye',
+            run: () => showOpens(`/documents/${document.id}/opens`),
+        },
+        isAddressedTo(document, employee) && {
+            title: 'Ask HR about this',
+            hint: 'Start a request',
+            icon: 'question-circle',
+            run: () =>
+                navigation.navigate('NewRequest', {
+                    subjectType: 'document',
+                    subjectId: document.id,
+                    title: document.title,
+                }),
+        },
+    ].filter(Boolean);

@@ -1,0 +1,9 @@
+import { useSelector } from 'react-redux';
+import { selectOwnDocument, useDocumentQuery } from '../../services/documents.service';
+
+/** The query for a document. Until the server answers, the person's own list stands in, so it opens at once and offline. */
+export function useDocument(id) {
+    const query = useDocumentQuery(id);
+    const listed = useSelector((state) => selectOwnDocument(state, id));
+    return { ...query, currentData: query.currentData ?? listed };
+}

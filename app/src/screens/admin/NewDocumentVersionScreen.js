@@ -1,0 +1,60 @@
+import { DOCUMENT_NOTE_MAX, newVersionSchema } from '../../../../rules/documents';
+import { ConfirmationFields, ExpiryField, PdfField } from '../../components/documents/DocumentFields';
+import UploadForm from '../../components/documents/UploadForm';
+import WithDocument from '../../components/documents/WithDocument';
+import FormText from '../../components/form/FormText';
+import Card from '../../components/ui/Card';
+import Strip from '../../components/ui/Strip';
+import { useAddDocumentVersionMutation } from '../../services/documents.service';
+import { toastSuccess } from '../../utils/toast';
+
+const TITLE = 'New version';
+
+const toInput = ({ ackDueDay, ...values }) => (values.reconfirm ? { ...values, ackDueDay } : values);
+
+function NewDocumentVersionScreen({ navigation, route }) {
+    const [addVersion] = useAddDocumentVersionMutation();
+    async function send(request) {
+        const { version } = await addVersion({ id: route.params.id, ...request }).unwrap();
+        toastSuccess(`Version ${version} sent`);
+        navigation.goBack();
+    }
+    const renderForm = ({ title, version, requiresAck, expiresOn }) => (
+        <UploadForm
+            title={TITLE}
+            submit="Send new version"
+            schema={newVersionSchema}
+            initialValues={{ files: [], reconfirm: true, expiresOn }}
+            toInput={toInput}
+            onSubmit={send}
+        >
+            <Strip
+                icon="history"
+                text={`This replaces version ${version} of ${title}. Only HR can open earlier versions.`}
+            />
+            <Card>
+                <PdfField />
+                <FormText
+                    name="note"
+                    label="What changed"
+                    hint="Optional. Readers see it above the file."
+                    limit={DOCUMENT_NOTE_MAX}
+                    multiline
+                />
+            </Card>
+            <Card>
+                {requiresAck && (
+                    <ConfirmationFields
+                        name="reconfirm"
+                        label="Ask to confirm again"
+                        hint="Turn this off for a small fix, and earlier confirmations stand."
+                    />
+                )}
+                <ExpiryField />
+            </Card>
+        </UploadForm>
+    );
+    return <WithDocument title={TITLE}>{renderForm}</WithDocument>;
+}
+
+export default NewDocumentVersionScreen;

@@ -1,0 +1,108 @@
+import { isStaff } from '../../../../rules/roles';
+import ActionButton from '../../components/common/ActionButton';
+import Stack from '../../components/common/Stack';
+import Text from '../../components/common/Text';
+import { CATEGORY_LOOKS } from '../../components/documents/categoryLooks';
+import DocumentTags from '../../components/documents/DocumentTags';
+import ManageDocument from '../../components/documents/ManageDocument';
+import OpensList from '../../components/documents/OpensList';
+import { readerActions } from '../../components/documents/readerActions';
+import { useDocument } from '../../components/documents/useDocument';
+import { useHolderLabel } from '../../components/documents/useHolderLabel';
+import VersionHistory from '../../components/documents/VersionHistory';
+import ReachSummary from '../../components/reach/ReachSummary';
+import Card from '../../components/ui/Card';
+import FactRow from '../../components/ui/FactRow';
+import IconTile from '../../components/ui/IconTile';
+import Loaded from '../../components/ui/Loaded';
+import MenuRow from '../../components/ui/MenuRow';
+import Page from '../../components/ui/Page';
+import Screen from '../../components/ui/Screen';
+import TitledGroup from '../../components/ui/TitledGroup';
+import { useChannel } from '../../hooks/useChannel';
+import { useSession } from '../../hooks/useSession';
+import { dayLabel, momentLabel } from '../../utils/dates';
+
+function Summary({ document, asHr, onOpen }) {
+    const { title, category, version, uploadedAt, expiresOn, requiresAck, ackDueDay, recalledAt } = document;
+    const { label, icon, tone } = CATEGORY_LOOKS[category];
+    return (
+        <Card>
+            <Stack row>
+                <IconTile icon={icon} tone={tone} size={52} />
+                <Stack fill gap="xs">
+                    <Text variant="title">{title}</Text>
+                    <DocumentTags document={document} asHr={asHr} />
+                </Stack>
+            </Stack>
+            <FactRow label="For" value={useHolderLabel(document)} />
+            <FactRow label="Category" value={label} />
+            <FactRow label={version > 1 ? 'Updated' : 'Sent'} value={momentLabel(uploadedAt)} />
+            {expiresOn && <FactRow label="Expires" value={dayLabel(expiresOn)} />}
+            {requiresAck && ackDueDay && <FactRow label="Confirm by" value={dayLabel(ackDueDay)} />}
+            {recalledAt ? (
+                <FactRow label="Recalled" value={momentLabel(recalledAt)} />
+            ) : (
+                <ActionButton small icon="file-pdf" title="Open the PDF" onPress={onOpen} />
+            )}
+        </Card>
+    );
+}
+
+function Progress({ document: { reach, requiresAck }, onOpen }) {
+    useChannel('reach');
+    return (
+        <TitledGroup title="Reach" icon="bullseye" tone="success">
+            <ReachSummary counts={reach} requiresAck={requiresAck} />
+            <ActionButton small kind="tinted" title="Report and reminders" onPress={onOpen} />
+        </TitledGroup>
+    );
+}
+
+function DocumentDetailsScreen({ navigation, route }) {
+    const { id } = route.params;
+    const { employee } = useSession();
+    const isHr = isStaff(employee);
+    const query = useDocument(id);
+    const renderActions = (actions) => (
+        <Card flush>
+            {actions.map(({ run, ...row }) => (
+                <MenuRow key={row.title} {...row} onPress={run} />
+            ))}
+        </Card>
+    );
+    const renderDocument = (document) => (
+        <Page onRefresh={query.refetch}>
+            <Summary
+                document={document}
+                asHr={isHr}
+                onOpen={() => navigation.navigate('Document', { id }, { pop: true })}
+            />
+            {document.reach && (
+                <Progress
+                    document={document}
+                    onOpen={() => navigation.navigate('Reach', { subjectType: 'document', id })}
+                />
+            )}
+            {document.recalledAt ? (
+                <Stack gap="sm">
+                    <Text variant="subtitle" role="heading" aria-level={2}>
+                        Who had opened it
+                    </Text>
+                    <OpensList url={`/documents/${id}/opens`} />
+                </Stack>
+            ) : (
+                renderActions(readerActions(navigation, employee, document))
+            )}
+            <VersionHistory document={document} canOpen={isHr && !document.recalledAt} />
+            {isHr && <ManageDocument document={document} />}
+        </Page>
+    );
+    return (
+        <Screen title="Document details">
+            <Loaded query={query}>{renderDocument}</Loaded>
+        </Screen>
+    );
+}
+
+export default DocumentDetailsScreen;

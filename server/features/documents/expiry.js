@@ -1,0 +1,78 @@
+import { dayIn, instantIn, shiftDay } from '../../../rules/days.js';
+import { daysLeft, EXPIRY_WINDOW_DAYS, expiryLabel } from '../../../rules/documents.js';
+import { countOf } from '../../platform/database/rows.js';
+import { companyOf, personById } from '../people/index.js';
+import { documentVisibleTo } from './access.js';
+import { notifyOf } from './events.js';
+import { documentsOf, pageOfDocuments } from './queries.js';
+import { lockDocument } from './search.js';
+
+const NOTICE_DAYS = [EXPIRY_WINDOW_DAYS, 7];
+const NOTICE_TIME = '09:00';
+
+const jobKey = (id) => `documents.expiry:${id}`;
+
+async function schedule(tx, { id }, expiryNoticeAt) {
+    await tx.db.updateTable('documents').set({ expiryNoticeAt }).where('id', '=', id).execute();
+    if (expiryNoticeAt)
+        await tx.enqueue('documents.expiry', { id }, { key: jobKey(id), runAt: expiryNoticeAt });
+    else await tx.cancelJob(jobKey(id));
+}
+
+const noticeInstants = (timeZone, expiresOn) =>
+    NOTICE_DAYS.map((days) => instantIn(timeZone, shiftDay(expiresOn, -days), NOTICE_TIME));
+
+export const cancelExpiryNotice = (tx, document) => schedule(tx, document, null);
+
+/** Sets, moves or cancels the first notice. A date that is already near gets it at once. */
+export async function planExpiryNotice(tx, document) {
+    if (!document.expiresOn) return cancelExpiryNotice(tx, document);
+    const [first] = noticeInstants((await companyOf(tx, document)).timeZone, document.expiresOn);
+    return schedule(tx, document, first);
+}
+
+/** A person and HR hear of the person's own document. Only HR can renew a shared one, so only HR hears of it. */
+async function sendNotice(tx, document, title) {
+    if (!document.employeeId) return notifyOf(tx, document, { title, to: { staff: true } });
+    const owner = await personById(tx, document, document.employeeId);
+    if (owner.status === 'deactivated') return undefined;
+    await notifyOf(tx, document, { title });
+    const body = `${document.title} · ${owner.fullName}`;
+    return notifyOf(tx, document, { title, body, to: { staff: true }, exceptId: owner.id });
+}
+
+/** The job. Moving `expiryNoticeAt` on in the same transaction makes each notice happen once. */
+export const noticeExpiry = (ctx, { id }) =>
+    ctx.transaction(async (tx) => {
+        await lockDocument(tx, id);
+        const document = await documentsOf(tx, (eb) => eb('expiryNoticeAt', '<=', tx.now()))
+            .selectAll()
+            .where('id', '=', id)
+            .executeTakeFirst();
+        if (!document) return;
+        const { timeZone } = await companyOf(tx, document);
+        const days = daysLeft(document.expiresOn, dayIn(timeZone, tx.now()));
+        if (days >= 0) await sendNotice(tx, document, expiryLabel(days));
+        const next = noticeInstants(timeZone, document.expiresOn).find((_, step) => NOTICE_DAYS[step] < days);
+        await schedule(tx, document, next ?? null);
+    });
+
+const todayOf = async (ctx, viewer) => dayIn((await companyOf(ctx, viewer)).timeZone, ctx.now());
+
+const statusOfOwner = ({ selectFrom }) =>
+    selectFrom('employees').select('status').whereRef('employees.id', '=', 'documents.employeeId');
+
+const expiringAround = (ctx, viewer, today) =>
+    documentsOf(ctx, documentVisibleTo(ctx, viewer))
+        .where('expiresOn', '>=', shiftDay(today, -EXPIRY_WINDOW_DAYS))
+        .where('expiresOn', '<=', shiftDay(today, EXPIRY_WINDOW_DAYS))
+        .where(statusOfOwner, 'is distinct from', 'deactivated');
+
+export async function listExpiring(ctx, viewer, page) {
+    const documents = expiringAround(ctx, viewer, await todayOf(ctx, viewer));
+    const by = { 'documents.expiresOn': 'string', 'documents.seq': 'number' };
+    return pageOfDocuments(ctx, viewer, documents, page, { by, direction: 'asc' });
+}
+
+export const countExpiring = async (ctx, viewer) =>
+    countOf(expiringAround(ctx, viewer, await todayOf(ctx, viewer)));
