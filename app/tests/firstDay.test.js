@@ -1,7 +1,7 @@
-import { launch, launchAs, until } from './phone/app';
+import { launch } from './phone/app';
 import { createPhone } from './phone/phone';
 
-const { hub, makePdf, password } = outside;
+const { hub, makePdf, password } = global.outside;
 
 test('an invited employee finds the server, joins, sees an announcement live and reads a PDF', async () => {
     const { admin, invite, department } = await hub.company();

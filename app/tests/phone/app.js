@@ -65,9 +65,9 @@ export function launch(phone) {
 
 /** The app on a phone that knows the server, signed in as someone. */
 export async function launchAs(phone, { email }) {
-    phone.storage.set('server', JSON.stringify(outside.hub.url));
+    phone.storage.set('server', JSON.stringify(global.outside.hub.url));
     const app = launch(phone);
-    await app.fill({ 'E-mail': email, Password: outside.password });
+    await app.fill({ 'E-mail': email, Password: global.outside.password });
     await app.press('Sign in');
     await app.role('heading', 'Feed');
     return app;

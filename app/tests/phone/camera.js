@@ -20,7 +20,7 @@ const output = {
     // The path has no file:// before it.
     async capturePhotoToFile() {
         const filePath = `${CACHE}/${crypto.randomUUID()}.jpg`;
-        phone.disk.write(filePath, await outside.makePhoto());
+        phone.disk.write(filePath, await global.outside.makePhoto());
         return { filePath };
     },
 };

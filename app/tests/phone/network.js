@@ -30,7 +30,7 @@ export function createNetwork(serverUrl) {
 }
 
 function formOf(parts, { disk, platform }) {
-    const form = new outside.FormData();
+    const form = new global.outside.FormData();
     for (const { fieldName, string, uri, name, type } of parts) {
         if (uri && (!disk.read(uri) || (platform === 'android' && !type)))
             throw new Error('Could not read the part.');
@@ -73,7 +73,7 @@ export const webSockets = ({ network }, emit) => ({
     connect(url, protocols, options, id) {
         if (!network.reaches(url))
             return void setTimeout(() => emit('websocketFailed', { id, message: 'No route' }));
-        const socket = new outside.WebSocket(url);
+        const socket = new global.outside.WebSocket(url);
         network.sockets.set(id, socket);
         socket.on('open', () => emit('websocketOpen', { id, protocol: '' }));
         socket.on('message', (data) => emit('websocketMessage', { id, type: 'text', data: String(data) }));

@@ -9,7 +9,7 @@ export function killApp() {
     if (!running) return;
     running.isAlive = false;
     running.phone.network.dropSockets();
-    outside.clearTimers();
+    global.outside.clearTimers();
     running = null;
 }
 
@@ -56,7 +56,7 @@ export function createPhone() {
         platform: require('react-native').Platform.OS,
         screen: { width: 390, height: 844, scale: 3, fontScale: 1 },
         disk: createDisk(),
-        network: createNetwork(outside.hub.url),
+        network: createNetwork(global.outside.hub.url),
         storage: new Map(),
         secrets: new Map(),
         notifications: new Map(),
