@@ -15,10 +15,3 @@ export async function readableFile(ctx, viewer, id) {
     if (viewer.role === 'kiosk' && file.purpose !== 'photo') return undefined;
     return (await canSeeSubject(ctx, viewer, file.subjectType, file.subjectId)) ? file : undefined;
 }
-
-/** Those of the ids whose files the viewer may read. */
-export async function readableIds(ctx, viewer, ids) {
-    const readable = [];
-    for (const id of ids) if (await readableFile(ctx, viewer, id)) readable.push(id);
-    return readable;
-}

@@ -82,13 +82,6 @@ test('a PDF that is cut short is refused, and a whole one with padding is not', 
     assert.equal((await admin.upload('document', 'padded.pdf', padded)).size, padded.length);
 });
 
-test('asking which files are readable names only the caller’s', async () => {
-    const [{ id }, colleague] = [await admin.upload('document', 'a.pdf', pdf), await hire()];
-    const body = { fileIds: [id, randomUUID()] };
-    assert.deepEqual(await admin.post('/files/readable', body), { fileIds: [id] });
-    assert.deepEqual(await colleague.post('/files/readable', body), { fileIds: [] });
-});
-
 test('an upload that is not a form with a purpose and a file is told what it lacks', async () => {
     const form = new FormData();
     form.append('purpose', 'document');

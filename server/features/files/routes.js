@@ -3,7 +3,6 @@ import { idField } from '../../../rules/fields.js';
 import { found } from '../../platform/errors.js';
 import { BYTES } from '../../platform/http/schemas.js';
 import { sendStored } from '../../platform/http/sendStored.js';
-import { readableIds } from './access.js';
 import { followLink, issueLink } from './links.js';
 import { receiveUpload, uploadFields } from './receive.js';
 
@@ -56,15 +55,6 @@ export const routes = [
             );
             return { items: links.filter(Boolean) };
         },
-    },
-    {
-        method: 'POST',
-        url: '/files/readable',
-        access: 'member',
-        summary: 'Say which of these files the caller may still read, without opening any',
-        body: z.object({ fileIds: z.array(idField).max(500) }),
-        response: z.object({ fileIds: z.array(z.string()) }),
-        handler: async (ctx, { viewer, body }) => ({ fileIds: await readableIds(ctx, viewer, body.fileIds) }),
     },
     {
         method: 'GET',

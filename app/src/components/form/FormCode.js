@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 import { colors, radius, space, tones, typeScale } from '../../theme/tokens';
@@ -7,13 +8,22 @@ import { useFormField } from './useFormField';
 /** A code with one box a character. `clean` tidies what is typed or pasted; other props go to OtpInput. */
 function FormCode({ name, label, hint, length, clean = String, ...props }) {
     const { onChange, error } = useFormField(name);
+    const boxes = useRef();
+    // Left to itself, OtpInput drops a pasted code that has spaces in it.
+    const typing = { maxLength: undefined, onChangeText: (text) => boxes.current.setValue(clean(text)) };
     return (
         <Labelled label={label} hint={hint} error={error}>
             <OtpInput
+                ref={boxes}
                 numberOfDigits={length}
                 focusColor={tones.primary.ink}
-                onTextChange={(text) => onChange(clean(text))}
-                textInputProps={{ 'aria-label': label, autoCapitalize: 'characters', autoCorrect: false }}
+                onTextChange={onChange}
+                textInputProps={{
+                    ...typing,
+                    'aria-label': label,
+                    autoCapitalize: 'characters',
+                    autoCorrect: false,
+                }}
                 theme={{
                     containerStyle: styles.boxes,
                     pinCodeContainerStyle: styles.box,
