@@ -3,9 +3,10 @@ import { idField } from '../../../rules/fields.js';
 import { Refusal, invalid, notFound, tooFast, unauthenticated } from '../../platform/errors.js';
 import { parseInput } from '../../platform/http/schemas.js';
 import { viewerOfSession, viewerOfToken, wrongRole } from '../sessions/index.js';
+import { dropIfStalled, sendTo } from './switchboard.js';
 
 const AUTH_WAIT_MS = 10_000;
-const MOST_TOPICS = 100;
+const MOST_CHANNELS = 100;
 const MOST_WAITING_MESSAGES = 200;
 
 const messageSchema = z.discriminatedUnion('type', [
@@ -34,7 +35,8 @@ async function mayListen(ctx, viewer, channel) {
 
 /** Speaks the `/live` protocol with one socket. */
 export function converse(ctx, board, socket) {
-    const say = (message) => socket.send(JSON.stringify(message));
+    const say = (message) => sendTo(socket, JSON.stringify(message));
+    const channels = new Set();
     const client = { socket, viewer: null, held: null, recheck };
     const authTimer = setTimeout(() => hangUp(unauthenticated('Sign in to continue.')), AUTH_WAIT_MS);
     let turn = Promise.resolve();
@@ -59,11 +61,16 @@ export function converse(ctx, board, socket) {
     }
 
     /** Looks the viewer up again. Events are held meanwhile, and then judged by who the viewer has become. */
-    function recheck(reply = { type: 'resync' }) {
+    function recheck() {
         const held = (client.held = [...(client.held ?? [])]);
         return inTurn(async () => {
             client.viewer = await viewerOfSession(ctx, client.viewer.sessionId);
-            say(reply);
+            // A channel that is lost stays wanted, and comes back if the access does.
+            for (const channel of channels) {
+                if (await mayListen(ctx, client.viewer, channel)) board.subscribe(client, channel);
+                else board.unsubscribe(client, channel);
+            }
+            say({ type: 'resync' });
             if (client.held !== held) return;
             client.held = null;
             held.forEach((deliver) => deliver());
@@ -73,28 +80,31 @@ export function converse(ctx, board, socket) {
     const handlers = {
         ping: () => say({ type: 'pong' }),
         async auth({ token }) {
+            // From here on any wait is ours, as when everyone reconnects at once.
+            clearTimeout(authTimer);
+            if (client.viewer) throw invalid('This socket is already signed in.');
+            const accessChanges = board.accessChanges();
             const viewer = await viewerOfToken(ctx, token);
             if (viewer.role === 'kiosk') throw wrongRole();
-            if (client.viewer) throw invalid('This socket is already signed in.');
             if (socket.readyState !== socket.OPEN) return;
-            clearTimeout(authTimer);
             client.viewer = viewer;
             board.add(client);
-            // Only now does a move or a deactivation find this socket, so it looks once more.
-            recheck({ type: 'ready' });
+            say({ type: 'ready' });
+            // A move or a deactivation during the look-up could not find this socket.
+            if (board.accessChanges() !== accessChanges) recheck();
         },
         async subscribe({ channel }) {
-            const isAllowed = await mayListen(ctx, client.viewer, channel);
-            if (!board.has(client)) return;
-            if (!isAllowed || board.topicCount(client) >= MOST_TOPICS) {
-                const { message, code } = notFound('channel');
+            const hasRoom = channels.has(channel) || channels.size < MOST_CHANNELS;
+            if (!hasRoom || !(await mayListen(ctx, client.viewer, channel))) {
+                const { message, code } = hasRoom ? notFound('channel') : tooFast('Too many channels.');
                 say({ type: 'error', channel, message, code });
                 return;
             }
+            channels.add(channel);
             board.subscribe(client, channel);
             say({ type: 'subscribed', channel });
         },
-        unsubscribe: ({ channel }) => board.unsubscribe(client, channel),
+        unsubscribe: ({ channel }) => channels.delete(channel) && board.unsubscribe(client, channel),
     };
 
     socket.on('message', (bytes) =>
@@ -104,6 +114,7 @@ export function converse(ctx, board, socket) {
             return handlers[message.type](message);
         }),
     );
+    socket.on('ping', () => dropIfStalled(socket));
     socket.on('error', () => socket.terminate());
     socket.on('close', () => {
         clearTimeout(authTimer);

@@ -1,23 +1,10 @@
 import { WebSocketServer } from 'ws';
 import { converse } from './conversation.js';
+import { watchHeartbeats } from './heartbeats.js';
 import { presenceBook } from './presence.js';
 import { switchboard } from './switchboard.js';
 
-const HEARTBEAT_MS = 45_000;
 const SERVICE_RESTART = 1012;
-
-/** Drops sockets that did not answer the last ping. */
-function watchHeartbeats(server) {
-    const silent = new WeakSet();
-    server.on('connection', (socket) => socket.on('pong', () => silent.delete(socket)));
-    return setInterval(() => {
-        for (const socket of server.clients) {
-            if (silent.has(socket)) socket.terminate();
-            silent.add(socket);
-            socket.ping();
-        }
-    }, HEARTBEAT_MS).unref();
-}
 
 /** Serves the WebSocket at `/live`. */
 export function attach(app, ctx) {
@@ -35,11 +22,7 @@ export function attach(app, ctx) {
     // The HTTP server's errors are repeated here; `listen` reports them.
     server.on('error', () => {});
     server.on('connection', (socket) => converse(ctx, board, socket));
-    ctx.bus.on('message', (message) => {
-        if (message.kind === 'event') board.deliver(message);
-        if (message.kind === 'roll') board.callTheRoll(message);
-        if (message.kind === 'access') board.named(message.ids).forEach((client) => client.recheck());
-    });
+    ctx.bus.on('message', board.hear);
     // Events were missed, perhaps a deactivation among them: clients sign in again and refetch.
     ctx.bus.on('gap', dropAll);
     app.addHook('onSend', ({ viewer }, reply, payload, done) => {

@@ -4,59 +4,75 @@ const MOST_UNREAD_BYTES = 1024 * 1024;
 const TEXT = { binary: false };
 const NOBODY = new Set();
 
-/** Who is connected to this process, and which of them hear an event. A client is `{ socket, viewer }`. */
+/** Drops a client that has stopped reading; it fetches afresh when it comes back. */
+export const dropIfStalled = (socket) => socket.bufferedAmount > MOST_UNREAD_BYTES && socket.terminate();
+
+export function sendTo(socket, frame) {
+    dropIfStalled(socket);
+    socket.send(frame, TEXT);
+}
+
+/**
+ * Who is connected to this process, and which of them hear an event. A client is
+ * `{ socket, viewer, held, recheck }`, where `held` is a list while its viewer is being looked up again.
+ */
 export function switchboard(presence) {
     // Topics are a company, a channel of a company, and each id that names a viewer or their session.
     const clientsByTopic = new Map();
     const topicsByClient = new Map();
+    let accessChanges = 0;
+
     const on = (topic) => clientsByTopic.get(topic) ?? NOBODY;
-    const channelTopic = (companyId, channel) => `${companyId} ${channel}`;
+    const topicOf = (companyId, channel) => (channel ? `${companyId} ${channel}` : companyId);
+    const named = (ids) => new Set(ids.flatMap((id) => [...on(id)]));
 
     function join(client, topic) {
+        if (!topicsByClient.has(client)) return;
         if (!clientsByTopic.has(topic)) clientsByTopic.set(topic, new Set());
         clientsByTopic.get(topic).add(client);
         topicsByClient.get(client).add(topic);
     }
 
     function leave(client, topic) {
-        topicsByClient.get(client).delete(topic);
+        topicsByClient.get(client)?.delete(topic);
         if (on(topic).delete(client) && on(topic).size === 0) clientsByTopic.delete(topic);
     }
 
-    const named = (ids) => new Set(ids.flatMap((id) => [...on(id)]));
-
-    /** Calls `visit` with each client that an address names, and with each whose viewer is being looked up again. */
+    /** Calls `visit` with each client that an address names: now, or for a held one once it is known who they are. */
     function eachAddressed({ companyId, channel, to, except }, visit) {
-        const listeners = on(channel ? channelTopic(companyId, channel) : companyId);
+        const topic = topicOf(companyId, channel);
+        const listeners = on(topic);
         const { employeeIds = [], ...groups } = to;
         const byName = named(employeeIds);
-        for (const client of Object.keys(groups).length > 0 ? listeners : byName) {
-            const { viewer, held } = client;
-            const isNamed = byName.has(client) && listeners.has(client);
-            const isAddressed = (isNamed || isAmong(viewer, groups)) && !(except && isAmong(viewer, except));
-            if (isAddressed || (held && listeners.has(client))) visit(client);
+        const isAddressed = (client) =>
+            (isAmong(client.viewer, groups) || byName.has(client)) &&
+            !(except && isAmong(client.viewer, except));
+        const isBroadcast = Object.keys(groups).length > 0;
+        for (const client of isBroadcast ? listeners : byName) {
+            if (!isBroadcast && !listeners.has(client)) continue;
+            if (client.held)
+                client.held.push(() => on(topic).has(client) && isAddressed(client) && visit(client));
+            else if (isAddressed(client)) visit(client);
         }
     }
 
-    function deliver(event) {
-        const bytes = Buffer.from(event.frame);
-        eachAddressed(event, (client) => {
-            const { socket, held } = client;
-            // A client that has stopped reading is dropped; it fetches afresh when it comes back.
-            if (socket.bufferedAmount > MOST_UNREAD_BYTES) socket.terminate();
-            else if (held) held.push(() => deliverLate(client, event, bytes));
-            else socket.send(bytes, TEXT);
-        });
-    }
-
-    function deliverLate({ socket, viewer }, { to, except }, bytes) {
-        if (isAmong(viewer, to) && !(except && isAmong(viewer, except))) socket.send(bytes, TEXT);
-    }
+    const handlers = {
+        event(event) {
+            const bytes = Buffer.from(event.frame);
+            eachAddressed(event, ({ socket }) => sendTo(socket, bytes));
+        },
+        roll: (roll) => eachAddressed(roll, ({ viewer }) => presence.note(viewer.id, roll.atMs)),
+        access({ ids }) {
+            accessChanges++;
+            named(ids).forEach((client) => client.recheck());
+        },
+    };
 
     return {
-        deliver,
-        named,
-        callTheRoll: (roll) => eachAddressed(roll, ({ viewer }) => presence.note(viewer.id, roll.atMs)),
+        /** Acts on a message of the bus. */
+        hear: (message) => handlers[message.kind]?.(message),
+        /** A number that moves whenever anyone's access changes. */
+        accessChanges: () => accessChanges,
         add(client) {
             const { companyId, id, sessionId } = client.viewer;
             presence.note(id);
@@ -65,11 +81,9 @@ export function switchboard(presence) {
         },
         remove(client) {
             topicsByClient.get(client)?.forEach((topic) => leave(client, topic));
-            topicsByClient.delete(client);
+            if (topicsByClient.delete(client)) presence.note(client.viewer.id);
         },
-        has: (client) => topicsByClient.has(client),
-        topicCount: (client) => topicsByClient.get(client).size,
-        subscribe: (client, channel) => join(client, channelTopic(client.viewer.companyId, channel)),
-        unsubscribe: (client, channel) => leave(client, channelTopic(client.viewer.companyId, channel)),
+        subscribe: (client, channel) => join(client, topicOf(client.viewer.companyId, channel)),
+        unsubscribe: (client, channel) => leave(client, topicOf(client.viewer.companyId, channel)),
     };
 }

@@ -72,6 +72,9 @@ const release = (ctx, letter, isDone) =>
             .execute(),
     );
 
+const isAboutOneLetter = ({ code, command }) =>
+    ['EENVELOPE', 'EMESSAGE'].includes(code) && command !== 'MAIL FROM';
+
 /** Resolves to whether the letter is dealt with, or must wait. Rejects if the mail server itself fails. */
 async function post(ctx, letter, message) {
     if (!(await hold(ctx, letter))) return false;
@@ -80,10 +83,9 @@ async function post(ctx, letter, message) {
         () => null,
         (failure) => failure,
     );
-    const isAboutRecipient = error?.command === 'RCPT TO';
-    const isDone = !error || (isAboutRecipient && error.responseCode >= 500);
+    const isDone = !error || (error.command === 'RCPT TO' && error.responseCode >= 500);
     await release(ctx, letter, isDone);
-    if (error && !isAboutRecipient) throw error;
+    if (error && !isAboutOneLetter(error)) throw error;
     if (error)
         ctx.log.warn({ employeeId: letter.employeeId, code: error.responseCode }, 'an e-mail was refused');
     return isDone;
