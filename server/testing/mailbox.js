@@ -22,13 +22,14 @@ export async function openMailbox() {
             const responseCode = refusals.get(address);
             done(responseCode && Object.assign(new Error('Mailbox unavailable'), { responseCode }));
         },
-        async onData(stream, { envelope }, done) {
-            const { subject, text, messageId } = await simpleParser(stream);
-            envelope.rcptTo.forEach(({ address }) =>
-                messages.push({ to: address, subject, text, messageId }),
-            );
-            done();
-            arrivals.emit('message');
+        onData(stream, { envelope }, done) {
+            simpleParser(stream).then(({ subject, text, messageId }) => {
+                envelope.rcptTo.forEach(({ address }) =>
+                    messages.push({ to: address, subject, text, messageId }),
+                );
+                done();
+                arrivals.emit('message');
+            }, done);
         },
     };
 

@@ -216,7 +216,7 @@ test('a fault of the server closes the socket without its details', async () => 
 
 test('a server that stops tells its sockets to come back, and keeps who was online', async (t) => {
     const { data, databaseUrl } = hub.ctx.settings;
-    const second = await startHub({ data, databaseUrl });
+    const second = await startHub({ data, databaseUrl }, { clock: hub.ctx.nowMs });
     t.after(second.close);
     const { admin, hire } = await hub.company();
     const person = await hire();

@@ -10,8 +10,16 @@ after(mailbox.close);
 
 const MUST_READ = { isAnnouncement: true, requiresAck: true, title: 'Safety', text: 'The code is 4417' };
 
-const subjectsFor = ({ email }) => mailbox.to(email).map(({ subject }) => subject);
-const invited = (company, count) => Promise.all(Array.from({ length: count }, () => company.invite()));
+const lettersFor = ({ email }) =>
+    mailbox.to(email).filter(({ subject }) => /^(Must read|Reminder):/.test(subject));
+const subjectsFor = (person) => lettersFor(person).map(({ subject }) => subject);
+
+/** People whose invites have been mailed already. */
+async function invited(company, count) {
+    const people = await Promise.all(Array.from({ length: count }, () => company.invite()));
+    await hub.settle();
+    return people;
+}
 
 test('must-reads and reminders are mailed to those of the audience who have not seen them', async () => {
     const { admin, department, hire, invite } = await hub.company();
@@ -24,7 +32,7 @@ test('must-reads and reminders are mailed to those of the audience who have not 
     await admin.post('/posts', { ...MUST_READ, requiresAck: false });
     const { id } = await admin.post('/posts', { ...MUST_READ, audienceDeptIds: [sales.id] });
     await hub.settle();
-    const [{ text }] = mailbox.to(absent.email);
+    const [{ text }] = lettersFor(absent);
     assert.ok(text.includes(`https://hr.example.com/app/posts/${id}`));
     assert.match(text, /You have not signed in yet/);
     assert.doesNotMatch(text, /4417/);
