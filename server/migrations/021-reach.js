@@ -37,6 +37,12 @@ export async function up({ table, index }) {
         { primaryKey: ['subjectId', 'employeeId'] },
     );
 
+    await index('receipts', ['subjectId', 'seenVersion', 'acknowledgedVersion']);
+    await index('employees', ['companyId', 'id'], {
+        name: 'employees_former',
+        where: sql`status = 'deactivated'`,
+    });
+
     await table('reminders', {
         id: 'key primary',
         seq: 'bigint',

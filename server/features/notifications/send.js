@@ -4,7 +4,8 @@ import { peopleAmong } from '../people/index.js';
 import { inboxChanged } from './inbox.js';
 import { sendPush } from './push.js';
 
-const RECIPIENTS_A_STEP = 500;
+// Each person's copy lands on another page of the index, so a larger step would keep feed reads waiting.
+const RECIPIENTS_A_STEP = 100;
 
 const copyOf = ({ seq, subjectType }, employeeId) => ({ employeeId, noticeSeq: seq, subjectType });
 
@@ -72,7 +73,7 @@ async function recipientsOf(ctx, { companyId, to: { employeeIds = [], ...groups 
         for (const { id } of await peopleAmong(ctx, companyId, to).select('id').execute()) ids.add(id);
     }
     ids.delete(exceptId);
-    return [...ids];
+    return [...ids].sort();
 }
 
 export async function deliverNotice(ctx, { seq, ...address }) {

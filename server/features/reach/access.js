@@ -1,6 +1,10 @@
 import { found } from '../../platform/errors.js';
-import { subjectIsVisible } from '../../platform/subjects.js';
+import { canSeeSubject, subjectIsVisible } from '../../platform/subjects.js';
 import { audienceIncludes, audienceOf } from '../people/index.js';
+
+/** A tracked subject, whoever asks: for jobs, and for callers who have checked access. */
+export const trackedSubject = (ctx, subjectId) =>
+    ctx.db.selectFrom('trackedSubjects').selectAll().where('subjectId', '=', subjectId).executeTakeFirst();
 
 /** The tracked subjects that the viewer may see, by each subject's own rule. */
 export const trackedFor = (ctx, viewer) =>
@@ -10,13 +14,8 @@ export const trackedFor = (ctx, viewer) =>
         .where(subjectIsVisible(ctx, viewer, 'trackedSubjects'));
 
 /** One of them, or a 404. */
-export const subjectFor = async (ctx, viewer, subjectType, subjectId) =>
-    found(
-        await trackedFor(ctx, viewer)
-            .where((eb) => eb.and({ subjectType, subjectId }))
-            .executeTakeFirst(),
-        subjectType,
-    );
+export const subjectFor = async (ctx, viewer, type, id) =>
+    found((await canSeeSubject(ctx, viewer, type, id)) && (await trackedSubject(ctx, id)), type);
 
 /** A subject's audience, as the `to` of an event or a notice. */
 export const addresseesOf = ({ employeeId, audienceDeptIds }) =>

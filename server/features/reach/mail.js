@@ -1,6 +1,7 @@
 import { MINUTE, later } from '../../../rules/days.js';
 import { inChunks } from '../../platform/database/rows.js';
 import { companyOf } from '../people/index.js';
+import { trackedSubject } from './access.js';
 import { hasSeen, readersOf } from './standings.js';
 import { letterAbout } from './wording.js';
 
@@ -94,11 +95,7 @@ async function post(ctx, letter, message) {
 /** The job. One person whose letter must wait gets a job of their own, so that they hold up no one else. */
 export async function sendMail(ctx, job) {
     const { subjectId, round, isReminder } = job;
-    const subject = await ctx.db
-        .selectFrom('trackedSubjects')
-        .selectAll()
-        .where('subjectId', '=', subjectId)
-        .executeTakeFirstOrThrow();
+    const subject = await trackedSubject(ctx, subjectId);
     if (!ctx.mail || !subject.isLive || !(isReminder || subject.requiresAck)) return;
     const company = await companyOf(ctx, subject);
     const queueOnce = (part, options) =>

@@ -5,6 +5,7 @@ import { conflict } from '../../platform/errors.js';
 import { savePresence } from '../live/index.js';
 import { notify } from '../notifications/index.js';
 import { companyOf } from '../people/index.js';
+import { trackedSubject } from './access.js';
 import { tellHr } from './events.js';
 import { queueMail } from './mail.js';
 import { readersOf } from './standings.js';
@@ -15,11 +16,7 @@ const REMINDERS_LISTED = 5;
 /** A tracked subject as it is now, held against other changes until the transaction ends. */
 export async function lockSubject(tx, subjectId) {
     await tx.lock(`trackedSubjects:${subjectId}`);
-    return tx.db
-        .selectFrom('trackedSubjects')
-        .selectAll()
-        .where('subjectId', '=', subjectId)
-        .executeTakeFirst();
+    return trackedSubject(tx, subjectId);
 }
 
 const amend = (tx, { subjectId }, fields) =>

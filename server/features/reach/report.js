@@ -52,18 +52,28 @@ export async function readReach(ctx, subject) {
 }
 
 const personOf = colleagueOf('person');
+const BY_NAME = { 'employees.sortName': 'string', 'employees.id': 'string' };
+
+const readerRows = (ctx, subject, filter) =>
+    readersOf(ctx, subject, filter)
+        .$call(withColleague('employees.id', 'person'))
+        .select(['employees.id as personId', 'employees.employeeNumber', 'employees.email'])
+        .select(['seenAt', 'acknowledgedAt', 'acknowledgedVersion', standingIn(subject).as('standing')]);
 
 /** A page of the audience by name, each with where they stand. */
 export async function listReaders(ctx, viewer, subject, { standing, departmentId, ...page }) {
     await savePresence(ctx);
-    const readers = readersOf(ctx, subject, { standing, departmentId })
-        .$call(withColleague('employees.id', 'person'))
-        .select(['employees.id as personId', 'employees.employeeNumber', 'employees.email'])
-        .select(['seenAt', 'acknowledgedAt', 'acknowledgedVersion'])
-        .select([standingIn(subject).as('standing'), lastOnline.as('onlineAt'), pushDevices]);
-    const by = { 'employees.sortName': 'string', 'employees.id': 'string' };
-    return mapPage(await paginate(readers, page, { by, direction: 'asc' }), (row) => ({
+    const readers = readerRows(ctx, subject, { standing, departmentId }).select([
+        lastOnline.as('onlineAt'),
+        pushDevices,
+    ]);
+    return mapPage(await paginate(readers, page, { by: BY_NAME, direction: 'asc' }), (row) => ({
         ...row,
         ...personOf(ctx, viewer, row),
     }));
+}
+
+export async function allReaders(ctx, subject) {
+    await savePresence(ctx);
+    return readerRows(ctx, subject).orderBy('employees.sortName').execute();
 }

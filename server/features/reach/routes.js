@@ -2,8 +2,10 @@ import * as z from 'zod';
 import { idField, pageFields } from '../../../rules/fields.js';
 import { MOST_SEEN_A_CALL, NO_DEPARTMENT, REASONS, STANDINGS } from '../../../rules/reach.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
+import { downloadRoutes } from '../opens/index.js';
 import { subjectFor } from './access.js';
 import { listMustReads } from './attention.js';
+import { describeExport, exportReach } from './export.js';
 import { acknowledge, recordSeen } from './receipts.js';
 import { remind, setAutoRemind } from './reminders.js';
 import { listReaders, readReach } from './report.js';
@@ -38,12 +40,12 @@ export const routes = [
 
 /** The routes that confirm one type of subject and report its reach, below a prefix such as `/posts`. */
 export function reachRoutes(subjectType, prefix) {
+    const subjectOf = (ctx, { viewer, params }) => subjectFor(ctx, viewer, subjectType, params.id);
     const forHr = ({ url, handler, ...route }) => ({
         ...route,
         url: `${prefix}/:id/${url}`,
         access: 'staff',
-        handler: async (ctx, call) =>
-            handler(ctx, await subjectFor(ctx, call.viewer, subjectType, call.params.id), call),
+        handler: async (ctx, call) => handler(ctx, await subjectOf(ctx, call), call),
     });
     return [
         {
@@ -82,6 +84,13 @@ export function reachRoutes(subjectType, prefix) {
             }),
             response: pageOf(readerSchema),
             handler: (ctx, subject, { viewer, query }) => listReaders(ctx, viewer, subject, query),
+        }),
+        ...downloadRoutes({
+            url: `${prefix}/:id/reach/export`,
+            access: 'staff',
+            summary: `Get a link to a ${subjectType}'s audience as CSV, with where each person stands`,
+            describe: async (ctx, call) => describeExport(await subjectOf(ctx, call)),
+            send: exportReach,
         }),
         forHr({
             method: 'POST',
