@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, transformWithOxc } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { serviceWorker } from './serviceWorkerPlugin.mjs';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -38,6 +39,7 @@ export default defineConfig({
     plugins: [
         jsxInJs,
         pdfJsData,
+        serviceWorker(),
         compression({
             include: /\.(m?js|css|ttf|wasm)$/,
             algorithms: ['gzip', 'brotliCompress'],
