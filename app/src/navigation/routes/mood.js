@@ -1,3 +1,27 @@
+import '../../services/mood.service';
 import { defineScreens } from '../routeTable';
 
-defineScreens({});
+defineScreens({
+    Mood: {
+        path: 'mood',
+        tab: { order: 4, title: 'Mood', icon: 'smile' },
+        load: () => import('../../screens/employee/MoodScreen'),
+    },
+    Climate: {
+        path: 'console/climate',
+        access: 'staff',
+        menu: {
+            group: 'care',
+            order: 2,
+            title: 'Climate',
+            hint: 'How the company feels, live',
+            icon: 'heartbeat',
+        },
+        load: () => import('../../screens/admin/ClimateScreen'),
+    },
+    SignedNotes: {
+        path: 'console/climate/signed-notes',
+        access: 'staff',
+        load: () => import('../../screens/admin/SignedNotesScreen'),
+    },
+});

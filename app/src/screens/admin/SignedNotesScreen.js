@@ -1,0 +1,44 @@
+import Stack from '../../components/common/Stack';
+import Text from '../../components/common/Text';
+import Avatar from '../../components/ui/Avatar';
+import Card from '../../components/ui/Card';
+import PagedList from '../../components/ui/PagedList';
+import Screen from '../../components/ui/Screen';
+import { useChannel } from '../../hooks/useChannel';
+import { useSignedNotesInfiniteQuery } from '../../services/mood.service';
+import { dayLabel } from '../../utils/dates';
+
+const EMPTY = {
+    icon: 'signature',
+    title: 'No signed notes',
+    hint: 'A note appears here when someone turns Anonymous off. Their score stays private.',
+};
+
+const renderNote = ({ item: { author, day, text } }) => (
+    <Card>
+        <Stack row>
+            <Avatar person={author} />
+            <Stack fill gap="none">
+                <Text variant="subtitle">{author.fullName}</Text>
+                <Text variant="caption" color="secondary">
+                    {dayLabel(day)}
+                </Text>
+            </Stack>
+        </Stack>
+        <Text variant="prose" color="label" selectable>
+            {text}
+        </Text>
+    </Card>
+);
+
+function SignedNotesScreen() {
+    useChannel('climate');
+    const notes = useSignedNotesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
+    return (
+        <Screen title="Signed notes">
+            <PagedList query={notes} renderItem={renderNote} empty={EMPTY} />
+        </Screen>
+    );
+}
+
+export default SignedNotesScreen;

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { dayIn } from '../../../../rules/days';
+import { daysUpTo } from '../../../../rules/mood';
+import LoggedMood from '../../components/mood/LoggedMood';
+import MoodForm from '../../components/mood/MoodForm';
+import MoodLine from '../../components/mood/MoodLine';
+import Loaded from '../../components/ui/Loaded';
+import Page from '../../components/ui/Page';
+import Screen from '../../components/ui/Screen';
+import TitledGroup from '../../components/ui/TitledGroup';
+import { useCompanyToday } from '../../hooks/useCompanyToday';
+import { useQueued } from '../../hooks/useQueued';
+import { useSession } from '../../hooks/useSession';
+import { queueMood, useOwnMoodsQuery } from '../../services/mood.service';
+
+const HISTORY = 'Your last 30 days';
+
+function MoodScreen() {
+    const dispatch = useDispatch();
+    const { timeZone } = useSession().employee.company;
+    const today = useCompanyToday();
+    const [isChanging, setChanging] = useState(false);
+    const saved = useOwnMoodsQuery();
+    const unsent = useQueued('mood').map((write) => ({ ...write.body, write }));
+    const byDay = new Map([...(saved.data?.items ?? []), ...unsent].map((entry) => [entry.day, entry]));
+    const entry = byDay.get(today);
+    async function save(mood) {
+        await dispatch(queueMood(mood, dayIn(timeZone, Date.now())));
+        setChanging(false);
+    }
+    return (
+        <Screen title="Mood">
+            <Page onRefresh={saved.refetch}>
+                {entry && !isChanging ? (
+                    <LoggedMood entry={entry} onChange={() => setChanging(true)} />
+                ) : (
+                    <MoodForm entry={entry} onSubmit={save} />
+                )}
+                {unsent.map((late) => late.day !== today && <LoggedMood key={late.id} entry={late} />)}
+                <TitledGroup title={HISTORY} icon="chart-line">
+                    <Loaded query={saved}>
+                        {() => (
+                            <MoodLine
+                                title={HISTORY}
+                                points={daysUpTo(today).map((day) => ({
+                                    day,
+                                    value: byDay.get(day)?.score ?? null,
+                                }))}
+                                empty="Log a mood to start your line. Only you can see it."
+                            />
+                        )}
+                    </Loaded>
+                </TitledGroup>
+            </Page>
+        </Screen>
+    );
+}
+
+export default MoodScreen;

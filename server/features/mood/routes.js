@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import { pageFields } from '../../../rules/fields.js';
+import { MOOD_DAYS, moodSchema } from '../../../rules/mood.js';
+import { pageOf } from '../../platform/http/schemas.js';
+import { picturedColleagueSchema } from '../people/index.js';
+import { listSignedNotes, readClimate } from './climate.js';
+import { listMoods, saveMood } from './entries.js';
+
+const entrySchema = z.object({
+    id: z.string(),
+    companyId: z.string(),
+    employeeId: z.string(),
+    departmentId: z.string().nullable(),
+    day: z.string(),
+    score: z.int(),
+    note: z.string().nullable(),
+    anonymous: z.boolean(),
+    createdAt: z.string(),
+});
+
+const average = z.number().nullable();
+const figureSchema = z.object({ day: z.string(), average, covers: z.int() });
+
+const climateSchema = z.object({
+    minGroup: z.int(),
+    today: figureSchema.extend({ count: z.int() }),
+    trend: z.array(figureSchema),
+    departments: z.array(z.object({ id: z.string(), name: z.string(), average })),
+    notes: z.array(z.string()),
+});
+
+export const routes = [
+    {
+        method: 'GET',
+        url: '/mood',
+        access: 'member',
+        summary: "List the caller's own moods, newest first",
+        query: z.object({ ...pageFields, limit: pageFields.limit.default(MOOD_DAYS) }),
+        response: pageOf(entrySchema),
+        handler: (ctx, { viewer, query }) => listMoods(ctx, viewer, query),
+    },
+    {
+        method: 'PUT',
+        url: '/mood',
+        access: 'member',
+        summary: "Log or replace the caller's mood of a day",
+        body: moodSchema,
+        response: entrySchema,
+        handler: (ctx, { viewer, body }) => saveMood(ctx, viewer, body),
+    },
+    {
+        method: 'GET',
+        url: '/climate',
+        access: 'staff',
+        summary: 'Read the climate. A figure that has been read moves again only after a group of answers',
+        response: climateSchema,
+        handler: (ctx, { viewer }) => readClimate(ctx, viewer),
+    },
+    {
+        method: 'GET',
+        url: '/climate/signed-notes',
+        access: 'staff',
+        summary: 'List the notes that people chose to sign, without scores',
+        query: z.object(pageFields),
+        response: pageOf(
+            z.object({ id: z.string(), day: z.string(), text: z.string(), author: picturedColleagueSchema }),
+        ),
+        handler: (ctx, { viewer, query }) => listSignedNotes(ctx, viewer, query),
+    },
+];
