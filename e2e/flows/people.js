@@ -19,3 +19,10 @@ export async function invite(admin, { name, number, department }) {
     await admin.press('Close');
     return code;
 }
+
+export const chooseRoster = (admin, lines) =>
+    admin.attach('Choose a file', {
+        name: 'staff.csv',
+        mimeType: 'text/csv',
+        buffer: Buffer.from(lines.join('\n')),
+    });

@@ -1,7 +1,57 @@
+import { drawPortrait } from '../../server/demo/portrait.js';
+import { chooseRoster } from '../flows/people.js';
+
+const people = (open) => ({ as: 'alex', path: 'console/people', open });
+
+const person = (name, next) =>
+    people(async (admin) => {
+        await admin.fill({ 'Search people': name });
+        await admin.press(new RegExp(`^${name}`));
+        await admin.sees('Access');
+        await next?.(admin);
+    });
+
+const ROSTER = [
+    'Employee no.;First name;Last name;E-mail;Department;Role',
+    '000131;Nadia;Ferreira;nadia@tidewater.example;Operations;',
+    '000132;Ben;Osei;ben@tidewater.example;Customer Care;',
+    '000133;Iris;Tanner;iris@tidewater.example;People;HR',
+    '000134;Paulo;Neves;paulo.tidewater.example;Sales;',
+    '000104;Kwame;Mensah;kwame@tidewater.example;Engineering;',
+];
+
 export const scenes = {
     profile: { as: 'sofia', path: 'profile' },
+    'profile-crop': {
+        as: 'sofia',
+        path: 'profile',
+        async open(sofia) {
+            const buffer = await drawPortrait('tan brown bun', 1);
+            await sofia.attach('Change photo', { name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+            await sofia.press('Zoom in');
+        },
+    },
+    'profile-password': { as: 'sofia', path: 'profile/password' },
     console: { as: 'alex', path: 'console' },
-    people: { as: 'alex', path: 'console/people' },
+    people: people(),
+    'people-filtered': { as: 'alex', path: 'console/people?status=invited' },
+    'people-filters': people((admin) => admin.press('Filter people')),
     'people-invite': { as: 'alex', path: 'console/people/invite' },
+    'people-person': person('Priya'),
+    'people-edit': person('Priya', (admin) => admin.press(/^Edit details/)),
+    'people-code': person('Omar', async (admin) => {
+        await admin.press(/^New code/);
+        await admin.press('Create code');
+        await admin.sees('Copy link');
+    }),
+    'people-import': { as: 'alex', path: 'console/people/import' },
+    'people-import-preview': {
+        as: 'alex',
+        path: 'console/people/import',
+        async open(admin) {
+            await chooseRoster(admin, ROSTER);
+            await admin.sees('New people');
+        },
+    },
     departments: { as: 'alex', path: 'console/departments' },
 };

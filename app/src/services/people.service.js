@@ -1,12 +1,21 @@
+import { MINUTE } from '../../../rules/days';
+import { refetchOn } from '../store/liveEvents';
 import { defineEndpoints, plainError } from './endpoints';
 import { call } from './http.service';
+
+const ROSTER_TIMEOUT_MS = 5 * MINUTE;
+const topics = ['people', 'departments', 'console', 'me'];
 
 async function allDepartments(cursor) {
     const { items, nextCursor } = await call({ url: '/departments', params: { cursor } });
     return nextCursor ? [...items, ...(await allDepartments(nextCursor))] : items;
 }
 
-const topics = ['people', 'departments', 'console'];
+const personAction =
+    (action) =>
+    ({ id, ...data }) => ({ method: 'POST', url: `/people/${id}/${action}`, data });
+
+const importRequest = (data) => ({ method: 'POST', url: '/people/import', data, timeout: ROSTER_TIMEOUT_MS });
 
 export const {
     usePeopleInfiniteQuery,
@@ -15,6 +24,11 @@ export const {
     useInvitePersonMutation,
     useChangePersonMutation,
     useDeactivatePersonMutation,
+    useReactivatePersonMutation,
+    useNewCodeMutation,
+    useImportRosterMutation,
+    useSetMyPhotoMutation,
+    useChangePasswordMutation,
     useAddDepartmentMutation,
     useRenameDepartmentMutation,
     useRemoveDepartmentMutation,
@@ -34,10 +48,12 @@ export const {
         query: ({ id, ...data }) => ({ method: 'PATCH', url: `/people/${id}`, data }),
         topics,
     }),
-    deactivatePerson: write({
-        query: (id) => ({ method: 'POST', url: `/people/${id}/deactivate`, data: {} }),
-        topics,
-    }),
+    deactivatePerson: write({ query: personAction('deactivate'), topics }),
+    reactivatePerson: write({ query: personAction('reactivate'), topics }),
+    newCode: write({ query: personAction('code') }),
+    importRoster: write({ query: importRequest, topics }),
+    setMyPhoto: write({ query: (data) => ({ method: 'PUT', url: '/me/photo', data }), topics }),
+    changePassword: write({ query: (data) => ({ method: 'PUT', url: '/me/password', data }) }),
     addDepartment: write({ query: (data) => ({ method: 'POST', url: '/departments', data }), topics }),
     renameDepartment: write({
         query: ({ id, ...data }) => ({ method: 'PATCH', url: `/departments/${id}`, data }),
@@ -45,3 +61,7 @@ export const {
     }),
     removeDepartment: write({ query: (id) => ({ method: 'DELETE', url: `/departments/${id}` }), topics }),
 }));
+
+export const previewRoster = (fileId) => call(importRequest({ fileId, dryRun: true }));
+
+refetchOn('people.changed', topics);

@@ -1,3 +1,22 @@
 import { defineScreens } from '../routeTable';
 
-defineScreens({});
+defineScreens({
+    Kiosk: { path: 'kiosk', access: 'kiosk', load: () => import('../../screens/kiosk/KioskScreen') },
+    Kiosks: {
+        path: 'console/kiosks',
+        access: 'admin',
+        menu: {
+            group: 'company',
+            order: 3,
+            title: 'Kiosk setup',
+            hint: 'A shared tablet that takes staff photos',
+            icon: 'tablet-alt',
+        },
+        load: () => import('../../screens/admin/KiosksScreen'),
+    },
+    PairKiosk: {
+        path: 'console/kiosks/pair',
+        access: 'admin',
+        load: () => import('../../screens/admin/PairKioskScreen'),
+    },
+});

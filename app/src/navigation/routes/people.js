@@ -1,3 +1,4 @@
+import '../../services/people.service';
 import { defineScreens } from '../routeTable';
 
 defineScreens({
@@ -6,10 +7,21 @@ defineScreens({
         tab: { order: 5, title: 'Profile', icon: 'user' },
         load: () => import('../../screens/employee/AccountScreen'),
     },
+    ChangePassword: {
+        path: 'profile/password',
+        menu: {
+            group: 'account',
+            order: 9,
+            title: 'Change password',
+            hint: 'Signs out your other devices',
+            icon: 'key',
+        },
+        load: () => import('../../screens/employee/ChangePasswordScreen'),
+    },
     Console: {
         path: 'console',
         access: 'staff',
-        tab: { order: 6, title: 'HR Console', shortTitle: 'HR', icon: 'briefcase' },
+        tab: { order: 6, title: 'HR Console', icon: 'briefcase' },
         load: () => import('../../screens/admin/ConsoleScreen'),
     },
     People: {
@@ -19,7 +31,7 @@ defineScreens({
             group: 'company',
             order: 1,
             title: 'People',
-            hint: 'Invite, move and deactivate',
+            hint: 'Invite, import, move and deactivate',
             icon: 'users',
         },
         load: () => import('../../screens/admin/PeopleScreen'),
@@ -28,6 +40,16 @@ defineScreens({
         path: 'console/people/invite',
         access: 'admin',
         load: () => import('../../screens/admin/InvitePersonScreen'),
+    },
+    ImportRoster: {
+        path: 'console/people/import',
+        access: 'admin',
+        load: () => import('../../screens/admin/ImportRosterScreen'),
+    },
+    EditPerson: {
+        path: 'console/people/:id/edit',
+        access: 'admin',
+        load: () => import('../../screens/admin/EditPersonScreen'),
     },
     Person: {
         path: 'console/people/:id',

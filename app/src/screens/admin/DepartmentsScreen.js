@@ -6,7 +6,7 @@ import SchemaForm from '../../components/form/SchemaForm';
 import SubmitButton from '../../components/form/SubmitButton';
 import BlankSlate from '../../components/ui/BlankSlate';
 import Card from '../../components/ui/Card';
-import { ask, offer } from '../../components/ui/dialogs';
+import { ask, confirm, offer } from '../../components/ui/dialogs';
 import Loaded from '../../components/ui/Loaded';
 import MenuRow from '../../components/ui/MenuRow';
 import Page from '../../components/ui/Page';
@@ -31,19 +31,33 @@ const askName = (title, department, save) =>
         </SchemaForm>
     ));
 
-function DepartmentsScreen() {
+const removalOf = ({ name }) => ({
+    title: `Remove ${name}?`,
+    message: 'What was sent to it alone then reaches no one. A department must be empty to be removed.',
+    action: 'Remove',
+    danger: true,
+});
+
+function DepartmentsScreen({ navigation }) {
     const query = useDepartmentsQuery();
     const [add] = useAddDepartmentMutation();
     const [rename] = useRenameDepartmentMutation();
     const [remove] = useRemoveDepartmentMutation();
     const manage = (department) =>
         offer(department.name, [
+            {
+                title: 'See its people',
+                icon: 'users',
+                run: () => navigation.navigate('People', { departmentId: department.id }),
+            },
             { title: 'Rename', icon: 'pen', run: () => askName('Rename department', department, rename) },
             {
                 title: 'Remove',
                 icon: 'trash',
                 tone: 'error',
-                run: () => report(remove(department.id), 'Department removed'),
+                run: async () =>
+                    (await confirm(removalOf(department))) &&
+                    report(remove(department.id), 'Department removed'),
             },
         ]);
     return (

@@ -1,17 +1,16 @@
 import { newPersonSchema } from '../../../../rules/people';
 import FormScreen from '../../components/form/FormScreen';
-import InviteCode from '../../components/people/InviteCode';
 import PersonFields from '../../components/people/PersonFields';
-import { ask } from '../../components/ui/dialogs';
+import { showCode } from '../../components/people/showCode';
 import { useNewId } from '../../hooks/useNewId';
 import { useInvitePersonMutation } from '../../services/people.service';
 
 function InvitePersonScreen({ navigation }) {
     const [invitePerson] = useInvitePersonMutation();
     async function invite(person) {
-        const { fullName, inviteCode } = await invitePerson(person).unwrap();
+        const invited = await invitePerson(person).unwrap();
         navigation.goBack();
-        ask('Invite created', () => <InviteCode fullName={fullName} code={inviteCode} />);
+        showCode('Invite created', invited);
     }
     const initialValues = { id: useNewId(), role: 'employee', departmentId: null };
     return (

@@ -1,66 +1,47 @@
-import { personChangeSchema } from '../../../../rules/people';
-import ActionButton from '../../components/common/ActionButton';
-import LeaveGuard from '../../components/form/LeaveGuard';
-import SchemaForm from '../../components/form/SchemaForm';
-import SubmitButton from '../../components/form/SubmitButton';
-import PersonFields from '../../components/people/PersonFields';
-import PersonRow from '../../components/people/PersonRow';
+import AccessRows from '../../components/people/AccessRows';
+import PersonHero from '../../components/people/PersonHero';
 import Card from '../../components/ui/Card';
-import { confirm } from '../../components/ui/dialogs';
 import Loaded from '../../components/ui/Loaded';
+import MenuRow from '../../components/ui/MenuRow';
 import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
-import {
-    useChangePersonMutation,
-    useDeactivatePersonMutation,
-    usePersonQuery,
-} from '../../services/people.service';
-import { report, toastSuccess } from '../../utils/toast';
+import Tag from '../../components/ui/Tag';
+import TitledGroup from '../../components/ui/TitledGroup';
+import { PERSON_STATUS_LOOKS } from '../../config/labels';
+import { usePersonQuery } from '../../services/people.service';
 
-function PersonScreen({
-    navigation,
-    route: {
-        params: { id },
-    },
-}) {
-    const [changePerson] = useChangePersonMutation();
-    const [deactivatePerson] = useDeactivatePersonMutation();
-    async function save(changes) {
-        await changePerson({ id, ...changes }).unwrap();
-        toastSuccess('Saved');
-        navigation.goBack();
-    }
-    async function deactivate({ fullName }) {
-        const question = {
-            title: `Deactivate ${fullName}?`,
-            message: 'They are signed out everywhere at once. Their posts stay.',
-            action: 'Deactivate',
-            danger: true,
-        };
-        if (await confirm(question)) report(deactivatePerson(id), `${fullName} no longer has access`);
-    }
+function PersonScreen({ navigation, route }) {
+    const { id } = route.params;
+    const query = usePersonQuery(id);
+    const open = (screen) => () => navigation.navigate(screen, { id });
     return (
         <Screen title="Person">
-            <Loaded query={usePersonQuery(id)}>
+            <Loaded query={query}>
                 {(person) => (
-                    <SchemaForm schema={personChangeSchema} initialValues={person} onSubmit={save}>
-                        <Page>
-                            <LeaveGuard />
-                            <Card flush>
-                                <PersonRow person={person} />
-                            </Card>
-                            <PersonFields />
-                            <SubmitButton title="Save changes" />
-                            {person.status !== 'deactivated' && (
-                                <ActionButton
-                                    kind="tinted"
-                                    tone="error"
-                                    title="Deactivate"
-                                    onPress={() => deactivate(person)}
-                                />
-                            )}
-                        </Page>
-                    </SchemaForm>
+                    <Page onRefresh={query.refetch}>
+                        <PersonHero person={person} />
+                        <Card flush>
+                            <MenuRow
+                                icon="user-edit"
+                                title="Edit details"
+                                hint="Name, e-mail, number, department and role"
+                                onPress={open('EditPerson')}
+                            />
+                            <MenuRow
+                                icon="folder-open"
+                                tone="info"
+                                title="Documents and payslips"
+                                onPress={open('EmployeeFile')}
+                            />
+                        </Card>
+                        <TitledGroup
+                            title="Access"
+                            flush
+                            action={<Tag {...PERSON_STATUS_LOOKS[person.status]} />}
+                        >
+                            <AccessRows person={person} />
+                        </TitledGroup>
+                    </Page>
                 )}
             </Loaded>
         </Screen>

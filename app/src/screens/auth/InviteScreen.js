@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { INVITE_CODE_LENGTH, PASSWORD_MIN, redeemSchema } from '../../../../rules/accounts';
+import { INVITE_CODE_LENGTH, PASSWORD_MIN, plainInviteCode, redeemSchema } from '../../../../rules/accounts';
 import Entrance from '../../components/auth/Entrance';
 import ServerForm from '../../components/auth/ServerForm';
 import ActionButton from '../../components/common/ActionButton';
@@ -13,6 +13,9 @@ import Strip from '../../components/ui/Strip';
 import { useSession } from '../../hooks/useSession';
 import { canOpenPhoneApp, fixedServer } from '../../platform/host';
 import { enterThrough } from '../../store/session';
+
+/** People paste a code with spaces, or the whole link. */
+const codeIn = (text) => plainInviteCode(text.split('code=').at(-1));
 
 function InviteScreen({ navigation, route: { params: { code, server: offered } = {} } }) {
     const dispatch = useDispatch();
@@ -41,6 +44,7 @@ function InviteScreen({ navigation, route: { params: { code, server: offered } =
                             label="Invite code"
                             type="alphanumeric"
                             length={INVITE_CODE_LENGTH}
+                            clean={codeIn}
                         />
                     )}
                     <FormText

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { INVITE_DAYS, inviteLink } from '../../../../rules/accounts';
+import { useSession } from '../../hooks/useSession';
+import { copyText } from '../../platform/clipboard';
+import { shareText } from '../../platform/shareText';
+import { radius, space, tones } from '../../theme/tokens';
+import ActionButton from '../common/ActionButton';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import { ask } from '../ui/dialogs';
+import Strip from '../ui/Strip';
+
+function CodeSheet({ person: { fullName, email, inviteCode } }) {
+    const { server, employee } = useSession();
+    // A toast would be hidden behind this sheet.
+    const [outcome, setOutcome] = useState(null);
+    const link = inviteLink(server, inviteCode);
+    const fail = ({ message }) => setOutcome({ tone: 'error', text: message });
+    const copy = (text, what) =>
+        copyText(text).then(() => setOutcome({ tone: 'success', text: `${what} copied` }), fail);
+    const share = () =>
+        shareText(`Your HR Hub code is ${inviteCode}. Choose a password at ${link}`).catch(fail);
+    return (
+        <>
+            <Text variant="prose" color="label">
+                Give {fullName} this code or its link. It works once, for {INVITE_DAYS} days.
+                {employee?.company.sendsMail && ` It is also being sent to ${email}.`}
+            </Text>
+            <Text
+                variant="display"
+                color="primary"
+                center
+                selectable
+                testID="invite-code"
+                style={styles.code}
+            >
+                {inviteCode}
+            </Text>
+            <Text variant="caption" color="secondary" center selectable>
+                {link}
+            </Text>
+            {outcome && <Strip {...outcome} />}
+            <Stack gap="sm">
+                {shareText && <ActionButton icon="share-alt" title="Share" onPress={share} />}
+                <ActionButton
+                    kind={shareText ? 'tinted' : 'filled'}
+                    icon="link"
+                    title="Copy link"
+                    onPress={() => copy(link, 'Link')}
+                />
+                <ActionButton
+                    kind="tinted"
+                    icon="copy"
+                    title="Copy code"
+                    onPress={() => copy(inviteCode, 'Code')}
+                />
+            </Stack>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    code: {
+        letterSpacing: 4,
+        padding: space.lg,
+        borderRadius: radius.button,
+        backgroundColor: tones.primary.tint,
+    },
+});
+
+/** Shows a person's `inviteCode` and its link, to copy or share. */
+export const showCode = (title, person) => ask(title, () => <CodeSheet person={person} />);
