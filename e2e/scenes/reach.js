@@ -1,0 +1,30 @@
+/** Opens the reach of the newest must-read that is addressed to a group. */
+async function openReach(hr, { app }) {
+    const { subjectType, subjectId } = await app.ctx.db
+        .selectFrom('trackedSubjects')
+        .selectAll()
+        .where('requiresAck', '=', true)
+        .where('employeeId', 'is', null)
+        .where('audienceDeptIds', 'is', null)
+        .orderBy('seq', 'desc')
+        .executeTakeFirstOrThrow();
+    await hr.go(`console/reach/${subjectType}/${subjectId}`);
+    await hr.sees('By department');
+}
+
+const fromReach = (step) => ({
+    as: 'helena',
+    async open(hr, cast) {
+        await openReach(hr, cast);
+        await step?.(hr);
+    },
+});
+
+export const scenes = {
+    inbox: { as: 'sofia', path: 'notifications' },
+    'inbox-settings': { as: 'sofia', path: 'notifications/settings' },
+    reach: fromReach(),
+    'reach-departments': fromReach((hr) => hr.role('button', 'Export as CSV').scrollIntoViewIfNeeded()),
+    'reach-people': fromReach((hr) => hr.press(/^Operations/)),
+    'reach-remind': fromReach((hr) => hr.press(/^Remind \d+/)),
+};
