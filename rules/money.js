@@ -57,6 +57,8 @@ export function parseAmount(text, currency, knownMark) {
     if ([before, after].some((unit) => /^[A-Z]{3}$/.test(unit) && unit !== currency))
         return problem(`is not in ${currency}`);
 
+    // In a currency of thousandths, 950.500 is the usual way to write an amount.
+    if (decimalsOf(currency) === 3 && digits.includes('.')) knownMark ??= '.';
     const readings = ['.', ',']
         .map((mark) => ({ mark, minor: readWith(mark, digits, decimalsOf(currency)) }))
         .filter(({ minor }) => minor !== null);

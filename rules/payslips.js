@@ -27,6 +27,18 @@ export const UNDECIDED = ['unmatched', 'conflict', 'held'];
 /** The states in which it has not reached anyone yet. */
 export const UNSENT = ['ready', ...UNDECIDED];
 
+/** The states in which it is known whose it is, so that it can take their net amount. */
+export const OWNED = ['ready', 'saved', 'conflict'];
+
+/** The states of the files under each heading of a batch's review. */
+export const ENTRY_GROUPS = {
+    saved: ['ready', 'saved', 'unchanged'],
+    unmatched: ['unmatched'],
+    conflicts: ['conflict'],
+    held: ['held'],
+    closed: ['discarded', 'replaced', 'recalled'],
+};
+
 const between = (least, most, message) => z.int({ error: message }).min(least, message).max(most, message);
 
 export const yearField = between(FIRST_YEAR, LAST_YEAR, `The year is from ${FIRST_YEAR} to ${LAST_YEAR}.`);
@@ -47,6 +59,11 @@ export const newBatchSchema = z
         ...periodFields,
         password: passwordField,
         amountsFileId: idField.nullish(),
+        /** Files that could not be uploaded, for the batch to list. */
+        refused: z
+            .array(z.object({ name: lineField('The name', 400), reason: lineField('The reason', 400) }))
+            .max(BATCH_LIMITS.payslips)
+            .default([]),
         dryRun: z.boolean().default(false),
         draft: z.boolean().default(false),
     })
@@ -66,4 +83,13 @@ const decisionSchema = z
 
 export const decisionsSchema = z.object({
     decisions: z.array(decisionSchema).min(1, 'Send at least one decision.').max(BATCH_LIMITS.payslips),
+});
+
+export const amountsSchema = z.object({
+    amountsFileId: idField.optional(),
+    acceptSuggestions: z.boolean().default(false),
+    amounts: z
+        .array(z.object({ fileId: idField, netAmount: z.string().max(60).nullable() }))
+        .max(BATCH_LIMITS.payslips)
+        .default([]),
 });

@@ -6,41 +6,54 @@ export async function up({ table, index }) {
         seq: 'bigint unique',
         companyId: 'key -> companies',
         uploaderId: 'key -> employees',
+        inputHash: 'key',
         state: 'key',
+        isComplete: 'boolean',
         year: 'integer null',
         month: 'integer null',
         currency: 'text',
+        counts: 'json',
         amountProblems: 'json',
         createdAt: 'key',
     });
     await index('payslipBatches', ['companyId', 'seq']);
 
-    await table('payslipEntries', {
-        seq: 'bigint primary',
-        batchId: 'key -> payslipBatches',
-        companyId: 'key',
-        state: 'key',
-        name: 'text',
-        fileId: 'key null',
-        sha256: 'key null',
-        employeeId: 'key null',
-        year: 'integer null',
-        month: 'integer null',
-        reason: 'text null',
-        checked: 'boolean',
-        netMinor: 'bigint null',
-        suggestedMinor: 'bigint null',
-        choice: 'key null',
-        label: 'text null',
-        payslipId: 'key null',
-    });
-    await index('payslipEntries', ['batchId', 'state', 'seq']);
-    await index('payslipEntries', ['batchId', 'employeeId']);
+    await table(
+        'payslipEntries',
+        {
+            batchId: 'key -> payslipBatches',
+            position: 'integer',
+            companyId: 'key',
+            state: 'key',
+            name: 'text',
+            fileId: 'key null',
+            sha256: 'key null',
+            employeeId: 'key null',
+            year: 'integer null',
+            month: 'integer null',
+            reason: 'text null',
+            checked: 'boolean',
+            netMinor: 'bigint null',
+            suggestedMinor: 'bigint null',
+            choice: 'key null',
+            label: 'text null',
+            payslipId: 'key null',
+        },
+        { primaryKey: ['batchId', 'position'] },
+    );
+    await index('payslipEntries', ['batchId', 'state', 'position']);
+    await index('payslipEntries', ['batchId', 'employeeId', 'state']);
     await index('payslipEntries', ['fileId']);
     await index('payslipEntries', ['companyId', 'sha256'], {
         name: 'payslipEntries_unsent',
         where: sql`"payslipId" is null and "fileId" is not null`,
     });
+
+    await table(
+        'payslipSpareAmounts',
+        { batchId: 'key -> payslipBatches', employeeId: 'key', netMinor: 'bigint' },
+        { primaryKey: ['batchId', 'employeeId'] },
+    );
 
     await table('payslips', {
         id: 'key primary',
@@ -61,5 +74,5 @@ export async function up({ table, index }) {
         recalledAt: 'key null',
     });
     await index('payslips', ['employeeId', 'year', 'month', 'seq']);
-    await index('payslips', ['batchId', 'recalledAt', 'viewedAt']);
+    await index('payslips', ['batchId', 'recalledAt']);
 }

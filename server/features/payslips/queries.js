@@ -7,8 +7,31 @@ import { payslipView, withNetAmount } from './views.js';
 
 const NEWEST_FIRST = { 'payslips.year': 'number', 'payslips.month': 'number', 'payslips.seq': 'number' };
 
-export const payslipsFor = (ctx, viewer) =>
-    ctx.db.selectFrom('payslips').where(payslipVisibleTo(ctx, viewer));
+/** Before any access rule. */
+export const livePayslips = (ctx) => ctx.db.selectFrom('payslips').where('recalledAt', 'is', null);
+
+/** Full names by employee id. */
+export async function namesOf(ctx, ids) {
+    const people = await ctx.db
+        .selectFrom('employees')
+        .select(['id', 'fullName'])
+        .where('id', 'in', ids)
+        .execute();
+    return new Map(people.map(({ id, fullName }) => [id, fullName]));
+}
+
+/** Each person who has opened a payslip, with the first time that they did. */
+export const openersOf = (ctx, id) =>
+    ctx.db
+        .selectFrom('opens')
+        .innerJoin('employees', 'employees.id', 'openerId')
+        .select(({ fn }) => ['openerId as employeeId', 'fullName', fn.min('openedAt').as('openedAt')])
+        .where('subjectId', '=', id)
+        .groupBy(['openerId', 'fullName'])
+        .orderBy('openedAt')
+        .execute();
+
+const payslipsFor = (ctx, viewer) => ctx.db.selectFrom('payslips').where(payslipVisibleTo(ctx, viewer));
 
 export const payslipById = async (ctx, viewer, id) =>
     found(await payslipsFor(ctx, viewer).selectAll().where('id', '=', id).executeTakeFirst(), 'payslip');

@@ -26,6 +26,13 @@ export const yearSchema = z.object({
     netAmount: nullableText,
 });
 
+export const recallSchema = payslipSchema
+    .pick({ id: true, employeeId: true, year: true, month: true, viewedAt: true })
+    .extend({
+        recalledAt: z.string(),
+        openedBy: z.array(z.object({ employeeId: z.string(), fullName: z.string(), openedAt: z.string() })),
+    });
+
 export const withNetAmount = (row) => ({ ...row, netAmount: toDecimal(row.netMinor, row.currency) });
 
 export const payslipView = (row) => ({ ...withNetAmount(row), filePath: `/files/${row.fileId}/link` });

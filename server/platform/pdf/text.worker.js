@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { getResolvedPDFJS } from 'unpdf';
 import { layOut } from './layout.js';
 
@@ -31,17 +31,19 @@ async function textOf(page) {
     return layOut([...items.filter(({ str }) => str.trim()).map(drawnPiece), ...fields.map(fieldPiece)]);
 }
 
-/** See `readPdfText`. Code that already runs on a thread calls this directly. */
-export async function pageTexts({ path, password, mostPages = Infinity }) {
+/** See `readPdfText`. Code that already runs on a thread calls this directly, with a `path` or `bytes`. */
+export async function pageTexts({ path, bytes, password, mostPages = Infinity }) {
     const loading = getDocument({
-        data: new Uint8Array(await readFile(path)),
-        password,
+        data: new Uint8Array(bytes ?? readFileSync(path)),
         worker: parser,
         isEvalSupported: false,
         disableFontFace: true,
         useSystemFonts: true,
         verbosity: 0,
     });
+    // Asked for only by a file that does not open without one.
+    const passwords = password ? [password] : [];
+    loading.onPassword = (answer) => answer(passwords.pop() ?? new Error('No password opens it.'));
     try {
         const pdf = await loading.promise;
         const pages = [];

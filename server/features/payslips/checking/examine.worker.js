@@ -1,0 +1,93 @@
+import { objectionTo } from '../../../../rules/payslipGuard.js';
+import { NO_NUMBER, NO_PERIOD, matchName } from '../../../../rules/payslipNames.js';
+import { suggestNetPay } from '../../../../rules/payslipNetPay.js';
+import { splitPages } from '../../../../rules/payslipSplit.js';
+import { BATCH_LIMITS } from '../../../../rules/payslips.js';
+import { pageTexts } from '../../../platform/pdf/text.worker.js';
+import { checkLimits } from './limits.js';
+import { rosterAt } from './roster.js';
+
+const DAMAGED = 'This PDF is damaged and cannot be opened.';
+const UNREAD = {
+    locked: 'It is locked: with the right password, its text can say whose it is.',
+    scanned: 'It is a scan, with no text to say whose it is.',
+};
+
+function stateOf({ person, period, reason, isHeld }) {
+    if (reason) return { state: isHeld ? 'held' : 'unmatched', reason };
+    if (!period) return { state: 'unmatched', reason: NO_PERIOD };
+    if (person.status === 'deactivated')
+        return { state: 'held', reason: `${person.fullName} is deactivated and cannot open it.` };
+    return { state: 'ready', reason: null };
+}
+
+/** The verdict on pages for a `person` and `period`. Given a `reason`, they wait for HR. */
+function verdictOn(texts, finding, { currency }) {
+    const { person, period } = finding;
+    return {
+        ...period,
+        ...stateOf(finding),
+        employeeId: person?.id ?? null,
+        checked: texts.length > 0 && texts.every(Boolean),
+        suggestedMinor: suggestNetPay(texts, currency),
+    };
+}
+
+function isCombined(parts, named) {
+    const owners = new Set(parts.flatMap(({ people }) => people));
+    return parts.length > 1 && owners.size > (named.reason === NO_NUMBER ? 0 : 1);
+}
+
+async function examineNameless(file, text, named, job, roster) {
+    const whole = (more, person = null, isHeld = false) => {
+        const reason = [named.reason, more].filter(Boolean).join(' ');
+        return [verdictOn(text.pages, { ...named, person, reason, isHeld }, job)];
+    };
+    if (text.state !== 'text') return whole(UNREAD[text.state]);
+    const parts = splitPages(text.pages, roster);
+    if (!isCombined(parts, named)) {
+        const [{ person, people, reason }] = parts;
+        const objection = person && objectionTo(person, text.pages, roster);
+        if (objection) return whole(objection, null, true);
+        if (person) return whole(`Its text identifies ${person.fullName}.`, person);
+        return people.length > 0 ? whole(reason, null, true) : whole();
+    }
+    checkLimits({ payslips: parts.length });
+    const { cutParts } = await import('./cut.js');
+    const { files, fault } = await cutParts({ ...job, ...file, parts, texts: text.pages, roster });
+    if (fault) return [{ reason: fault, isUnusable: true }];
+    return parts.map(({ pages, people, ...owner }, index) => ({
+        ...files[index],
+        ...verdictOn(
+            pages.map((page) => text.pages[page]),
+            { ...owner, period: named.period, isHeld: people.length > 0 },
+            job,
+        ),
+    }));
+}
+
+async function examineFile(file, job, roster) {
+    const text = await pageTexts({ ...job, path: file.path, mostPages: BATCH_LIMITS.combinedPages });
+    checkLimits({ combinedPages: text.pageCount });
+    if (text.state === 'damaged') return [{ reason: DAMAGED, isUnusable: true }];
+    // A ZIP may have a folder for each month.
+    const period = (file.folderName && matchName(file.folderName, roster).period) || job.period;
+    const named = matchName(file.name, roster, period);
+    if (!named.person) return examineNameless(file, text, named, job, roster);
+    const objection = objectionTo(named.person, text.pages, roster);
+    return [
+        verdictOn(
+            text.pages,
+            { ...named, reason: objection ?? named.reason, isHeld: Boolean(objection) },
+            job,
+        ),
+    ];
+}
+
+/** For each file, its verdict, or one for each part of a combined PDF. A part has its own name and bytes. */
+export async function examine({ files, ...job }) {
+    const roster = rosterAt(job.rosterPath);
+    const verdicts = [];
+    for (const file of files) verdicts.push(await examineFile(file, job, roster));
+    return verdicts;
+}

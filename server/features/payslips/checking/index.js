@@ -1,0 +1,143 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { MINUTE, SECOND } from '../../../../rules/days.js';
+import { MEGABYTE } from '../../../../rules/files.js';
+import { ROSTER_COLUMNS } from '../../../../rules/rosterColumns.js';
+import { inChunks } from '../../../platform/database/rows.js';
+import { invalid } from '../../../platform/errors.js';
+import { readTable } from '../../../platform/tables/index.js';
+import { ownUpload } from '../../files/index.js';
+import { checkLimits } from './limits.js';
+import { writeRoster } from './roster.js';
+
+const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);
+
+const FILES_A_TASK = 25;
+// Few enough that a photo for the feed does not wait behind a whole payroll.
+const TASKS_AT_ONCE = 4;
+
+const AMOUNT_COLUMNS = {
+    employeeNumber: ROSTER_COLUMNS.employeeNumber,
+    fullName: ROSTER_COLUMNS.fullName,
+    currency: ['currency', 'moeda', 'moneda', 'devise', 'währung', 'valuta'],
+    netAmount: [
+        'net amount, net pay, net salary, net wage, net payment, net total, total net, take home pay, take home, net',
+        'líquido a receber, valor líquido, salário líquido, total líquido, líquido, neto a pagar, salario neto, neto',
+        'net à payer, salaire net, auszahlungsbetrag, auszahlung, nettobetrag, nettolohn, nettogehalt, nettoloon',
+        'netto a pagare, netto, amount, valor, importe, montant, betrag, importo, bedrag',
+    ].flatMap((line) => line.split(', ')),
+};
+
+/** Calls `use` with what the threads need to check a company's files: a scratch folder with its roster in it. */
+export const withWorkplace = (ctx, viewer, use) =>
+    ctx.scratch.use(async (newPath) => {
+        const folder = newPath();
+        const rosterPath = join(folder, 'roster');
+        await mkdir(folder, { mode: 0o700 });
+        await writeRoster(ctx, viewer, rosterPath);
+        return use({ folder, rosterPath });
+    });
+
+/** The net amounts in an uploaded table. See `matchAmounts`. */
+export async function readAmounts(ctx, viewer, fileId, { rosterPath, currency }) {
+    const { headers, rows } = await readTable(
+        ctx,
+        await ownUpload(ctx, viewer, fileId, ['import']),
+        AMOUNT_COLUMNS,
+    );
+    if (!headers.netAmount) throw invalid('The amounts file needs a column titled "Net amount".');
+    if (!headers.employeeNumber && !headers.fullName)
+        throw invalid('The amounts file needs a column titled "Employee number".');
+    return ctx.workers.run(worker('amounts'), 'matchAmounts', { rows, rosterPath, currency });
+}
+
+const bytesOf = (files) => files.reduce((sum, { size = 0 }) => sum + size, 0);
+const allowing = (files) => ({
+    timeLimitMs: Math.min(20 * MINUTE, 30 * SECOND * (1 + bytesOf(files) / MEGABYTE)),
+});
+
+async function unpackAll(ctx, uploads, { folder }) {
+    const files = [];
+    for (const { key, kind, ...upload } of uploads) {
+        if (kind === 'pdf') files.push({ key, ...upload });
+        else if (kind !== 'zip') files.push({ reason: 'This file is not a PDF.', ...upload });
+        else {
+            const used = { payslips: files.length, inflatedBytes: bytesOf(files) };
+            const unpack = (path) =>
+                ctx.workers.run(
+                    worker('unzip'),
+                    'unpack',
+                    { path, name: upload.name, folder, used },
+                    allowing([upload]),
+                );
+            for (const file of await ctx.store.withPath(key, unpack)) files.push(file);
+        }
+    }
+    return files;
+}
+
+const withPaths = (ctx, [file, ...rest], use, ready = []) => {
+    if (!file) return use(ready);
+    const next = (path) => withPaths(ctx, rest, use, [...ready, { ...file, path }]);
+    return file.key ? ctx.store.withPath(file.key, next) : next(file.path);
+};
+
+/** One file that takes too much time or memory must not stop those that share its task. */
+async function examineGroup(ctx, files, job) {
+    try {
+        return await withPaths(ctx, files, (local) =>
+            ctx.workers.run(worker('examine'), 'examine', { ...job, files: local }, allowing(files)),
+        );
+    } catch (error) {
+        if (error.code !== 'too_complex') throw error;
+        if (files.length === 1) return [[{ reason: error.message, isUnusable: true }]];
+        const verdicts = [];
+        for (const file of files) verdicts.push(...(await examineGroup(ctx, [file], job)));
+        return verdicts;
+    }
+}
+
+const NO_VERDICT = {
+    state: 'unmatched',
+    fileId: null,
+    sha256: null,
+    employeeId: null,
+    year: null,
+    month: null,
+    checked: false,
+    suggestedMinor: null,
+};
+
+function entryOf({ name, fileId = null, path, size, sha256 }, { isUnusable, ...verdict }) {
+    if (isUnusable) return { ...NO_VERDICT, name, reason: verdict.reason };
+    return { ...NO_VERDICT, name, fileId: verdict.path ? null : fileId, path, size, sha256, ...verdict };
+}
+
+/**
+ * Unpacks, splits and checks uploads, and writes nothing but scratch files. Resolves to one entry for each
+ * payslip, in order. One that is not a stored file yet has a `path`. `job` is the workplace with the batch's
+ * `period`, `password` and `currency`.
+ */
+export async function checkUploads(ctx, uploads, job, onProgress) {
+    const files = await unpackAll(ctx, uploads, job);
+    const readable = files.filter(({ reason }) => !reason);
+    const groups = inChunks(readable, FILES_A_TASK);
+    const verdicts = new Map();
+    async function work() {
+        for (const group of groups) {
+            (await examineGroup(ctx, group, job)).forEach((each, at) => verdicts.set(group[at], each));
+            await onProgress(verdicts.size / readable.length);
+        }
+    }
+    // Every task must have ended before a refusal removes the scratch folder.
+    const outcomes = await Promise.allSettled(Array.from({ length: TASKS_AT_ONCE }, work));
+    for (const { reason } of outcomes) if (reason) throw reason;
+
+    const entries = files.flatMap((file) =>
+        (verdicts.get(file) ?? [{ reason: file.reason, isUnusable: true }]).map((one) => entryOf(file, one)),
+    );
+    checkLimits({ payslips: entries.length });
+    return entries;
+}
+
+export { checkLimits };

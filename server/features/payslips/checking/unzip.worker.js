@@ -1,0 +1,66 @@
+import { isUtf8 } from 'node:buffer';
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
+import yauzl from 'yauzl';
+import { MAX_UPLOAD_BYTES, safeFileName, tooLargeMessage } from '../../../../rules/files.js';
+import { Refusal } from '../../../platform/errors.js';
+import { checkLimits } from './limits.js';
+import { writeLoose } from './loose.js';
+
+// Folders, and what macOS and Windows leave in them.
+const CLUTTER = /(?:^|\/)(?:__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)|\/$/i;
+const MOST_ENTRIES_A_PAYSLIP = 4;
+const UTF8_FLAG = 0x800;
+
+/** macOS writes UTF-8 names without saying so. */
+const pathOf = ({ generalPurposeBitFlag: flags, fileNameRaw: raw, extraFields }) =>
+    yauzl.getFileNameLowLevel(isUtf8(raw) ? flags | UTF8_FLAG : flags, raw, extraFields, false);
+
+async function listEntries(zip) {
+    checkLimits({ payslips: zip.entryCount / MOST_ENTRIES_A_PAYSLIP });
+    const entries = [];
+    zip.on('entry', (entry) => CLUTTER.test(pathOf(entry)) || entries.push(entry));
+    await once(zip, 'end');
+    return entries;
+}
+
+async function unpackEntry(zip, entry, folder) {
+    if (entry.isEncrypted()) return { reason: 'The ZIP has a password. Unpack it, and send the PDFs.' };
+    if (entry.uncompressedSize > MAX_UPLOAD_BYTES.document) return { reason: tooLargeMessage('document') };
+    // yauzl fails the stream as soon as it passes the size that the entry declares.
+    const bytes = await promisify(zip.openReadStream.bind(zip))(entry)
+        .then(buffer)
+        .catch(() => null);
+    if (!bytes) return { reason: 'This file is damaged inside the ZIP.' };
+    const isPdf = !bytes.subarray(0, 2).includes('PK') && bytes.subarray(0, 1029).includes('%PDF-');
+    return isPdf ? writeLoose(folder, bytes) : { reason: 'This file is not a PDF.' };
+}
+
+/**
+ * Unpacks a ZIP into `folder`, once its directory shows that it fits beside what the batch has `used`. Each
+ * file is `{ name, folderName }` with `{ path, size, sha256 }`, or with the `reason` why it is no payslip.
+ */
+export async function unpack({ path, name, folder, used }) {
+    let zip;
+    try {
+        zip = await promisify(yauzl.open)(path, { autoClose: false, decodeStrings: false });
+        const entries = await listEntries(zip);
+        checkLimits({
+            payslips: used.payslips + entries.length,
+            inflatedBytes: entries.reduce((sum, entry) => sum + entry.uncompressedSize, used.inflatedBytes),
+        });
+        const files = [];
+        for (const entry of entries) {
+            const [fileName, ...folders] = pathOf(entry).split('/').reverse();
+            const place = { name: safeFileName(fileName), folderName: folders.slice(0, 2).join(' ') };
+            files.push({ ...place, ...(await unpackEntry(zip, entry, folder)) });
+        }
+        return files.length > 0 ? files : [{ name, reason: 'This ZIP is empty.' }];
+    } catch (error) {
+        if (error instanceof Refusal || error.syscall) throw error;
+        return [{ name, reason: 'This ZIP is damaged and cannot be opened.' }];
+    } finally {
+        zip?.close();
+    }
+}

@@ -1,0 +1,59 @@
+import { periodLabel } from '../../../rules/payslips.js';
+import { entriesOf } from './entries.js';
+import { livePayslips } from './queries.js';
+
+const slotOf = ({ employeeId, year, month }) => `${employeeId} ${year} ${month}`;
+
+/** For each month of these entries' owners: its payslips, and the batch's other files that are ready for it. */
+async function rivalsOf(ctx, batch, entries) {
+    const rivals = new Map(entries.map((entry) => [slotOf(entry), []]));
+    if (entries.length === 0) return rivals;
+    const positions = new Set(entries.map(({ position }) => position));
+    const valuesOf = (key) => [...new Set(entries.map((entry) => entry[key]))];
+    const sameMonths = (eb) =>
+        eb.and(['employeeId', 'year', 'month'].map((key) => eb(key, 'in', valuesOf(key))));
+    const payslips = await livePayslips(ctx).selectAll().where(sameMonths).orderBy('seq').execute();
+    const others = await entriesOf(ctx, batch).selectAll().where(sameMonths).execute();
+    const ready = others.filter(({ state, position }) => state === 'ready' && !positions.has(position));
+    for (const rival of [...payslips, ...ready]) rivals.get(slotOf(rival))?.push(rival);
+    return rivals;
+}
+
+function judgeOne(entry, rivals, batch) {
+    const twin = rivals.find(({ sha256 }) => sha256 === entry.sha256);
+    if (twin && (twin.id || entry.state === 'ready')) {
+        const isRepeat = !twin.id && batch.state === 'draft';
+        return isRepeat
+            ? { ...entry, state: 'discarded', reason: `The same file as ${twin.name}.` }
+            : { ...entry, state: 'unchanged', reason: null, payslipId: twin.id ?? null };
+    }
+    if (entry.state !== 'ready' || rivals.length === 0) return entry;
+    if (!entry.choice) {
+        const reason =
+            rivals[0].id || batch.state !== 'draft'
+                ? `There is already a payslip for ${periodLabel(entry)}.`
+                : `This batch has another file for ${periodLabel(entry)}: ${rivals[0].name}.`;
+        return { ...entry, state: 'conflict', reason };
+    }
+    if (entry.choice !== 'replace') return entry;
+    const [replaces] = [...rivals.filter(({ label }) => label === entry.label), ...rivals];
+    return { ...entry, replaces, label: entry.label ?? replaces.label };
+}
+
+/**
+ * Compares entries with what their owners already have. One whose bytes are there is `unchanged`, and a second
+ * one for a month is a `conflict` until HR has chosen. Where HR chose to replace, `replaces` is the payslip,
+ * or the batch's other entry, that gives way. `earlier` carries a dry run's entries from step to step.
+ */
+export async function judge(ctx, batch, entries, earlier = new Map()) {
+    const isPlaced = ({ state, employeeId, year }) => ['ready', 'held'].includes(state) && employeeId && year;
+    const rivals = await rivalsOf(ctx, batch, entries.filter(isPlaced));
+    return entries.map((entry) => {
+        if (!isPlaced(entry)) return entry;
+        const slot = slotOf(entry);
+        const before = earlier.get(slot) ?? [];
+        const judged = judgeOne(entry, [...rivals.get(slot), ...before], batch);
+        if (judged.state === 'ready') earlier.set(slot, [...before, judged]);
+        return judged;
+    });
+}

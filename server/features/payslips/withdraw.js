@@ -1,0 +1,31 @@
+import { deleteFiles } from '../files/index.js';
+import { withdrawNotices } from '../notifications/index.js';
+import { recount, saveEntries } from './entries.js';
+import { fileWithdrawn } from './events.js';
+
+/** Takes back these payslips' files and notices. Their entries end in `state`. */
+export async function withdraw(tx, { companyId }, payslips, state) {
+    if (payslips.length === 0) return;
+    const fileIds = payslips.map(({ fileId }) => fileId);
+    const entries = await tx.db
+        .selectFrom('payslipEntries')
+        .selectAll()
+        .where('fileId', 'in', fileIds)
+        .execute();
+    await saveEntries(
+        tx,
+        entries,
+        entries.map((entry) => ({ ...entry, state, fileId: null })),
+    );
+    await recount(
+        tx,
+        payslips.filter(({ viewedAt }) => viewedAt).map(({ batchId }) => ({ batchId, state: 'viewed' })),
+    );
+    await deleteFiles(tx, fileIds);
+    await withdrawNotices(
+        tx,
+        companyId,
+        payslips.map(({ id }) => id),
+    );
+    payslips.forEach((payslip) => fileWithdrawn(tx, payslip));
+}
