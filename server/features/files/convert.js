@@ -1,8 +1,8 @@
 import { stat } from 'node:fs/promises';
 import { PHOTO_MAX_SIDE } from '../../../rules/media.js';
 import { invalid } from '../../platform/errors.js';
+import { readPdfTextAt } from '../../platform/pdf/index.js';
 
-const pdfWorker = new URL('../../platform/pdf/text.worker.js', import.meta.url);
 const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);
 const withExtension = (name, extension) => name.replace(/(\.\w{2,5})?$/, extension);
 const sourceAt = async (path) => ({ path, size: (await stat(path)).size });
@@ -32,7 +32,7 @@ async function video(ctx, { path, name }, newPath) {
 /** A PDF is kept as it is. Some whole ones have padding after their end mark, so one without it is opened to be sure. */
 async function pdf(ctx, { path, tail }) {
     if (tail.includes('%%EOF')) return;
-    const { state } = await ctx.workers.run(pdfWorker, 'pageTexts', { path, mostPages: 1 });
+    const { state } = await readPdfTextAt(ctx, path, { mostPages: 1 });
     if (state === 'damaged') throw invalid('This PDF is cut short or damaged. Export it again.');
 }
 
