@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
-import { colors, radius, sizes, tones, typeScale } from '../../theme/tokens';
+import { colorOf, radius, sizes, tones, typeScale } from '../../theme/tokens';
 import Icon from './Icon';
 
 /** `kind` is `filled`, `tinted` or `plain`. While `busy` it spins and ignores presses. */
@@ -17,22 +17,27 @@ function ActionButton({
     ...props
 }) {
     const { ink, tint } = tones[tone];
-    const isFilled = kind === 'filled';
+    const color = kind === 'filled' ? 'onFill' : tone;
+    const lead = () =>
+        busy ? (
+            <ActivityIndicator aria-label="Working" color={colorOf(color)} />
+        ) : (
+            <Icon name={icon} size={14} color={color} />
+        );
     return (
         <Button
             mode={kind === 'plain' ? 'text' : 'contained'}
             accessibilityLabel={label}
             buttonColor={{ filled: ink, tinted: tint }[kind]}
-            textColor={isFilled ? colors.onFill : ink}
-            icon={icon && (() => <Icon name={icon} size={14} color={isFilled ? 'onFill' : tone} />)}
-            loading={busy}
+            textColor={colorOf(color)}
+            icon={busy || icon ? lead : undefined}
             compact={kind === 'plain'}
             onPress={() => busy || onPress()}
             style={[styles.button, style]}
             contentStyle={small ? styles.small : styles.usual}
             labelStyle={[
                 small ? typeScale.strong : typeScale.subtitle,
-                small && kind !== 'plain' && !icon && styles.smallLabel,
+                small && kind !== 'plain' && !icon && !busy && styles.smallLabel,
             ]}
             {...props}
         >

@@ -1,8 +1,10 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { space } from '../../theme/tokens';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { space, tones } from '../../theme/tokens';
 
-const Spinner = () => <ActivityIndicator aria-label="Loading" style={styles.spinner} />;
+// In a browser Paper's spinner renders on every frame, which keeps React from finishing a screen that is loading.
+const Spinner = () => (
+    <ActivityIndicator aria-label="Loading" size="large" color={tones.primary.ink} style={styles.spinner} />
+);
 
 const styles = StyleSheet.create({ spinner: { padding: space.xxl } });
 
