@@ -6,4 +6,6 @@ export async function announce(hr, { text, department }) {
     for (const choice of ['Announcement', 'Pin to the top', 'Departments', department])
         await hr.choose(choice);
     await hr.press('Publish');
+    await hr.sees(`It goes to ${department}`);
+    await hr.press('Publish');
 }

@@ -1,42 +1,67 @@
-import { memo } from 'react';
-import { useAudienceLabel } from '../../hooks/useAudience';
-import { agoLabel } from '../../utils/dates';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
+import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
-import Text from '../common/Text';
-import Avatar from '../ui/Avatar';
+import MediaGrid from '../media/MediaGrid';
+import ConfirmBar from '../reach/ConfirmBar';
 import Card from '../ui/Card';
-import Tag from '../ui/Tag';
+import { ask } from '../ui/dialogs';
+import AttachmentRow from './AttachmentRow';
+import Byline from './Byline';
+import PostMenu from './PostMenu';
+import PostTags from './PostTags';
+import PostWords, { isLongText } from './PostWords';
+import ReactionBar from './ReactionBar';
+import UnreadMark from './UnreadMark';
+import WhatChanged from './WhatChanged';
 
-function PostCard({ post, children }) {
-    const { author, title, text, isAnnouncement, pinned, audienceDeptIds, createdAt } = post;
-    const audience = useAudienceLabel(audienceDeptIds);
-    const byline = [
-        author.former ? 'Former employee' : author.departmentName,
-        createdAt && agoLabel(createdAt),
-    ];
+/** A post in the feed, or `alone` on its own screen. */
+function PostCard({ post, alone }) {
+    const navigation = useNavigation();
+    const [isUnfolded, setUnfolded] = useState(false);
+    const { id, isAnnouncement, acknowledgedVersion } = post;
+    const isFolded = !alone && !isUnfolded && isLongText(post.text);
+    const isLive = post.state === 'visible';
+    const hasChanged = Boolean(acknowledgedVersion) && acknowledgedVersion < post.version;
     return (
         <Card role="article" edge={isAnnouncement ? 'primary' : undefined}>
-            <Stack row>
-                <Avatar person={author} />
-                <Stack fill gap="none">
-                    <Text variant="subtitle">{author.fullName}</Text>
-                    <Text variant="caption" color="secondary">
-                        {byline.filter(Boolean).join(' · ')}
-                    </Text>
+            <Byline author={post.author} createdAt={post.createdAt} editedAt={post.editedAt}>
+                <Stack row gap="none">
+                    {isAnnouncement && <UnreadMark post={post} />}
+                    <PostMenu post={post} onDeleted={alone ? navigation.goBack : undefined} />
                 </Stack>
-            </Stack>
-            {Boolean(title) && <Text variant="title">{title}</Text>}
-            <Text variant="prose" color="label">
-                {text}
-            </Text>
-            {isAnnouncement && (
-                <Stack row wrap gap="sm">
-                    <Tag label="Announcement" tone="primary" icon="bullhorn" />
-                    {pinned && <Tag label="Pinned" tone="warning" icon="thumbtack" />}
-                    <Tag label={audience} icon="users" />
-                </Stack>
+            </Byline>
+            <PostTags post={post} detailed={alone} />
+            <PostWords
+                title={post.title}
+                text={post.text}
+                onUnfold={isFolded ? () => setUnfolded(true) : undefined}
+            />
+            <MediaGrid items={post.media} />
+            {post.attachments.map((file) => (
+                <AttachmentRow
+                    key={file.fileId}
+                    file={file}
+                    onPress={() => navigation.navigate('File', { fileId: file.fileId, title: file.name })}
+                />
+            ))}
+            {hasChanged && (
+                <ActionButton
+                    small
+                    kind="tinted"
+                    icon="history"
+                    title="See what changed"
+                    onPress={() => ask('What changed', () => <WhatChanged post={post} />)}
+                />
             )}
-            {children}
+            {/* No one confirms a text of which they were shown only the start. */}
+            {isLive && post.requiresAck && !isFolded && <ConfirmBar subjectType="post" subject={post} />}
+            {isLive && (
+                <ReactionBar
+                    post={post}
+                    onComments={alone ? undefined : () => navigation.navigate('Post', { id })}
+                />
+            )}
         </Card>
     );
 }

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { excerpt } from '../../../../rules/text';
+import { space } from '../../theme/tokens';
+import { agoLabel } from '../../utils/dates';
+import RoundButton from '../common/RoundButton';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import ReachSummary from '../reach/ReachSummary';
+import Card from '../ui/Card';
+import PostMenu from './PostMenu';
+import PostTags from './PostTags';
+
+const EDGES = { draft: 'neutral', scheduled: 'info', visible: 'primary' };
+
+/** An announcement in HR's list. `moves` is `{ up, down }` for a pin, each null where it cannot go. */
+function AnnouncementRow({ post, moves }) {
+    const { navigate } = useNavigation();
+    const { id, reach } = post;
+    const name = post.title ?? excerpt(post.text, 80);
+    const isOut = post.state === 'visible';
+    return (
+        <Card role="article" edge={EDGES[post.state]}>
+            <Stack row gap="xs">
+                <Stack fill>
+                    <Touchable onPress={() => navigate(isOut ? 'Post' : 'EditPost', { id })}>
+                        <Text variant="subtitle">{name}</Text>
+                        <Text variant="caption" color="secondary">
+                            {post.author.fullName} · {agoLabel(post.createdAt)}
+                        </Text>
+                    </Touchable>
+                </Stack>
+                {Object.entries(moves ?? {}).map(([way, move]) => (
+                    <RoundButton
+                        key={way}
+                        icon={`arrow-${way}`}
+                        label={`Move ${way}: ${name}`}
+                        disabled={!move}
+                        onPress={move}
+                    />
+                ))}
+                <PostMenu post={post} />
+            </Stack>
+            <PostTags detailed post={post} />
+            {reach && (
+                <Touchable
+                    onPress={() => navigate('Reach', { subjectType: 'post', id })}
+                    style={styles.reach}
+                >
+                    <ReachSummary counts={reach} requiresAck={post.requiresAck} />
+                    <Text variant="strong" color="primary">
+                        See who is missing
+                    </Text>
+                </Touchable>
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({ reach: { gap: space.xs } });
+
+export default AnnouncementRow;

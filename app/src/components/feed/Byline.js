@@ -1,0 +1,27 @@
+import { agoLabel } from '../../utils/dates';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Avatar from '../ui/Avatar';
+
+/** Who wrote something, and when. Children go at the end of the row. */
+function Byline({ author, createdAt, editedAt, small, children }) {
+    const facts = [
+        author.former ? 'Former employee' : author.departmentName,
+        createdAt && agoLabel(createdAt),
+        editedAt && 'Edited',
+    ];
+    return (
+        <Stack row>
+            <Avatar person={author} size={small ? 34 : 42} />
+            <Stack fill gap="none">
+                <Text variant={small ? 'strong' : 'subtitle'}>{author.fullName}</Text>
+                <Text variant="caption" color="secondary">
+                    {facts.filter(Boolean).join(' · ')}
+                </Text>
+            </Stack>
+            {children}
+        </Stack>
+    );
+}
+
+export default Byline;

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { isStaff } from '../../../../rules/roles';
+import { counted } from '../../../../rules/text';
+import { useSession } from '../../hooks/useSession';
+import { agoLabel } from '../../utils/dates';
+import ActionButton from '../common/ActionButton';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import MediaGrid from '../media/MediaGrid';
+import Card from '../ui/Card';
+import Tag from '../ui/Tag';
+import Byline from './Byline';
+import PostWords from './PostWords';
+import { useModeration } from './useModeration';
+
+const EDGES = { open: 'warning', hidden: 'error', kept: 'success' };
+
+const Report = ({ report: { reason, reporter, status, createdAt } }) => (
+    <Stack gap="none">
+        <Text color="label">“{reason}”</Text>
+        <Text variant="caption" color="secondary">
+            {reporter.fullName} · {agoLabel(createdAt)}
+            {status === 'resolved' && ' · Resolved'}
+        </Text>
+    </Stack>
+);
+
+function Verdicts({ item }) {
+    const navigation = useNavigation();
+    const { decide } = useModeration();
+    const isHidden = item.state === 'hidden';
+    const isOpen = item.status === 'open';
+    const verdict = (name, title, done, tone) => (
+        <Stack fill>
+            <ActionButton
+                small
+                tone={tone}
+                kind={isOpen ? 'filled' : 'tinted'}
+                title={title}
+                onPress={() => decide(item, name, done)}
+            />
+        </Stack>
+    );
+    return (
+        <Stack gap="xs">
+            <Stack row gap="sm">
+                {isHidden && verdict('restore', 'Restore', 'Restored', 'success')}
+                {!isHidden && isOpen && verdict('restore', 'Keep', 'Kept in the feed', 'success')}
+                {(!isHidden || isOpen) &&
+                    verdict('hide', isHidden ? 'Keep hidden' : 'Hide', 'Hidden', 'error')}
+            </Stack>
+            <ActionButton
+                small
+                kind="plain"
+                title="Open the post"
+                onPress={() => navigation.navigate('Post', { id: item.postId })}
+            />
+        </Stack>
+    );
+}
+
+/** A reported or hidden post or comment. HR also gets its reports and decides. */
+function CaseCard({ item }) {
+    const { employee } = useSession();
+    const openCount = item.reports.filter(({ status }) => status === 'open').length;
+    return (
+        <Card role="article" edge={EDGES[item.status]}>
+            <Byline author={item.author} />
+            <Stack row wrap gap="sm">
+                <Tag label={item.commentId ? 'Comment' : 'Post'} />
+                {item.state === 'hidden' ? (
+                    <Tag
+                        label={item.status === 'open' ? 'Hidden until reviewed' : 'Hidden'}
+                        tone="error"
+                        icon="eye-slash"
+                    />
+                ) : (
+                    <Tag label="In the feed" tone="success" icon="eye" />
+                )}
+                {openCount > 0 && <Tag label={counted(openCount, 'report')} tone="warning" icon="flag" />}
+            </Stack>
+            <PostWords title={item.title} text={item.text} />
+            <MediaGrid items={item.media} />
+            {item.reports.map((report) => (
+                <Report key={report.id} report={report} />
+            ))}
+            {isStaff(employee) && <Verdicts item={item} />}
+        </Card>
+    );
+}
+
+export default CaseCard;

@@ -1,0 +1,73 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { COMMENT_TEXT_MAX, commentSchema } from '../../../../rules/posts';
+import { useSession } from '../../hooks/useSession';
+import { useChangeCommentMutation, useDeleteCommentMutation } from '../../services/comments.service';
+import { space } from '../../theme/tokens';
+import { report } from '../../utils/toast';
+import LinkedText from '../common/LinkedText';
+import RoundButton from '../common/RoundButton';
+import FormText from '../form/FormText';
+import SchemaForm from '../form/SchemaForm';
+import SubmitButton from '../form/SubmitButton';
+import Card from '../ui/Card';
+import { ask, confirm, offer } from '../ui/dialogs';
+import Byline from './Byline';
+import { useModeration } from './useModeration';
+
+function CommentCard({ comment }) {
+    const { id, postId, text } = comment;
+    const isOwn = useSession().employee.id === comment.authorId;
+    const [changeComment] = useChangeCommentMutation();
+    const [deleteComment] = useDeleteCommentMutation();
+    const { rowsFor } = useModeration();
+
+    const edit = () =>
+        ask('Edit comment', (close) => (
+            <SchemaForm
+                schema={commentSchema}
+                initialValues={{ text }}
+                onSubmit={(change) =>
+                    changeComment({ id, ...change })
+                        .unwrap()
+                        .then(close)
+                }
+            >
+                <FormText name="text" label="Your comment" multiline limit={COMMENT_TEXT_MAX} />
+                <SubmitButton title="Save" />
+            </SchemaForm>
+        ));
+
+    async function remove() {
+        const question = { title: 'Delete this comment?', action: 'Delete', danger: true };
+        if (await confirm(question)) await report(deleteComment({ id, postId }));
+    }
+
+    const openMenu = () =>
+        offer('This comment', [
+            isOwn && { title: 'Edit', icon: 'pen', run: edit },
+            ...rowsFor({ commentId: id }, comment),
+            isOwn && { title: 'Delete', icon: 'trash', tone: 'error', run: remove },
+        ]);
+
+    return (
+        <Card role="article" style={styles.card}>
+            <Byline small author={comment.author} createdAt={comment.createdAt} editedAt={comment.editedAt}>
+                <RoundButton
+                    bare
+                    icon="ellipsis-h"
+                    color="secondary"
+                    label="Options for this comment"
+                    onPress={openMenu}
+                />
+            </Byline>
+            <LinkedText variant="prose" color="label">
+                {text}
+            </LinkedText>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({ card: { paddingTop: space.sm, paddingBottom: space.md, gap: space.xs } });
+
+export default memo(CommentCard);

@@ -1,0 +1,85 @@
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { heldItems } from '../../../../rules/feedCache';
+import { useQueued } from '../../hooks/useQueued';
+import { useFeedInfiniteQuery } from '../../services/feed.service';
+import { radius, shadow, space } from '../../theme/tokens';
+import ActionButton from '../common/ActionButton';
+import { useSeenList } from '../reach/useSeen';
+import PagedList from '../ui/PagedList';
+import PostCard from './PostCard';
+import QueuedPostCard from './QueuedPostCard';
+import { useNewPosts } from './useNewPosts';
+
+const PINS_SHOWN = 3;
+
+function renderRow({ item }) {
+    if (item.fold) return <ActionButton small kind="tinted" tone="warning" icon="thumbtack" {...item.fold} />;
+    return item.queued ? <QueuedPostCard item={item.queued} /> : <PostCard post={item} />;
+}
+
+const announcementOf = (row) => row.isAnnouncement && row;
+
+/** Beyond three, pins fold behind a button so that new posts stay in reach. */
+function pinRows(pins, isOpen, setOpen) {
+    if (pins.length <= PINS_SHOWN) return pins;
+    const title = isOpen ? 'Show fewer pinned' : `Show ${pins.length - PINS_SHOWN} more pinned`;
+    return [
+        ...(isOpen ? pins : pins.slice(0, PINS_SHOWN)),
+        { id: 'fold', fold: { title, onPress: () => setOpen(!isOpen) } },
+    ];
+}
+
+/** Pins, unsent posts, then the rest. `view` is `{ filter?, q? }`, or undefined for the whole feed. */
+function FeedList({ view, ...props }) {
+    const feed = useFeedInfiniteQuery(view);
+    const queued = useQueued('post');
+    const [arePinsOpen, setPinsOpen] = useState(false);
+    const posts = useMemo(() => heldItems(feed.currentData?.pages ?? []), [feed.currentData]);
+    const { isHeld, showNew, listProps } = useNewPosts(posts);
+
+    const rows = useMemo(() => {
+        const shown = posts.filter((post) => !isHeld(post));
+        const isOnTop = (post) => post.pinned && !view?.q;
+        const unsent = view ? [] : queued.filter(({ body }) => !posts.some(({ id }) => id === body.id));
+        return [
+            ...pinRows(shown.filter(isOnTop), arePinsOpen, setPinsOpen),
+            ...unsent.map((item) => ({ id: item.key, queued: item })).reverse(),
+            ...shown.filter((post) => !isOnTop(post)),
+        ];
+    }, [posts, isHeld, view, queued, arePinsOpen]);
+
+    const lastQueuedAt = queued.at(-1)?.queuedAt;
+    useEffect(() => void (lastQueuedAt && showNew()), [lastQueuedAt, showNew]);
+
+    return (
+        <>
+            <PagedList
+                query={feed}
+                items={rows}
+                renderItem={renderRow}
+                {...useSeenList(announcementOf, rows)}
+                {...listProps}
+                {...props}
+            />
+            {posts.some(isHeld) && (
+                <View role="status" style={styles.pillAnchor}>
+                    <ActionButton
+                        small
+                        icon="arrow-up"
+                        title="New posts"
+                        onPress={showNew}
+                        style={styles.pill}
+                    />
+                </View>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    pillAnchor: { position: 'absolute', top: space.md, alignSelf: 'center' },
+    pill: { borderRadius: radius.round, ...shadow.raised },
+});
+
+export default FeedList;

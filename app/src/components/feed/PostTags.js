@@ -1,0 +1,37 @@
+import { useAudienceLabel } from '../../hooks/useAudience';
+import { useSession } from '../../hooks/useSession';
+import { momentLabel } from '../../utils/dates';
+import Stack from '../common/Stack';
+import Tag from '../ui/Tag';
+
+/** What kind of announcement this is and whom it is for. `detailed` adds when its pin ends. */
+function PostTags({ post, detailed }) {
+    const { state, isAnnouncement, requiresAck, pinned, pinnedUntil, publishAt } = post;
+    const audience = useAudienceLabel(post.audienceDeptIds);
+    const { timeZone } = useSession().employee.company;
+    const pinEnd = detailed && pinnedUntil ? ` until ${momentLabel(pinnedUntil, timeZone)}` : '';
+    const tags = [
+        state === 'hidden' && { label: 'Hidden', tone: 'error', icon: 'eye-slash' },
+        state === 'draft' && { label: 'Draft', icon: 'pen' },
+        state === 'scheduled' && {
+            label: `Goes out ${momentLabel(publishAt, timeZone)}`,
+            tone: 'info',
+            icon: 'clock',
+        },
+        requiresAck && { label: 'Must read', tone: 'error', icon: 'exclamation-circle' },
+        isAnnouncement && !requiresAck && { label: 'Announcement', tone: 'primary', icon: 'bullhorn' },
+        pinned && { label: `Pinned${pinEnd}`, tone: 'warning', icon: 'thumbtack' },
+        isAnnouncement && { label: audience, icon: 'users' },
+    ].filter(Boolean);
+    return (
+        tags.length > 0 && (
+            <Stack row wrap gap="sm">
+                {tags.map((tag) => (
+                    <Tag key={tag.icon} {...tag} />
+                ))}
+            </Stack>
+        )
+    );
+}
+
+export default PostTags;

@@ -1,0 +1,91 @@
+import { useMemo, useRef } from 'react';
+import { useSelector } from 'react-redux';
+import { findHeld, heldItems } from '../../../../rules/feedCache';
+import { counted } from '../../../../rules/text';
+import { useChannel } from '../../hooks/useChannel';
+import { useCommentsInfiniteQuery } from '../../services/comments.service';
+import { selectFeed, usePostQuery } from '../../services/feed.service';
+import { isPassing } from '../../services/http.service';
+import ActionButton from '../common/ActionButton';
+import Text from '../common/Text';
+import { useSeen } from '../reach/useSeen';
+import Loaded from '../ui/Loaded';
+import PagedList from '../ui/PagedList';
+import Screen from '../ui/Screen';
+import CommentBox from './CommentBox';
+import CommentCard from './CommentCard';
+import PostCard from './PostCard';
+
+const renderComment = ({ item }) => <CommentCard comment={item} />;
+
+/** The feed's copy of a post stands in for it while it loads, and offline. */
+function usePost(id) {
+    const query = usePostQuery(id);
+    const inFeed = useSelector((state) => findHeld(selectFeed(state).data?.pages ?? [], id));
+    const isRefused = query.error && !isPassing(query.error);
+    return { ...query, currentData: isRefused ? undefined : (query.currentData ?? inFeed) };
+}
+
+function Thread({ post, listRef }) {
+    const query = useCommentsInfiniteQuery(post.id);
+    const { currentData, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+    const comments = useMemo(() => heldItems(currentData?.pages ?? []).reverse(), [currentData]);
+    const header = (
+        <>
+            <PostCard alone post={post} />
+            {post.commentCount > 0 && (
+                <Text variant="subtitle" role="heading" aria-level={2}>
+                    {counted(post.commentCount, 'comment')}
+                </Text>
+            )}
+            {hasNextPage && (
+                <ActionButton
+                    small
+                    kind="tinted"
+                    title="Show earlier comments"
+                    busy={isFetchingNextPage}
+                    onPress={fetchNextPage}
+                />
+            )}
+        </>
+    );
+    const empty = post.commentsEnabled
+        ? { icon: 'comment', title: 'No comments yet' }
+        : { icon: 'comment-slash', tone: 'neutral', title: 'Comments are off' };
+    // Earlier comments are added above, on request, so the end of the list loads nothing.
+    return (
+        <PagedList
+            ref={listRef}
+            query={query}
+            items={comments}
+            header={header}
+            empty={empty}
+            renderItem={renderComment}
+            initialNumToRender={30}
+            onEndReached={undefined}
+            ListFooterComponent={null}
+        />
+    );
+}
+
+/** The screen of one post: the post, its live comments and the comment box. */
+function PostThread({ id }) {
+    const query = usePost(id);
+    const post = query.currentData;
+    const list = useRef();
+    const isLive = post?.state === 'visible';
+    useChannel(`post:${id}`);
+    useSeen(isLive && post.isAnnouncement && post);
+    // The new comment must be laid out before the list can end with it.
+    const showNewest = () => setTimeout(() => list.current?.scrollToEnd(), 150);
+    return (
+        <Screen
+            title={post?.isAnnouncement ? 'Announcement' : 'Post'}
+            footer={isLive && post.commentsEnabled && <CommentBox key={id} postId={id} onSent={showNewest} />}
+        >
+            <Loaded query={query}>{() => <Thread post={post} listRef={list} />}</Loaded>
+        </Screen>
+    );
+}
+
+export default PostThread;

@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+import { REACTION_KINDS } from '../../../../rules/posts';
+import { counted } from '../../../../rules/text';
+import { colors, radius, sizes, space, tones } from '../../theme/tokens';
+import Icon from '../common/Icon';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import { REACTION_LOOKS } from './reactionLooks';
+import { useReaction } from './useReaction';
+
+const Counter = ({ icon, text, tone, ...props }) => (
+    <Touchable style={[styles.counter, tone && { backgroundColor: tones[tone].tint }]} {...props}>
+        <Icon name={icon} color={tone ?? 'secondary'} />
+        {Boolean(text) && (
+            <Text variant="strong" color={tone ?? 'secondary'}>
+                {text}
+            </Text>
+        )}
+    </Touchable>
+);
+
+/** The three reactions with their counts, and the way to the comments. */
+function ReactionBar({ post, onComments }) {
+    const { mine, countOf, toggle } = useReaction(post);
+    const { commentCount, commentsEnabled } = post;
+    const comments = commentCount > 0 ? counted(commentCount, 'comment') : 'Comment';
+    return (
+        <Stack row wrap gap="none" style={styles.bar}>
+            {REACTION_KINDS.map((kind) => {
+                const { label, icon, tone } = REACTION_LOOKS[kind];
+                return (
+                    <Counter
+                        key={kind}
+                        role="checkbox"
+                        aria-checked={kind === mine}
+                        label={`${label}, ${countOf(kind)}`}
+                        icon={icon}
+                        tone={kind === mine ? tone : undefined}
+                        text={countOf(kind)}
+                        onPress={() => toggle(kind)}
+                    />
+                );
+            })}
+            <Stack fill />
+            {onComments && (commentsEnabled || commentCount > 0) && (
+                <Counter icon="comment" text={comments} onPress={onComments} />
+            )}
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        marginHorizontal: -space.sm,
+        marginBottom: -space.sm,
+        paddingTop: space.xs,
+        borderTopWidth: 1,
+        borderTopColor: colors.divider,
+    },
+    counter: {
+        minWidth: sizes.touch,
+        minHeight: sizes.touch,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 6,
+        paddingHorizontal: space.md,
+        borderRadius: radius.round,
+    },
+});
+
+export default ReactionBar;
