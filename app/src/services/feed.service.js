@@ -1,5 +1,5 @@
 import { FEED_EVENTS, applyReceipt, heldPage, updateAuthor, updatePost } from '../../../rules/feedCache';
-import { keepOffline } from '../store/keptQueries';
+import { keepOffline, keepOpened } from '../store/keptQueries';
 import { listenAlways, patchOn, refetchOn } from '../store/liveEvents';
 import { defineOutboxKind, queueWrite } from '../store/outbox';
 import { api, defineEndpoints, patchCached, refetch } from './endpoints';
@@ -40,6 +40,7 @@ const updateDetail = (post) => inDetail(post.id, (held) => updatePost(held, post
 
 listenAlways('feed');
 keepOffline('feed');
+keepOpened('post');
 Object.keys(FEED_EVENTS).forEach((type) => patchOn(type, inFeeds(type)));
 ['post.created', 'post.updated', 'post.reacted'].forEach((type) => patchOn(type, updateDetail));
 patchOn('receipt.updated', (receipt) => inDetail(receipt.subjectId, (held) => applyReceipt(held, receipt)));

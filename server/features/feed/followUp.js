@@ -1,6 +1,6 @@
 import { isReleased } from '../../../rules/posts.js';
 import { excerpt } from '../../../rules/text.js';
-import { notify, withdrawNotices } from '../notifications/index.js';
+import { notify, reviseNotice, withdrawNotices } from '../notifications/index.js';
 import { audienceOf } from '../people/index.js';
 import { trackReach } from '../reach/index.js';
 import { postWords } from './queries.js';
@@ -36,6 +36,8 @@ async function tellAudience(tx, post, before) {
         before && post.requiresAck && (!before.requiresAck || post.ackVersion > before.ackVersion);
     if (asksAnew) await withdrawNotices(tx, post.companyId, [post.id]);
     if (asksAnew || !before) await notify(tx, noticeOf(post));
+    else if (JSON.stringify(noticeOf(post)) !== JSON.stringify(noticeOf(before)))
+        await reviseNotice(tx, noticeOf(post));
 }
 
 /** What follows from writing a post: its words become searchable, its timers are set, its audience is told. */

@@ -48,7 +48,11 @@ function PostMenu({ post, onDeleted }) {
                 !manages && {
                     title: 'Ask HR about this',
                     icon: 'question-circle',
-                    run: go('NewRequest', { subjectType: 'post', subjectId: id }),
+                    run: go('NewRequest', {
+                        subjectType: 'post',
+                        subjectId: id,
+                        title: post.title ?? undefined,
+                    }),
                 },
             post.reactionCount > 0 && {
                 title: 'Who reacted',

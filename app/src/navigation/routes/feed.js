@@ -1,3 +1,4 @@
+import { counted } from '../../../../rules/text';
 import '../../services/announcements.service';
 import '../../services/comments.service';
 import '../../services/feed.service';
@@ -46,6 +47,7 @@ defineScreens({
             hint: 'Reported posts and comments',
             icon: 'flag',
             figure: 'openReports',
+            due: (count) => `${counted(count, 'report')} to review`,
         },
         load: () => import('../../screens/admin/ModerationScreen'),
     },

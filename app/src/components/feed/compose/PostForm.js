@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { MEDIA_MAX } from '../../../../../rules/media';
 import { MOST_POST_ATTACHMENTS, POST_TEXT_MAX, POST_TITLE_MAX, isReleased } from '../../../../../rules/posts';
 import { isStaff } from '../../../../../rules/roles';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useNewId } from '../../../hooks/useNewId';
 import { useSession } from '../../../hooks/useSession';
 import { queuePost, savePost } from '../../../services/feed.service';
@@ -56,7 +57,7 @@ function PostForm({ post, start = post }) {
     const dispatch = useDispatch();
     const navigation = useNavigation();
     const { employee } = useSession();
-    const isOnline = useSelector(({ connection }) => connection.isOnline);
+    const isOffline = useIsOffline();
     const [progress, setProgress] = useState(null);
     const newId = useNewId();
     const [id] = useState(start.id ?? newId);
@@ -108,7 +109,7 @@ function PostForm({ post, start = post }) {
                     <ContentFields values={values} />
                     {values.isAnnouncement && <AnnouncementFields values={values} post={post} />}
                     {progress !== null && <ProgressBar label="Uploading" value={progress} />}
-                    {!isOnline && (post || values.isAnnouncement) && (
+                    {isOffline && (post || values.isAnnouncement) && (
                         <Strip tone="warning" text="This needs a connection. What you wrote stays here." />
                     )}
                     <SubmitButton title={isOut ? 'Save' : actionFor(values)} />
