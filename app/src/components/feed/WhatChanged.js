@@ -14,7 +14,7 @@ function Words({ before, after, ...props }) {
         <Text {...props}>
             {parts.map(({ value, added, removed }, index) => (
                 <Span key={index} style={[added && styles.added, removed && styles.removed]}>
-                    {value}
+                    {removed && parts[index + 1]?.added ? `${value} ` : value}
                 </Span>
             ))}
         </Text>
