@@ -1,3 +1,13 @@
+import { readFile } from 'node:fs/promises';
+
+export const pdfFile = (name, buffer) => ({ name, mimeType: 'application/pdf', buffer });
+
+/** Presses a button, and resolves to the `{ name, bytes }` that the browser saves. */
+export async function download(visitor, button) {
+    const [saved] = await Promise.all([visitor.page.waitForEvent('download'), visitor.press(button)]);
+    return { name: saved.suggestedFilename(), bytes: await readFile(await saved.path()) };
+}
+
 export async function giveDocument(hr, { file, person }) {
     await hr.tab('HR Console');
     await hr.press(/^Upload a document/);

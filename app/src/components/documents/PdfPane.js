@@ -81,7 +81,7 @@ function FetchedFile({ fileId, name, keep, onOpen }) {
     }, [copy]);
     if (error) return <Failure error={error} onRetry={retry} />;
     if (!copy) return <Opening progress={progress} />;
-    return <OpenCopy key={copy.uri} copy={name ? { ...copy, name: safeFileName(name) } : copy} />;
+    return <OpenCopy key={copy.uri} copy={{ ...copy, fileId, name: safeFileName(name ?? copy.name) }} />;
 }
 
 /**

@@ -1,13 +1,15 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useSession } from '../../hooks/useSession';
+import { useUnreadCount } from '../../hooks/useUnreadCount';
 import PayslipList from '../payslips/PayslipList';
 import Pills from '../ui/Pills';
 import DocumentList from './DocumentList';
 
-const SEGMENTS = [
-    { value: 'payslips', label: 'Payslips', icon: 'file-invoice-dollar' },
-    { value: 'documents', label: 'Documents', icon: 'folder-open' },
-];
+/** A segment with unread notices trades its icon for a bell, so that the tab's badge can be traced to it. */
+function useSegment(subjectType, label, icon, isOwn) {
+    const hasNews = useUnreadCount([subjectType]) > 0 && isOwn;
+    return { value: `${subjectType}s`, label, icon: hasNews ? 'bell' : icon };
+}
 
 const EMPTY = { icon: 'folder-open', title: 'No documents yet' };
 const OWN_HINT = 'Contracts, policies and certificates from HR appear here.';
@@ -17,13 +19,17 @@ function PersonalFile({ employeeId, header, firstSegment }) {
     const navigation = useNavigation();
     const { segment = firstSegment } = useRoute().params ?? {};
     const { employee } = useSession();
+    const segments = [
+        useSegment('payslip', 'Payslips', 'file-invoice-dollar', !employeeId),
+        useSegment('document', 'Documents', 'folder-open', !employeeId),
+    ];
     const top = (
         <>
             {header}
             <Pills
                 segments
                 label="Show"
-                options={SEGMENTS}
+                options={segments}
                 value={segment}
                 onChange={(next) => navigation.setParams({ segment: next })}
             />

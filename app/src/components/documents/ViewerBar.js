@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { canShare, shareCopy } from '../../platform/saveAndShare';
+import { linkTo } from '../../services/files.service';
 import { colors, column, radius, sizes, space } from '../../theme/tokens';
-import { report, toastError } from '../../utils/toast';
+import { report } from '../../utils/toast';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -58,11 +59,15 @@ function PageControls({ place: { page, pageCount }, viewer }) {
     );
 }
 
-/** The server has not vouched for a copy that was opened offline: it may have been recalled since. */
-const handOver = (action, copy) =>
-    copy.isOffline
-        ? toastError({ message: 'Downloading and sharing need a connection.' })
-        : report(action(copy));
+function explainOffline(error) {
+    throw error.status === 0 ? new Error('Downloading and sharing need a connection.') : error;
+}
+
+/** A copy that was opened offline may have been recalled since, so it leaves the app only once the server agrees. */
+async function handOver(action, copy) {
+    if (copy.isOffline) await linkTo(copy.fileId).catch(explainOffline);
+    await action(copy);
+}
 
 /** Below a file: its page and zoom once it shows, and Download and Share whether it shows or not. */
 const ViewerBar = ({ copy, place, viewer }) => (
@@ -75,14 +80,14 @@ const ViewerBar = ({ copy, place, viewer }) => (
                         icon="share-alt"
                         color="primary"
                         label="Share"
-                        onPress={() => handOver(shareCopy, copy)}
+                        onPress={() => report(handOver(shareCopy, copy))}
                     />
                 )}
                 <RoundButton
                     icon="download"
                     color="primary"
                     label="Download"
-                    onPress={() => handOver(saveAndTell, copy)}
+                    onPress={() => report(handOver(saveAndTell, copy))}
                 />
             </Stack>
         </Stack>

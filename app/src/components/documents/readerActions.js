@@ -1,4 +1,3 @@
-import { isAddressedTo } from '../../../../rules/reach';
 import { isStaff } from '../../../../rules/roles';
 import { showOpens } from './OpensList';
 
@@ -11,7 +10,7 @@ export const readerActions = (navigation, employee, document) =>
             icon: 'eye',
             run: () => showOpens(`/documents/${document.id}/opens`),
         },
-        isAddressedTo(document, employee) && {
+        (!isStaff(employee) || document.employeeId === employee.id) && {
             title: 'Ask HR about this',
             hint: 'Start a request',
             icon: 'question-circle',

@@ -1,3 +1,4 @@
+import { counted } from '../../../../rules/text';
 import '../../services/documents.service';
 import { defineScreens } from '../routeTable';
 
@@ -63,6 +64,7 @@ defineScreens({
             hint: 'Contracts and certificates to renew',
             icon: 'hourglass-half',
             figure: 'expiringDocuments',
+            due: (count) => `${counted(count, 'document')} to renew`,
         },
         load: () => import('../../screens/admin/ExpiringDocumentsScreen'),
     },

@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { shiftDay } from '../rules/days.js';
+import { makePdf } from '../server/demo/pdf.js';
+import { EVERYONE, handOut, unzip } from '../server/testing/documents.js';
+import { download, openDocumentList, pdfFile } from './flows/documents.js';
+import { DESK } from './support/browser.js';
+import { browserSuite } from './support/suite.js';
+
+const { hub, visit } = await browserSuite();
+
+test('a policy goes to a department, is confirmed, replaced, confirmed again and recalled', async () => {
+    const { admin, hire, department } = await hub.company();
+    const sales = await department('Sales');
+    const [hr, ana] = await Promise.all([
+        visit(admin, { viewport: DESK }),
+        visit(await hire({ fullName: 'Ana Reis', departmentId: sales.id })),
+    ]);
+    await openDocumentList(ana);
+    await ana.sees('No documents yet');
+
+    await hr.go('console/documents');
+    await hr.press('Upload a document');
+    await hr.press('Send document');
+    for (const fault of ['Choose a PDF.', 'Choose a category.', 'Choose who receives it.'])
+        await hr.sees(fault);
+    await hr.attach('Choose a PDF', pdfFile('notes.pdf', Buffer.from('Not a PDF')));
+    await hr.fill({ Title: 'Travel rules' });
+    for (const choice of ['Policy', 'A group', 'Departments', 'Sales', 'Ask for confirmation'])
+        await hr.choose(choice);
+    await hr.press('Send document');
+    await hr.sees('This file is not a PDF.');
+    await hr.press('Remove notes.pdf');
+    await hr.attach('Choose a PDF', pdfFile('rules.pdf', await makePdf(['Take the train'])));
+    await hr.press('Send document');
+
+    await ana.press(/^Travel rules.*New.*Please confirm/);
+    await ana.sees('Take the train');
+    await ana.press('I have read this');
+    await ana.sees('You confirmed this on');
+    await hr.press(/^Travel rules/);
+    await hr.sees('1 of 1 seen · 1 confirmed');
+
+    await hr.press('Upload a new version');
+    await hr.attach('Choose a PDF', pdfFile('rules.pdf', await makePdf(['Flights are fine'])));
+    await hr.fill({ 'What changed': 'You may fly' });
+    await hr.press('Send new version');
+    await ana.sees('Flights are fine');
+    await ana.seesNo('Take the train');
+    await ana.sees('New in version 2: You may fly');
+    await ana.press('I have read this');
+    await hr.sees('1 of 1 seen · 1 confirmed');
+
+    await hr.press(/^Recall/);
+    await hr.sees('Recall this document?');
+    await hr.press('Recall');
+    await hr.sees('Who had opened it');
+    await hr.sees('Ana Reis');
+    await ana.sees('No longer available');
+    await ana.press('Back');
+    await ana.sees('No documents yet');
+});
+
+test('an employee finds a document, sees who opened it, reads it offline and asks HR about it', async () => {
+    const { admin, hire } = await hub.company();
+    const person = await hire({ fullName: 'Ana Reis' });
+    const contract = await handOut(admin, {
+        title: 'My terms',
+        text: 'Ninety days of probation',
+        employeeId: person.id,
+    });
+    await handOut(admin, { title: 'Handbook', category: 'policy', ...EVERYONE });
+    await admin.get(contract.filePath);
+    await hub.settle();
+
+    const ana = await visit(person);
+    await openDocumentList(ana);
+    await ana.choose('Policies · 1');
+    await ana.seesNo('My terms');
+    await ana.choose(/^All/);
+    await ana.fill({ 'Search titles and text': 'probation' });
+    await ana.press(/^My terms.*Found in its text.*New/);
+    await ana.sees('Ninety days of probation');
+    await ana.press('More');
+    await ana.press(/^Who opened this/);
+    for (const opener of ['Ada Admin', 'Ana Reis (you)']) await ana.sees(opener);
+    await ana.press('Close');
+    await ana.press('Back');
+    await ana.role('button', /^My terms(?!.*New)/).waitFor();
+
+    await ana.context.setOffline(true);
+    await ana.fill({ 'Search titles and text': 'terms' });
+    await ana.sees('only titles are searched');
+    await ana.press(/^My terms/);
+    await ana.sees('Ninety days of probation');
+    await ana.press('Download');
+    await ana.sees('Downloading and sharing need a connection.');
+    await ana.context.setOffline(false);
+    assert.equal((await download(ana, 'Download')).name, 'My terms.pdf');
+
+    await ana.press('More');
+    await ana.press(/^Ask HR about this/);
+    assert.match(await ana.field('Title').inputValue(), /My terms/);
+});
+
+test("HR renews what expires, deletes a document, and downloads a leaver's file", async () => {
+    const { admin, hire } = await hub.company();
+    const rui = await hire({ fullName: 'Rui Paz' });
+    const inDays = (count) => shiftDay(hub.ctx.now(), count);
+    const bytes = await makePdf(['Licence']);
+    await handOut(admin, {
+        title: 'Licence',
+        category: 'certificate',
+        bytes,
+        employeeId: rui.id,
+        expiresOn: inDays(12),
+    });
+    await handOut(admin, { title: 'Draft', employeeId: rui.id });
+
+    const hr = await visit(admin);
+    await hr.tab('HR Console');
+    await hr.press(/^Expiring soon/);
+    await hr.press(/^Licence.*Rui Paz.*Expires in 1\d days/);
+    await hr.press('Edit details');
+    await hr.fill({ Title: 'Forklift licence', 'Expires on': inDays(400) });
+    await hr.press('Save changes');
+    await hr.sees('Valid until');
+
+    await admin.post(`/people/${rui.id}/deactivate`);
+    await hr.press('Rui Paz’s file');
+    await hr.press(/^Draft/);
+    await hr.press('Delete');
+    await hr.sees('Delete this document?');
+    await hr.press('Delete');
+    const archive = await download(hr, 'Download their files as a ZIP');
+    assert.equal(archive.name, 'Rui Paz - documents and payslips.zip');
+    assert.deepEqual(await unzip(archive.bytes), { 'Certificates/Forklift licence.pdf': bytes });
+    await hr.go('console/expiring');
+    await hr.sees('Nothing expires soon');
+});
