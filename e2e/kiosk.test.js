@@ -46,8 +46,12 @@ test('a kiosk stays one across Back and restarts, resets when idle, and is left 
     const kiosk = await openKiosk(admin, (page) => page.clock.install());
     assert.doesNotMatch(await kiosk.page.evaluate(() => JSON.stringify(localStorage)), /Ada Admin/);
 
-    for (let presses = 0; presses < 3; presses++) await kiosk.page.goBack();
-    await kiosk.sees(WELCOME);
+    for (let presses = 0; presses < 3; presses++) {
+        await searchKiosk(kiosk, 'Rui');
+        await kiosk.sees('Rui Paz');
+        await kiosk.page.goBack();
+        await kiosk.sees(WELCOME);
+    }
     await kiosk.go('console/people');
     await takePhoto(kiosk, 'Rui');
     await kiosk.page.clock.fastForward(45_000);

@@ -1,11 +1,8 @@
-import { inviteLink } from '../../../rules/accounts.js';
 import { conflict, invalid } from '../../platform/errors.js';
 import { audit } from '../audit/index.js';
 import { mailBatchFor } from './inviteMail.js';
 import { codeOf, issueInvites, openInvites } from './invites.js';
 import { lockRoster, readPerson } from './queries.js';
-
-const EXPORTED_A_TURN = 500;
 
 /** A person's new code, which is also mailed where mail is set up. */
 export async function sendCode(tx, actor, id, { seenByAdmin } = {}) {
@@ -55,43 +52,3 @@ export const newCodeForAdmin = (ctx, { email, companyId }) =>
         await auditCode(tx, operator, admins[0], 'from the command line');
         return { ...operator, inviteCode: await sendCode(tx, operator, admins[0].id) };
     });
-
-/** The next people who have not joined, each with a code that works. */
-async function waitingAfter(tx, viewer, lastNumber) {
-    await lockRoster(tx, viewer);
-    const people = await tx.db
-        .selectFrom('employees')
-        .select(['id', 'employeeNumber', 'fullName', 'email'])
-        .select(openInvites(tx).select('nonce').whereRef('employeeId', '=', 'employees.id').as('nonce'))
-        .where((eb) => eb.and({ companyId: viewer.companyId, status: 'invited' }))
-        .where('employeeNumber', '>', lastNumber)
-        .orderBy('employeeNumber')
-        .limit(EXPORTED_A_TURN)
-        .execute();
-    const lapsed = people.filter(({ nonce }) => !nonce).map(({ id }) => id);
-    const renewed = await issueInvites(tx, lapsed);
-    return people.map((person) => ({
-        ...person,
-        code: person.nonce ? codeOf(tx, person.nonce) : renewed.shift(),
-    }));
-}
-
-export async function exportCodes(ctx, viewer) {
-    const people = [];
-    let next;
-    do {
-        next = await ctx.transaction((tx) => waitingAfter(tx, viewer, people.at(-1)?.employeeNumber ?? ''));
-        people.push(...next);
-    } while (next.length === EXPORTED_A_TURN);
-    const summary = `Exported the invite codes of people who have not joined (${people.length})`;
-    await ctx.transaction((tx) => audit(tx, viewer, { action: 'people.codes', summary }));
-    const { default: Papa } = await import('papaparse');
-    const rows = people.map(({ employeeNumber, fullName, email, code }) => [
-        employeeNumber,
-        fullName,
-        email,
-        code,
-        inviteLink(viewer.origin, code),
-    ]);
-    return `\ufeff${Papa.unparse([['Employee number', 'Name', 'E-mail', 'Code', 'Link'], ...rows], { escapeFormulae: true })}`;
-}

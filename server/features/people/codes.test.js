@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { after, test } from 'node:test';
 import { promisify } from 'node:util';
-import Papa from 'papaparse';
-import { DAY, MINUTE } from '../../../rules/days.js';
+import { MINUTE } from '../../../rules/days.js';
 import { SAMPLE_PASSWORD as password, joinWith } from '../../demo/client.js';
 import { openMailbox } from '../../testing/mailbox.js';
 import { CLI } from '../../testing/process.js';
@@ -118,19 +117,4 @@ test('a command gives a locked-out admin a code while the server runs', async ()
         env: { ...process.env, HR_HUB_DATABASE_URL: databaseUrl },
     });
     assert.equal((await joinWith(hub.app, JSON.parse(stdout).inviteCode)).id, admin.id);
-});
-
-test('the export has a working code for everyone who has not joined, and names stay text', async () => {
-    const { admin, invite, hire } = await hub.company();
-    const lapsed = await invite({ fullName: '=1+1' });
-    await hub.travel(15 * DAY);
-    const [fresh, hr] = [await invite(), await hire({ role: 'hr' })];
-    const { data } = Papa.parse(String((await admin.send('POST', '/people/codes')).bytes), { header: true });
-    assert.deepEqual(
-        data.map(({ Name }) => Name),
-        ["'=1+1", fresh.fullName],
-    );
-    assert.equal(data[1].Code, fresh.inviteCode);
-    assert.equal((await joinWith(hub.app, data[0].Code)).id, lapsed.id);
-    await assert.rejects(hr.post('/people/codes'), { status: 403 });
 });

@@ -4,7 +4,7 @@ export { newCodeForAdmin } from './codes.js';
 export { addDepartment } from './departments.js';
 export { tellOfEveryone, tellStaff } from './events.js';
 export { mailBatchFor } from './inviteMail.js';
-export { endInvite, findInvite, issueInvites, spendInvite } from './invites.js';
+export { codeOf, endInvite, findInvite, issueInvites, openInvites, spendInvite } from './invites.js';
 export { setPhoto } from './photos.js';
 export { companyOf, listPeople, lockRoster, pageOfPeople, personById, readPerson } from './queries.js';
 export {

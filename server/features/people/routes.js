@@ -7,9 +7,9 @@ import {
     personChangeSchema,
 } from '../../../rules/people.js';
 import { ROLES } from '../../../rules/roles.js';
-import { BYTES, pageOf } from '../../platform/http/schemas.js';
+import { pageOf } from '../../platform/http/schemas.js';
 import { addPerson, changePerson, deactivatePerson, reactivatePerson } from './actions.js';
-import { exportCodes, giveNewCode } from './codes.js';
+import { giveNewCode } from './codes.js';
 import { listPeople, readPerson } from './queries.js';
 import { employeeSchema } from './views.js';
 
@@ -82,17 +82,5 @@ export const peopleRoutes = [
         body: newCodeSchema,
         response: withCodeSchema,
         handler: (ctx, { viewer, params, body }) => giveNewCode(ctx, viewer, params.id, body),
-    },
-    {
-        method: 'POST',
-        url: '/people/codes',
-        access: 'admin',
-        summary: 'Export the codes of everyone who has not joined as CSV, renewing expired ones',
-        response: BYTES,
-        handler: async (ctx, { viewer, reply }) => {
-            const csv = await exportCodes(ctx, viewer);
-            reply.type('text/csv; charset=utf-8');
-            return csv;
-        },
     },
 ];

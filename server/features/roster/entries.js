@@ -1,5 +1,5 @@
 import { departmentSchema, newPersonSchema } from '../../../rules/people.js';
-import { foldText } from '../../../rules/text.js';
+import { wordsOf } from '../../../rules/text.js';
 import { invalid } from '../../platform/errors.js';
 
 const ROLE_OF_WORD = new Map(
@@ -11,6 +11,8 @@ const ROLE_OF_WORD = new Map(
 );
 const LEFT =
     /^(inactive?|terminated|left|leaver|former|resigned|retired|deactivated|inaktiv|ausgetreten|inactif|inac?tiv[oa]|baja|desligad[oa])$/;
+
+const plain = (text = '') => wordsOf(text).join('');
 
 const rowSchema = newPersonSchema
     .pick({ employeeNumber: true, fullName: true, email: true })
@@ -26,7 +28,7 @@ function nameColumns({ firstName, lastName, fullName }) {
 
 /** In many staff lists "Role" is the job title, which must give no one rights. */
 function holdsRoles(rows) {
-    const words = rows.map(({ cells }) => foldText(cells.role ?? '')).filter(Boolean);
+    const words = rows.map(({ cells }) => plain(cells.role)).filter(Boolean);
     return words.filter((word) => ROLE_OF_WORD.has(word)).length * 2 >= words.length;
 }
 
@@ -62,8 +64,7 @@ function nameIn(cells, names) {
 /** A row as `{ employeeNumber, fullName, email, departmentName?, role? }`, or as `{ problem }`. */
 export function entryOf({ cells, fault }, { names, hasRoles }) {
     if (fault) return { problem: fault };
-    if (LEFT.test(foldText(cells.status ?? '')))
-        return { problem: `Left out: the status is "${cells.status}".` };
+    if (LEFT.test(plain(cells.status))) return { problem: `Left out: the status is "${cells.status}".` };
     if (/^\d+([.,]\d+)?e\+\d+$/i.test(cells.employeeNumber)) {
         return {
             problem: `The spreadsheet shortened the number to ${cells.employeeNumber}. Format it as text.`,
@@ -76,7 +77,7 @@ export function entryOf({ cells, fault }, { names, hasRoles }) {
         ...(cells.department && { departmentName: cells.department }),
     });
     if (error) return { problem: error.issues[0].message };
-    if (!hasRoles || !cells.role) return data;
-    const role = ROLE_OF_WORD.get(foldText(cells.role));
+    if (!hasRoles || !plain(cells.role)) return data;
+    const role = ROLE_OF_WORD.get(plain(cells.role));
     return role ? { ...data, role } : { problem: 'The role is one of employee, hr, admin.' };
 }

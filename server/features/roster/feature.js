@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { rosterImportSchema } from '../../../rules/people.js';
 import { ROLES } from '../../../rules/roles.js';
+import { downloadRoutes } from '../opens/index.js';
+import { exportCodes } from './codes.js';
 import { importRoster } from './import.js';
 
 const nullableText = z.string().nullable();
@@ -32,4 +34,11 @@ export const routes = [
         }),
         handler: (ctx, { viewer, body }) => importRoster(ctx, viewer, body),
     },
+    ...downloadRoutes({
+        url: '/invite-codes',
+        access: 'admin',
+        summary: 'Get a link to the codes of everyone who has not joined, as CSV; expired ones are renewed',
+        describe: () => ({ name: 'Invite codes.csv', mime: 'text/csv' }),
+        send: exportCodes,
+    }),
 ];

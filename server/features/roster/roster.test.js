@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import Papa from 'papaparse';
+import { DAY } from '../../../rules/days.js';
 import { joinWith } from '../../demo/client.js';
 import { suiteHub } from '../../testing/suite.js';
 import { makeWorkbook } from '../../testing/workbook.js';
@@ -19,6 +21,7 @@ const lines = (people) =>
     people.map(({ employeeNumber, fullName, email, departmentName, role }) =>
         [employeeNumber, fullName, email, departmentName, role].join('|'),
     );
+const exportedBy = async (person) => (await fetch((await person.get('/invite-codes')).url)).text();
 const problemsOf = ({ problems }) => problems.map(({ row, message }) => `${row} ${message}`);
 
 test('a preview saves nothing, the import does what it said, and a second run adds no one', async () => {
@@ -170,10 +173,20 @@ test('two imports at once add each person once, and every one is exported', asyn
     assert.equal(one.created.length + other.created.length, 1100);
     assert.equal((await admin.get('/departments')).items.length, 3);
     assert.equal((await run(file)).unchanged, 1100);
-    assert.equal(
-        String((await admin.send('POST', '/people/codes')).bytes)
-            .trim()
-            .split('\n').length,
-        1101,
+    assert.equal((await exportedBy(admin)).trim().split('\n').length, 1101);
+});
+
+test('the export has a working code for everyone who has not joined, and names stay text', async () => {
+    const { admin, invite, hire } = await hub.company();
+    const lapsed = await invite({ fullName: '=1+1' });
+    await hub.travel(15 * DAY);
+    const [fresh, hr] = [await invite(), await hire({ role: 'hr' })];
+    const { data } = Papa.parse(await exportedBy(admin), { header: true, skipEmptyLines: true });
+    assert.deepEqual(
+        data.map(({ Name }) => Name),
+        ["'=1+1", fresh.fullName],
     );
+    assert.equal(data[1].Link, `${hub.url}/app/invite?code=${fresh.inviteCode}`);
+    assert.equal((await joinWith(hub.app, data[0].Code)).id, lapsed.id);
+    await assert.rejects(exportedBy(hr), { status: 403 });
 });

@@ -19,15 +19,24 @@ function placesIn(row, columns) {
     });
 }
 
-/** The row with the most known titles, the earliest of equals: `{ sheet, at, places }`, or null. */
+const byMostColumns = (one, other) => other.places.length - one.places.length;
+
+/** The row with the most known titles, the earliest of equals: `{ sheet, at, places }`, or undefined. */
 export function findHeader(sheets, columns) {
     const known = Object.entries(columns).map(([key, names]) => [key, names.map(plain)]);
-    let best = null;
-    for (const sheet of sheets) {
-        sheet.rows.slice(0, HEADER_WITHIN_ROWS).forEach((row, at) => {
-            const places = placesIn(row, known);
-            if (places.length > (best?.places.length ?? 0)) best = { sheet, at, places };
-        });
+    const headerOf = (sheet) =>
+        sheet.rows
+            .slice(0, HEADER_WITHIN_ROWS)
+            .map((row, at) => ({ sheet, at, places: placesIn(row, known) }))
+            .sort(byMostColumns)[0];
+    const [best, second] = sheets
+        .map(headerOf)
+        .filter((header) => header?.places.length > 0)
+        .sort(byMostColumns);
+    if (second?.sheet.name && byMostColumns(best, second) === 0) {
+        throw invalid(
+            `The sheets "${best.sheet.name}" and "${second.sheet.name}" both have such a table. Save the one you mean as its own file.`,
+        );
     }
     return best;
 }

@@ -61,6 +61,9 @@ test('what is ambiguous is named', async () => {
     await assert.rejects(read('id,name\n1,Al\n2,"Bo\n3,Cy'), { status: 400, message: /^Row 3/ });
     await assert.rejects(read('id,name,Name\n1,Al,Bo'), { message: /Two columns have the title "name"/ });
     await assert.rejects(read(`id\n${'1\n'.repeat(100_000)}`), { status: 413 });
+    await assert.rejects(read(await makeWorkbook([['ID'], [1]], [['ID'], [2]]), 'sheet'), {
+        message: /sheets "Sheet0" and "Sheet1"/,
+    });
     await assert.rejects(read('PK not a workbook', 'sheet'), { status: 400, message: /damaged/ });
 });
 

@@ -63,7 +63,7 @@ const parseNumber = (text) => (text.startsWith("'") ? text.slice(1) : Number(Num
 export async function readSheets(path) {
     try {
         const sheets = await readWorkbook(await withShownZeros(await unpack(path)), { parseNumber });
-        return sheets.map(({ data }) => ({ rows: data, allRows: () => data }));
+        return sheets.map(({ sheet: name, data }) => ({ name, rows: data, allRows: () => data }));
     } catch (error) {
         if (error instanceof Refusal) throw error;
         throw invalid('This workbook is damaged and cannot be read. Save it again as XLSX or CSV.');
