@@ -1,4 +1,5 @@
 import { HOUR, instantIn, later, shiftDay } from './days.js';
+import { counted } from './text.js';
 
 /** Why someone is missing, from furthest to nearest. */
 export const REASONS = ['never_signed_in', 'not_online', 'not_seen', 'not_confirmed'];
@@ -24,6 +25,8 @@ export const MOST_SEEN_A_CALL = 100;
 export const NO_DUE_DAY = '9999-12-31';
 
 const REMINDER_TIME = '09:00';
+
+export const peopleCount = (count) => counted(count, 'person', 'people');
 
 const confirmationCounts = ({ ackVersion }, acknowledgedVersion) => (acknowledgedVersion ?? 0) >= ackVersion;
 

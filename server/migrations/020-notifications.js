@@ -8,11 +8,13 @@ export async function up({ table, index }) {
         kind: 'key',
         subjectType: 'key',
         subjectId: 'key',
+        parentId: 'key null',
         title: 'text',
         body: 'text',
         createdAt: 'key',
     });
     await index('notices', ['subjectId']);
+    await index('notices', ['parentId']);
 
     await table(
         'notifications',

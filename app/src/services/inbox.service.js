@@ -42,13 +42,14 @@ const selectInbox = inboxApi.endpoints.inbox.select();
 /** The newest notices with the unread counts, once they have loaded. */
 export const newestPageOf = (state) => selectInbox(state).data?.pages[0];
 
+/** Whether a notice is about this subject, or about something shown inside it. */
+export const isAbout = ({ subjectId, parentId }, id) => subjectId === id || parentId === id;
+
 /** Whether an unread notice may be about this subject, among those loaded or beyond them. */
 export function mayHaveUnread(state, subjectId) {
     const page = newestPageOf(state);
     const unread = page?.items.filter(({ readAt }) => !readAt);
-    return (
-        !page || unread.length < page.unreadCount || unread.some((notice) => notice.subjectId === subjectId)
-    );
+    return !page || unread.length < page.unreadCount || unread.some((notice) => isAbout(notice, subjectId));
 }
 
 // A publication reaches every app at once, so it is patched in rather than fetched.
@@ -66,7 +67,7 @@ const forgetSubject =
     ({ id }) =>
     (dispatch, getState) => {
         const isListed = selectInbox(getState()).data?.pages.some(({ items }) =>
-            items.some(({ subjectId }) => subjectId === id),
+            items.some((notice) => isAbout(notice, id)),
         );
         if (isListed || mayHaveUnread(getState(), id)) dispatch(refetch(['inbox']));
     };

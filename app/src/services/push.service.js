@@ -4,7 +4,7 @@ import { navigationRef, openSubject } from '../navigation/subjects';
 import { watchNotificationTaps } from '../platform/notifications';
 import { accountIdOf } from '../store/sessionSlice';
 import { mirrorInbox, raise, registerDevice } from './deviceNotices';
-import { inboxApi, mayHaveUnread, newestPageOf } from './inbox.service';
+import { inboxApi, isAbout, mayHaveUnread, newestPageOf } from './inbox.service';
 import { PushGateway } from './pushGateway';
 
 const MIRROR_DELAY_MS = 500;
@@ -34,7 +34,7 @@ function readWhenOpened({ dispatch, getState }) {
         navigationRef.addListener('ready', readOpen),
         navigationRef.addListener('state', readOpen),
         PushGateway.onMessage((notice) =>
-            notice.subjectId === openSubjectId() ? readOpen() : attempt(raise(notice)),
+            isAbout(notice, openSubjectId()) ? readOpen() : attempt(raise(notice)),
         ),
     ];
 }

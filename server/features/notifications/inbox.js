@@ -63,13 +63,15 @@ export const inboxChanged = (tx, companyId, to) =>
 
 /** Marks the viewer's notices read: all of them, or those that fit each of the lists given. */
 export async function markRead(tx, viewer, { ids, subjectIds, kinds }) {
-    const filters = Object.entries({ id: ids, subjectId: subjectIds, kind: kinds }).filter(
-        ([, list]) => list,
+    const filters = [
+        ids && ((eb) => eb('id', 'in', ids)),
+        subjectIds && ((eb) => eb('subjectId', 'in', subjectIds).or('parentId', 'in', subjectIds)),
+        kinds && ((eb) => eb('kind', 'in', kinds)),
+    ].filter(Boolean);
+    const chosen = filters.reduce(
+        (notices, filter) => notices.where(filter),
+        tx.db.selectFrom('notices').select('seq'),
     );
-    const chosen = tx.db
-        .selectFrom('notices')
-        .select('seq')
-        .where((eb) => eb.and(filters.map(([column, list]) => eb(column, 'in', list))));
     const { numUpdatedRows } = await tx.db
         .updateTable('notifications')
         .set({ readAt: tx.now() })

@@ -68,6 +68,19 @@ test('notices are read by id, by subject, by seeing the subject, or all at once'
     assert.deepEqual(await titlesOf(person, `cursor=${nextCursor}`), ['1']);
 });
 
+test('opening a post reads the notices of its comments, and merely seeing it does not', async () => {
+    const { id: companyId, admin } = await hub.company();
+    const { id } = await announce(admin);
+    const notice = { companyId, employeeId: admin.id, kind: 'comment', title: 'Hi', parentId: id };
+    await hub.ctx.transaction((tx) =>
+        notifyEach(tx, [{ ...notice, subjectType: 'person', subjectId: admin.id }]),
+    );
+    await admin.post('/seen', { subjects: [{ id }] });
+    assert.equal(await unreadOf(admin), 1);
+    await admin.post('/notifications/read', { subjectIds: [id] });
+    assert.equal(await unreadOf(admin), 0);
+});
+
 test('a notice goes away with its subject', async () => {
     const { admin, hire } = await hub.company();
     const person = await hire();

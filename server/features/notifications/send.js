@@ -11,24 +11,28 @@ const copyOf = ({ seq, subjectType }, employeeId) => ({ employeeId, noticeSeq: s
 
 async function insertNotices(tx, contents) {
     const seqs = await tx.nextSeqs(contents.length);
-    const notices = contents.map(({ companyId, kind, subjectType, subjectId, title, body = '' }, index) => ({
-        seq: seqs[index],
-        id: randomUUID(),
-        companyId,
-        kind,
-        subjectType,
-        subjectId,
-        title,
-        body,
-        createdAt: tx.now(),
-    }));
+    const notices = contents.map(
+        ({ companyId, kind, subjectType, subjectId, parentId = null, title, body = '' }, index) => ({
+            seq: seqs[index],
+            id: randomUUID(),
+            companyId,
+            kind,
+            subjectType,
+            subjectId,
+            parentId,
+            title,
+            body,
+            createdAt: tx.now(),
+        }),
+    );
     await tx.db.insertInto('notices').values(notices).execute();
     return notices;
 }
 
 /**
  * Gives each of these notices to its one `employeeId`, inside the transaction.
- * A notice is `{ companyId, kind, subjectType, subjectId, title, body? }`.
+ * A notice is `{ companyId, kind, subjectType, subjectId, parentId?, title, body? }`. `parentId` is what the
+ * subject is shown inside, as a comment is in its post: opening that reads the notice too.
  */
 export async function notifyEach(tx, contents) {
     for (const chunk of inChunks(contents)) {

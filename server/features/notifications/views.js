@@ -7,6 +7,7 @@ export const noticeSchema = z.object({
     kind: z.string(),
     subjectType: z.string(),
     subjectId: z.string(),
+    parentId: z.string().nullable(),
     title: z.string(),
     body: z.string(),
     silent: z.boolean(),

@@ -59,6 +59,10 @@ test('each missing person has a reason, and only they are reminded', async () =>
         (await people('standing=done')).map(({ fullName }) => fullName),
         ['F Done'],
     );
+    assert.deepEqual(
+        (await people('q=CALLÉR')).map(({ id }) => id),
+        [caller.id],
+    );
     const tally = {
         audience: 6,
         seen: 2,

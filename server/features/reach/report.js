@@ -1,4 +1,5 @@
 import { REASONS } from '../../../rules/reach.js';
+import { wordsOf } from '../../../rules/text.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { countAll } from '../../platform/database/rows.js';
 import { savePresence } from '../live/index.js';
@@ -61,12 +62,11 @@ const readerRows = (ctx, subject, filter) =>
         .select(['seenAt', 'acknowledgedAt', 'acknowledgedVersion', standingIn(subject).as('standing')]);
 
 /** A page of the audience by name, each with where they stand. */
-export async function listReaders(ctx, viewer, subject, { standing, departmentId, ...page }) {
+export async function listReaders(ctx, viewer, subject, { standing, departmentId, q = '', ...page }) {
     await savePresence(ctx);
-    const readers = readerRows(ctx, subject, { standing, departmentId }).select([
-        lastOnline.as('onlineAt'),
-        pushDevices,
-    ]);
+    const readers = readerRows(ctx, subject, { standing, departmentId })
+        .where((eb) => eb.and(wordsOf(q).map((word) => ctx.dialect.contains('employees.searchText', word))))
+        .select([lastOnline.as('onlineAt'), pushDevices]);
     return mapPage(await paginate(readers, page, { by: BY_NAME, direction: 'asc' }), (row) => ({
         ...row,
         ...personOf(ctx, viewer, row),

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, pageFields } from '../../../rules/fields.js';
+import { idField, pageFields, searchField } from '../../../rules/fields.js';
 import { MOST_SEEN_A_CALL, NO_DEPARTMENT, REASONS, STANDINGS } from '../../../rules/reach.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { downloadRoutes } from '../opens/index.js';
@@ -79,6 +79,7 @@ export function reachRoutes(subjectType, prefix) {
             summary: `List a ${subjectType}'s audience by name, with where each person stands`,
             query: z.object({
                 ...pageFields,
+                q: searchField,
                 standing: z.enum([...STANDINGS, 'missing', 'done']).optional(),
                 departmentId: departmentField,
             }),

@@ -1,12 +1,10 @@
 import { v4 as newId } from 'uuid';
-import { counted } from '../../../../rules/text';
+import { peopleCount } from '../../../../rules/reach';
 import { useRemindMutation } from '../../services/reach.service';
 import { agoLabel } from '../../utils/dates';
 import { toastError, toastSuccess } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
 import { confirm } from '../ui/dialogs';
-
-const people = (count) => counted(count, 'person', 'people');
 
 function explanationOf({ requiresAck, sendsMail, reminders: [last] }) {
     return [
@@ -23,7 +21,7 @@ function RemindButton({ reach, count, among }) {
     const [remind, { isLoading }] = useRemindMutation();
     async function onPress() {
         const question = {
-            title: `Remind ${people(count)}?`,
+            title: `Remind ${peopleCount(count)}?`,
             message: explanationOf(reach),
             action: 'Send reminder',
         };
@@ -31,9 +29,11 @@ function RemindButton({ reach, count, among }) {
         const body = { ...among, id: newId() };
         const { data, error } = await remind({ subjectType: reach.subjectType, id: reach.subjectId, body });
         if (error) toastError(error);
-        else toastSuccess(`Reminded ${people(data.reminded)}`);
+        else toastSuccess(`Reminded ${peopleCount(data.reminded)}`);
     }
-    return <ActionButton icon="bell" title={`Remind ${people(count)}`} busy={isLoading} onPress={onPress} />;
+    return (
+        <ActionButton icon="bell" title={`Remind ${peopleCount(count)}`} busy={isLoading} onPress={onPress} />
+    );
 }
 
 export default RemindButton;

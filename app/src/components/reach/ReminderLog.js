@@ -1,4 +1,4 @@
-import { counted } from '../../../../rules/text';
+import { peopleCount } from '../../../../rules/reach';
 import { useSession } from '../../hooks/useSession';
 import { useSetAutoRemindMutation } from '../../services/reach.service';
 import { momentLabel } from '../../utils/dates';
@@ -35,7 +35,7 @@ function ReminderLog({ reach }) {
             {reminders.map((reminder) => (
                 <Stack key={reminder.id} gap="none">
                     <Text variant="strong">
-                        {`${reminder.senderName ?? 'HR Hub'} reminded ${counted(reminder.reminded, 'person', 'people')}`}
+                        {`${reminder.senderName ?? 'HR Hub'} reminded ${peopleCount(reminder.reminded)}`}
                     </Text>
                     <Text variant="caption" color="secondary">
                         {momentLabel(reminder.createdAt, timeZone)}

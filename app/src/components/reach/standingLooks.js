@@ -16,7 +16,7 @@ export const STANDING_LOOKS = {
         icon: 'eye-slash',
         tone: 'violet',
         short: 'Not seen',
-        advice: 'They used the app, and missed it',
+        advice: 'Their app has been connected since',
     },
     not_confirmed: { icon: 'eye', tone: 'info', short: 'Not confirmed', advice: 'It was on their screen' },
     seen: { icon: 'check', tone: 'success', short: 'Seen' },

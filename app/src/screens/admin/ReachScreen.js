@@ -29,7 +29,7 @@ function Overview({ reach, onOpen }) {
                 <Stack gap="xs">
                     <Text variant="title">{title}</Text>
                     <Text variant="caption" color="secondary">
-                        {ackVersion > 1 ? `Counting from version ${ackVersion}, of ` : 'Published '}
+                        {ackVersion > 1 ? `Counting from version ${ackVersion}, published ` : 'Published '}
                         {momentLabel(askedAt)}
                     </Text>
                 </Stack>
