@@ -1,5 +1,6 @@
 import { Refusal, conflict, notFound } from '../errors.js';
 
+const DISCARD_MS = 60_000;
 const FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/;
 const AWAY =
     /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E\w+UNREACH|STORE_UNAVAILABLE|SQLITE_BUSY|57P0.|08...|53300)$/;
@@ -29,6 +30,12 @@ function refusalFor(ctx, error) {
     return new Refusal(500, 'Something went wrong on the server. Try again.', 'server_error');
 }
 
+/** A refused upload is still arriving. Unless it is read, its sender never hears why, and the connection sticks. */
+function discardRest(body) {
+    body.unpipe().resume();
+    setTimeout(() => body.readableEnded || body.destroy(), DISCARD_MS).unref();
+}
+
 /** Every failure answers `{message, code}`. What is not the caller's fault is logged, and its detail not shown. */
 export function registerErrorReplies(app, ctx) {
     app.setNotFoundHandler(() => {
@@ -37,6 +44,7 @@ export function registerErrorReplies(app, ctx) {
     app.setErrorHandler((error, request, reply) => {
         const { status, message, code } = refusalFor(ctx, error);
         if (status >= 500) request.log.error({ err: error }, 'a request failed');
+        if (request.raw.complete === false) discardRest(request.raw);
         return reply.code(status).type('application/json; charset=utf-8').send({ message, code });
     });
 }
