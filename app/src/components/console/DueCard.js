@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { counted } from '../../../../rules/text';
+import { sizes, space } from '../../theme/tokens';
+import Icon from '../common/Icon';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import Card from '../ui/Card';
+
+/** The figures that call for action, and how each is said. */
+const DUE = {
+    openRequests: (count) => `${counted(count, 'request')} to pick up`,
+    openReports: (count) => `${counted(count, 'reported item')} to review`,
+    payslipsToReview: (count) => `${counted(count, 'payslip')} to review`,
+    expiringDocuments: (count) => `${counted(count, 'document')} to renew`,
+};
+
+/** What needs HR's attention, among the console's `rows`. It shows only when something does. */
+function DueCard({ rows, figures }) {
+    const due = rows.filter(({ figure }) => DUE[figure] && figures?.[figure] > 0);
+    if (due.length === 0) return null;
+    return (
+        <Card edge="warning" style={styles.card}>
+            <Text variant="subtitle" color="warning" role="heading" aria-level={2}>
+                Needs your attention
+            </Text>
+            {due.map(({ figure, icon, onPress }) => (
+                <Touchable key={figure} onPress={onPress} style={styles.line}>
+                    <Icon name={icon} color="warning" style={styles.icon} />
+                    <Stack fill>
+                        <Text variant="strong">{DUE[figure](figures[figure])}</Text>
+                    </Stack>
+                    <Icon name="chevron-right" size={13} color="outline" />
+                </Touchable>
+            ))}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 0, paddingBottom: space.sm },
+    line: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
+    icon: { width: space.xl, textAlign: 'center' },
+});
+
+export default DueCard;

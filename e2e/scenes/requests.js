@@ -1,0 +1,19 @@
+const opening = (title) => (visitor) => visitor.press(new RegExp(title));
+
+export const scenes = {
+    requests: { as: 'sofia', path: 'requests' },
+    'requests-empty': { as: 'liam', path: 'requests' },
+    'request-new': { as: 'sofia', path: 'requests/new' },
+    request: { as: 'sofia', path: 'requests', open: opening('Overtime') },
+    'request-queue': { as: 'helena', path: 'console/requests' },
+    'request-handling': { as: 'helena', path: 'console/requests', open: opening('New home address') },
+    'request-decision': {
+        as: 'marcus',
+        path: 'console/requests',
+        async open(hr) {
+            await hr.choose('In progress');
+            await hr.press(/Overtime/);
+            await hr.press('Approve');
+        },
+    },
+};
