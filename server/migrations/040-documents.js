@@ -25,6 +25,10 @@ export async function up({ db, dialect, table, index }) {
     await index('documents', ['companyId', 'category', 'seq']);
     await index('documents', ['companyId', 'employeeId', 'seq']);
     await index('documents', ['companyId', 'expiresOn', 'seq'], { where: sql`"expiresOn" is not null` });
+    await index('documents', ['companyId', 'seq'], {
+        name: 'documents_recalled',
+        where: sql`"recalledAt" is not null`,
+    });
 
     // A version has the id of its file.
     await table('documentVersions', {

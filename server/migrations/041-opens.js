@@ -8,5 +8,6 @@ export async function up({ table, index }) {
         openedAt: 'key',
     });
     await index('opens', ['subjectId', 'seq']);
+    await index('opens', ['subjectId', 'openerId', 'seq']);
     await index('opens', ['openerId', 'fileId']);
 }

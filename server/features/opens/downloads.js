@@ -4,7 +4,7 @@ import { LINK_SECONDS, safeFileName } from '../../../rules/files.js';
 import { forbidden, found } from '../../platform/errors.js';
 import { BYTES } from '../../platform/http/schemas.js';
 import { fileHeaders } from '../../platform/http/sendStored.js';
-import { ROLES_ADMITTED, viewerOfSession, wrongRole } from '../sessions/index.js';
+import { originOf, ROLES_ADMITTED, viewerOfSession, wrongRole } from '../sessions/index.js';
 
 const linkSchema = z.object({ url: z.string(), expiresAt: z.string(), name: z.string(), mime: z.string() });
 
@@ -33,11 +33,11 @@ export function downloadRoutes({ url, access, summary, query: querySchema, descr
         };
     }
 
-    async function follow(ctx, { params, query, reply }) {
+    async function follow(ctx, { params, query, request, reply }) {
         const link = found(ctx.keys.unseal(addressOf({ params, query }).purpose, params.token), 'file');
         if (link.expiresMs <= ctx.nowMs())
             throw forbidden('This link has expired. Start the download again.', 'link_expired');
-        const viewer = await viewerOfSession(ctx, link.value);
+        const viewer = { ...(await viewerOfSession(ctx, link.value)), origin: originOf(ctx, request) };
         if (!ROLES_ADMITTED[access].includes(viewer.role)) throw wrongRole();
 
         const call = { viewer, params, query };

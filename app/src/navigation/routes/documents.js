@@ -1,4 +1,3 @@
-import { counted } from '../../../../rules/text';
 import '../../services/documents.service';
 import { defineScreens } from '../routeTable';
 
@@ -64,7 +63,6 @@ defineScreens({
             hint: 'Contracts and certificates to renew',
             icon: 'hourglass-half',
             figure: 'expiringDocuments',
-            due: (count) => `${counted(count, 'document')} to renew`,
         },
         load: () => import('../../screens/admin/ExpiringDocumentsScreen'),
     },
