@@ -11,6 +11,7 @@ export async function up({ table, index }) {
         parentId: 'key null',
         title: 'text',
         body: 'text',
+        revision: 'integer',
         createdAt: 'key',
     });
     await index('notices', ['subjectId']);

@@ -7,8 +7,9 @@ import WebSocket, { WebSocketServer } from 'ws';
 import * as z from 'zod';
 import { HOUR } from '../../../rules/days.js';
 import { accessChanged, emit } from '../../platform/events.js';
-import { startHub } from '../../testing/hub.js';
+import { POSTGRES_URL, startHub } from '../../testing/hub.js';
 import { openSocket } from '../../testing/listener.js';
+import { eventually } from '../../testing/remote.js';
 import { suiteHub } from '../../testing/suite.js';
 import { watchHeartbeats } from './heartbeats.js';
 
@@ -214,10 +215,23 @@ test('a fault of the server closes the socket without its details', async () => 
     assert.deepEqual(await listener.closed, { code: 1011, reason: '' });
 });
 
-test('a server that stops tells its sockets to come back, and keeps who was online', async (t) => {
+async function secondServer(t) {
     const { data, databaseUrl } = hub.ctx.settings;
     const second = await startHub({ data, databaseUrl }, { clock: hub.ctx.nowMs });
     t.after(second.close);
+    return second;
+}
+
+test('someone connected to another process counts as online', { skip: !POSTGRES_URL }, async (t) => {
+    const { admin, hire } = await hub.company();
+    await (await secondServer(t)).listen(await hire());
+    await hub.travel(1000);
+    const { id } = await admin.post('/posts', { isAnnouncement: true, text: 'News' });
+    await eventually(async () => assert.equal((await admin.get(`/posts/${id}/reach`)).missing.not_seen, 2));
+});
+
+test('a server that stops tells its sockets to come back, and keeps who was online', async (t) => {
+    const second = await secondServer(t);
     const { admin, hire } = await hub.company();
     const person = await hire();
     const { id } = await admin.post('/posts', { isAnnouncement: true, text: 'News' });

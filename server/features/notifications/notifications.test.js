@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { DAY } from '../../../rules/days.js';
 import { countOf } from '../../platform/database/rows.js';
 import { suiteHub } from '../../testing/suite.js';
-import { notifyEach, reviseNotice } from './index.js';
+import { notify, notifyEach, reviseNotice } from './index.js';
 
 const hub = await suiteHub();
 
@@ -31,6 +31,7 @@ test('a publication makes one notice for each recipient, however often its job r
         .executeTakeFirst();
     await hub.ctx.registry.jobs['notifications.deliver'](hub.ctx, {
         seq,
+        revision: 1,
         companyId,
         to: { everyone: true },
         exceptId: admin.id,
@@ -114,6 +115,18 @@ test('a revised notice is reworded for those who have it, and given to those who
     await hub.settle();
     assert.deepEqual([await titlesOf(first), await titlesOf(second)], [['Mended'], ['Mended']]);
     assert.deepEqual([await unreadOf(first), await unreadOf(second)], [0, 1]);
+});
+
+test('words revised before delivery reach only the revised audience', async () => {
+    const { id: companyId, admin, hire } = await hub.company();
+    const person = await hire();
+    const notice = { companyId, kind: 'announcement', subjectType: 'person', subjectId: admin.id };
+    await hub.ctx.transaction(async (tx) => {
+        await notify(tx, { ...notice, title: 'Public', to: { everyone: true } });
+        await reviseNotice(tx, { ...notice, title: 'Private', to: { staff: true } });
+    });
+    await hub.settle();
+    assert.deepEqual([await titlesOf(admin), await titlesOf(person)], [['Private'], []]);
 });
 
 test('counting stops at 200 for each type of subject', async () => {

@@ -22,6 +22,7 @@ async function insertNotices(tx, contents) {
             parentId,
             title,
             body,
+            revision: 1,
             createdAt: tx.now(),
         }),
     );
@@ -46,8 +47,8 @@ export async function notifyEach(tx, contents) {
     }
 }
 
-const queueDelivery = (tx, { seq, companyId }, { to, exceptId = null }) =>
-    tx.enqueue('notifications.deliver', { seq, companyId, to, exceptId });
+const queueDelivery = (tx, { seq, revision, companyId }, { to, exceptId = null }) =>
+    tx.enqueue('notifications.deliver', { seq, revision, companyId, to, exceptId });
 
 /** Gives one notice to everyone that `to` names, less `exceptId`. A job does the work, so the caller need not wait. */
 export async function notify(tx, content) {
@@ -64,11 +65,14 @@ export async function reviseNotice(tx, { companyId, subjectId, kind, title, body
         .orderBy('seq', 'desc')
         .executeTakeFirst();
     if (!notice) return;
-    if (notice.title !== title || notice.body !== body) {
-        await tx.db.updateTable('notices').set({ title, body }).where('seq', '=', notice.seq).execute();
-        inboxChanged(tx, companyId, address.to);
-    }
-    await queueDelivery(tx, notice, address);
+    const revised = await tx.db
+        .updateTable('notices')
+        .set((eb) => ({ title, body, revision: eb('revision', '+', 1) }))
+        .where('seq', '=', notice.seq)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    if (notice.title !== title || notice.body !== body) inboxChanged(tx, companyId, address.to);
+    await queueDelivery(tx, revised, address);
 }
 
 async function recipientsOf(ctx, { companyId, to: { employeeIds = [], ...groups }, exceptId }) {
@@ -80,7 +84,7 @@ async function recipientsOf(ctx, { companyId, to: { employeeIds = [], ...groups 
     return [...ids].sort();
 }
 
-export async function deliverNotice(ctx, { seq, ...address }) {
+export async function deliverNotice(ctx, { seq, revision, ...address }) {
     for (const employeeIds of inChunks(await recipientsOf(ctx, address), RECIPIENTS_A_STEP)) {
         await ctx.transaction(async (tx) => {
             const notice = await tx.db
@@ -88,7 +92,8 @@ export async function deliverNotice(ctx, { seq, ...address }) {
                 .selectAll()
                 .where('seq', '=', seq)
                 .executeTakeFirst();
-            if (!notice) return;
+            // A revision has its own job, and its words may not be for this audience.
+            if (notice?.revision !== revision) return;
             const added = await tx.db
                 .insertInto('notifications')
                 .values(employeeIds.map((employeeId) => copyOf(notice, employeeId)))
