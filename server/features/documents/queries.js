@@ -1,7 +1,6 @@
 import { DOCUMENT_CATEGORIES } from '../../../rules/documents.js';
 import { isStaff } from '../../../rules/roles.js';
 import { paginate } from '../../platform/database/paging.js';
-import { countAll } from '../../platform/database/rows.js';
 import { found } from '../../platform/errors.js';
 import { wasOpenedBy } from '../opens/index.js';
 import { personById, withColleague } from '../people/index.js';
@@ -42,11 +41,15 @@ function heldBy(ctx, person) {
     return (eb) => eb('documents.seq', 'in', own.unionAll(shared));
 }
 
-async function countByCategory(documents) {
-    const rows = await documents.select(['category', countAll]).groupBy('category').execute();
-    const countOf = (category) => rows.find((row) => row.category === category)?.count ?? 0;
-    return Object.fromEntries(DOCUMENT_CATEGORIES.map((category) => [category, countOf(category)]));
-}
+// With GROUP BY, SQLite would walk the whole company's index of categories.
+const countByCategory = (documents) =>
+    documents
+        .select(({ fn }) =>
+            DOCUMENT_CATEGORIES.map((category) =>
+                fn.countAll().filterWhere('category', '=', category).as(category),
+            ),
+        )
+        .executeTakeFirstOrThrow();
 
 export async function pageOfDocuments(ctx, viewer, documents, page, order) {
     const { items, nextCursor } = await paginate(documents.$call(withDetails(ctx, viewer)), page, order);
