@@ -6,6 +6,16 @@ const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => 
 const isForGuests = ({ routes }) =>
     routeTable.some(({ name, access }) => name === routes.at(-1).name && access === 'guest');
 
+/** Puts beneath a screen the tab whose path starts its own, for Back and the side rail. */
+function overItsTab(state) {
+    const [home, screen] = state?.routes ?? [];
+    const [area] = routeTable.find(({ name }) => name === screen?.name)?.path.split('/') ?? [];
+    const owner = routeTable.find(({ tab, path }) => tab && path === area);
+    return owner
+        ? { ...state, routes: [{ ...home, state: { routes: [{ name: owner.name }] } }, screen] }
+        : state;
+}
+
 let wanted;
 
 /** Where the last link that was opened while signed out leads, once. */
@@ -20,7 +30,7 @@ export const linkingFor = (status) => ({
     enabled: status !== 'kiosk',
     prefixes: ['hrhub://'],
     getStateFromPath(path, config) {
-        const state = getStateFromPath(path, config);
+        const state = overItsTab(getStateFromPath(path, config));
         if (status === 'guest' && state && !isForGuests(state)) wanted = state;
         return state;
     },
