@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { safeFileName } from '../../../../rules/files';
 import { useOpenFile } from '../../hooks/useOpenFile';
 import PdfView, { preparePdfView } from '../../platform/PdfView';
-import { colors, space } from '../../theme/tokens';
+import { colors, radius, space } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import BlankSlate from '../ui/BlankSlate';
@@ -13,8 +13,8 @@ import ProgressBar from '../ui/ProgressBar';
 import PasswordPrompt from './PasswordPrompt';
 import ViewerBar from './ViewerBar';
 
-const Opening = ({ progress, style }) => (
-    <View style={[styles.cover, style]}>
+const Opening = ({ progress }) => (
+    <View style={styles.opening}>
         <Stack center style={styles.progress}>
             <ProgressBar label="Loading" value={progress} />
             <Text color="secondary">Opening…</Text>
@@ -60,7 +60,7 @@ function OpenCopy({ copy }) {
                     onLocked={stopAs('locked')}
                     onError={stopAs('failed')}
                 />
-                {!place && <Opening progress={1} style={StyleSheet.absoluteFill} />}
+                {!place && <Opening progress={1} />}
             </>
         );
     }
@@ -93,12 +93,15 @@ const PdfPane = (props) => <FetchedFile key={props.fileId} {...props} />;
 
 const styles = StyleSheet.create({
     content: { flex: 1 },
-    cover: {
-        flex: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        padding: space.xl,
+    // It leaves the pages uncovered, so a phone's viewer that draws but never reports can still be read.
+    opening: {
+        position: 'absolute',
+        top: '40%',
+        alignSelf: 'center',
+        padding: space.lg,
+        borderRadius: radius.card,
         backgroundColor: colors.page,
+        pointerEvents: 'none',
     },
     progress: { width: 200 },
     picture: { flex: 1, backgroundColor: colors.stage },
