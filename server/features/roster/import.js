@@ -7,7 +7,7 @@ import { inChunks } from '../../platform/database/rows.js';
 import { readTable } from '../../platform/tables/index.js';
 import { audit } from '../audit/index.js';
 import { ownUpload } from '../files/index.js';
-import { tellOfEveryone } from '../people/index.js';
+import { tellOfEveryone, tellStaff } from '../people/index.js';
 import { entryOf, layoutOf } from './entries.js';
 import { rosterPlanner } from './plan.js';
 import { departmentIds, saveChanges, saveNewPeople } from './save.js';
@@ -43,15 +43,20 @@ async function plannerFor(ctx, { companyId }) {
     do {
         const page = await paginate(people, { limit: 1000, cursor }, { by: { employeeNumber: 'string' } });
         page.items.forEach(planner.know);
-        cursor = await letOthersRun(page.nextCursor);
+        cursor = page.nextCursor;
+        await letOthersRun();
     } while (cursor);
     return planner;
 }
 
 async function newDepartmentsIn(ctx, viewer, steps) {
     const known = await departmentIds(ctx, viewer);
-    const names = new Set(steps.map(({ entry, changes }) => (entry ?? changes).departmentName));
-    return [...names].filter((name) => name && !known.has(foldText(name)) && known.set(foldText(name)));
+    const fresh = new Map();
+    for (const name of new Set(steps.map(({ entry, changes }) => (entry ?? changes).departmentName))) {
+        const key = name && foldText(name);
+        if (key && !known.has(key) && !fresh.has(key)) fresh.set(key, name);
+    }
+    return [...fresh.values()];
 }
 
 /** Each turn commits by itself. An import that is cut short is finished by running it again. */
@@ -65,7 +70,8 @@ async function apply(ctx, viewer, { additions, updates }, mailInvites) {
         const added = counted(saved.additions.filter(({ id }) => id).length, 'person', 'people');
         const summary = `Imported a roster: ${added} added, ${updates.length} updated`;
         await audit(tx, viewer, { action: 'people.imported', summary });
-        tellOfEveryone(tx, viewer);
+        const tell = updates.length > 0 ? tellOfEveryone : tellStaff;
+        tell(tx, viewer);
     });
     return saved;
 }
