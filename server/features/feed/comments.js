@@ -3,7 +3,7 @@ import { excerpt } from '../../../rules/text.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { conflict, forbidden, found } from '../../platform/errors.js';
-import { notifyEach, withdrawNotices } from '../notifications/index.js';
+import { notifyEach, reviseNotice, withdrawNotices } from '../notifications/index.js';
 import { withColleague } from '../people/index.js';
 import { commentVisibleTo } from './access.js';
 import { tellThread } from './events.js';
@@ -46,18 +46,14 @@ export async function lockComment(tx, viewer, id) {
 
 const recount = (tx, post, step) => savePost(tx, post, { commentCount: post.commentCount + step });
 
-const tellAuthor = (tx, post, comment) =>
-    notifyEach(tx, [
-        {
-            companyId: post.companyId,
-            employeeId: post.authorId,
-            kind: 'comment',
-            subjectType: 'comment',
-            subjectId: comment.id,
-            title: `${comment.authorFullName} commented on your post`,
-            body: excerpt(comment.text),
-        },
-    ]);
+const noticeOf = ({ id, companyId, authorFullName, text }) => ({
+    companyId,
+    kind: 'comment',
+    subjectType: 'comment',
+    subjectId: id,
+    title: `${authorFullName} commented on your post`,
+    body: excerpt(text),
+});
 
 export const addComment = (ctx, viewer, postId, { id, text }) =>
     ctx.transaction(async (tx) => {
@@ -73,7 +69,8 @@ export const addComment = (ctx, viewer, postId, { id, text }) =>
             const comment = await oneOf(allComments(tx, viewer), newId);
             tellThread(tx, post, comment, 'comment.created');
             await recount(tx, post, 1);
-            if (post.authorId !== viewer.id) await tellAuthor(tx, post, comment);
+            if (post.authorId !== viewer.id)
+                await notifyEach(tx, [{ ...noticeOf(comment), employeeId: post.authorId }]);
         });
         return readComment(tx, viewer, commentId);
     });
@@ -98,7 +95,10 @@ async function lockOwnComment(tx, viewer, id) {
 export const changeComment = (ctx, viewer, id, { text }) =>
     ctx.transaction(async (tx) => {
         const locked = await lockOwnComment(tx, viewer, id);
-        if (text && text !== locked.comment.text) await saveComment(tx, locked, { text, editedAt: tx.now() });
+        if (text && text !== locked.comment.text) {
+            const comment = await saveComment(tx, locked, { text, editedAt: tx.now() });
+            await reviseNotice(tx, { ...noticeOf(comment), to: { employeeIds: [locked.post.authorId] } });
+        }
         return readComment(tx, viewer, id);
     });
 

@@ -1,5 +1,6 @@
+import { tellStaff } from './events.js';
 import { followUp } from './followUp.js';
-import { findPostRow } from './queries.js';
+import { findPostRow, isAnnouncement } from './queries.js';
 import { savePost } from './store.js';
 
 const hasPinEnded = (tx, { pinnedUntil }) => Boolean(pinnedUntil) && pinnedUntil <= tx.now();
@@ -13,22 +14,36 @@ export async function goingOut(tx, post) {
     return { state: 'visible', seq, createdAt: tx.now(), ...pin };
 }
 
-/** A job about one post. It may run twice, so `work` decides from the post as it is under its lock. */
-const postJob =
-    (work) =>
-    (ctx, { id, companyId }) =>
-        ctx.transaction(async (tx) => {
-            await tx.lock(`posts:${id}`);
-            const post = await findPostRow(tx, { id: null, companyId, role: 'hr' }, id);
-            if (post) await work(tx, post);
-        });
+/** Jobs may run twice, so each decides from the post as it is under its lock. It may have been deleted. */
+async function lockForJob(tx, companyId, id) {
+    await tx.lock(`posts:${id}`);
+    return findPostRow(tx, { id: null, companyId, role: 'hr' }, id);
+}
 
-export const jobs = {
-    'posts.release': postJob(async (tx, post) => {
-        if (post.state !== 'scheduled' || post.publishAt > tx.now()) return;
-        await followUp(tx, await savePost(tx, post, await goingOut(tx, post)), post);
-    }),
-    'posts.unpin': postJob(async (tx, post) => {
-        if (hasPinEnded(tx, post)) await savePost(tx, post, UNPINNED);
-    }),
-};
+/** Releases all that is due, so that after a stop they go out in the order they were scheduled for. */
+async function releaseDue(tx, { companyId }) {
+    await tx.lock(`releases:${companyId}`);
+    const due = await tx.db
+        .selectFrom('posts')
+        .select('id')
+        .where(isAnnouncement)
+        .where((eb) => eb.and({ companyId, state: 'scheduled' }))
+        .where('publishAt', '<=', tx.now())
+        .orderBy('publishAt')
+        .orderBy('seq')
+        .execute();
+    for (const { id } of due) {
+        const post = await lockForJob(tx, companyId, id);
+        if (post?.state === 'scheduled' && post.publishAt <= tx.now())
+            await followUp(tx, await savePost(tx, post, await goingOut(tx, post)), post);
+    }
+}
+
+async function endPin(tx, { companyId, id }) {
+    const post = await lockForJob(tx, companyId, id);
+    if (post && hasPinEnded(tx, post)) tellStaff(tx, await savePost(tx, post, UNPINNED));
+}
+
+const inTransaction = (work) => (ctx, payload) => ctx.transaction((tx) => work(tx, payload));
+
+export const jobs = { 'posts.release': inTransaction(releaseDue), 'posts.unpin': inTransaction(endPin) };
