@@ -20,6 +20,7 @@ export async function up({ table, index }) {
     await index('requests', ['companyId', 'seq']);
     await index('requests', ['companyId', 'status', 'seq']);
     await index('requests', ['companyId', 'type', 'seq']);
+    await index('requests', ['companyId', 'status', 'type', 'seq']);
     await index('requests', ['companyId', 'employeeId', 'seq']);
 
     await table('requestEvents', {

@@ -4,13 +4,24 @@ import { mapPage, paginate } from '../../platform/database/paging.js';
 import { json } from '../../platform/database/rows.js';
 import { colleagueOf, withColleague } from '../people/index.js';
 import { companyToday, lockDay, onDay, readDay } from './days.js';
-import { NO_SHOWINGS, averageOf, disclose, figuresOf, shownRevisionOf } from './disclosure.js';
+import { NO_SHOWINGS, averageOf, couldMove, disclose, figuresOf, shownRevisionOf } from './disclosure.js';
 
+const columnsOf = (showings, { company, departments, notes }) => ({
+    shownRevision: shownRevisionOf(showings),
+    showings: json(showings),
+    company: json(company),
+    departments: json(departments),
+    notes: json(notes),
+});
+
+/** The columns of a day that change when HR looks at it. */
 async function nextShowing(tx, companyDay, { count, sum, revision, showings }, rule) {
+    const before = showings ?? NO_SHOWINGS;
+    if (!couldMove(before, revision, rule)) return {};
     // A past day's first showing is its running total, so a month unseen costs no pass over its answers.
     if (rule.companyOnly && !showings) {
         const company = { average: averageOf(sum, count), covers: count };
-        return { showings: { ...NO_SHOWINGS, company: [revision] }, company };
+        return columnsOf({ ...before, company: [revision] }, { company });
     }
     const answers = await tx.db
         .selectFrom('climateAnswers')
@@ -18,8 +29,8 @@ async function nextShowing(tx, companyDay, { count, sum, revision, showings }, r
         .where(onDay(companyDay))
         .orderBy('revision')
         .execute();
-    const next = disclose(answers, showings ?? NO_SHOWINGS, rule);
-    return { showings: next, ...figuresOf(answers, next) };
+    const after = disclose(answers, before, rule);
+    return columnsOf(after, figuresOf(answers, after));
 }
 
 /** Moves a day's figures as far as the rule allows. They are saved before anyone is shown them. */
@@ -35,17 +46,9 @@ async function reviewDay(tx, { id: companyId, today, moodMinGroup }, day) {
     ]);
     if (totals.reviewedRevision === totals.revision) return;
     const rule = { minGroup: moodMinGroup, companyOnly: day < today };
-    const { showings, company, departments, notes } = await nextShowing(tx, companyDay, totals, rule);
     await tx.db
         .updateTable('climateDays')
-        .set({
-            reviewedRevision: totals.revision,
-            shownRevision: shownRevisionOf(showings),
-            showings: json(showings),
-            company: json(company),
-            departments: json(departments),
-            notes: json(notes),
-        })
+        .set({ reviewedRevision: totals.revision, ...(await nextShowing(tx, companyDay, totals, rule)) })
         .where(onDay(companyDay))
         .execute();
 }

@@ -146,6 +146,10 @@ export function disclose(answers, before, { minGroup, companyOnly }) {
     return after;
 }
 
+/** Whether enough has been written for `disclose` to have anything to judge. */
+export const couldMove = ({ company, notes }, revision, { minGroup, companyOnly }) =>
+    (companyOnly ? [company] : [company, notes]).some((showings) => revision - lastOf(showings) >= minGroup);
+
 /** The newest revision that any figure covers. */
 export const shownRevisionOf = ({ company, departments, notes }) =>
     Math.max(...[company, notes, ...Object.values(departments)].map(lastOf));

@@ -7,6 +7,7 @@ import { colors, tones, typeScale } from '../../theme/tokens';
 import Text from '../common/Text';
 
 const HEIGHT = 170;
+const DOTS = { radius: 3.5, fill: tones.primary.ink, strokeWidth: 0 };
 
 const THEME = {
     background: colors.card,
@@ -37,7 +38,7 @@ function MoodLine({ title, points, empty }) {
                     theme={THEME}
                     yDomain={[1, 5]}
                     connectNulls={false}
-                    showDots
+                    dots={DOTS}
                     showHorizontalGridLines
                     labelStrategy="skip"
                     labelMinGap={24}

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useSelector } from 'react-redux';
+import { isAbout, newestPageOf } from '../../services/inbox.service';
 import { agoLabel } from '../../utils/dates';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
+import Tag from '../ui/Tag';
 import { REQUEST_STATUS_LOOKS } from './looks';
 import { datesLabel } from './requestDates';
 import RequestHeading from './RequestHeading';
@@ -13,6 +16,9 @@ import RequestHeading from './RequestHeading';
 function RequestCard({ request, withPeople }) {
     const navigation = useNavigation();
     const { id, status, startDate, employee, assignee, updatedAt } = request;
+    const hasNews = useSelector((state) =>
+        newestPageOf(state)?.items.some((notice) => !notice.readAt && isAbout(notice, id)),
+    );
     const holder = assignee ? `With ${assignee.fullName}` : 'Unassigned';
     return (
         <Card edge={REQUEST_STATUS_LOOKS[status].tone} onPress={() => navigation.navigate('Request', { id })}>
@@ -27,11 +33,14 @@ function RequestCard({ request, withPeople }) {
                     </Stack>
                 </Stack>
             )}
-            <Stack gap="xs">
-                {startDate && <Text color="label">{datesLabel(request)}</Text>}
-                <Text variant="caption" color="secondary">
-                    {`Last update: ${agoLabel(updatedAt)}${withPeople ? ` · ${holder}` : ''}`}
-                </Text>
+            <Stack row>
+                <Stack fill gap="xs">
+                    {startDate && <Text color="label">{datesLabel(request)}</Text>}
+                    <Text variant="caption" color="secondary">
+                        {`Last update: ${agoLabel(updatedAt)}${withPeople ? ` · ${holder}` : ''}`}
+                    </Text>
+                </Stack>
+                {hasNews && <Tag label="Unread" tone="error" icon="bell" />}
             </Stack>
         </Card>
     );

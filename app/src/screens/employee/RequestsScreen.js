@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
+import { isStaff } from '../../../../rules/roles';
 import RequestCard from '../../components/requests/RequestCard';
 import RequestHeading from '../../components/requests/RequestHeading';
 import Card from '../../components/ui/Card';
+import MenuRow from '../../components/ui/MenuRow';
 import PagedList from '../../components/ui/PagedList';
 import QueuedStatus from '../../components/ui/QueuedStatus';
 import Screen from '../../components/ui/Screen';
@@ -16,7 +18,8 @@ const EMPTY = {
 };
 
 function RequestsScreen({ navigation }) {
-    const own = useOwnRequestsInfiniteQuery(useSession().employee.id);
+    const { employee } = useSession();
+    const own = useOwnRequestsInfiniteQuery(employee.id);
     const queued = useQueued('request');
     const requests = useMemo(() => {
         const sent = own.data?.pages.flatMap(({ items }) => items) ?? [];
@@ -35,12 +38,29 @@ function RequestsScreen({ navigation }) {
         ) : (
             <RequestCard request={item} />
         );
+    const toQueue = isStaff(employee) ? (
+        <Card flush>
+            <MenuRow
+                icon="inbox"
+                tone="warning"
+                title="Everyone's requests"
+                hint="Your own are below"
+                onPress={() => navigation.navigate('RequestQueue')}
+            />
+        </Card>
+    ) : null;
     return (
         <Screen
             title="Requests"
             add={{ label: 'New request', onPress: () => navigation.navigate('NewRequest') }}
         >
-            <PagedList query={own} items={requests} renderItem={renderRequest} empty={EMPTY} />
+            <PagedList
+                query={own}
+                items={requests}
+                header={toQueue}
+                renderItem={renderRequest}
+                empty={EMPTY}
+            />
         </Screen>
     );
 }

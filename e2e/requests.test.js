@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { makePdf } from '../server/demo/pdf.js';
+import { DESK } from './support/browser.js';
+import { browserSuite } from './support/suite.js';
+
+const { hub, visit } = await browserSuite();
+
+const pdf = async (name) => ({
+    name: `${name}.pdf`,
+    mimeType: 'application/pdf',
+    buffer: await makePdf([name]),
+});
+
+/** Stands in for the browser's own notifications, which a headless one cannot show, and lists their titles. */
+function recordNotifications() {
+    window.raised = [];
+    window.Notification = class {
+        static permission = 'granted';
+        constructor(title) {
+            window.raised.push(title);
+        }
+        close() {}
+    };
+}
+
+test('time off from the form to a decision, across the date line (acceptance checks 4, 5 and 6)', async () => {
+    const { hire, department } = await hub.company();
+    const { id: departmentId } = await department('Sales');
+    await department('Legal');
+    const person = await hire({ fullName: 'Sam Reis', departmentId });
+    const hr = await visit(await hire({ fullName: 'Hana Kim', role: 'hr' }), {
+        viewport: DESK,
+        timezoneId: 'Pacific/Pago_Pago',
+    });
+    const sam = await visit(null, { timezoneId: 'Pacific/Kiritimati' });
+    await sam.context.addInitScript(recordNotifications);
+    await sam.signIn(person);
+    await hr.tab('HR Console');
+    await hr.sees('Hello, Hana');
+    await hr.seesNo('Needs your attention');
+
+    await sam.tab('Requests');
+    await sam.sees('No requests yet');
+    await sam.press('New request');
+    await sam.fill({
+        Title: 'Spring break',
+        Description: 'Covered.',
+        'Start date': '2031-03-01',
+        'End date': '2031-02-28',
+    });
+    await sam.press('Send request');
+    await sam.sees('The end date cannot be before the start date.');
+    assert.deepEqual((await person.get('/requests')).items, []);
+    await sam.fill({ 'End date': '2031-03-03' });
+    await sam.attach('Attach files', await pdf('Cover plan'));
+    await sam.press('Send request');
+
+    await hr.press('1 request to pick up');
+    await hr.press(/^Filter by department/);
+    await hr.choose('Legal');
+    await hr.sees('No requests here');
+    await hr.press(/^Filter by department/);
+    await hr.choose('Sales');
+    for (const visitor of [sam, hr]) await visitor.sees('1 Mar 2031 to 3 Mar 2031 · 3 days');
+    await hr.press(/Spring break/);
+    await hr.press(/^Cover plan\.pdf/);
+    await hr.sees(/^Cover plan$/);
+    await hr.press('Back');
+    await hr.press('Start working on it');
+    await hr.sees('With Hana Kim');
+    await hr.fill({ Reply: 'Checking the rota.' });
+    await hr.press('Send message');
+
+    await sam.page.waitForFunction(() => window.raised.length === 2);
+    assert.deepEqual(await sam.page.evaluate(() => window.raised), [
+        'In progress: Spring break',
+        'New message: Spring break',
+    ]);
+    await sam.press(/Spring break.*Unread/);
+    await sam.sees('Hana Kim set it to In progress');
+    await sam.sees('Checking the rota.');
+    assert.equal(await sam.role('button', /Cancel/).count(), 0);
+
+    await sam.fill({ 'Message to HR': 'Thank you.' });
+    await sam.press('Send message');
+    await hr.sees('Thank you.');
+    await hr.press('Approve');
+    await hr.fill({ 'Note to Sam Reis (optional)': 'Enjoy it.' });
+    await hr.press('Approve');
+    await sam.sees('Enjoy it.');
+    await hr.press(/^Assign:/);
+    await hr.press('Ada Admin');
+    await sam.sees('Assigned to Ada Admin');
+});
+
+test('offline, requests are read and queued; a refused one is edited, sent once and cancelled', async () => {
+    const { admin, hire } = await hub.company();
+    const person = await hire();
+    const earlier = await person.post('/requests', {
+        type: 'other',
+        title: 'Parking',
+        description: 'Any space?',
+    });
+    await admin.post(`/requests/${earlier.id}/messages`, { text: 'Bay 12 is free.' });
+    const post = await admin.post('/posts', { text: 'New hours', isAnnouncement: true });
+    const sam = await visit(person);
+    await sam.go(`requests/new?subjectType=post&subjectId=${post.id}&title=New hours`);
+    await sam.sees('About an announcement');
+    await sam.fill({ Description: 'From when?' });
+    await sam.attach('Attach files', await pdf('My rota'));
+    await sam.context.setOffline(true);
+    await sam.press('Send request');
+    await sam.sees('Pending');
+    await sam.press(/Parking/);
+    await sam.sees('Bay 12 is free.');
+    await sam.press('Back');
+
+    await admin.delete(`/posts/${post.id}`);
+    await sam.context.setOffline(false);
+    await sam.sees('This linked item is not available.');
+    await sam.press('Edit');
+    await sam.press('Remove the link');
+    await sam.press('Send request');
+    await sam.press(/New hours.*Open/);
+    await sam.sees('My rota.pdf');
+    await sam.press('Cancel request');
+    await sam.sees('Cancel this request?');
+    await sam.press('Cancel request');
+    await sam.sees(/set it to Cancelled/);
+    const { items } = await person.get('/requests');
+    assert.deepEqual(
+        items.map(({ description, status }) => [description, status]),
+        [
+            ['From when?', 'cancelled'],
+            ['Any space?', 'open'],
+        ],
+    );
+});
