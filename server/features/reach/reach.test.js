@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { DAY, HOUR, dayIn, instantIn, shiftDay } from '../../../rules/days.js';
+import { makePdf } from '../../demo/pdf.js';
 import { suiteHub } from '../../testing/suite.js';
 
 const hub = await suiteHub();
@@ -142,6 +144,57 @@ test('the audience is whoever is in it now', async () => {
     );
     assert.equal((await admin.post(`/posts/${post.id}/remind`, { departmentId: 'none' })).reminded, 1);
     assert.equal((await admin.post(`/posts/${post.id}/remind`, { departmentId: legal.id })).reminded, 0);
+});
+
+test('after any run of moves, receipts and audience changes, the counts match a tally kept by hand', async () => {
+    const { admin, hire, sales, legal, announce } = await salesCompany();
+    const people = await Promise.all([1, 2, 3, 4].map(() => hire()));
+    const places = new Map([admin, ...people].map((person) => [person, null]));
+    const steps = fc.array(
+        fc.record({
+            act: fc.constantFrom('move', 'see', 'confirm', 'address'),
+            person: fc.nat(people.length - 1).map((index) => people[index]),
+            departmentId: fc.constantFrom(sales.id, legal.id, null),
+        }),
+        { minLength: 8, maxLength: 14 },
+    );
+    async function check(run) {
+        const post = await announce({ audienceDeptIds: null });
+        const [seen, confirmed] = [new Set(), new Set()];
+        let addressed = null;
+        const isIn = (person) => !addressed || places.get(person) === addressed;
+        for (const { act, person, departmentId } of run) {
+            if (act === 'move') {
+                await admin.patch(`/people/${person.id}`, { departmentId });
+                places.set(person, departmentId);
+            } else if (act === 'address') {
+                addressed = departmentId;
+                await admin.patch(`/posts/${post.id}`, { audienceDeptIds: addressed && [addressed] });
+            } else if (isIn(person)) {
+                await (act === 'see' ? see : confirm)(person, post);
+                seen.add(person);
+                if (act === 'confirm') confirmed.add(person);
+            }
+        }
+        const expected = [places.keys(), seen, confirmed].map((group) => [...group].filter(isIn).length);
+        assert.deepEqual(await countsOf(admin, post), expected);
+    }
+    await fc.assert(fc.asyncProperty(steps, check), { seed: 3, numRuns: 12, endOnFailure: true });
+});
+
+test('a document for one person waits for that person alone', async () => {
+    const { admin, hire } = await hub.company();
+    const [owner, colleague] = [await hire(), await hire()];
+    const { id: fileId } = await admin.upload('document', 'contract.pdf', await makePdf(['Contract']));
+    const fields = { fileId, title: 'Contract', category: 'contract', requiresAck: true };
+    const { id } = await admin.post('/documents', { ...fields, employeeId: owner.id });
+    assert.deepEqual(await Promise.all([owner, colleague, admin].map(waiting)), [['Contract'], [], []]);
+    await owner.get(`/files/${fileId}/link`);
+    const { audience, missing } = await admin.get(`/documents/${id}/reach`);
+    assert.deepEqual([audience, missing.not_confirmed], [1, 1]);
+    await assert.rejects(colleague.post(`/documents/${id}/acknowledge`, { version: 1 }), { status: 404 });
+    await owner.post(`/documents/${id}/acknowledge`, { version: 1 });
+    assert.deepEqual(await waiting(owner), []);
 });
 
 test('what waits is listed soonest due first, live, and only for those it is addressed to', async () => {
