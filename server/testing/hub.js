@@ -43,7 +43,7 @@ export async function startHub(flags = {}, options = {}) {
         url,
         ctx: app.ctx,
         anonymous: clientOf(app),
-        withToken: (token) => clientOf(app, () => token),
+        withToken: (token) => clientOf(app, typeof token === 'function' ? token : () => token),
         company: (fields) => foundCompany(app, fields),
         listen: (person, ...channels) => listenAs(url, person.token(), channels),
         /** Waits until no job is due or running. */

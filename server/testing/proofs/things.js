@@ -1,0 +1,141 @@
+import { randomBytes } from 'node:crypto';
+import { makePdf } from '../../demo/pdf.js';
+import { makePhoto } from '../media.js';
+
+export const STAFF = ['hr', 'admin'];
+export const PRIVATE = ['owner', ...STAFF];
+export const MEMBERS = ['colleague', ...PRIVATE];
+
+export const photo = await makePhoto({ width: 64, height: 64 });
+const unique = () => randomBytes(8).toString('hex');
+let months = 0;
+
+/** Uploads a file of a purpose as someone, and returns its id. */
+export async function uploadAs(person, purpose, { name = 'file', bytes } = {}) {
+    const usual = { media: () => photo, photo: () => photo, document: () => makePdf(['Paper', unique()]) };
+    return (await person.upload(purpose, name, bytes ?? (await (usual[purpose] ?? unique)()))).id;
+}
+
+/**
+ * Makers of one fresh thing of each kind, belonging or addressed to `owner` alone where its kind allows.
+ * `keep(text, seenBy)` records who may ever be shown an id or a text, and returns it.
+ */
+export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
+    const words = (seenBy) => keep(`secret${unique()}`, seenBy);
+    const kept = (seenBy, thing) => keep(thing.id, seenBy) && { ...thing, seenBy };
+    const file = async (person, purpose, seenBy, more) =>
+        keep(await uploadAs(person, purpose, { name: words(seenBy), ...more }), seenBy);
+    const department = [owner.departmentId];
+
+    async function announcement(seenBy, fields) {
+        const [title, text, fileIds] = [words(seenBy), words(seenBy), [await file(hr, 'media', seenBy)]];
+        const post = {
+            title,
+            text,
+            fileIds,
+            isAnnouncement: true,
+            audienceDeptIds: department,
+            requiresAck: true,
+        };
+        return kept(seenBy, { ...(await hr.post('/posts', { ...post, ...fields })), fileId: fileIds[0] });
+    }
+
+    async function document(audience) {
+        const fields = {
+            fileId: await file(hr, 'document', PRIVATE),
+            title: words(PRIVATE),
+            category: 'contract',
+        };
+        return kept(PRIVATE, await hr.post('/documents', { ...fields, ...audience, requiresAck: true }));
+    }
+
+    /** An uploaded payslip of the owner's, for a month of its own. */
+    const payslipFile = async (uploader = hr, number = owner.employeeNumber) => {
+        const [year, month] = [2000 + Math.floor(++months / 12), (months % 12) + 1];
+        const name = `${number}_${year}_${String(month).padStart(2, '0')}.pdf`;
+        return uploadAs(uploader, 'document', { name });
+    };
+
+    async function batch(fields, number) {
+        const fileId = keep(await payslipFile(hr, number), PRIVATE);
+        return kept(STAFF, {
+            ...(await hr.post('/payslip-batches', { fileIds: [fileId], ...fields })),
+            fileId,
+        });
+    }
+
+    const make = {
+        person: async () => {
+            const email = `${words(STAFF)}@example.com`;
+            return kept([...MEMBERS, 'kiosk'], await company.invite({ email }));
+        },
+        async leaver() {
+            const person = await make.person();
+            await company.admin.post(`/people/${person.id}/deactivate`);
+            return person;
+        },
+        department: async () => kept(MEMBERS, await company.department(words(MEMBERS))),
+        kiosk: async () => kept(['admin'], await pairKiosk(words(['admin']))),
+        upload: async () => ({ id: await file(owner, 'attachment', ['owner']), seenBy: ['owner'] }),
+        photoUpload: async () => ({ id: await file(owner, 'photo', ['owner']), seenBy: ['owner'] }),
+        mediaUpload: async () => ({ id: await file(owner, 'media', ['owner']), seenBy: ['owner'] }),
+        pdfUpload: async () => ({ id: await file(hr, 'document', ['hr']), seenBy: ['hr'] }),
+        tableUpload: async () => ({ id: await file(hr, 'import', ['hr']), seenBy: ['hr'] }),
+        post: async () => kept(MEMBERS, await owner.post('/posts', { text: words(MEMBERS) })),
+        announcement: () => announcement(PRIVATE),
+        pin: () => announcement(PRIVATE, { pinned: true }),
+        draft: () => announcement(STAFF, { draft: true }),
+        async reworded() {
+            const post = await make.announcement();
+            await owner.post(`/posts/${post.id}/acknowledge`, { version: 1 });
+            await hr.patch(`/posts/${post.id}`, { text: words(PRIVATE), askAgain: true });
+            return post;
+        },
+        async comment() {
+            const { id } = await make.announcement();
+            return kept(PRIVATE, await owner.post(`/posts/${id}/comments`, { text: words(PRIVATE) }));
+        },
+        async hidden() {
+            const comment = await make.comment();
+            await company.admin.post('/reports', { commentId: comment.id, reason: words(STAFF) });
+            await hr.post(`/comments/${comment.id}/hide`);
+            return comment;
+        },
+        async moderation() {
+            const { id } = await make.hidden();
+            const { items } = await hr.get('/moderation?status=hidden');
+            return kept(
+                PRIVATE,
+                items.find((item) => JSON.stringify(item).includes(id)),
+            );
+        },
+        document: () => document({ employeeId: owner.id }),
+        policy: () => document({ audience: { deptIds: department } }),
+        batch: () => batch(),
+        draftBatch: () => batch({ draft: true }),
+        unmatchedBatch: () => batch({}, '777'),
+        async payslip() {
+            const { fileId } = await batch();
+            const { items } = await owner.get('/payslips?limit=100');
+            return kept(
+                PRIVATE,
+                items.find((item) => item.fileId === fileId),
+            );
+        },
+        payslipFile: async () => ({ id: (await batch()).fileId, seenBy: PRIVATE }),
+        async request() {
+            const fileId = await file(owner, 'attachment', PRIVATE);
+            const fields = {
+                type: 'other',
+                title: words(PRIVATE),
+                description: words(PRIVATE),
+                fileIds: [fileId],
+            };
+            return kept(PRIVATE, { ...(await owner.post('/requests', fields)), fileId });
+        },
+        async mood() {
+            return { ...(await owner.put('/mood', { score: 2, note: words(PRIVATE) })), seenBy: ['owner'] };
+        },
+    };
+    return { make, payslipFile };
+}
