@@ -1,17 +1,12 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
 import BlobUtil from 'react-native-blob-util';
-import {
-    Camera,
-    CommonResolutions,
-    useCameraDevice,
-    useCameraPermission,
-    usePhotoOutput,
-} from 'react-native-vision-camera';
+import { Camera, useCameraDevice, useCameraPermission, usePhotoOutput } from 'react-native-vision-camera';
 import { v4 as newId } from 'uuid';
 import { watchForeground } from './foreground';
 
 // The library gives no device while it is still listing them, and no sign of when it has finished.
 const LISTING_MS = 3000;
+const RESOLUTION = { width: 1440, height: 1920 };
 
 /** `{ state, retry }`, where `state` is `checking`, `ready`, `denied` or `missing`. It asks for leave once. */
 export function useFrontCamera() {
@@ -37,7 +32,7 @@ export function useFrontCamera() {
 export function Viewfinder({ ref, onReady, onError, style }) {
     const device = useCameraDevice('front');
     // By default iOS would write HEIC, and both systems would mirror the photo.
-    const output = usePhotoOutput({ containerFormat: 'jpeg', targetResolution: CommonResolutions.FHD_4_3 });
+    const output = usePhotoOutput({ containerFormat: 'jpeg', targetResolution: RESOLUTION });
     const [isActive, setActive] = useState(true);
     useEffect(() => watchForeground(setActive), []);
     useImperativeHandle(ref, () => ({

@@ -93,6 +93,7 @@ test('an import mails everyone once, past a dead address and a passing failure',
     mailbox.refuse(addresses[1], 450);
     await admin.post('/people/import', { fileId: (await admin.upload('import', 'a.csv', csv)).id });
     await mailHub.travel(MINUTE);
+    assert.equal(addresses.flatMap(mailbox.to).length, 25);
     mailbox.refuse(addresses[1]);
     await mailHub.travel(MINUTE);
     assert.deepEqual(

@@ -31,32 +31,42 @@ function messageOf({ email, fullName, status, companyName }, origin, code) {
     };
 }
 
+/** Sends one message. Resolves to the error if its address is refused; any other failure is thrown. */
+async function refusalOf(ctx, invite, origin) {
+    if (invite.status === 'deactivated') return null;
+    try {
+        await ctx.mail.send(messageOf(invite, origin, codeOf(ctx, invite.nonce)));
+        return null;
+    } catch (error) {
+        if (error.command !== 'RCPT TO') throw error;
+        ctx.log.warn({ employeeId: invite.employeeId, code: error.responseCode }, 'an invite was refused');
+        return error;
+    }
+}
+
 /** Mails a few codes and queues the rest behind other jobs, so that a large import holds nothing up. */
 export async function mailInvites(ctx, { batch, origin }) {
     if (!ctx.mail) return;
     const due = await openInvites(ctx)
         .innerJoin('employees', 'employees.id', 'invites.employeeId')
         .innerJoin('companies', 'companies.id', 'employees.companyId')
-        .select(['codeHash', 'nonce', 'email', 'fullName', 'status', 'companies.name as companyName'])
+        .selectAll('invites')
+        .select(['email', 'fullName', 'status', 'companies.name as companyName'])
         .where('mailBatch', '=', batch)
         .where('mailedAt', 'is', null)
         .limit(MAILS_A_TURN)
         .execute();
     for (const invite of due) {
-        if (invite.status !== 'deactivated') {
-            await ctx.mail.send(messageOf(invite, origin, codeOf(ctx, invite.nonce))).catch((error) => {
-                // An address that is refused for good must not stop the others.
-                if (error.command !== 'RCPT TO' || error.responseCode < 500) throw error;
-                ctx.log.warn({ responseCode: error.responseCode }, "an invite's address was refused");
-            });
-        }
-        await ctx.transaction(({ db, now }) =>
-            db
-                .updateTable('invites')
-                .set({ mailedAt: now() })
-                .where('codeHash', '=', invite.codeHash)
-                .execute(),
-        );
+        const refusal = await refusalOf(ctx, invite, origin);
+        const isPutOff = refusal?.responseCode < 500;
+        if (isPutOff && due.length === 1) throw refusal;
+        await ctx.transaction(async (tx) => {
+            // A mailbox that is full for now gets a job of its own, so that it holds up no one else.
+            const outcome = isPutOff
+                ? { mailBatch: await mailBatchFor(tx, { origin }) }
+                : { mailedAt: tx.now() };
+            await tx.db.updateTable('invites').set(outcome).where('codeHash', '=', invite.codeHash).execute();
+        });
     }
     if (due.length === MAILS_A_TURN) await ctx.transaction((tx) => mailBatchFor(tx, { origin }, { batch }));
 }

@@ -91,3 +91,11 @@ test('people are filtered by department, status and role', async () => {
     assert.deepEqual(names(await admin.get('/people?status=invited')), ['Al']);
     assert.deepEqual(names(await admin.get('/people?role=hr&status=active')), ['Bo']);
 });
+
+test('a change of role holds from the next call, and is in the audit log', async () => {
+    const { admin, hire } = await hub.company();
+    const person = await hire({ fullName: 'Bo', role: 'hr' });
+    await admin.patch(`/people/${person.id}`, { role: 'employee' });
+    await assert.rejects(person.get('/people'), { status: 403 });
+    assert.equal((await admin.get('/audit')).items[0].summary, 'Changed the role of Bo from hr to employee');
+});
