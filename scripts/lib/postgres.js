@@ -4,8 +4,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { freePort } from './ports.js';
 
-export { freePort };
-
 const output = (program, ...args) => execFileSync(program, args, { encoding: 'utf8' }).trim();
 
 /** A throw-away PostgreSQL server on loopback, from the programs that `pg_config` names. */

@@ -43,10 +43,8 @@ test('word search ignores case and accents, takes prefixes, and treats operators
             await index.replace(tx, seq, text);
         }
     });
-    const search = async (text) =>
-        (await index.filter(ctx, ctx.db.selectFrom('notes').select('seq'), 'notes.seq', text).execute()).map(
-            ({ seq }) => seq,
-        );
+    const all = ctx.db.selectFrom('notes').select('seq');
+    const seqsOf = async (query) => (await query.execute()).map(({ seq }) => seq);
     const searches = {
         'VERAO fer': [0],
         'strasse and': [1],
@@ -56,6 +54,8 @@ test('word search ignores case and accents, takes prefixes, and treats operators
         'ferias strasse': [],
         '&|!': [],
     };
-    for (const [text, expected] of Object.entries(searches))
-        assert.deepEqual(await search(text), expected, text);
+    for (const [text, expected] of Object.entries(searches)) {
+        assert.deepEqual(await seqsOf(index.filter(ctx, all, 'notes.seq', text)), expected, text);
+        assert.deepEqual(await seqsOf(all.where(index.has(ctx, 'notes.seq', text))), expected, text);
+    }
 });

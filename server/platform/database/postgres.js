@@ -22,6 +22,9 @@ class PreparingClient extends pg.Client {
     }
 }
 
+const wordsMatch = (table, words) =>
+    sql`${sql.table(table)}.words @@ ${words.map((word) => `${word}:*`).join(' & ')}::tsquery`;
+
 const dialect = {
     name: 'postgres',
     types: { key: sql`text collate "C"`, json: 'jsonb' },
@@ -40,8 +43,8 @@ const dialect = {
         );
         await sql`create index on ${sql.table(table)} using gin (words)`.execute(db);
     },
-    wordsMatch: (table, words) =>
-        sql`${sql.table(table)}.words @@ ${words.map((word) => `${word}:*`).join(' & ')}::tsquery`,
+    wordsMatch,
+    rowHasWords: wordsMatch,
     isDuplicate: (error) => error.code === '23505',
     readCounter: async (db) => (await sql`select last_value from counter`.execute(db)).rows[0].last_value,
     deferReferences: (db) => sql`set constraints all deferred`.execute(db),

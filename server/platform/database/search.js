@@ -27,6 +27,13 @@ export function wordIndex(table) {
         },
         /** Sorting matches by this column, in place of `seq`, lets the index stop after one page. */
         order: `${table}.rowid`,
+        /** The test that `filter` makes, as a `where` argument that works row by row: for a few rows among many. */
+        has: (ctx, seqColumn, text) => (eb) => {
+            const words = distinctWords(text, MOST_SEARCHED_WORDS);
+            if (words.length === 0) return eb.lit(false);
+            const row = eb.selectFrom(table).select('rowid').whereRef(`${table}.rowid`, '=', seqColumn);
+            return eb(row.where(ctx.dialect.rowHasWords(table, words)), 'is not', null);
+        },
         filter: (ctx, query, seqColumn, text) => {
             const words = distinctWords(text, MOST_SEARCHED_WORDS);
             return query

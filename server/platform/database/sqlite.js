@@ -122,11 +122,16 @@ const dialect = {
     jsonHas: (column, id) => sql`instr(${sql.ref(column)}, ${id}) > 0`,
     contains: (column, text) => sql`instr(${sql.ref(column)}, ${text}) > 0`,
     createWordIndex: (db, table) =>
-        sql`create virtual table ${sql.table(table)} using fts5(words, tokenize = ascii, detail = none, prefix = '1 2 3')`.execute(
+        sql`create virtual table ${sql.table(table)} using fts5(words, tokenize = ascii, detail = none, prefix = '1 2 3 4 5 6 7 8')`.execute(
             db,
         ),
     wordsMatch: (table, words) =>
         sql`${sql.table(table)} match ${words.map((word) => `"${word}"*`).join(' ')}`,
+    rowHasWords: (table, words) =>
+        sql.join(
+            words.map((word) => sql`instr(' ' || ${sql.table(table)}.words, ${` ${word}`}) > 0`),
+            sql` and `,
+        ),
     isDuplicate: (error) => /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)$/.test(error.code),
     readCounter: async (db) => (await db.selectFrom('counter').select('seq').executeTakeFirstOrThrow()).seq,
     deferReferences: (db) => sql`pragma defer_foreign_keys = on`.execute(db),
