@@ -1,4 +1,6 @@
-import { mapPage, paginate } from '../../platform/database/paging.js';
+import { sql } from 'kysely';
+import { mapPage, readCursor, toPage } from '../../platform/database/paging.js';
+import { preparedFor } from '../../platform/database/preparedFor.js';
 import { countAll } from '../../platform/database/rows.js';
 import { emit } from '../../platform/events.js';
 import { subjectIsVisible } from '../../platform/subjects.js';
@@ -15,7 +17,7 @@ const noticesOf = (ctx, viewer) =>
         .where('notifications.employeeId', '=', viewer.id);
 
 /** For each type of subject, how many unread notices are about one that the viewer may still see. */
-function countUnread(ctx, viewer) {
+const countUnread = preparedFor((ctx, viewer) => {
     const counts = Object.entries(ctx.registry.subjects).map(([type, { table, visibleTo }]) => {
         const subject = ctx.db
             .selectFrom(table)
@@ -24,28 +26,40 @@ function countUnread(ctx, viewer) {
             .where(visibleTo(ctx, viewer));
         const unread = noticesOf(ctx, viewer)
             .select('noticeSeq')
-            .where('notifications.subjectType', '=', type)
+            .where('notifications.subjectType', '=', sql.lit(type))
             .where('readAt', 'is', null)
             .where(subject, 'is not', null)
-            .limit(MOST_COUNTED);
+            .limit(sql.lit(MOST_COUNTED));
         return ctx.db.selectFrom(unread.as('unread')).select(countAll).as(type);
     });
-    return ctx.db.selectNoFrom(counts).executeTakeFirstOrThrow();
-}
+    return ctx.db.selectNoFrom(counts);
+});
 
-export async function readInbox(ctx, viewer, { unread, ...page }) {
-    const notices = noticesOf(ctx, viewer)
-        .selectAll('notices')
-        .select('readAt')
-        .where(subjectIsVisible(ctx, viewer, 'notices'))
-        .$if(Boolean(unread), (all) => all.where('readAt', 'is', null));
-    const [listed, unreadBySubject, muted] = await Promise.all([
-        paginate(notices, page, { by: { 'notifications.noticeSeq': 'number' } }),
+const [allNotices, unreadNotices] = [false, true].map((isUnreadOnly) =>
+    preparedFor((ctx, viewer, $) =>
+        noticesOf(ctx, viewer)
+            .selectAll('notices')
+            .select('readAt')
+            .where('noticeSeq', '<', $.before)
+            .$if(isUnreadOnly, (all) => all.where('readAt', 'is', null))
+            .where(subjectIsVisible(ctx, viewer, 'notices'))
+            .orderBy('noticeSeq', 'desc')
+            .limit($.limit),
+    ),
+);
+
+export async function readInbox(ctx, viewer, { unread, limit, cursor }) {
+    const [before] = cursor ? readCursor(cursor, ['number']) : [Number.MAX_SAFE_INTEGER];
+    const [rows, [unreadBySubject], muted] = await Promise.all([
+        (unread ? unreadNotices : allNotices)(ctx, viewer, { before, limit: limit + 1 }),
         countUnread(ctx, viewer),
         mutedKindsOf(ctx, viewer),
     ]);
     return {
-        ...mapPage(listed, (notice) => ({ ...notice, silent: muted.includes(notice.kind) })),
+        ...mapPage(
+            toPage(rows, limit, ({ seq }) => [seq]),
+            (notice) => ({ ...notice, silent: muted.includes(notice.kind) }),
+        ),
         unreadCount: Object.values(unreadBySubject).reduce((sum, count) => sum + count, 0),
         unreadBySubject,
     };

@@ -1,5 +1,6 @@
+import { preparedFor } from '../../platform/database/preparedFor.js';
 import { found } from '../../platform/errors.js';
-import { canSeeSubject, subjectIsVisible } from '../../platform/subjects.js';
+import { subjectIsVisible } from '../../platform/subjects.js';
 import { audienceIncludes, audienceOf } from '../people/index.js';
 
 /** A tracked subject, whoever asks: for jobs, and for callers who have checked access. */
@@ -13,9 +14,16 @@ export const trackedFor = (ctx, viewer) =>
         .selectAll('trackedSubjects')
         .where(subjectIsVisible(ctx, viewer, 'trackedSubjects'));
 
-/** One of them, or a 404. */
-export const subjectFor = async (ctx, viewer, type, id) =>
-    found((await canSeeSubject(ctx, viewer, type, id)) && (await trackedSubject(ctx, id)), type);
+const rowsById = preparedFor((ctx, viewer, $) => trackedFor(ctx, viewer).where('subjectId', '=', $.id));
+
+/** One of them, or undefined. */
+export const findSubject = async (ctx, viewer, id) => (await rowsById(ctx, viewer, { id }))[0];
+
+/** One of them of this type, or a 404. */
+export async function subjectFor(ctx, viewer, type, id) {
+    const subject = await findSubject(ctx, viewer, id);
+    return found(subject?.subjectType === type && subject, type);
+}
 
 /** A subject's audience, as the `to` of an event or a notice. */
 export const addresseesOf = ({ employeeId, audienceDeptIds }) =>

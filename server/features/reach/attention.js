@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { NO_DUE_DAY } from '../../../rules/reach.js';
-import { paginate } from '../../platform/database/paging.js';
+import { readCursor, toPage } from '../../platform/database/paging.js';
+import { preparedFor } from '../../platform/database/preparedFor.js';
 import { addressedTo, trackedFor } from './access.js';
 
 /** The ids of must-reads that `isAddressed` picks and the viewer has not confirmed. */
@@ -23,16 +24,23 @@ const unconfirmed = (ctx, viewer, isAddressed) =>
         )
         .where(isAddressed);
 
-/** What waits for the viewer's confirmation, soonest due first. */
-export function listMustReads(ctx, viewer, page) {
+const dueKey = sql`coalesce("ackDueDay", ${sql.lit(NO_DUE_DAY)})`;
+
+const waitingRows = preparedFor((ctx, viewer, $) => {
     const [own, shared] = addressedTo(ctx, viewer).map((isAddressed) =>
         unconfirmed(ctx, viewer, isAddressed),
     );
-    const waiting = trackedFor(ctx, viewer)
-        .select((eb) => eb.fn.coalesce('ackDueDay', sql.lit(NO_DUE_DAY)).as('dueKey'))
-        .where('subjectId', 'in', own.unionAll(shared));
-    return paginate(ctx.db.selectFrom(waiting.as('waiting')).selectAll(), page, {
-        by: { dueKey: 'string', seq: 'number' },
-        direction: 'asc',
-    });
+    return trackedFor(ctx, viewer)
+        .where('subjectId', 'in', own.unionAll(shared))
+        .where(sql`(${dueKey}, seq)`, '>', sql`(${$.dueDay}, ${$.seq})`)
+        .orderBy(dueKey)
+        .orderBy('seq')
+        .limit($.limit);
+});
+
+/** What waits for the viewer's confirmation, soonest due first. */
+export async function listMustReads(ctx, viewer, { limit, cursor }) {
+    const [dueDay, seq] = cursor ? readCursor(cursor, ['string', 'number']) : ['', 0];
+    const rows = await waitingRows(ctx, viewer, { dueDay, seq, limit: limit + 1 });
+    return toPage(rows, limit, (row) => [row.ackDueDay ?? NO_DUE_DAY, row.seq]);
 }

@@ -1,7 +1,7 @@
 import { receiptUnder } from '../../../rules/reach.js';
 import { conflict, invalid } from '../../platform/errors.js';
 import { markRead } from '../notifications/index.js';
-import { subjectFor, trackedFor } from './access.js';
+import { findSubject, subjectFor } from './access.js';
 import { tellHr, tellReader } from './events.js';
 
 // Seeing a post says nothing of the comments under it, so their notices stay unread.
@@ -61,21 +61,15 @@ const readNotices = (tx, viewer, subjects) =>
 export const recordSeen = (ctx, viewer, sightings) =>
     ctx.transaction(async (tx) => {
         await tx.lock(`receipts:${viewer.id}`);
-        const versions = new Map(sightings.map(({ id, version = Infinity }) => [id, version]));
-        const subjects = await trackedFor(tx, viewer)
-            .where('subjectId', 'in', [...versions.keys()])
-            .where('isLive', '=', true)
-            .execute();
-        const shown = ({ subjectId, version }) => Math.min(version, versions.get(subjectId));
-        const receipts = [];
-        for (const subject of subjects) {
-            receipts.push(await amendReceipt(tx, viewer, subject, (old) => seeing(tx, shown(subject), old)));
+        const [receipts, upToDate] = [[], []];
+        for (const { id, version = Infinity } of sightings) {
+            const subject = await findSubject(tx, viewer, id);
+            if (!subject?.isLive) continue;
+            const shown = Math.min(version, subject.version);
+            receipts.push(await amendReceipt(tx, viewer, subject, (old) => seeing(tx, shown, old)));
+            if (shown >= subject.ackVersion) upToDate.push(subject);
         }
-        await readNotices(
-            tx,
-            viewer,
-            subjects.filter((subject) => shown(subject) >= subject.ackVersion),
-        );
+        await readNotices(tx, viewer, upToDate);
         return receipts;
     });
 
