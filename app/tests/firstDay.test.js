@@ -35,6 +35,7 @@ test('an invited employee finds the server, joins, sees an announcement live and
         employeeId: id,
     });
     await app.tab('Documents');
+    await app.press('Documents', 'radio');
     await app.press(/^My contract/);
     expect(await app.shownPdf()).toEqual(Buffer.from(pdf));
 

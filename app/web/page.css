@@ -18,3 +18,7 @@ body {
 #root {
     display: flex;
 }
+
+svg {
+    font-family: system-ui, sans-serif;
+}

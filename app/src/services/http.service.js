@@ -64,7 +64,9 @@ client.interceptors.response.use(undefined, async (raw) => {
     const error = axios.isCancel(raw) ? failure(499, 'Cancelled.', 'cancelled') : failureOf(raw);
     const { signIn, isRetry, headers } = raw.config ?? {};
     if (!signIn) throw error;
-    if (error.status !== 401 || isRetry) return endIfRefused(signIn(), error);
+    // Even a fresh token can expire on the way, in an app that is suspended. Only a refused renewal ends a sign-in.
+    if (error.status === 401 && isRetry) throw error;
+    if (error.status !== 401) return endIfRefused(signIn(), error);
     headers.Authorization = `Bearer ${await accessToken(headers.Authorization.slice('Bearer '.length), signIn())}`;
     return client.request({ ...raw.config, isRetry: true });
 });

@@ -72,6 +72,7 @@ export const queueWrite =
     ({ body: { id = newId(), ...body }, files = [], slot = id, ...request }) =>
     async (dispatch, getState) => {
         const accountId = accountIdOf(getState());
+        if (!accountId) return;
         const key = prefixOf(accountId) + slot;
         await change(async () => {
             const item = {

@@ -1,4 +1,4 @@
-const WAIT = { timeout: 30_000, interval: 25 };
+const WAIT = { timeout: 30_000, interval: 100 };
 
 /** Repeats `check` until it stops throwing, and returns its result. */
 export async function until(check) {
@@ -71,4 +71,20 @@ export async function launchAs(phone, { email }) {
     await app.press('Sign in');
     await app.role('heading', 'Feed');
     return app;
+}
+
+/** The app's store and its lifecycle with no screens, signed in as `person` if the phone is not yet. */
+export async function launchStore(phone, person) {
+    phone.storage.set('server', JSON.stringify(global.outside.hub.url));
+    phone.startRuntime();
+    require('../../src/navigation/routes');
+    const store = require('../../src/store/store').createStore();
+    const actions = { ...require('../../src/store/outbox'), ...require('../../src/store/session') };
+    require('../../src/store/lifecycle').startLifecycle(store);
+    await until(() => expect(store.getState().session.status).not.toBe('starting'));
+    const run = (action, ...args) => store.dispatch(actions[action](...args));
+    const signIn = ({ email }) =>
+        run('enterThrough', '/auth/login', { email, password: global.outside.password });
+    if (person) await signIn(person);
+    return { run, signIn, state: store.getState };
 }

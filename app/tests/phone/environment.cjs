@@ -11,11 +11,12 @@ module.exports = class extends ReactNativeEnvironment {
 
     async setup() {
         await super.setup();
-        const [{ startHub }, { SAMPLE_PASSWORD }, pdf, media, { WebSocket }] = await Promise.all([
+        const [{ startHub }, { SAMPLE_PASSWORD }, pdf, media, random, { WebSocket }] = await Promise.all([
             import('../../../server/testing/hub.js'),
             import('../../../server/demo/client.js'),
             import('../../../server/demo/pdf.js'),
             import('../../../server/testing/media.js'),
+            import('../../../bench/lib/random.js'),
             import('ws'),
         ]);
         this.hub = await startHub();
@@ -25,6 +26,7 @@ module.exports = class extends ReactNativeEnvironment {
             password: SAMPLE_PASSWORD,
             ...pdf,
             ...media,
+            ...random,
             WebSocket,
             FormData,
             clearTimers,
