@@ -1,9 +1,11 @@
 import { mapPage, paginate } from '../../platform/database/paging.js';
-import { countOf } from '../../platform/database/rows.js';
+import { countOf, hasAny } from '../../platform/database/rows.js';
 import { found } from '../../platform/errors.js';
 import { peopleAmong, withColleague } from '../people/index.js';
 import { requestVisibleTo } from './access.js';
 import { assigneeOf, entryView, requestView } from './views.js';
+
+const SMALL_DEPARTMENT = 50;
 
 const visibleRequests = (ctx, viewer) => ctx.db.selectFrom('requests').where(requestVisibleTo(ctx, viewer));
 
@@ -47,18 +49,30 @@ export async function readRequest(ctx, viewer, id) {
     return request;
 }
 
-const membersOf = (ctx, { companyId }, departmentId) =>
-    ctx.db
+/**
+ * A `where` argument: the author is now in this department. Reading from the newest request down soon fills a
+ * page for a large department, but could pass the whole history for a small one, so that starts from its people.
+ */
+async function fromDepartment(ctx, { companyId }, departmentId) {
+    const members = ctx.db
         .selectFrom('employees')
         .select('employees.id')
         .where((eb) => eb.and({ companyId, departmentId }));
+    const isByMember = (eb) => eb('requests.employeeId', 'in', members);
+    if (await hasAny(members.offset(SMALL_DEPARTMENT))) return isByMember;
+    const theirs = ctx.db
+        .selectFrom('requests')
+        .select('seq')
+        .where('companyId', '=', companyId)
+        .where(isByMember);
+    return (eb) => eb('requests.seq', 'in', theirs);
+}
 
 export async function listRequests(ctx, viewer, { limit, cursor, timelines, departmentId, ...filters }) {
     let requests = requestsFor(ctx, viewer);
     for (const [column, value] of Object.entries(filters))
         requests = requests.where(`requests.${column}`, '=', value);
-    if (departmentId)
-        requests = requests.where('requests.employeeId', 'in', membersOf(ctx, viewer, departmentId));
+    if (departmentId) requests = requests.where(await fromDepartment(ctx, viewer, departmentId));
     const rows = await paginate(requests, { limit, cursor }, { by: { 'requests.seq': 'number' } });
     const page = mapPage(rows, (row) => requestView(ctx, viewer, row));
     if (timelines) await addTimelines(ctx, viewer, page.items);

@@ -127,10 +127,7 @@ test('of two simultaneous moves one wins and the other is told', async () => {
         const [winner, loser] = replies.sort((one, other) => one.status - other.status);
         assert.deepEqual([winner.status, loser.status], [200, 409]);
         assert.match(loser.body.message, /^This request is (already )?(in progress|cancelled)/);
-        assert.deepEqual(
-            await hr.get(url).then(({ timeline }) => timeline.length),
-            winner.body.timeline.length,
-        );
+        assert.equal((await hr.get(url)).timeline.length, winner.body.timeline.length);
     }
 });
 
@@ -214,7 +211,7 @@ test('a request links only to an item that its author may see', async () => {
 });
 
 test('the queue filters by status, type and current department, and the console counts what is open', async () => {
-    const { admin, hr, employee, colleague, department, file } = await office();
+    const { admin, hr, employee, colleague, department, invite, file } = await office();
     await file({ title: 'a' });
     await hr.patch(await file({ ...TIME_OFF, title: 'b' }), { status: 'in_progress' });
     await colleague.post('/requests', { ...TIME_OFF, title: 'c' });
@@ -230,4 +227,7 @@ test('the queue filters by status, type and current department, and the console 
     assert.equal(await titles(`departmentId=${sales.id}&type=time_off&status=open`), '');
     assert.equal(await titles(`cursor=${(await hr.get('/requests?limit=2')).nextCursor}`), 'a');
     assert.equal((await hr.get('/console')).openRequests, 2);
+
+    await Promise.all(Array.from({ length: 50 }, () => invite({ departmentId: sales.id })));
+    assert.equal(await titles(`departmentId=${sales.id}`), 'ba');
 });
