@@ -9,8 +9,8 @@ import { holdersOf, readersOf } from './access.js';
 import { notifyOf, tellGone, tellReaders, withdrawFiles } from './events.js';
 import { planExpiryNotice } from './expiry.js';
 import { describe } from './opening.js';
-import { documentById, fileIdsOf, readDocument } from './queries.js';
-import { documentWords, indexDocument, lockDocument } from './search.js';
+import { documentById, documentWords, fileIdsOf, lockDocument, readDocument } from './queries.js';
+import { indexDocument } from './search.js';
 
 const asRow = ({ audienceDeptIds, ...fields }) => ({ ...fields, audienceDeptIds: json(audienceDeptIds) });
 

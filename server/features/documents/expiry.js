@@ -4,8 +4,7 @@ import { countOf } from '../../platform/database/rows.js';
 import { companyOf, personById } from '../people/index.js';
 import { documentVisibleTo } from './access.js';
 import { notifyOf } from './events.js';
-import { documentsOf, pageOfDocuments } from './queries.js';
-import { lockDocument } from './search.js';
+import { documentsOf, lockDocument, pageOfDocuments } from './queries.js';
 
 const NOTICE_DAYS = [EXPIRY_WINDOW_DAYS, 7];
 const NOTICE_TIME = '09:00';

@@ -1,13 +1,17 @@
 import { DOCUMENT_CATEGORIES } from '../../../rules/documents.js';
 import { isStaff } from '../../../rules/roles.js';
 import { paginate } from '../../platform/database/paging.js';
+import { wordIndex } from '../../platform/database/search.js';
 import { found } from '../../platform/errors.js';
 import { wasOpenedBy } from '../opens/index.js';
 import { personById, withColleague } from '../people/index.js';
 import { reachCounts, withReceipt } from '../reach/index.js';
 import { documentVisibleTo, recordVisibleTo, waysToHold } from './access.js';
-import { documentWords } from './search.js';
 import { documentView } from './views.js';
+
+export const documentWords = wordIndex('documentWords');
+
+export const lockDocument = (tx, id) => tx.lock(`documents:${id}`);
 
 export const documentsOf = (ctx, rule) => ctx.db.selectFrom('documents').where(rule);
 

@@ -1,12 +1,8 @@
-import { wordIndex } from '../../platform/database/search.js';
 import { Refusal } from '../../platform/errors.js';
 import { readPdfText } from '../../platform/pdf/index.js';
+import { documentWords, lockDocument } from './queries.js';
 
 const MOST_INDEXED_PAGES = 500;
-
-export const documentWords = wordIndex('documentWords');
-
-export const lockDocument = (tx, id) => tx.lock(`documents:${id}`);
 
 /** Makes a document findable by its title at once, and by its text once a job has read it. */
 export async function indexDocument(tx, { id, seq, title }) {

@@ -6,8 +6,7 @@ import { stopReach } from '../reach/index.js';
 import { tellGone } from './events.js';
 import { cancelExpiryNotice } from './expiry.js';
 import { describe } from './opening.js';
-import { documentById, fileIdsOf, readDocument } from './queries.js';
-import { documentWords, lockDocument } from './search.js';
+import { documentById, documentWords, fileIdsOf, lockDocument, readDocument } from './queries.js';
 
 /** Erases a document's files, and takes it out of every list, inbox and app. */
 async function withdraw(tx, viewer, document, action, verb) {
