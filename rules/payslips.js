@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { MEGABYTE } from './files.js';
 import { idField, lineField } from './fields.js';
+import { parseAmount, toDecimal } from './money.js';
 
 export const BATCH_LIMITS = {
     payslips: 10_000,
@@ -8,6 +9,19 @@ export const BATCH_LIMITS = {
     inflatedBytes: 1024 * MEGABYTE,
     combinedPages: 30_000,
 };
+
+const count = (value) => value.toLocaleString('en-US');
+
+const REFUSALS = {
+    payslips: (most) => `A batch can hold at most ${count(most)} payslips. Send them in several batches.`,
+    bytes: (most) =>
+        `A batch can be at most ${count(most / MEGABYTE)} MB. Send the files in several batches.`,
+    inflatedBytes: (most) => `These files unpack to more than the limit of ${count(most / MEGABYTE)} MB.`,
+    combinedPages: (most) => `A combined PDF can have at most ${count(most)} pages.`,
+};
+
+export const limitMessage = (limit) => REFUSALS[limit](BATCH_LIMITS[limit]);
+
 export const PAYSLIP_LABEL_MAX = 40;
 export const FIRST_YEAR = 2000;
 export const LAST_YEAR = 2099;
@@ -51,6 +65,14 @@ const hasWholePeriod = [
 
 export const labelField = lineField('The label', PAYSLIP_LABEL_MAX);
 export const passwordField = z.string().max(200, 'That password is too long.').nullish();
+
+/** A typed amount as a decimal string, or null where it is left empty. */
+export const amountField = (currency) =>
+    z.string().transform((text, context) => {
+        const { minor = null, problem } = text.trim() ? parseAmount(text, currency, '.') : {};
+        if (problem) context.addIssue(problem);
+        return toDecimal(minor, currency);
+    });
 
 export const newBatchSchema = z
     .object({

@@ -29,6 +29,7 @@ export async function up({ table, index }) {
             fileId: 'key null',
             sha256: 'key null',
             employeeId: 'key null',
+            suggestedEmployeeId: 'key null',
             year: 'integer null',
             month: 'integer null',
             reason: 'text null',

@@ -68,16 +68,19 @@ const fullEntriesOf = (ctx, batch) =>
     ctx.db
         .selectFrom('payslipEntries')
         .leftJoin('employees', 'employees.id', 'payslipEntries.employeeId')
+        .leftJoin('employees as suggested', 'suggested.id', 'suggestedEmployeeId')
         .leftJoin('payslips', 'payslips.id', 'payslipEntries.payslipId')
         .selectAll('payslipEntries')
-        .select(['fullName as employeeName', 'employeeNumber', 'viewedAt'])
+        .select(['employees.fullName as employeeName', 'suggested.fullName as suggestedName', 'viewedAt'])
         .where('payslipEntries.batchId', '=', batch.id);
 
 export async function listEntries(ctx, viewer, id, { group, q, ...page }) {
     const batch = await batchById(ctx, viewer, id);
     const entries = fullEntriesOf(ctx, batch)
         .where('state', 'in', ENTRY_GROUPS[group])
-        .where((eb) => eb.and(wordsOf(q ?? '').map((word) => ctx.dialect.contains('searchText', word))));
+        .where((eb) =>
+            eb.and(wordsOf(q ?? '').map((word) => ctx.dialect.contains('employees.searchText', word))),
+        );
     const rows = await paginate(entries, page, {
         by: { 'payslipEntries.position': 'number' },
         direction: 'asc',

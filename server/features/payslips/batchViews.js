@@ -15,7 +15,7 @@ export const entrySchema = z.object({
     employeeId: text,
     suggestedEmployeeId: text,
     employeeName: text,
-    employeeNumber: text,
+    suggestedName: text,
     year: number,
     month: number,
     label: text,
@@ -76,22 +76,11 @@ export const batchView = (batch) => ({
     counts: Object.fromEntries(COUNTED.map((name) => [name, batch.counts[name] ?? 0])),
 });
 
-const NOT_STORED = {
-    payslipId: null,
-    employeeName: null,
-    employeeNumber: null,
-    choice: null,
-    viewedAt: null,
-};
+const NOT_STORED = { payslipId: null, employeeName: null, suggestedName: null, choice: null, viewedAt: null };
 
-export function entryView({ currency }, entry) {
-    const isSuggestion = entry.state === 'unmatched';
-    return {
-        ...NOT_STORED,
-        ...entry,
-        employeeId: isSuggestion ? null : entry.employeeId,
-        suggestedEmployeeId: isSuggestion ? entry.employeeId : null,
-        netAmount: toDecimal(entry.netMinor, currency),
-        suggestedAmount: toDecimal(entry.suggestedMinor, currency),
-    };
-}
+export const entryView = ({ currency }, entry) => ({
+    ...NOT_STORED,
+    ...entry,
+    netAmount: toDecimal(entry.netMinor, currency),
+    suggestedAmount: toDecimal(entry.suggestedMinor, currency),
+});

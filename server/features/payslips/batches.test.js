@@ -74,6 +74,10 @@ test("someone else's file is held, also when HR assigns it by a slip of the hand
     );
     const [{ fileId, suggestedEmployeeId }] = batch.unmatched;
     assert.equal(suggestedEmployeeId, kwame.id);
+    assert.deepEqual(
+        batch.held.map((entry) => entry.suggestedName),
+        ['Kwame Mensah', null, null],
+    );
     assert.deepEqual(await download(hr, batch.held[0].fileId), swapped);
     await assert.rejects(download(sofia, batch.held[0].fileId), { status: 404 });
 

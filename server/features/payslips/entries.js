@@ -6,7 +6,7 @@ import { json } from '../../platform/database/rows.js';
 const KEY = ['batchId', 'position'];
 const CHANGING = [
     ...['state', 'name', 'fileId', 'sha256', 'employeeId', 'year', 'month', 'reason', 'checked'],
-    ...['netMinor', 'suggestedMinor', 'choice', 'label', 'payslipId'],
+    ...['suggestedEmployeeId', 'netMinor', 'suggestedMinor', 'choice', 'label', 'payslipId'],
 ];
 const COLUMNS = [...KEY, 'companyId', ...CHANGING];
 

@@ -14,9 +14,11 @@ const SECOND_LABEL = 'Additional';
 const entryOfFile = (ctx, batch, fileId) =>
     entriesOf(ctx, batch).selectAll().where('fileId', '=', fileId).executeTakeFirst();
 
+const presumedOwner = (entry) => entry.employeeId ?? entry.suggestedEmployeeId;
+
 const placeOf = (batch, entry, decision) => {
     const { year, month } = [decision, entry, batch].find((source) => source.year) ?? {};
-    return { employeeId: decision.employeeId ?? entry.employeeId, year, month };
+    return { employeeId: decision.employeeId ?? presumedOwner(entry), year, month };
 };
 
 /** Refuses a decision that does not fit its file. Says whether there is anything left to do. */
@@ -44,17 +46,23 @@ async function isOpen(ctx, viewer, batch, entry, decision) {
 
 async function assigned(tx, batch, entry, decision) {
     const place = placeOf(batch, entry, decision);
-    const isMoved = entry.employeeId !== null && place.employeeId !== entry.employeeId;
-    const typed = isMoved && entry.state !== 'held' && entry.state !== 'unmatched' ? null : entry.netMinor;
-    const placed = { ...entry, ...place, choice: null, label: decision.label ?? null };
+    const presumed = presumedOwner(entry);
+    const placed = {
+        ...entry,
+        ...place,
+        choice: null,
+        label: decision.label ?? null,
+        // An amount belongs to the person, and does not follow the file.
+        netMinor: place.employeeId === presumed || !entry.employeeId ? entry.netMinor : null,
+    };
     // A slip of the hand must not undo the guard. A held file has been looked at, so its assignment stands.
-    if (isMoved && entry.state !== 'held') {
-        const names = await namesOf(tx, [entry.employeeId, place.employeeId]);
-        const reason = `It seems to belong to ${names.get(entry.employeeId)}, not to ${names.get(place.employeeId)}.`;
-        return { ...placed, state: 'held', reason, netMinor: typed };
+    if (presumed && place.employeeId !== presumed && entry.state !== 'held') {
+        const names = await namesOf(tx, [presumed, place.employeeId]);
+        const reason = `It seems to belong to ${names.get(presumed)}, not to ${names.get(place.employeeId)}.`;
+        return { ...placed, state: 'held', reason, suggestedEmployeeId: presumed };
     }
-    const netMinor = typed ?? (await takeSpareAmount(tx, batch, place.employeeId));
-    return { ...placed, state: 'ready', reason: null, netMinor };
+    const netMinor = placed.netMinor ?? (await takeSpareAmount(tx, batch, place.employeeId));
+    return { ...placed, state: 'ready', reason: null, suggestedEmployeeId: null, netMinor };
 }
 
 function decided(tx, batch, entry, decision) {

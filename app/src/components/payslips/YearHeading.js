@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { counted } from '../../../../rules/text';
+import { space } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
+import ArchiveButton from '../documents/ArchiveButton';
 import { amountText } from './amountText';
 
 function totalText(total, isHidden) {
@@ -11,9 +14,9 @@ function totalText(total, isHidden) {
 }
 
 /** A year with its totals, one for each currency. */
-function YearHeading({ year, totals, isHidden }) {
+function YearHeading({ employeeId, year, totals, isHidden }) {
     return (
-        <Stack row>
+        <Stack row style={styles.heading}>
             <Stack fill gap="none">
                 <Text variant="title" role="heading" aria-level={2}>
                     {year}
@@ -24,8 +27,17 @@ function YearHeading({ year, totals, isHidden }) {
                     </Text>
                 ))}
             </Stack>
+            <ArchiveButton
+                small
+                url="/payslip-archives"
+                params={{ year, employeeId }}
+                title="ZIP"
+                label={`Download ${year} as a ZIP`}
+            />
         </Stack>
     );
 }
+
+const styles = StyleSheet.create({ heading: { paddingTop: space.sm } });
 
 export default YearHeading;

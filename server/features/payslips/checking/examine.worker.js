@@ -23,11 +23,15 @@ function stateOf({ person, period, reason, isHeld }) {
 
 /** The verdict on pages for a `person` and `period`. Given a `reason`, they wait for HR. */
 function verdictOn(texts, finding, { currency }) {
-    const { person, period } = finding;
+    const { person, period, suggested } = finding;
+    const { state, reason } = stateOf(finding);
+    const [owner, likely] = state === 'unmatched' ? [null, person] : [person, suggested];
     return {
         ...period,
-        ...stateOf(finding),
-        employeeId: person?.id ?? null,
+        state,
+        reason,
+        employeeId: owner?.id ?? null,
+        suggestedEmployeeId: likely?.id ?? null,
         checked: texts.length > 0 && texts.every(Boolean),
         suggestedMinor: suggestNetPay(texts, currency),
     };
@@ -66,6 +70,11 @@ async function examineNameless(file, text, named, job, roster) {
     }));
 }
 
+function soleOwnerOf(texts, roster) {
+    const [{ person, reason }] = splitPages(texts, roster);
+    return person && !reason && !objectionTo(person, texts, roster) ? person : null;
+}
+
 async function examineFile(file, job, roster) {
     const text = await pageTexts({ ...job, path: file.path, mostPages: BATCH_LIMITS.combinedPages });
     checkLimits({ combinedPages: text.pageCount });
@@ -75,13 +84,8 @@ async function examineFile(file, job, roster) {
     const named = matchName(file.name, roster, period);
     if (!named.person) return examineNameless(file, text, named, job, roster);
     const objection = objectionTo(named.person, text.pages, roster);
-    return [
-        verdictOn(
-            text.pages,
-            { ...named, reason: objection ?? named.reason, isHeld: Boolean(objection) },
-            job,
-        ),
-    ];
+    const held = objection && { reason: objection, isHeld: true, suggested: soleOwnerOf(text.pages, roster) };
+    return [verdictOn(text.pages, { ...named, ...held }, job)];
 }
 
 /** For each file, its verdict, or one for each part of a combined PDF. A part has its own name and bytes. */

@@ -102,6 +102,7 @@ const NO_VERDICT = {
     fileId: null,
     sha256: null,
     employeeId: null,
+    suggestedEmployeeId: null,
     year: null,
     month: null,
     checked: false,

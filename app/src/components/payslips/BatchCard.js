@@ -1,0 +1,45 @@
+import { UNDECIDED } from '../../../../rules/payslips';
+import { counted } from '../../../../rules/text';
+import { momentLabel } from '../../utils/dates';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import Card from '../ui/Card';
+import IconTile from '../ui/IconTile';
+import ProgressBar from '../ui/ProgressBar';
+import Tag from '../ui/Tag';
+import { BATCH_LOOKS, batchTitle, countIn } from './looks';
+
+/** Where a batch stands: who sent it, how many have viewed theirs, and what is left to do. */
+function BatchCard({ batch, onPress }) {
+    const { state, isComplete, uploaderName, createdAt, counts } = batch;
+    const look = BATCH_LOOKS[state];
+    const undecided = countIn(batch, UNDECIDED);
+    const viewed = `${counts.viewed.toLocaleString('en-US')} of ${counted(counts.saved, 'payslip')} viewed`;
+    return (
+        <Card edge={look.tone} onPress={onPress}>
+            <Stack row>
+                <IconTile icon="layer-group" tone={look.tone} />
+                <Stack fill gap="none">
+                    <Text variant="subtitle">{batchTitle(batch)}</Text>
+                    <Text variant="caption" color="secondary">
+                        {uploaderName} · {momentLabel(createdAt)}
+                    </Text>
+                </Stack>
+            </Stack>
+            {counts.saved > 0 && (
+                <Stack gap="xs">
+                    <Text color="label">{viewed}</Text>
+                    <ProgressBar label="Viewed" tone="success" value={counts.viewed / counts.saved} />
+                </Stack>
+            )}
+            <Stack row wrap gap="sm">
+                <Tag {...look} />
+                {!isComplete && state !== 'recalled' && <Tag tone="error" label="Not all files arrived" />}
+                {counts.ready > 0 && <Tag tone="primary" label={`${counts.ready} ready`} />}
+                {undecided > 0 && <Tag tone="error" label={`${undecided} not saved`} />}
+            </Stack>
+        </Card>
+    );
+}
+
+export default BatchCard;

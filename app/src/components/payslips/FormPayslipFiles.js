@@ -1,0 +1,97 @@
+import { StyleSheet } from 'react-native';
+import { MEGABYTE } from '../../../../rules/files';
+import { BATCH_LIMITS } from '../../../../rules/payslips';
+import { counted } from '../../../../rules/text';
+import { pickFiles } from '../../platform/pickFiles';
+import { useFileDrop } from '../../platform/useFileDrop';
+import { colors, radius, space, tones } from '../../theme/tokens';
+import { sizeLabel } from '../../utils/sizes';
+import { toastError } from '../../utils/toast';
+import ActionButton from '../common/ActionButton';
+import Labelled from '../common/Labelled';
+import RoundButton from '../common/RoundButton';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+import { useFormField } from '../form/useFormField';
+import Card from '../ui/Card';
+import IconTile from '../ui/IconTile';
+import MenuRow from '../ui/MenuRow';
+
+const MOST_LISTED = 4;
+const LIMITS = `Up to ${counted(BATCH_LIMITS.payslips, 'payslip')} and ${BATCH_LIMITS.bytes / MEGABYTE} MB in one batch.`;
+
+export const totalBytes = (files) => files.reduce((sum, { size }) => sum + (size ?? 0), 0);
+
+function ChosenFiles({ files, onChange }) {
+    const remove = (label, rest) => (
+        <RoundButton bare icon="times" label={label} onPress={() => onChange(rest)} />
+    );
+    if (files.length > MOST_LISTED) {
+        return (
+            <MenuRow
+                icon="copy"
+                title={counted(files.length, 'file')}
+                hint={`${sizeLabel(totalBytes(files))} · ${files[0].name} and others`}
+                trailing={remove('Remove all files', [])}
+            />
+        );
+    }
+    return files.map((file) => (
+        <MenuRow
+            key={file.id}
+            icon={/\.zip$/i.test(file.name) ? 'file-archive' : 'file-pdf'}
+            title={file.name}
+            hint={file.size ? sizeLabel(file.size) : null}
+            trailing={remove(
+                `Remove ${file.name}`,
+                files.filter((other) => other !== file),
+            )}
+        />
+    ));
+}
+
+/** The files of a batch: picked, or in a browser dropped anywhere on the page. */
+function FormPayslipFiles({ name }) {
+    const { value: files, onChange, error } = useFormField(name);
+    const add = (arriving) => arriving.then((more) => onChange([...files, ...more]), toastError);
+    const isOver = useFileDrop(add);
+    return (
+        <Labelled label="Payslips" hint={LIMITS} error={error}>
+            <Stack center gap="sm" style={[styles.target, isOver && styles.over]}>
+                <IconTile round icon="cloud-upload-alt" size={52} />
+                <Text variant="subtitle" center>
+                    {isOver === null ? 'Add this month’s payslips' : 'Drop files or a folder here'}
+                </Text>
+                <Text color="onTint" center>
+                    PDFs named like 000123_2025_04.pdf, a ZIP of them, or one PDF with everyone in it.
+                </Text>
+                <ActionButton
+                    small
+                    kind="tinted"
+                    icon="paperclip"
+                    title="Choose files"
+                    onPress={() => add(pickFiles({ kinds: ['pdf', 'zip'], multiple: true }))}
+                />
+            </Stack>
+            {files.length > 0 && (
+                <Card flush>
+                    <ChosenFiles files={files} onChange={onChange} />
+                </Card>
+            )}
+        </Labelled>
+    );
+}
+
+const styles = StyleSheet.create({
+    target: {
+        padding: space.lg,
+        borderWidth: 1,
+        borderStyle: 'dashed',
+        borderColor: colors.outline,
+        borderRadius: radius.button,
+        backgroundColor: colors.field,
+    },
+    over: { borderColor: tones.primary.ink, backgroundColor: tones.primary.tint },
+});
+
+export default FormPayslipFiles;

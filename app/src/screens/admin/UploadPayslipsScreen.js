@@ -1,0 +1,131 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { v4 as newId } from 'uuid';
+import * as z from 'zod';
+import { BATCH_LIMITS, limitMessage, passwordField } from '../../../../rules/payslips';
+import { counted } from '../../../../rules/text';
+import Stack from '../../components/common/Stack';
+import Text from '../../components/common/Text';
+import FormFiles from '../../components/form/FormFiles';
+import FormScreen from '../../components/form/FormScreen';
+import FormText from '../../components/form/FormText';
+import FormMonth from '../../components/payslips/FormMonth';
+import FormPayslipFiles, { totalBytes } from '../../components/payslips/FormPayslipFiles';
+import Card from '../../components/ui/Card';
+import ProgressBar from '../../components/ui/ProgressBar';
+import Strip from '../../components/ui/Strip';
+import { refetch } from '../../services/endpoints';
+import { isPassing } from '../../services/http.service';
+import { sendDraft } from '../../services/payslipBatches.service';
+
+const schema = z.object({
+    files: z
+        .array(z.any())
+        .min(1, 'Choose at least one file.')
+        .max(BATCH_LIMITS.payslips, limitMessage('payslips'))
+        .refine((files) => totalBytes(files) <= BATCH_LIMITS.bytes, limitMessage('bytes')),
+    period: z.any(),
+    amountFiles: z.array(z.any()),
+    password: passwordField,
+});
+
+const FIRST_VALUES = { files: [], period: null, amountFiles: [] };
+
+const Fields = () => (
+    <>
+        <Card>
+            <FormPayslipFiles name="files" />
+            <FormMonth
+                name="period"
+                label="Month"
+                none="As the file names say"
+                hint="It applies to files whose name has no month."
+            />
+        </Card>
+        <Card>
+            <FormFiles
+                name="amountFiles"
+                label="Net amounts (optional)"
+                hint="A CSV or XLSX file with a column of employee numbers and one of net amounts."
+                action="Choose a table"
+                kinds={['table']}
+            />
+            <FormText
+                name="password"
+                label="PDF password (optional)"
+                hint="It lets locked files be checked, and is not kept."
+                secret
+                autoComplete="off"
+            />
+        </Card>
+        <Strip icon="user-shield" text="No one receives anything until you publish." />
+    </>
+);
+
+function Progress({ progress: { step, done, share }, total }) {
+    const [title, text] =
+        step === 'uploading'
+            ? ['Uploading', `${done.toLocaleString('en-US')} of ${counted(total, 'file')}`]
+            : ['Checking', 'Finding out whose each payslip is'];
+    return (
+        <Card>
+            <Text variant="title">{title}</Text>
+            <Text color="label">{text}</Text>
+            <ProgressBar label={title} value={share} />
+            <Text variant="caption" color="secondary">
+                Stay on this screen until the review opens.
+            </Text>
+        </Card>
+    );
+}
+
+function UploadPayslipsScreen({ navigation }) {
+    const dispatch = useDispatch();
+    const [progress, setProgress] = useState(null);
+    const [isInterrupted, setInterrupted] = useState(false);
+    const [outcomes] = useState(() => new Map());
+    const attempt = useRef({});
+    useEffect(() => () => attempt.current.stop?.abort(), []);
+
+    async function send({ files, period, amountFiles: [amountsFile], password }, values) {
+        // The same form sent again is the same batch, which the server goes on with.
+        const id = attempt.current.values === values ? attempt.current.id : newId();
+        const stop = new AbortController();
+        attempt.current = { id, values, stop };
+        try {
+            await sendDraft(
+                { id, files, amountsFile, password, ...period },
+                { outcomes, signal: stop.signal, onProgress: setProgress },
+            );
+        } catch (error) {
+            setInterrupted(isPassing(error));
+            throw error;
+        }
+        dispatch(refetch(['payslipBatches', 'console']));
+        navigation.replace('PayslipBatch', { id });
+    }
+    return (
+        <FormScreen
+            title="Upload payslips"
+            submit={isInterrupted ? 'Tap to retry' : 'Check and review'}
+            schema={schema}
+            initialValues={FIRST_VALUES}
+            onSubmit={send}
+        >
+            {({ values, submitting }) => (
+                <>
+                    {/* Hidden and not removed: a field that is mounted again loses its value. */}
+                    <Stack gap="lg" style={submitting && styles.hidden}>
+                        <Fields />
+                    </Stack>
+                    {submitting && progress && <Progress progress={progress} total={values.files.length} />}
+                </>
+            )}
+        </FormScreen>
+    );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
+
+export default UploadPayslipsScreen;

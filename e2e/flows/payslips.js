@@ -1,0 +1,26 @@
+/** A file for the chooser. */
+export const chosenFile = async (name, bytes) => ({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(await bytes),
+});
+
+export async function openUpload(hr) {
+    await hr.tab('HR Console');
+    await hr.press(/^Upload payslips/);
+}
+
+export async function openReview(hr) {
+    await hr.press('Check and review');
+    await hr.role('heading', 'Review payslips').waitFor();
+}
+
+/** Presses a button on the card of a file that waits. */
+export const onCard = (hr, name, button) =>
+    hr.role('group', name).getByRole('button', { name: button, exact: true }).click();
+
+export async function publish(hr, count) {
+    await hr.press(new RegExp(`^Publish ${count} payslip`));
+    await hr.press('Publish');
+    await hr.sees('Payslips published');
+}

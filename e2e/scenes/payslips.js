@@ -1,0 +1,42 @@
+import { slipPdf } from '../../server/demo/payroll.js';
+import { chosenFile } from '../flows/payslips.js';
+
+const MONTH = /^[A-Z][a-z]+ 20\d\d, /;
+
+const inBatch = (card, group, more) => ({
+    as: 'helena',
+    path: 'console/payslips',
+    async open(hr) {
+        await hr.role('button', card).first().click();
+        await hr.choose(new RegExp(`^${group}`));
+        await more?.(hr);
+    },
+});
+
+const inDraft = (...steps) => inBatch(/Not published/, ...steps);
+
+export const scenes = {
+    payslips: { as: 'sofia', path: 'documents' },
+    payslip: {
+        as: 'helena',
+        path: 'documents',
+        async open(helena) {
+            await helena.role('button', MONTH).nth(2).click();
+            await helena.sees('Gross pay');
+        },
+    },
+    'payslips-upload': {
+        as: 'helena',
+        path: 'console/payslips/new',
+        open: async (hr, { people }) =>
+            hr.attach('Choose files', await chosenFile('000103_2025_04.pdf', slipPdf(people.sofia))),
+    },
+    'payslips-month': { as: 'helena', path: 'console/payslips/new', open: (hr) => hr.press(/^Month:/) },
+    'payslips-batches': { as: 'helena', path: 'console/payslips' },
+    'payslips-held': inDraft('Held'),
+    'payslips-unmatched': inDraft('Unmatched'),
+    'payslips-replace': inDraft('Conflicts', (hr) => hr.press('Replace')),
+    'payslips-ready': inDraft('Ready'),
+    'payslips-missing': inDraft('Got none'),
+    'payslips-published': inBatch(/payslips viewed/, 'Saved'),
+};
