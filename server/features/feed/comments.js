@@ -46,11 +46,12 @@ export async function lockComment(tx, viewer, id) {
 
 const recount = (tx, post, step) => savePost(tx, post, { commentCount: post.commentCount + step });
 
-const noticeOf = ({ id, companyId, authorFullName, text }) => ({
+const noticeOf = ({ id, postId, companyId, authorFullName, text }) => ({
     companyId,
     kind: 'comment',
     subjectType: 'comment',
     subjectId: id,
+    parentId: postId,
     title: `${authorFullName} commented on your post`,
     body: excerpt(text),
 });

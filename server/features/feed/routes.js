@@ -3,7 +3,8 @@ import { pageFields, searchField } from '../../../rules/fields.js';
 import { REACTION_KINDS, newPostSchema, postChangeSchema } from '../../../rules/posts.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { picturedColleagueSchema } from '../people/index.js';
-import { readFeed, readPost } from './queries.js';
+import { FILTER_NAMES, readFeed } from './pages.js';
+import { readPost } from './queries.js';
 import { listReactions, setReaction } from './reactions.js';
 import { postSchema } from './views.js';
 import { changePost, createPost, deletePost } from './write.js';
@@ -25,7 +26,7 @@ export const postRoutes = [
         query: z.object({
             ...pageFields,
             q: searchField,
-            filter: z.enum(['all', 'announcements']).default('all'),
+            filter: z.enum(FILTER_NAMES).default('all'),
         }),
         response: pageOf(postSchema, { pinned: z.array(postSchema) }),
         handler: (ctx, { viewer, query }) => readFeed(ctx, viewer, query),

@@ -89,15 +89,15 @@ export const mediaOf = (ctx, viewer, { files }) =>
 
 export const attachmentsOf = ({ files }) => files?.filter(isPdf) ?? NONE;
 
-/** A row of `postsFor` as the API shows it. With no viewer it has no links. */
-export const postView = (ctx, viewer, row) => ({
+/** A row of `postsFor` as the API shows it. With no viewer it has no links. The author and the viewer's own fields may come from a separate `glance`. */
+export const postView = (ctx, viewer, row, glance = row) => ({
     id: row.id,
     seq: row.seq,
     revision: row.revision,
     version: row.version,
     companyId: row.companyId,
     authorId: row.authorId,
-    author: authorOf(ctx, viewer, row),
+    author: authorOf(ctx, viewer, glance),
     state: row.state,
     title: row.title,
     text: row.text,
@@ -119,10 +119,10 @@ export const postView = (ctx, viewer, row) => ({
     commentCount: row.commentCount,
     createdAt: row.createdAt,
     editedAt: row.editedAt,
-    myReaction: row.myReaction,
-    seenAt: row.seenAt,
-    acknowledgedAt: row.acknowledgedAt,
-    acknowledgedVersion: row.acknowledgedVersion,
+    myReaction: glance.myReaction,
+    seenAt: glance.seenAt,
+    acknowledgedAt: glance.acknowledgedAt,
+    acknowledgedVersion: glance.acknowledgedVersion,
 });
 
 export const commentView = (ctx, viewer, row) => ({ ...row, author: authorOf(ctx, viewer, row) });
