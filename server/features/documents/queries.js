@@ -72,14 +72,17 @@ export async function listDocuments(ctx, viewer, { employeeId, category, kind, r
         return { items: [], nextCursor: null, counts: null };
     const person = isForHr ? employeeId && (await personById(ctx, viewer, employeeId)) : viewer;
 
+    // One person's few documents are quicker read than looked up among everyone's matches.
+    const usesIndex = Boolean(q) && !person;
     const rule = recalled ? recordVisibleTo : documentVisibleTo;
     const matching = documentsOf(ctx, rule(ctx, viewer))
         .$if(Boolean(recalled), (all) => all.where('documents.recalledAt', 'is not', null))
         .$if(Boolean(person), (all) => all.where(heldBy(ctx, person)))
         .$if(Boolean(kind), (all) => all.where(KINDS[kind]))
-        .$if(Boolean(q), (all) => documentWords.filter(ctx, all, 'documents.seq', q));
+        .$if(Boolean(q && person), (all) => all.where(documentWords.has(ctx, 'documents.seq', q)))
+        .$if(usesIndex, (all) => documentWords.filter(ctx, all, 'documents.seq', q));
     const chosen = matching.$if(Boolean(category), (all) => all.where('documents.category', '=', category));
-    const by = { [q ? documentWords.order : 'documents.seq']: 'number' };
+    const by = { [usesIndex ? documentWords.order : 'documents.seq']: 'number' };
     return {
         ...(await pageOfDocuments(ctx, viewer, chosen, page, { by })),
         counts: person && !page.cursor ? await countByCategory(matching) : null,

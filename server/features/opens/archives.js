@@ -1,5 +1,7 @@
+import { counted } from '../../../rules/text.js';
 import { inChunks } from '../../platform/database/rows.js';
 import { found, Refusal } from '../../platform/errors.js';
+import { audit } from '../audit/index.js';
 import { downloadRoutes } from './downloads.js';
 import { zipOf } from './zip.js';
 
@@ -17,6 +19,8 @@ async function sendZip(ctx, { viewer }, described) {
     await ctx.transaction(async (tx) => {
         for (const { file } of entries)
             await ctx.registry.subjects[file.subjectType].onFileLink?.(tx, viewer, file, 'archive');
+        const summary = `Downloaded ${described.name} (${counted(entries.length, 'file')})`;
+        await audit(tx, viewer, { action: 'archive.exported', summary });
     });
     return zipOf(ctx, entries);
 }
