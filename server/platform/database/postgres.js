@@ -94,7 +94,12 @@ async function checkConnection(pool) {
 export async function openPostgres(url, log) {
     const id = `hr-hub-${randomUUID()}`;
     const connectionString = `${url}${url.includes('?') ? '&' : '?'}application_name=${id}`;
-    const connection = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+    const connection = {
+        connectionString,
+        connectionTimeoutMillis: 10_000,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: 10_000,
+    };
     const pool = new pg.Pool({
         ...connection,
         Client: PreparingClient,

@@ -103,16 +103,19 @@ const REFUSED = {
         413,
         async () => admin.post('/people/import', { fileId: await imported('a.xlsx', sheetBomb) }),
     ],
-    'a ZIP that inflates to 600 MB': [
-        413,
-        async () => admin.post('/payslip-batches', { fileIds: [await imported('a.zip', zipBomb)] }),
-    ],
 };
 
 for (const [input, [status, attempt]] of Object.entries(REFUSED))
     test(`${input} is refused quickly`, { timeout: MOST_MS }, () =>
         assert.rejects(attempt, { status, message: /\w/ }),
     );
+
+test('a ZIP entry that inflates to 600 MB is set aside unread', { timeout: MOST_MS }, async () => {
+    const { unmatched } = await admin.post('/payslip-batches', {
+        fileIds: [await imported('a.zip', zipBomb)],
+    });
+    assert.match(unmatched[0].reason, /larger than the limit/);
+});
 
 test('an abandoned upload leaves nothing behind', async () => {
     const headers = { authorization: `Bearer ${token()}`, 'content-type': 'multipart/form-data; boundary=b' };
