@@ -3,7 +3,7 @@ import { excerpt } from '../../../rules/text.js';
 import { notify, reviseNotice, withdrawNotices } from '../notifications/index.js';
 import { audienceOf } from '../people/index.js';
 import { trackReach } from '../reach/index.js';
-import { postWords } from './queries.js';
+import { postWords } from './search.js';
 import { attachmentsOf } from './views.js';
 
 const searchedText = (post) =>

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { mapPage, paginate, readCursor, toPage } from '../../platform/database/paging.js';
+import { readCursor, toPage } from '../../platform/database/paging.js';
 import { isLive } from './access.js';
-import { isAnnouncement, postWords, postsFor, preparedPosts } from './queries.js';
+import { isAnnouncement, postsFor, preparedPosts } from './queries.js';
+import { searchPosts } from './search.js';
 import { postView } from './views.js';
 
 const MOST_REMEMBERED = 1000;
@@ -67,22 +68,13 @@ const pageReadersFor = (narrow) =>
 
 const READERS = Object.fromEntries(FILTER_NAMES.map((name) => [name, pageReadersFor(FILTERS[name])]));
 
-/** Pinned posts are found like any other, in their place by date. */
-async function searchFeed(ctx, viewer, { q, filter, ...page }) {
-    const matches = postWords.filter(
-        ctx,
-        FILTERS[filter](postsFor(ctx, viewer).where(isLive)),
-        'posts.seq',
-        q,
-    );
-    const rows = await paginate(matches, page, { by: { [postWords.order]: 'number' } });
-    return { pinned: [], ...mapPage(rows, (row) => postView(ctx, viewer, row)) };
-}
-
-export async function readFeed(ctx, viewer, query) {
-    if (query.q) return searchFeed(ctx, viewer, query);
-    const { filter, cursor, limit } = query;
+export async function readFeed(ctx, viewer, { filter, q, cursor, limit }) {
     const [before] = cursor ? readCursor(cursor, ['number']) : [Number.MAX_SAFE_INTEGER];
+    // Pinned posts are found like any other, in their place by date.
+    if (q) {
+        const posts = FILTERS[filter](postsFor(ctx, viewer).where(isLive));
+        return { pinned: [], ...(await searchPosts(ctx, viewer, posts, { q, before, cursor, limit })) };
+    }
     const { first, later } = READERS[filter].find(({ size }) => size >= limit);
     const posts = await (cursor ? later : first)(ctx, viewer, { before });
     const pinned = posts.filter((post) => post.pinned).sort((one, other) => other.pinOrder - one.pinOrder);

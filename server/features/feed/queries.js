@@ -1,14 +1,10 @@
 import { sql } from 'kysely';
-import { isStaff } from '../../../rules/roles.js';
-import { prepared } from '../../platform/database/prepared.js';
-import { wordIndex } from '../../platform/database/search.js';
+import { preparedFor } from '../../platform/database/preparedFor.js';
 import { found } from '../../platform/errors.js';
 import { withColleague } from '../people/index.js';
 import { withReceipt } from '../reach/index.js';
 import { postVisibleTo } from './access.js';
 import { postView } from './views.js';
-
-export const postWords = wordIndex('postWords');
 
 export const isAnnouncement = sql`posts."isAnnouncement" = true`;
 
@@ -31,24 +27,9 @@ const glancesFor = (ctx, viewer) =>
 /** The same as whole rows, for `postView`. */
 export const postsFor = (ctx, viewer) => glancesFor(ctx, viewer).selectAll('posts');
 
-/** A hot query over `glancesFor`. The access rule has one form for HR and one for everyone else. */
-export function preparedPosts(build) {
-    const [forStaff, forEmployees] = ['hr', 'employee'].map((role) =>
-        prepared((ctx, $) => {
-            const viewer = { role, id: $.viewerId, companyId: $.companyId, departmentId: $.departmentId };
-            return build(glancesFor(ctx, viewer), $, ctx);
-        }),
-    );
-    return (ctx, viewer, values) => {
-        const { id: viewerId, companyId, departmentId } = viewer;
-        return (isStaff(viewer) ? forStaff : forEmployees)(ctx, {
-            viewerId,
-            companyId,
-            departmentId,
-            ...values,
-        });
-    };
-}
+/** A hot query over `glancesFor`. */
+export const preparedPosts = (build) =>
+    preparedFor((ctx, viewer, $) => build(glancesFor(ctx, viewer), $, ctx));
 
 const rowsById = preparedPosts((posts, $) => posts.selectAll('posts').where('posts.id', '=', $.id));
 

@@ -8,8 +8,9 @@ import { stopReach } from '../reach/index.js';
 import { tellReaders, tellStaff } from './events.js';
 import { followReach, followUp } from './followUp.js';
 import { planPost } from './plan.js';
-import { postRow, postWords } from './queries.js';
+import { postRow } from './queries.js';
 import { goingOut } from './release.js';
+import { postWords } from './search.js';
 import { BLANK_POST, insertPost, lockPost, savePost } from './store.js';
 import { postView } from './views.js';
 
