@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startHub } from '../../server/testing/hub.js';
-import { boot, readBundle } from './boot.js';
-import { PLATFORMS, releaseBundle } from './tools.js';
+import { boot, readBundle, unusedLibraries } from './boot.js';
+import { autolinked, PLATFORMS, releaseBundle } from './tools.js';
 
 const hub = await startHub();
 const employee = await (await hub.company()).admin.get('/me');
@@ -43,6 +43,13 @@ for (const platform of PLATFORMS) {
         }
     });
 }
+
+test('every linked library is used, and one that is not is reported', async () => {
+    const [{ modules }, libraries] = [readBundle(releaseBundle('android')), await autolinked()];
+    assert.deepEqual(unusedLibraries({ modules }, libraries), []);
+    const without = modules.filter(({ path }) => !path.includes('/react-native-share/'));
+    assert.deepEqual(unusedLibraries({ modules: without }, libraries), ['react-native-share']);
+});
 
 for (const [fault, code, message] of [
     ['a browser global', 'document.title;', /document is not defined/],

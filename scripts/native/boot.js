@@ -21,6 +21,17 @@ export function readBundle(file) {
     return { code, modules };
 }
 
+/** The linked libraries that neither the bundle nor a library in it needs. Each would add code and permissions to the app. */
+export function unusedLibraries({ modules }, libraries) {
+    const isBundled = (name) => modules.some(({ path }) => path.includes(`/node_modules/${name}/`));
+    const peersOf = ({ root }) =>
+        Object.keys(JSON.parse(readFileSync(`${root}/package.json`, 'utf8')).peerDependencies ?? {});
+    const peers = Object.entries(libraries).flatMap(([name, library]) =>
+        isBundled(name) ? peersOf(library) : [],
+    );
+    return Object.keys(libraries).filter((name) => !isBundled(name) && !peers.includes(name));
+}
+
 /**
  * Runs a release bundle under the fake host. Metro evaluates a module only on first use, so every module of
  * the app, and each that it imports, is evaluated too.

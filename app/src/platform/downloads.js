@@ -1,6 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import { v4 as newId } from 'uuid';
-import { removePath } from './shelf';
+import { removePath, sourceOf } from './shelf';
 
 const folder = () => `${BlobUtil.fs.dirs.CacheDir}/fetched`;
 
@@ -21,6 +21,14 @@ export async function fetchCopy(url, onProgress) {
     // A refusal resolves too, with its body written where the file would be.
     await removePath(path);
     return { status, copy: null };
+}
+
+/** A picked file with a `uri` that lasts until the app next starts. iOS may clear its own while a form is still open. */
+export async function withLastingUri(file) {
+    const place = `${folder()}/${file.id}`;
+    await BlobUtil.fs.mkdir(place);
+    await BlobUtil.fs.cp(sourceOf(file), `${place}/picked`);
+    return { ...file, uri: `file://${place}/picked` };
 }
 
 export const releaseCopy = async ({ path, isShelved }) => isShelved || removePath(path);

@@ -6,7 +6,8 @@ const { fs, ios } = BlobUtil;
 /** Removes a file or a folder, if it is there. */
 export const removePath = async (path) => (await fs.exists(path)) && fs.unlink(path);
 
-const sourceOf = ({ uri }) =>
+/** A local file's address, as the file system takes it. */
+export const sourceOf = ({ uri }) =>
     uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
 
 /** A private place for files, by id, that outlives the app and stays out of backups. */

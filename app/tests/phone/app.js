@@ -64,12 +64,12 @@ export function launch(phone) {
 }
 
 /** The app on a phone that knows the server, signed in as someone. */
-export async function launchAs(phone, { email }) {
+export async function launchAs(phone, { email }, firstScreen = 'Feed') {
     phone.storage.set('server', JSON.stringify(global.outside.hub.url));
     const app = launch(phone);
     await app.fill({ 'E-mail': email, Password: global.outside.password });
     await app.press('Sign in');
-    await app.role('heading', 'Feed');
+    await app.role('heading', firstScreen);
     return app;
 }
 
