@@ -34,7 +34,20 @@ export function launch(phone) {
     const App = startProcess(phone).rootComponent();
     const { fireEvent, render } = require('@testing-library/react-native/pure');
     const screen = render(require('react').createElement(App));
-    const role = (kind, name) => until(() => screen.getAllByRole(kind, { name, disabled: false }).at(-1));
+    // The library's own failures print the whole tree, which is too slow to do at every try.
+    const last = (what, query) =>
+        until(() => {
+            const found = query().at(-1);
+            if (!found) throw new Error(`There is no ${what}.`);
+            return found;
+        }).catch((error) => {
+            const texts = screen
+                .queryAllByText(/./)
+                .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+            throw new Error(`${error.message} The screen shows: ${texts.join(' | ')}`);
+        });
+    const role = (kind, name) =>
+        last(`${kind} named ${name}`, () => screen.queryAllByRole(kind, { name, disabled: false }));
     const app = {
         screen,
         fireEvent,
@@ -43,10 +56,13 @@ export function launch(phone) {
         tab: (title) => app.press(new RegExp(`^${title}`), 'tab'),
         async fill(values) {
             for (const [label, value] of Object.entries(values))
-                fireEvent.changeText(await until(() => screen.getAllByLabelText(label).at(-1)), value);
+                fireEvent.changeText(
+                    await last(`field ${label}`, () => screen.queryAllByLabelText(label)),
+                    value,
+                );
         },
-        sees: (text) => until(() => screen.getAllByText(text, { exact: false })),
-        seesNo: (text) => until(() => expect(screen.queryAllByText(text, { exact: false })).toHaveLength(0)),
+        sees: (text) => last(`text ${text}`, () => screen.queryAllByText(text, { exact: false })),
+        seesNo: (text) => until(() => expect(screen.queryAllByText(text, { exact: false }).length).toBe(0)),
         /** The native views of one type that are on screen. */
         views: (type) => screen.UNSAFE_root.findAll((node) => node.type === type),
         /** Waits for the PDF view, has it report its pages, and resolves to the bytes that it was given. */

@@ -81,7 +81,8 @@ function permissions(phone) {
 
 const share = (phone) => ({
     ...constants({}),
-    async open({ url }) {
+    isBase64File: async () => false,
+    async open({ urls, url = urls[0] }) {
         if (phone.cancels) return { success: false, message: 'CANCELED' };
         // On Android a file in the documents folder becomes a null address, with no error.
         const isReadable = phone.platform === 'ios' || (url.includes(CACHE) && !url.includes(DOCUMENTS));
