@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -25,38 +25,44 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
             backdropTransitionOutTiming={1}
             backdropColor={colors.scrim}
             backdropOpacity={1}
-            avoidKeyboard
-            style={[styles.modal, { paddingTop: top + space.xxl }, isWide && styles.centred]}
+            style={styles.modal}
         >
-            <View style={[styles.sheet, { paddingBottom: bottom }, isWide && styles.box]}>
-                <Stack row style={styles.heading}>
-                    <Text variant="title" role="heading" aria-level={2} style={styles.title}>
-                        {title}
-                    </Text>
-                    <RoundButton icon="times" label="Close" onPress={onClose} />
-                </Stack>
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    tabIndex={0}
-                    contentContainerStyle={styles.content}
-                >
-                    {children}
-                </ScrollView>
-            </View>
+            {/* The library avoids the keyboard on iOS alone. */}
+            <KeyboardAvoidingView
+                behavior="padding"
+                style={[styles.frame, { paddingTop: top + space.xxl }, isWide && styles.centred]}
+            >
+                <View style={[styles.sheet, { paddingBottom: bottom }, isWide && styles.box]}>
+                    <Stack row style={styles.heading}>
+                        <Text variant="title" role="heading" aria-level={2} style={styles.title}>
+                            {title}
+                        </Text>
+                        <RoundButton icon="times" label="Close" onPress={onClose} />
+                    </Stack>
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        tabIndex={0}
+                        contentContainerStyle={styles.content}
+                    >
+                        {children}
+                    </ScrollView>
+                </View>
+            </KeyboardAvoidingView>
         </Modal>
     );
 }
 
 const styles = StyleSheet.create({
-    modal: { margin: 0, justifyContent: 'flex-end' },
-    centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xxl },
+    modal: { margin: 0 },
+    frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    centred: { justifyContent: 'center', alignItems: 'center' },
     sheet: {
         maxHeight: '100%',
         borderTopLeftRadius: radius.sheet,
         borderTopRightRadius: radius.sheet,
         backgroundColor: colors.card,
     },
-    box: { width: 480, borderRadius: radius.sheet },
+    box: { width: 480, flexShrink: 1, marginBottom: space.xxl, borderRadius: radius.sheet },
     heading: { padding: space.lg, paddingBottom: space.sm },
     title: { flex: 1 },
     content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },

@@ -8,7 +8,7 @@ import Touchable from '../common/Touchable';
 import IconTile from './IconTile';
 
 /** A row of a flush card. It starts with `icon` or `leading`, and ends with `trailing` or, if it leads on, a chevron. */
-function MenuRow({ icon, tone, leading, title, hint, count, trailing, ...props }) {
+function MenuRow({ icon, tone, leading, title, hint, count, trailing, children, ...props }) {
     const Frame = props.onPress ? Touchable : View;
     return (
         <Frame style={styles.row} {...props}>
@@ -20,6 +20,7 @@ function MenuRow({ icon, tone, leading, title, hint, count, trailing, ...props }
                         {hint}
                     </Text>
                 )}
+                {children}
             </Stack>
             <CountBadge count={count} />
             {trailing ?? (props.onPress && <Icon name="chevron-right" size={13} color="outline" />)}
