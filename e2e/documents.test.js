@@ -42,9 +42,19 @@ test('a policy goes to a department, is confirmed, replaced, confirmed again and
     await hr.sees('1 of 1 seen · 1 confirmed');
 
     await hr.press('Upload a new version');
-    await hr.attach('Choose a PDF', pdfFile('rules.pdf', await makePdf(['Flights are fine'])));
+    await hr.sees('This replaces version 1');
+    await hr.page.evaluate(
+        (bytes) => {
+            const dataTransfer = new DataTransfer();
+            dataTransfer.items.add(new File([Uint8Array.from(bytes)], 'rules.pdf'));
+            window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+        },
+        [...(await makePdf(['Flights are fine']))],
+    );
     await hr.fill({ 'What changed': 'You may fly' });
+    await hr.page.route('**/files', (route) => route.abort(), { times: 4 });
     await hr.press('Send new version');
+    await hr.press('Tap to retry');
     await ana.sees('Flights are fine');
     await ana.seesNo('Take the train');
     await ana.sees('New in version 2: You may fly');

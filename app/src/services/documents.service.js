@@ -2,7 +2,8 @@ import { keepOffline } from '../store/keptQueries';
 import { patchOn, refetchOn } from '../store/liveEvents';
 import { api, defineEndpoints, patchCached } from './endpoints';
 
-const PAGE_SIZE = 40;
+// The first page is what a device is sure to hold offline.
+const PAGE_SIZE = 100;
 const topics = ['documents', 'console'];
 
 const writeTo = (method, path = '') => ({

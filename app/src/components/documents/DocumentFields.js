@@ -1,7 +1,9 @@
-import { useFormState } from 'react-final-form';
+import { useForm, useFormState } from 'react-final-form';
 import { DOCUMENT_TITLE_MAX } from '../../../../rules/documents';
 import { MAX_UPLOAD_BYTES, MEGABYTE } from '../../../../rules/files';
 import { optionsOf } from '../../config/labels';
+import { useFileDrop } from '../../platform/useFileDrop';
+import { report } from '../../utils/toast';
 import FormCalendar from '../form/FormCalendar';
 import FormChoice from '../form/FormChoice';
 import FormFiles from '../form/FormFiles';
@@ -9,16 +11,29 @@ import FormSwitch from '../form/FormSwitch';
 import FormText from '../form/FormText';
 import { CATEGORY_LOOKS } from './categoryLooks';
 
-export const PdfField = ({ onPicked }) => (
-    <FormFiles
-        name="files"
-        label="File"
-        hint={`A PDF of up to ${MAX_UPLOAD_BYTES.document / MEGABYTE} MB.`}
-        action="Choose a PDF"
-        kinds={['pdf']}
-        onPicked={onPicked}
-    />
-);
+const LIMIT = `A PDF of up to ${MAX_UPLOAD_BYTES.document / MEGABYTE} MB.`;
+
+/** One PDF: picked, or in a browser dropped anywhere on the page. */
+export function PdfField({ onPicked }) {
+    const form = useForm();
+    async function take(arriving) {
+        const files = await arriving;
+        if (files.length !== 1) throw new Error('Drop one PDF at a time.');
+        form.change('files', files);
+        onPicked?.(files);
+    }
+    const isOver = useFileDrop((arriving) => report(take(arriving)));
+    return (
+        <FormFiles
+            name="files"
+            label="File"
+            hint={LIMIT}
+            action={isOver ? 'Drop it here' : 'Choose a PDF'}
+            kinds={['pdf']}
+            onPicked={onPicked}
+        />
+    );
+}
 
 export const NameFields = () => (
     <>
