@@ -27,7 +27,7 @@ export async function fillWithDemo(flags) {
 const byKey = (key, value) =>
     value?.constructor === Object ? Object.fromEntries(Object.entries(value).sort()) : value;
 
-const NOT_COMPARED = /^(counter|jobHolds|\w+_(data|idx|content|docsize|config))$/;
+const NOT_COMPARED = /^(counter|jobHolds|\w+_(data|idx|content|docsize|config|vocabulary))$/;
 
 async function rowsOf(db, { name, columns }) {
     const rows = await db.selectFrom(name).selectAll().execute();

@@ -8,7 +8,7 @@ const ROWS_A_STEP = 400;
 async function tablesOf(db) {
     const { rows } = await sql`
         select name, type from pragma_table_list
-        where type in ('table', 'virtual') and name not like 'sqlite%'
+        where type in ('table', 'virtual') and name not like 'sqlite%' and name not like '%vocabulary'
             and name not in ('counter', 'migrations', 'jobHolds')`.execute(db);
     return Promise.all(
         rows.map(async ({ name, type }) => ({

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { suiteHub } from '../../testing/suite.js';
 import { wordIndex } from './search.js';
 
@@ -58,4 +59,29 @@ test('word search ignores case and accents, takes prefixes, and treats operators
         assert.deepEqual(await seqsOf(index.filter(ctx, all, 'notes.seq', text)), expected, text);
         assert.deepEqual(await seqsOf(all.where(index.has(ctx, 'notes.seq', text))), expected, text);
     }
+});
+
+test('word search finds what a scan finds, however many words share a start', async () => {
+    const word = (minLength) =>
+        fc.string({ unit: fc.constantFrom('a', 'b', 'я'), minLength, maxLength: 8, size: 'max' });
+    const notes = fc.sample(fc.array(word(3), { minLength: 5 }), { seed: 1, numRuns: 400 });
+    const index = wordIndex('manyWords');
+    await ctx.transaction(async (tx) => {
+        await tx.db.schema.createTable('many').addColumn('seq', 'bigint').execute();
+        await tx.dialect.createWordIndex(tx.db, 'manyWords');
+        await tx.db
+            .insertInto('many')
+            .values(notes.map((_, seq) => ({ seq })))
+            .execute();
+        for (const [seq, words] of notes.entries()) await index.add(tx, seq, words.join(' '));
+    });
+    const all = ctx.db.selectFrom('many').select('seq').orderBy('seq');
+    const findsAlike = fc.asyncProperty(fc.array(word(1), { minLength: 1, maxLength: 2 }), async (starts) => {
+        const matches = (words) => starts.every((start) => words.some((each) => each.startsWith(start)));
+        assert.deepEqual(
+            await index.filter(ctx, all, 'many.seq', starts.join(' ')).execute(),
+            notes.flatMap((words, seq) => (matches(words) ? [{ seq }] : [])),
+        );
+    });
+    await fc.assert(findsAlike, { seed: 1 });
 });

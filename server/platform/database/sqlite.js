@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { localBus } from '../bus/local.js';
+import { sqliteWords } from './sqliteWords.js';
 
 const DECODERS = { boolean: Boolean, jsontext: JSON.parse };
 const MOST_WRITES_A_COMMIT = 64;
@@ -121,17 +122,7 @@ const dialect = {
     },
     jsonHas: (column, id) => sql`instr(${sql.ref(column)}, ${id}) > 0`,
     contains: (column, text) => sql`instr(${sql.ref(column)}, ${text}) > 0`,
-    createWordIndex: (db, table) =>
-        sql`create virtual table ${sql.table(table)} using fts5(words, tokenize = ascii, detail = none, prefix = '1 2 3 4 5 6 7 8')`.execute(
-            db,
-        ),
-    wordsMatch: (table, words) =>
-        sql`${sql.table(table)} match ${words.map((word) => `"${word}"*`).join(' ')}`,
-    rowHasWords: (table, words) =>
-        sql.join(
-            words.map((word) => sql`instr(' ' || ${sql.table(table)}.words, ${` ${word}`}) > 0`),
-            sql` and `,
-        ),
+    ...sqliteWords,
     isDuplicate: (error) => /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)$/.test(error.code),
     readCounter: async (db) => (await db.selectFrom('counter').select('seq').executeTakeFirstOrThrow()).seq,
     deferReferences: (db) => sql`pragma defer_foreign_keys = on`.execute(db),
