@@ -9,7 +9,8 @@ import { REMOVAL_EVENTS } from './inbox.service';
 
 const SEEN_BATCH_MS = 500;
 
-export const reachUrl = ({ subjectType, id }, part) => `/${subjectType}s/${id}/${part}`;
+export const reachUrl = ({ subjectType, id }, part) =>
+    `/${encodeURIComponent(subjectType)}s/${encodeURIComponent(id)}/${part}`;
 
 export const {
     useAttentionInfiniteQuery,

@@ -16,7 +16,7 @@ import Screen from '../../components/ui/Screen';
 import Tag from '../../components/ui/Tag';
 import { useSearch } from '../../hooks/useSearch';
 import { useReadersInfiniteQuery } from '../../services/reach.service';
-import { agoLabel, momentLabel } from '../../utils/dates';
+import { agoLabel, dayLabel, momentLabel } from '../../utils/dates';
 
 const EMPTY = {
     icon: 'users',
@@ -27,7 +27,7 @@ const EMPTY = {
 function detailOf({ standing, seenAt, acknowledgedAt, acknowledgedVersion, onlineAt, pushDevices }) {
     if (standing === 'confirmed') return `Version ${acknowledgedVersion}, ${momentLabel(acknowledgedAt)}`;
     if (acknowledgedVersion) return `Confirmed only version ${acknowledgedVersion}`;
-    if (standing === 'seen' || standing === 'not_confirmed') return `First seen ${momentLabel(seenAt)}`;
+    if (standing === 'seen' || standing === 'not_confirmed') return `First seen ${dayLabel(seenAt)}`;
     if (standing === 'not_online') return onlineAt && `Last online: ${agoLabel(onlineAt)}`;
     return standing === 'not_seen' && pushDevices === 0 && 'Notifications are off';
 }
