@@ -1,10 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NO_DEPARTMENT, REASONS, STANDING_LABELS } from '../../../../rules/reach';
-import { colors, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import Icon from '../common/Icon';
-import Stack from '../common/Stack';
 import Text from '../common/Text';
-import Touchable from '../common/Touchable';
 import MenuRow from '../ui/MenuRow';
 import Tag from '../ui/Tag';
 import TitledGroup from '../ui/TitledGroup';
@@ -49,36 +47,29 @@ export const MissingGroup = ({ reach: { missing }, onOpen }) => (
 export const DepartmentGroup = ({ reach: { departments, requiresAck }, onOpen }) => (
     <TitledGroup flush title="By department" icon="sitemap" tone="info">
         {departments.map(({ id, name, ...counts }) => (
-            <Touchable
+            <MenuRow
                 key={id}
-                onPress={() => onOpen({ departmentId: id ?? NO_DEPARTMENT })}
-                style={styles.row}
-            >
-                <Stack fill gap="xs">
-                    <Stack row>
-                        <Stack fill>
-                            <Text variant="subtitle">{name ?? 'No department'}</Text>
-                        </Stack>
-                        <Text variant="strong">
+                title={name ?? 'No department'}
+                trailing={
+                    <>
+                        <Text variant="strong" style={styles.percent}>
                             {percentOf(doneOf(counts, requiresAck), counts.audience)}
                         </Text>
-                    </Stack>
+                        <Chevron />
+                    </>
+                }
+                onPress={() => onOpen({ departmentId: id ?? NO_DEPARTMENT })}
+            >
+                <View style={styles.bar}>
                     <ReachSummary counts={counts} requiresAck={requiresAck} />
-                </Stack>
-                <Chevron />
-            </Touchable>
+                </View>
+            </MenuRow>
         ))}
     </TitledGroup>
 );
 
+// Every percentage takes the same room, so that the bars are of one length.
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.md,
-        paddingHorizontal: space.lg,
-        paddingVertical: space.md,
-        borderBottomWidth: 1,
-        borderBottomColor: colors.divider,
-    },
+    percent: { minWidth: 40, textAlign: 'right' },
+    bar: { marginTop: space.xs },
 });
