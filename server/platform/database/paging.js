@@ -41,7 +41,8 @@ export async function paginate(query, { limit, cursor }, { by, direction = 'desc
             (sorted, column, at) => sorted.select(`${column} as sortKey${at}`).orderBy(column, direction),
             query,
         )
-        .limit(limit + 1)
+        // With a bound limit, SQLite prepares the statement again at every run.
+        .limit(sql.lit(limit + 1))
         .execute();
     return toPage(rows, limit, (row) => columns.map((_, at) => row[`sortKey${at}`]));
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 /** A value for a JSON column. */
 export const json = (value) => (value === null || value === undefined ? value : JSON.stringify(value));
 
@@ -11,7 +13,7 @@ export const hasAny = async (query) =>
     Boolean(
         await query
             .select((eb) => eb.lit(1).as('one'))
-            .limit(1)
+            .limit(sql.lit(1))
             .executeTakeFirst(),
     );
 

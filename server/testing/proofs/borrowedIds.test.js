@@ -11,7 +11,7 @@ for (const make of [apart, abroad].flatMap((place) => Object.values(place.make))
 
 const tables = (await hub.ctx.db.introspection.getTables())
     .map(({ name }) => name)
-    .filter((name) => !/^(jobs|sessions|\w+_\w+)$/.test(name));
+    .filter((name) => !/^(jobs|presence|sessions|\w+_\w+)$/.test(name));
 const rowsOf = (table) => hub.ctx.db.selectFrom(table).selectAll().execute();
 
 // One id of each kind, for each set of people who may see it, stands for the rest.
