@@ -27,7 +27,11 @@ function MoodLine({ title, points, empty }) {
     const known = data.filter(({ value }) => value !== null);
     if (known.length === 0) return <Text color="secondary">{empty}</Text>;
     return (
-        <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <View
+            testID="mood-line"
+            style={styles.frame}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
             {width > 0 && (
                 <LineChart
                     data={data}
