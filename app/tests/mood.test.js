@@ -22,4 +22,5 @@ test('a mood logged offline is pending, drawn on the native chart, and sent once
     phone.setOnline(true);
     await app.seesNo('Pending');
     expect((await person.get('/mood')).items.map(({ score }) => score)).toEqual([4]);
+    app.screen.unmount();
 });
