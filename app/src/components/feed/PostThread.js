@@ -1,18 +1,19 @@
 import { useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { findHeld, heldItems } from '../../../../rules/feedCache';
+import { commentSchema } from '../../../../rules/posts';
 import { counted } from '../../../../rules/text';
 import { useChannel } from '../../hooks/useChannel';
-import { useCommentsInfiniteQuery } from '../../services/comments.service';
+import { useAddCommentMutation, useCommentsInfiniteQuery } from '../../services/comments.service';
 import { selectFeed, usePostQuery } from '../../services/feed.service';
 import { isPassing } from '../../services/http.service';
 import ActionButton from '../common/ActionButton';
 import Text from '../common/Text';
+import MessageBox from '../form/MessageBox';
 import { useSeen } from '../reach/useSeen';
 import Loaded from '../ui/Loaded';
 import PagedList from '../ui/PagedList';
 import Screen from '../ui/Screen';
-import CommentBox from './CommentBox';
 import CommentCard from './CommentCard';
 import PostCard from './PostCard';
 
@@ -73,15 +74,28 @@ function PostThread({ id }) {
     const query = usePost(id);
     const post = query.currentData;
     const list = useRef();
+    const [addComment] = useAddCommentMutation();
     const isLive = post?.state === 'visible';
     useChannel(`post:${id}`);
     useSeen(isLive && post.isAnnouncement && post);
-    // The new comment must be laid out before the list can end with it.
-    const showNewest = () => setTimeout(() => list.current?.scrollToEnd(), 150);
+    async function send(comment) {
+        await addComment({ postId: id, ...comment }).unwrap();
+        // The new comment must be laid out before the list can end with it.
+        setTimeout(() => list.current?.scrollToEnd(), 150);
+    }
+    const box = (
+        <MessageBox
+            key={id}
+            label="Write a comment"
+            sendLabel="Send comment"
+            schema={commentSchema}
+            onSend={send}
+        />
+    );
     return (
         <Screen
             title={post?.isAnnouncement ? 'Announcement' : 'Post'}
-            footer={isLive && post.commentsEnabled && <CommentBox key={id} postId={id} onSent={showNewest} />}
+            footer={isLive && post.commentsEnabled && box}
         >
             <Loaded query={query}>{() => <Thread post={post} listRef={list} />}</Loaded>
         </Screen>

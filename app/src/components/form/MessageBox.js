@@ -2,20 +2,17 @@ import { useRef } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { StyleSheet, TextInput } from 'react-native';
 import { v4 as newId } from 'uuid';
-import { commentSchema } from '../../../../rules/posts';
-import { useAddCommentMutation } from '../../services/comments.service';
 import { colors, radius, sizes, space, tones, typeScale } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
-import LeaveGuard from '../form/LeaveGuard';
-import SchemaForm from '../form/SchemaForm';
-import { useFormField } from '../form/useFormField';
 import Strip from '../ui/Strip';
+import LeaveGuard from './LeaveGuard';
+import SchemaForm from './SchemaForm';
+import { useFormField } from './useFormField';
 
-const LABEL = 'Write a comment';
 const MOST_LINES = 5;
 
-function Fields() {
+function Fields({ label, sendLabel }) {
     const form = useForm();
     const { value, onChange } = useFormField('text');
     const { submitting, submitError, errors } = useFormState();
@@ -29,8 +26,8 @@ function Fields() {
                 <TextInput
                     multiline
                     rows={lines}
-                    aria-label={LABEL}
-                    placeholder={LABEL}
+                    aria-label={label}
+                    placeholder={label}
                     placeholderTextColor={colors.secondary}
                     value={value}
                     onChangeText={onChange}
@@ -39,7 +36,7 @@ function Fields() {
                 <RoundButton
                     icon="paper-plane"
                     color="onFill"
-                    label="Send comment"
+                    label={sendLabel}
                     disabled={isBlank || submitting}
                     onPress={form.submit}
                     style={styles.send}
@@ -49,21 +46,22 @@ function Fields() {
     );
 }
 
-/** What is typed stays until it has been sent, and sending the same text again makes no second comment. */
-function CommentBox({ postId, onSent }) {
-    const [addComment] = useAddCommentMutation();
+/**
+ * The footer in which a thread is written to, named by `label` and `sendLabel`. What is typed stays until
+ * `onSend({ id, text })` has succeeded, and another try of the same text has the same id.
+ */
+function MessageBox({ schema, onSend, ...labels }) {
     const attempt = useRef(null);
     async function send({ text }, typed, form) {
         if (attempt.current?.text !== text) attempt.current = { id: newId(), text };
-        await addComment({ postId, ...attempt.current }).unwrap();
+        await onSend(attempt.current);
         attempt.current = null;
         if (form.getState().values.text === typed.text) form.change('text', '');
-        onSent();
     }
     return (
-        <SchemaForm schema={commentSchema} initialValues={{ text: '' }} onSubmit={send}>
+        <SchemaForm schema={schema} initialValues={{ text: '' }} onSubmit={send}>
             <LeaveGuard />
-            <Fields />
+            <Fields {...labels} />
         </SchemaForm>
     );
 }
@@ -86,4 +84,4 @@ const styles = StyleSheet.create({
     send: { backgroundColor: tones.primary.ink },
 });
 
-export default CommentBox;
+export default MessageBox;
