@@ -1,9 +1,10 @@
 const textWorker = new URL('./text.worker.js', import.meta.url);
 
 /**
- * The text of a PDF on this disk, read on a thread: `{ state, pageCount, pages }`.
+ * The text of a PDF on this disk, read on a thread: `{ state, pageCount, pages, uncropped }`.
  * `state` is `text`, `scanned` (no text on any page), `locked` (no password, or a wrong one) or `damaged`.
  * A page is one string, with a line break between lines and a tab between columns.
+ * `uncropped` has the same pages with the text that lies beyond their edges, where no viewer shows it.
  * Options: `password`, and `mostPages` to read only the first ones.
  */
 export const readPdfTextAt = (ctx, path, options) =>

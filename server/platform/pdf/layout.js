@@ -1,30 +1,29 @@
-// Gaps between pieces of text, as shares of the letter height.
+// Gaps between words, as shares of the letter height.
 const SAME_LINE = 0.45;
-const WORD_GAP = 0.15;
-const CELL_GAP = 1.2;
 
-function joinLine(pieces) {
+const CELL_GAP = 1;
+
+function joinLine(words) {
     let line = '';
     let end = null;
-    for (const { text, x, width, size } of pieces.sort((one, other) => one.x - other.x)) {
-        const gap = end === null ? 0 : (x - end) / size;
-        line += (gap > CELL_GAP ? '\t' : gap > WORD_GAP || gap < -CELL_GAP ? ' ' : '') + text;
+    for (const { text, x, width, size } of words.sort((one, other) => one.x - other.x)) {
+        if (end !== null) line += x - end > CELL_GAP * size ? '\t' : ' ';
+        line += text;
         end = x + width;
     }
     return line;
 }
 
 /**
- * Pieces of `{ text, x, y, width, size }` as a reader sees them, whatever order they were drawn in:
+ * Words of `{ text, x, y, width, size }` as a reader sees them, whatever order they were drawn in:
  * lines from the top, with a tab between columns.
  */
-export function layOut(pieces) {
+export function layOut(words) {
     const lines = [];
-    for (const piece of pieces.sort((one, other) => other.y - one.y)) {
+    for (const word of words.sort((one, other) => other.y - one.y)) {
         const first = lines.at(-1)?.[0];
-        if (first && first.y - piece.y < SAME_LINE * Math.min(first.size, piece.size))
-            lines.at(-1).push(piece);
-        else lines.push([piece]);
+        if (first && first.y - word.y < SAME_LINE * Math.min(first.size, word.size)) lines.at(-1).push(word);
+        else lines.push([word]);
     }
     return lines.map(joinLine).join('\n');
 }

@@ -34,9 +34,9 @@ function namesIn(stream) {
 
 /**
  * Copies pages between two pdf-lib contexts with only what each page draws. A plain copy takes every resource
- * that the page lists, and programs often list those of all pages. `onContent` hears of each content stream.
+ * that the page lists, and programs often list those of all pages.
  */
-export function pageCopier(source, target, onContent = () => {}) {
+export function pageCopier(source, target) {
     const copies = new Map();
     const streamsIn = (object) => {
         const found = source.lookup(object);
@@ -49,7 +49,6 @@ export function pageCopier(source, target, onContent = () => {}) {
         const used = PDFDict.withContext(target);
         const contents = new Set(streams);
         for (const stream of contents) {
-            onContent(stream);
             const { all, drawn } = namesIn(stream);
             for (const kind of resources instanceof PDFDict ? RESOURCE_KINDS : []) {
                 const offered = resources.lookup(kind);

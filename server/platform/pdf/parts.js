@@ -2,8 +2,6 @@ import { readFileSync } from 'node:fs';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { pageCopier } from './pageCopier.js';
 
-const WHOLE_SHEET = [-100_000, -100_000, 200_000, 200_000];
-
 /** Opens a PDF, on a thread, to write some of its pages as new ones. The new ones have no password. */
 export async function openForParts({ path, password }) {
     const bytes = readFileSync(path);
@@ -14,19 +12,11 @@ export async function openForParts({ path, password }) {
     const pages = source.getPages();
     return {
         pageCount: pages.length,
-        /**
-         * The bytes of a PDF with these pages, counted from 0. The same pages always give the same bytes.
-         * `uncropped` shows what lies beyond their edges too, and `onContent` is that of `pageCopier`.
-         */
-        async write(indexes, { uncropped, onContent } = {}) {
+        /** The bytes of a PDF with these pages, counted from 0. The same pages always give the same bytes. */
+        async write(indexes) {
             const part = await PDFDocument.create({ updateMetadata: false });
-            const copyPage = pageCopier(source.context, part.context, onContent);
-            for (const index of indexes) {
-                const page = part.addPage();
-                copyPage(pages[index].node, page.node);
-                if (uncropped)
-                    [page.setMediaBox, page.setCropBox].forEach((set) => set.apply(page, WHOLE_SHEET));
-            }
+            const copyPage = pageCopier(source.context, part.context);
+            for (const index of indexes) copyPage(pages[index].node, part.addPage().node);
             return part.save({
                 useObjectStreams: false,
                 objectsPerTick: Infinity,

@@ -2,7 +2,7 @@ import { safeFileName } from '../../../../rules/files.js';
 import { readPage } from '../../../../rules/payslipPages.js';
 import { Refusal } from '../../../platform/errors.js';
 import { openForParts } from '../../../platform/pdf/parts.js';
-import { pageTexts } from '../../../platform/pdf/text.worker.js';
+
 import { checkLimits } from './limits.js';
 import { writeLoose } from './loose.js';
 
@@ -15,34 +15,26 @@ function partName(name, pages) {
     return safeFileName(`${name.replace(/\.pdf$/i, '')} (${range}).pdf`);
 }
 
-/** Whether these pages identify anyone beyond their edges, where no viewer shows it but the bytes hold it. */
-async function hidesSomeone(pdf, indexes, { texts, roster }) {
-    const { pages } = await pageTexts({ bytes: await pdf.write(indexes, { uncropped: true }) });
+/** Whether a page identifies anyone beyond its edges, where no viewer shows it but the bytes hold it. */
+function hidesSomeone({ pages, uncropped }, roster) {
     const identities = (text) => {
         const { payees, strangeNames, strangeNumbers } = readPage(text, roster);
         return payees.length + strangeNames.length + strangeNumbers.length;
     };
-    return pages.some((text, at) => identities(text) > identities(texts[indexes[at]]));
+    return uncropped.some((whole, at) => whole !== pages[at] && identities(whole) > identities(pages[at]));
 }
 
-async function cut(job) {
-    const pdf = await openForParts(job);
-    if (pdf.pageCount !== job.texts.length) return { fault: UNCUTTABLE };
-    // A cropped sheet shows as content that two parts share, or is so from the first part on.
-    const firstUsers = new Map();
-    const suspects = new Set(job.parts.slice(0, 1));
+async function cut({ name, folder, parts, text, roster, ...source }) {
+    if (hidesSomeone(text, roster)) return { fault: CROPPED };
+    const pdf = await openForParts(source);
+    if (pdf.pageCount !== text.pageCount) return { fault: UNCUTTABLE };
     const files = [];
     let inflatedBytes = 0;
-    for (const part of job.parts) {
-        const onContent = (stream) => {
-            if (!firstUsers.has(stream)) firstUsers.set(stream, part);
-            else if (firstUsers.get(stream) !== part) suspects.add(firstUsers.get(stream));
-        };
-        const bytes = await pdf.write(part.pages, { onContent });
+    for (const { pages } of parts) {
+        const bytes = await pdf.write(pages);
         checkLimits({ inflatedBytes: (inflatedBytes += bytes.length) });
-        files.push({ name: partName(job.name, part.pages), ...writeLoose(job.folder, bytes) });
+        files.push({ name: partName(name, pages), ...writeLoose(folder, bytes) });
     }
-    for (const { pages } of suspects) if (await hidesSomeone(pdf, pages, job)) return { fault: CROPPED };
     return { files };
 }
 

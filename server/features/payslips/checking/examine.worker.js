@@ -51,14 +51,14 @@ async function examineNameless(file, text, named, job, roster) {
     const parts = splitPages(text.pages, roster);
     if (!isCombined(parts, named)) {
         const [{ person, people, reason }] = parts;
-        const objection = person && objectionTo(person, text.pages, roster);
+        const objection = person && objectionTo(person, text.uncropped, roster);
         if (objection) return whole(objection, null, true);
         if (person) return whole(`Its text identifies ${person.fullName}.`, person);
         return people.length > 0 ? whole(reason, null, true) : whole();
     }
     checkLimits({ payslips: parts.length });
     const { cutParts } = await import('./cut.js');
-    const { files, fault } = await cutParts({ ...job, ...file, parts, texts: text.pages, roster });
+    const { files, fault } = await cutParts({ ...job, ...file, parts, text, roster });
     if (fault) return [{ reason: fault, isUnusable: true }];
     return parts.map(({ pages, people, ...owner }, index) => ({
         ...files[index],
@@ -83,8 +83,12 @@ async function examineFile(file, job, roster) {
     const period = (file.folderName && matchName(file.folderName, roster).period) || job.period;
     const named = matchName(file.name, roster, period);
     if (!named.person) return examineNameless(file, text, named, job, roster);
-    const objection = objectionTo(named.person, text.pages, roster);
-    const held = objection && { reason: objection, isHeld: true, suggested: soleOwnerOf(text.pages, roster) };
+    const objection = objectionTo(named.person, text.uncropped, roster);
+    const held = objection && {
+        reason: objection,
+        isHeld: true,
+        suggested: soleOwnerOf(text.uncropped, roster),
+    };
     return [verdictOn(text.pages, { ...named, ...held }, job)];
 }
 

@@ -1,7 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import { once } from 'node:events';
-import { buffer } from 'node:stream/consumers';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { promisify } from 'node:util';
+import { crc32, inflateRawSync } from 'node:zlib';
 import yauzl from 'yauzl';
 import { MAX_UPLOAD_BYTES, safeFileName, tooLargeMessage } from '../../../../rules/files.js';
 import { Refusal } from '../../../platform/errors.js';
@@ -12,6 +13,20 @@ import { writeLoose } from './loose.js';
 const CLUTTER = /(?:^|\/)(?:__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)|\/$/i;
 const MOST_ENTRIES_A_PAYSLIP = 4;
 const UTF8_FLAG = 0x800;
+const DEFLATED = 8;
+
+/** This thread has nothing else to do, and reads that wait their turn would take most of its time. */
+class DirectReader extends yauzl.RandomAccessReader {
+    constructor(descriptor) {
+        super();
+        this.descriptor = descriptor;
+    }
+
+    read(buffer, offset, length, position, done) {
+        const count = readSync(this.descriptor, buffer, offset, length, position);
+        queueMicrotask(() => done(null, count));
+    }
+}
 
 /** macOS writes UTF-8 names without saying so. */
 const pathOf = ({ generalPurposeBitFlag: flags, fileNameRaw: raw, extraFields }) =>
@@ -25,14 +40,21 @@ async function listEntries(zip) {
     return entries;
 }
 
+/** An entry's bytes. Inflating stops at the size that it declares. */
+async function bytesOf(zip, entry) {
+    const { fileDataStart } = await promisify(zip.readLocalFileHeader.bind(zip))(entry, { minimal: true });
+    const packed = Buffer.alloc(entry.compressedSize);
+    readSync(zip.reader.descriptor, packed, 0, packed.length, fileDataStart);
+    const limit = { maxOutputLength: entry.uncompressedSize + 1 };
+    const bytes = entry.compressionMethod === DEFLATED ? inflateRawSync(packed, limit) : packed;
+    return bytes.length === entry.uncompressedSize && crc32(bytes) === entry.crc32 ? bytes : null;
+}
+
 async function unpackEntry(zip, entry, folder) {
     if (entry.isEncrypted()) return { reason: 'The ZIP has a password. Unpack it, and send the PDFs.' };
     if (entry.uncompressedSize > MAX_UPLOAD_BYTES.document) return { reason: tooLargeMessage('document') };
-    // yauzl fails the stream as soon as it passes the size that the entry declares.
-    const bytes = await promisify(zip.openReadStream.bind(zip))(entry)
-        .then(buffer)
-        .catch(() => null);
-    if (!bytes) return { reason: 'This file is damaged inside the ZIP.' };
+    const bytes = await bytesOf(zip, entry).catch(() => null);
+    if (!bytes) return { reason: 'This file is damaged inside the ZIP, or packed in an unusual way.' };
     const isPdf = !bytes.subarray(0, 2).includes('PK') && bytes.subarray(0, 1029).includes('%PDF-');
     return isPdf ? writeLoose(folder, bytes) : { reason: 'This file is not a PDF.' };
 }
@@ -42,13 +64,20 @@ async function unpackEntry(zip, entry, folder) {
  * file is `{ name, folderName }` with `{ path, size, sha256 }`, or with the `reason` why it is no payslip.
  */
 export async function unpack({ path, name, folder, used }) {
-    let zip;
+    const descriptor = openSync(path);
     try {
-        zip = await promisify(yauzl.open)(path, { autoClose: false, decodeStrings: false });
+        const zip = await promisify(yauzl.fromRandomAccessReader)(
+            new DirectReader(descriptor),
+            fstatSync(descriptor).size,
+            { autoClose: false, decodeStrings: false },
+        );
         const entries = await listEntries(zip);
         checkLimits({
             payslips: used.payslips + entries.length,
-            inflatedBytes: entries.reduce((sum, entry) => sum + entry.uncompressedSize, used.inflatedBytes),
+            inflatedBytes: entries.reduce(
+                (sum, entry) => sum + Math.max(entry.uncompressedSize, entry.compressedSize),
+                used.inflatedBytes,
+            ),
         });
         const files = [];
         for (const entry of entries) {
@@ -61,6 +90,6 @@ export async function unpack({ path, name, folder, used }) {
         if (error instanceof Refusal || error.syscall) throw error;
         return [{ name, reason: 'This ZIP is damaged and cannot be opened.' }];
     } finally {
-        zip?.close();
+        closeSync(descriptor);
     }
 }

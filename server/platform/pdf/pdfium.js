@@ -1,0 +1,100 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { init } from '@embedpdf/pdfium';
+
+/* PDFium, compiled to WebAssembly. Its C functions answer through pointers into its memory. */
+
+const WRONG_PASSWORD = 4;
+const FLATTENED = 1;
+
+const SPACE = 32;
+const BREAKS = new Set([0xa0, 0x3000, 0xfffe]);
+
+export async function startPdfium() {
+    const wasmBinary = readFileSync(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'));
+    const library = await init({ wasmBinary });
+    library.PDFiumExt_Init();
+    const { pdfium: memory } = library;
+    const api = memory.wasmExports;
+    const out = api.malloc(32);
+    const floatsOut = (count) => Array.from(memory.HEAPF32.subarray(out / 4, out / 4 + count));
+
+    /** A word with its place, measured along its own direction so that a turned page reads as an upright one. */
+    function wordAt(textPage, first, last, text) {
+        api.FPDFText_GetMatrix(textPage, first, out);
+        const [a, b] = floatsOut(2);
+        const length = Math.hypot(a, b) || 1;
+        const [cos, sin] = [a / length, b / length];
+        api.FPDFText_GetCharOrigin(textPage, first, out, out + 8);
+        const origin = [memory.HEAPF64[out / 8], memory.HEAPF64[out / 8 + 1]];
+        api.FPDFText_GetLooseCharBox(textPage, first, out);
+        api.FPDFText_GetLooseCharBox(textPage, last, out + 16);
+        const [left, top, right, bottom, ...end] = floatsOut(8);
+        const along = [[left, top], [right, bottom], end.slice(0, 2), end.slice(2)].map(
+            ([x, y]) => x * cos + y * sin,
+        );
+        const x = Math.min(...along);
+        const size = Math.abs((top - bottom) * cos) + Math.abs((right - left) * sin);
+        return {
+            text,
+            origin,
+            x,
+            y: origin[1] * cos - origin[0] * sin,
+            width: Math.max(...along) - x,
+            size: size || 1,
+        };
+    }
+
+    function drawnWords(page) {
+        const textPage = api.FPDFText_LoadPage(page);
+        const count = api.FPDFText_CountChars(textPage);
+        const words = [];
+        let [text, first] = ['', 0];
+        for (let at = 0; at <= count; at++) {
+            const code = at < count ? api.FPDFText_GetUnicode(textPage, at) : SPACE;
+            if (code > SPACE && !BREAKS.has(code)) text += String.fromCodePoint(code);
+            else {
+                if (text) words.push(wordAt(textPage, first, at - 1, text));
+                [text, first] = ['', at + 1];
+            }
+        }
+        api.FPDFText_ClosePage(textPage);
+        return words;
+    }
+
+    /** A page with its form fields and notes drawn into it, as a reader sees them. The file is not changed. */
+    function loadFlat(document, index) {
+        const page = api.FPDF_LoadPage(document, index);
+        if (!page || api.FPDFPage_Flatten(page, 0) !== FLATTENED) return page;
+        api.FPDF_ClosePage(page);
+        return api.FPDF_LoadPage(document, index);
+    }
+
+    /** A page's `words`, and those of them that lie `within` its edges. */
+    function readPage(document, index) {
+        const page = loadFlat(document, index);
+        if (!page) return { words: [], within: [] };
+        const words = drawnWords(page);
+        api.FPDF_GetPageBoundingBox(page, out);
+        api.FPDF_ClosePage(page);
+        const [left, top, right, bottom] = floatsOut(4);
+        const within = words.filter(
+            ({ origin: [x, y] }) => x >= left && x <= right && y >= bottom && y <= top,
+        );
+        return { words, within };
+    }
+
+    /** Calls `use(pageCount, readPage)` on a PDF that opens. Otherwise returns `{ isLocked }`. */
+    return function open(bytes, password, use) {
+        const pointer = api.malloc(bytes.length);
+        memory.HEAPU8.set(bytes, pointer);
+        const load = (attempt) => library.FPDF_LoadMemDocument(pointer, bytes.length, attempt);
+        const document = load('') || (password ? load(password) : 0);
+        const result = document
+            ? use(api.FPDF_GetPageCount(document), (index) => readPage(document, index))
+            : { isLocked: api.FPDF_GetLastError() === WRONG_PASSWORD };
+        if (document) api.FPDF_CloseDocument(document);
+        api.free(pointer);
+        return result;
+    };
+}
