@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { shiftDay } from '../rules/days.js';
 import { makePdf } from '../server/demo/pdf.js';
-import { EVERYONE, handOut, unzip } from '../server/testing/documents.js';
+import { EVERYONE, handOut, unzip, uploadPdf } from '../server/testing/documents.js';
 import { download, openDocumentList, pdfFile } from './flows/documents.js';
 import { DESK } from './support/browser.js';
 import { browserSuite } from './support/suite.js';
@@ -111,6 +111,18 @@ test('an employee finds a document, sees who opened it, reads it offline and ask
     await ana.press('More');
     await ana.press(/^Ask HR about this/);
     assert.match(await ana.field('Title').inputValue(), /My terms/);
+
+    const path = `/documents/${contract.id}`;
+    const refetched = ana.page.waitForResponse(
+        async (reply) => reply.url().endsWith(path) && (await reply.json()).version === 2,
+    );
+    await admin.post(`${path}/versions`, { fileId: await uploadPdf(admin, 'Sixty days') });
+    await refetched;
+    // Nothing shows that no request was made.
+    await ana.page.waitForTimeout(300);
+    assert.equal((await person.get(path)).isNew, true);
+    await ana.press('Back');
+    await ana.sees('Sixty days');
 });
 
 test("HR renews what expires, deletes a document, and downloads a leaver's file", async () => {

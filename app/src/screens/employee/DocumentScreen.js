@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -30,6 +31,9 @@ function Reader({ document }) {
     const [isOpen, setOpen] = useState(false);
     // The note is for those who have yet to read this version, and stays while they do.
     const [hasNews, setNews] = useState(document.isNew || (isOwn && needsConfirming(document)));
+    // A version that arrives while another screen is on top must not count as opened.
+    if (!useIsFocused() && !isOpen) return null;
+
     function onOpen() {
         setOpen(true);
         dispatch(documentOpened(document));
