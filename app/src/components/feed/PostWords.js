@@ -5,7 +5,7 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-const FOLDS_FROM = { characters: 420, lines: 9 };
+const FOLDS_FROM = { characters: 520, lines: 9 };
 const FOLDED_LINES = 5;
 
 export const isLongText = (text) =>

@@ -27,7 +27,7 @@ export function useModeration() {
             };
         return ask(`Report this ${nounOf(target)}`, (close) => (
             <SchemaForm schema={reportReasonSchema} onSubmit={send(close)}>
-                <Text color="secondary">HR sees your name and reason. The author does not.</Text>
+                <Text color="secondary">Only HR sees your name and reason.</Text>
                 <FormText name="reason" label="What is wrong?" multiline limit={REPORT_REASON_MAX} />
                 <SubmitButton title="Send report" />
             </SchemaForm>
