@@ -147,7 +147,7 @@ test('a refused post keeps its text and can be rewritten, and one written offlin
 
     await sam.context.setOffline(true);
     await sam.press('Publish');
-    await cardOf(sam, /Holiday snap.*Pending/).waitFor();
+    await cardOf(sam, /Pending.*Holiday snap/).waitFor();
     await sam.context.setOffline(false);
     await cardOf(sam, 'Holiday snap').getByRole('checkbox', { name: 'Like' }).waitFor();
     assert.equal((await lea.get('/posts')).items.length, 1);

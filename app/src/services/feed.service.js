@@ -2,6 +2,7 @@ import { FEED_EVENTS, applyReceipt, heldPage, updateAuthor, updatePost } from '.
 import { keepOffline, keepOpened } from '../store/keptQueries';
 import { listenAlways, patchOn, refetchOn } from '../store/liveEvents';
 import { defineOutboxKind, queueWrite } from '../store/outbox';
+import { toastSuccess } from '../utils/toast';
 import { api, defineEndpoints, patchCached, refetch } from './endpoints';
 import { call } from './http.service';
 
@@ -83,6 +84,7 @@ const onSent =
     (post, { body: { text }, files }) =>
     (dispatch) => {
         dispatch(showPost(post, 'post.created'));
+        toastSuccess('Published');
         const fileIds = files.map(({ id }) => id);
         if (post.text === text && String(post.media.map(({ fileId }) => fileId)) === String(fileIds)) return;
         if (post.editedAt) return;

@@ -30,7 +30,7 @@ function pinRows(pins, isOpen, setOpen) {
     ];
 }
 
-/** Pins, unsent posts, then the rest. `view` is `{ filter?, q? }`, or undefined for the whole feed. */
+/** Unsent posts, pins, then the rest. `view` is `{ filter?, q? }`, or undefined for the whole feed. */
 function FeedList({ view, ...props }) {
     const feed = useFeedInfiniteQuery(view);
     const queued = useQueued('post');
@@ -43,8 +43,8 @@ function FeedList({ view, ...props }) {
         const isOnTop = (post) => post.pinned && !view?.q;
         const unsent = view ? [] : queued.filter(({ body }) => !posts.some(({ id }) => id === body.id));
         return [
-            ...pinRows(shown.filter(isOnTop), arePinsOpen, setPinsOpen),
             ...unsent.map((item) => ({ id: item.key, queued: item })).reverse(),
+            ...pinRows(shown.filter(isOnTop), arePinsOpen, setPinsOpen),
             ...shown.filter((post) => !isOnTop(post)),
         ];
     }, [posts, isHeld, view, queued, arePinsOpen]);

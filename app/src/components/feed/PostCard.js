@@ -10,10 +10,12 @@ import AttachmentRow from './AttachmentRow';
 import Byline from './Byline';
 import PostMenu from './PostMenu';
 import PostTags from './PostTags';
-import PostWords, { isLongText } from './PostWords';
+import PostWords from './PostWords';
 import ReactionBar from './ReactionBar';
 import UnreadMark from './UnreadMark';
 import WhatChanged from './WhatChanged';
+
+const isLongText = (text) => text.length >= 520 || text.split('\n').length >= 9;
 
 /** A post in the feed, or `alone` on its own screen. */
 function PostCard({ post, alone }) {

@@ -5,11 +5,7 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-const FOLDS_FROM = { characters: 520, lines: 9 };
 const FOLDED_LINES = 5;
-
-export const isLongText = (text) =>
-    text.length >= FOLDS_FROM.characters || text.split('\n').length >= FOLDS_FROM.lines;
 
 /** A post's title and text. With `onUnfold`, only its first lines show. */
 const PostWords = ({ title, text, onUnfold }) => (

@@ -12,12 +12,12 @@ function QueuedPostCard({ item }) {
     return (
         <Card role="article">
             <Byline author={useSession().employee} />
-            <PostWords text={item.body.text} />
-            <LocalMedia files={item.files} />
             <QueuedStatus
                 item={item}
                 onEdit={() => navigation.navigate('Compose', { unsent: item.body.id })}
             />
+            <PostWords text={item.body.text} />
+            <LocalMedia files={item.files} />
         </Card>
     );
 }

@@ -18,7 +18,7 @@ function Fields({ label, sendLabel }) {
     const { submitting, submitError, errors } = useFormState();
     const isBlank = !value.trim();
     const fault = !isBlank && !submitting && (errors.text ?? submitError);
-    const lines = Math.min(MOST_LINES, value.split('\n').length + Math.floor(value.length / 60));
+    const lines = Math.min(MOST_LINES, value.split('\n').length + Math.floor(value.length / 32));
     return (
         <Stack gap="sm">
             {Boolean(fault) && <Strip tone="error" text={fault} />}
