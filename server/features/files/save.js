@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, later } from '../../../rules/days.js';
 import { safeFileName } from '../../../rules/files.js';
 import { createOnce } from '../../platform/database/createOnce.js';
+import { prepared } from '../../platform/database/prepared.js';
 import { inChunks, json } from '../../platform/database/rows.js';
 import { fileById } from './queries.js';
 
@@ -27,6 +28,23 @@ const rowOf = (ctx, viewer, { purpose, name, mime, sha256, facts, sources }) => 
     createdAt: ctx.now(),
 });
 
+const COLUMNS = [
+    'id',
+    'companyId',
+    'uploaderId',
+    'purpose',
+    'name',
+    'mime',
+    'sha256',
+    'facts',
+    'variants',
+    'createdAt',
+];
+
+const insertRow = prepared(({ db }, $) =>
+    db.insertInto('files').values(Object.fromEntries(COLUMNS.map((column) => [column, $[column]]))),
+);
+
 /**
  * Makes the files' bytes durable, and only then calls `name(tx, rows, insert)`. A job to erase the bytes is
  * set beforehand and cancelled by `insert`, so that a crash or a failure leaves nothing behind for long.
@@ -43,12 +61,8 @@ async function storeThenName(ctx, viewer, files, name) {
     }
     return ctx.transaction((tx) =>
         name(tx, rows, async (named) => {
-            const stored = named.map((row) => ({
-                ...row,
-                variants: json(row.variants),
-                facts: json(row.facts),
-            }));
-            await tx.db.insertInto('files').values(stored).execute();
+            for (const row of named)
+                await insertRow(tx, { ...row, variants: json(row.variants), facts: json(row.facts) });
             await tx.cancelJob(keys[0]);
         }),
     );
