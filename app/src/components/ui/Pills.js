@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space, tones } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -6,7 +6,7 @@ import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
 /**
- * A choice among `options` of `{ value, label, icon?, count? }`. With `multiple`, `value` is a list.
+ * A choice among `options` of `{ value, label, icon?, count?, dot? }`. With `multiple`, `value` is a list.
  * The pills wrap, or `scroll` sideways, or share the width as `segments`.
  */
 function Pills({ label, options, value, onChange, multiple, scroll, segments }) {
@@ -37,6 +37,7 @@ function Pills({ label, options, value, onChange, multiple, scroll, segments }) 
                         <Text variant="strong" color={color} style={styles.label}>
                             {option.count === undefined ? option.label : `${option.label} · ${option.count}`}
                         </Text>
+                        {option.dot && <View style={[styles.dot, chosen && styles.dotOnFill]} />}
                     </Touchable>
                 );
             })}
@@ -73,6 +74,8 @@ const styles = StyleSheet.create({
     chosen: { borderColor: tones.primary.ink, backgroundColor: tones.primary.ink },
     segment: { flex: 1, paddingHorizontal: space.sm },
     label: { flexShrink: 1 },
+    dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: tones.error.accent },
+    dotOnFill: { backgroundColor: colors.onFill },
     strip: { flexGrow: 0 },
 });
 
