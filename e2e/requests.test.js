@@ -85,6 +85,7 @@ test('time off from the form to a decision, across the date line (acceptance che
     await sam.fill({ 'Message to HR': 'Thank you.' });
     await sam.press('Send message');
     await hr.sees('Thank you.');
+    await sam.page.waitForFunction(() => document.querySelector('[aria-label="Message to HR"]').value === '');
     await hr.press('Approve');
     await hr.fill({ 'Note to Sam Reis (optional)': 'Enjoy it.' });
     await hr.press('Approve');

@@ -56,11 +56,12 @@ function RequestMoves({ request }) {
     };
 
     const statuses = movesFor(employee, request);
+    const isDecision = statuses.includes('approved');
     return (
         statuses.length > 0 && (
-            <Stack row={request.status !== 'open'} gap="sm">
+            <Stack row={isDecision} gap="sm">
                 {statuses.map((status) => (
-                    <Stack key={status} fill={request.status !== 'open'}>
+                    <Stack key={status} fill={isDecision}>
                         <ActionButton
                             {...BUTTONS[status]}
                             busy={isLoading}

@@ -1,8 +1,10 @@
+import { useRef } from 'react';
+import { requestMessageSchema } from '../../../../rules/requests';
 import { isStaff } from '../../../../rules/roles';
 import Text from '../../components/common/Text';
+import MessageBox from '../../components/form/MessageBox';
 import AssigneePicker from '../../components/requests/AssigneePicker';
 import LinkedItem from '../../components/requests/LinkedItem';
-import ReplyBox from '../../components/requests/ReplyBox';
 import { datesLabel } from '../../components/requests/requestDates';
 import RequestHeading from '../../components/requests/RequestHeading';
 import RequestMoves from '../../components/requests/RequestMoves';
@@ -16,7 +18,11 @@ import Screen from '../../components/ui/Screen';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { useSession } from '../../hooks/useSession';
 import { openSubject } from '../../navigation/subjects';
-import { useOwnRequestsInfiniteQuery, useRequestQuery } from '../../services/requests.service';
+import {
+    useOwnRequestsInfiniteQuery,
+    useRequestQuery,
+    useSendRequestMessageMutation,
+} from '../../services/requests.service';
 import { sizeLabel } from '../../utils/sizes';
 
 /** The request's own query. Until that answers, the copy in the list that is kept offline stands in. */
@@ -59,11 +65,31 @@ function RequestScreen({ navigation, route: { params } }) {
     const { employee } = useSession();
     const query = useRequest(params.id, employee.id);
     const isOwn = query.currentData?.employeeId === employee.id;
+    const [sendMessage] = useSendRequestMessageMutation();
+    const page = useRef(null);
+    const hasJustSent = useRef(false);
+    function send(message) {
+        hasJustSent.current = true;
+        return sendMessage({ request: query.currentData, ...message }).unwrap();
+    }
+    function revealSent() {
+        if (hasJustSent.current) page.current.scrollToEnd();
+        hasJustSent.current = false;
+    }
+    const box = query.currentData && (
+        <MessageBox
+            key={params.id}
+            label={isOwn ? 'Message to HR' : 'Reply'}
+            sendLabel="Send message"
+            schema={requestMessageSchema}
+            onSend={send}
+        />
+    );
     return (
-        <Screen title="Request">
+        <Screen title="Request" footer={box}>
             <Loaded query={query}>
                 {(request) => (
-                    <Page key={request.id} onRefresh={query.refetch}>
+                    <Page ref={page} onRefresh={query.refetch} onContentSizeChange={revealSent}>
                         <Summary request={request} isOwn={isOwn} isHr={isStaff(employee)} />
                         {request.subjectType && (
                             <LinkedItem
@@ -77,7 +103,6 @@ function RequestScreen({ navigation, route: { params } }) {
                         <TitledGroup title="Timeline" icon="stream">
                             <Timeline request={request} />
                         </TitledGroup>
-                        <ReplyBox request={request} label={isOwn ? 'Message to HR' : 'Reply'} />
                     </Page>
                 )}
             </Loaded>
