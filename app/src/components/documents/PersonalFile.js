@@ -5,12 +5,6 @@ import PayslipList from '../payslips/PayslipList';
 import Pills from '../ui/Pills';
 import DocumentList from './DocumentList';
 
-/** A segment with unread notices trades its icon for a bell, so that the tab's badge can be traced to it. */
-function useSegment(subjectType, label, icon, isOwn) {
-    const hasNews = useUnreadCount([subjectType]) > 0 && isOwn;
-    return { value: `${subjectType}s`, label, icon: hasNews ? 'bell' : icon };
-}
-
 const EMPTY = { icon: 'folder-open', title: 'No documents yet' };
 const OWN_HINT = 'Contracts, policies and certificates from HR appear here.';
 
@@ -19,9 +13,20 @@ function PersonalFile({ employeeId, header, firstSegment }) {
     const navigation = useNavigation();
     const { segment = firstSegment } = useRoute().params ?? {};
     const { employee } = useSession();
+    const hasNews = (count) => count > 0 && !employeeId;
     const segments = [
-        useSegment('payslip', 'Payslips', 'file-invoice-dollar', !employeeId),
-        useSegment('document', 'Documents', 'folder-open', !employeeId),
+        {
+            value: 'payslips',
+            label: 'Payslips',
+            icon: 'file-invoice-dollar',
+            dot: hasNews(useUnreadCount(['payslip'])),
+        },
+        {
+            value: 'documents',
+            label: 'Documents',
+            icon: 'folder-open',
+            dot: hasNews(useUnreadCount(['document'])),
+        },
     ];
     const top = (
         <>
