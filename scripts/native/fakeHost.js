@@ -29,6 +29,7 @@ function nativeModules({ platform, saved, errors, globals }) {
             systemName: platform,
             reactNativeVersion: { major: 0, minor: 86, patch: 3 },
         }),
+        ReactNativeBlobUtil: { exists: (path, done) => done(false) },
         RNAsyncStorage: {
             getKeys: async () => Object.keys(saved),
             getValues: async (name, keys) => keys.map((key) => ({ key, value: JSON.stringify(saved[key]) })),

@@ -1,17 +1,15 @@
-const WAIT = { timeout: 30_000, interval: 100 };
+const MOST_TRIES = 300;
+const PAUSE_MS = 100;
 
-/** Repeats `check` until it stops throwing, and returns its result. */
+/** Repeats `check` until it stops throwing. It counts tries, not time, which a first compile of a screen would use up. */
 export async function until(check) {
-    for (
-        const deadline = Date.now() + WAIT.timeout;
-        ;
-        await new Promise((resolve) => setTimeout(resolve, WAIT.interval))
-    ) {
+    for (let tries = 1; ; tries++) {
         try {
             return await check();
         } catch (error) {
-            if (Date.now() > deadline) throw error;
+            if (tries === MOST_TRIES) throw error;
         }
+        await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
     }
 }
 
@@ -34,6 +32,7 @@ export function launch(phone) {
     const App = startProcess(phone).rootComponent();
     const { fireEvent, render } = require('@testing-library/react-native/pure');
     const screen = render(require('react').createElement(App));
+    phone.mounted.push(screen);
     // The library's own failures print the whole tree, which is too slow to do at every try.
     const last = (what, query) =>
         until(() => {
@@ -52,7 +51,7 @@ export function launch(phone) {
         screen,
         fireEvent,
         role,
-        press: async (name, kind = 'button') => fireEvent.press(await role(kind, name)),
+        press: async (name, kind = 'button') => void fireEvent.press(await role(kind, name)),
         tab: (title) => app.press(new RegExp(`^${title}`), 'tab'),
         async fill(values) {
             for (const [label, value] of Object.entries(values))

@@ -37,6 +37,7 @@ const documentPicker = (phone) => ({
             uri: lend(phone, file, true),
             name: file.name ?? null,
             type: file.type ?? null,
+            nativeType: file.type ?? null,
             size: null,
         }));
     },

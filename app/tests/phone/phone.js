@@ -8,6 +8,8 @@ let running = null;
 export function killApp() {
     if (!running) return;
     running.isAlive = false;
+    // Left mounted, its screens would go on rendering. Their clean-up reaches no native module.
+    running.phone.mounted.splice(0).forEach((screen) => screen.unmount());
     running.phone.network.dropSockets();
     global.outside.clearTimers();
     running = null;
@@ -63,6 +65,7 @@ export function createPhone() {
         denied: new Set(),
         cancels: false,
         initialUrl: null,
+        mounted: [],
         picks: [],
         saved: [],
         shared: [],
