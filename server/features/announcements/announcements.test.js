@@ -180,3 +180,21 @@ test('a confirmation belongs to a version, and a reader is shown the one they co
     await sam.post(`${url}/acknowledge`, { version: 3 });
     assert.equal(await confirmed(), 1);
 });
+
+test('editing an ordinary announcement asks nothing, and making it a must-read asks for what it says now', async () => {
+    const { admin, sam } = await twoDepartments(hub);
+    const { id } = await announce(admin, 'Tow days');
+    const url = `/posts/${id}`;
+    await sam.post('/seen', { subjects: [{ id }] });
+    await admin.patch(url, { text: 'Two days' });
+    assert.equal((await admin.get(`${url}/reach`)).seen, 1);
+
+    await admin.patch(url, { requiresAck: true });
+    await hub.settle();
+    assert.deepEqual(
+        (await noticesOf(sam)).map(({ title, readAt }) => [title, readAt]),
+        [['Must read: New announcement', null]],
+    );
+    await assert.rejects(sam.post(`${url}/acknowledge`, { version: 1 }), { status: 409 });
+    assert.ok((await sam.post(`${url}/acknowledge`, { version: 2 })).acknowledgedAt);
+});

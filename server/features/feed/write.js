@@ -45,14 +45,14 @@ const contentOf = ({ title, text, files }) =>
     JSON.stringify([title, text, files?.map(({ fileId }) => fileId)]);
 
 /** The columns of an edit. An announcement keeps what it said before, for those who confirmed that. */
-async function nextVersion(tx, { id: postId, isAnnouncement, version, title, text, files }, askAgain) {
+async function nextVersion(tx, { id: postId, isAnnouncement, version, title, text, files }) {
     if (isAnnouncement) {
         await tx.db
             .insertInto('postVersions')
             .values({ postId, version, title, text, files: json(files) })
             .execute();
     }
-    return { version: version + 1, editedAt: tx.now(), ...(askAgain && { ackVersion: version + 1 }) };
+    return { version: version + 1, editedAt: tx.now() };
 }
 
 export const changePost = (ctx, viewer, id, { askAgain = true, ...fields }) =>
@@ -60,8 +60,10 @@ export const changePost = (ctx, viewer, id, { askAgain = true, ...fields }) =>
         const before = await lockOwnPost(tx, viewer, id);
         const wasOut = isReleased(before);
         const columns = await planPost(tx, viewer, before, fields, wasOut);
-        if (wasOut && contentOf(columns) !== contentOf(before))
-            Object.assign(columns, await nextVersion(tx, before, askAgain));
+        const isEdit = wasOut && contentOf(columns) !== contentOf(before);
+        if (isEdit) Object.assign(columns, await nextVersion(tx, before));
+        const asksAnew = columns.requiresAck && (!before.requiresAck || (isEdit && askAgain));
+        if (asksAnew) columns.ackVersion = columns.version ?? before.version;
         if (columns.state === 'visible') Object.assign(columns, await goingOut(tx, columns));
         const post = await savePost(tx, before, columns);
         await followUp(tx, post, before);
