@@ -22,3 +22,7 @@ body {
 svg {
     font-family: system-ui, sans-serif;
 }
+
+textarea {
+    field-sizing: content;
+}

@@ -120,7 +120,8 @@ export const enterThrough = (url, body) => async (dispatch) =>
 
 /** The device forgets the sign-in at once, and the server is told now or at the next connection. */
 export const signOut = () => async (dispatch, getState) => {
-    await oweSignOut(getState().session.server);
+    // A full disk must not keep someone signed in.
+    await oweSignOut(getState().session.server).catch(() => {});
     await dispatch(leave());
     tellOtherTabs('session');
     await settleSignOut();

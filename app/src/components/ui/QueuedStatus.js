@@ -1,4 +1,5 @@
 import { useDispatch } from 'react-redux';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { discardWrite, retryWrite } from '../../store/outbox';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
@@ -7,9 +8,13 @@ import ProgressBar from './ProgressBar';
 import Strip from './Strip';
 import Tag from './Tag';
 
-/** The state of a write in the outbox: pending, uploading, or refused with what can be done about it. */
-function QueuedStatus({ item, onEdit }) {
+/**
+ * The state of a write in the outbox: pending, uploading, or refused with what can be done about it. A pending
+ * one may have arrived with its reply lost, so `editsPending` is only for a kind whose edit allows for that.
+ */
+function QueuedStatus({ item, onEdit, editsPending = false }) {
     const dispatch = useDispatch();
+    const isOffline = useIsOffline();
     async function discard() {
         const question = {
             title: 'Discard this?',
@@ -19,29 +24,25 @@ function QueuedStatus({ item, onEdit }) {
         };
         if (await confirm(question)) dispatch(discardWrite(item));
     }
-    if (!item.error) {
-        return (
-            <Stack gap="sm">
-                <Stack row>
-                    <Tag label="Pending" tone="warning" icon="clock" />
-                </Stack>
-                {item.progress !== undefined && <ProgressBar label="Uploading" value={item.progress} />}
-            </Stack>
-        );
-    }
+    const { error, progress } = item;
+    const button = (title, onPress, look) => (
+        <ActionButton small kind="plain" title={title} onPress={onPress} {...look} />
+    );
+    // Online, a pending write is about to leave, and it is too late to change it.
+    const isChangeable = Boolean(error) || isOffline;
     return (
         <Stack gap="sm">
-            <Strip tone="error" text={item.error.message} />
+            {error && <Strip tone="error" text={error.message} />}
             <Stack row wrap gap="sm">
-                <ActionButton
-                    small
-                    kind="tinted"
-                    title="Tap to retry"
-                    onPress={() => dispatch(retryWrite(item))}
-                />
-                {onEdit && <ActionButton small kind="plain" title="Edit" onPress={onEdit} />}
-                <ActionButton small kind="plain" tone="error" title="Discard" onPress={discard} />
+                {error ? (
+                    button('Tap to retry', () => dispatch(retryWrite(item)), { kind: 'tinted' })
+                ) : (
+                    <Tag label="Pending" tone="warning" icon="clock" />
+                )}
+                {isChangeable && onEdit && (error || editsPending) && button('Edit', onEdit)}
+                {isChangeable && button('Discard', discard, { tone: 'error' })}
             </Stack>
+            {progress !== undefined && <ProgressBar label="Uploading" value={progress} />}
         </Stack>
     );
 }
