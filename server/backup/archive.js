@@ -28,10 +28,27 @@ async function* hashed(hash, name, chunks) {
     }
 }
 
+const sized = (name, size) =>
+    async function* (chunks) {
+        let seen = 0;
+        for await (const chunk of chunks) {
+            seen += chunk.length;
+            yield chunk;
+        }
+        if (seen !== size)
+            throw new SetupError(
+                `${name} has ${seen} bytes in place of ${size}. Restore or remove it in the store.`,
+            );
+    };
+
 async function packAll(pack, entries) {
     const hash = createHash('sha256');
     for await (const { name, size, chunks } of entries)
-        await pipeline(hashed(hash, name, chunks), pack.entry({ name, size, mode: 0o600 }));
+        await pipeline(
+            hashed(hash, name, chunks),
+            sized(name, size),
+            pack.entry({ name, size, mode: 0o600 }),
+        );
     pack.entry({ name: CHECKSUM, mode: 0o600 }, hash.digest('hex'));
     pack.finalize();
 }

@@ -101,8 +101,11 @@ test('backup replaces only an earlier backup, and needs an installation', async 
     );
 });
 
-test('a file that the store has lost is reported, and everything else is backed up', async () => {
-    await rm((await uploaded()).path);
+test('a file that the store has cut or lost is named, and once it is gone everything else is backed up', async () => {
+    const { path } = await uploaded();
+    await writeFile(path, 'cut');
+    await assert.rejects(backupNamed('lacking.tar'), /files\/.* has 3 bytes/);
+    await rm(path);
     await assert.rejects(backupNamed('lacking.tar'), /was written, but lacks 1 files/);
     await restore(settingsOf(await emptyPlace()), join(shelf, 'lacking.tar'), quietly);
 });

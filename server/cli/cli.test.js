@@ -9,7 +9,7 @@ import { SAMPLE_PASSWORD } from '../demo/client.js';
 import { makePdf } from '../demo/pdf.js';
 import { emptyPlace } from '../testing/contents.js';
 import { startHub } from '../testing/hub.js';
-import { runCli, spawnHub } from '../testing/process.js';
+import { CLI, environmentOf, runCli, spawnHub, startListening } from '../testing/process.js';
 import { download, eventually, remoteClient } from '../testing/remote.js';
 
 const COMPANY = ['--name', 'Acme', '--admin-name', 'Zelda Quill', '--admin-email', 'zelda@example.com'];
@@ -75,6 +75,23 @@ test('a server is set up while it runs, logs nothing private, and finishes its c
         tokens.accessToken.slice(0, 36),
     ])
         assert.ok(!(await log).toLowerCase().includes(secret.toLowerCase()), secret);
+});
+
+test('the demo prints accounts that work, and serves the browser app at any of its addresses', async (t) => {
+    const server = await startListening([CLI, 'serve', '--demo'], { env: environmentOf({ port: 0 }) });
+    t.after(() => server.stop());
+    const [, password, email] = await eventually(() => [
+        ...server.printed().match(/password (\S+) as:\s+Employee\s+(\S+)/),
+    ]);
+    const { accessToken } = await remoteClient(server).post('/auth/login', { email, password });
+    assert.ok((await remoteClient(server, () => accessToken).get('/posts')).items.length > 0);
+
+    const page = await fetch(`${server.url}/app/console/audit`);
+    assert.deepEqual([page.status, page.headers.get('cache-control')], [200, 'no-cache']);
+    const script = await fetch(server.url + /src="(\/app\/assets\/[^"]+)"/.exec(await page.text())[1]);
+    assert.match(script.headers.get('cache-control'), /immutable/);
+    await script.arrayBuffer();
+    assert.equal((await fetch(`${server.url}/app/assets/absent.js`)).status, 404);
 });
 
 test('a command that cannot start says why in one line', async () => {

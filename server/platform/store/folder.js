@@ -16,14 +16,27 @@ export const syncFolder = process.platform === 'win32' ? async () => {} : sync;
 /** Stored files in a folder. A key starts with a UUID and is written once. */
 export function folderStore(root) {
     const pathOf = (key) => join(root, key.slice(0, 2), key);
+    const subfolders = new Map();
+
+    async function makeSubfolder(folder) {
+        await mkdir(folder, { recursive: true, mode: 0o700 });
+        await Promise.all([root, dirname(root)].map(syncFolder));
+    }
+
     return {
         /** Takes over a scratch file. It is on disk for good when this resolves. */
         async put(key, scratchPath) {
             const path = pathOf(key);
-            if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) await syncFolder(root);
-            await sync(scratchPath);
-            await rename(scratchPath, path);
-            await syncFolder(dirname(path));
+            const folder = dirname(path);
+            if (!subfolders.has(folder)) subfolders.set(folder, makeSubfolder(folder));
+            try {
+                await Promise.all([subfolders.get(folder), sync(scratchPath)]);
+                await rename(scratchPath, path);
+            } catch (error) {
+                subfolders.delete(folder);
+                throw error;
+            }
+            await syncFolder(folder);
         },
         /** A stream of the bytes, or of `{start, end}` inclusive. */
         read: async (key, range) =>

@@ -28,6 +28,26 @@ const env = { ...process.env, ...(await offerAddon()) };
 const npm = (cwd, ...args) =>
     run('npm', [...args, '--no-audit', '--no-fund', '--prefer-offline'], { cwd, env });
 
+/** The URL of a repository of its own with the checkout as it is now, committed or not. */
+async function commitCheckout() {
+    const repository = join(folder, 'hr-hub.git');
+    const git = (...args) =>
+        run('git', [`--git-dir=${repository}`, `--work-tree=${root}`, ...args], { cwd: root });
+    await git('init');
+    await git('add', '--all');
+    await git(
+        '-c',
+        'user.name=Test',
+        '-c',
+        'user.email=test@example.com',
+        'commit',
+        '--no-gpg-sign',
+        '-qm',
+        'Test',
+    );
+    return `git+${pathToFileURL(repository)}`;
+}
+
 async function assertServes(source, name, ...flags) {
     const prefix = join(folder, name);
     await mkdir(prefix);
@@ -60,5 +80,5 @@ describe('installed outside the checkout, hr-hub serves its browser app', { conc
         await assertServes(join(folder, stdout.trim().split('\n').at(-1)), 'packed', '--global');
     });
 
-    test('from a git URL', () => assertServes(`git+${pathToFileURL(root)}`, 'git'));
+    test('from a git URL', async () => assertServes(await commitCheckout(), 'git'));
 });
