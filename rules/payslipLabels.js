@@ -43,7 +43,7 @@ const OTHER_PARTY = anyOf(
 /** Words that introduce someone who is on the page without being paid by it. */
 export const OTHER_PARTY_WORD = word(OTHER_PARTY);
 export const OTHER_PARTY_LABEL = ending(
-    `${OTHER_PARTY}(?: ${anyOf('by, por, par, von, to')}| (?:s )?${NAME})?`,
+    anyOf(`${OTHER_PARTY}(?: ${anyOf('por, par, von, to')}| (?:s )?${NAME})?`, '\\w+ by'),
 );
 
 /** After these, "manager" is the payee's own job or department. */

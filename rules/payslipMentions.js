@@ -14,9 +14,13 @@ const CHUNK = /[^\s:;#|()[\]]+/g;
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 const NAME_LIKE = /^\p{Lu}[\p{L}'’.-]*(?:,? \p{L}[\p{L}'’.-]*){1,6}$/u;
 
-const introducesOther = (label) =>
+/** Text on the same line may go on between "Manager" and the name, but a letterhead's "HR" labels nothing. */
+const introducesOther = (label, isNeighbour) =>
     labels.OTHER_PARTY_LABEL.test(label) ||
-    (labels.OTHER_PARTY_WORD.test(label) && !labels.JOB_LABEL.test(label));
+    (!isNeighbour &&
+        labels.OTHER_PARTY_WORD.test(label) &&
+        !labels.JOB_LABEL.test(label) &&
+        !labels.PAYEE_LABEL.test(label));
 
 /** A neighbouring cell such as "Manager: Ana Reis" has its own value, and labels nothing else. */
 const isOwnValue = (label) => / : \S/.test(label);
@@ -25,9 +29,10 @@ const isOthersHeading = (label) => !isOwnValue(label) && labels.OTHER_PARTY_LABE
 
 function roleOf(cell, index, isPayee, isNamed) {
     const found = labelsAt(cell, index);
+    const isNeighbour = found.length > 1;
     for (const label of found) {
-        if (found.length > 1 && isOwnValue(label)) continue;
-        if (introducesOther(label)) return 'other';
+        if (isNeighbour && isOwnValue(label)) continue;
+        if (introducesOther(label, isNeighbour)) return 'other';
         if (isPayee(label)) return 'payee';
         if (isNamed.test(label)) return neighboursOf(cell).some(isOthersHeading) ? 'other' : 'named';
     }

@@ -57,7 +57,7 @@ export function readPage(text, roster) {
         isSure: sure.length > 0,
         mentioned: peopleIn([...ownNames, ...telling]),
         numbered: peopleIn(numbers),
-        strangeNumbers: strangers(ownNumbers),
+        strangeNumbers: strangers(ownNumbers).map((number) => `no. ${number}`),
         strangeNames: strangers(names.length > 0 ? withRole(ownNames, 'payee') : ownNames),
     };
 }

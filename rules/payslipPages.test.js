@@ -45,6 +45,7 @@ test('the guard does not cry wolf', () => {
         'Employee\tEmployer\n1200\t2400',
         'Cost centre: 000124',
         'Bank name: Banco Popular',
+        'Reviewed by Helena Duarte',
     ];
     for (const text of harmless) {
         assert.equal(objectionTo(sofia, [hers(text)], roster), null, text);
@@ -75,7 +76,8 @@ test("the guard holds someone else's payslip, however it says whose it is", () =
         'Name\tEmployee ID\nMENSAH, KWAME\t000124',
         'Mr Kwame Mensah\n4 Dock Road\nNet pay\t900.00',
         'Kwame Mensah\nWarehouse Manager\nNet pay\t900.00',
-        'Payslip for Kwame Mensah',
+        'Acme HR payslip for Kwame Mensah',
+        'Acme HR Services\nKwame Mensah\nNet pay\t900.00',
         'Job title: Manager\tPersonalnummer\t000124',
         'N.º de funcionário: 000124',
         'Payslip\n000124\nNet pay\t900.00',

@@ -64,6 +64,7 @@ test('a doubtful amount is left out, with its row and cause', async () => {
         'And 10 more.',
     );
     await assert.rejects(tryTable('Employee number,Gross\n123,1'), /column titled "Net amount"/);
+    await assert.rejects(tryTable('No,Net\n'), /no amounts in it/);
     await assert.rejects(tryTable('Desk,Net\n123,1'), /column titled "Employee number"/);
 });
 

@@ -1,12 +1,14 @@
 import * as z from 'zod';
 import { pageFields, searchField } from '../../../rules/fields.js';
 import { MEGABYTE } from '../../../rules/files.js';
-import { ENTRY_GROUPS, amountsSchema, decisionsSchema, newBatchSchema } from '../../../rules/payslips.js';
+import { amountsSchema, decisionsSchema, newBatchSchema } from '../../../rules/payslipInputs.js';
+import { ENTRY_GROUPS } from '../../../rules/payslips.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { opensRoute } from '../opens/index.js';
 import { setAmounts } from './amounts.js';
 import { batchById, batchSummary, listBatches, listEntries, listMissing } from './batchQueries.js';
 import { batchSchema, entrySchema, missingSchema, resultSchema, summarySchema } from './batchViews.js';
+import { entriesOf } from './entries.js';
 import { deleteDraft, recallBatch } from './recall.js';
 import { receiveBatch } from './receive.js';
 import { publishBatch, resolveBatch } from './resolve.js';
@@ -102,8 +104,8 @@ export const batchRoutes = [
         url: '/payslip-batches/:id/opens',
         summary: "List who opened a batch's payslips, also after a recall",
         async scope(ctx, viewer, id) {
-            await batchById(ctx, viewer, id);
-            return { subjectIds: ctx.db.selectFrom('payslips').select('id').where('batchId', '=', id) };
+            const sent = entriesOf(ctx, await batchById(ctx, viewer, id)).where('state', '!=', 'unchanged');
+            return { subjectIds: sent.select('payslipId') };
         },
     }),
 ].map((route) => ({ ...route, access: 'staff' }));

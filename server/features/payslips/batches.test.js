@@ -155,6 +155,33 @@ test('a draft sends nothing until it is published', async () => {
     await assert.rejects(hr.delete(`/payslip-batches/${draft.id}`), { status: 409 });
 });
 
+test('a draft publishes both files that HR kept, and holds back one whose month was filled meanwhile', async () => {
+    const { hr, sofia, kwame, send, decide, payslipsOf } = await payrollCompany(hub);
+    const files = {
+        '123.pdf': slipPdf(sofia),
+        '123 bonus.pdf': slipPdf(sofia, '2.00'),
+        '124.pdf': slipPdf(kwame),
+    };
+    const draft = await send(files, {
+        ...APRIL,
+        draft: true,
+        refused: [{ name: 'a.txt', reason: 'Not a PDF.' }],
+    });
+    await decide(draft, { fileId: draft.conflicts[0].fileId, action: 'keepBoth' });
+    await send({ '124.pdf': slipPdf(kwame, '3.00') }, APRIL);
+
+    const published = await hr.post(`/payslip-batches/${draft.id}/publish`);
+    assert.deepEqual(namesIn(published), {
+        saved: ['123.pdf', '123 bonus.pdf'],
+        unmatched: ['a.txt'],
+        conflicts: ['124.pdf'],
+    });
+    assert.deepEqual(
+        (await payslipsOf(sofia)).map(({ label }) => label),
+        ['Additional', null],
+    );
+});
+
 test('a batch that is interrupted, repeated or sent twice at once makes one payslip and one notice each', async (t) => {
     const { hr, sofia, payslipsOf } = await payrollCompany(hub);
     const months = Array.from({ length: 30 }, (_, at) => `${2020 + Math.floor(at / 12)}_${(at % 12) + 1}`);

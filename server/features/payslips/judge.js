@@ -15,7 +15,7 @@ async function rivalsOf(ctx, batch, entries) {
     const payslips = await livePayslips(ctx).selectAll().where(sameMonths).orderBy('seq').execute();
     const others = await entriesOf(ctx, batch).selectAll().where(sameMonths).execute();
     const ready = others.filter(({ state, position }) => state === 'ready' && !positions.has(position));
-    for (const rival of [...payslips, ...ready]) rivals.get(slotOf(rival))?.push(rival);
+    for (const rival of [...ready, ...payslips]) rivals.get(slotOf(rival))?.push(rival);
     return rivals;
 }
 
@@ -52,7 +52,9 @@ export async function judge(ctx, batch, entries, earlier = new Map()) {
         if (!isPlaced(entry)) return entry;
         const slot = slotOf(entry);
         const before = earlier.get(slot) ?? [];
-        const judged = judgeOne(entry, [...rivals.get(slot), ...before], batch);
+        // The review has settled how a draft's files stand to each other.
+        const counts = (rival) => !entry.isReviewed || rival.batchId !== batch.id;
+        const judged = judgeOne(entry, [...rivals.get(slot), ...before].filter(counts), batch);
         if (judged.state === 'ready') earlier.set(slot, [...before, judged]);
         return judged;
     });

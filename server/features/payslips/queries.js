@@ -20,13 +20,13 @@ export async function namesOf(ctx, ids) {
     return new Map(people.map(({ id, fullName }) => [id, fullName]));
 }
 
-/** Each person who has opened a payslip, with the first time that they did. */
-export const openersOf = (ctx, id) =>
+/** Each person who has opened a payslip's last file, with the first time that they did. */
+export const openersOf = (ctx, { id, fileId }) =>
     ctx.db
         .selectFrom('opens')
         .innerJoin('employees', 'employees.id', 'openerId')
         .select(({ fn }) => ['openerId as employeeId', 'fullName', fn.min('openedAt').as('openedAt')])
-        .where('subjectId', '=', id)
+        .where((eb) => eb.and({ subjectId: id, fileId }))
         .groupBy(['openerId', 'fullName'])
         .orderBy('openedAt')
         .execute();

@@ -9,12 +9,12 @@ import { batchById, dryRunResult, resultOf } from './batchQueries.js';
 import { checkLimits, checkUploads, readAmounts, withWorkplace } from './checking/index.js';
 import { batchChanged, batchProgressed } from './events.js';
 import { judge } from './judge.js';
-import { recognise, stage, withStoredFiles } from './stage.js';
-import { WRITES_A_STEP, inSteps, payrollStep } from './steps.js';
+import { OWN_SUBJECTS, recognise, stage, storedInSteps } from './stage.js';
+import { inSteps, payrollStep } from './steps.js';
 
 const PROGRESS_EVERY_MS = 250;
 const CHECKING_SHARE = 0.6;
-const FILES_A_STORE = 200;
+
 const NO_AMOUNTS = { amounts: new Map(), problems: [] };
 
 /** The caller's own uploads, in order. Those of an earlier try may belong to a batch or a payslip by now. */
@@ -25,7 +25,7 @@ async function uploadsOf(ctx, viewer, fileIds) {
         const files = await ctx.db.selectFrom('files').selectAll().where('id', 'in', ids).execute();
         const byId = new Map(files.map((file) => [file.id, file]));
         for (const { id, name, sha256, facts, variants, ...file } of ids.map((one) => byId.get(one) ?? {})) {
-            const isFree = [null, 'payslip', 'payslipBatch'].includes(file.subjectType);
+            const isFree = [null, ...OWN_SUBJECTS].includes(file.subjectType);
             if (file.uploaderId !== viewer.id || !isFree || !['document', 'import'].includes(file.purpose))
                 throw invalid('A file is missing or already in use. Upload it again.', 'file_unavailable');
             uploads.push({ fileId: id, name, sha256, kind: facts.kind, ...variants.full });
@@ -74,11 +74,9 @@ async function save(ctx, viewer, batch, { entries, spare }, onProgress) {
         }),
     );
     await keepSpareAmounts(ctx, batch, spare);
-    for await (const group of inSteps(entries, FILES_A_STORE)) {
-        for await (const some of inSteps(await withStoredFiles(ctx, viewer, group), WRITES_A_STEP)) {
-            await stage(ctx, viewer, id, some);
-            await onProgress((some.at(-1).position + 1) / entries.length);
-        }
+    for await (const some of storedInSteps(ctx, viewer, entries)) {
+        await stage(ctx, viewer, id, some);
+        await onProgress((some.at(-1).position + 1) / entries.length);
     }
     await payrollStep(ctx, viewer, async (tx) => {
         await tx.db.updateTable('payslipBatches').set({ isComplete: true }).where('id', '=', id).execute();

@@ -10,6 +10,7 @@ import { namesOf } from './queries.js';
 import { WRITES_A_STEP, inSteps, pagesOf, payrollStep } from './steps.js';
 
 const SECOND_LABEL = 'Additional';
+const DECISIONS_A_STEP = 5;
 
 const entryOfFile = (ctx, batch, fileId) =>
     entriesOf(ctx, batch).selectAll().where('fileId', '=', fileId).executeTakeFirst();
@@ -94,7 +95,7 @@ export async function resolveBatch(ctx, viewer, id, decisions) {
         const firsts = some.filter(({ fileId }) => !planned.has(fileId) && planned.add(fileId));
         await eachOpen(ctx, firsts, () => {});
     }
-    for await (const some of inSteps(decisions, WRITES_A_STEP / 5)) {
+    for await (const some of inSteps(decisions, DECISIONS_A_STEP)) {
         await payrollStep(ctx, viewer, async (tx) => {
             const apply = async (batch, entry, decision) =>
                 advance(tx, batch, [entry], [await decided(tx, batch, entry, decision)]);
@@ -104,7 +105,7 @@ export async function resolveBatch(ctx, viewer, id, decisions) {
     return resultOf(ctx, viewer, id);
 }
 
-/** Calls `change(tx, batch, entries)` on a batch's entries in some states, a few in each transaction. */
+/** Calls `change(tx, entries)` on a batch's entries in some states, a few in each transaction. */
 export async function changeEntries(ctx, viewer, batch, states, change) {
     const matching = (within) => entriesOf(within, batch).where('state', 'in', states);
     for await (const page of pagesOf(matching(ctx).select('position'), 'position', WRITES_A_STEP)) {
@@ -132,9 +133,10 @@ export async function publishBatch(ctx, viewer, id) {
     });
     await changeEntries(ctx, viewer, batch, ['ready'], async (tx, entries) => {
         const published = await openBatch(tx, viewer, id);
-        // HR's choice is about what is there at this moment, so each such file goes alone.
-        const plain = entries.filter(({ choice }) => !choice);
-        for (const some of [plain, ...entries.filter(({ choice }) => choice).map((entry) => [entry])])
+        const reviewed = entries.map((entry) => ({ ...entry, isReviewed: true }));
+        const replacing = reviewed.filter(({ choice }) => choice === 'replace');
+        const plain = reviewed.filter((entry) => !replacing.includes(entry));
+        for (const some of [plain, ...replacing.map((entry) => [entry])])
             await advance(tx, published, some, some);
     });
     await ctx.transaction((tx) => batchChanged(tx, batch));

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { idField, pageFields } from '../../../rules/fields.js';
-import { yearField } from '../../../rules/payslips.js';
+import { yearField } from '../../../rules/payslipInputs.js';
 import { isStaff } from '../../../rules/roles.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { archiveRoutes, opensRoute } from '../opens/index.js';
@@ -34,7 +34,7 @@ export const payslipRoutes = [
         response: recallSchema,
         async handler(ctx, { viewer, params }) {
             const payslip = await recallPayslip(ctx, viewer, params.id);
-            return { ...payslip, openedBy: await openersOf(ctx, params.id) };
+            return { ...payslip, openedBy: await openersOf(ctx, payslip) };
         },
     },
     opensRoute({

@@ -94,6 +94,20 @@ test('a combined PDF is split, and a part holds no trace of anyone else', async 
     );
 });
 
+test("a combined form keeps each person's filled fields, and no one else's", async () => {
+    const { hr, sofia, kwame, send } = await payrollCompany(hub);
+    const pdf = await PDFDocument.create();
+    for (const { fullName, employeeNumber } of [sofia, kwame]) {
+        const field = pdf.getForm().createTextField(`people.no${employeeNumber}`);
+        field.setText(`Employee: ${fullName}`);
+        field.addToPage(pdf.addPage(), { x: 50, y: 700, width: 300, height: 18 });
+    }
+    const { saved } = await send({ 'form.pdf': Buffer.from(await pdf.save()) }, APRIL);
+    const raw = await rawObjects(await download(hr, saved[0].fileId));
+    const isIn = (text) => raw.toLowerCase().replaceAll('00', '').includes(Buffer.from(text).toString('hex'));
+    assert.deepEqual([isIn('Sofia'), isIn('Kwame'), raw.includes('/AcroForm')], [true, false, true]);
+});
+
 test('pages that are cut from one sheet are not split', async () => {
     const { sofia, kwame, send } = await payrollCompany(hub);
     const sheet = `${drawing(slipLines(sofia), 1600)} ${drawing(slipLines(kwame), 700)}`;

@@ -1,9 +1,12 @@
+import { inChunks } from '../../platform/database/rows.js';
 import { deleteFiles, moveFile, storeFiles } from '../files/index.js';
 import { advance } from './advance.js';
 import { openBatch } from './batchQueries.js';
 import { entriesOf, isUnsent, recount, waitingEntries } from './entries.js';
 import { batchChanged } from './events.js';
-import { payrollStep } from './steps.js';
+import { WRITES_A_STEP, payrollStep } from './steps.js';
+
+export const OWN_SUBJECTS = ['payslip', 'payslipBatch'];
 
 const fileIdsOf = (entries) => entries.map(({ fileId }) => fileId).filter(Boolean);
 
@@ -16,6 +19,7 @@ export async function recognise(ctx, entries) {
         .leftJoin('payslipEntries as entry', 'entry.fileId', 'files.id')
         .select(['files.id', 'entry.name', 'employeeId', 'year', 'month', 'checked', 'payslipId'])
         .where('files.id', 'in', ids)
+        .where((eb) => eb('subjectType', 'is', null).or('subjectType', 'in', OWN_SUBJECTS))
         .execute();
     const byId = new Map(files.map(({ id, ...sent }) => [id, sent]));
     return entries.map((entry) => {
@@ -65,7 +69,7 @@ async function supersede(tx, batch, entries) {
 }
 
 /** Gives the entries that came out of a ZIP or a combined PDF stored files of their own. */
-export async function withStoredFiles(ctx, viewer, entries) {
+async function withStoredFiles(ctx, viewer, entries) {
     const loose = entries.filter(({ path }) => path);
     const stored = await storeFiles(
         ctx,
@@ -78,6 +82,23 @@ export async function withStoredFiles(ctx, viewer, entries) {
         fileId: ids.get(entry) ?? entry.fileId,
         isUpload: !entry.path,
     }));
+}
+
+/** The entries with their files, a step's worth at a time. The next step's files go to disk meanwhile. */
+export async function* storedInSteps(ctx, viewer, entries) {
+    const store = (some) => Promise.allSettled([withStoredFiles(ctx, viewer, some)]);
+    const [first, ...rest] = inChunks(entries, WRITES_A_STEP);
+    let storing = store(first);
+    try {
+        for (const next of [...rest, []]) {
+            const [{ value, reason }] = await storing;
+            if (reason) throw reason;
+            storing = store(next);
+            yield value;
+        }
+    } finally {
+        await storing;
+    }
 }
 
 /** Adds checked entries to a batch, in one transaction. Those that an earlier try added are left as they are. */

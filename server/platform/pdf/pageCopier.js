@@ -6,10 +6,11 @@ const OWN = ['UserUnit', 'Group', 'Contents', 'Annots'].map(name);
 const RESOURCE_KINDS = 'XObject Font ExtGState Pattern Shading ColorSpace Properties'.split(' ').map(name);
 // These lead out of the page, to the document and so to everyone else in it.
 const OUTWARD = new Set(
-    'Parent Kids Dest A AA PA Popup IRT Metadata PieceInfo StructParent StructParents AF FS Ref OC SV'
+    'Parent Kids Dest A AA PA Popup IRT Metadata PieceInfo StructParent StructParents AF FS Ref OC SV Opt'
         .split(' ')
         .map(name),
 );
+const FROM_FIELD = ['FT', 'Ff', 'V', 'DA', 'Q'].map(name);
 const DOCUMENT_TYPES = new Set(['Page', 'Pages', 'Catalog', 'Sig'].map(name));
 const DEFAULT_COLOURS = ['DefaultGray', 'DefaultRGB', 'DefaultCMYK'].map(name);
 const [RESOURCES, XOBJECT] = [name('Resources'), name('XObject')];
@@ -75,6 +76,10 @@ export function pageCopier(source, target) {
             if (!isTable && OUTWARD.has(key)) continue;
             result.set(key, key === RESOURCES ? usedResources(value, streams) : copy(value));
         }
+        // A form field's box may take its value from the field above it, which has other pages' boxes too.
+        const field = dict.lookup(name('Subtype')) === name('Widget') && dict.lookup(name('Parent'));
+        for (const key of field instanceof PDFDict ? FROM_FIELD : [])
+            if (!dict.has(key) && field.has(key)) result.set(key, copy(field.get(key)));
         return result;
     }
 
@@ -95,13 +100,16 @@ export function pageCopier(source, target) {
         return copyDict(object, glyphs);
     }
 
-    /** Fills the dictionary of a new page from that of an old one. */
-    return (from, to) => {
-        for (const key of [...INHERITED, ...OWN]) {
-            const value = INHERITED.includes(key) ? from.getInheritableAttribute(key) : from.get(key);
-            if (value) to.set(key, copy(value));
-        }
-        const contents = streamsIn(from.get(name('Contents')));
-        to.set(RESOURCES, usedResources(from.getInheritableAttribute(RESOURCES), contents));
+    return {
+        copy,
+        /** Fills the dictionary of a new page from that of an old one. */
+        copyPage(from, to) {
+            for (const key of [...INHERITED, ...OWN]) {
+                const value = INHERITED.includes(key) ? from.getInheritableAttribute(key) : from.get(key);
+                if (value) to.set(key, copy(value));
+            }
+            const contents = streamsIn(from.get(name('Contents')));
+            to.set(RESOURCES, usedResources(from.getInheritableAttribute(RESOURCES), contents));
+        },
     };
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { PAYSLIP_LABEL_MAX, amountField, labelField, periodLabel } from '../../../../rules/payslips';
+import { amountField, labelField } from '../../../../rules/payslipInputs';
+import { PAYSLIP_LABEL_MAX, periodLabel } from '../../../../rules/payslips';
 import { counted } from '../../../../rules/text';
 import { allEntriesOf, useChangePayslipBatchMutation } from '../../services/payslipBatches.service';
 import { report, toastError } from '../../utils/toast';

@@ -46,6 +46,7 @@ export async function readAmounts(ctx, viewer, fileId, { rosterPath, currency })
         AMOUNT_COLUMNS,
     );
     if (!headers.netAmount) throw invalid('The amounts file needs a column titled "Net amount".');
+    if (!rows.some(({ cells }) => cells.netAmount)) throw invalid('The amounts file has no amounts in it.');
     if (!headers.employeeNumber && !headers.fullName)
         throw invalid('The amounts file needs a column titled "Employee number".');
     return ctx.workers.run(worker('amounts'), 'matchAmounts', { rows, rosterPath, currency });
