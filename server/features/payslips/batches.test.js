@@ -133,6 +133,8 @@ test('a draft sends nothing until it is published', async () => {
     await hr.delete(`/payslip-batches/${abandoned.id}`);
     await assert.rejects(download(hr, abandoned.saved[0].fileId), { status: 404 });
 
+    // Sent again, its files wait in the new batch alone.
+    await send({ '000123.pdf': hers }, { ...APRIL, draft: true });
     const draft = await send(files, { ...APRIL, draft: true });
     assert.deepEqual(namesIn(draft), { saved: ['000123.pdf', '000124.pdf'], conflicts: ['000123 v2.pdf'] });
     await decide(draft, { fileId: draft.conflicts[0].fileId, action: 'replace' });
@@ -217,4 +219,7 @@ test('a batch that is interrupted, repeated or sent twice at once makes one pays
     assert.equal((await hr.get('/console')).payslipsToReview, 2);
     assert.ok((await download(sofia, (await payslipsOf(sofia))[0].fileId)).includes('%PDF'));
     await assert.rejects(hr.post('/payslip-batches', { id, fileIds: fileIds.slice(1) }), { status: 409 });
+
+    assert.equal((await hr.post(`/payslip-batches/${id}/recall`)).counts.recalled, 31);
+    assert.deepEqual(await payslipsOf(sofia), []);
 });
