@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -13,7 +12,7 @@ export function scratchFolder(root) {
             try {
                 return await work(() => paths[paths.push(join(root, randomUUID())) - 1]);
             } finally {
-                await Promise.all(paths.filter(existsSync).map(discard));
+                await Promise.all(paths.map(discard));
             }
         },
         /** Removes what a crash left behind. */
