@@ -1,17 +1,9 @@
-import { launch, launchAs, until } from './phone/app';
-import { createPhone } from './phone/phone';
+import { launch, launchAs, newcomer, until } from './phone/app';
 
 const { hub, makePdf, makePhoto } = global.outside;
 
-async function signedIn() {
-    const company = await hub.company();
-    const person = await company.hire();
-    const phone = createPhone();
-    return { company, person, phone, app: await launchAs(phone, person) };
-}
-
 test('a post with a photo is written offline, outlives the app and its picker, and is sent once', async () => {
-    const { person, phone, app } = await signedIn();
+    const { person, phone, app } = await newcomer(launchAs);
     await app.sees('No posts yet');
     phone.setOnline(false);
     await app.press('New post');
@@ -49,7 +41,7 @@ test('a post with a photo is written offline, outlives the app and its picker, a
 });
 
 test("a request takes a file with no name or type, HR's reply is a notification, and a mood is logged", async () => {
-    const { company, person, phone, app } = await signedIn();
+    const { company, person, phone, app } = await newcomer(launchAs);
     await app.tab('Requests');
     await app.press('New request');
     await app.press('Other', 'radio');

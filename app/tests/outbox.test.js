@@ -1,6 +1,6 @@
-import { launchStore, until } from './phone/app';
+import { launchStore, newcomer, until } from './phone/app';
 import { DOCUMENTS } from './phone/disk';
-import { createPhone, killApp } from './phone/phone';
+import { killApp } from './phone/phone';
 
 const { hub, makePdf, seededRandom } = global.outside;
 const ACCESS_TOKEN_MS = 15 * 60_000;
@@ -30,15 +30,8 @@ const textsOf = async (person) => (await allOf(person, '/posts')).map(({ text })
 const emptied = (app) => until(() => expect(app.state().outbox).toEqual([]));
 const isWrite = ({ method }) => method !== 'GET';
 
-async function signedIn() {
-    const company = await hub.company();
-    const person = await company.hire();
-    const phone = createPhone();
-    return { company, person, phone, app: await launchStore(phone, person) };
-}
-
 test('500 writes arrive once each and in order, through lost requests, lost replies, expired tokens and restarts', async () => {
-    const { person, phone, ...first } = await signedIn();
+    const { person, phone, ...first } = await newcomer(launchStore);
     let { app } = first;
     const random = seededRandom(6).fraction;
     const met = { request: 0, reply: 0, expiry: 0, kill: 0 };
@@ -96,7 +89,7 @@ test('500 writes arrive once each and in order, through lost requests, lost repl
 });
 
 test('a refused write keeps its reason across a restart, and blocks nothing', async () => {
-    const { person, phone, app } = await signedIn();
+    const { person, phone, app } = await newcomer(launchStore);
     await app.run('queueWrite', post('', { slot: 'first' }));
     await app.run('queueWrite', post('Second'));
     await until(async () => expect(await textsOf(person)).toEqual(['Second']));
@@ -109,7 +102,7 @@ test('a refused write keeps its reason across a restart, and blocks nothing', as
 });
 
 test('a write that replaces one in flight is sent after it', async () => {
-    const { person, phone, app } = await signedIn();
+    const { person, phone, app } = await newcomer(launchStore);
     phone.network.fault = async ({ body }) => {
         if (body?.includes('Old')) await app.run('queueWrite', post('New', { slot: 'same' }));
     };
@@ -119,7 +112,7 @@ test('a write that replaces one in flight is sent after it', async () => {
 });
 
 test('a write that the server keeps failing on steps aside', async () => {
-    const { person, phone, app } = await signedIn();
+    const { person, phone, app } = await newcomer(launchStore);
     phone.network.fault = ({ body }) =>
         body?.includes('Poison') && { status: 500, code: 'internal', message: 'Broken.' };
     await app.run('queueWrite', post('Poison'));
@@ -132,7 +125,7 @@ test('a write that the server keeps failing on steps aside', async () => {
 });
 
 test('after a forced sign-out, writes wait for their author and are never sent as the next person', async () => {
-    const { company, person, phone, app } = await signedIn();
+    const { company, person, phone, app } = await newcomer(launchStore);
     const other = await company.hire();
     const uploads = [];
     phone.network.fault = async ({ url, headers }) => {
@@ -156,7 +149,7 @@ test('after a forced sign-out, writes wait for their author and are never sent a
 });
 
 test('a sign-out with no connection wipes the phone at once, and ends the sign-in later', async () => {
-    const { phone, app } = await signedIn();
+    const { phone, app } = await newcomer(launchStore);
     const { password: refreshToken } = [...phone.secrets.values()][0];
     phone.setOnline(false);
     await app.run('queueWrite', await requestWithFile(phone, 'Unsent'));

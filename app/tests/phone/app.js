@@ -1,3 +1,5 @@
+import { createPhone } from './phone';
+
 const MOST_TRIES = 300;
 const PAUSE_MS = 100;
 
@@ -102,4 +104,12 @@ export async function launchStore(phone, person) {
         run('enterThrough', '/auth/login', { email, password: global.outside.password });
     if (person) await signIn(person);
     return { run, signIn, state: store.getState };
+}
+
+/** An employee of a new company, with the app started on a new phone by `launchAs` or `launchStore`. */
+export async function newcomer(start) {
+    const company = await global.outside.hub.company();
+    const person = await company.hire();
+    const phone = createPhone();
+    return { company, person, phone, app: await start(phone, person) };
 }

@@ -29,6 +29,7 @@ module.exports = class extends ReactNativeEnvironment {
             ...random,
             WebSocket,
             FormData,
+            fetch,
             clearTimers,
         };
         // An app that is killed loses its timers.

@@ -19,7 +19,7 @@ export function createNetwork(serverUrl) {
             if (fault === 'request') throw new Error('The request was lost.');
             if (fault?.status)
                 return { status: fault.status, bytes: Buffer.from(JSON.stringify(fault)), headers: {} };
-            const reply = await fetch(url, options);
+            const reply = await global.outside.fetch(url, options);
             const bytes = Buffer.from(await reply.arrayBuffer());
             if (fault === 'reply') throw new Error('The reply was lost.');
             return { status: reply.status, bytes, headers: Object.fromEntries(reply.headers) };

@@ -43,6 +43,7 @@ function startRuntime(phone) {
         registry[name] = mortal(module, life);
     Object.assign(global, {
         phone,
+        fetch: (...args) => require('whatwg-fetch').fetch(...args),
         FormData: require('react-native/Libraries/Network/FormData').default,
         WebSocket: require('react-native/Libraries/WebSocket/WebSocket').default,
         XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default,
