@@ -26,4 +26,4 @@ const project = (platform) => ({
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 240_000 };
+module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 240_000 };
