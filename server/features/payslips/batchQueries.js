@@ -10,6 +10,7 @@ import { livePayslips } from './queries.js';
 import { pagesOf } from './steps.js';
 
 const SERVED = [...OWNED, 'unchanged'];
+const NOT_STORED = { payslipId: null, employeeName: null, suggestedName: null, choice: null, viewedAt: null };
 const ARRAYS = ['saved', 'unmatched', 'conflicts', 'held'];
 
 const batchesFor = (ctx, viewer) =>
@@ -125,7 +126,9 @@ export async function resultOf(ctx, viewer, id) {
 }
 
 export const dryRunResult = async (ctx, batch, entries) => ({
-    ...(await resultFrom(ctx, { ...batch, counts: {} }, [entries])),
+    ...(await resultFrom(ctx, { ...batch, counts: {} }, [
+        entries.map((entry) => ({ ...NOT_STORED, ...entry })),
+    ])),
     id: null,
     state: 'dryRun',
 });

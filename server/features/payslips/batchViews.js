@@ -76,11 +76,8 @@ export const batchView = (batch) => ({
     counts: Object.fromEntries(COUNTED.map((name) => [name, batch.counts[name] ?? 0])),
 });
 
-const NOT_STORED = { payslipId: null, employeeName: null, suggestedName: null, choice: null, viewedAt: null };
-
-export const entryView = ({ currency }, entry) => ({
-    ...NOT_STORED,
-    ...entry,
-    netAmount: toDecimal(entry.netMinor, currency),
-    suggestedAmount: toDecimal(entry.suggestedMinor, currency),
-});
+export const entryView = ({ currency }, entry) =>
+    Object.assign(entry, {
+        netAmount: toDecimal(entry.netMinor, currency),
+        suggestedAmount: toDecimal(entry.suggestedMinor, currency),
+    });

@@ -201,13 +201,14 @@ test('a batch that is interrupted, repeated or sent twice at once makes one pays
     const id = randomUUID();
 
     const { nextSeqs } = hub.ctx.dialect;
+    let steps = 0;
     const failing = t.mock.method(hub.ctx.dialect, 'nextSeqs', (db, count) =>
-        count === 6 ? Promise.reject(new Error('The disk is full.')) : nextSeqs(db, count),
+        count === 10 && ++steps === 3 ? Promise.reject(new Error('The disk is full.')) : nextSeqs(db, count),
     );
     t.mock.method(hub.ctx.log, 'error', () => {});
     await assert.rejects(hr.post('/payslip-batches', { id, fileIds }), { status: 500 });
     failing.mock.restore();
-    assert.equal((await hr.get(`/payslip-batches/${id}`)).counts.saved, 25);
+    assert.equal((await hr.get(`/payslip-batches/${id}`)).counts.saved, 10);
 
     const results = await Promise.all([id, id].map(() => hr.post('/payslip-batches', { id, fileIds })));
     assert.deepEqual(await hr.post('/payslip-batches', { id, fileIds }), results[0]);

@@ -114,11 +114,10 @@ export async function receiveBatch(ctx, viewer, { id = randomUUID(), fileIds, ye
         const checked = await checkUploads(ctx, [...uploads, ...options.refused], job, (share) =>
             report(share * CHECKING_SHARE),
         );
-        const blank = { batchId: id, companyId: viewer.companyId, label: null, netMinor: null };
-        const shared = shareOut(
-            table,
-            checked.map((entry, position) => Object.assign(entry, blank, { position })),
+        checked.forEach((entry, position) =>
+            Object.assign(entry, { batchId: id, companyId: viewer.companyId, position }),
         );
+        const shared = shareOut(table, checked);
         const batch = {
             ...identity,
             ...mainPeriodOf(checked, period),

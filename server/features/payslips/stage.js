@@ -6,6 +6,8 @@ import { entriesOf, isUnsent, recount, waitingEntries } from './entries.js';
 import { batchChanged } from './events.js';
 import { WRITES_A_STEP, payrollStep } from './steps.js';
 
+const FILES_A_STORE = 4 * WRITES_A_STEP;
+
 export const OWN_SUBJECTS = ['payslip', 'payslipBatch'];
 
 const fileIdsOf = (entries) => entries.map(({ fileId }) => fileId).filter(Boolean);
@@ -84,17 +86,17 @@ async function withStoredFiles(ctx, viewer, entries) {
     }));
 }
 
-/** The entries with their files, a step's worth at a time. The next step's files go to disk meanwhile. */
+/** The entries with their files, a step's worth at a time. The next files go to disk meanwhile. */
 export async function* storedInSteps(ctx, viewer, entries) {
     const store = (some) => Promise.allSettled([withStoredFiles(ctx, viewer, some)]);
-    const [first, ...rest] = inChunks(entries, WRITES_A_STEP);
+    const [first, ...rest] = inChunks(entries, FILES_A_STORE);
     let storing = store(first);
     try {
         for (const next of [...rest, []]) {
             const [{ value, reason }] = await storing;
             if (reason) throw reason;
             storing = store(next);
-            yield value;
+            yield* inChunks(value, WRITES_A_STEP);
         }
     } finally {
         await storing;

@@ -98,21 +98,26 @@ async function examineGroup(ctx, files, job) {
     }
 }
 
-const NO_VERDICT = {
-    state: 'unmatched',
-    fileId: null,
-    sha256: null,
-    employeeId: null,
-    suggestedEmployeeId: null,
-    year: null,
-    month: null,
-    checked: false,
-    suggestedMinor: null,
-};
-
-function entryOf({ name, fileId = null, path, size, sha256 }, { isUnusable, ...verdict }) {
-    if (isUnusable) return { ...NO_VERDICT, name, reason: verdict.reason };
-    return { ...NO_VERDICT, name, fileId: verdict.path ? null : fileId, path, size, sha256, ...verdict };
+/** A verdict with a `path` is on a part of the file. An unusable file is listed and not kept. */
+function entryOf(file, verdict) {
+    const source = verdict.isUnusable ? { name: file.name } : verdict.path ? verdict : file;
+    return {
+        name: source.name,
+        fileId: source.fileId ?? null,
+        path: source.path,
+        size: source.size,
+        sha256: source.sha256 ?? null,
+        state: verdict.state ?? 'unmatched',
+        reason: verdict.reason,
+        employeeId: verdict.employeeId ?? null,
+        suggestedEmployeeId: verdict.suggestedEmployeeId ?? null,
+        year: verdict.year ?? null,
+        month: verdict.month ?? null,
+        checked: verdict.checked ?? false,
+        suggestedMinor: verdict.suggestedMinor ?? null,
+        netMinor: null,
+        label: null,
+    };
 }
 
 /**
