@@ -148,8 +148,17 @@ test('a refused post keeps its text and can be rewritten, and one written offlin
     await sam.context.setOffline(true);
     await sam.press('Publish');
     await cardOf(sam, /Pending.*Holiday snap/).waitFor();
+
+    // The first text goes out while it is being corrected, so the correction follows as an edit.
+    await sam.press('Edit');
+    await sam.fill({ Message: 'Holiday story' });
+    const listener = await hub.listen(lea, 'feed');
     await sam.context.setOffline(false);
-    await cardOf(sam, 'Holiday snap').getByRole('checkbox', { name: 'Like' }).waitFor();
+    await listener.next('post.created');
+    await sam.press('Publish');
+    await cardOf(sam, /Edited.*Holiday story/)
+        .getByRole('checkbox', { name: 'Like' })
+        .waitFor();
     assert.equal((await lea.get('/posts')).items.length, 1);
 });
 

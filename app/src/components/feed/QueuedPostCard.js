@@ -13,6 +13,7 @@ function QueuedPostCard({ item }) {
         <Card role="article">
             <Byline author={useSession().employee} />
             <QueuedStatus
+                editsPending
                 item={item}
                 onEdit={() => navigation.navigate('Compose', { unsent: item.body.id })}
             />

@@ -10,22 +10,18 @@ import LeaveGuard from './LeaveGuard';
 import SchemaForm from './SchemaForm';
 import { useFormField } from './useFormField';
 
-const MOST_LINES = 5;
-
 function Fields({ label, sendLabel }) {
     const form = useForm();
     const { value, onChange } = useFormField('text');
     const { submitting, submitError, errors } = useFormState();
     const isBlank = !value.trim();
     const fault = !isBlank && !submitting && (errors.text ?? submitError);
-    const lines = Math.min(MOST_LINES, value.split('\n').length + Math.floor(value.length / 32));
     return (
         <Stack gap="sm">
             {Boolean(fault) && <Strip tone="error" text={fault} />}
             <Stack row gap="sm" style={styles.row}>
                 <TextInput
                     multiline
-                    rows={lines}
                     aria-label={label}
                     placeholder={label}
                     placeholderTextColor={colors.secondary}
