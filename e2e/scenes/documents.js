@@ -14,6 +14,7 @@ const fromLibrary = (title, ...buttons) => ({
     path: 'console/documents',
     async open(hr) {
         await hr.fill({ 'Search titles and text': title });
+        await hr.seesNo('Salary review');
         for (const button of [new RegExp(`^${title}`), ...buttons]) await hr.press(button);
     },
 });

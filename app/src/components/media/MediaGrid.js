@@ -38,7 +38,7 @@ function MediaGrid({ items }) {
         return (
             <Touchable key={fileId} label={label} onPress={() => setOpened(index)} style={styles.cell}>
                 {kind === 'video' ? (
-                    <VideoPoster durationSec={durationSec} />
+                    more === 0 && <VideoPoster durationSec={durationSec} />
                 ) : (
                     <Picture fileId={fileId} url={thumbUrl} style={styles.picture} />
                 )}
