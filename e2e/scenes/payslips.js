@@ -3,17 +3,20 @@ import { chosenFile } from '../flows/payslips.js';
 
 const MONTH = /^[A-Z][a-z]+ 20\d\d, /;
 
-const inBatch = (card, group, more) => ({
+const inBatch = (card, more) => ({
     as: 'helena',
     path: 'console/payslips',
     async open(hr) {
         await hr.role('button', card).first().click();
-        await hr.choose(new RegExp(`^${group}`));
-        await more?.(hr);
+        await more(hr);
     },
 });
 
-const inDraft = (...steps) => inBatch(/Not published/, ...steps);
+const inDraft = (group, more) =>
+    inBatch(/Not published/, async (hr) => {
+        await hr.choose(new RegExp(`^${group}`));
+        await more?.(hr);
+    });
 
 export const scenes = {
     payslips: { as: 'sofia', path: 'documents' },
@@ -38,5 +41,5 @@ export const scenes = {
     'payslips-replace': inDraft('Conflicts', (hr) => hr.press('Replace')),
     'payslips-ready': inDraft('Ready'),
     'payslips-missing': inDraft('Got none'),
-    'payslips-published': inBatch(/payslips viewed/, 'Saved'),
+    'payslips-published': inBatch(/payslips viewed/, (hr) => hr.sees('Alex Moreno')),
 };

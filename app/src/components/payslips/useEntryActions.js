@@ -28,15 +28,18 @@ export function useEntryActions(batch) {
         return report(change({ id: batch.id, action: 'resolve', decisions }), success);
     };
 
-    async function assign(entry, person) {
+    /** `warning` is what speaks against it. */
+    async function assign(entry, person, warning) {
         const period =
             [entry, batch].find(({ year }) => year) ?? (await chooseMonth('Which month is it for?'));
         const agreed =
             period &&
             (await confirm({
                 title: `Assign to ${person.fullName}?`,
-                message: `${entry.name} becomes their payslip for ${periodLabel(period)}, and reaches them ${when}.`,
+                message:
+                    `${warning ?? ''} ${entry.name} becomes their payslip for ${periodLabel(period)}, and reaches them ${when}.`.trim(),
                 action: 'Assign',
+                danger: Boolean(warning),
             }));
         const { year, month } = period ?? {};
         if (agreed) await decide([entry], { action: 'assign', employeeId: person.id, year, month });
@@ -82,7 +85,8 @@ export function useEntryActions(batch) {
         acceptAllOwners: forAll('unmatched', acceptOwners),
         preview: ({ fileId, name }) => navigation.navigate('File', { fileId, title: name }),
         open: ({ payslipId }) => navigation.navigate('Payslip', { id: payslipId }),
-        assignAsNamed: (entry) => assign(entry, { id: entry.employeeId, fullName: entry.employeeName }),
+        assignAsNamed: (entry) =>
+            assign(entry, { id: entry.employeeId, fullName: entry.employeeName }, entry.reason),
         assignAsSuggested: (entry) =>
             assign(entry, { id: entry.suggestedEmployeeId, fullName: entry.suggestedName }),
         async assignToAnother(entry) {
