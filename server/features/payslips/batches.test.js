@@ -81,6 +81,10 @@ test("someone else's file is held, also when HR assigns it by a slip of the hand
     assert.deepEqual(await download(hr, batch.held[0].fileId), swapped);
     await assert.rejects(download(sofia, batch.held[0].fileId), { status: 404 });
 
+    await assert.rejects(
+        decide(batch, { fileId: batch.held[0].fileId, action: 'assign' }),
+        /Choose the employee/,
+    );
     const after = await decide(
         batch,
         { fileId, action: 'assign', employeeId: sofia.id },

@@ -36,7 +36,9 @@ async function isOpen(ctx, viewer, batch, entry, decision) {
         throw conflict(`${name} has been sent. Recall it to take it back.`);
     }
     if (decision.action === 'assign') {
-        if (!place.employeeId) throw invalid(`Choose the employee for ${name}.`);
+        // A held file never goes to the owner in its name by default.
+        if (!(state === 'held' ? decision : place).employeeId)
+            throw invalid(`Choose the employee for ${name}.`);
         if (!place.year) throw invalid(`Choose the year and month of ${name}.`);
         await personById(ctx, viewer, place.employeeId);
     } else if (decision.action !== 'discard' && state !== 'conflict' && !choice) {
