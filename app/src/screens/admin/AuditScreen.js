@@ -6,6 +6,7 @@ import IconTile from '../../components/ui/IconTile';
 import PagedList from '../../components/ui/PagedList';
 import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useSession } from '../../hooks/useSession';
 import { useAuditEntriesInfiniteQuery } from '../../services/audit.service';
 import { momentLabel } from '../../utils/dates';
@@ -46,11 +47,20 @@ function Entry({ entry: { topic, summary, actorId, actorName, createdAt } }) {
 
 function AuditScreen() {
     const [topic, setTopic] = useState();
+    const isWide = useIsWide();
     return (
         <Screen title="Audit log">
             <PagedList
                 query={useAuditEntriesInfiniteQuery({ topic }, { refetchOnMountOrArgChange: true })}
-                header={<Pills scroll label="Topic" options={FILTERS} value={topic} onChange={setTopic} />}
+                header={
+                    <Pills
+                        scroll={!isWide}
+                        label="Topic"
+                        options={FILTERS}
+                        value={topic}
+                        onChange={setTopic}
+                    />
+                }
                 renderItem={({ item }) => <Entry entry={item} />}
                 empty={{
                     icon: 'history',
