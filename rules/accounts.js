@@ -15,9 +15,9 @@ export const inviteLink = (origin, code) => `${origin}/app/invite?code=${code}`;
 const passwordField = (missing) =>
     z.string({ error: missing }).min(1, missing).max(PASSWORD_MAX, 'That password is too long.');
 
-export const givenPasswordField = passwordField('Enter your password.');
+const givenPasswordField = passwordField('Enter your password.');
 
-export const newPasswordField = passwordField('Choose a password.').min(
+const newPasswordField = passwordField('Choose a password.').min(
     PASSWORD_MIN,
     `Use at least ${PASSWORD_MIN} characters.`,
 );

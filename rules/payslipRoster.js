@@ -17,7 +17,7 @@ function add(map, key, person) {
 export const personLabel = ({ fullName, employeeNumber }) => `${fullName} (${employeeNumber})`;
 
 /** Finds people of `{ id, employeeNumber, fullName }` by number. Each answer lists everyone who fits. */
-export function numberIndex(people) {
+function numberIndex(people) {
     const [exact, loose] = [new Map(), new Map()];
     const [prefixes, suffixes] = [new Set(), new Set()];
     for (const person of people) {

@@ -8,7 +8,7 @@ import { useUnreadCount } from '../hooks/useUnreadCount';
 import { radius, sizes, space, tones } from '../theme/tokens';
 import { tabsFor } from './routeTable';
 
-function TabButton({ tab: { title, icon, subjects }, isCurrent, inRail, onPress }) {
+function TabItem({ tab: { title, icon, subjects }, isCurrent, inRail, onPress }) {
     const count = useUnreadCount(subjects ?? []);
     const color = isCurrent ? 'primary' : 'onTint';
     return (
@@ -40,7 +40,7 @@ function TabButton({ tab: { title, icon, subjects }, isCurrent, inRail, onPress 
 const TabButtons = ({ current, inRail, onOpen, style }) => (
     <View role="tablist" style={style}>
         {tabsFor(useSession()).map(({ name, tab }) => (
-            <TabButton
+            <TabItem
                 key={name}
                 tab={tab}
                 inRail={inRail}

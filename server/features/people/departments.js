@@ -23,6 +23,10 @@ const withMembers = (ctx, viewer) =>
 const departmentById = async (ctx, viewer, id) =>
     found(await withMembers(ctx, viewer).where('id', '=', id).executeTakeFirst(), 'department');
 
+/** Every department's `{ id, name }`, by name. */
+export const departmentNames = (ctx, viewer) =>
+    departmentsOf(ctx, viewer).select(['id', 'name']).orderBy('sortName').execute();
+
 export const listDepartments = (ctx, viewer, page) =>
     paginate(withMembers(ctx, viewer), page, { by: { 'departments.sortName': 'string' }, direction: 'asc' });
 

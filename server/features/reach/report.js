@@ -4,7 +4,7 @@ import { mapPage, paginate } from '../../platform/database/paging.js';
 import { countAll } from '../../platform/database/rows.js';
 import { savePresence } from '../live/index.js';
 import { pushDevices } from '../notifications/index.js';
-import { colleagueOf, withColleague } from '../people/index.js';
+import { colleagueOf, withColleague, departmentNames } from '../people/index.js';
 import { audienceWithReceipts, lastOnline, readersOf, standingIn } from './standings.js';
 import { recentReminders } from './reminders.js';
 
@@ -22,12 +22,7 @@ const countsOf = (tallies) => ({
 });
 
 async function byDepartment(ctx, { companyId }, tallies) {
-    const departments = await ctx.db
-        .selectFrom('departments')
-        .select(['id', 'name'])
-        .where('companyId', '=', companyId)
-        .orderBy('sortName')
-        .execute();
+    const departments = await departmentNames(ctx, { companyId });
     const groups = new Map(
         [...departments, { id: null, name: null }].map((one) => [one.id, { ...one, own: [] }]),
     );

@@ -1,11 +1,12 @@
 import { useForm } from 'react-final-form';
+import { PASSWORD_MIN } from '../../../../rules/accounts';
 import TextField from '../common/TextField';
 import { useFormField } from './useFormField';
 
-const KEYBOARDS = {
+const KINDS = {
     email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
     password: { secret: true, autoComplete: 'current-password' },
-    newPassword: { secret: true, autoComplete: 'new-password' },
+    newPassword: { secret: true, autoComplete: 'new-password', hint: `At least ${PASSWORD_MIN} characters.` },
     url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
     name: { autoCapitalize: 'words', autoCorrect: false },
     code: { autoCapitalize: 'none', autoCorrect: false },
@@ -21,7 +22,7 @@ function FormText({ name, kind, submits, ...props }) {
             value={value ?? ''}
             onChangeText={onChange}
             error={error}
-            {...KEYBOARDS[kind]}
+            {...KINDS[kind]}
             {...enter}
             {...props}
         />

@@ -1,5 +1,5 @@
 /** How each kind of notice looks, and how its setting is worded. */
-export const KIND_LOOKS = {
+const KIND_LOOKS = {
     announcement: {
         icon: 'bullhorn',
         tone: 'primary',

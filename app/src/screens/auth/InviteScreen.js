@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { INVITE_CODE_LENGTH, PASSWORD_MIN, plainInviteCode, redeemSchema } from '../../../../rules/accounts';
+import { INVITE_CODE_LENGTH, plainInviteCode, redeemSchema } from '../../../../rules/accounts';
 import Entrance from '../../components/auth/Entrance';
 import ServerForm from '../../components/auth/ServerForm';
 import ActionButton from '../../components/common/ActionButton';
@@ -47,13 +47,7 @@ function InviteScreen({ navigation, route: { params: { code, server: offered } =
                             clean={codeIn}
                         />
                     )}
-                    <FormText
-                        name="password"
-                        label="New password"
-                        kind="newPassword"
-                        hint={`At least ${PASSWORD_MIN} characters.`}
-                        submits
-                    />
+                    <FormText name="password" label="New password" kind="newPassword" submits />
                     <SubmitButton title="Join" />
                 </Card>
             </SchemaForm>

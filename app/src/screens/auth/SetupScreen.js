@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { PASSWORD_MIN, setupSchema } from '../../../../rules/accounts';
+import { setupSchema } from '../../../../rules/accounts';
 import Entrance from '../../components/auth/Entrance';
 import FormText from '../../components/form/FormText';
 import SchemaForm from '../../components/form/SchemaForm';
@@ -40,13 +40,7 @@ function SetupScreen({ route }) {
                 <TitledGroup title="You" icon="user-shield" tone="violet">
                     <FormText name="adminName" label="Your name" kind="name" />
                     <FormText name="adminEmail" label="E-mail" kind="email" />
-                    <FormText
-                        name="password"
-                        label="Password"
-                        kind="newPassword"
-                        hint={`At least ${PASSWORD_MIN} characters.`}
-                        submits
-                    />
+                    <FormText name="password" label="Password" kind="newPassword" submits />
                 </TitledGroup>
                 <SubmitButton title="Create company" />
             </SchemaForm>

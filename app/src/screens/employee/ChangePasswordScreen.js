@@ -1,4 +1,4 @@
-import { PASSWORD_MIN, passwordChangeSchema } from '../../../../rules/accounts';
+import { passwordChangeSchema } from '../../../../rules/accounts';
 import FormScreen from '../../components/form/FormScreen';
 import FormText from '../../components/form/FormText';
 import Card from '../../components/ui/Card';
@@ -22,13 +22,7 @@ function ChangePasswordScreen({ navigation }) {
         >
             <Card>
                 <FormText name="currentPassword" label="Current password" kind="password" />
-                <FormText
-                    name="newPassword"
-                    label="New password"
-                    kind="newPassword"
-                    hint={`At least ${PASSWORD_MIN} characters.`}
-                    submits
-                />
+                <FormText name="newPassword" label="New password" kind="newPassword" submits />
             </Card>
             <Strip text="You stay signed in here. Your other devices are signed out." />
         </FormScreen>
