@@ -13,23 +13,10 @@ import { inBoundary } from './ScreenBoundary';
 import SideRail from './SideRail';
 import { navigationRef } from './subjects';
 import TabsNavigator from './TabsNavigator';
+import { usePreload } from './usePreload';
 
 const Stack = createNativeStackNavigator();
-const PRELOAD_AFTER_MS = 1000;
 const DOCUMENT_TITLE = { formatter: (options) => (options?.title ? `${options.title} · HR Hub` : 'HR Hub') };
-
-/** Fetches the other screens once the first has shown, so that they open at once and offline. */
-function usePreload({ status, employee }) {
-    const role = employee?.role;
-    useEffect(() => {
-        const screens = screensFor({ status, employee: role && { role } });
-        const timer = setTimeout(
-            () => screens.forEach(({ load }) => load().catch(() => {})),
-            PRELOAD_AFTER_MS,
-        );
-        return () => clearTimeout(timer);
-    }, [status, role]);
-}
 
 /** Mounts the screens that the session's state admits, and no others. */
 function RootNavigator() {

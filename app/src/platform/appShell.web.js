@@ -1,0 +1,2 @@
+/** Has a service worker keep the app's own files. Browsers allow one only over https or on localhost. */
+export const keepAppOffline = async () => navigator.serviceWorker?.register('/app/service-worker.js');
