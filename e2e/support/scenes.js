@@ -23,7 +23,7 @@ export async function openStage() {
     ]);
     const url = await app.listen({ host: '127.0.0.1', port: 0 });
     async function show({ as, path, open }, viewport, look) {
-        const visitor = await openVisitor(browser, url, { viewport });
+        const visitor = await openVisitor(browser, url, { viewport, serviceWorkers: 'block' });
         try {
             await (as ? visitor.signIn(cast.people[as], undefined, path) : visitor.go(path ?? ''));
             await open?.(visitor, cast);

@@ -15,7 +15,7 @@ function NoticeCard({ notice, onOpen }) {
     return (
         <Card
             edge={readAt ? 'neutral' : tone}
-            label={[!readAt && 'Unread', name, title, body, age].filter(Boolean).join(', ')}
+            label={[!readAt && 'Unread', name, age, title, body].filter(Boolean).join(', ')}
             onPress={() => onOpen(notice)}
         >
             <Stack row style={styles.row}>

@@ -26,7 +26,6 @@ export const MissingGroup = ({ reach: { missing }, onOpen }) => (
             return (
                 <MenuRow
                     key={standing}
-                    label={`${STANDING_LABELS[standing]}: ${count}`}
                     icon={icon}
                     tone={tone}
                     title={STANDING_LABELS[standing]}

@@ -77,7 +77,7 @@ function ImportRosterScreen({ navigation }) {
                                 kind="plain"
                                 small
                                 title="Change"
-                                label="Choose another file"
+                                label="Change file"
                                 disabled={isBusy}
                                 onPress={choose}
                             />

@@ -47,7 +47,7 @@ function SignInScreen({ navigation }) {
                     kind="plain"
                     small
                     title={server.replace(/^https:\/\//, '')}
-                    label="Change server"
+                    label={`Change server: ${server}`}
                     icon="server"
                     onPress={() => setChangingServer(true)}
                 />
