@@ -15,7 +15,14 @@ import { download, eventually, remoteClient } from '../testing/remote.js';
 const COMPANY = ['--name', 'Acme', '--admin-name', 'Zelda Quill', '--admin-email', 'zelda@example.com'];
 
 test('every command explains itself', async () => {
-    for (const command of ['serve', 'company create', 'backup', 'restore', 'move-to-postgres']) {
+    for (const command of [
+        'serve',
+        'company create',
+        'admin code',
+        'backup',
+        'restore',
+        'move-to-postgres',
+    ]) {
         const { code, stdout } = await runCli([...command.split(' '), '--help']);
         assert.equal(code, 0);
         assert.match(stdout, new RegExp(`^Usage: hr-hub ${command}.*--data.*HR_HUB_DATABASE_URL`, 's'));
