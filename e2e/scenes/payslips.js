@@ -1,8 +1,6 @@
 import { slipPdf } from '../../server/demo/payroll.js';
 import { chosenFile } from '../flows/payslips.js';
 
-const MONTH = /^[A-Z][a-z]+ 20\d\d, /;
-
 const inBatch = (card, more) => ({
     as: 'helena',
     path: 'console/payslips',
@@ -24,7 +22,10 @@ export const scenes = {
         as: 'helena',
         path: 'documents',
         async open(helena) {
-            await helena.role('button', MONTH).nth(2).click();
+            await helena
+                .role('button', / Issued /)
+                .nth(2)
+                .click();
             await helena.sees('Gross pay');
         },
     },

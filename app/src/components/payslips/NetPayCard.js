@@ -9,18 +9,12 @@ import { amountText } from './amountText';
 
 /** The latest net amount. Tapping it hides or shows every amount in the list. */
 function NetPayCard({ payslip, isHidden, onToggle }) {
-    const amount = amountText(payslip, isHidden);
-    const heading = `Net pay · ${payslipTitle(payslip)}`;
     return (
-        <Touchable
-            label={isHidden ? 'Show amounts' : `Hide amounts. ${heading}, ${amount}`}
-            onPress={onToggle}
-            style={styles.card}
-        >
+        <Touchable onPress={onToggle} style={styles.card}>
             <Stack fill gap="xs">
-                <Text color="onFill">{heading}</Text>
+                <Text color="onFill">Net pay · {payslipTitle(payslip)}</Text>
                 <Text variant="display" color="onFill">
-                    {amount}
+                    {amountText(payslip, isHidden)}
                 </Text>
                 <Text variant="caption" color="onFill">
                     {isHidden ? 'Tap to show amounts' : 'Tap to hide amounts'}
