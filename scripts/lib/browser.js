@@ -9,7 +9,7 @@ export async function findChromium() {
     const { chromium } = await import('playwright-core');
     const candidates = [
         process.env.CHROMIUM,
-        ...['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath),
+        ...['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath),
         chromium.executablePath(),
     ];
     const installed = candidates.find((path) => path && existsSync(path));

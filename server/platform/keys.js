@@ -1,4 +1,4 @@
-import { createHmac, createSecretKey, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { hash, randomBytes, timingSafeEqual } from 'node:crypto';
 
 export const randomToken = () => randomBytes(32).toString('base64url');
 
@@ -10,7 +10,7 @@ export const sameSecret = (given, expected) =>
 
 /** The installation's signing key: made on first start, and shared by all processes on the database. */
 export async function loadKeys({ transaction }) {
-    const { value } = await transaction(async (db) => {
+    const { value: key } = await transaction(async (db) => {
         await db
             .insertInto('secrets')
             .values({ name: 'signing', value: randomToken() })
@@ -22,10 +22,11 @@ export async function loadKeys({ transaction }) {
             .where('name', '=', 'signing')
             .executeTakeFirstOrThrow();
     });
-    const key = createSecretKey(value, 'base64url');
-    /** A signature made for one purpose is worthless for another. */
-    const sign = (purpose, text) =>
-        createHmac('sha256', key).update(`${purpose}\n${text}`).digest('base64url');
+    /**
+     * A signature made for one purpose is worthless for another. SHA-3 has no length extension, so hashing
+     * after a fixed-length key is a sound MAC; it costs a fraction of an HMAC, and a feed page signs dozens.
+     */
+    const sign = (purpose, text) => hash('sha3-256', `${key}${purpose}\n${text}`, 'base64url');
     return {
         sign,
         /** A token that carries `value` (which has no dot) until `expiresMs`. */

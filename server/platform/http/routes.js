@@ -41,7 +41,10 @@ export function mountRoute(app, ctx, route, guards) {
             });
             if (response === BYTES) return reply.send(result);
             if (response === NO_CONTENT) return reply.send();
-            return reply.type('application/json; charset=utf-8').send(serialize(response, result));
+            // As bytes it is encoded once; as a string it would be measured and then encoded.
+            return reply
+                .type('application/json; charset=utf-8')
+                .send(Buffer.from(serialize(response, result)));
         },
     });
 }
