@@ -98,7 +98,7 @@ test('an employee finds a document, sees who opened it, reads it offline and ask
     await ana.press('Back');
     await ana.role('button', /^My terms(?!.*New)/).waitFor();
 
-    await ana.context.setOffline(true);
+    await ana.goOffline();
     await ana.fill({ 'Search titles and text': 'terms' });
     await ana.sees('only titles are searched');
     await ana.press(/^My terms/);

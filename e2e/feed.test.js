@@ -145,7 +145,7 @@ test('a refused post keeps its text and can be rewritten, and one written offlin
     assert.equal(await sam.field('Message').inputValue(), 'Holiday snap');
     await sam.press('Remove broken.jpg');
 
-    await sam.context.setOffline(true);
+    await sam.goOffline();
     await sam.press('Publish');
     await cardOf(sam, /Pending.*Holiday snap/).waitFor();
 

@@ -87,7 +87,7 @@ test('an offline mood is pending, then syncs once, to the day on which it was lo
     const sam = await visit(person);
     await sam.tab('Mood');
     await sam.sees(/^Log a mood to start your line/);
-    await sam.context.setOffline(true);
+    await sam.goOffline();
     await log(sam, 'Low');
     await sam.sees('Pending');
     await sam.press("Change today's mood");

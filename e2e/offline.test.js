@@ -61,7 +61,7 @@ test('a cold start with no network shows what was saved, which a removal and a s
         await sam.press('Back');
     }
     await holds(sam, 'hr-hub-pictures', [photo.id]);
-    await sam.page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+    await sam.hasWholeApp();
 
     setServerDown(true);
     await sam.context.setOffline(true);
@@ -120,7 +120,7 @@ test('two tabs share one outbox and one sign-in while the server is out of reach
     await other.goto(`${hub.url}/app/feed`);
     await other.getByText('No posts yet').waitFor();
     await sam.page.bringToFront();
-    await sam.page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+    await sam.hasWholeApp();
     const posted = [];
     sam.context.on('response', (reply) => {
         if (reply.request().method() === 'POST' && reply.url().endsWith('/posts'))

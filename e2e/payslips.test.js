@@ -84,7 +84,7 @@ test('HR uploads three files, two are saved, and their owner opens one (acceptan
     await sofia.press(/^April 2025 Issued/);
     await sofia.sees('Employee: Sofia Almeida');
     await sofia.press('Back');
-    await sofia.context.setOffline(true);
+    await sofia.goOffline();
     await sofia.press(/^April 2025 Issued/);
     await sofia.sees('Employee: Sofia Almeida');
     await sofia.context.setOffline(false);

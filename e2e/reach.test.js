@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { dayIn, shiftDay } from '../rules/days.js';
 import { makePdf } from '../server/demo/pdf.js';
 import { DESK } from './support/browser.js';
+import { recordNotifications } from './support/notifications.js';
 import { browserSuite } from './support/suite.js';
 
 const { hub, visit } = await browserSuite();
@@ -81,7 +82,7 @@ test('a confirmation made offline counts, unless the text has changed meanwhile'
     const confirmed = async () => (await admin.get(`/posts/${id}/reach`)).acknowledged;
     async function confirmOffline(meanwhile) {
         await reader.role('button', 'I have read this').waitFor();
-        await reader.context.setOffline(true);
+        await reader.goOffline();
         await reader.press('I have read this');
         await reader.sees('Pending: your confirmation');
         await meanwhile();
@@ -99,21 +100,10 @@ test('a confirmation made offline counts, unless the text has changed meanwhile'
     assert.equal(await confirmed(), 1);
 });
 
-/** Runs in the page: keeps each notification that the app raises through the browser's own class. */
-function recordNotifications() {
-    globalThis.raised = [];
-    globalThis.Notification = class extends globalThis.Notification {
-        constructor(...given) {
-            super(...given);
-            globalThis.raised.push(this);
-        }
-    };
-}
-
 test('notices raise notifications by kind, open their subject and go away with it', async () => {
     const { admin, hire } = await hub.company();
     const person = await hire();
-    const [allowed, denied] = [await visit(null, { permissions: ['notifications'] }), await visit(person)];
+    const [allowed, denied] = [await visit(), await visit(person)];
     await allowed.context.addInitScript(recordNotifications);
     await allowed.signIn(person, undefined, 'notifications/settings');
     await allowed.sees('This device shows notifications.');

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { makePdf } from '../server/demo/pdf.js';
 import { DESK } from './support/browser.js';
+import { recordNotifications } from './support/notifications.js';
 import { browserSuite } from './support/suite.js';
 
 const { hub, visit } = await browserSuite();
@@ -11,18 +12,6 @@ const pdf = async (name) => ({
     mimeType: 'application/pdf',
     buffer: await makePdf([name]),
 });
-
-/** Stands in for the browser's own notifications, which a headless one cannot show, and lists their titles. */
-function recordNotifications() {
-    window.raised = [];
-    window.Notification = class {
-        static permission = 'granted';
-        constructor(title) {
-            window.raised.push(title);
-        }
-        close() {}
-    };
-}
 
 test('time off from the form to a decision, across the date line (acceptance checks 4, 5 and 6)', async () => {
     const { hire, department } = await hub.company();
@@ -73,7 +62,7 @@ test('time off from the form to a decision, across the date line (acceptance che
     await hr.press('Send message');
 
     await sam.page.waitForFunction(() => window.raised.length === 2);
-    assert.deepEqual(await sam.page.evaluate(() => window.raised), [
+    assert.deepEqual(await sam.page.evaluate(() => window.raised.map(({ title }) => title)), [
         'In progress: Spring break',
         'New message: Spring break',
     ]);
@@ -110,7 +99,7 @@ test('offline, requests are read and queued; a refused one is edited, sent once 
     await sam.sees('About an announcement');
     await sam.fill({ Description: 'From when?' });
     await sam.attach('Attach files', await pdf('My rota'));
-    await sam.context.setOffline(true);
+    await sam.goOffline();
     await sam.press('Send request');
     await sam.sees('Pending');
     await sam.press(/Parking/);

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { findChromium } from './lib/browser.js';
 import { CLUSTER_CODE, checkCoverage, coverageArgs } from './lib/coverage.js';
 import { filesIn } from './lib/files.js';
@@ -12,9 +13,14 @@ const tool = (args, env) => run('npm', ['exec', '--', ...args], { env: { ...proc
 const testsIn = (...folders) => filesIn(...folders).filter((file) => file.endsWith('.test.js'));
 const serverTests = (...more) => testsIn('server', ...more).filter((file) => !OWN_STAGE.test(file));
 
-/** Runs test files, two at a time. With `cover`, also measures and checks the line coverage of those files. */
+/** Runs test files, one for each core. With `cover`, also measures and checks the line coverage of those files. */
 function nodeTests(files, { env, cover } = {}) {
-    const args = ['--test', '--test-reporter=spec', '--test-concurrency=2', ...files];
+    const args = [
+        '--test',
+        '--test-reporter=spec',
+        `--test-concurrency=${Math.min(4, availableParallelism())}`,
+        ...files,
+    ];
     tool([...(cover ? ['c8', ...coverageArgs(cover)] : []), 'node', ...args], env);
     if (cover) checkCoverage();
 }

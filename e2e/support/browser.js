@@ -55,6 +55,9 @@ export async function openVisitor(browser, url, { viewport = PHONE, ...options }
             const [chooser] = await Promise.all([page.waitForEvent('filechooser'), visitor.press(button)]);
             await chooser.setFiles(files);
         },
+        /** A first visit fetches the other screens a moment after the first has shown. */
+        hasWholeApp: () => page.waitForFunction(() => navigator.serviceWorker.controller),
+        goOffline: () => visitor.hasWholeApp().then(() => context.setOffline(true)),
         sees: (content, timeout) => text(content).first().waitFor({ timeout }),
         seesNo: (content) => text(content).first().waitFor({ state: 'hidden' }),
         /** Signs in, and arrives at `path` or else the feed. */

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { migrate } from './database/migrate.js';
-import { insertJob, jobRunner } from './jobs.js';
+import { deleteJob, insertJob, jobRunner } from './jobs.js';
 import { loadKeys } from './keys.js';
 import { openMail } from './mail.js';
 import { openDatabase, openFiles } from './storage.js';
@@ -22,10 +22,11 @@ function transactionContext(ctx, db, outcome) {
         /** Tells every process, after the commit. */
         publish: (message) => void outcome.messages.push(message),
         enqueue: (name, payload, options) => {
-            outcome.hasJobs = true;
+            // One set for later is found by polling.
+            outcome.hasJobs ||= !options?.runAt;
             return insertJob(tx, name, payload, options);
         },
-        cancelJob: (key) => db.deleteFrom('jobs').where('key', '=', key).execute(),
+        cancelJob: (key) => deleteJob(tx, { key }),
     });
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, SECOND, later } from '../../rules/days.js';
+import { prepared } from './database/prepared.js';
 import { json } from './database/rows.js';
 
 const POLL_MS = 500;
@@ -10,15 +11,19 @@ const UNCLAIMED = { claim: null, runner: null };
 
 const newJob = (name, payload, runAt) => ({ name, payload: json(payload), runAt, attempts: 0, ...UNCLAIMED });
 
-/** Adds a job inside a transaction. A job with the same `key` is replaced. */
-export function insertJob(tx, name, payload, { runAt = tx.now(), key = randomUUID() } = {}) {
-    const job = newJob(name, payload ?? {}, runAt);
-    return tx.db
+const upsertJob = prepared(({ db }, $) => {
+    const job = { name: $.name, payload: $.payload, runAt: $.runAt, attempts: 0, ...UNCLAIMED };
+    return db
         .insertInto('jobs')
-        .values({ key, ...job })
-        .onConflict((clash) => clash.column('key').doUpdateSet(job))
-        .execute();
-}
+        .values({ key: $.key, ...job })
+        .onConflict((clash) => clash.column('key').doUpdateSet(job));
+});
+
+/** Adds a job inside a transaction. A job with the same `key` is replaced. */
+export const insertJob = (tx, name, payload, { runAt = tx.now(), key = randomUUID() } = {}) =>
+    upsertJob(tx, { key, ...newJob(name, payload ?? {}, runAt) });
+
+export const deleteJob = prepared(({ db }, $) => db.deleteFrom('jobs').where('key', '=', $.key));
 
 /**
  * Runs due jobs at least once. A handler is `(ctx, payload)`, or `{ everyMs, run }` for one that recurs, and

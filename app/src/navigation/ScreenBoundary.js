@@ -1,8 +1,9 @@
 import { Component, Suspense } from 'react';
 import Spinner from '../components/common/Spinner';
 import Failure from '../components/ui/Failure';
+import { reloadScreens } from '../platform/appShell';
 
-const FAULT = { message: 'This screen could not be shown. Check your connection and reopen HR Hub.' };
+const FAULT = { message: 'This screen could not be shown. Check your connection.' };
 
 /** Shows a spinner while a screen loads, and keeps a fault in one screen from blanking the app. */
 class ScreenBoundary extends Component {
@@ -12,9 +13,13 @@ class ScreenBoundary extends Component {
         return { hasFailed: true };
     }
 
+    retry = () => {
+        reloadScreens();
+        this.setState({ hasFailed: false });
+    };
+
     render() {
-        if (this.state.hasFailed)
-            return <Failure error={FAULT} onRetry={() => this.setState({ hasFailed: false })} />;
+        if (this.state.hasFailed) return <Failure error={FAULT} onRetry={this.retry} />;
         return <Suspense fallback={<Spinner />}>{this.props.children}</Suspense>;
     }
 }
