@@ -1,6 +1,6 @@
 @font-face {
     font-family: 'FontAwesome5Free-Solid';
-    src: url('@react-native-vector-icons/fontawesome5/fonts/FontAwesome5_Solid.ttf');
+    src: url('icon-font.ttf');
     font-display: block;
 }
 

@@ -4,9 +4,13 @@ import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, transformWithOxc } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { writeIconFont } from './iconFont.mjs';
 import { serviceWorker } from './serviceWorkerPlugin.mjs';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
+
+// What only a few screens need stays out of the first visit.
+const HEAVY = /pdfjs|PdfView|chart|react-native-svg|MoodLine|SquareCrop/;
 
 /** React Native code keeps JSX in `.js` files. */
 const jsxInJs = {
@@ -48,7 +52,10 @@ export default defineConfig({
     define: { global: 'globalThis', __DEV__: 'false' },
     resolve: {
         extensions: ['.web.js', '.web.mjs', '.js', '.mjs', '.json'],
-        alias: [{ find: /^react-native$/, replacement: here('./reactNative.js') }],
+        alias: [
+            { find: /^react-native$/, replacement: here('./reactNative.js') },
+            { find: 'icon-font.ttf', replacement: await writeIconFont() },
+        ],
     },
     build: {
         outDir: here('../../dist'),
@@ -56,6 +63,18 @@ export default defineConfig({
         chunkSizeWarningLimit: 2000,
         reportCompressedSize: false,
         rolldownOptions: {
+            // Left alone, what screens share becomes some eighty small files, each with a request of its own.
+            output: {
+                codeSplitting: {
+                    groups: [
+                        {
+                            name: 'shared',
+                            minShareCount: 2,
+                            test: (id) => !HEAVY.test(id),
+                        },
+                    ],
+                },
+            },
             moduleTypes: { '.js': 'jsx' },
             checks: { moduleLevelDirective: false, bundlerTimings: false },
         },

@@ -1,7 +1,10 @@
 import { FontAwesome5 } from '@react-native-vector-icons/fontawesome5/static';
 import { colorOf } from '../../theme/tokens';
 
-/** A solid Font Awesome 5 icon. It is decoration: the control around it has the name. */
+/**
+ * A solid Font Awesome 5 icon. It is decoration: the control around it has the name.
+ * Write an icon's name whole, since the browser's font has only those that the source names.
+ */
 const Icon = ({ name, size = 16, color = 'text', style }) => (
     <FontAwesome5
         name={name}

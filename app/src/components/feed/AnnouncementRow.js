@@ -34,7 +34,7 @@ function AnnouncementRow({ post, moves }) {
                 {Object.entries(moves ?? {}).map(([way, move]) => (
                     <RoundButton
                         key={way}
-                        icon={`arrow-${way}`}
+                        icon={way === 'up' ? 'arrow-up' : 'arrow-down'}
                         label={`Move ${way}: ${name}`}
                         disabled={!move}
                         onPress={move}
