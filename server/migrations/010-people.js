@@ -5,6 +5,7 @@ export async function up({ table, index }) {
         timeZone: 'text',
         currency: 'text',
         moodMinGroup: 'integer',
+        rosterRevision: 'integer',
         createdAt: 'key',
     });
 

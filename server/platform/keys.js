@@ -30,8 +30,10 @@ export async function loadKeys({ transaction }) {
     return {
         sign,
         /** A token that carries `value` (which has no dot) until `expiresMs`. */
-        seal: (purpose, value, expiresMs) =>
-            `${value}.${expiresMs}.${sign(purpose, `${value}.${expiresMs}`)}`,
+        seal(purpose, value, expiresMs) {
+            const claim = `${value}.${expiresMs}`;
+            return `${claim}.${sign(purpose, claim)}`;
+        },
         /** `{ value, expiresMs }` of a token that `seal` made for this purpose, or null. */
         unseal(purpose, token) {
             const [value, expiresMs, signature = '', ...rest] = token.split('.');

@@ -20,6 +20,7 @@ export const createCompany = (ctx, { name, timeZone, currency, adminName, adminE
                 timeZone,
                 currency,
                 moodMinGroup: MOOD_MIN_GROUP,
+                rosterRevision: 0,
                 createdAt: tx.now(),
             })
             .execute();

@@ -1,12 +1,10 @@
 import { sql } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { readCursor, toPage } from '../../platform/database/paging.js';
+import { Serialized } from '../../platform/http/schemas.js';
 import { isLive } from './access.js';
-import { isAnnouncement, postsFor, preparedPosts } from './queries.js';
+import { pageReader } from './pageReader.js';
+import { isAnnouncement, postsFor } from './queries.js';
 import { searchPosts } from './search.js';
-import { postView } from './views.js';
-
-const MOST_REMEMBERED = 1000;
 
 // Both databases plan a statement anew for every run if its limit is a parameter, so there is one for each size.
 const PAGE_SIZES = [20, 50, 100];
@@ -25,35 +23,6 @@ const withPins = (db, posts, page) =>
         .where(isLive)
         .where('posts.pinOrder', 'is not', null)
         .unionAll(db.selectFrom(page.as('page')).selectAll());
-
-const rememberedRows = new WeakMap();
-
-function rememberedIn(ctx) {
-    if (!rememberedRows.has(ctx)) rememberedRows.set(ctx, new LRUCache({ max: MOST_REMEMBERED }));
-    return rememberedRows.get(ctx);
-}
-
-/**
- * Reads a page as views. Most of a read's cost is carrying columns out of the database, and everyone reads
- * the same few posts. So the database always says which posts, at which revision, by whom and with which of
- * the viewer's own marks; the other columns cannot change within a revision, and are remembered.
- */
-function pageReader(build) {
-    const glance = preparedPosts((posts, ...rest) =>
-        build(posts.select(['posts.seq', 'posts.revision', 'posts.authorId']), ...rest),
-    );
-    const whole = preparedPosts((posts, ...rest) => build(posts.selectAll('posts'), ...rest));
-    return async (ctx, viewer, values) => {
-        const remembered = rememberedIn(ctx);
-        const glances = await glance(ctx, viewer, values);
-        const known = glances.map(({ seq }) => remembered.get(seq));
-        if (known.every((row, at) => row?.revision === glances[at].revision))
-            return known.map((row, at) => postView(ctx, viewer, row, glances[at]));
-        const rows = await whole(ctx, viewer, values);
-        rows.forEach((row) => remembered.set(row.seq, row));
-        return rows.map((row) => postView(ctx, viewer, row));
-    };
-}
 
 const FILTERS = { all: (posts) => posts, announcements: (posts) => posts.where(isAnnouncement) };
 
@@ -77,7 +46,13 @@ export async function readFeed(ctx, viewer, { filter, q, cursor, limit }) {
     }
     const { first, later } = READERS[filter].find(({ size }) => size >= limit);
     const posts = await (cursor ? later : first)(ctx, viewer, { before });
-    const pinned = posts.filter((post) => post.pinned).sort((one, other) => other.pinOrder - one.pinOrder);
-    const rest = posts.filter((post) => !post.pinned).sort((one, other) => other.seq - one.seq);
-    return { pinned, ...toPage(rest, limit, ({ seq }) => [seq]) };
+    const pinned = posts
+        .filter((post) => post.pinOrder !== null)
+        .sort((one, other) => other.pinOrder - one.pinOrder);
+    const rest = posts.filter((post) => post.pinOrder === null).sort((one, other) => other.seq - one.seq);
+    const { items, nextCursor } = toPage(rest, limit, ({ seq }) => [seq]);
+    const list = (some) => `[${some.reduce((text, { json }, at) => text + (at > 0 ? ',' : '') + json, '')}]`;
+    return new Serialized(
+        `{"pinned":${list(pinned)},"items":${list(items)},"nextCursor":${JSON.stringify(nextCursor)}}`,
+    );
 }

@@ -8,11 +8,10 @@ import { postView } from './views.js';
 
 export const isAnnouncement = sql`posts."isAnnouncement" = true`;
 
-/** The posts that a viewer may see, with only what a post's `revision` does not cover: its author, and the viewer's own fields. */
+/** The posts that a viewer may see, with only the viewer's own marks on them. */
 const glancesFor = (ctx, viewer) =>
     ctx.db
         .selectFrom('posts')
-        .$call(withColleague('posts.authorId', 'author'))
         .select((eb) =>
             eb
                 .selectFrom('reactions')
@@ -21,17 +20,19 @@ const glancesFor = (ctx, viewer) =>
                 .where('reactions.employeeId', '=', viewer.id)
                 .as('myReaction'),
         )
-        .$call(withReceipt('posts', sql`case when ${isAnnouncement} then ${viewer.id} end`))
+        .$call(withReceipt('posts', viewer.id, isAnnouncement))
         .where(postVisibleTo(ctx, viewer));
 
-/** The same as whole rows, for `postView`. */
-export const postsFor = (ctx, viewer) => glancesFor(ctx, viewer).selectAll('posts');
+/** Adds the rest of what `postView` reads. */
+export const inFull = (posts) => posts.selectAll('posts').$call(withColleague('posts.authorId', 'author'));
+
+export const postsFor = (ctx, viewer) => inFull(glancesFor(ctx, viewer));
 
 /** A hot query over `glancesFor`. */
 export const preparedPosts = (build) =>
     preparedFor((ctx, viewer, $) => build(glancesFor(ctx, viewer), $, ctx));
 
-const rowsById = preparedPosts((posts, $) => posts.selectAll('posts').where('posts.id', '=', $.id));
+const rowsById = preparedPosts((posts, $) => inFull(posts).where('posts.id', '=', $.id));
 
 export const findPostRow = async (ctx, viewer, id) => (await rowsById(ctx, viewer, { id }))[0];
 

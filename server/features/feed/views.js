@@ -47,12 +47,16 @@ export const sharedPostSchema = z.object({
     editedAt: nullableText,
 });
 
-export const postSchema = sharedPostSchema.extend({
+/** The same with its links. */
+export const linkedPostSchema = sharedPostSchema.extend({
     author: picturedColleagueSchema,
     media: z.array(mediaSchema.extend({ thumbUrl: nullableText })),
-    myReaction: nullableText,
-    ...receiptFields,
 });
+
+/** What one viewer has done with a post. */
+export const ownMarksSchema = z.object({ myReaction: nullableText, ...receiptFields });
+
+export const postSchema = linkedPostSchema.extend(ownMarksSchema.shape);
 
 export const sharedCommentSchema = z.object({
     id: z.string(),
@@ -89,15 +93,15 @@ export const mediaOf = (ctx, viewer, { files }) =>
 
 export const attachmentsOf = ({ files }) => files?.filter(isPdf) ?? NONE;
 
-/** A row of `postsFor` as the API shows it. With no viewer it has no links. The author and the viewer's own fields may come from a separate `glance`. */
-export const postView = (ctx, viewer, row, glance = row) => ({
+/** A row of `postsFor` as the API shows it. With no viewer it has no links. */
+export const postView = (ctx, viewer, row) => ({
     id: row.id,
     seq: row.seq,
     revision: row.revision,
     version: row.version,
     companyId: row.companyId,
     authorId: row.authorId,
-    author: authorOf(ctx, viewer, glance),
+    author: authorOf(ctx, viewer, row),
     state: row.state,
     title: row.title,
     text: row.text,
@@ -119,10 +123,10 @@ export const postView = (ctx, viewer, row, glance = row) => ({
     commentCount: row.commentCount,
     createdAt: row.createdAt,
     editedAt: row.editedAt,
-    myReaction: glance.myReaction,
-    seenAt: glance.seenAt,
-    acknowledgedAt: glance.acknowledgedAt,
-    acknowledgedVersion: glance.acknowledgedVersion,
+    myReaction: row.myReaction,
+    seenAt: row.seenAt,
+    acknowledgedAt: row.acknowledgedAt,
+    acknowledgedVersion: row.acknowledgedVersion,
 });
 
 export const commentView = (ctx, viewer, row) => ({ ...row, author: authorOf(ctx, viewer, row) });

@@ -13,15 +13,36 @@ const ENDINGS = {
 
 const expiryMs = (ctx) => ctx.nowMs() + LINK_SECONDS * SECOND;
 
-/**
- * A 5-minute link to one variant of one file, for one sign-in. Access is checked when it is used, so a
- * list may sign its own thumbnails without a query.
- */
-export function signLink(ctx, viewer, fileId, variant = 'thumb', mime = 'image/jpeg') {
+function signedPath(ctx, viewer, fileId, variant = 'thumb', mime = 'image/jpeg') {
     const token = ctx.keys.seal(`link ${fileId} ${variant}`, viewer.sessionId, expiryMs(ctx));
     // iOS plays a video only from an address that ends as its type does.
-    return `${viewer.origin}/content/${fileId}/${token}/${variant}${ENDINGS[mime] ?? ''}`;
+    return `/content/${fileId}/${token}/${variant}${ENDINGS[mime] ?? ''}`;
 }
+
+/** Stands for every viewer at once. Its thumbnail links are marks, which `linkStencil` signs later. */
+export const ANY_VIEWER = {};
+
+// No stored text holds a NUL, so nothing that people write can pass for a mark.
+const MARK = /"\\u0000([\w-]{36})"/;
+
+/** Turns JSON that was made for `ANY_VIEWER` into `(ctx, viewer) => JSON` with that viewer's own links. */
+export function linkStencil(json) {
+    const parts = json.split(MARK);
+    return (ctx, viewer) => {
+        // The origin is the one part of a link that can need escaping.
+        const opening = JSON.stringify(viewer.origin).slice(0, -1);
+        return parts.reduce(
+            (text, part, at) => text + (at % 2 ? `${opening}${signedPath(ctx, viewer, part)}"` : part),
+        );
+    };
+}
+
+/**
+ * A 5-minute link to one variant of one file, for one sign-in; by default to a thumbnail. Access is checked
+ * when it is used, so a list may sign its own thumbnails without a query.
+ */
+export const signLink = (ctx, viewer, fileId, variant, mime) =>
+    viewer === ANY_VIEWER ? `\0${fileId}` : viewer.origin + signedPath(ctx, viewer, fileId, variant, mime);
 
 /** A fresh link to a file that the viewer may read, or undefined. The file's subject learns of it. */
 export async function issueLink(ctx, viewer, fileId, variant) {

@@ -3,8 +3,16 @@ import { mapPage, paginate } from '../../platform/database/paging.js';
 import { found } from '../../platform/errors.js';
 import { employeeView } from './views.js';
 
-/** Changes to a company's people and departments run one at a time. */
-export const lockRoster = (tx, { companyId }) => tx.lock(`roster:${companyId}`);
+/**
+ * Every change to a company's people or departments starts here. It holds the company's row, so such changes
+ * run one at a time, and tells whatever remembers a name or a photo that it may be out of date.
+ */
+export const lockRoster = (tx, { companyId }) =>
+    tx.db
+        .updateTable('companies')
+        .set((eb) => ({ rosterRevision: eb('rosterRevision', '+', 1) }))
+        .where('id', '=', companyId)
+        .execute();
 
 const employeesOf = (ctx, { companyId }) =>
     ctx.db

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { receiptUnder } from '../../../rules/reach.js';
 import { conflict, invalid } from '../../platform/errors.js';
 import { markRead } from '../notifications/index.js';
@@ -10,19 +11,20 @@ const KINDS_ANSWERED_BY_SEEING = ['announcement', 'document', 'reminder'];
 /**
  * Adds the viewer's `seenAt`, `acknowledgedAt` and `acknowledgedVersion` to a query over `table`.
  * These are subqueries because a join makes PostgreSQL scan a paged table.
+ * Rows for which `isTracked` is false have no receipt, and are not looked up.
  */
-export const withReceipt = (table, viewerId) => (query) =>
-    query.select(({ selectFrom }) => {
-        const own = selectFrom('receipts')
-            .whereRef('receipts.subjectId', '=', `${table}.id`)
-            .where('receipts.employeeId', '=', viewerId);
-        const current = own.whereRef('receipts.acknowledgedVersion', '>=', `${table}.ackVersion`);
-        return [
-            own.select('receipts.seenAt').as('seenAt'),
-            own.select('receipts.acknowledgedVersion').as('acknowledgedVersion'),
-            current.select('receipts.acknowledgedAt').as('acknowledgedAt'),
-        ];
-    });
+export const withReceipt =
+    (table, viewerId, isTracked = sql`true`) =>
+    (query) =>
+        query.select(({ selectFrom }) => {
+            const own = selectFrom('receipts')
+                .whereRef('receipts.subjectId', '=', `${table}.id`)
+                .where('receipts.employeeId', '=', viewerId);
+            const current = own.whereRef('receipts.acknowledgedVersion', '>=', `${table}.ackVersion`);
+            const read = (receipt, name) =>
+                sql`case when ${isTracked} then ${receipt.select(`receipts.${name}`)} end`.as(name);
+            return [read(own, 'seenAt'), read(own, 'acknowledgedVersion'), read(current, 'acknowledgedAt')];
+        });
 
 /** Applies `change(receipt)`, which gives the fields to set or nothing, and returns the receipt as its owner reads it. */
 async function amendReceipt(tx, viewer, subject, change) {

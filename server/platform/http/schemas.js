@@ -14,10 +14,18 @@ export const BYTES = Symbol('bytes');
 export const toJsonSchema = (schema, io) =>
     z.toJSONSchema(schema, { target: 'openapi-3.0', io, unrepresentable: 'any' });
 
+/** A reply that its handler has put together from parts, each made by `serialize`. */
+export class Serialized {
+    constructor(json) {
+        this.json = json;
+    }
+}
+
 const serializers = new WeakMap();
 
 /** JSON with the schema's fields alone. Each schema is compiled on first use, which keeps start-up short. */
 export function serialize(schema, value) {
+    if (value instanceof Serialized) return value.json;
     if (!serializers.has(schema)) serializers.set(schema, compileSerializer(toJsonSchema(schema, 'output')));
     return serializers.get(schema)(value);
 }
