@@ -5,6 +5,7 @@ import { makeZip, slipLines, slipPdf, uploadAll } from '../../demo/payroll.js';
 import { makePdf } from '../../demo/pdf.js';
 import { download, namesIn, payrollCompany } from '../../testing/payroll.js';
 import { suiteHub } from '../../testing/suite.js';
+import { WRITES_A_STEP } from './steps.js';
 
 const hub = await suiteHub();
 const APRIL = { year: 2025, month: 4 };
@@ -190,7 +191,10 @@ test('a draft publishes both files that HR kept, and holds back one whose month 
 
 test('a batch that is interrupted, repeated or sent twice at once makes one payslip and one notice each', async (t) => {
     const { hr, sofia, payslipsOf } = await payrollCompany(hub);
-    const months = Array.from({ length: 30 }, (_, at) => `${2020 + Math.floor(at / 12)}_${(at % 12) + 1}`);
+    const months = Array.from(
+        { length: 3 * WRITES_A_STEP },
+        (_, at) => `${2020 + Math.floor(at / 12)}_${(at % 12) + 1}`,
+    );
     const zip = await makeZip([
         ...(await Promise.all(
             months.map(async (month) => [`000123_${month}.pdf`, await slipPdf(sofia, month)]),
@@ -202,29 +206,31 @@ test('a batch that is interrupted, repeated or sent twice at once makes one pays
         'all.zip': zip,
         'x.pdf': makePdf(['X']),
     });
-    const id = randomUUID();
+    const [id, total] = [randomUUID(), months.length + 1];
 
     const { nextSeqs } = hub.ctx.dialect;
     let steps = 0;
     const failing = t.mock.method(hub.ctx.dialect, 'nextSeqs', (db, count) =>
-        count === 10 && ++steps === 3 ? Promise.reject(new Error('The disk is full.')) : nextSeqs(db, count),
+        count === WRITES_A_STEP && ++steps === 3
+            ? Promise.reject(new Error('The disk is full.'))
+            : nextSeqs(db, count),
     );
     t.mock.method(hub.ctx.log, 'error', () => {});
     await assert.rejects(hr.post('/payslip-batches', { id, fileIds }), { status: 500 });
     failing.mock.restore();
-    assert.equal((await hr.get(`/payslip-batches/${id}`)).counts.saved, 10);
+    assert.equal((await hr.get(`/payslip-batches/${id}`)).counts.saved, WRITES_A_STEP);
 
     const results = await Promise.all([id, id].map(() => hr.post('/payslip-batches', { id, fileIds })));
     assert.deepEqual(await hr.post('/payslip-batches', { id, fileIds }), results[0]);
     results.push(...(await Promise.all([1, 2].map(() => hr.post('/payslip-batches', { fileIds })))));
     for (const { saved } of results)
-        assert.deepEqual([saved.length, saved[0].name], [31, '000123_2025_04.pdf']);
-    assert.equal((await hr.get(`/payslips?employeeId=${sofia.id}&limit=100`)).items.length, 31);
-    assert.equal((await sofia.get('/notifications')).unreadCount, 31);
+        assert.deepEqual([saved.length, saved[0].name], [total, '000123_2025_04.pdf']);
+    assert.equal((await hr.get(`/payslips?employeeId=${sofia.id}&limit=100`)).items.length, total);
+    assert.equal((await sofia.get('/notifications')).unreadCount, total);
     assert.equal((await hr.get('/console')).payslipsToReview, 2);
     assert.ok((await download(sofia, (await payslipsOf(sofia))[0].fileId)).includes('%PDF'));
     await assert.rejects(hr.post('/payslip-batches', { id, fileIds: fileIds.slice(1) }), { status: 409 });
 
-    assert.equal((await hr.post(`/payslip-batches/${id}/recall`)).counts.recalled, 31);
+    assert.equal((await hr.post(`/payslip-batches/${id}/recall`)).counts.recalled, total);
     assert.deepEqual(await payslipsOf(sofia), []);
 });

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { inChunks } from '../../platform/database/rows.js';
 
 // A payroll is worked through in small steps, so that everyone else's calls are served in between.
-export const WRITES_A_STEP = 10;
+export const WRITES_A_STEP = 25;
 const READS_A_STEP = 250;
 
 export async function* inSteps(list, size = READS_A_STEP) {
