@@ -193,7 +193,7 @@ test('a batch that is interrupted, repeated or sent twice at once makes one pays
     const { hr, sofia, payslipsOf } = await payrollCompany(hub);
     const months = Array.from(
         { length: 3 * WRITES_A_STEP },
-        (_, at) => `${2020 + Math.floor(at / 12)}_${(at % 12) + 1}`,
+        (_, at) => `${2015 + Math.floor(at / 12)}_${(at % 12) + 1}`,
     );
     const zip = await makeZip([
         ...(await Promise.all(
