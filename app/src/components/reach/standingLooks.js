@@ -16,7 +16,7 @@ export const STANDING_LOOKS = {
         icon: 'eye-slash',
         tone: 'violet',
         short: 'Not seen',
-        advice: 'Their app has been connected since',
+        advice: 'They have used the app since it went out',
     },
     not_confirmed: { icon: 'eye', tone: 'info', short: 'Not confirmed', advice: 'It was on their screen' },
     seen: { icon: 'check', tone: 'success', short: 'Seen' },

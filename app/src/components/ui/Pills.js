@@ -31,7 +31,11 @@ function Pills({ label, options, value, onChange, multiple, scroll, segments }) 
                         role={multiple ? 'checkbox' : 'radio'}
                         aria-checked={chosen}
                         onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
-                        style={[styles.pill, chosen && styles.chosen, segments && styles.segment]}
+                        style={[
+                            styles.pill,
+                            chosen && styles.chosen,
+                            segments && (options.length > 3 ? styles.tightSegment : styles.segment),
+                        ]}
                     >
                         {icon && <Icon name={icon} size={13} color={color} />}
                         <Text variant="strong" color={color} style={styles.label}>
@@ -73,6 +77,8 @@ const styles = StyleSheet.create({
     },
     chosen: { borderColor: tones.primary.ink, backgroundColor: tones.primary.ink },
     segment: { flex: 1, paddingHorizontal: space.sm },
+    // Equal shares would break the longer words.
+    tightSegment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
     label: { flexShrink: 1 },
     dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: tones.error.accent },
     dotOnFill: { backgroundColor: colors.onFill },

@@ -30,7 +30,7 @@ function Screen({ title, actions, add, footer, children }) {
             </View>
             {footer && (
                 <View style={styles.footer}>
-                    <View style={column}>{footer}</View>
+                    <View style={styles.footerColumn}>{footer}</View>
                 </View>
             )}
             {!isTab && <View style={[{ height: bottom }, footer && styles.belowFooter]} />}
@@ -50,12 +50,12 @@ const styles = StyleSheet.create({
         ...shadow.raised,
     },
     footer: {
-        paddingHorizontal: space.lg,
         paddingVertical: space.md,
         borderTopWidth: 1,
         borderTopColor: colors.border,
         backgroundColor: colors.card,
     },
+    footerColumn: { ...column, paddingHorizontal: space.lg },
     belowFooter: { backgroundColor: colors.card },
 });
 

@@ -58,7 +58,7 @@ function AnnouncementsScreen({ navigation }) {
         <Screen title="Announcements" add={{ label: 'New announcement', onPress: write }}>
             <PagedList
                 query={query}
-                header={<Pills label="Show" options={STATES} value={state} onChange={setState} />}
+                header={<Pills segments label="Show" options={STATES} value={state} onChange={setState} />}
                 renderItem={({ item, index }) => (
                     <AnnouncementRow post={item} moves={isPins ? movesOf(index) : undefined} />
                 )}
