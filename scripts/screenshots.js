@@ -21,7 +21,7 @@ const isWanted = (scene, file) =>
         : new RegExp(argument).test(scene);
 
 mkdirSync(folder, { recursive: true });
-await ensureBuilt();
+ensureBuilt();
 const stage = await openStage();
 try {
     for (const [name, scene] of Object.entries(await allScenes())) {

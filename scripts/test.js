@@ -51,7 +51,7 @@ const asked = process.argv.slice(2);
 if (!asked.every((name) => Object.hasOwn(STAGES, name)))
     throw new Error(`The stages are ${Object.keys(STAGES).join(', ')}.`);
 ensureInstalled();
-await ensureBuilt();
+ensureBuilt();
 for (const name of asked.length > 0 ? asked : ['lint', 'server', 'app', 'browser']) {
     console.log(`\n== ${name}`);
     await STAGES[name]();

@@ -32,12 +32,12 @@ export function ensureInstalled() {
 }
 
 /** Builds the browser app into dist/, unless its source is unchanged. */
-export async function ensureBuilt() {
+export function ensureBuilt() {
     const stamp = stampFor('dist/.built', ['package-lock.json', ...filesIn('app/src', 'app/web', 'rules')]);
     if (stamp.isFresh) return;
     // Standard output stays clean for `npm pack`, which prints the package's name there.
     console.error('Building the browser app.');
-    const { build } = await import('vite');
-    await build({ configFile: join(root, 'app/web/vite.config.mjs') });
+    // In this process Vite would leave NODE_ENV set to production for whatever runs next.
+    run(process.execPath, ['node_modules/vite/bin/vite.js', 'build', '--config', 'app/web/vite.config.mjs']);
     stamp.write();
 }
