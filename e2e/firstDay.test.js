@@ -86,7 +86,11 @@ test('addresses, Back and reload work, typed text is guarded, and signing out la
     await person.press('Keep editing');
     assert.equal(await person.field('Message').inputValue(), 'Half a thought');
 
+    const asked = person.page
+        .waitForEvent('dialog')
+        .then((dialog) => dialog.accept().then(() => dialog.type()));
     await person.go('profile');
+    assert.equal(await asked, 'beforeunload');
     assert.equal(await person.page.evaluate(() => document.cookie), '');
     await person.press('Sign out');
     await person.role('button', 'Sign in').waitFor();

@@ -2,3 +2,6 @@
 export const keepAppOffline = async () => {};
 
 export const reloadScreens = () => {};
+
+/** A phone cannot ask before the app is closed. */
+export const askBeforeClosing = () => () => {};

@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useForm, useFormState } from 'react-final-form';
+import { askBeforeClosing } from '../../platform/appShell';
 import { confirm } from '../ui/dialogs';
 
 const QUESTION = {
@@ -15,6 +17,7 @@ function LeaveGuard() {
     const navigation = useNavigation();
     const form = useForm();
     const { dirty } = useFormState({ subscription: { dirty: true } });
+    useEffect(() => (dirty ? askBeforeClosing() : undefined), [dirty]);
     usePreventRemove(dirty, async ({ data }) => {
         const { submitting, submitSucceeded, dirtySinceLastSubmit } = form.getState();
         const isSaved = submitting || (submitSucceeded && !dirtySinceLastSubmit);
