@@ -10,6 +10,7 @@ import { forgetKeptFiles, matchKeptFiles, restoreKeptFiles, stopKeepingFiles } f
 
 const PREFIX = 'kept:';
 const SAVE_DELAY_MS = 300;
+const FIRST_FILL_AFTER_MS = 1000;
 const MOST_PAGES = 3;
 
 const kept = [];
@@ -71,8 +72,17 @@ export function startKeeping(store, accountId) {
     const entries = entriesOf(accountId).map(({ endpointName, arg, key }) => ({
         key,
         select: api.endpoints[endpointName].select(arg),
-        subscription: store.dispatch(api.endpoints[endpointName].initiate(arg, { forceRefetch: true })),
+        subscribe: () => store.dispatch(api.endpoints[endpointName].initiate(arg, { forceRefetch: true })),
     }));
+    const absent = entries.filter(({ select }) => !select(store.getState()).data);
+    const subscriptions = entries
+        .filter((entry) => !absent.includes(entry))
+        .map(({ subscribe }) => subscribe());
+    // On a first visit the screen fetches what it shows, and the other lists do not compete with it.
+    const firstFill = setTimeout(
+        () => subscriptions.push(...absent.map(({ subscribe }) => subscribe())),
+        FIRST_FILL_AFTER_MS,
+    );
     const saved = new Map();
     let named = null;
     let timer = null;
@@ -103,7 +113,8 @@ export function startKeeping(store, accountId) {
     stopSaving = () => {
         unsubscribe();
         clearTimeout(timer);
-        entries.forEach(({ subscription }) => subscription.unsubscribe());
+        clearTimeout(firstFill);
+        subscriptions.forEach((subscription) => subscription.unsubscribe());
     };
 }
 
