@@ -23,10 +23,11 @@ export async function loadKeys({ transaction }) {
             .executeTakeFirstOrThrow();
     });
     /**
-     * A signature made for one purpose is worthless for another. SHA-3 has no length extension, so hashing
-     * after a fixed-length key is a sound MAC; it costs a fraction of an HMAC, and a feed page signs dozens.
+     * A signature made for one purpose is worthless for another. SHA-512/256 has no length extension, so
+     * hashing after a fixed-length key is a sound MAC; it costs a fraction of an HMAC, and a
+     * feed page signs dozens.
      */
-    const sign = (purpose, text) => hash('sha3-256', `${key}${purpose}\n${text}`, 'base64url');
+    const sign = (purpose, text) => hash('sha512-256', `${key}${purpose}\n${text}`, 'base64url');
     return {
         sign,
         /** A token that carries `value` (which has no dot) until `expiresMs`. */

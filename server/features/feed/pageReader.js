@@ -40,11 +40,11 @@ function remember(ctx, row) {
 const entryOf = (ctx, viewer, row, { pinOrder, opening }) => ({
     seq: row.seq,
     pinOrder,
-    json: `${opening(ctx, viewer)},${serialize(ownMarksSchema, row).slice(1)}`,
+    toJson: () => `${opening(ctx, viewer)},${serialize(ownMarksSchema, row).slice(1)}`,
 });
 
 /**
- * Reads a page as `{ seq, pinOrder, json }`. Most of a read's cost is carrying columns out of the database and
+ * Reads a page as `{ seq, pinOrder, toJson }`. Most of a read's cost is carrying columns out of the database and
  * into JSON, and everyone reads the same few posts. So the database always says which posts, at which
  * revision and with which of the viewer's own marks; the rest cannot change within a revision, and is remembered.
  */

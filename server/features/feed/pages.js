@@ -51,7 +51,8 @@ export async function readFeed(ctx, viewer, { filter, q, cursor, limit }) {
         .sort((one, other) => other.pinOrder - one.pinOrder);
     const rest = posts.filter((post) => post.pinOrder === null).sort((one, other) => other.seq - one.seq);
     const { items, nextCursor } = toPage(rest, limit, ({ seq }) => [seq]);
-    const list = (some) => `[${some.reduce((text, { json }, at) => text + (at > 0 ? ',' : '') + json, '')}]`;
+    const list = (some) =>
+        `[${some.reduce((text, { toJson }, at) => text + (at > 0 ? ',' : '') + toJson(), '')}]`;
     return new Serialized(
         `{"pinned":${list(pinned)},"items":${list(items)},"nextCursor":${JSON.stringify(nextCursor)}}`,
     );

@@ -72,10 +72,11 @@ async function storeThenName(ctx, viewer, files, name) {
 export const saveUpload = (ctx, viewer, { id, ...file }) =>
     storeThenName(ctx, viewer, [file], async (tx, [row], insert) => {
         const owner = { uploaderId: viewer.id, sha256: file.sha256 };
-        const fileId = await createOnce(tx, { table: 'files', id, owner }, (newId) =>
-            insert([{ ...row, id: newId }]),
+        let created;
+        await createOnce(tx, { table: 'files', id, owner }, (newId) =>
+            insert([(created = { ...row, id: newId })]),
         );
-        return fileById(tx, viewer, fileId);
+        return created ?? fileById(tx, viewer, id);
     });
 
 /** Stores scratch PDFs of `{ name, path, size, sha256 }` as the viewer's uploads. Returns their rows in order. */

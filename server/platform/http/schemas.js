@@ -26,8 +26,10 @@ const serializers = new WeakMap();
 /** JSON with the schema's fields alone. Each schema is compiled on first use, which keeps start-up short. */
 export function serialize(schema, value) {
     if (value instanceof Serialized) return value.json;
-    if (!serializers.has(schema)) serializers.set(schema, compileSerializer(toJsonSchema(schema, 'output')));
-    return serializers.get(schema)(value);
+    const serializer =
+        serializers.get(schema) ??
+        serializers.set(schema, compileSerializer(toJsonSchema(schema, 'output'))).get(schema);
+    return serializer(value);
 }
 
 /** The input as the schema reads it, or a 400 with the first fault. */
