@@ -107,12 +107,12 @@ async function fetchPictures(asker) {
     }
 }
 
-/** Drops every file that the kept lists no longer name, and fetches the pictures that they do. */
-export async function matchKeptFiles({ ids, pictureIds }) {
+/** Fetches the pictures that the kept lists name, and drops the others. Once `isWhole`, it drops opened files too. */
+export async function matchKeptFiles({ ids, pictureIds }, isWhole) {
     const asker = owner;
     if (!asker) return;
     const wanted = (asker.pictureIds = pictureIds.slice(0, MOST_PICTURES));
-    await keepOpenedIf(asker, ({ fileId }) => ids.has(fileId));
+    if (isWhole) await keepOpenedIf(asker, ({ fileId }) => ids.has(fileId));
     await change(asker, async () => {
         await removeAllBut(pictures, new Set(wanted));
         shelvedPictures = new Set(await pictures.ids());

@@ -106,7 +106,9 @@ export function startKeeping(store, accountId) {
         }
         if (!named) return;
         saveIfChanged(detailsKeyOf(accountId), detailsAmong(named.ids));
-        if (changed.length > 0) matchKeptFiles(named);
+        // A list that has yet to answer may be the one that names an opened file.
+        const isWhole = entries.every(({ key, select }) => saved.has(key) || select(state).isError);
+        if (changed.length > 0) matchKeptFiles(named, isWhole);
     }
 
     const unsubscribe = store.subscribe(() => (timer ??= setTimeout(save, SAVE_DELAY_MS)));
