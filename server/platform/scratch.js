@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -12,7 +13,7 @@ export function scratchFolder(root) {
             try {
                 return await work(() => paths[paths.push(join(root, randomUUID())) - 1]);
             } finally {
-                await Promise.all(paths.map(discard));
+                await Promise.all(paths.filter(existsSync).map(discard));
             }
         },
         /** Removes what a crash left behind. */

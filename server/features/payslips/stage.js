@@ -73,11 +73,7 @@ async function supersede(tx, batch, entries) {
 /** Gives the entries that came out of a ZIP or a combined PDF stored files of their own. */
 async function withStoredFiles(ctx, viewer, entries) {
     const loose = entries.filter(({ path }) => path);
-    const stored = await storeFiles(
-        ctx,
-        viewer,
-        loose.map(({ name, path, size, sha256 }) => ({ name, path, size, sha256 })),
-    );
+    const stored = await storeFiles(ctx, viewer, loose);
     const ids = new Map(loose.map((entry, at) => [entry, stored[at].id]));
     return entries.map((entry) => ({
         ...entry,

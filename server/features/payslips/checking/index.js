@@ -1,5 +1,3 @@
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { MINUTE, SECOND } from '../../../../rules/days.js';
 import { MEGABYTE } from '../../../../rules/files.js';
 import { ROSTER_COLUMNS } from '../../../../rules/rosterColumns.js';
@@ -8,7 +6,6 @@ import { invalid } from '../../../platform/errors.js';
 import { readTable } from '../../../platform/tables/index.js';
 import { ownUpload } from '../../files/index.js';
 import { checkLimits } from './limits.js';
-import { writeRoster } from './roster.js';
 
 const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);
 
@@ -27,16 +24,6 @@ const AMOUNT_COLUMNS = {
         'netto a pagare, netto, amount, valor, importe, montant, betrag, importo, bedrag',
     ].flatMap((line) => line.split(', ')),
 };
-
-/** Calls `use` with what the threads need to check a company's files: a scratch folder with its roster in it. */
-export const withWorkplace = (ctx, viewer, use) =>
-    ctx.scratch.use(async (newPath) => {
-        const folder = newPath();
-        const rosterPath = join(folder, 'roster');
-        await mkdir(folder, { mode: 0o700 });
-        await writeRoster(ctx, viewer, rosterPath);
-        return use({ folder, rosterPath });
-    });
 
 /** The net amounts in an uploaded table. See `matchAmounts`. */
 export async function readAmounts(ctx, viewer, fileId, { rosterPath, currency }) {
@@ -148,3 +135,4 @@ export async function checkUploads(ctx, uploads, job, onProgress) {
 }
 
 export { checkLimits };
+export { withWorkplace } from './workplace.js';
