@@ -20,12 +20,15 @@ async function refuseToOverwrite(file) {
 
 /** Writes one moment of the database as a SQLite file, whichever kind it is. */
 async function takeSnapshot(database, path) {
-    if (database.dialect.name === 'sqlite') {
-        await sql`vacuum into ${path}`.execute(database.db);
-        await withDatabase(openSqlite(path), ({ transaction }) =>
-            transaction((db) => db.deleteFrom('jobHolds').execute()),
-        );
-    } else await withDatabase(openSqlite(path), (copy) => copyDatabase(database, copy, () => {}));
+    if (database.dialect.name === 'sqlite') await sql`vacuum into ${path}`.execute(database.db);
+    else await withDatabase(openSqlite(path), (copy) => copyDatabase(database, copy, () => {}));
+    await withDatabase(openSqlite(path), ({ transaction }) =>
+        transaction(async (db) => {
+            await db.deleteFrom('jobHolds').execute();
+            // The running server goes on to name these keys, and a restored one may share its bucket.
+            await db.deleteFrom('jobs').where('name', '=', 'files.eraseUnnamed').execute();
+        }),
+    );
 }
 
 async function archive(file, snapshotPath, store, report) {

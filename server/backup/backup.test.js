@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { readFile, readdir, rm, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { cp, readFile, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { test } from 'node:test';
+import { DAY } from '../../rules/days.js';
 import { makePdf } from '../demo/pdf.js';
 import { deleteFiles } from '../features/files/index.js';
 import { contentsOf, emptyPlace, quietly, settingsOf } from '../testing/contents.js';
@@ -63,6 +64,19 @@ test('a file that is deleted during a backup is in it, and is erased afterwards'
     assert.deepEqual(await download(restored.withToken(admin.token()), id).finally(restored.close), pdf);
     await hub.settle();
     await assert.rejects(stat(path), { code: 'ENOENT' });
+});
+
+test('a restored server erases nothing that was stored after its backup', async () => {
+    await uploaded();
+    const target = await emptyPlace();
+    await restore(settingsOf(target), await backupNamed('earlier.tar'), quietly);
+    // The same file in both places stands for a bucket that they share.
+    const { path } = await uploaded();
+    const shared = storedPath(target.data, basename(path));
+    await cp(path, shared);
+    const restored = await startHub(target);
+    await restored.travel(2 * DAY).finally(restored.close);
+    assert.deepEqual(await readFile(shared), pdf);
 });
 
 test('restore refuses a damaged backup before it writes, and a place that holds data', async () => {

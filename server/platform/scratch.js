@@ -1,20 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { readdir, rm, stat } from 'node:fs/promises';
+import { readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** Files in the making, on the same disk as the store. */
 export function scratchFolder(root) {
     const discard = (path) => rm(path, { force: true, recursive: true });
+    const held = new Set();
     return {
         /** Calls `use` with a function that names new files, and removes those that are left afterwards. */
         async use(work) {
             const paths = [];
             try {
-                return await work(() => paths[paths.push(join(root, randomUUID())) - 1]);
+                return await work(() => {
+                    const path = join(root, randomUUID());
+                    paths.push(path);
+                    held.add(path);
+                    return path;
+                });
             } finally {
-                await Promise.all(paths.filter(existsSync).map(discard));
+                await Promise.all(paths.filter((path) => held.delete(path)).map(discard));
             }
+        },
+        async moveOut(path, target) {
+            await rename(path, target);
+            held.delete(path);
         },
         /** Removes what a crash left behind. */
         async sweep(olderThanMs) {

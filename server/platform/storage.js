@@ -34,6 +34,6 @@ export async function openFiles({ data, s3 }) {
     const scratch = scratchFolder(join(data, 'scratch'));
     const store = s3
         ? await (await import('./store/s3.js')).s3Store(s3, scratch)
-        : folderStore(join(data, 'files'));
+        : folderStore(join(data, 'files'), scratch);
     return { scratch, store };
 }

@@ -17,31 +17,37 @@ export function workerPool() {
             resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
         });
     };
-    return {
-        /** Calls the export `name` of the module at `url` on a thread. A Refusal that it throws arrives whole. */
-        async run(url, name, input, { timeLimitMs = TIME_LIMIT_MS } = {}) {
-            const threads = await (pool ??= start());
-            const stop = new AbortController();
-            // The clock starts when a thread takes the task, so that waiting in line does not count.
-            const { port1, port2 } = new MessageChannel();
-            let timer;
-            port1.once('message', () => (timer = setTimeout(() => stop.abort(), timeLimitMs)));
-            try {
-                const task = { url: String(url), name, input, started: port2 };
-                const { result, refusal } = await threads.run(task, {
-                    signal: stop.signal,
-                    transferList: [port2],
-                });
-                if (refusal) throw new Refusal(...refusal);
-                return result;
-            } catch (error) {
-                if (!stop.signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-                throw invalid('This file is too complex to process.', 'too_complex');
-            } finally {
-                clearTimeout(timer);
-                port1.close();
-            }
-        },
-        close: async () => (await pool)?.destroy(),
-    };
+
+    /** Calls the export `name` of the module at `url` on a thread. A Refusal that it throws arrives whole. */
+    async function run(url, name, input, { timeLimitMs = TIME_LIMIT_MS } = {}) {
+        const threads = await (pool ??= start());
+        const stop = new AbortController();
+        // The clock starts when a thread takes the task, so that waiting in line does not count.
+        const { port1, port2 } = new MessageChannel();
+        let timer;
+        port1.once('message', () => (timer = setTimeout(() => stop.abort(), timeLimitMs)));
+        try {
+            const task = { url: String(url), name, input, started: port2 };
+            const { result, refusal } = await threads.run(task, {
+                signal: stop.signal,
+                transferList: [port2],
+            });
+            if (refusal) throw new Refusal(...refusal);
+            return result;
+        } catch (error) {
+            if (!stop.signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+            throw invalid('This file is too complex to process.', 'too_complex');
+        } finally {
+            clearTimeout(timer);
+            port1.close();
+        }
+    }
+
+    /** Runs a task that readies a thread for coming work, unless every thread has started already. */
+    async function warm(url, name) {
+        const { threads, maxThreads } = await (pool ??= start());
+        if (threads.length < maxThreads) await run(url, name);
+    }
+
+    return { run, warm, close: async () => (await pool)?.destroy() };
 }

@@ -29,11 +29,17 @@ const byKey = (key, value) =>
 
 const NOT_COMPARED = /^(counter|jobHolds|\w+_(data|idx|content|docsize|config|vocabulary))$/;
 
+// A backup leaves these out.
+const isSpareKey = (table, row) => table === 'jobs' && row.name === 'files.eraseUnnamed';
+
 async function rowsOf(db, { name, columns }) {
     const rows = await db.selectFrom(name).selectAll().execute();
     const isWordIndex = columns.some((column) => column.name === 'words');
     const plain = (row) => (isWordIndex ? row.words.replaceAll("'", '').split(' ').sort() : row);
-    return rows.map((row) => JSON.stringify(plain(row), byKey)).sort();
+    return rows
+        .filter((row) => !isSpareKey(name, row))
+        .map((row) => JSON.stringify(plain(row), byKey))
+        .sort();
 }
 
 async function digestsOf(db, store) {

@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
 import { PHOTO_MAX_SIDE } from '../../../rules/media.js';
 import { invalid } from '../../platform/errors.js';
-import { readPdfTextAt } from '../../platform/pdf/index.js';
+import { expectPdfs, readPdfTextAt } from '../../platform/pdf/index.js';
 
 const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);
 const withExtension = (name, extension) => name.replace(/(\.\w{2,5})?$/, extension);
@@ -30,7 +30,9 @@ async function video(ctx, { path, name }, newPath) {
 }
 
 /** A PDF is kept as it is. Some whole ones have padding after their end mark, so one without it is opened to be sure. */
-async function pdf(ctx, { path, tail }) {
+async function pdf(ctx, { path, tail, purpose }) {
+    // Its text is read as soon as it becomes a document or a payslip.
+    if (purpose === 'document') expectPdfs(ctx);
     if (tail.includes('%%EOF')) return;
     const { state } = await readPdfTextAt(ctx, path, { mostPages: 1 });
     if (state === 'damaged') throw invalid('This PDF is cut short or damaged. Export it again.');

@@ -13,6 +13,14 @@ const { admin, hire } = await hub.company();
 const pdf = await makePdf(['Contract']);
 const linkTo = async (file) => (await admin.get(`/files/${file.id}/link`)).url;
 
+async function storedCount() {
+    const stored = await readdir(join(hub.ctx.settings.data, 'files'), {
+        recursive: true,
+        withFileTypes: true,
+    });
+    return stored.filter((entry) => entry.isFile()).length;
+}
+
 test('a link gives the same bytes with no token, answers Range, and lasts five minutes', async () => {
     const url = await linkTo(await admin.upload('document', 'Férias "2027"/契約.pdf', pdf));
     const whole = await fetch(url);
@@ -63,14 +71,19 @@ test('an upload can be repeated, and is swept if nothing claims it', async () =>
     await assert.rejects(admin.upload('document', 'a.pdf', await makePdf(['Other']), id), { status: 409 });
     await hub.travel(8 * DAY);
     await assert.rejects(linkTo({ id }), { status: 404 });
-    const stored = await readdir(join(hub.ctx.settings.data, 'files'), {
-        recursive: true,
-        withFileTypes: true,
-    });
-    assert.deepEqual(
-        stored.filter((entry) => entry.isFile()),
-        [],
-    );
+    assert.equal(await storedCount(), 0);
+});
+
+test('uploads in a run keep their bytes, and bytes that no row names go within a day, however long the pause', async () => {
+    const before = await storedCount();
+    const ids = Array.from({ length: 70 }, () => randomUUID());
+    await Promise.all(ids.map((id) => admin.upload('document', 'a.pdf', pdf, id)));
+    await hub.travel(2 * DAY);
+    await admin.upload('document', 'a.pdf', pdf, ids[0]);
+    assert.equal(await storedCount(), before + 71);
+    await hub.travel(DAY);
+    assert.equal(await storedCount(), before + 70);
+    for (const id of ids) assert.equal((await fetch(await linkTo({ id }))).status, 200);
 });
 
 test('a PDF that is cut short is refused, and a whole one with padding is not', async () => {

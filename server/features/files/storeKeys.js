@@ -17,7 +17,7 @@ function reserveBlock(ctx, count) {
     const keys = Array.from({ length: count }, () => randomUUID());
     const [runAt, until] = [ERASE_AFTER_MS, BLOCK_MS].map((ms) => later(ctx.now(), ms));
     const committed = ctx.transaction(async (tx) => {
-        for (const key of keys) await tx.enqueue('files.erase', { keys: [key] }, { key, runAt });
+        for (const key of keys) await tx.enqueue('files.eraseUnnamed', { keys: [key] }, { key, runAt });
     });
     committed.catch(() => blocks.delete(ctx));
     return { free: [...keys], until, committed };

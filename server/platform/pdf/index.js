@@ -13,3 +13,6 @@ export const readPdfTextAt = (ctx, path, options) =>
 /** The same for a stored PDF, a row of `files`. */
 export const readPdfText = (ctx, file, options) =>
     ctx.store.withPath(file.variants.full.key, (path) => readPdfTextAt(ctx, path, options));
+
+/** Has a thread start its PDF reader meanwhile. A failure here shows when a PDF is read. */
+export const expectPdfs = (ctx) => void ctx.workers.warm(textWorker, 'getReady').catch(() => {});

@@ -17,7 +17,7 @@ export async function startPdfium() {
     const { pdfium: memory } = library;
     const api = memory.wasmExports;
     const out = api.malloc(32);
-    const floatsOut = (count) => Array.from(memory.HEAPF32.subarray(out / 4, out / 4 + count));
+    const floatsOut = (count) => memory.HEAPF32.slice(out / 4, out / 4 + count);
 
     /** A word with its place, measured along its own direction so that a turned page reads as an upright one. */
     function wordAt(textPage, first, last, text) {

@@ -4,6 +4,10 @@ import { startPdfium } from './pdfium.js';
 
 let pdfium;
 
+const started = () => (pdfium ??= startPdfium());
+
+export const getReady = async () => void (await started());
+
 function readPages(pageCount, readPage, mostPages) {
     const [pages, uncropped] = [[], []];
     for (let index = 0; index < Math.min(pageCount, mostPages); index++) {
@@ -19,7 +23,7 @@ function readPages(pageCount, readPage, mostPages) {
 /** See `readPdfTextAt`. Code that already runs on a thread calls this directly. */
 export async function pageTexts({ path, password, mostPages = Infinity }) {
     const bytes = readFileSync(path);
-    const open = await (pdfium ??= startPdfium());
+    const open = await started();
     const unread = { state: 'damaged', pageCount: 0, pages: [], uncropped: [] };
     try {
         const { isLocked, ...text } = open(bytes, password, (...document) =>

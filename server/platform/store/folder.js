@@ -1,12 +1,17 @@
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import * as fs from 'node:fs';
+import { mkdir, open, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+
+// Bare descriptors cost the event loop less than file handles.
+const [openDescriptor, fsync] = [fs.open, fs.fsync].map(promisify);
 
 export async function sync(path) {
-    const handle = await open(path, 'r');
+    const descriptor = await openDescriptor(path, 'r');
     try {
-        await handle.sync();
+        await fsync(descriptor);
     } finally {
-        await handle.close();
+        fs.closeSync(descriptor);
     }
 }
 
@@ -14,7 +19,7 @@ export async function sync(path) {
 export const syncFolder = process.platform === 'win32' ? async () => {} : sync;
 
 /** Stored files in a folder. A key starts with a UUID and is written once. */
-export function folderStore(root) {
+export function folderStore(root, scratch) {
     const pathOf = (key) => join(root, key.slice(0, 2), key);
     const subfolders = new Map();
 
@@ -31,7 +36,7 @@ export function folderStore(root) {
             if (!subfolders.has(folder)) subfolders.set(folder, makeSubfolder(folder));
             try {
                 await Promise.all([subfolders.get(folder), sync(scratchPath)]);
-                await rename(scratchPath, path);
+                await scratch.moveOut(scratchPath, path);
             } catch (error) {
                 subfolders.delete(folder);
                 throw error;
