@@ -48,6 +48,7 @@ const decisionSchema = z
             error: 'The action is one of replace, keepBoth, assign or discard.',
         }),
         employeeId: idField.nullish(),
+        replacesFileId: idField.nullish(),
         label: labelField.nullish(),
         ...periodFields,
     })

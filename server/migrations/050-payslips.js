@@ -37,6 +37,7 @@ export async function up({ table, index }) {
             netMinor: 'bigint null',
             suggestedMinor: 'bigint null',
             choice: 'key null',
+            replacesFileId: 'key null',
             label: 'text null',
             payslipId: 'key null',
         },

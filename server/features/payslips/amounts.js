@@ -2,6 +2,7 @@ import { parseAmount } from '../../../rules/money.js';
 import { OWNED } from '../../../rules/payslips.js';
 import { json } from '../../platform/database/rows.js';
 import { invalid } from '../../platform/errors.js';
+import { auditBatch } from './audits.js';
 import { batchSummary, openBatch } from './batchQueries.js';
 import { readAmounts, withWorkplace } from './checking/index.js';
 import { entriesOf, saveEntries } from './entries.js';
@@ -126,6 +127,8 @@ export async function setAmounts(ctx, viewer, id, { amountsFileId, acceptSuggest
         const minor = typed.has(entry.fileId) ? typed.get(entry.fileId) : (entry.netMinor ?? suggested);
         if (minor !== known.get(entry.fileId)) changes.set(entry.fileId, minor);
     }
+    if (entries.some(({ fileId, payslipId }) => payslipId && changes.has(fileId)))
+        await ctx.transaction((tx) => auditBatch(tx, viewer, 'amended', batch));
     await writeAmounts(ctx, viewer, batch, changes);
     await ctx.transaction((tx) => batchChanged(tx, batch));
     return batchSummary(ctx, viewer, id);

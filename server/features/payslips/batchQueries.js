@@ -6,6 +6,7 @@ import { conflict, found } from '../../platform/errors.js';
 import { batchVisibleTo } from './access.js';
 import { batchView, entryView } from './batchViews.js';
 import { entriesOf } from './entries.js';
+import { withRivals } from './judge.js';
 import { livePayslips } from './queries.js';
 import { pagesOf } from './steps.js';
 
@@ -86,6 +87,7 @@ export async function listEntries(ctx, viewer, id, { group, q, ...page }) {
         by: { 'payslipEntries.position': 'number' },
         direction: 'asc',
     });
+    await withRivals(ctx, batch, rows.items);
     return mapPage(rows, (entry) => entryView(batch, entry));
 }
 
@@ -107,7 +109,7 @@ async function resultFrom(ctx, batch, entryPages) {
     const result = { ...batchView(batch), saved: [], unmatched: [], conflicts: [], held: [], missing: [] };
     const served = new Set();
     for await (const entries of entryPages) {
-        for (const entry of entries) {
+        for (const entry of await withRivals(ctx, batch, entries)) {
             result[ARRAYS.find((name) => ENTRY_GROUPS[name].includes(entry.state))]?.push(
                 entryView(batch, entry),
             );

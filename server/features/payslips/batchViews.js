@@ -20,6 +20,9 @@ export const entrySchema = z.object({
     month: number,
     label: text,
     choice: text,
+    rivals: z
+        .array(z.object({ fileId: z.string(), label: text, name: text }))
+        .describe('What a conflict could replace: payslips, and with a `name` other files of the draft.'),
     reason: text,
     checked: z.boolean(),
     netAmount: text,

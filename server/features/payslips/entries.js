@@ -6,9 +6,20 @@ import { json } from '../../platform/database/rows.js';
 const KEY = ['batchId', 'position'];
 const CHANGING = [
     ...['state', 'name', 'fileId', 'sha256', 'employeeId', 'year', 'month', 'reason', 'checked'],
-    ...['suggestedEmployeeId', 'netMinor', 'suggestedMinor', 'choice', 'label', 'payslipId'],
+    ...[
+        'suggestedEmployeeId',
+        'netMinor',
+        'suggestedMinor',
+        'choice',
+        'replacesFileId',
+        'label',
+        'payslipId',
+    ],
 ];
 const COLUMNS = [...KEY, 'companyId', ...CHANGING];
+
+/** The fields of an entry for which HR has chosen neither to replace nor to keep both. */
+export const UNCHOSEN = { choice: null, replacesFileId: null, label: null };
 
 export const entriesOf = (ctx, batch) => ctx.db.selectFrom('payslipEntries').where('batchId', '=', batch.id);
 

@@ -1,5 +1,5 @@
 import { periodLabel } from '../../../rules/payslips.js';
-import { entriesOf } from './entries.js';
+import { UNCHOSEN, entriesOf } from './entries.js';
 import { livePayslips } from './queries.js';
 
 const slotOf = ({ employeeId, year, month }) => `${employeeId} ${year} ${month}`;
@@ -19,6 +19,34 @@ async function rivalsOf(ctx, batch, entries) {
     return rivals;
 }
 
+/** The rivals that can give way. A payslip that a ready file is to replace counts as that file. */
+const replaceable = (rivals, batch) =>
+    rivals.filter(({ id, fileId }) =>
+        id ? !rivals.some(({ replacesFileId }) => replacesFileId === fileId) : batch.state === 'draft',
+    );
+
+/** The one that HR named; failing that the only one, or the month's regular payslip. */
+function meantBy({ replacesFileId }, rivals) {
+    if (replacesFileId) return rivals.find(({ fileId }) => fileId === replacesFileId);
+    const fitting = rivals.length === 1 ? rivals : rivals.filter(({ label }) => label === null);
+    return fitting.length === 1 ? fitting[0] : undefined;
+}
+
+const inConflict = (entry, reason) => ({ ...entry, ...UNCHOSEN, state: 'conflict', reason });
+
+function replacing(entry, rivals) {
+    const replaces = meantBy(entry, rivals);
+    if (!replaces) {
+        const cause = entry.replacesFileId
+            ? 'What it was to replace has changed since.'
+            : `There are several payslips for ${periodLabel(entry)}.`;
+        return inConflict(entry, `${cause} Choose which one it replaces.`);
+    }
+    // In place of another file of the draft, it does whatever that file was to do.
+    const { choice, replacesFileId } = replaces.id ? { ...entry, replacesFileId: replaces.fileId } : replaces;
+    return { ...entry, replaces, choice, replacesFileId, label: entry.label ?? replaces.label };
+}
+
 function judgeOne(entry, rivals, batch) {
     const twin = rivals.find(({ sha256 }) => sha256 === entry.sha256);
     if (twin && (twin.id || entry.state === 'ready')) {
@@ -27,17 +55,25 @@ function judgeOne(entry, rivals, batch) {
             ? { ...entry, state: 'discarded', reason: `The same file as ${twin.name}.` }
             : { ...entry, state: 'unchanged', reason: null, payslipId: twin.id ?? null };
     }
-    if (entry.state !== 'ready' || rivals.length === 0) return entry;
-    if (!entry.choice) {
-        const reason =
-            rivals[0].id || batch.state !== 'draft'
-                ? `There is already a payslip for ${periodLabel(entry)}.`
-                : `This batch has another file for ${periodLabel(entry)}: ${rivals[0].name}.`;
-        return { ...entry, state: 'conflict', reason };
+    if (entry.state !== 'ready' || rivals.length === 0 || entry.choice === 'keepBoth') return entry;
+    if (entry.choice === 'replace') return replacing(entry, replaceable(rivals, batch));
+    return inConflict(
+        entry,
+        rivals[0].id || batch.state !== 'draft'
+            ? `There is already a payslip for ${periodLabel(entry)}.`
+            : `This batch has another file for ${periodLabel(entry)}: ${rivals[0].name}.`,
+    );
+}
+
+/** Gives each entry its `rivals`: for a conflict, what it could replace. */
+export async function withRivals(ctx, batch, entries) {
+    const isConflict = ({ state }) => state === 'conflict';
+    const rivals = await rivalsOf(ctx, batch, entries.filter(isConflict));
+    for (const entry of entries) {
+        const own = isConflict(entry) ? replaceable(rivals.get(slotOf(entry)), batch) : [];
+        entry.rivals = own.map(({ fileId, label, name = null }) => ({ fileId, label, name }));
     }
-    if (entry.choice !== 'replace') return entry;
-    const [replaces] = [...rivals.filter(({ label }) => label === entry.label), ...rivals];
-    return { ...entry, replaces, label: entry.label ?? replaces.label };
+    return entries;
 }
 
 /**

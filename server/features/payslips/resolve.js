@@ -2,9 +2,9 @@ import { conflict, invalid } from '../../platform/errors.js';
 import { personById } from '../people/index.js';
 import { advance } from './advance.js';
 import { takeSpareAmount } from './amounts.js';
-import { auditBatch } from './audits.js';
+import { auditBatch, auditRelease } from './audits.js';
 import { openBatch, resultOf } from './batchQueries.js';
-import { entriesOf, isUnsent } from './entries.js';
+import { UNCHOSEN, entriesOf, isUnsent } from './entries.js';
 import { batchChanged } from './events.js';
 import { namesOf } from './queries.js';
 import { WRITES_A_STEP, inSteps, pagesOf, payrollStep } from './steps.js';
@@ -47,13 +47,13 @@ async function isOpen(ctx, viewer, batch, entry, decision) {
     return true;
 }
 
-async function assigned(tx, batch, entry, decision) {
+async function assigned(tx, viewer, batch, entry, decision) {
     const place = placeOf(batch, entry, decision);
     const presumed = presumedOwner(entry);
     const placed = {
         ...entry,
         ...place,
-        choice: null,
+        ...UNCHOSEN,
         label: decision.label ?? null,
         // An amount belongs to the person, and does not follow the file.
         netMinor: place.employeeId === presumed || !entry.employeeId ? entry.netMinor : null,
@@ -64,19 +64,21 @@ async function assigned(tx, batch, entry, decision) {
         const reason = `It seems to belong to ${names.get(presumed)}, not to ${names.get(place.employeeId)}.`;
         return { ...placed, state: 'held', reason, suggestedEmployeeId: presumed };
     }
+    if (entry.state === 'held') await auditRelease(tx, viewer, placed);
     const netMinor = placed.netMinor ?? (await takeSpareAmount(tx, batch, place.employeeId));
     return { ...placed, state: 'ready', reason: null, suggestedEmployeeId: null, netMinor };
 }
 
-function decided(tx, batch, entry, decision) {
-    const { action, label } = decision;
-    if (action === 'assign') return assigned(tx, batch, entry, decision);
+function decided(tx, viewer, batch, entry, decision) {
+    const { action, label, replacesFileId } = decision;
+    if (action === 'assign') return assigned(tx, viewer, batch, entry, decision);
     if (action === 'discard') return { ...entry, state: 'discarded', reason: null };
     return {
         ...entry,
         state: 'ready',
         reason: null,
         choice: action,
+        replacesFileId: (action === 'replace' && replacesFileId) || null,
         label: label ?? (action === 'keepBoth' ? SECOND_LABEL : null),
     };
 }
@@ -100,7 +102,7 @@ export async function resolveBatch(ctx, viewer, id, decisions) {
     for await (const some of inSteps(decisions, DECISIONS_A_STEP)) {
         await payrollStep(ctx, viewer, async (tx) => {
             const apply = async (batch, entry, decision) =>
-                advance(tx, batch, [entry], [await decided(tx, batch, entry, decision)]);
+                advance(tx, batch, [entry], [await decided(tx, viewer, batch, entry, decision)]);
             batchChanged(tx, await eachOpen(tx, some, apply));
         });
     }

@@ -15,7 +15,7 @@ import AmountNotes from './AmountNotes';
 import BatchCard from './BatchCard';
 import { countIn } from './looks';
 import SettledCard from './SettledCard';
-import { useEntryActions } from './useEntryActions';
+import { hasSuggestion, useEntryActions } from './useEntryActions';
 import WaitingCard from './WaitingCard';
 
 const SEARCH_FROM = 10;
@@ -60,8 +60,8 @@ function ForAll({ group, entries, actions }) {
             </Stack>
         );
     }
-    const suggested = entries.filter(({ suggestedEmployeeId, year }) => suggestedEmployeeId && year);
-    return suggested.length > 1 && button('Assign all by their text', actions.acceptAllOwners);
+    const canAssign = ['held', 'unmatched'].includes(group) && entries.filter(hasSuggestion).length > 1;
+    return canAssign && button('Assign all by their text', () => actions.acceptAllOwners(group));
 }
 
 /** A batch's files, one group at a time. When a group is used up, the next one shows. */

@@ -9,12 +9,13 @@ import IconTile from '../ui/IconTile';
 import { ENTRY_LOOKS } from './looks';
 
 /** `[title, action, tone]` for each thing that HR can decide about an entry. */
-function choicesFor({ state, employeeName, suggestedName }, actions) {
+function choicesFor({ state, employeeName, suggestedName, rivals }, actions) {
     if (state === 'conflict')
         return [
+            rivals.length > 0 && ['See the other', actions.showRival, 'neutral'],
             ['Replace', actions.replace],
             ['Keep both', actions.keepBoth],
-        ];
+        ].filter(Boolean);
     return [
         suggestedName && [`Assign to ${suggestedName}`, actions.assignAsSuggested],
         suggestedName

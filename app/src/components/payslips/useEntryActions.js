@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { amountField, labelField } from '../../../../rules/payslipInputs';
-import { PAYSLIP_LABEL_MAX, periodLabel } from '../../../../rules/payslips';
+import { PAYSLIP_LABEL_MAX, payslipTitle, periodLabel } from '../../../../rules/payslips';
 import { counted } from '../../../../rules/text';
 import { allEntriesOf, useChangePayslipBatchMutation } from '../../services/payslipBatches.service';
 import { report, toastError } from '../../utils/toast';
 import { choosePerson } from '../people/choosePerson';
-import { confirm } from '../ui/dialogs';
+import { confirm, offer } from '../ui/dialogs';
 import { askForText } from './askForText';
 import { chooseMonth } from './chooseMonth';
 
@@ -18,15 +18,37 @@ const askLabel = () =>
         action: 'Keep both',
     });
 
+const SEVERAL = 'Where a month has several payslips, choose Replace on the file’s own card.';
+
+export const hasSuggestion = ({ suggestedEmployeeId, year }) => Boolean(suggestedEmployeeId && year);
+
+const replacement = ({ fileId }, rival) => ({ fileId, action: 'replace', replacesFileId: rival?.fileId });
+
+/** Calls `act` with what a conflict could replace, asking which where there are several. */
+function withRival(entry, question, act) {
+    if (entry.rivals.length <= 1) return act(entry.rivals[0]);
+    const choiceOf = (rival) => ({
+        title: payslipTitle({ ...entry, ...rival }),
+        hint: rival.name ?? 'Already sent',
+        icon: 'file-invoice-dollar',
+        run: () => act(rival),
+    });
+    return offer(question, entry.rivals.map(choiceOf));
+}
+
 /** What HR can do with a batch's files. Each action asks what it needs to, and reports how it went. */
 export function useEntryActions(batch) {
     const navigation = useNavigation();
     const [change] = useChangePayslipBatchMutation();
     const when = batch.state === 'draft' ? 'when you publish' : 'at once';
-    const decide = (entries, decision, success) => {
-        const decisions = entries.map(({ fileId }) => ({ fileId, ...decision }));
-        return report(change({ id: batch.id, action: 'resolve', decisions }), success);
-    };
+    const send = (decisions, success) =>
+        report(change({ id: batch.id, action: 'resolve', decisions }), success);
+    const decide = (entries, decision, success) =>
+        send(
+            entries.map(({ fileId }) => ({ fileId, ...decision })),
+            success,
+        );
+    const show = (fileId, title) => navigation.navigate('File', { fileId, title });
 
     /** `warning` is what speaks against it. */
     async function assign(entry, person, warning) {
@@ -45,18 +67,27 @@ export function useEntryActions(batch) {
         if (agreed) await decide([entry], { action: 'assign', employeeId: person.id, year, month });
     }
 
-    async function replace(entries) {
-        const [{ employeeName }] = entries;
-        const isOne = entries.length === 1;
-        const agreed = await confirm({
-            title: isOne
-                ? `Replace ${employeeName}’s payslip?`
-                : `Replace ${counted(entries.length, 'payslip')}?`,
-            message: `The earlier ${isOne ? `file for ${periodLabel(entries[0])}` : 'file of each'} is deleted, and the new one takes its place ${when}.`,
-            action: 'Replace',
-            danger: true,
-        });
-        if (agreed) await decide(entries, { action: 'replace' }, 'Replaced');
+    async function confirmReplacing(decisions, title, message) {
+        if (await confirm({ title, message, action: 'Replace', danger: true })) await send(decisions);
+    }
+
+    const replace = (entry) =>
+        withRival(entry, 'Which one does it replace?', (rival) =>
+            confirmReplacing(
+                [replacement(entry, rival)],
+                `Replace ${entry.employeeName}’s payslip?`,
+                `The earlier file for ${payslipTitle({ ...entry, ...rival })} is deleted, and the new one takes its place ${when}.`,
+            ),
+        );
+
+    function replaceAll(entries) {
+        const clear = entries.filter(({ rivals }) => rivals.length <= 1);
+        if (clear.length === 0) return toastError(new Error(SEVERAL));
+        return confirmReplacing(
+            clear.map((entry) => replacement(entry, entry.rivals[0])),
+            `Replace ${counted(clear.length, 'payslip')}?`,
+            `The earlier file of each is deleted, and the new one takes its place ${when}. ${clear.length < entries.length ? SEVERAL : ''}`,
+        );
     }
 
     async function keepBoth(entries) {
@@ -65,25 +96,34 @@ export function useEntryActions(batch) {
     }
 
     async function acceptOwners(entries) {
-        const suggested = entries.filter(({ suggestedEmployeeId, year }) => suggestedEmployeeId && year);
+        const suggested = entries.filter(hasSuggestion);
         const agreed = await confirm({
             title: `Assign ${counted(suggested.length, 'file')}?`,
             message: `Each goes to the employee whom its text identifies, ${when}.`,
             action: 'Assign',
         });
-        if (agreed) await decide(suggested, { action: 'assign' }, 'Assigned');
+        const assignment = ({ fileId, suggestedEmployeeId: employeeId }) => ({
+            fileId,
+            action: 'assign',
+            employeeId,
+        });
+        if (agreed) await send(suggested.map(assignment), 'Assigned');
     }
 
     const forAll = (group, act) => () =>
         allEntriesOf(batch.id, group).then((all) => all.length > 0 && act(all), toastError);
 
     return {
-        replace: (entry) => replace([entry]),
+        replace,
         keepBoth: (entry) => keepBoth([entry]),
-        replaceAll: forAll('conflicts', replace),
+        replaceAll: forAll('conflicts', replaceAll),
         keepAll: forAll('conflicts', keepBoth),
-        acceptAllOwners: forAll('unmatched', acceptOwners),
-        preview: ({ fileId, name }) => navigation.navigate('File', { fileId, title: name }),
+        acceptAllOwners: (group) => forAll(group, acceptOwners)(),
+        preview: ({ fileId, name }) => show(fileId, name),
+        showRival: (entry) =>
+            withRival(entry, 'Which one?', (rival) =>
+                show(rival.fileId, payslipTitle({ ...entry, ...rival })),
+            ),
         open: ({ payslipId }) => navigation.navigate('Payslip', { id: payslipId }),
         assignAsNamed: (entry) =>
             assign(entry, { id: entry.employeeId, fullName: entry.employeeName }, entry.reason),

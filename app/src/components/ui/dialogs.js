@@ -40,8 +40,8 @@ export const confirm = async ({ title, message, action, cancel = 'Cancel', dange
 export async function offer(title, actions) {
     const chosen = await ask(title, (answer) => (
         <Card flush>
-            {actions.filter(Boolean).map(({ run, ...row }) => (
-                <MenuRow key={row.title} {...row} trailing={false} onPress={() => answer({ run })} />
+            {actions.filter(Boolean).map(({ run, ...row }, at) => (
+                <MenuRow key={at} {...row} trailing={false} onPress={() => answer({ run })} />
             ))}
         </Card>
     ));

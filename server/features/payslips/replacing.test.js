@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { slipPdf } from '../../demo/payroll.js';
+import { download, payrollCompany } from '../../testing/payroll.js';
+import { suiteHub } from '../../testing/suite.js';
+
+const hub = await suiteHub();
+
+/** Sofia has April's payslip, which prints 1.00. Each other file is known by what it prints. */
+async function withApril() {
+    const company = await payrollCompany(hub);
+    const { hr, sofia, send, decide, payslipsOf } = company;
+    const pdfs = new Map();
+    async function sendHers(nets, options) {
+        for (const net of nets) pdfs.set(net, await slipPdf(sofia, net));
+        const files = nets.map((net, at) => [`000123_2025_04 v${at + 1}.pdf`, pdfs.get(net)]);
+        return send(Object.fromEntries(files), options);
+    }
+    async function printedOn(fileId) {
+        const bytes = await download(hr, fileId);
+        return [...pdfs].find(([, pdf]) => pdf.equals(bytes))[0];
+    }
+    await sendHers(['1.00']);
+    return {
+        ...company,
+        sendHers,
+        decideFirst: (batch, decision) => decide(batch, { fileId: batch.conflicts[0].fileId, ...decision }),
+        publish: ({ id }) => hr.post(`/payslip-batches/${id}/publish`),
+        async held() {
+            const pairs = (await payslipsOf(sofia)).map(async ({ label, fileId }) => [
+                label ?? 'Regular',
+                await printedOn(fileId),
+            ]);
+            return (await Promise.all(pairs)).sort();
+        },
+    };
+}
+
+const rivalLabelled = ({ conflicts: [{ rivals }] }, wanted) =>
+    rivals.find(({ label }) => label === wanted).fileId;
+
+test('a corrected bonus replaces the bonus, and leaves the regular payslip', async () => {
+    const { sendHers, decideFirst, held } = await withApril();
+    await decideFirst(await sendHers(['2.00']), { action: 'keepBoth', label: 'Bonus' });
+    const correction = await sendHers(['3.00']);
+    await decideFirst(correction, { action: 'replace', replacesFileId: rivalLabelled(correction, 'Bonus') });
+    assert.deepEqual(await held(), [
+        ['Bonus', '3.00'],
+        ['Regular', '1.00'],
+    ]);
+});
+
+test('a draft’s file that replaces another of its files takes on that one’s decision', async () => {
+    const { sendHers, decideFirst, publish, held } = await withApril();
+    let draft = await sendHers(['2.00', '3.00', '4.00', '5.00'], { draft: true });
+    draft = await decideFirst(draft, { action: 'keepBoth', label: 'Bonus' });
+    draft = await decideFirst(draft, { action: 'replace', replacesFileId: rivalLabelled(draft, 'Bonus') });
+    draft = await decideFirst(draft, { action: 'replace' });
+    assert.deepEqual(draft.conflicts[0].rivals.map(({ name }) => name).sort(), [
+        '000123_2025_04 v2.pdf',
+        '000123_2025_04 v3.pdf',
+    ]);
+    await decideFirst(draft, { action: 'replace' });
+    assert.deepEqual(await held(), [['Regular', '1.00']]);
+    await publish(draft);
+    assert.deepEqual(await held(), [
+        ['Bonus', '3.00'],
+        ['Regular', '5.00'],
+    ]);
+});
+
+test('a decision to replace holds for the file that HR saw, and for no later one', async () => {
+    const { sendHers, decideFirst, publish, held } = await withApril();
+    const draft = await sendHers(['2.00'], { draft: true });
+    await decideFirst(draft, { action: 'replace' });
+    await decideFirst(await sendHers(['3.00']), { action: 'replace' });
+    const { conflicts } = await publish(draft);
+    assert.match(conflicts[0].reason, /has changed since/);
+    assert.deepEqual(await held(), [['Regular', '3.00']]);
+});
+
+test('with several labelled payslips and none named, nothing is replaced', async () => {
+    const { hr, sofia, payslipsOf, sendHers, decideFirst, held } = await withApril();
+    const [regular] = await payslipsOf(sofia);
+    await decideFirst(await sendHers(['2.00']), { action: 'keepBoth', label: 'Bonus' });
+    await decideFirst(await sendHers(['3.00']), { action: 'keepBoth', label: 'Advance' });
+    await hr.post(`/payslips/${regular.id}/recall`);
+    const { conflicts } = await decideFirst(await sendHers(['4.00']), { action: 'replace' });
+    assert.match(conflicts[0].reason, /several payslips for April 2025/);
+    assert.deepEqual(await held(), [
+        ['Advance', '3.00'],
+        ['Bonus', '2.00'],
+    ]);
+});
+
+test('the audit log has who overruled the guard or changed a sent amount, and no amount', async () => {
+    const { hr, sofia, kwame, send, decide } = await payrollCompany(hub);
+    const batch = await send({ '000123_2025_04.pdf': slipPdf(kwame) });
+    const [{ fileId }] = batch.held;
+    await decide(batch, { fileId, action: 'assign', employeeId: sofia.id });
+    await hr.post(`/payslip-batches/${batch.id}/amounts`, { amounts: [{ fileId, netAmount: '12.00' }] });
+    assert.deepEqual(
+        (await hr.get('/audit?topic=payslips')).items.map(({ summary }) => summary),
+        [
+            'Changed net amounts in a batch of payslips for April 2025',
+            'Assigned the held file 000123_2025_04.pdf to Sofia Almeida',
+            'Published a batch of payslips for April 2025',
+        ],
+    );
+});
