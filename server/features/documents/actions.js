@@ -6,7 +6,7 @@ import { claimFiles } from '../files/index.js';
 import { checkDepartments, peopleAmong, personById } from '../people/index.js';
 import { trackReach } from '../reach/index.js';
 import { holdersOf, readersOf } from './access.js';
-import { notifyOf, tellGone, tellReaders, withdrawFiles } from './events.js';
+import { notifyOf, retitleNotices, tellGone, tellReaders, withdrawFiles } from './events.js';
 import { planExpiryNotice } from './expiry.js';
 import { describe } from './opening.js';
 import { documentById, documentWords, fileIdsOf, lockDocument, readDocument } from './queries.js';
@@ -28,6 +28,7 @@ async function followUp(tx, viewer, id, { before, verb }) {
     const document = await documentById(tx, viewer, id);
     const differs = (field) => document[field] !== (before?.[field] ?? null);
     if (differs('title') || differs('fileId')) await indexDocument(tx, document);
+    if (before && differs('title')) await retitleNotices(tx, document, before);
     if (differs('expiresOn')) await planExpiryNotice(tx, document);
     await trackReach(tx, { ...document, subjectType: 'document', authorId: document.uploaderId });
     const summary = `${verb} ${await describe(tx, document)}`;

@@ -249,3 +249,26 @@ test('a recall ends links and notices and keeps who had opened it; deleting keep
     await assertHidden(admin, document);
     assert.equal((await admin.get('/audit?action=document.recalled')).items.length, 1);
 });
+
+test('a new title or due date replaces the old one in every notice that was sent', async () => {
+    const { admin, hire } = await hub.company();
+    const owner = await hire();
+    const { id } = await handOut(admin, {
+        title: 'Warning for Rui',
+        employeeId: owner.id,
+        requiresAck: true,
+        ackDueDay: '2099-01-01',
+    });
+    await admin.post(`/documents/${id}/remind`, {});
+    await admin.post(`/documents/${id}/versions`, {
+        fileId: await uploadPdf(admin, 'Two'),
+        reconfirm: false,
+    });
+    await hub.settle();
+    await admin.patch(`/documents/${id}`, { title: 'Letter', ackDueDay: '2099-02-01' });
+    assert.deepEqual(await notices(owner), [
+        'New version: Letter',
+        'Reminder: Letter: Please read and confirm this by 1 February 2099.',
+        'New document to confirm: Letter',
+    ]);
+});

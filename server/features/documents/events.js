@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { emit } from '../../platform/events.js';
-import { notify } from '../notifications/index.js';
+import { notify, rewordNotices } from '../notifications/index.js';
 import { holdersOf, readersOf } from './access.js';
 import { sharedDocumentSchema, sharedDocumentView } from './views.js';
 
@@ -50,3 +50,11 @@ export const notifyOf = (
         title,
         body,
     });
+
+/** A title may have been changed because it said too much, so no notice keeps it. Each one's body starts with it. */
+export const retitleNotices = (tx, document, before) =>
+    rewordNotices(
+        tx,
+        { companyId: document.companyId, subjectId: document.id, kind: 'document', to: readersOf(document) },
+        ({ body }) => ({ body: document.title + body.slice(before.title.length) }),
+    );

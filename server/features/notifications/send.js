@@ -75,6 +75,18 @@ export async function reviseNotice(tx, { companyId, subjectId, kind, title, body
     await queueDelivery(tx, revised, address);
 }
 
+/** Rewords all of a subject's notices of this `kind` with `reword(notice)`, and gives them to no one new. */
+export async function rewordNotices(tx, { companyId, subjectId, kind, to }, reword) {
+    const notices = await tx.db
+        .selectFrom('notices')
+        .selectAll()
+        .where((eb) => eb.and({ companyId, subjectId, kind }))
+        .execute();
+    for (const notice of notices)
+        await tx.db.updateTable('notices').set(reword(notice)).where('seq', '=', notice.seq).execute();
+    if (notices.length > 0) inboxChanged(tx, companyId, to);
+}
+
 async function recipientsOf(ctx, { companyId, to: { employeeIds = [], ...groups }, exceptId }) {
     const ids = new Set();
     for (const to of [groups, ...[...inChunks(employeeIds)].map((chunk) => ({ employeeIds: chunk }))]) {

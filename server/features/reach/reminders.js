@@ -3,9 +3,9 @@ import { reminderInstant } from '../../../rules/reach.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { conflict } from '../../platform/errors.js';
 import { savePresence } from '../live/index.js';
-import { notify } from '../notifications/index.js';
+import { notify, rewordNotices } from '../notifications/index.js';
 import { companyOf } from '../people/index.js';
-import { trackedSubject } from './access.js';
+import { addresseesOf, trackedSubject } from './access.js';
 import { tellHr } from './events.js';
 import { queueMail } from './mail.js';
 import { readersOf } from './standings.js';
@@ -37,6 +37,14 @@ export const recentReminders = (ctx, subject) =>
         .limit(REMINDERS_LISTED)
         .execute();
 
+const reminderWords = (subject) => ({ title: `Reminder: ${subject.title}`, body: requestOf(subject) });
+
+/** Keeps sent reminders true to their subject's title and due date. */
+export const rewordReminders = (tx, subject) =>
+    rewordNotices(tx, { ...subject, kind: 'reminder', to: addresseesOf(subject) }, () =>
+        reminderWords(subject),
+    );
+
 async function sendReminder(
     tx,
     subject,
@@ -57,8 +65,7 @@ async function sendReminder(
         kind: 'reminder',
         subjectType,
         subjectId,
-        title: `Reminder: ${subject.title}`,
-        body: requestOf(subject),
+        ...reminderWords(subject),
     });
     await queueMail(tx, { subjectId, round: seq, isReminder: true, among: { standing, departmentId } });
     tellHr(tx, subject);

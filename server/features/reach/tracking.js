@@ -3,7 +3,7 @@ import { callTheRoll } from '../live/index.js';
 import { addresseesOf } from './access.js';
 import { tellAudience, tellHr } from './events.js';
 import { queueMail } from './mail.js';
-import { lockSubject, planReminder } from './reminders.js';
+import { lockSubject, planReminder, rewordReminders } from './reminders.js';
 
 const AUDIENCE_FIELDS = ['isLive', 'employeeId', 'audienceDeptIds'];
 const SHOWN_FIELDS = [...AUDIENCE_FIELDS, 'title', 'requiresAck', 'ackVersion', 'ackDueDay'];
@@ -41,6 +41,8 @@ export async function trackReach(tx, { id: subjectId, subjectType, companyId, ti
     }
     if (isAsking || differs(before, subject, ['isLive', 'requiresAck', 'ackDueDay']))
         await planReminder(tx, subject);
+    if (before && differs(before, subject, ['title', 'requiresAck', 'ackDueDay']))
+        await rewordReminders(tx, subject);
     if (!before || differs(before, subject, SHOWN_FIELDS)) tellAudience(tx, subject, before);
     tellHr(tx, subject);
 }

@@ -4,8 +4,13 @@ import { FIRST_ADMIN_NUMBER } from '../accounts/index.js';
 // A spreadsheet drops leading zeros, so 123 and 000123 are one number.
 const numberKey = (number) => number.toLowerCase().replace(/^0+(?=.)/, '');
 
-const shareAName = (one, other) =>
-    wordsOf(one.fullName).some((word) => wordsOf(other.fullName).includes(word));
+/** The same name, or one with a middle name more. A first or last name in common is not enough: relatives have that. */
+function haveOneName(...people) {
+    const [shorter, longer] = people
+        .map(({ fullName }) => wordsOf(fullName))
+        .sort((one, other) => one.length - other.length);
+    return shorter.every((word) => longer.includes(word)) && shorter.length >= Math.min(2, longer.length);
+}
 
 function changesTo(person, { departmentName, ...fields }) {
     const changes = Object.fromEntries(
@@ -22,7 +27,7 @@ function problemWith(person, entry) {
         return `${person.fullName} is an admin. Change an admin's role under People.`;
     }
     // A mistyped number must not hand one person's account and payslips to another.
-    if (person.email !== entry.email && !shareAName(person, entry)) {
+    if (person.email !== entry.email && !haveOneName(person, entry)) {
         return `The employee number ${person.employeeNumber} belongs to ${person.fullName}.`;
     }
     return null;

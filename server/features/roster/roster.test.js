@@ -108,6 +108,9 @@ test('each problem names its row and cause, and the other rows are saved', async
         '1.2E+11,Hal,hal@a.example',
         '9,Ivy,ivy@a.example,,Terminated',
         '10,Oh, Jo,jo@a.example,employee,Active',
+        '50,Rui Lind,rui@a.example',
+        '50,Eva Paz,paz@a.example',
+        '50,Eva,other@a.example',
     ]);
     assert.deepEqual(lines(result.created), ['1|Al|al@a.example||employee']);
     assert.deepEqual(problemsOf(result), [
@@ -123,6 +126,7 @@ test('each problem names its row and cause, and the other rows are saved', async
         '12 The spreadsheet shortened the number to 1.2E+11. Format it as text.',
         '13 Left out: the status is "Terminated".',
         '14 This row has more cells than the header. Put a value that has the separator in quotes.',
+        ...[15, 16, 17].map((row) => `${row} The employee number 50 belongs to Eva Lind.`),
     ]);
 });
 
