@@ -5,6 +5,8 @@ import { uploadFile } from './files.service';
 import { call, callerNow } from './http.service';
 
 const UPLOADS_AT_ONCE = 4;
+// Drawing the screen takes longer than a small upload.
+const PROGRESS_EVERY_MS = 200;
 const BATCH_TIMEOUT_MS = 30 * MINUTE;
 // These say that the file is at fault, and not the connection or the sign-in.
 const FILE_FAULTS = [400, 413, 415];
@@ -72,7 +74,10 @@ async function uploadEach(files, outcomes, options, onProgress) {
     const waiting = files.filter(({ id }) => !outcomes.has(id));
     const sending = new Map();
     let done = files.length - waiting.length;
+    let toldAt = 0;
     const tell = () => {
+        if (Date.now() - toldAt < PROGRESS_EVERY_MS) return;
+        toldAt = Date.now();
         const partly = [...sending.values()].reduce((sum, share) => sum + share, 0);
         onProgress({ step: 'uploading', done, share: (done + partly) / files.length });
     };
