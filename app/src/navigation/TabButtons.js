@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     icon: { width: 24, alignItems: 'center', justifyContent: 'center' },
     pill: { width: sizes.touch, height: 30, borderRadius: radius.round },
     current: { backgroundColor: tones.primary.tint },
-    count: { position: 'absolute', top: 2, left: '50%', marginLeft: 2 },
+    count: { position: 'absolute', top: 2, left: '50%', marginLeft: 7 },
 });
 
 export default TabButtons;

@@ -30,7 +30,7 @@ function CalendarInput({ label, mode = 'date', value, onChange, invalid }) {
         if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
         // iOS reports nothing for the value that it opens on.
         if (!value) onChange(lightFormat(picker.value, pattern));
-        return setOpen(!isOpen);
+        return setOpen(!value || !isOpen);
     }
     return (
         <>
@@ -42,7 +42,9 @@ function CalendarInput({ label, mode = 'date', value, onChange, invalid }) {
                 invalid={invalid}
                 onPress={open}
             />
-            {isOpen && <DateTimePicker {...picker} display={display} themeVariant="light" />}
+            {Boolean(isOpen && value) && (
+                <DateTimePicker {...picker} display={display} themeVariant="light" />
+            )}
         </>
     );
 }

@@ -44,6 +44,7 @@ export const NameFields = () => (
 
 export const ExpiryField = () => (
     <FormCalendar
+        optional
         name="expiresOn"
         label="Expires on"
         hint="Optional. A notice goes out 30 and 7 days before."
@@ -60,7 +61,7 @@ export function ConfirmationFields({
     return (
         <>
             <FormSwitch name={name} label={label} hint={hint} />
-            {values[name] && <FormCalendar name="ackDueDay" label="Confirm by" hint="Optional." />}
+            {values[name] && <FormCalendar optional name="ackDueDay" label="Confirm by" hint="Optional." />}
         </>
     );
 }

@@ -15,7 +15,7 @@ function expiryTag({ expiresOn }, { timeZone }) {
 }
 
 function confirmationTag(document, isOwn) {
-    if (!isOwn) return { label: 'Must-read', icon: 'clipboard-check' };
+    if (!isOwn) return { label: 'Must read', icon: 'clipboard-check' };
     return needsConfirming(document)
         ? { label: 'Please confirm', icon: 'exclamation-circle', tone: 'warning' }
         : { label: 'Confirmed', icon: 'check', tone: 'success' };

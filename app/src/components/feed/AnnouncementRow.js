@@ -42,7 +42,7 @@ function AnnouncementRow({ post, moves }) {
                 ))}
                 <PostMenu post={post} />
             </Stack>
-            <PostTags detailed post={post} />
+            <PostTags detailed amongPeers post={post} />
             {reach && (
                 <Touchable
                     onPress={() => navigate('Reach', { subjectType: 'post', id })}

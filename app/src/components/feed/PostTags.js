@@ -4,8 +4,8 @@ import { momentLabel } from '../../utils/dates';
 import Stack from '../common/Stack';
 import Tag from '../ui/Tag';
 
-/** What kind of announcement this is and whom it is for. `detailed` adds when its pin ends. */
-function PostTags({ post, detailed }) {
+/** What kind of announcement this is and whom it is for. `detailed` adds when its pin ends; `amongPeers` is for a list of them. */
+function PostTags({ post, detailed, amongPeers }) {
     const { state, isAnnouncement, requiresAck, pinned, pinnedUntil, publishAt } = post;
     const audience = useAudienceLabel(post.audienceDeptIds);
     const { timeZone } = useSession().employee.company;
@@ -19,7 +19,9 @@ function PostTags({ post, detailed }) {
             icon: 'clock',
         },
         requiresAck && { label: 'Must read', tone: 'error', icon: 'exclamation-circle' },
-        isAnnouncement && !requiresAck && { label: 'Announcement', tone: 'primary', icon: 'bullhorn' },
+        isAnnouncement &&
+            !requiresAck &&
+            !amongPeers && { label: 'Announcement', tone: 'primary', icon: 'bullhorn' },
         pinned && { label: `Pinned${pinEnd}`, tone: 'warning', icon: 'thumbtack' },
         isAnnouncement && { label: audience, icon: 'users' },
     ].filter(Boolean);

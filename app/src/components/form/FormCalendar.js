@@ -1,15 +1,32 @@
+import { StyleSheet } from 'react-native';
 import CalendarInput from '../../platform/CalendarInput';
 import Labelled from '../common/Labelled';
+import RoundButton from '../common/RoundButton';
+import Stack from '../common/Stack';
 import { useFormField } from './useFormField';
 
-/** A `YYYY-MM-DD` day, or with `mode="time"` an `HH:mm`. */
-function FormCalendar({ name, label, hint, mode, style }) {
+/** A `YYYY-MM-DD` day. An `optional` one can be cleared, which a phone's own picker does not offer. */
+function FormCalendar({ name, label, hint, optional }) {
     const { error, ...field } = useFormField(name);
     return (
-        <Labelled label={label} hint={hint} error={error} style={style}>
-            <CalendarInput label={label} mode={mode} invalid={Boolean(error)} {...field} />
+        <Labelled label={label} hint={hint} error={error}>
+            <Stack row gap="sm" style={styles.row}>
+                <Stack fill>
+                    <CalendarInput label={label} invalid={Boolean(error)} {...field} />
+                </Stack>
+                {Boolean(optional && field.value) && (
+                    <RoundButton
+                        icon="times"
+                        label={`Clear ${label}`}
+                        onPress={() => field.onChange(null)}
+                        style={styles.clear}
+                    />
+                )}
+            </Stack>
         </Labelled>
     );
 }
+
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, clear: { marginTop: 2 } });
 
 export default FormCalendar;

@@ -1,12 +1,24 @@
 import { FORM_ERROR } from 'final-form';
-import { useState } from 'react';
-import { Form } from 'react-final-form';
+import { useContext, useEffect, useState } from 'react';
+import { Form, useFormState } from 'react-final-form';
+import { UnsavedContext } from '../ui/Dialog';
 
 /** The first fault of each field. */
 const faultsIn = (error) =>
     Object.fromEntries(
         [...(error?.issues ?? [])].reverse().map(({ path, message }) => [path[0] ?? FORM_ERROR, message]),
     );
+
+/** A tap beside a dialog is often meant to put the keyboard away, and must not lose what was typed. */
+function DialogGuard() {
+    const setUnsaved = useContext(UnsavedContext);
+    const { dirty } = useFormState({ subscription: { dirty: true } });
+    useEffect(() => {
+        setUnsaved?.(dirty);
+        return () => setUnsaved?.(false);
+    }, [setUnsaved, dirty]);
+    return null;
+}
 
 /**
  * A form checked by a schema from rules/, the same one that the server applies. `toInput` shapes the values
@@ -29,7 +41,12 @@ function SchemaForm({ schema, initialValues, toInput = (values) => values, onSub
             validate={(values) => faultsIn(schema.safeParse(toInput(values)).error)}
             onSubmit={submit}
         >
-            {typeof children === 'function' ? children : () => children}
+            {(state) => (
+                <>
+                    <DialogGuard />
+                    {typeof children === 'function' ? children(state) : children}
+                </>
+            )}
         </Form>
     );
 }

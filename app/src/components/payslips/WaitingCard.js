@@ -9,13 +9,12 @@ import IconTile from '../ui/IconTile';
 import { ENTRY_LOOKS } from './looks';
 
 /** `[title, action, tone]` for each thing that HR can decide about an entry. */
-function choicesFor({ state, employeeName, suggestedName, rivals }, actions) {
+function choicesFor({ state, employeeName, suggestedName }, actions) {
     if (state === 'conflict')
         return [
-            rivals.length > 0 && ['See the other', actions.showRival, 'neutral'],
             ['Replace', actions.replace],
             ['Keep both', actions.keepBoth],
-        ].filter(Boolean);
+        ];
     return [
         suggestedName && [`Assign to ${suggestedName}`, actions.assignAsSuggested],
         suggestedName
@@ -30,7 +29,17 @@ function WaitingCard({ entry, actions }) {
     const { name, state, reason, fileId, employeeName, year } = entry;
     const { icon, tone } = ENTRY_LOOKS[state];
     const place = [employeeName, year && payslipTitle(entry)].filter(Boolean).join(' · ');
-    const choices = [['Preview', actions.preview, 'neutral'], ...choicesFor(entry, actions)];
+    const button = ([title, act, buttonTone]) => (
+        <ActionButton
+            key={title}
+            small
+            kind="tinted"
+            tone={buttonTone}
+            title={title}
+            onPress={() => act(entry)}
+            style={styles.choice}
+        />
+    );
     return (
         <Card edge={tone} role="group" aria-label={name}>
             <Stack row>
@@ -54,17 +63,11 @@ function WaitingCard({ entry, actions }) {
             <Text color="label">{reason}</Text>
             {fileId && (
                 <Stack row wrap gap="sm">
-                    {choices.map(([title, act, buttonTone]) => (
-                        <ActionButton
-                            key={title}
-                            small
-                            kind="tinted"
-                            tone={buttonTone}
-                            title={title}
-                            onPress={() => act(entry)}
-                            style={styles.choice}
-                        />
-                    ))}
+                    {button(['Preview', actions.preview, 'neutral'])}
+                    {entry.rivals.length > 0 && button(['See the other', actions.showRival, 'neutral'])}
+                    <Stack row wrap gap="sm" style={styles.choice}>
+                        {choicesFor(entry, actions).map(button)}
+                    </Stack>
                 </Stack>
             )}
         </Card>

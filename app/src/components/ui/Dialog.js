@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -7,15 +8,19 @@ import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 
+/** Inside a dialog: the function that tells it whether something typed would be lost. */
+export const UnsavedContext = createContext(null);
+
 /** A sheet on a phone and a centred box on a desk. iOS shows one at a time: open the next from `onHidden`. */
 function Dialog({ visible, title, onClose, onHidden, children }) {
     const isWide = useIsWide();
     const { top, bottom } = useSafeAreaInsets();
+    const [isUnsaved, setUnsaved] = useState(false);
     return (
         <Modal
             isVisible={visible}
             aria-label={title}
-            onBackdropPress={onClose}
+            onBackdropPress={isUnsaved ? Keyboard.dismiss : onClose}
             onBackButtonPress={onClose}
             onModalHide={onHidden}
             animationIn={isWide ? 'fadeIn' : 'slideInUp'}
@@ -44,7 +49,7 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
                         tabIndex={0}
                         contentContainerStyle={styles.content}
                     >
-                        {children}
+                        <UnsavedContext value={setUnsaved}>{children}</UnsavedContext>
                     </ScrollView>
                 </View>
             </KeyboardAvoidingView>

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useSession } from '../../hooks/useSession';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -55,6 +56,12 @@ export function DialogHost() {
     useEffect(() => {
         present = (next) => setQuestions((questions) => [...questions, next]);
     }, []);
+    // What one person was asked is not left open for the next.
+    const { status } = useSession();
+    useEffect(() => {
+        setQuestions([]);
+        setAnswered(null);
+    }, [status]);
     if (!question) return null;
 
     const answer = (value) => setAnswered((first) => first ?? { value });

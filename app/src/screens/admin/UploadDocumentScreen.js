@@ -35,6 +35,15 @@ const toInput = ({ isShared, employeeId, audience: deptIds, ...values }) => ({
     ...(isShared ? { audience: { deptIds } } : { employeeId }),
 });
 
+const SENT_EARLIER =
+    'An earlier try went through, without your later changes. Edit or recall it in All documents.';
+
+/** After a lost reply, the server answers with the document that the first try made. */
+const isAsAsked = (document, { id, ...request }) =>
+    Object.entries(request).every(
+        ([field, value]) => value === undefined || JSON.stringify(value) === JSON.stringify(document[field]),
+    );
+
 const mayProceed = ({ audience, category }) =>
     !audience || category !== 'contract' || confirm(SHARED_CONTRACT);
 
@@ -42,7 +51,7 @@ function UploadDocumentScreen({ navigation, route }) {
     const [giveDocument] = useGiveDocumentMutation();
     const { employeeId } = route.params ?? {};
     async function send(request) {
-        await giveDocument(request).unwrap();
+        if (!isAsAsked(await giveDocument(request).unwrap(), request)) throw new Error(SENT_EARLIER);
         toastSuccess('Document sent');
         navigation.goBack();
     }

@@ -9,7 +9,7 @@ function ComposeScreen({ route: { params } }) {
         ? { ...unsent.body, localFiles: unsent.files }
         : { isAnnouncement: Boolean(params?.announcement) };
     return (
-        <Screen title="New post">
+        <Screen title={start.isAnnouncement ? 'New announcement' : 'New post'}>
             <PostForm start={start} />
         </Screen>
     );

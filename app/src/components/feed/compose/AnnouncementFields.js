@@ -52,7 +52,7 @@ function AnnouncementFields({ values, post }) {
             </Card>
             <Card>
                 <FormSwitch name="requiresAck" label="Must read" hint="Each person confirms with one tap." />
-                {values.requiresAck && <FormCalendar name="ackDueDay" label="Due date (optional)" />}
+                {values.requiresAck && <FormCalendar optional name="ackDueDay" label="Due date (optional)" />}
                 {values.requiresAck && isOut && post.requiresAck && (
                     <FormSwitch
                         name="askAgain"

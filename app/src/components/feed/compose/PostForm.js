@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { MEDIA_MAX } from '../../../../../rules/media';
 import { MOST_POST_ATTACHMENTS, POST_TEXT_MAX, POST_TITLE_MAX, isReleased } from '../../../../../rules/posts';
@@ -61,6 +61,7 @@ function PostForm({ post, start = post }) {
     const [progress, setProgress] = useState(null);
     const newId = useNewId();
     const [id] = useState(start.id ?? newId);
+    const hasTried = useRef(false);
     const { timeZone } = employee.company;
     const isOut = Boolean(post) && isReleased(post);
 
@@ -76,7 +77,11 @@ function PostForm({ post, start = post }) {
         // An error with no message leaves the form as it is, unsaved.
         if (request.isAnnouncement && !(await confirmAudience(timeZone, request, post))) throw new Error('');
         await upload(values).finally(() => setProgress(null));
-        const { state } = await dispatch(savePost(post?.id, { id, ...request }));
+        // A try whose reply was lost has made the post as it was then, so a later try follows as a change.
+        if (!post && hasTried.current) await dispatch(savePost(undefined, { id, ...request }));
+        const savedId = post || hasTried.current ? id : undefined;
+        hasTried.current = true;
+        const { state } = await dispatch(savePost(savedId, { id, ...request }));
         toastSuccess(isOut ? 'Saved' : RESULTS[state]);
     }
 
