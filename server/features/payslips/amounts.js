@@ -1,13 +1,14 @@
 import { parseAmount } from '../../../rules/money.js';
 import { OWNED } from '../../../rules/payslips.js';
 import { json } from '../../platform/database/rows.js';
+import { inSteps, pagesOf } from '../../platform/database/steps.js';
 import { invalid } from '../../platform/errors.js';
 import { auditBatch } from './audits.js';
 import { batchSummary, openBatch } from './batchQueries.js';
 import { readAmounts, withWorkplace } from './checking/index.js';
-import { entriesOf, saveEntries } from './entries.js';
+import { BY_POSITION, entriesOf, saveEntries } from './entries.js';
 import { batchChanged, payslipChanged } from './events.js';
-import { WRITES_A_STEP, inSteps, pagesOf, payrollStep } from './steps.js';
+import { WRITES_A_STEP, payrollStep } from './steps.js';
 
 const MOST_PROBLEMS = 50;
 
@@ -113,7 +114,7 @@ export async function setAmounts(ctx, viewer, id, { amountsFileId, acceptSuggest
     const entries = [];
     for await (const page of pagesOf(
         entriesOf(ctx, batch).selectAll().where('fileId', 'is not', null),
-        'position',
+        BY_POSITION,
     ))
         entries.push(...page);
     const known = new Map(entries.map(({ fileId, netMinor }) => [fileId, netMinor]));

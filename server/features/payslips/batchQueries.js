@@ -2,13 +2,13 @@ import { ENTRY_GROUPS, OWNED } from '../../../rules/payslips.js';
 import { wordsOf } from '../../../rules/text.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { countOf } from '../../platform/database/rows.js';
+import { pagesOf } from '../../platform/database/steps.js';
 import { conflict, found } from '../../platform/errors.js';
 import { batchVisibleTo } from './access.js';
 import { batchView, entryView } from './batchViews.js';
-import { entriesOf } from './entries.js';
+import { BY_POSITION, entriesOf } from './entries.js';
 import { withRivals } from './judge.js';
 import { livePayslips } from './queries.js';
-import { pagesOf } from './steps.js';
 
 const SERVED = [...OWNED, 'unchanged'];
 const NOT_STORED = { payslipId: null, employeeName: null, suggestedName: null, choice: null, viewedAt: null };
@@ -84,7 +84,7 @@ export async function listEntries(ctx, viewer, id, { group, q, ...page }) {
             eb.and(wordsOf(q ?? '').map((word) => ctx.dialect.contains('employees.searchText', word))),
         );
     const rows = await paginate(entries, page, {
-        by: { 'payslipEntries.position': 'number' },
+        by: BY_POSITION,
         direction: 'asc',
     });
     await withRivals(ctx, batch, rows.items);
@@ -116,7 +116,9 @@ async function resultFrom(ctx, batch, entryPages) {
             if (SERVED.includes(entry.state)) served.add(entry.employeeId);
         }
     }
-    for await (const people of pagesOf(missingFrom(ctx, batch).select(MISSING_FIELDS), 'employeeNumber'))
+    for await (const people of pagesOf(missingFrom(ctx, batch).select(MISSING_FIELDS), {
+        employeeNumber: 'string',
+    }))
         result.missing.push(...people.filter(({ employeeId }) => !served.has(employeeId)));
     return result;
 }
@@ -124,7 +126,7 @@ async function resultFrom(ctx, batch, entryPages) {
 /** A batch with every one of its files, as scripts get it. */
 export async function resultOf(ctx, viewer, id) {
     const batch = await batchById(ctx, viewer, id);
-    return resultFrom(ctx, batch, pagesOf(fullEntriesOf(ctx, batch), 'position'));
+    return resultFrom(ctx, batch, pagesOf(fullEntriesOf(ctx, batch), BY_POSITION));
 }
 
 export const dryRunResult = async (ctx, batch, entries) => ({

@@ -21,6 +21,8 @@ const COLUMNS = [...KEY, 'companyId', ...CHANGING];
 /** The fields of an entry for which HR has chosen neither to replace nor to keep both. */
 export const UNCHOSEN = { choice: null, replacesFileId: null, label: null };
 
+export const BY_POSITION = { 'payslipEntries.position': 'number' };
+
 export const entriesOf = (ctx, batch) => ctx.db.selectFrom('payslipEntries').where('batchId', '=', batch.id);
 
 /** The company's files that wait in any batch. */

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { json } from '../../platform/database/rows.js';
+import { inSteps } from '../../platform/database/steps.js';
 import { invalid } from '../../platform/errors.js';
 import { companyOf } from '../people/index.js';
 import { keepSpareAmounts, shareOut, shownProblems } from './amounts.js';
@@ -10,7 +11,7 @@ import { checkLimits, checkUploads, readAmounts, withWorkplace } from './checkin
 import { batchChanged, batchProgressed } from './events.js';
 import { judge } from './judge.js';
 import { OWN_SUBJECTS, recognise, stage, storedInSteps } from './stage.js';
-import { inSteps, payrollStep } from './steps.js';
+import { payrollStep } from './steps.js';
 
 const PROGRESS_EVERY_MS = 250;
 const CHECKING_SHARE = 0.6;

@@ -1,13 +1,14 @@
+import { inSteps, pagesOf } from '../../platform/database/steps.js';
 import { conflict, invalid } from '../../platform/errors.js';
 import { personById } from '../people/index.js';
 import { advance } from './advance.js';
 import { takeSpareAmount } from './amounts.js';
 import { auditBatch, auditRelease } from './audits.js';
 import { openBatch, resultOf } from './batchQueries.js';
-import { UNCHOSEN, entriesOf, isUnsent } from './entries.js';
+import { BY_POSITION, UNCHOSEN, entriesOf, isUnsent } from './entries.js';
 import { batchChanged } from './events.js';
 import { namesOf } from './queries.js';
-import { WRITES_A_STEP, inSteps, pagesOf, payrollStep } from './steps.js';
+import { WRITES_A_STEP, payrollStep } from './steps.js';
 
 const SECOND_LABEL = 'Additional';
 const DECISIONS_A_STEP = 5;
@@ -112,7 +113,7 @@ export async function resolveBatch(ctx, viewer, id, decisions) {
 /** Calls `change(tx, entries)` on a batch's entries in some states, a few in each transaction. */
 export async function changeEntries(ctx, viewer, batch, states, change) {
     const matching = (within) => entriesOf(within, batch).where('state', 'in', states);
-    for await (const page of pagesOf(matching(ctx).select('position'), 'position', WRITES_A_STEP)) {
+    for await (const page of pagesOf(matching(ctx).select('position'), BY_POSITION, WRITES_A_STEP)) {
         await payrollStep(ctx, viewer, async (tx) => {
             const positions = page.map(({ position }) => position);
             await change(

@@ -32,7 +32,9 @@ function columnsFor({ requiresAck }, timeZone) {
 /** The whole audience with where each person stands, as a CSV file. */
 export async function exportReach(ctx, { viewer }, { subject }) {
     const columns = columnsFor(subject, (await companyOf(ctx, viewer)).timeZone);
-    const rows = (await allReaders(ctx, subject)).map((row) => columns.map(([, cell]) => cell(row)));
+    const rows = [];
+    for await (const readers of allReaders(ctx, subject))
+        rows.push(...readers.map((reader) => columns.map(([, cell]) => cell(reader))));
     const body = await toCsv([columns.map(([title]) => title), ...rows]);
     const summary = `Exported the reach of “${subject.title}”`;
     await ctx.transaction((tx) =>

@@ -2,6 +2,7 @@ import { REASONS } from '../../../rules/reach.js';
 import { wordsOf } from '../../../rules/text.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { countAll } from '../../platform/database/rows.js';
+import { pagesOf } from '../../platform/database/steps.js';
 import { savePresence } from '../live/index.js';
 import { pushDevices } from '../notifications/index.js';
 import { colleagueOf, withColleague, departmentNames } from '../people/index.js';
@@ -68,7 +69,8 @@ export async function listReaders(ctx, viewer, subject, { standing, departmentId
     }));
 }
 
-export async function allReaders(ctx, subject) {
+/** The whole audience by name, some at a time. */
+export async function* allReaders(ctx, subject) {
     await savePresence(ctx);
-    return readerRows(ctx, subject).orderBy('employees.sortName').execute();
+    yield* pagesOf(readerRows(ctx, subject), BY_NAME);
 }

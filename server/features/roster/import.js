@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { ROSTER_COLUMNS } from '../../../rules/rosterColumns.js';
 import { counted, foldText } from '../../../rules/text.js';
-import { paginate } from '../../platform/database/paging.js';
-import { inChunks } from '../../platform/database/rows.js';
+import { inSteps, pagesOf } from '../../platform/database/steps.js';
 import { readTable } from '../../platform/tables/index.js';
 import { audit } from '../audit/index.js';
 import { ownUpload } from '../files/index.js';
@@ -12,15 +10,10 @@ import { entryOf, layoutOf } from './entries.js';
 import { rosterPlanner } from './plan.js';
 import { departmentIds, saveChanges, saveNewPeople } from './save.js';
 
-const ROWS_A_TURN = 250;
-
 /** Maps a long list a piece at a time, so that other calls are answered meanwhile. */
 async function inTurns(list, work) {
     const results = [];
-    for (const chunk of inChunks(list, ROWS_A_TURN)) {
-        results.push(...(await work(chunk)));
-        await letOthersRun();
-    }
+    for await (const chunk of inSteps(list)) results.push(...(await work(chunk)));
     return results;
 }
 
@@ -39,13 +32,7 @@ async function plannerFor(ctx, { companyId }) {
             'name as departmentName',
         ])
         .where('employees.companyId', '=', companyId);
-    let cursor;
-    do {
-        const page = await paginate(people, { limit: 1000, cursor }, { by: { employeeNumber: 'string' } });
-        page.items.forEach(planner.know);
-        cursor = page.nextCursor;
-        await letOthersRun();
-    } while (cursor);
+    for await (const page of pagesOf(people, { employeeNumber: 'string' })) page.forEach(planner.know);
     return planner;
 }
 

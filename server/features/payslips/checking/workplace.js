@@ -1,11 +1,11 @@
 import { appendFile, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pagesOf } from '../steps.js';
+import { pagesOf } from '../../../platform/database/steps.js';
 
 /** Writes the company's people to a scratch file, so that each thread reads them once and not with every task. */
 async function writeRoster(ctx, { companyId }, path) {
     const people = ctx.db.selectFrom('employees').select(['id', 'employeeNumber', 'fullName', 'status']);
-    for await (const page of pagesOf(people.where('companyId', '=', companyId), 'employeeNumber'))
+    for await (const page of pagesOf(people.where('companyId', '=', companyId), { employeeNumber: 'string' }))
         await appendFile(path, `${JSON.stringify(page)}\n`, { mode: 0o600 });
 }
 
