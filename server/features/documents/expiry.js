@@ -1,5 +1,6 @@
 import { dayIn, instantIn, shiftDay } from '../../../rules/days.js';
 import { daysLeft, EXPIRY_WINDOW_DAYS, expiryLabel } from '../../../rules/documents.js';
+import { paginate } from '../../platform/database/paging.js';
 import { countOf } from '../../platform/database/rows.js';
 import { companyOf, personById } from '../people/index.js';
 import { documentVisibleTo } from './access.js';
@@ -70,7 +71,9 @@ const expiringAround = (ctx, viewer, today) =>
 export async function listExpiring(ctx, viewer, page) {
     const documents = expiringAround(ctx, viewer, await todayOf(ctx, viewer));
     const by = { 'documents.expiresOn': 'string', 'documents.seq': 'number' };
-    return pageOfDocuments(ctx, viewer, documents, page, { by, direction: 'asc' });
+    return pageOfDocuments(ctx, viewer, documents, (query) =>
+        paginate(query, page, { by, direction: 'asc' }),
+    );
 }
 
 export const countExpiring = async (ctx, viewer) =>

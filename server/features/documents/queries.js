@@ -55,8 +55,9 @@ const countByCategory = (documents) =>
         )
         .executeTakeFirstOrThrow();
 
-export async function pageOfDocuments(ctx, viewer, documents, page, order) {
-    const { items, nextCursor } = await paginate(documents.$call(withDetails(ctx, viewer)), page, order);
+/** The page that `pageOf(query)` cuts from documents, as the viewer is shown it. */
+export async function pageOfDocuments(ctx, viewer, documents, pageOf) {
+    const { items, nextCursor } = await pageOf(documents.$call(withDetails(ctx, viewer)));
     return { items: items.map((row) => documentView(ctx, viewer, row)), nextCursor, counts: null };
 }
 
@@ -73,18 +74,19 @@ export async function listDocuments(ctx, viewer, { employeeId, category, kind, r
     const person = isForHr ? employeeId && (await personById(ctx, viewer, employeeId)) : viewer;
 
     // One person's few documents are quicker read than looked up among everyone's matches.
-    const usesIndex = Boolean(q) && !person;
+    const pageOf = (documents) =>
+        q && !person
+            ? documentWords.find(ctx, documents, 'documents.seq', q, page)
+            : paginate(documents, page, { by: { 'documents.seq': 'number' } });
     const rule = recalled ? recordVisibleTo : documentVisibleTo;
     const matching = documentsOf(ctx, rule(ctx, viewer))
         .$if(Boolean(recalled), (all) => all.where('documents.recalledAt', 'is not', null))
         .$if(Boolean(person), (all) => all.where(heldBy(ctx, person)))
         .$if(Boolean(kind), (all) => all.where(KINDS[kind]))
-        .$if(Boolean(q && person), (all) => all.where(documentWords.has(ctx, 'documents.seq', q)))
-        .$if(usesIndex, (all) => documentWords.filter(ctx, all, 'documents.seq', q));
+        .$if(Boolean(q && person), (all) => all.where(documentWords.has(ctx, 'documents.seq', q)));
     const chosen = matching.$if(Boolean(category), (all) => all.where('documents.category', '=', category));
-    const by = { [usesIndex ? documentWords.order : 'documents.seq']: 'number' };
     return {
-        ...(await pageOfDocuments(ctx, viewer, chosen, page, { by })),
+        ...(await pageOfDocuments(ctx, viewer, chosen, pageOf)),
         counts: person && !page.cursor ? await countByCategory(matching) : null,
     };
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { readCursor, toPage } from '../../platform/database/paging.js';
+import { seqBefore, toPage } from '../../platform/database/paging.js';
 import { Serialized } from '../../platform/http/schemas.js';
 import { isLive } from './access.js';
 import { pageReader } from './pageReader.js';
@@ -38,14 +38,13 @@ const pageReadersFor = (narrow) =>
 const READERS = Object.fromEntries(FILTER_NAMES.map((name) => [name, pageReadersFor(FILTERS[name])]));
 
 export async function readFeed(ctx, viewer, { filter, q, cursor, limit }) {
-    const [before] = cursor ? readCursor(cursor, ['number']) : [Number.MAX_SAFE_INTEGER];
     // Pinned posts are found like any other, in their place by date.
     if (q) {
         const posts = FILTERS[filter](postsFor(ctx, viewer).where(isLive));
-        return { pinned: [], ...(await searchPosts(ctx, viewer, posts, { q, before, cursor, limit })) };
+        return { pinned: [], ...(await searchPosts(ctx, viewer, posts, { q, cursor, limit })) };
     }
     const { first, later } = READERS[filter].find(({ size }) => size >= limit);
-    const posts = await (cursor ? later : first)(ctx, viewer, { before });
+    const posts = await (cursor ? later : first)(ctx, viewer, { before: seqBefore(cursor) });
     const pinned = posts
         .filter((post) => post.pinOrder !== null)
         .sort((one, other) => other.pinOrder - one.pinOrder);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { mapPage, readCursor, toPage } from '../../platform/database/paging.js';
+import { mapPage, seqBefore, toPage } from '../../platform/database/paging.js';
 import { preparedFor } from '../../platform/database/preparedFor.js';
 import { countAll } from '../../platform/database/rows.js';
 import { emit } from '../../platform/events.js';
@@ -49,7 +49,7 @@ const [allNotices, unreadNotices] = [false, true].map((isUnreadOnly) =>
 );
 
 export async function readInbox(ctx, viewer, { unread, limit, cursor }) {
-    const [before] = cursor ? readCursor(cursor, ['number']) : [Number.MAX_SAFE_INTEGER];
+    const before = seqBefore(cursor);
     const [rows, [unreadBySubject], muted] = await Promise.all([
         (unread ? unreadNotices : allNotices)(ctx, viewer, { before, limit: limit + 1 }),
         countUnread(ctx, viewer),

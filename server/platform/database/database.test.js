@@ -15,6 +15,21 @@ const secretNames = async () =>
             .execute()
     ).map(({ name }) => name);
 
+/** The `seq` of every row that a search finds, page by page, from the oldest. */
+async function foundIn(table, index, text, limit = 50) {
+    const seqs = [];
+    let cursor;
+    do {
+        const page = await index.find(ctx, ctx.db.selectFrom(table).select('seq'), `${table}.seq`, text, {
+            limit,
+            cursor,
+        });
+        seqs.unshift(...page.items.map(({ seq }) => seq).reverse());
+        cursor = page.nextCursor;
+    } while (cursor);
+    return seqs;
+}
+
 test('of transactions that run together, a failed one loses only its own writes and messages', async () => {
     const told = [];
     ctx.bus.on('message', ({ name }) => told.push(name));
@@ -56,7 +71,7 @@ test('word search ignores case and accents, takes prefixes, and treats operators
         '&|!': [],
     };
     for (const [text, expected] of Object.entries(searches)) {
-        assert.deepEqual(await seqsOf(index.filter(ctx, all, 'notes.seq', text)), expected, text);
+        assert.deepEqual(await foundIn('notes', index, text), expected, text);
         assert.deepEqual(await seqsOf(all.where(index.has(ctx, 'notes.seq', text))), expected, text);
     }
 });
@@ -75,13 +90,32 @@ test('word search finds what a scan finds, however many words share a start', as
             .execute();
         for (const [seq, words] of notes.entries()) await index.add(tx, seq, words.join(' '));
     });
-    const all = ctx.db.selectFrom('many').select('seq').orderBy('seq');
     const findsAlike = fc.asyncProperty(fc.array(word(1), { minLength: 1, maxLength: 2 }), async (starts) => {
         const matches = (words) => starts.every((start) => words.some((each) => each.startsWith(start)));
         assert.deepEqual(
-            await index.filter(ctx, all, 'many.seq', starts.join(' ')).execute(),
-            notes.flatMap((words, seq) => (matches(words) ? [{ seq }] : [])),
+            await foundIn('many', index, starts.join(' ')),
+            notes.flatMap((words, seq) => (matches(words) ? [seq] : [])),
         );
     });
     await fc.assert(findsAlike, { seed: 1 });
+});
+
+test('word search pages through matches that lie close together and far apart', async () => {
+    const rows = Array.from({ length: 5000 }, (_, seq) => ({
+        rowid: seq,
+        words: seq < 8 || seq % 1200 === 0 || seq > 4990 ? 'wanted' : 'other',
+    }));
+    await ctx.transaction(async (tx) => {
+        await tx.db.schema.createTable('far').addColumn('seq', 'bigint').execute();
+        await tx.dialect.createWordIndex(tx.db, 'farWords');
+        await tx.db
+            .insertInto('far')
+            .values(rows.map(({ rowid: seq }) => ({ seq })))
+            .execute();
+        await tx.db.insertInto('farWords').values(rows).execute();
+    });
+    assert.deepEqual(
+        await foundIn('far', wordIndex('farWords'), 'want', 3),
+        rows.filter(({ words }) => words === 'wanted').map(({ rowid }) => rowid),
+    );
 });

@@ -18,6 +18,9 @@ export function readCursor(cursor, types) {
     throw invalid('That cursor is not valid. Start again from the first page.');
 }
 
+/** The `seq` below which a page of a newest-first list starts. */
+export const seqBefore = (cursor) => (cursor ? readCursor(cursor, ['number'])[0] : Number.MAX_SAFE_INTEGER);
+
 /** Turns up to `limit + 1` rows into a page. `keysOf` gives the values that a row is sorted by. */
 export function toPage(rows, limit, keysOf) {
     if (rows.length <= limit) return { items: rows, nextCursor: null };

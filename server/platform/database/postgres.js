@@ -3,6 +3,7 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { postgresBus } from '../bus/postgres.js';
 import { SetupError } from '../settings.js';
+import { postgresWords } from './postgresWords.js';
 import { statementNameOf } from './prepared.js';
 
 const DEADLOCK = '40P01';
@@ -22,9 +23,6 @@ class PreparingClient extends pg.Client {
     }
 }
 
-const wordsMatch = (table, words) =>
-    sql`${sql.table(table)}.words @@ ${words.map((word) => `${word}:*`).join(' & ')}::tsquery`;
-
 const dialect = {
     name: 'postgres',
     types: { key: sql`text collate "C"`, json: 'jsonb' },
@@ -37,14 +35,7 @@ const dialect = {
     },
     jsonHas: (column, id) => sql`${sql.ref(column)} ? ${id}`,
     contains: (column, text) => sql`strpos(${sql.ref(column)}, ${text}) > 0`,
-    createWordIndex: async (db, table) => {
-        await sql`create table ${sql.table(table)} (rowid bigint primary key, words tsvector not null)`.execute(
-            db,
-        );
-        await sql`create index on ${sql.table(table)} using gin (words)`.execute(db);
-    },
-    wordsMatch,
-    rowHasWords: wordsMatch,
+    ...postgresWords,
     isDuplicate: (error) => error.code === '23505',
     readCounter: async (db) => (await sql`select last_value from counter`.execute(db)).rows[0].last_value,
     deferReferences: (db) => sql`set constraints all deferred`.execute(db),
@@ -106,6 +97,8 @@ export async function openPostgres(url, log) {
         types,
         // A machine that vanishes in the middle of a transaction must not keep its locks.
         idle_in_transaction_session_timeout: 30_000,
+        // Compiling a query to machine code takes longer than any of ours runs.
+        options: '-c jit=off',
     });
     pool.on('error', (error) => log.warn({ err: error }, 'an idle database connection dropped'));
     // A connection that drops while in use fails its query; without a listener it would also end the process.

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import { wordsOf } from '../../../rules/text.js';
+import { paginate, seqBefore } from './paging.js';
 
 const LONGEST_WORD = 40;
 const MOST_INDEXED_WORDS = 20_000;
@@ -25,20 +25,26 @@ export function wordIndex(table) {
             await remove(tx, seq);
             await add(tx, seq, text);
         },
-        /** Sorting matches by this column, in place of `seq`, lets the index stop after one page. */
-        order: `${table}.rowid`,
-        /** The test that `filter` makes, as a `where` argument that works row by row: for a few rows among many. */
+        /** The test that `find` makes, as a `where` argument that works row by row: for a few rows among many. */
         has: (ctx, seqColumn, text) => (eb) => {
             const words = distinctWords(text, MOST_SEARCHED_WORDS);
             if (words.length === 0) return eb.lit(false);
             const row = eb.selectFrom(table).select('rowid').whereRef(`${table}.rowid`, '=', seqColumn);
             return eb(row.where(ctx.dialect.rowHasWords(table, words)), 'is not', null);
         },
-        filter: (ctx, query, seqColumn, text) => {
+        /** A page of the query's rows that have the words, newest first. */
+        async find(ctx, query, seqColumn, text, page) {
             const words = distinctWords(text, MOST_SEARCHED_WORDS);
-            return query
-                .innerJoin(table, `${table}.rowid`, seqColumn)
-                .where(words.length > 0 ? ctx.dialect.wordsMatch(table, words) : sql`false`);
+            let found = { items: [], nextCursor: null };
+            if (words.length === 0) return found;
+            // Each join covers more rows than the one before, and the last covers all.
+            for (const join of ctx.dialect.wordJoins(table, words, seqBefore(page.cursor))) {
+                found = await paginate(join(query, seqColumn), page, {
+                    by: { [`${table}.rowid`]: 'number' },
+                });
+                if (found.nextCursor) break;
+            }
+            return found;
         },
     };
 }

@@ -34,11 +34,18 @@ export const sqliteWords = {
             db,
         );
     },
-    wordsMatch: (table, words) =>
-        sql`${sql.table(table)} match ${sql.join(
+    wordJoins(table, words) {
+        const all = sql.join(
             words.map((word) => completionsOf(table, word)),
             sql` || ' AND ' || `,
-        )}`,
+        );
+        return [
+            (query, seqColumn) =>
+                query
+                    .innerJoin(table, `${table}.rowid`, seqColumn)
+                    .where(sql`${sql.table(table)} match ${all}`),
+        ];
+    },
     rowHasWords: (table, words) =>
         sql.join(
             words.map((word) => sql`instr(' ' || ${sql.table(table)}.words, ${` ${word}`}) > 0`),

@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+
+const RECENT_ROWS = 2000;
+
+const rowHasWords = (table, words) =>
+    sql`${sql.table(table)}.words @@ ${words.map((word) => `${word}:*`).join(' & ')}::tsquery`;
+
+/** The word index on PostgreSQL: a table of `tsvector`s with a GIN index. */
+export const postgresWords = {
+    async createWordIndex(db, table) {
+        await sql`create table ${sql.table(table)} (rowid bigint primary key, words tsvector not null)`.execute(
+            db,
+        );
+        await sql`create index on ${sql.table(table)} using gin (words)`.execute(db);
+    },
+    rowHasWords,
+    /**
+     * The planner cannot tell a common word from a rare one, so the choice is not left to it. Common words fill
+     * a page from the latest rows. The rest use the GIN index: the `+ 0` keeps it from reading every row in order.
+     */
+    wordJoins(table, words, before) {
+        const [name, matches] = [sql.table(table), rowHasWords(table, words)];
+        const recent = sql`(select * from ${name} where rowid < ${before} order by rowid desc limit ${sql.lit(RECENT_ROWS)})`;
+        return [
+            sql`(select rowid + 0 as rowid from ${recent} as ${name} where ${matches} order by 1 desc)`,
+            sql`(select rowid + 0 as rowid from ${name} where ${matches} order by 1 desc)`,
+        ].map((found) => (query, seqColumn) => query.innerJoin(found.as(table), `${table}.rowid`, seqColumn));
+    },
+};
