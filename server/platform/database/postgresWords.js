@@ -16,7 +16,8 @@ export const postgresWords = {
     rowHasWords,
     /**
      * The planner cannot tell a common word from a rare one, so the choice is not left to it. Common words fill
-     * a page from the latest rows. The rest use the GIN index: the `+ 0` keeps it from reading every row in order.
+     * a page from the latest rows, and the rest use the GIN index. The `+ 0` and the `any` each keep it from
+     * reading a whole table in order.
      */
     wordJoins(table, words, before) {
         const [name, matches] = [sql.table(table), rowHasWords(table, words)];
@@ -24,6 +25,11 @@ export const postgresWords = {
         return [
             sql`(select rowid + 0 as rowid from ${recent} as ${name} where ${matches} order by 1 desc)`,
             sql`(select rowid + 0 as rowid from ${name} where ${matches} order by 1 desc)`,
-        ].map((found) => (query, seqColumn) => query.innerJoin(found.as(table), `${table}.rowid`, seqColumn));
+        ].map(
+            (found) => (query, seqColumn) =>
+                query.innerJoin(found.as(table), (join) =>
+                    join.on(sql`${sql.ref(seqColumn)} = any(array[${name}.rowid])`),
+                ),
+        );
     },
 };
