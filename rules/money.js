@@ -34,6 +34,9 @@ const WRITTEN = new RegExp(
 // Thousands, or India's lakhs and crores, with one kind of separator.
 const WHOLE = /^(?:\d+|[1-9]\d{0,2}([.,'’\s])(?:\d{2}\1)*(?:\d{3}\1)*\d{3})$/;
 
+// Only the full-width forms: a footnote's ² must not become a digit.
+const narrowed = (text) => text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
+
 /** The minor units that digits stand for if `mark` is their decimal mark, or null. */
 function readWith(mark, digits, decimals) {
     const [whole, fraction = '', more] = digits.split(mark);
@@ -51,7 +54,7 @@ function readWith(mark, digits, decimals) {
  * decimal mark that it shows, if any. `1.234` can mean two things, and is read only with a `knownMark`.
  */
 export function parseAmount(text, currency, knownMark) {
-    const [, opening, before, sign, digits, after, closing] = WRITTEN.exec(text.trim()) ?? [];
+    const [, opening, before, sign, digits, after, closing] = WRITTEN.exec(narrowed(text).trim()) ?? [];
     const problem = (what) => ({ problem: `"${text.trim().slice(0, 40)}" ${what}.` });
     if (!digits) return problem('is not an amount');
     if ([before, after].some((unit) => /^[A-Z]{3}$/.test(unit) && unit !== currency))

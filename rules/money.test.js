@@ -61,3 +61,8 @@ test('an amount in any usual style is read back exactly, or not at all', () => {
     );
     fc.assert(property, { seed: 4, numRuns: 1000 });
 });
+
+test('full-width digits are digits, and a footnote mark is not', () => {
+    assert.equal(parseAmount('１，２３４．５０', 'EUR').minor, 123_450);
+    assert.match(parseAmount('1234²', 'EUR').problem, /not an amount/);
+});
