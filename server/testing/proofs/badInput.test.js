@@ -29,7 +29,12 @@ function assertAnswered({ status, body, sent }) {
 
 let samples = 0;
 const sample = (values) => fc.sample(values, { seed: seed * 100_000 + samples++, numRuns: ROUNDS });
-const addressParts = fc.oneof(ids, fc.string({ minLength: 3 }), fc.constant('a.1.b'));
+// Later calls are made as the owner, so none may be addressed to them and deactivate them.
+const addressParts = fc.oneof(
+    ids.filter((id) => id !== world.own.owner.id),
+    fc.string({ minLength: 3 }),
+    fc.constant('a.1.b'),
+);
 
 /** Ways to change a valid call: one value at a time, the whole input, and the id in its address. */
 function changesFor(route) {

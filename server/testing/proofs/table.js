@@ -204,6 +204,13 @@ export const ROUTES = {
             decisions: [{ fileId: it.fileId, action: 'assign', employeeId: owner.id }],
         }),
     ],
+    'POST /payslip-batches/:id/resolve, replacing': [
+        STAFF,
+        'conflictingBatch',
+        ({ it }) => ({
+            decisions: [{ fileId: it.fileId, action: 'replace', replacesFileId: it.rivalFileId }],
+        }),
+    ],
     'POST /payslip-batches/:id/amounts': [
         STAFF,
         'draftBatch',

@@ -114,6 +114,13 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
         batch: () => batch(),
         draftBatch: () => batch({ draft: true }),
         unmatchedBatch: () => batch({}, '777'),
+        async conflictingBatch() {
+            const { year, month, fileId: rivalFileId } = await batch();
+            const second = { name: `${owner.employeeNumber}.pdf` };
+            const fileId = keep(await uploadAs(hr, 'document', second), PRIVATE);
+            const made = await hr.post('/payslip-batches', { fileIds: [fileId], year, month });
+            return kept(STAFF, { ...made, fileId, rivalFileId });
+        },
         async payslip() {
             const { fileId } = await batch();
             const { items } = await owner.get('/payslips?limit=100');
