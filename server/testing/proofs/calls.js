@@ -39,6 +39,15 @@ export function withValue(input, [key, ...rest], value) {
         : { ...input, [key]: withValue(input?.[key], rest, value) };
 }
 
+// A generated object may have a `toString` that is no function.
+const queryOf = (input) =>
+    new URLSearchParams(
+        Object.entries(input ?? {}).map(([name, value]) => [
+            name,
+            typeof value === 'object' ? JSON.stringify(value) : value,
+        ]),
+    );
+
 function photoForm() {
     const form = new FormData();
     form.append('purpose', 'photo');
@@ -64,7 +73,7 @@ export async function prepareCall(world, { route, kind, input }, caller, it) {
     async function send({ id = it?.id, input: sent = valid } = {}) {
         const path = route.url.replace(':id', encodeURIComponent(id));
         const reply = await (route.method === 'GET'
-            ? me.send('GET', `${path}?${new URLSearchParams(sent)}`)
+            ? me.send('GET', `${path}?${queryOf(sent)}`)
             : me.send(route.method, path, route.body || route.form ? sent : undefined));
         if (reply.status < 400 && route.method !== 'GET') await world.mend();
         return { ...reply, sent: path + JSON.stringify(sent), text: String(reply.bytes) };
