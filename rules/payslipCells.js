@@ -1,36 +1,36 @@
 import { wordsOf } from './text.js';
 
+/* A page is a list of cells: `{ text, line, left, above, below }`, where the last three are its neighbours. */
+
 const LONGEST_LABEL = 80;
 
-/** A page's text as cells of `{ text, line, left, above, below }`, where the last three are neighbours' text. */
-export function cellsOf(page) {
-    const lines = page.split('\n').map((line) => line.split('\t'));
-    const inColumn = (other, cells, column) => (other?.length === cells.length ? other[column] : '');
-    return lines.flatMap((cells, line) =>
-        cells.map((text, column) => ({
-            text,
-            line,
-            left: cells[column - 1] ?? '',
-            above: inColumn(lines[line - 1], cells, column),
-            below: inColumn(lines[line + 1], cells, column),
-        })),
-    );
-}
-
 /** Folded words with single spaces, and colons as words of their own: the form that labels are tested in. */
-export const plainLabel = (text) =>
-    text
+export function plainLabel(text) {
+    if (!/[\p{L}#№]/u.test(text)) return '';
+    return text
         .slice(-LONGEST_LABEL)
         .replace(/#|№|\bn\.? ?[º°]/gi, ' no ')
         .split(':')
         .map((clause) => wordsOf(clause).join(' '))
         .join(' : ')
         .trim();
+}
 
-export const neighboursOf = (cell) => (cell.neighbours ??= [cell.left, cell.above].map(plainLabel));
+/** A whole cell as a label. One such as "Manager: Ana Reis" has its own value, and labels nothing else. */
+export function labelOf(cell) {
+    if (!cell) return '';
+    cell.label ??= plainLabel(cell.text).replace(/^.* : \S.*/, '');
+    return cell.label;
+}
 
-/** What may label the value at `index` of a cell, nearest first: the text before it, or the cell's neighbours. */
+/**
+ * What may label the value at `index` of a cell: `{ text }` for the words before it, or failing those
+ * `{ text, neighbour }` for each neighbour that has no other cell as its `value`.
+ */
 export function labelsAt(cell, index) {
-    const before = plainLabel(cell.text.slice(Math.max(0, index - LONGEST_LABEL), index));
-    return /[^: ]/.test(before) ? [before] : neighboursOf(cell);
+    const text = plainLabel(cell.text.slice(Math.max(0, index - LONGEST_LABEL), index));
+    if (text) return [{ text }];
+    return [cell.left, cell.above]
+        .filter((neighbour) => labelOf(neighbour) && (neighbour.value ?? cell) === cell)
+        .map((neighbour) => ({ text: labelOf(neighbour), neighbour }));
 }

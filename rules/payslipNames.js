@@ -1,5 +1,6 @@
 import { hintsAt, monthOfWord, periodsIn } from './payslipPeriods.js';
 import { personLabel } from './payslipRoster.js';
+import { periodLabel } from './payslips.js';
 import { wordsOf } from './text.js';
 
 /*
@@ -145,4 +146,13 @@ export function matchName(name, roster, chosen = null) {
     const { tokens, names } = tokensOf(name, roster);
     const readings = preferDocumented(readingsOf(tokens, roster, chosen));
     return { person: null, period: null, reason: null, ...periodOf(readings), ...ownerOf(readings, names) };
+}
+
+/** The same for a file in a ZIP, which may have a folder for each month, or one named after the day of its export. */
+export function matchPath({ name, folderName }, roster, chosen) {
+    const ofFolder = folderName ? matchName(folderName, roster).period : null;
+    const named = matchName(name, roster, chosen ?? ofFolder);
+    if (!chosen || !ofFolder || named.reason) return named;
+    const [one, other] = [matchName(name, roster, ofFolder).period ?? chosen, named.period].map(periodLabel);
+    return one === other ? named : { ...named, reason: `Its folder says ${one}, but ${other} was chosen.` };
 }

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { objectionTo } from './payslipGuard.js';
+import { cellsOf } from '../server/testing/pages.js';
+import * as guard from './payslipGuard.js';
 import { suggestNetPay } from './payslipNetPay.js';
+import { readPage } from './payslipPages.js';
 import { indexRoster } from './payslipRoster.js';
 import { splitPages } from './payslipSplit.js';
 
@@ -17,6 +19,9 @@ const people = Object.entries({
 }).map(([id, fullName]) => ({ id, employeeNumber: id, fullName }));
 const roster = indexRoster(people);
 const sofia = people.find(({ id }) => id === '000123');
+
+const read = (page) => readPage(cellsOf(page), roster);
+const objectionTo = (owner, pages) => guard.objectionTo(owner, pages.map(read));
 
 const slip = (name, number, ...more) =>
     [
@@ -46,24 +51,25 @@ test('the guard does not cry wolf', () => {
         'Cost centre: 000124',
         'Bank name: Banco Popular',
         'Reviewed by Helena Duarte',
+        'Manager\t:\tH. Duarte',
+        'Manager employee ID\t000101',
+        'Helena Duarte Lda\nRua Kwame Mensah 12',
+        '000124\tOvertime\t12.00',
     ];
     for (const text of harmless) {
-        assert.equal(objectionTo(sofia, [hers(text)], roster), null, text);
-        assert.equal(objectionTo(sofia, [hers(), `Deductions\n${text}`], roster), null, `${text}, on page 2`);
-        assert.equal(
-            objectionTo(sofia, [`Payslip\nTotal 10.00\n${text}`], roster),
-            null,
-            `${text}, with no owner`,
-        );
+        assert.equal(objectionTo(sofia, [hers(text)]), null, text);
+        assert.equal(objectionTo(sofia, [hers(), `Deductions\n${text}`]), null, `${text}, on page 2`);
+        assert.equal(objectionTo(sofia, [`Payslip\nTotal 10.00\n${text}`]), null, `${text}, with no owner`);
     }
     for (const pages of [
         [hers('Helena Duarte')],
         [slip('Sofi Almeida')],
+        ['Name: Sofia Almeida\nReferral bonus Helena Duarte\t101'],
         [slip('ALMEIDA, Sofia', '88-17'), 'Employee no.: 88-17'],
         ['Job title: Manager\tEmployee no: 123'],
         ['', ''],
     ])
-        assert.equal(objectionTo(sofia, pages, roster), null, pages[0]);
+        assert.equal(objectionTo(sofia, pages), null, pages[0]);
 });
 
 test("the guard holds someone else's payslip, however it says whose it is", () => {
@@ -83,23 +89,20 @@ test("the guard holds someone else's payslip, however it says whose it is", () =
         'Payslip\n000124\nNet pay\t900.00',
     ];
     for (const text of others) {
-        assert.match(objectionTo(sofia, [text], roster) ?? '', /Kwame Mensah \(000124\)/, text);
-        assert.match(objectionTo(sofia, [hers(), text], roster) ?? '', /^Page 2 .*Kwame/, text);
+        assert.match(objectionTo(sofia, [text]) ?? '', /Kwame Mensah \(000124\)/, text);
+        assert.match(objectionTo(sofia, [hers(), text]) ?? '', /^Page 2 .*Kwame/, text);
     }
-    assert.match(objectionTo(sofia, [hers(slip('Kwame Mensah', '000124'))], roster), /also identifies Kwame/);
-    assert.match(
-        objectionTo(sofia, [hers(), slip('John Stranger', '999')], roster),
-        /Page 2 is for "John Stranger"/,
-    );
-    assert.match(objectionTo(sofia, [slip('Ines Carvalho')], roster), /Inês Maria Carvalho/);
-    assert.match(objectionTo(sofia, ['給与明細\n田中雪\nEmployee ID: EMP 7'], roster), /EMP-7/);
+    assert.match(objectionTo(sofia, [hers(slip('Kwame Mensah', '000124'))]), /also identifies Kwame/);
+    assert.match(objectionTo(sofia, [hers(), slip('John Stranger', '999')]), /Page 2 is for "John Stranger"/);
+    assert.match(objectionTo(sofia, [slip('Ines Carvalho')]), /Inês Maria Carvalho/);
+    assert.match(objectionTo(sofia, ['給与明細\n田中雪\nEmployee ID: EMP 7']), /EMP-7/);
     const namesake = people.find(({ id }) => id === '000201');
-    assert.match(objectionTo(namesake, [slip('Maria Silva', '000202')], roster), /000202/);
-    assert.equal(objectionTo(namesake, [slip('Maria Silva')], roster), null);
+    assert.match(objectionTo(namesake, [slip('Maria Silva', '000202')]), /000202/);
+    assert.equal(objectionTo(namesake, [slip('Maria Silva')]), null);
 });
 
 const split = (...pages) =>
-    splitPages(pages, roster).map(
+    splitPages(pages.map(read)).map(
         ({ pages: indexes, person, reason }) => `${indexes} ${reason ? 'waits' : person.id}`,
     );
 
@@ -159,10 +162,7 @@ test("no part of a generated payroll has another person's page", () => {
                 (text) => ({ text, person }),
             ),
         );
-        const parts = splitPages(
-            pages.map(({ text }) => text),
-            roster,
-        );
+        const parts = splitPages(pages.map(({ text }) => read(text)));
         assert.deepEqual(
             parts.flatMap((part) => part.pages),
             [...pages.keys()],
@@ -182,7 +182,9 @@ test('net pay is suggested only where the pages print exactly one', () => {
         'Net pay\t1234.50\nNet pay\t99.00': null,
         'Net pay: USD 1,234.50': null,
         'Internet\t30.00': null,
+        'Net pay\t:\t1,234.50\n12\tDays of holiday': 123450,
+        '\tGross pay\tNet pay\nCurrent\t2,000.00\t1,234.50\nYTD\t8,000.00\t4,938.00': 123450,
     };
     for (const [text, minor] of Object.entries(printed))
-        assert.equal(suggestNetPay([text], 'EUR'), minor, text);
+        assert.equal(suggestNetPay([read(text)], 'EUR'), minor, text);
 });

@@ -42,38 +42,75 @@ function numberIndex(people) {
     };
 }
 
-/** Finds people by name: its words in any order, or its first and last word alone. */
+export const isInitial = (word) => /^[a-zα-ωа-я]$/.test(word);
+
+/** Payroll programs write Müller as Mueller, and O'Brien as OBrien. */
+function spellingsOf({ fullName }) {
+    const other = fullName.replace(/[äöü]/gi, '$&e').replace(/['’]/g, '');
+    return other === fullName ? [fullName] : [fullName, other];
+}
+
+function addOnce(map, words, person) {
+    const key = inAnyOrder(words);
+    if (map.get(key)?.at(-1) !== person) add(map, key, person);
+}
+
+/** The first word of each name with each later one, and the same with one of them cut to its initial. */
+function pairIndex(names) {
+    const pairs = new Map();
+    for (const { person, words } of names) {
+        const [first, last] = [words[0], words.at(-1)];
+        for (const word of words.slice(1).filter((one) => one.length > 3 || one === last)) {
+            addOnce(pairs, [first, word], person);
+            addOnce(pairs, [first[0], word], person);
+            if (word === last) addOnce(pairs, [first, word[0]], person);
+        }
+    }
+    return pairs;
+}
+
+/** Finds people by name: its words in any order, or its first and last word alone. Middle initials do not count. */
 function nameIndex(people) {
-    const [full, short] = [new Map(), new Map()];
+    const names = people.flatMap((person) =>
+        spellingsOf(person).map((name) => ({ person, words: wordsOf(name) })),
+    );
+    const whole = new Map();
     const vocabulary = new Set();
-    for (const person of people) {
-        const words = wordsOf(person.fullName);
+    let pairs;
+    for (const { person, words } of names) {
         words.forEach((word) => vocabulary.add(word));
-        add(full, inAnyOrder(words), person);
-        if (words.length > 2) add(short, inAnyOrder([words[0], words.at(-1)]), person);
+        addOnce(whole, words, person);
+        if (words.length > 2) addOnce(whole, [words[0], words.at(-1)], person);
     }
 
     function longestAt(words, start) {
+        const goesOn = (at) => vocabulary.has(words[at]) || (at > start && isInitial(words[at]));
         let end = start;
-        while (end - start < MOST_NAME_WORDS && vocabulary.has(words[end])) end++;
+        while (end - start < MOST_NAME_WORDS && goesOn(end)) end++;
         for (; end > start; end--) {
-            const key = inAnyOrder(words.slice(start, end));
-            const fitting = [...(full.get(key) ?? NOBODY), ...(short.get(key) ?? NOBODY)];
-            if (fitting.length > 0) return { start, end, people: fitting };
+            const all = words.slice(start, end);
+            const spelled = all.filter((word, at) => at === 0 || at === all.length - 1 || !isInitial(word));
+            const fitting = whole.get(inAnyOrder(all)) ?? whole.get(inAnyOrder(spelled));
+            if (fitting) return { start, end, people: fitting };
         }
         return null;
     }
 
-    /** Each name among folded words, as `{ start, end, people }`. */
-    return (words) => {
-        const names = [];
-        for (let at = 0; at < words.length;) {
-            const name = longestAt(words, at);
-            if (name) names.push(name);
-            at = name?.end ?? at + 1;
-        }
-        return names;
+    return {
+        /** Each name among folded words, as `{ start, end, people }`. */
+        namesIn(words) {
+            const found = [];
+            for (let at = 0; at < words.length;) {
+                const name = longestAt(words, at);
+                if (name) found.push(name);
+                at = name?.end ?? at + 1;
+            }
+            return found;
+        },
+        isNameWord: (word) => vocabulary.has(word),
+        /** Whose name two folded words could be part of, as `k mensah` and `ines maria` are. */
+        partlyNamed: (pair) => (pairs ??= pairIndex(names)).get(inAnyOrder(pair)) ?? NOBODY,
     };
 }
 
-export const indexRoster = (people) => ({ ...numberIndex(people), namesIn: nameIndex(people) });
+export const indexRoster = (people) => ({ ...numberIndex(people), ...nameIndex(people) });

@@ -3,20 +3,31 @@ const ACCENTS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
 // Chinese, Japanese and Thai put no spaces between words, so each of their characters is a word.
 const UNSPACED = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff]/g;
 
+const isAscii = (text) => !/[^\n\t -~]/.test(text);
+
 /** Lower case without accents: the form in which names and words are compared. */
-export const foldText = (text) =>
-    text
+export function foldText(text) {
+    if (isAscii(text)) return text.toLowerCase();
+    return text
         .normalize('NFKD')
         .toLowerCase()
         .replace(ACCENTS, '')
         .replace(/[ßøłđæœıς]/g, (letter) => LETTERS_WITHOUT_MARKS[letter])
         .normalize('NFC');
+}
 
 /** The folded words of a text, in order. */
 export const wordsOf = (text) =>
     foldText(text)
         .replace(UNSPACED, ' $& ')
         .match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+
+/** A page's cells as one string, with a line break between lines and a tab between columns. */
+export const textOfCells = (cells) =>
+    cells
+        .map(({ text, left }) => (left ? '\t' : '\n') + text)
+        .join('')
+        .slice(1);
 
 /** One line of at most `length` characters. */
 export const excerpt = (text, length = 120) => {

@@ -67,7 +67,8 @@ async function assigned(tx, viewer, batch, entry, decision) {
     }
     if (entry.state === 'held') await auditRelease(tx, viewer, placed);
     const netMinor = placed.netMinor ?? (await takeSpareAmount(tx, batch, place.employeeId));
-    return { ...placed, state: 'ready', reason: null, suggestedEmployeeId: null, netMinor };
+    const checked = entry.checked && place.employeeId === (entry.suggestedEmployeeId ?? entry.employeeId);
+    return { ...placed, state: 'ready', reason: null, suggestedEmployeeId: null, netMinor, checked };
 }
 
 function decided(tx, viewer, batch, entry, decision) {

@@ -189,7 +189,7 @@ test('one bad file in a ZIP never stops the rest', async () => {
         ['000125_2025_03.pdf', '%PDF-1.4 and nothing more'],
     ]);
     const torn = Buffer.from(zip).fill(0, zip.length - 30);
-    const batch = await send({ 'march.zip': zip, 'torn.zip': torn, 'list.csv': 'a,b\n1,2' }, APRIL);
+    const batch = await send({ 'march.zip': zip, 'torn.zip': torn, 'list.csv': 'a,b\n1,2' });
     assert.deepEqual(
         batch.saved.map(({ month }) => month),
         [3, 3],
@@ -201,6 +201,43 @@ test('one bad file in a ZIP never stops the rest', async () => {
         'torn.zip': 'This ZIP is damaged and cannot be opened.',
         'list.csv': 'This file is not a PDF.',
     });
+});
+
+test('a folder in a ZIP never overrules the month that HR chose', async () => {
+    const { sofia, kwame, omar, send } = await payrollCompany(hub);
+    const zip = makeZip([
+        ['Export 2025-05-02/000123.pdf', await slipPdf(sofia)],
+        ['Export 2025-05-02/000124_2025_04.pdf', await slipPdf(kwame)],
+        ['April 2025/000125.pdf', await slipPdf(omar)],
+    ]);
+    const { saved, unmatched } = await send({ 'april.zip': zip }, APRIL);
+    assert.deepEqual(
+        saved.map(({ month }) => month),
+        [4, 4],
+    );
+    assert.deepEqual(reasonsIn(unmatched), {
+        '000123.pdf': 'Its folder says May 2025, but April 2025 was chosen.',
+    });
+});
+
+test('a file counts as checked only where its text names the person who gets it', async () => {
+    const { sofia, kwame, omar, send, decide } = await payrollCompany(hub);
+    const files = {
+        '000123.pdf': makePdf(['Payslip']),
+        '000124.pdf': slipPdf(omar),
+        '000125.pdf': slipPdf(sofia),
+    };
+    const batch = await send(files, APRIL);
+    const assignments = [omar, kwame].map(({ id }, at) => ({
+        fileId: batch.held[at].fileId,
+        action: 'assign',
+        employeeId: id,
+    }));
+    const { saved } = await decide(batch, ...assignments);
+    assert.deepEqual(
+        saved.map(({ checked }) => checked),
+        [false, true, false],
+    );
 });
 
 test('a batch past a limit is refused with the cause, and nothing is saved', async () => {

@@ -38,6 +38,25 @@ test('text is read as it is laid out, whatever order it is drawn in and however 
     }
 });
 
+test('a word stays whole where each of its letters is placed by itself', async () => {
+    const bytes = await pdfOf((page, pdf) => {
+        const font = pdf.embedStandardFont('Helvetica');
+        const key = page.node.newFontDictionary('F', font.ref);
+        const letters = [...'Sofia Almeida'].map(
+            (one) => `(${one}) Tj ${font.widthOfTextAtSize(one, 13)} 0 Td`,
+        );
+        const line = (y) => `BT ${key} 13 Tf 1 0 0 1 50 ${y} Tm ${letters.join(' ')} ET`;
+        page.node.addContentStream(
+            pdf.context.register(
+                pdf.context.stream(
+                    [700, 688, 676, 664].map(line).join(' ') + ` BT ${key} 13 Tf 500 664 Td (9) Tj ET`,
+                ),
+            ),
+        );
+    });
+    assert.deepEqual((await read(bytes)).pages, [`${Array(4).fill('Sofia Almeida').join('\n')}\t9`]);
+});
+
 test('form fields are read, and text beyond the edges is kept apart', async () => {
     const bytes = await pdfOf((page, pdf) => {
         page.drawText('Employee:', { x: 50, y: 700, size: 11 });

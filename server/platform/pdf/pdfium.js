@@ -9,6 +9,13 @@ const FLATTENED = 1;
 
 const SPACE = 32;
 const BREAKS = new Set([0xa0, 0x3000, 0xfffe]);
+// A share of the letter height that is less than any space.
+const TOUCHING = 0.08;
+
+function touch(one, other) {
+    const gap = Math.max(other.x - one.x - one.width, one.x - other.x - other.width);
+    return Math.max(Math.abs(one.y - other.y), gap) < TOUCHING * one.size;
+}
 
 export async function startPdfium() {
     const wasmBinary = readFileSync(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'));
@@ -45,19 +52,27 @@ export async function startPdfium() {
         };
     }
 
+    /** PDFium guesses at breaks, and puts some inside words where a PDF places each letter by itself. */
+    function isOneWord(textPage, last, next) {
+        for (let at = last + 1; at < next; at++)
+            if (api.FPDFText_IsGenerated(textPage, at) !== 1) return false;
+        return next === last + 1 || touch(wordAt(textPage, last, last), wordAt(textPage, next, next));
+    }
+
     function drawnWords(page) {
         const textPage = api.FPDFText_LoadPage(page);
         const count = api.FPDFText_CountChars(textPage);
-        const words = [];
-        let [text, first] = ['', 0];
-        for (let at = 0; at <= count; at++) {
-            const code = at < count ? api.FPDFText_GetUnicode(textPage, at) : SPACE;
-            if (code > SPACE && !BREAKS.has(code)) text += String.fromCodePoint(code);
-            else {
-                if (text) words.push(wordAt(textPage, first, at - 1, text));
-                [text, first] = ['', at + 1];
-            }
+        const spans = [];
+        for (let at = 0; at < count; at++) {
+            const code = api.FPDFText_GetUnicode(textPage, at);
+            if (code <= SPACE || BREAKS.has(code)) continue;
+            if (spans.length === 0 || !isOneWord(textPage, spans.at(-1).last, at))
+                spans.push({ first: at, last: at, text: '' });
+            const span = spans.at(-1);
+            span.text += String.fromCodePoint(code);
+            span.last = at;
         }
+        const words = spans.map(({ first, last, text }) => wordAt(textPage, first, last, text));
         api.FPDFText_ClosePage(textPage);
         return words;
     }
@@ -65,7 +80,8 @@ export async function startPdfium() {
     /** A page with its form fields and notes drawn into it, as a reader sees them. The file is not changed. */
     function loadFlat(document, index) {
         const page = api.FPDF_LoadPage(document, index);
-        if (!page || api.FPDFPage_Flatten(page, 0) !== FLATTENED) return page;
+        if (!page || api.FPDFPage_GetAnnotCount(page) === 0 || api.FPDFPage_Flatten(page, 0) !== FLATTENED)
+            return page;
         api.FPDF_ClosePage(page);
         return api.FPDF_LoadPage(document, index);
     }

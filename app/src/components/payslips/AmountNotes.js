@@ -55,7 +55,7 @@ function AmountNotes({ batch: { id, amountProblems, suggestionCount, uncheckedCo
                 <Strip
                     tone="warning"
                     icon="eye-slash"
-                    text={`${counted(uncheckedCount, 'file is', 'files are')} scanned or locked, and matched by file name alone.`}
+                    text={`${counted(uncheckedCount, 'file is', 'files are')} not checked: scanned, locked, or with no text that says whose it is.`}
                 />
             )}
         </>

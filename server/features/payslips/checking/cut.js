@@ -1,8 +1,7 @@
 import { safeFileName } from '../../../../rules/files.js';
-import { readPage } from '../../../../rules/payslipPages.js';
+import { strangersOn } from '../../../../rules/payslipPages.js';
 import { Refusal } from '../../../platform/errors.js';
 import { openForParts } from '../../../platform/pdf/parts.js';
-
 import { checkLimits } from './limits.js';
 import { writeLoose } from './loose.js';
 
@@ -16,16 +15,13 @@ function partName(name, pages) {
 }
 
 /** Whether a page identifies anyone beyond its edges, where no viewer shows it but the bytes hold it. */
-function hidesSomeone({ pages, uncropped }, roster) {
-    const identities = (text) => {
-        const { payees, strangeNames, strangeNumbers } = readPage(text, roster);
-        return payees.length + strangeNames.length + strangeNumbers.length;
-    };
-    return uncropped.some((whole, at) => whole !== pages[at] && identities(whole) > identities(pages[at]));
+function hidesSomeone({ pages, uncropped }) {
+    const identities = (page) => page.payees.length + strangersOn(page).length;
+    return uncropped.some((whole, at) => identities(whole) > identities(pages[at]));
 }
 
-async function cut({ name, folder, parts, text, roster, ...source }) {
-    if (hidesSomeone(text, roster)) return { fault: CROPPED };
+async function cut({ name, folder, parts, text, ...source }) {
+    if (hidesSomeone(text)) return { fault: CROPPED };
     const pdf = await openForParts(source);
     if (pdf.pageCount !== text.pageCount) return { fault: UNCUTTABLE };
     const files = [];

@@ -1,6 +1,7 @@
-import { objectionTo } from '../../../../rules/payslipGuard.js';
-import { NO_NUMBER, NO_PERIOD, matchName } from '../../../../rules/payslipNames.js';
+import { confirms, objectionTo } from '../../../../rules/payslipGuard.js';
+import { NO_NUMBER, NO_PERIOD, matchPath } from '../../../../rules/payslipNames.js';
 import { suggestNetPay } from '../../../../rules/payslipNetPay.js';
+import { readPage } from '../../../../rules/payslipPages.js';
 import { splitPages } from '../../../../rules/payslipSplit.js';
 import { BATCH_LIMITS } from '../../../../rules/payslips.js';
 import { pageTexts } from '../../../platform/pdf/text.worker.js';
@@ -22,7 +23,7 @@ function stateOf({ person, period, reason, isHeld }) {
 }
 
 /** The verdict on pages for a `person` and `period`. Given a `reason`, they wait for HR. */
-function verdictOn(texts, finding, { currency }) {
+function verdictOn(pages, finding, { currency }) {
     const { person, period, suggested } = finding;
     const { state, reason } = stateOf(finding);
     const [owner, likely] = state === 'unmatched' ? [null, person] : [person, suggested];
@@ -32,8 +33,8 @@ function verdictOn(texts, finding, { currency }) {
         reason,
         employeeId: owner?.id ?? null,
         suggestedEmployeeId: likely?.id ?? null,
-        checked: texts.length > 0 && texts.every(Boolean),
-        suggestedMinor: suggestNetPay(texts, currency),
+        checked: confirms(likely ?? owner, pages),
+        suggestedMinor: suggestNetPay(pages, currency),
     };
 }
 
@@ -42,23 +43,23 @@ function isCombined(parts, named) {
     return parts.length > 1 && owners.size > (named.reason === NO_NUMBER ? 0 : 1);
 }
 
-async function examineNameless(file, text, named, job, roster) {
+async function examineNameless(file, text, named, job) {
     const whole = (more, person = null, isHeld = false) => {
         const reason = [named.reason, more].filter(Boolean).join(' ');
         return [verdictOn(text.pages, { ...named, person, reason, isHeld }, job)];
     };
     if (text.state !== 'text') return whole(UNREAD[text.state]);
-    const parts = splitPages(text.pages, roster);
+    const parts = splitPages(text.pages);
     if (!isCombined(parts, named)) {
         const [{ person, people, reason }] = parts;
-        const objection = person && objectionTo(person, text.uncropped, roster);
+        const objection = person && objectionTo(person, text.uncropped);
         if (objection) return whole(objection, null, true);
         if (person) return whole(`Its text identifies ${person.fullName}.`, person);
         return people.length > 0 ? whole(reason, null, true) : whole();
     }
     checkLimits({ payslips: parts.length });
     const { cutParts } = await import('./cut.js');
-    const { files, fault } = await cutParts({ ...job, ...file, parts, text, roster });
+    const { files, fault } = await cutParts({ ...job, ...file, parts, text });
     if (fault) return [{ reason: fault, isUnusable: true }];
     return parts.map(({ pages, people, ...owner }, index) => ({
         ...files[index],
@@ -70,24 +71,25 @@ async function examineNameless(file, text, named, job, roster) {
     }));
 }
 
-function soleOwnerOf(texts, roster) {
-    const [{ person, reason }] = splitPages(texts, roster);
-    return person && !reason && !objectionTo(person, texts, roster) ? person : null;
+function soleOwnerOf(pages) {
+    const [{ person, reason }] = splitPages(pages);
+    return person && !reason && !objectionTo(person, pages) ? person : null;
 }
 
 async function examineFile(file, job, roster) {
-    const text = await pageTexts({ ...job, path: file.path, mostPages: BATCH_LIMITS.combinedPages });
+    const text = await pageTexts(
+        { ...job, path: file.path, mostPages: BATCH_LIMITS.combinedPages },
+        (cells) => readPage(cells, roster),
+    );
     checkLimits({ combinedPages: text.pageCount });
     if (text.state === 'damaged') return [{ reason: DAMAGED, isUnusable: true }];
-    // A ZIP may have a folder for each month.
-    const period = (file.folderName && matchName(file.folderName, roster).period) || job.period;
-    const named = matchName(file.name, roster, period);
-    if (!named.person) return examineNameless(file, text, named, job, roster);
-    const objection = objectionTo(named.person, text.uncropped, roster);
+    const named = matchPath(file, roster, job.period);
+    if (!named.person) return examineNameless(file, text, named, job);
+    const objection = objectionTo(named.person, text.uncropped);
     const held = objection && {
         reason: objection,
         isHeld: true,
-        suggested: soleOwnerOf(text.uncropped, roster),
+        suggested: soleOwnerOf(text.uncropped),
     };
     return [verdictOn(text.pages, { ...named, ...held }, job)];
 }

@@ -1,0 +1,36 @@
+import { labelOf, labelsAt } from './payslipCells.js';
+import * as labels from './payslipLabels.js';
+
+function introducesOther({ text, neighbour }) {
+    // "Store Manager" after "Position" is the payee's own job.
+    const isJob = !text.endsWith(':') && labels.JOB_LABEL.test(labelOf(neighbour?.left));
+    if (labels.OTHER_PARTY_LABEL.test(text)) return !isJob;
+    // Text on the same line may go on between "Manager" and the name, but a letterhead's "HR" labels nothing.
+    return (
+        !neighbour &&
+        labels.OTHER_PARTY_WORD.test(text.replace(/^.* : (?=.* :$)/, '')) &&
+        !labels.JOB_WORD.test(text) &&
+        !labels.PAYEE_LABEL.test(text)
+    );
+}
+
+/**
+ * What its label makes of the value at `index` of a cell: `{ role, neighbour }`, with the cell that labels it,
+ * if any. The role is `payee`, `named` (just "Name" or "No."), `other` (a manager, a contact) or `plain`.
+ */
+export function roleAt(cell, index, isPayeeLabel, bareLabel) {
+    const found = labelsAt(cell, index);
+    const payee = found.find(({ text }) => isPayeeLabel(text));
+    const other = found.find(introducesOther);
+    if (payee && !introducesOther(payee)) return { role: 'payee', neighbour: payee.neighbour };
+    if (other) return { role: 'other', neighbour: other.neighbour };
+
+    const named = found.find(({ text }) => bareLabel.test(text));
+    if (!named) return { role: 'plain' };
+    // "Name" under "Approved by" is the approver's.
+    const isOthers = labelsAt(named.neighbour ?? cell, 0).some(introducesOther);
+    return { role: isOthers ? 'other' : 'named', neighbour: named.neighbour };
+}
+
+export const nameRoleAt = (cell, index) =>
+    roleAt(cell, index, (label) => labels.PAYEE_LABEL.test(label), labels.BARE_NAME_LABEL);
