@@ -1,52 +1,62 @@
 import { labelsAt, plainLabel } from './payslipCells.js';
 import * as labels from './payslipLabels.js';
 import { printedNames } from './payslipPrintedNames.js';
-import { nameRoleAt, roleAt } from './payslipRoles.js';
+import { nameRoleAt, roleBy } from './payslipRoles.js';
 
 /* The numbers and names on a page. A mention is `{ text, people, line, role }`, and its role comes from its label. */
 
 const AMOUNT = /\d[.,]\d\d$/;
+const ONLY_AMOUNT = /^[\d.,]*[.,]\d\d$/;
 const FIGURE = /\d[.,]\d\d(?![\d.])/;
 const CHUNK = /[^\s:;#|()[\]]+/g;
 const NAME_LIKE = /^\p{Lu}[\p{L}'’.-]*(?:,? \p{L}[\p{L}'’.-]*){1,6}$/u;
 
-function numbersIn(cell, roster, isAmongFigures) {
-    const chunks = /\d/.test(cell.text) ? [...cell.text.matchAll(CHUNK)] : [];
-    return chunks.flatMap(({ 0: chunk, index }, at) => {
-        if (!/\d/.test(chunk) || AMOUNT.test(chunk)) return [];
-        const prefix = roster.prefixes.has(chunks[at - 1]?.[0].toLowerCase()) && chunks[at - 1];
-        const text = (prefix ? `${prefix[0]} ${chunk}` : chunk).replace(/[.,]$/, '');
-        const isExact = roster.numberedExactly(text).length > 0;
-        // "Employee: 120" may be the employee's share of a contribution.
-        const isDistinctive = isExact && /^0\d{3}|^\p{L}/u.test(text);
-        const isPayeeLabel = (label) =>
-            labels.NUMBER_LABEL.test(label) || (isDistinctive && labels.BARE_PAYEE_LABEL.test(label));
-        const label = roleAt(cell, prefix ? prefix.index : index, isPayeeLabel, labels.BARE_NUMBER_LABEL);
-        const people = roster.numbered(text);
-        const isCode = () =>
-            label.role === 'plain' && labels.CODE_LABEL.test(labelsAt(cell, index)[0]?.text ?? '');
-        // Among the figures, a number at the start of a line is the code of a pay item.
-        const hasNoLabel =
-            !isAmongFigures && text === cell.text && !cell.left && !cell.above?.text.endsWith(':');
-        const isAlone = isDistinctive && (label.role === 'named' || hasNoLabel);
-        return label.role === 'payee' || (people.length > 0 && !isCode())
-            ? [{ ...label, text, people, isExact, isAlone, isAmongFigures }]
-            : [];
-    });
+/**
+ * `isExact` says that the number is written as the roster has it, `isMarked` that a quantity would not be
+ * written so, and `isAlone` that it needs no name to say whose the page is. Among the figures, a number with no
+ * label is the code of a pay item.
+ */
+function numberAt(cell, index, text, roster, isAmongFigures) {
+    const people = roster.numbered(text);
+    const isExact = people.length > 0 && people === roster.numberedExactly(text);
+    // "Employee: 120" may be the employee's share of a contribution.
+    const isDistinctive = isExact && /^0\d{3}|^\p{L}/u.test(text);
+    const isPayeeLabel = (label) =>
+        labels.NUMBER_LABEL.test(label) || (isDistinctive && labels.BARE_PAYEE_LABEL.test(label));
+    const found = labelsAt(cell, index);
+    const { role, neighbour } = roleBy(found, cell, isPayeeLabel, labels.BARE_NUMBER_LABEL);
+    if (role !== 'payee' && people.length === 0) return null;
+    if (role === 'plain' && labels.CODE_LABEL.test(found[0]?.text ?? '')) return null;
+
+    const isMarked = isExact && (role === 'named' || (!isAmongFigures && /^0\d|\p{L}/u.test(text)));
+    const hasNoLabel = text === cell.text && !cell.left && !cell.above?.text.endsWith(':');
+    const isAlone = isDistinctive && isMarked && (role === 'named' || hasNoLabel);
+    return { text, people, line: cell.line, role, neighbour, isExact, isMarked, isAlone };
 }
 
-const namesIn = (cell, roster, mayBeSignature) =>
-    printedNames(cell, roster).flatMap(({ from, to, isOneWord, ...name }) => {
-        const mention = { ...name, ...nameRoleAt(cell, from), text: cell.text.slice(from, to) };
-        if (mention.role !== 'plain') return [mention];
-        if (isOneWord) return [];
-        const following = plainLabel(cell.text.slice(to, to + 40) || (cell.below?.text ?? ''));
-        return [
-            mayBeSignature && labels.OTHER_PARTY_WORD.test(following)
-                ? { ...mention, role: 'other' }
-                : mention,
-        ];
+function numbersIn(cell, roster, isAmongFigures) {
+    const chunks = /\d/.test(cell.text) ? [...cell.text.matchAll(CHUNK)] : [];
+    const numbers = chunks.map((chunk, at) => {
+        if (!/\d/.test(chunk[0]) || AMOUNT.test(chunk[0])) return null;
+        const prefix = roster.prefixes.has(chunks[at - 1]?.[0].toLowerCase()) && chunks[at - 1];
+        const text = (prefix ? `${prefix[0]} ${chunk[0]}` : chunk[0]).replace(/[.,]$/, '');
+        return numberAt(cell, (prefix || chunk).index, text, roster, isAmongFigures);
     });
+    return numbers.filter(Boolean);
+}
+
+function namesIn(cell, roster, mayBeSignature) {
+    const { text, line, below } = cell;
+    const isSignature = (end) =>
+        mayBeSignature &&
+        labels.OTHER_PARTY_WORD.test(plainLabel(text.slice(end, end + 40) || (below?.text ?? '')));
+    return printedNames(cell, roster).flatMap(({ from, to, people, isOneWord, isLoose }) => {
+        const { role, neighbour } = nameRoleAt(cell, from);
+        const mention = { text: text.slice(from, to), people, line, role, neighbour, isLoose };
+        if (role === 'plain' && isSignature(to)) mention.role = 'other';
+        return role === 'plain' && isOneWord ? [] : [mention];
+    });
+}
 
 /** A labelled name that is no employee's. */
 function strangerIn(cell) {
@@ -59,24 +69,20 @@ function strangerIn(cell) {
 }
 
 export function mentionsOn(cells, roster) {
-    const mentions = { numbers: [], names: [] };
-    const nameless = [];
-    // Above the figures, a name over "Sales Manager" is the payee with their job. Elsewhere it is a signature.
+    const [names, numbers, nameless] = [[], [], []];
     const firstFigure = cells.findIndex(({ text }) => FIGURE.test(text));
-    for (const [at, cell] of cells.entries()) {
-        if (/^[\d.,]*[.,]\d\d$/.test(cell.text)) continue;
-        const found = {
-            names: namesIn(cell, roster, at > firstFigure),
-            numbers: numbersIn(cell, roster, cell.line >= cells[firstFigure]?.line),
+    cells.forEach((cell, at) => {
+        if (ONLY_AMOUNT.test(cell.text)) return;
+        const addTo = (mentions) => (mention) => {
+            mentions.push(mention);
+            if (mention.neighbour) mention.neighbour.value = cell;
         };
-        for (const kind of ['names', 'numbers']) {
-            for (const { neighbour, ...mention } of found[kind]) {
-                if (neighbour) neighbour.value = cell;
-                mentions[kind].push({ ...mention, line: cell.line });
-            }
-        }
-        if (found.names.every(({ isLoose }) => isLoose)) nameless.push(cell);
-    }
+        // Above the figures, a name over "Sales Manager" is the payee with their job. Elsewhere it is a signature.
+        const found = namesIn(cell, roster, at > firstFigure);
+        found.forEach(addTo(names));
+        numbersIn(cell, roster, cell.line >= cells[firstFigure]?.line).forEach(addTo(numbers));
+        if (found.every(({ isLoose }) => isLoose)) nameless.push(cell);
+    });
     // Last, since "Name" may head a column with an employee in it, and have another heading beside it.
-    return { ...mentions, names: [...mentions.names, ...nameless.flatMap(strangerIn)] };
+    return { numbers, names: [...names, ...nameless.flatMap(strangerIn)] };
 }

@@ -46,12 +46,7 @@ function ownMentions({ names: allNames, numbers }) {
 function tellingNumbers({ numbers, names }) {
     const hasName = nearTo(names, [-1, 0, 1]);
     return numbers.filter(
-        (number) =>
-            number.role === 'payee' ||
-            (number.isExact &&
-                !number.isAmongFigures &&
-                (number.role === 'named' || /^0\d|\p{L}/u.test(number.text))) ||
-            (number.text.length > 2 && hasName(number)),
+        (number) => number.role === 'payee' || number.isMarked || (number.text.length > 2 && hasName(number)),
     );
 }
 

@@ -66,7 +66,7 @@ function acrossCells({ text, left, above }, roster) {
  */
 export function printedNames(cell, roster) {
     const { text } = cell;
-    if (!wordsOf(text).some(roster.isNameWord)) return [];
+    if (!wordsOf(text).some((word) => roster.isNameWord(word) && /\D/.test(word))) return [];
     const tokens = tokensOf(text);
     const withSurroundings = (name) => {
         const around = wordsAround(name, tokens, text);

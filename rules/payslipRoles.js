@@ -15,11 +15,10 @@ function introducesOther({ text, neighbour }) {
 }
 
 /**
- * What its label makes of the value at `index` of a cell: `{ role, neighbour }`, with the cell that labels it,
+ * What the labels `found` for a value in a cell make of it: `{ role, neighbour }`, with the cell that labels it,
  * if any. The role is `payee`, `named` (just "Name" or "No."), `other` (a manager, a contact) or `plain`.
  */
-export function roleAt(cell, index, isPayeeLabel, bareLabel) {
-    const found = labelsAt(cell, index);
+export function roleBy(found, cell, isPayeeLabel, bareLabel) {
     const payee = found.find(({ text }) => isPayeeLabel(text));
     const other = found.find(introducesOther);
     if (payee && !introducesOther(payee)) return { role: 'payee', neighbour: payee.neighbour };
@@ -33,4 +32,4 @@ export function roleAt(cell, index, isPayeeLabel, bareLabel) {
 }
 
 export const nameRoleAt = (cell, index) =>
-    roleAt(cell, index, (label) => labels.PAYEE_LABEL.test(label), labels.BARE_NAME_LABEL);
+    roleBy(labelsAt(cell, index), cell, (label) => labels.PAYEE_LABEL.test(label), labels.BARE_NAME_LABEL);

@@ -17,10 +17,14 @@ export function foldText(text) {
 }
 
 /** The folded words of a text, in order. */
-export const wordsOf = (text) =>
-    foldText(text)
-        .replace(UNSPACED, ' $& ')
-        .match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+export function wordsOf(text) {
+    if (isAscii(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
+    return (
+        foldText(text)
+            .replace(UNSPACED, ' $& ')
+            .match(/[\p{L}\p{N}\p{M}]+/gu) ?? []
+    );
+}
 
 /** A page's cells as one string, with a line break between lines and a tab between columns. */
 export const textOfCells = (cells) =>

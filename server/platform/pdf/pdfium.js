@@ -24,29 +24,37 @@ export async function startPdfium() {
     const { pdfium: memory } = library;
     const api = memory.wasmExports;
     const out = api.malloc(32);
-    const floatsOut = (count) => memory.HEAPF32.slice(out / 4, out / 4 + count);
+    const floatOut = (at) => memory.HEAPF32[out / 4 + at];
+    const boxOut = () => ({ left: floatOut(0), top: floatOut(1), right: floatOut(2), bottom: floatOut(3) });
+
+    function boxOf(textPage, at) {
+        api.FPDFText_GetLooseCharBox(textPage, at, out);
+        return boxOut();
+    }
 
     /** A word with its place, measured along its own direction so that a turned page reads as an upright one. */
     function wordAt(textPage, first, last, text) {
         api.FPDFText_GetMatrix(textPage, first, out);
-        const [a, b] = floatsOut(2);
-        const length = Math.hypot(a, b) || 1;
-        const [cos, sin] = [a / length, b / length];
+        const length = Math.hypot(floatOut(0), floatOut(1)) || 1;
+        const cos = floatOut(0) / length;
+        const sin = floatOut(1) / length;
         api.FPDFText_GetCharOrigin(textPage, first, out, out + 8);
-        const origin = [memory.HEAPF64[out / 8], memory.HEAPF64[out / 8 + 1]];
-        api.FPDFText_GetLooseCharBox(textPage, first, out);
-        api.FPDFText_GetLooseCharBox(textPage, last, out + 16);
-        const [left, top, right, bottom, ...end] = floatsOut(8);
-        const along = [[left, top], [right, bottom], end.slice(0, 2), end.slice(2)].map(
-            ([x, y]) => x * cos + y * sin,
-        );
+        const origin = { x: memory.HEAPF64[out / 8], y: memory.HEAPF64[out / 8 + 1] };
+        const head = boxOf(textPage, first);
+        const tail = boxOf(textPage, last);
+        const along = [
+            head.left * cos + head.top * sin,
+            head.right * cos + head.bottom * sin,
+            tail.left * cos + tail.top * sin,
+            tail.right * cos + tail.bottom * sin,
+        ];
         const x = Math.min(...along);
-        const size = Math.abs((top - bottom) * cos) + Math.abs((right - left) * sin);
+        const size = Math.abs((head.top - head.bottom) * cos) + Math.abs((head.right - head.left) * sin);
         return {
             text,
             origin,
             x,
-            y: origin[1] * cos - origin[0] * sin,
+            y: origin.y * cos - origin.x * sin,
             width: Math.max(...along) - x,
             size: size || 1,
         };
@@ -93,9 +101,9 @@ export async function startPdfium() {
         const words = drawnWords(page);
         api.FPDF_GetPageBoundingBox(page, out);
         api.FPDF_ClosePage(page);
-        const [left, top, right, bottom] = floatsOut(4);
+        const { left, top, right, bottom } = boxOut();
         const within = words.filter(
-            ({ origin: [x, y] }) => x >= left && x <= right && y >= bottom && y <= top,
+            ({ origin: { x, y } }) => x >= left && x <= right && y >= bottom && y <= top,
         );
         return { words, within };
     }
