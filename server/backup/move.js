@@ -12,7 +12,7 @@ async function copyFilesToS3(settings, source, report) {
     const counted = fileCounter(await countStored(source), report);
     for await (const { key } of storedFiles(source)) {
         // An installation on SQLite may have kept its files in the bucket all along.
-        await folder.store.withPath(key, (path) => existsSync(path) && bucket.store.put(key, path));
+        await folder.store.withPath(key, (path) => existsSync(path) && bucket.store.put([key, { path }]));
         counted();
     }
 }

@@ -48,7 +48,7 @@ const restoreFiles = (file, { store, scratch }, counted) =>
         return scratch.use(async (newPath) => {
             const path = newPath();
             await save(chunks, path);
-            await store.put(keyOfEntry(name), path);
+            await store.put([keyOfEntry(name), { path }]);
             counted();
         });
     });

@@ -12,7 +12,7 @@ export function workerPool() {
         return new Piscina({
             filename: new URL('./workerEntry.js', import.meta.url).href,
             minThreads: 0,
-            maxThreads: Math.min(4, Math.max(1, availableParallelism() - 1)),
+            maxThreads: Math.min(4, availableParallelism()),
             idleTimeout: 20_000,
             resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
         });

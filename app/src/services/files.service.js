@@ -8,22 +8,27 @@ const UPLOAD_RETRIES = 3;
 // On Android a timeout covers the whole call, however well it is going.
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
 
-/** Uploads a local file under its own id, so a repeat makes no second copy. A passing failure is retried 3 times. */
-export async function uploadFile(file, purpose, { onProgress, signal, call: send = callerNow() } = {}) {
-    if (file.size > MAX_UPLOAD_BYTES[purpose]) throw failure(413, tooLargeMessage(purpose), 'too_large');
-    const data = new FormData();
-    Object.entries({ id: file.id, purpose, name: file.name }).forEach(([field, value]) =>
-        data.append(field, value),
-    );
-    const part = await formPart(file);
-    if (!part) throw failure(400, `${file.name} is no longer on this device. Attach it again.`, 'file_gone');
-    data.append('file', part);
+async function formOf(uploads) {
+    const form = new FormData();
+    for (const { file, purpose } of uploads) {
+        if (file.size > MAX_UPLOAD_BYTES[purpose]) throw failure(413, tooLargeMessage(purpose), 'too_large');
+        const part = await formPart(file);
+        if (!part)
+            throw failure(400, `${file.name} is no longer on this device. Attach it again.`, 'file_gone');
+        for (const [field, value] of Object.entries({ id: file.id, purpose, name: file.name, file: part }))
+            form.append(field, value);
+    }
+    return form;
+}
+
+async function upload(url, uploads, { onProgress, signal, call: send = callerNow() } = {}) {
+    const data = await formOf(uploads);
     const onUploadProgress = ({ progress = 0 }) => onProgress?.(Math.min(1, progress));
     for (let retries = 0; ; retries++) {
         try {
             return await send({
                 method: 'POST',
-                url: '/files',
+                url,
                 data,
                 timeout: UPLOAD_TIMEOUT_MS,
                 onUploadProgress,
@@ -35,6 +40,13 @@ export async function uploadFile(file, purpose, { onProgress, signal, call: send
         }
     }
 }
+
+/** Uploads a local file under its own id, so a repeat makes no second copy. A passing failure is retried 3 times. */
+export const uploadFile = (file, purpose, options) => upload('/files', [{ file, purpose }], options);
+
+/** The same for several of `{ file, purpose }` in one call, for HR. Resolves to why each was refused, or null. */
+export const uploadFiles = async (uploads, options) =>
+    (await upload('/files/many', uploads, options)).items.map(({ message }) => message);
 
 /** A fresh 5-minute link: `{ url, expiresAt, name, mime, size }`. */
 export const linkTo = (fileId, variant) => call({ url: `/files/${fileId}/link`, params: { variant } });

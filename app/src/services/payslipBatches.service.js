@@ -3,13 +3,9 @@ import { reactTo } from '../store/liveEvents';
 import { defineEndpoints } from './endpoints';
 import { uploadFile } from './files.service';
 import { call, callerNow } from './http.service';
+import { uploadEach } from './payslipUploads';
 
-const UPLOADS_AT_ONCE = 4;
-// Drawing the screen takes longer than a small upload.
-const PROGRESS_EVERY_MS = 200;
 const BATCH_TIMEOUT_MS = 30 * MINUTE;
-// These say that the file is at fault, and not the connection or the sign-in.
-const FILE_FAULTS = [400, 413, 415];
 
 const urlOf = (id, rest = '') => `/payslip-batches/${id}${rest}`;
 const topics = ['payslipBatches'];
@@ -68,39 +64,6 @@ reactTo(
         () =>
             watchers.get(id)?.(share),
 );
-
-/** Uploads files, a few at a time. `outcomes` remembers each one's, so a second try goes on from the first. */
-async function uploadEach(files, outcomes, options, onProgress) {
-    const waiting = files.filter(({ id }) => !outcomes.has(id));
-    const sending = new Map();
-    let done = files.length - waiting.length;
-    let toldAt = 0;
-    const tell = () => {
-        if (Date.now() - toldAt < PROGRESS_EVERY_MS) return;
-        toldAt = Date.now();
-        const partly = [...sending.values()].reduce((sum, share) => sum + share, 0);
-        onProgress({ step: 'uploading', done, share: (done + partly) / files.length });
-    };
-    async function upload(file) {
-        const purpose = /\.zip$/i.test(file.name) || /zip/.test(file.mime) ? 'import' : 'document';
-        const onFileProgress = (share) => sending.set(file, share) && tell();
-        try {
-            await uploadFile(file, purpose, { ...options, onProgress: onFileProgress });
-            outcomes.set(file.id, null);
-        } catch (error) {
-            if (!FILE_FAULTS.includes(error.status)) throw error;
-            outcomes.set(file.id, error.message);
-        }
-        sending.delete(file);
-        done += 1;
-        tell();
-    }
-    async function work() {
-        while (waiting.length > 0) await upload(waiting.shift());
-    }
-    tell();
-    await Promise.all(Array.from({ length: UPLOADS_AT_ONCE }, work)).finally(() => waiting.splice(0));
-}
 
 /** Uploads a batch and has it checked as a draft. `onProgress` gets `{ step, share, done? }`. */
 export async function sendDraft({ id, files, amountsFile, ...fields }, { outcomes, signal, onProgress }) {

@@ -2,12 +2,14 @@ import { stat } from 'node:fs/promises';
 import { PHOTO_MAX_SIDE } from '../../../rules/media.js';
 import { invalid } from '../../platform/errors.js';
 import { expectPdfs, readPdfTextAt } from '../../platform/pdf/index.js';
+import { pathOf } from './spool.js';
 
 const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);
 const withExtension = (name, extension) => name.replace(/(\.\w{2,5})?$/, extension);
 const sourceAt = async (path) => ({ path, size: (await stat(path)).size });
 
-async function image(ctx, { path, name, purpose }, newPath) {
+async function image(ctx, { name, purpose, ...upload }, newPath) {
+    const path = await pathOf(upload, newPath);
     const paths = { full: newPath(), thumb: newPath() };
     const sides = { full: PHOTO_MAX_SIDE, thumb: purpose === 'photo' ? 288 : 800 };
     const facts = await ctx.workers.run(worker('image'), 'convertImage', { path, paths, sides });
@@ -15,7 +17,8 @@ async function image(ctx, { path, name, purpose }, newPath) {
     return { sources, facts, mime: 'image/jpeg', name: withExtension(name, '.jpg') };
 }
 
-async function video(ctx, { path, name }, newPath) {
+async function video(ctx, { name, ...upload }, newPath) {
+    const path = await pathOf(upload, newPath);
     const paths = { full: newPath() };
     const { mime, extension, ...facts } = await ctx.workers.run(worker('video'), 'convertVideo', {
         path,
@@ -30,11 +33,11 @@ async function video(ctx, { path, name }, newPath) {
 }
 
 /** A PDF is kept as it is. Some whole ones have padding after their end mark, so one without it is opened to be sure. */
-async function pdf(ctx, { path, tail, purpose }) {
+async function pdf(ctx, upload, newPath) {
     // Its text is read as soon as it becomes a document or a payslip.
-    if (purpose === 'document') expectPdfs(ctx);
-    if (tail.includes('%%EOF')) return;
-    const { state } = await readPdfTextAt(ctx, path, { mostPages: 1 });
+    if (upload.purpose === 'document') expectPdfs(ctx);
+    if (upload.tail.includes('%%EOF')) return;
+    const { state } = await readPdfTextAt(ctx, await pathOf(upload, newPath), { mostPages: 1 });
     if (state === 'damaged') throw invalid('This PDF is cut short or damaged. Export it again.');
 }
 
@@ -42,12 +45,8 @@ const CONVERTERS = { image, video, pdf };
 
 /** The upload as it is stored, with its `facts` and the `sources` of its variants. */
 export async function convert(ctx, upload, newPath) {
-    const { kind, path, size } = upload;
+    const { id, purpose, name, mime, sha256, kind, path, bytes, size } = upload;
     const converted = await CONVERTERS[kind]?.(ctx, upload, newPath);
-    return {
-        ...upload,
-        sources: { full: { path, size } },
-        ...converted,
-        facts: { kind, ...converted?.facts },
-    };
+    const unchanged = { id, purpose, name, mime, sha256, sources: { full: { path, bytes, size } } };
+    return Object.assign(unchanged, converted, { facts: { kind, ...converted?.facts } });
 }

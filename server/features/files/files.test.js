@@ -4,7 +4,7 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '../../../rules/days.js';
-import { MAX_UPLOAD_BYTES } from '../../../rules/files.js';
+import { MAX_UPLOAD_BYTES, MEGABYTE, MOST_FILES_A_CALL } from '../../../rules/files.js';
 import { makePdf } from '../../demo/pdf.js';
 import { suiteHub } from '../../testing/suite.js';
 
@@ -101,4 +101,58 @@ test('an upload that is not a form with a purpose and a file is told what it lac
     await assert.rejects(admin.post('/files', form), { status: 400, message: 'The upload has no file.' });
     await assert.rejects(admin.post('/files', {}), { status: 415 });
     await assert.rejects(admin.upload('other', 'a.pdf', pdf), { status: 400, message: /purpose/ });
+});
+
+function formOf(files) {
+    const form = new FormData();
+    for (const { bytes, ...fields } of files) {
+        Object.entries({ purpose: 'document', ...fields }).forEach((field) => form.append(...field));
+        form.append('file', new Blob([bytes]), 'upload.pdf');
+    }
+    return form;
+}
+
+test('files of any size that share a call keep their own names and bytes, and a bad one stops no other', async () => {
+    const padded = (size) => Buffer.concat([pdf, Buffer.alloc(size - pdf.length)]);
+    const good = [pdf.length, MEGABYTE - 1, MEGABYTE, MEGABYTE + 1, 3 * MEGABYTE].map((size) => ({
+        id: randomUUID(),
+        name: `${size}.pdf`,
+        bytes: padded(size),
+    }));
+    const form = formOf([{ bytes: 'Notes', name: 'notes.pdf' }, ...good, { bytes: '' }]);
+    const { items } = await admin.post('/files/many', form);
+    assert.deepEqual(
+        items.map(({ file, message }) => message ?? file.name),
+        ['This file is not a PDF.', ...good.map(({ name }) => name), 'This file is empty.'],
+    );
+    assert.deepEqual((await admin.post('/files/many', form)).items, items);
+    await hub.travel(2 * DAY);
+    for (const file of good)
+        assert.ok(file.bytes.equals(Buffer.from(await (await fetch(await linkTo(file))).arrayBuffer())));
+    assert.deepEqual(await readdir(join(hub.ctx.settings.data, 'scratch')), []);
+});
+
+test('a shared call that is empty, too long or cut short saves nothing', async () => {
+    const before = await storedCount();
+    const several = (count) => formOf(Array(count).fill({ bytes: pdf }));
+    await assert.rejects(admin.post('/files/many', several(MOST_FILES_A_CALL + 9)), {
+        status: 413,
+        message: /at most 25 files/,
+    });
+    const fieldsAlone = several(1);
+    fieldsAlone.delete('file');
+    await assert.rejects(admin.post('/files/many', fieldsAlone), { status: 400, message: /no file/ });
+
+    const whole = new Response(several(3));
+    const body = Buffer.from(await whole.arrayBuffer());
+    for (let length = body.length - 60; length > 0; length -= 97) {
+        const reply = await admin.send(
+            'POST',
+            '/files/many',
+            body.subarray(0, length),
+            Object.fromEntries(whole.headers),
+        );
+        assert.equal(reply.status, 400, `cut at ${length}`);
+    }
+    assert.equal(await storedCount(), before);
 });

@@ -1,14 +1,14 @@
 import { createReadStream } from 'node:fs';
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
-import { FILE_PURPOSES } from '../../../rules/files.js';
-import { invalid, wrongType } from '../../platform/errors.js';
+import { FILE_PURPOSES, MOST_FILES_A_CALL } from '../../../rules/files.js';
+import { Refusal, invalid, tooLarge, wrongType } from '../../platform/errors.js';
 import { parseInput } from '../../platform/http/schemas.js';
 import { wrongRole } from '../sessions/index.js';
 import { mayUpload } from './access.js';
 import { convert } from './convert.js';
 import { identify } from './kinds.js';
-import { saveUpload } from './save.js';
+import { saveUploads } from './save.js';
 import { spool } from './spool.js';
 
 export const uploadFields = z.object({
@@ -19,33 +19,80 @@ export const uploadFields = z.object({
     name: z.string().optional(),
 });
 
-const LIMITS = { files: 1, fields: 8, fieldSize: 2048, fileSize: Infinity };
+const limitsFor = (files) => ({ files, fields: 8 * files, fieldSize: 2048, fileSize: Infinity });
 
 // Errors of our own disk have a `syscall`; any other comes from the body or the connection.
 const brokenUpload = (error) => {
     throw error.status || error.syscall ? error : invalid('The upload did not arrive whole. Send it again.');
 };
 
-/** Streams a file to disk, checks it by its bytes, and saves it. */
+const noFile = () => invalid('The upload has no file.');
+
+const receive = async (stream, fields, newPath) =>
+    Object.assign(await spool(stream, newPath, fields.purpose).catch(brokenUpload), fields);
+
+/** Checks a received file by its bytes. Resolves to it as it is to be stored. */
+const check = async (ctx, upload, newPath) =>
+    convert(ctx, Object.assign(upload, await identify(upload.head, upload.purpose)), newPath);
+
 const saveStream = (ctx, viewer, stream, fields) =>
     ctx.scratch.use(async (newPath) => {
-        const path = newPath();
-        const bytes = await spool(stream, path, fields.purpose).catch(brokenUpload);
-        const type = await identify(bytes.head, fields.purpose);
-        return saveUpload(ctx, viewer, await convert(ctx, { ...fields, ...bytes, ...type, path }, newPath));
+        const file = await check(ctx, await receive(stream, fields, newPath), newPath);
+        return (await saveUploads(ctx, viewer, [file]))[0];
     });
 
 /** Saves a file that the server made as if the viewer had uploaded it. */
 export const saveFile = (ctx, viewer, { path, ...fields }) =>
     saveStream(ctx, viewer, createReadStream(path), fields);
 
-export async function receiveUpload(ctx, viewer, request) {
+function checkIsForm(request) {
     if (!request.isMultipart()) throw wrongType('Send the file as multipart/form-data.');
-    const part = await request.file({ limits: LIMITS }).catch(brokenUpload);
-    if (!part) throw invalid('The upload has no file.');
-    const given = Object.entries(part.fields).map(([name, field]) => [name, field.value]);
-    const { id, purpose, name } = parseInput(uploadFields, Object.fromEntries(given));
-    if (!mayUpload(viewer, purpose)) throw wrongRole();
+}
 
-    return saveStream(ctx, viewer, part.file, { id, purpose, name: name || part.filename || 'file' });
+/** What the fields that came before a file say of it. */
+function fieldsOf(viewer, file, parts) {
+    const given = Object.fromEntries(parts.map(({ fieldname, value }) => [fieldname, value]));
+    const { id, purpose, name } = parseInput(uploadFields, given);
+    if (!mayUpload(viewer, purpose)) throw wrongRole();
+    return { id, purpose, name: name || file.filename || 'file' };
+}
+
+export async function receiveUpload(ctx, viewer, request) {
+    checkIsForm(request);
+    const part = await request.file({ limits: limitsFor(1) }).catch(brokenUpload);
+    if (!part) throw noFile();
+    return saveStream(ctx, viewer, part.file, fieldsOf(viewer, part, Object.values(part.fields)));
+}
+
+async function receiveAll(viewer, request, newPath) {
+    const [uploads, fields] = [[], []];
+    for await (const part of request.parts({ limits: limitsFor(MOST_FILES_A_CALL + 1) })) {
+        if (!part.file) fields.push(part);
+        else if (uploads.length === MOST_FILES_A_CALL)
+            throw tooLarge(`Send at most ${MOST_FILES_A_CALL} files in one call.`);
+        else uploads.push(await receive(part.file, fieldsOf(viewer, part, fields.splice(0)), newPath));
+    }
+    if (uploads.length === 0) throw noFile();
+    return uploads;
+}
+
+/** Saves several uploads with one commit. Resolves to each one's row, or to the Refusal of its bytes, in order. */
+export function receiveUploads(ctx, viewer, request) {
+    checkIsForm(request);
+    const isRefusal = (outcome) => outcome instanceof Refusal;
+    return ctx.scratch.use(async (newPath) => {
+        const outcomes = [];
+        for (const upload of await receiveAll(viewer, request, newPath).catch(brokenUpload))
+            outcomes.push(
+                await check(ctx, upload, newPath).catch((error) =>
+                    isRefusal(error) ? error : Promise.reject(error),
+                ),
+            );
+        const rows = await saveUploads(
+            ctx,
+            viewer,
+            outcomes.filter((outcome) => !isRefusal(outcome)),
+        );
+        return outcomes.map((outcome) => (isRefusal(outcome) ? outcome : rows.shift()));
+    });
 }

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
-import { found } from '../../platform/errors.js';
+import { MOST_FILES_A_CALL } from '../../../rules/files.js';
+import { Refusal, found } from '../../platform/errors.js';
 import { BYTES } from '../../platform/http/schemas.js';
 import { sendStored } from '../../platform/http/sendStored.js';
 import { followLink, issueLink } from './links.js';
-import { receiveUpload, uploadFields } from './receive.js';
+import { receiveUpload, receiveUploads, uploadFields } from './receive.js';
 
 const variantField = z.enum(['full', 'thumb']).default('full');
 
@@ -18,19 +19,39 @@ const linkSchema = z.object({
     size: z.int(),
 });
 
+const uploadForm = uploadFields.extend({ file: z.file() });
+const uploadSchema = z.object({ id: z.string(), name: z.string(), mime: z.string(), size: z.int() });
+const uploadView = ({ id, name, mime, variants }) => ({ id, name, mime, size: variants.full.size });
+
+const outcomeView = (outcome) =>
+    outcome instanceof Refusal
+        ? { file: null, message: outcome.message }
+        : { file: uploadView(outcome), message: null };
+
 export const routes = [
     {
         method: 'POST',
         url: '/files',
         access: 'memberOrKiosk',
         summary: 'Upload a file',
-        form: uploadFields.extend({ file: z.file() }),
+        form: uploadForm,
         status: 201,
-        response: z.object({ id: z.string(), name: z.string(), mime: z.string(), size: z.int() }),
-        handler: async (ctx, { viewer, request }) => {
-            const file = await receiveUpload(ctx, viewer, request);
-            return { ...file, size: file.variants.full.size };
-        },
+        response: uploadSchema,
+        handler: async (ctx, { viewer, request }) => uploadView(await receiveUpload(ctx, viewer, request)),
+    },
+    {
+        method: 'POST',
+        url: '/files/many',
+        access: 'staff',
+        summary: `Upload up to ${MOST_FILES_A_CALL} files, repeating the fields for each`,
+        form: uploadForm,
+        status: 201,
+        response: z.object({
+            items: z.array(z.object({ file: uploadSchema.nullable(), message: z.string().nullable() })),
+        }),
+        handler: async (ctx, { viewer, request }) => ({
+            items: (await receiveUploads(ctx, viewer, request)).map(outcomeView),
+        }),
     },
     {
         method: 'GET',

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { safeFileName } from '../../../rules/files.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { prepared } from '../../platform/database/prepared.js';
@@ -6,13 +5,12 @@ import { inChunks, json } from '../../platform/database/rows.js';
 import { fileById } from './queries.js';
 import { keepKeys, takeKeys } from './storeKeys.js';
 
-const PUTS_AT_ONCE = 16;
+const PUTS_AT_ONCE = 25;
 
 export const keysOf = (variants) => Object.values(variants).map(({ key }) => key);
 
-/** The row of a file whose `sources` give each variant's scratch `{ path, size }`. */
+/** The row of a file whose `sources` give each variant's `size`, with its `bytes` or scratch `path`. */
 const rowOf = (ctx, viewer, { purpose, name, mime, sha256, facts, sources }, nextKey) => ({
-    id: randomUUID(),
     companyId: viewer.companyId,
     uploaderId: viewer.id,
     purpose,
@@ -45,38 +43,52 @@ const insertRow = prepared(({ db }, $) =>
     db.insertInto('files').values(Object.fromEntries(COLUMNS.map((column) => [column, $[column]]))),
 );
 
-/** Makes the files' bytes durable, and only then calls `name(tx, rows, insert)`. Without `insert`, they are erased. */
-async function storeThenName(ctx, viewer, files, name) {
-    const paths = files.flatMap(({ sources }) => Object.values(sources).map(({ path }) => path));
-    const keys = await takeKeys(ctx, paths.length);
-    const unused = keys.values();
-    const rows = files.map((file) => rowOf(ctx, viewer, file, () => unused.next().value));
-    for (const indexes of inChunks([...keys.keys()], PUTS_AT_ONCE)) {
-        await Promise.all(indexes.map((index) => ctx.store.put(keys[index], paths[index])));
-    }
-    return ctx.transaction((tx) =>
-        name(tx, rows, async (named) => {
-            for (const row of named)
-                await insertRow(tx, { ...row, variants: json(row.variants), facts: json(row.facts) });
-            await keepKeys(tx, keys);
-        }),
-    );
+async function nameFile(tx, row) {
+    await insertRow(tx, { ...row, variants: json(row.variants), facts: json(row.facts) });
+    await keepKeys(tx, keysOf(row.variants));
 }
 
-/** Stores a checked upload. It belongs to its uploader until a subject claims it. */
-export const saveUpload = (ctx, viewer, { id, ...file }) =>
-    storeThenName(ctx, viewer, [file], async (tx, [row], insert) => {
-        const owner = { uploaderId: viewer.id, sha256: file.sha256 };
-        let created;
-        await createOnce(tx, { table: 'files', id, owner }, (newId) =>
-            insert([(created = { ...row, id: newId })]),
-        );
-        return created ?? fileById(tx, viewer, id);
+/** A file's row, or the earlier one where the client's `id` has been sent before. */
+async function nameOnce(tx, viewer, id, row) {
+    const owner = { uploaderId: viewer.id, sha256: row.sha256 };
+    let isNew = false;
+    await createOnce(tx, { table: 'files', id, owner }, (newId) => {
+        isNew = true;
+        return nameFile(tx, Object.assign(row, { id: newId }));
     });
+    return isNew ? row : fileById(tx, viewer, id);
+}
+
+/**
+ * Makes checked uploads' bytes durable, and only then names them. Returns their rows in order. Each belongs to
+ * its uploader until a subject claims it.
+ */
+export async function saveUploads(ctx, viewer, files) {
+    if (files.length === 0) return [];
+    const sources = files.flatMap((file) => Object.values(file.sources));
+    const keys = await takeKeys(ctx, sources.length);
+    for (const some of inChunks(
+        keys.map((key, at) => [key, sources[at]]),
+        PUTS_AT_ONCE,
+    ))
+        await ctx.store.put(...some);
+    return ctx.transaction(async (tx) => {
+        const [unused, rows] = [keys.values(), []];
+        for (const file of files)
+            rows.push(
+                await nameOnce(
+                    tx,
+                    viewer,
+                    file.id,
+                    rowOf(tx, viewer, file, () => unused.next().value),
+                ),
+            );
+        return rows;
+    });
+}
 
 /** Stores scratch PDFs of `{ name, path, size, sha256 }` as the viewer's uploads. Returns their rows in order. */
-export async function storeFiles(ctx, viewer, pdfs) {
-    if (pdfs.length === 0) return [];
+export function storeFiles(ctx, viewer, pdfs) {
     const files = pdfs.map(({ name, sha256, path, size }) => ({
         name,
         sha256,
@@ -85,5 +97,5 @@ export async function storeFiles(ctx, viewer, pdfs) {
         facts: { kind: 'pdf' },
         sources: { full: { path, size } },
     }));
-    return storeThenName(ctx, viewer, files, (tx, rows, insert) => insert(rows).then(() => rows));
+    return saveUploads(ctx, viewer, files);
 }

@@ -7,7 +7,9 @@ const HEAD_BYTES = 64 * 1024;
 const TAIL_BYTES = 4096;
 const BLOCK_BYTES = 1024 * 1024;
 
-/** A stream's bytes in blocks, so that a small file is one write. The last block may be empty. */
+const append = (path, bytes) => appendFile(path, bytes, { mode: 0o600 });
+
+/** A stream's bytes in blocks, so that a small file is one block. The last block may be empty. */
 async function* blocksOf(chunks) {
     let held = [];
     let size = 0;
@@ -21,11 +23,14 @@ async function* blocksOf(chunks) {
     yield Buffer.concat(held);
 }
 
-/** Streams an upload to disk, within its purpose's limit. Resolves to its `size`, `sha256`, `head` and `tail`. */
-export async function spool(source, path, purpose) {
+/**
+ * Reads an upload, within its purpose's limit. Resolves to its `size`, `sha256`, `head` and `tail`, with the
+ * `bytes` of a small one or else the `path` that it was streamed to.
+ */
+export async function spool(source, newPath, purpose) {
     const hash = createHash('sha256');
     let size = 0;
-    let head;
+    let head, bytes, path;
     let tail = Buffer.alloc(0);
     for await (const block of blocksOf(source)) {
         size += block.length;
@@ -33,7 +38,14 @@ export async function spool(source, path, purpose) {
         hash.update(block);
         head ??= block.subarray(0, HEAD_BYTES);
         tail = Buffer.concat([tail, block.subarray(-TAIL_BYTES)]).subarray(-TAIL_BYTES);
-        await appendFile(path, block, { mode: 0o600 });
+        if (size < BLOCK_BYTES) bytes = block;
+        else await append((path ??= newPath()), block);
     }
-    return { size, head, tail, sha256: hash.digest('hex') };
+    return { size, head, tail, bytes, path, sha256: hash.digest('hex') };
+}
+
+/** A path for a thread to read a spooled upload from. */
+export async function pathOf({ path, bytes }, newPath) {
+    if (!path) await append((path = newPath()), bytes);
+    return path;
 }

@@ -8,13 +8,15 @@ import { DAY, HOUR, later } from '../../../rules/days.js';
 
 const ERASE_AFTER_MS = DAY;
 // A block of keys lets a run of uploads share one commit. It is used only while its jobs are far off.
-const KEYS_A_BLOCK = 32;
+const KEYS_A_BLOCK = 50;
 const BLOCK_MS = HOUR;
 
 const blocks = new WeakMap();
 
 function reserveBlock(ctx, count) {
-    const keys = Array.from({ length: count }, () => randomUUID());
+    // Keys that start alike share a folder, and so its disk sync, and a page of the jobs' index.
+    const start = randomUUID().slice(0, 2);
+    const keys = Array.from({ length: count }, () => start + randomUUID().slice(2));
     const [runAt, until] = [ERASE_AFTER_MS, BLOCK_MS].map((ms) => later(ctx.now(), ms));
     const committed = ctx.transaction(async (tx) => {
         for (const key of keys) await tx.enqueue('files.eraseUnnamed', { keys: [key] }, { key, runAt });

@@ -4,11 +4,13 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
 // Bare descriptors cost the event loop less than file handles.
-const [openDescriptor, fsync] = [fs.open, fs.fsync].map(promisify);
+const [openDescriptor, writeFile, fsync] = [fs.open, fs.writeFile, fs.fsync].map(promisify);
 
-export async function sync(path) {
-    const descriptor = await openDescriptor(path, 'r');
+/** Puts a file or folder on disk for good. Given `bytes`, it first makes the file from them. */
+export async function sync(path, bytes) {
+    const descriptor = await openDescriptor(path, bytes ? 'w' : 'r', 0o600);
     try {
+        if (bytes) await writeFile(descriptor, bytes);
         await fsync(descriptor);
     } finally {
         fs.closeSync(descriptor);
@@ -16,7 +18,7 @@ export async function sync(path) {
 }
 
 // Windows cannot open a folder, and journals a rename by itself.
-export const syncFolder = process.platform === 'win32' ? async () => {} : sync;
+export const syncFolder = process.platform === 'win32' ? async () => {} : (path) => sync(path);
 
 /** Stored files in a folder. A key starts with a UUID and is written once. */
 export function folderStore(root, scratch) {
@@ -28,20 +30,26 @@ export function folderStore(root, scratch) {
         await Promise.all([root, dirname(root)].map(syncFolder));
     }
 
+    async function write(key, source) {
+        const path = pathOf(key);
+        const folder = dirname(path);
+        if (!subfolders.has(folder)) subfolders.set(folder, makeSubfolder(folder));
+        try {
+            await subfolders.get(folder);
+            if (source.bytes) await sync(path, source.bytes);
+            else await sync(source.path).then(() => scratch.moveOut(source.path, path));
+        } catch (error) {
+            subfolders.delete(folder);
+            throw error;
+        }
+        return folder;
+    }
+
     return {
-        /** Takes over a scratch file. It is on disk for good when this resolves. */
-        async put(key, scratchPath) {
-            const path = pathOf(key);
-            const folder = dirname(path);
-            if (!subfolders.has(folder)) subfolders.set(folder, makeSubfolder(folder));
-            try {
-                await Promise.all([subfolders.get(folder), sync(scratchPath)]);
-                await scratch.moveOut(scratchPath, path);
-            } catch (error) {
-                subfolders.delete(folder);
-                throw error;
-            }
-            await syncFolder(folder);
+        /** Takes over each `[key, { path }]` from scratch, or writes `[key, { bytes }]`. They are on disk for good when this resolves. */
+        async put(...files) {
+            const folders = await Promise.all(files.map((file) => write(...file)));
+            await Promise.all([...new Set(folders)].map(syncFolder));
         },
         /** A stream of the bytes, or of `{start, end}` inclusive. */
         read: async (key, range) =>

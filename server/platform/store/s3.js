@@ -24,6 +24,9 @@ export async function s3Store({ endpoint, bucket, ...credentials }, scratch) {
         throw storeFault(`The file store answered ${reply.status}.`, isAbsent ? 'ENOENT' : undefined);
     }
 
+    const write = async ([key, { bytes, path }]) =>
+        call('PUT', `/${key}`, { body: bytes ?? (await openAsBlob(path)) });
+
     async function read(key, range) {
         const headers = range && { range: `bytes=${range.start}-${range.end}` };
         return Readable.fromWeb((await call('GET', `/${key}`, { headers })).body);
@@ -35,8 +38,7 @@ export async function s3Store({ endpoint, bucket, ...credentials }, scratch) {
         );
     });
     return {
-        put: async (key, scratchPath) =>
-            void (await call('PUT', `/${key}`, { body: await openAsBlob(scratchPath) })),
+        put: (...files) => Promise.all(files.map(write)),
         read,
         withPath: (key, use) =>
             scratch.use(async (newPath) => {

@@ -96,6 +96,7 @@ export const ROUTES = {
     'POST /kiosk/exit': [KIOSK, null, { pin: PIN }],
 
     'POST /files': [[...ANY_MEMBER, 'kiosk'], null, ({ photoForm }) => photoForm()],
+    'POST /files/many': [ANY_STAFF, null, ({ photoForm }) => photoForm()],
     'GET /files/:id/link': [PRIVATE, 'payslipFile'],
     'POST /files/links': [ANY_MEMBER, 'request', ({ it }) => ({ files: [{ fileId: it.fileId }] })],
 
