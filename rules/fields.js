@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { numberLabel } from './text.js';
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
@@ -7,7 +8,7 @@ const bounded = (schema, label, min, max) =>
     schema
         .trim()
         .min(min, `${label} is required.`)
-        .max(max, `${label} can be at most ${max.toLocaleString('en-US')} characters.`)
+        .max(max, `${label} can be at most ${numberLabel(max)} characters.`)
         .refine((value) => !UNSTORABLE.test(value), `${label} has a character that cannot be saved.`);
 
 const string = (label) => z.string({ error: `${label} is required.` });

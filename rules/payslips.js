@@ -1,4 +1,5 @@
 import { MEGABYTE } from './files.js';
+import { numberLabel } from './text.js';
 
 export const BATCH_LIMITS = {
     payslips: 10_000,
@@ -7,14 +8,14 @@ export const BATCH_LIMITS = {
     combinedPages: 30_000,
 };
 
-const count = (value) => value.toLocaleString('en-US');
-
 const REFUSALS = {
-    payslips: (most) => `A batch can hold at most ${count(most)} payslips. Send them in several batches.`,
+    payslips: (most) =>
+        `A batch can hold at most ${numberLabel(most)} payslips. Send them in several batches.`,
     bytes: (most) =>
-        `A batch can be at most ${count(most / MEGABYTE)} MB. Send the files in several batches.`,
-    inflatedBytes: (most) => `These files unpack to more than the limit of ${count(most / MEGABYTE)} MB.`,
-    combinedPages: (most) => `A combined PDF can have at most ${count(most)} pages.`,
+        `A batch can be at most ${numberLabel(most / MEGABYTE)} MB. Send the files in several batches.`,
+    inflatedBytes: (most) =>
+        `These files unpack to more than the limit of ${numberLabel(most / MEGABYTE)} MB.`,
+    combinedPages: (most) => `A combined PDF can have at most ${numberLabel(most)} pages.`,
 };
 
 export const limitMessage = (limit) => REFUSALS[limit](BATCH_LIMITS[limit]);

@@ -1,5 +1,5 @@
 import { UNDECIDED } from '../../../../rules/payslips';
-import { counted } from '../../../../rules/text';
+import { counted, numberLabel } from '../../../../rules/text';
 import { momentLabel } from '../../utils/dates';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -14,7 +14,7 @@ function BatchCard({ batch, onPress }) {
     const { state, isComplete, uploaderName, createdAt, counts } = batch;
     const look = BATCH_LOOKS[state];
     const undecided = countIn(batch, UNDECIDED);
-    const viewed = `${counts.viewed.toLocaleString('en-US')} of ${counted(counts.saved, 'payslip')} viewed`;
+    const viewed = `${numberLabel(counts.viewed)} of ${counted(counts.saved, 'payslip')} viewed`;
     return (
         <Card edge={look.tone} onPress={onPress}>
             <Stack row>
@@ -35,8 +35,8 @@ function BatchCard({ batch, onPress }) {
             <Stack row wrap gap="sm">
                 <Tag {...look} />
                 {!isComplete && state !== 'recalled' && <Tag tone="error" label="Not all files arrived" />}
-                {counts.ready > 0 && <Tag tone="primary" label={`${counts.ready} ready`} />}
-                {undecided > 0 && <Tag tone="error" label={`${undecided} not saved`} />}
+                {counts.ready > 0 && <Tag tone="primary" label={`${numberLabel(counts.ready)} ready`} />}
+                {undecided > 0 && <Tag tone="error" label={`${numberLabel(undecided)} not saved`} />}
             </Stack>
         </Card>
     );

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { NO_DEPARTMENT, REASONS, STANDING_LABELS } from '../../../../rules/reach';
+import { numberLabel } from '../../../../rules/text';
 import { space } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
@@ -22,7 +23,7 @@ export const MissingGroup = ({ reach: { missing }, onOpen }) => (
     <TitledGroup flush title="Who is missing, and why" icon="search" tone="warning">
         {REASONS.filter((standing) => missing[standing] > 0).map((standing) => {
             const { icon, tone, advice } = STANDING_LOOKS[standing];
-            const count = missing[standing].toLocaleString('en-US');
+            const count = numberLabel(missing[standing]);
             return (
                 <MenuRow
                     key={standing}

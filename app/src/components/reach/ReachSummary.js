@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { numberLabel } from '../../../../rules/text';
 import { colors, radius, tones } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
-
-const figure = (count) => count.toLocaleString('en-US');
 
 /** One bar and one line: how much of an audience has seen, and within that confirmed. */
 function ReachSummary({ counts: { audience, seen, acknowledged }, requiresAck }) {
@@ -11,7 +10,7 @@ function ReachSummary({ counts: { audience, seen, acknowledged }, requiresAck })
         styles.fill,
         { width: `${(100 * count) / (audience || 1)}%`, backgroundColor: tones[tone].accent },
     ];
-    const confirmed = requiresAck ? ` · ${figure(acknowledged)} confirmed` : '';
+    const confirmed = requiresAck ? ` · ${numberLabel(acknowledged)} confirmed` : '';
     return (
         <Stack gap="xs">
             <View aria-hidden style={styles.track}>
@@ -21,7 +20,7 @@ function ReachSummary({ counts: { audience, seen, acknowledged }, requiresAck })
             <Text variant="caption" color="secondary">
                 {audience === 0
                     ? 'No one is in the audience'
-                    : `${figure(seen)} of ${figure(audience)} seen${confirmed}`}
+                    : `${numberLabel(seen)} of ${numberLabel(audience)} seen${confirmed}`}
             </Text>
         </Stack>
     );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { numberLabel } from '../../../../rules/text';
 import { colors, radius, space, tones } from '../../theme/tokens';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -10,7 +11,7 @@ function MetricTile({ icon, tone = 'primary', value, caption, onPress }) {
     return (
         <Frame onPress={onPress} style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
             <IconTile icon={icon} tone={tone} size={36} style={styles.icon} />
-            <Text variant="headline">{value?.toLocaleString('en-US') ?? '–'}</Text>
+            <Text variant="headline">{numberLabel(value ?? '–')}</Text>
             <Text variant="caption" color="onTint" center>
                 {caption}
             </Text>

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { numberLabel } from '../../../../rules/text';
 import { colors, radius, sizes, space, tones } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -39,7 +40,9 @@ function Pills({ label, options, value, onChange, multiple, scroll, segments }) 
                     >
                         {icon && <Icon name={icon} size={13} color={color} />}
                         <Text variant="strong" color={color} style={styles.label}>
-                            {option.count === undefined ? option.label : `${option.label} · ${option.count}`}
+                            {option.count === undefined
+                                ? option.label
+                                : `${option.label} · ${numberLabel(option.count)}`}
                         </Text>
                         {option.dot && <View style={[styles.dot, chosen && styles.dotOnFill]} />}
                     </Touchable>

@@ -1,4 +1,5 @@
 import { NO_DEPARTMENT, REASONS, STANDING_LABELS, peopleCount } from '../../../../rules/reach';
+import { numberLabel } from '../../../../rules/text';
 import PickerBox from '../../components/common/PickerBox';
 import SearchBox from '../../components/common/SearchBox';
 import Stack from '../../components/common/Stack';
@@ -69,7 +70,7 @@ function GroupPicker({ groups, chosen, onChange }) {
         hint: peopleCount(count),
         run: () => onChange(value),
     }));
-    const text = chosen && `${chosen.title} · ${chosen.count.toLocaleString('en-US')}`;
+    const text = chosen && `${chosen.title} · ${numberLabel(chosen.count)}`;
     return <PickerBox label="Show" text={text} placeholder="Choose" onPress={() => offer('Show', choices)} />;
 }
 

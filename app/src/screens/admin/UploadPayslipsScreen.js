@@ -5,7 +5,7 @@ import { v4 as newId } from 'uuid';
 import * as z from 'zod';
 import { passwordField } from '../../../../rules/payslipInputs';
 import { BATCH_LIMITS, limitMessage } from '../../../../rules/payslips';
-import { counted } from '../../../../rules/text';
+import { counted, numberLabel } from '../../../../rules/text';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
 import FormFiles from '../../components/form/FormFiles';
@@ -67,7 +67,7 @@ const Fields = () => (
 function Progress({ progress: { step, done, share }, total }) {
     const [title, text] =
         step === 'uploading'
-            ? ['Uploading', `${done.toLocaleString('en-US')} of ${counted(total, 'file')}`]
+            ? ['Uploading', `${numberLabel(done)} of ${counted(total, 'file')}`]
             : ['Checking', 'Finding out whose each payslip is'];
     return (
         <Card>
