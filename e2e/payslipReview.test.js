@@ -4,8 +4,9 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import { slipPdf } from '../server/demo/payroll.js';
+import { lockPdf, scannedPdf } from '../server/testing/documents.js';
 import { download, payrollCompany } from '../server/testing/payroll.js';
-import { onCard, openReview, openUpload, publish } from './flows/payslips.js';
+import { chosenFiles, onCard, openReview, openUpload, publish } from './flows/payslips.js';
 import { DESK } from './support/browser.js';
 import { browserSuite } from './support/suite.js';
 
@@ -115,4 +116,39 @@ test('HR keeps a run of bonuses, then corrects a month in which some people have
         [null, regular[hers]],
     ]);
     assert.deepEqual(await filesOf(company, omar), [[null, corrected[omars]]]);
+});
+
+test('a password lets locked files be checked, a scan is marked, and no notice holds an amount', async () => {
+    const company = await payrollCompany(hub);
+    const [hr, sofia] = await Promise.all([visit(company.hr), visit(company.sofia)]);
+    await openUpload(hr);
+    await hr.attach(
+        'Choose files',
+        await chosenFiles({
+            '000123_2025_04.pdf': lockPdf(slipPdf(company.sofia, '1,234.50'), 'sesame'),
+            '000124_2025_04.pdf': lockPdf(slipPdf(company.omar), 'sesame'),
+            '000123_2025_03.pdf': scannedPdf(),
+        }),
+    );
+    await hr.fill({ 'PDF password (optional)': 'sesame' });
+    await openReview(hr);
+    await hr.sees('The page belongs to Omar Haddad (000125), not to Kwame Mensah (000124).');
+    await hr.choose('Ready · 2');
+    await hr.sees('1 file is not checked');
+    await hr.role('button', /March 2025.*No amount Not checked$/).waitFor();
+    await hr.press('Accept the amounts');
+    await hr.role('button', /April 2025.*pdf €1,234\.50$/).waitFor();
+    await publish(hr, 2);
+
+    await sofia.tab('Documents');
+    await sofia.sees('€1,234.50 net from 1 of 2 payslips');
+    await sofia.role('button', /^March 2025 [^€]* New$/).waitFor();
+    await sofia.tab('Feed');
+    await sofia.press('Notifications, 2 unread');
+    const notice = sofia.role('button', /New payslip.*April 2025/);
+    assert.doesNotMatch(await notice.innerText(), /€|234/);
+    await notice.click();
+    await sofia.fill({ 'PDF password': 'sesame' });
+    await sofia.press('Open');
+    await sofia.sees('Net pay: 1,234.50');
 });

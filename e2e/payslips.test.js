@@ -1,21 +1,14 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { makeZip, slipLines, slipPdf } from '../server/demo/payroll.js';
 import { makePdf } from '../server/demo/pdf.js';
 import { payrollCompany } from '../server/testing/payroll.js';
-import { chosenFile, onCard, openReview, openUpload, publish } from './flows/payslips.js';
+import { download } from './flows/documents.js';
+import { chosenFile, chosenFiles, onCard, openReview, openUpload, publish } from './flows/payslips.js';
 import { DESK } from './support/browser.js';
 import { browserSuite } from './support/suite.js';
 
 const { hub, visit } = await browserSuite();
-
-const chosenFiles = (files) => Promise.all(Object.entries(files).map((file) => chosenFile(...file)));
-
-async function downloadBy(visitor, button) {
-    const [download] = await Promise.all([visitor.page.waitForEvent('download'), visitor.press(button)]);
-    return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
-}
 
 async function drop({ page }, name, bytes) {
     const dataTransfer = await page.evaluateHandle(
@@ -65,7 +58,7 @@ test('HR uploads three files, two are saved, and their owner opens one (acceptan
     await sofia.sees('Employee: Sofia Almeida');
     assert.ok((await company.payslipsOf(company.sofia))[0].viewedAt);
     await hr.sees('1 of 2 payslips viewed');
-    assert.deepEqual(await downloadBy(sofia, 'Download'), {
+    assert.deepEqual(await download(sofia, 'Download'), {
         name: 'Payslip 2025-04 Sofia Almeida.pdf',
         bytes: pdf,
     });
@@ -79,7 +72,7 @@ test('HR uploads three files, two are saved, and their owner opens one (acceptan
 
     await sofia.go('documents');
     await sofia.role('button', /Tap to show amounts/).waitFor();
-    const zip = await downloadBy(sofia, 'Download 2025 as a ZIP');
+    const zip = await download(sofia, 'Download 2025 as a ZIP');
     assert.ok(zip.name === 'Payslips 2025.zip' && zip.bytes.includes(pdf));
     await sofia.press(/^April 2025 Issued/);
     await sofia.sees('Employee: Sofia Almeida');

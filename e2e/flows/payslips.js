@@ -5,6 +5,8 @@ export const chosenFile = async (name, bytes) => ({
     buffer: Buffer.from(await bytes),
 });
 
+export const chosenFiles = (files) => Promise.all(Object.entries(files).map((file) => chosenFile(...file)));
+
 export async function openUpload(hr) {
     await hr.tab('HR Console');
     await hr.press(/^Upload payslips/);

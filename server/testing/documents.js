@@ -18,8 +18,15 @@ export async function handOut(hr, { title = 'Contract', text = '', bytes, ...fie
 }
 
 export async function lockPdf(bytes, password) {
-    const pdf = await PDFDocument.load(bytes);
-    pdf.encrypt({ userPassword: password, ownerPassword: password });
+    const pdf = await PDFDocument.load(await bytes);
+    pdf.encrypt({ userPassword: password, ownerPassword: 'owner' });
+    return Buffer.from(await pdf.save());
+}
+
+/** A PDF with no text. */
+export async function scannedPdf() {
+    const pdf = await PDFDocument.create();
+    pdf.addPage().drawCircle();
     return Buffer.from(await pdf.save());
 }
 

@@ -4,24 +4,13 @@ import { test } from 'node:test';
 import { PDFDocument, PDFName, PDFRawStream, PDFString, decodePDFRawStream } from '@cantoo/pdf-lib';
 import { makeZip, slipLines, slipPdf } from '../../demo/payroll.js';
 import { makePdf } from '../../demo/pdf.js';
+import { lockPdf, scannedPdf } from '../../testing/documents.js';
 import { download, namesIn, payrollCompany } from '../../testing/payroll.js';
 import { suiteHub } from '../../testing/suite.js';
 
 const hub = await suiteHub();
 const APRIL = { year: 2025, month: 4 };
 const reasonsIn = (entries) => Object.fromEntries(entries.map(({ name, reason }) => [name, reason]));
-
-async function locked(bytes, userPassword) {
-    const pdf = await PDFDocument.load(await bytes);
-    pdf.encrypt({ userPassword, ownerPassword: 'owner' });
-    return Buffer.from(await pdf.save());
-}
-
-async function scan() {
-    const pdf = await PDFDocument.create();
-    pdf.addPage().drawCircle();
-    return Buffer.from(await pdf.save());
-}
 
 /** Every object of a PDF as text, with its streams inflated. */
 async function rawObjects(bytes) {
@@ -127,7 +116,7 @@ test('continuation pages stay with their person, and doubtful pages wait for HR'
         [...slipLines(kwame), ...slipLines(omar)],
         slipLines({ fullName: 'John Stranger', employeeNumber: '777' }),
     );
-    const batch = await send({ 'April 2025.pdf': locked(pdf, 'secret') }, { password: 'secret' });
+    const batch = await send({ 'April 2025.pdf': lockPdf(pdf, 'secret') }, { password: 'secret' });
     assert.deepEqual(namesIn(batch), {
         saved: ['April 2025 (pages 1-2).pdf'],
         unmatched: ['April 2025 (page 5).pdf'],
@@ -157,9 +146,9 @@ test('continuation pages stay with their person, and doubtful pages wait for HR'
 test('a scan or a locked file is saved as not checked, and a password lets it be checked', async () => {
     const { sofia, kwame, send } = await payrollCompany(hub);
     const files = {
-        '000123.pdf': await locked(slipPdf(kwame), 'secret'),
-        '000124.pdf': await scan(),
-        'scan.pdf': await scan(),
+        '000123.pdf': await lockPdf(slipPdf(kwame), 'secret'),
+        '000124.pdf': await scannedPdf(),
+        'scan.pdf': await scannedPdf(),
     };
     const blind = await send(files, { ...APRIL, dryRun: true });
     assert.deepEqual(
@@ -168,7 +157,7 @@ test('a scan or a locked file is saved as not checked, and a password lets it be
     );
     assert.match(blind.unmatched[0].reason, /It is a scan/);
     const batch = await send(
-        { ...files, '000123_2025_05.pdf': locked(slipPdf(sofia), '') },
+        { ...files, '000123_2025_05.pdf': lockPdf(slipPdf(sofia), '') },
         { ...APRIL, password: 'secret' },
     );
     assert.deepEqual(namesIn(batch).held, ['000123.pdf']);
