@@ -6,7 +6,7 @@ import { invalid } from '../../platform/errors.js';
 import { auditBatch } from './audits.js';
 import { batchSummary, openBatch } from './batchQueries.js';
 import { readAmounts, withWorkplace } from './checking/index.js';
-import { BY_POSITION, entriesOf, saveEntries } from './entries.js';
+import { BY_POSITION, entriesOf, entriesWithFiles, saveEntries } from './entries.js';
 import { batchChanged, payslipChanged } from './events.js';
 import { WRITES_A_STEP, payrollStep } from './steps.js';
 
@@ -75,7 +75,9 @@ export async function takeSpareAmount(tx, batch, employeeId) {
 async function writeAmounts(ctx, viewer, batch, amounts) {
     for await (const fileIds of inSteps([...amounts.keys()], WRITES_A_STEP)) {
         await payrollStep(ctx, viewer, async (tx) => {
-            const before = await entriesOf(tx, batch).selectAll().where('fileId', 'in', fileIds).execute();
+            const before = (await entriesWithFiles(tx, fileIds)).filter(
+                ({ batchId }) => batchId === batch.id,
+            );
             const entries = before.map((entry) => ({ ...entry, netMinor: amounts.get(entry.fileId) }));
             await saveEntries(tx, before, entries);
             for (const { payslipId: id, netMinor, ...entry } of entries.filter(

@@ -25,6 +25,10 @@ export const BY_POSITION = { 'payslipEntries.position': 'number' };
 
 export const entriesOf = (ctx, batch) => ctx.db.selectFrom('payslipEntries').where('batchId', '=', batch.id);
 
+/** It names no batch, or SQLite would walk through all of that batch's entries. */
+export const entriesWithFiles = (ctx, fileIds) =>
+    ctx.db.selectFrom('payslipEntries').selectAll().where('fileId', 'in', fileIds).execute();
+
 /** The company's files that wait in any batch. */
 export const waitingEntries = (ctx, { companyId }) =>
     ctx.db

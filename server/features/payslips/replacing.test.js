@@ -69,6 +69,29 @@ test('a draft’s file that replaces another of its files takes on that one’s 
     ]);
 });
 
+test('a draft that corrects a whole run replaces each person’s own payslip', async () => {
+    const { hr, sofia, kwame, omar, send, decide, payslipsOf } = await payrollCompany(hub);
+    const people = [sofia, kwame, omar];
+    const run = (net) =>
+        Object.fromEntries(people.map((one) => [`${one.employeeNumber}_2025_04.pdf`, slipPdf(one, net)]));
+    const first = await send(run('1.00'));
+    const draft = await send(run('2.00'), { draft: true });
+    await decide(draft, ...draft.conflicts.map(({ fileId }) => ({ fileId, action: 'replace' })));
+    await hr.post(`/payslip-batches/${draft.id}/publish`);
+    for (const [at, person] of people.entries()) {
+        const payslips = await payslipsOf(person);
+        assert.deepEqual(
+            payslips.map(({ id }) => id),
+            [first.saved[at].payslipId],
+        );
+        assert.deepEqual(await download(hr, payslips[0].fileId), await slipPdf(person, '2.00'));
+    }
+    assert.deepEqual(
+        (await kwame.get('/notifications')).items.map(({ title }) => title),
+        ['Corrected payslip'],
+    );
+});
+
 test('a decision to replace holds for the file that HR saw, and for no later one', async () => {
     const { sendHers, decideFirst, publish, held } = await withApril();
     const draft = await sendHers(['2.00'], { draft: true });

@@ -140,9 +140,10 @@ export async function publishBatch(ctx, viewer, id) {
     await changeEntries(ctx, viewer, batch, ['ready'], async (tx, entries) => {
         const published = await openBatch(tx, viewer, id);
         const reviewed = entries.map((entry) => ({ ...entry, isReviewed: true }));
-        const replacing = reviewed.filter(({ choice }) => choice === 'replace');
-        const plain = reviewed.filter((entry) => !replacing.includes(entry));
-        for (const some of [plain, ...replacing.map((entry) => [entry])])
+        const mayClash = ({ choice, employeeId }) =>
+            choice === 'replace' && entries.filter((other) => other.employeeId === employeeId).length > 1;
+        const together = reviewed.filter((entry) => !mayClash(entry));
+        for (const some of [together, ...reviewed.filter(mayClash).map((entry) => [entry])])
             await advance(tx, published, some, some);
     });
     await ctx.transaction((tx) => batchChanged(tx, batch));

@@ -1,17 +1,13 @@
 import { deleteFiles } from '../files/index.js';
 import { withdrawNotices } from '../notifications/index.js';
-import { recount, saveEntries } from './entries.js';
+import { entriesWithFiles, recount, saveEntries } from './entries.js';
 import { fileWithdrawn } from './events.js';
 
 /** Takes back these payslips' files and notices. Their entries end in `state`. */
 export async function withdraw(tx, { companyId }, payslips, state) {
     if (payslips.length === 0) return;
     const fileIds = payslips.map(({ fileId }) => fileId);
-    const entries = await tx.db
-        .selectFrom('payslipEntries')
-        .selectAll()
-        .where('fileId', 'in', fileIds)
-        .execute();
+    const entries = await entriesWithFiles(tx, fileIds);
     await saveEntries(
         tx,
         entries,
