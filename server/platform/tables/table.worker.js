@@ -1,3 +1,4 @@
+import { numberLabel } from '../../../rules/text.js';
 import { tooLarge } from '../errors.js';
 import { findHeader, onePlaceEach } from './header.js';
 
@@ -24,7 +25,7 @@ export async function readRows({ path, kind, columns }) {
     if (!header) return { headers: {}, rows: [] };
     const all = header.sheet.allRows();
     if (all.length > MOST_ROWS) {
-        throw tooLarge(`A table can have at most ${MOST_ROWS.toLocaleString('en-US')} rows.`);
+        throw tooLarge(`A table can have at most ${numberLabel(MOST_ROWS)} rows.`);
     }
     const [titles, body] = [all[header.at].map(textOf), all.slice(header.at + 1)];
     const places = onePlaceEach(header, titles, body);
