@@ -1,7 +1,6 @@
-import { MEGABYTE, MOST_FILES_A_CALL } from '../../../rules/files';
+import { MEGABYTE, MOST_FILES_A_CALL, UPLOAD_CALLS_AT_ONCE } from '../../../rules/files';
 import { uploadFiles } from './files.service';
 
-const CALLS_AT_ONCE = 4;
 // A call that is cut off is sent again whole.
 const BYTES_A_CALL = 2 * MEGABYTE;
 // Drawing the screen takes longer than a small upload.
@@ -66,5 +65,5 @@ export async function uploadEach(files, outcomes, options, onProgress) {
         while (waiting.length > 0) await send(waiting.shift());
     }
     tell();
-    await Promise.all(Array.from({ length: CALLS_AT_ONCE }, work)).finally(() => waiting.splice(0));
+    await Promise.all(Array.from({ length: UPLOAD_CALLS_AT_ONCE }, work)).finally(() => waiting.splice(0));
 }
