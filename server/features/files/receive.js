@@ -76,23 +76,18 @@ async function receiveAll(viewer, request, newPath) {
     return uploads;
 }
 
+const isRefusal = (outcome) => outcome instanceof Refusal;
+const asOutcome = (error) => (isRefusal(error) ? error : Promise.reject(error));
+
 /** Saves several uploads with one commit. Resolves to each one's row, or to the Refusal of its bytes, in order. */
 export function receiveUploads(ctx, viewer, request) {
     checkIsForm(request);
-    const isRefusal = (outcome) => outcome instanceof Refusal;
     return ctx.scratch.use(async (newPath) => {
         const outcomes = [];
         for (const upload of await receiveAll(viewer, request, newPath).catch(brokenUpload))
-            outcomes.push(
-                await check(ctx, upload, newPath).catch((error) =>
-                    isRefusal(error) ? error : Promise.reject(error),
-                ),
-            );
-        const rows = await saveUploads(
-            ctx,
-            viewer,
-            outcomes.filter((outcome) => !isRefusal(outcome)),
-        );
+            outcomes.push(await check(ctx, upload, newPath).catch(asOutcome));
+        const sound = outcomes.filter((outcome) => !isRefusal(outcome));
+        const rows = await saveUploads(ctx, viewer, sound);
         return outcomes.map((outcome) => (isRefusal(outcome) ? outcome : rows.shift()));
     });
 }

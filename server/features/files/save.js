@@ -67,22 +67,14 @@ export async function saveUploads(ctx, viewer, files) {
     if (files.length === 0) return [];
     const sources = files.flatMap((file) => Object.values(file.sources));
     const keys = await takeKeys(ctx, sources.length);
-    for (const some of inChunks(
-        keys.map((key, at) => [key, sources[at]]),
-        PUTS_AT_ONCE,
-    ))
-        await ctx.store.put(...some);
+    const puts = keys.map((key, at) => [key, sources[at]]);
+    for (const some of inChunks(puts, PUTS_AT_ONCE)) await ctx.store.put(...some);
     return ctx.transaction(async (tx) => {
         const [unused, rows] = [keys.values(), []];
-        for (const file of files)
-            rows.push(
-                await nameOnce(
-                    tx,
-                    viewer,
-                    file.id,
-                    rowOf(tx, viewer, file, () => unused.next().value),
-                ),
-            );
+        for (const file of files) {
+            const row = rowOf(tx, viewer, file, () => unused.next().value);
+            rows.push(await nameOnce(tx, viewer, file.id, row));
+        }
         return rows;
     });
 }
