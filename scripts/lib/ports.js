@@ -1,13 +1,22 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-/** Different loopback ports that nothing listens on. */
-export async function freePorts(count) {
-    const probes = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-    await Promise.all(probes.map((probe) => once(probe, 'listening')));
-    const ports = probes.map((probe) => probe.address().port);
-    await Promise.all(probes.map((probe) => once(probe.close(), 'close')));
-    return ports;
+// A port that the system chose may be given out again before a slow program binds it. These are below the
+// system's range, and each process counts from a place of its own.
+let next = 11_000 + (process.pid % 500) * 40;
+
+/** A loopback port that nothing listens on, and that this process has not given out before. */
+export async function freePort() {
+    const port = next++;
+    const probe = createServer().listen(port, '127.0.0.1');
+    try {
+        await once(probe, 'listening');
+    } catch (error) {
+        if (error.code === 'EADDRINUSE') return freePort();
+        throw error;
+    }
+    await once(probe.close(), 'close');
+    return port;
 }
 
-export const freePort = async () => (await freePorts(1))[0];
+export const freePorts = (count) => Promise.all(Array.from({ length: count }, freePort));
