@@ -10,18 +10,23 @@ const TESTS = ['**/*.test.js', 'server/testing/**', 'app/tests/**'];
 const BROWSER_ONLY = ['app/**/*.web.js', 'app/web/**'];
 
 const apart = (target, ...from) => ({ target, from, message: 'See the boundaries in docs/architecture.md.' });
-const features = readdirSync(new URL('./server/features', import.meta.url));
+const modulesIn = (floor) => readdirSync(new URL(`./server/${floor}`, import.meta.url));
+const onlyByIndex = (target, floor, ...own) => ({
+    target,
+    from: `./server/${floor}`,
+    except: [...own, ...modulesIn(floor).map((name) => `./${name}/index.js`)],
+    message: 'Reach another module through its index.js.',
+});
 const zones = [
     apart('./rules', './app', './server'),
     apart(['./app/src', './app/web'], './server'),
     apart('./server', './app'),
-    apart('./server/platform', './server/features', './server/demo'),
-    ...features.map((name) => ({
-        target: `./server/features/${name}`,
-        from: './server/features',
-        except: [`./${name}`, ...features.map((other) => `./${other}/index.js`)],
-        message: 'Reach another feature through its index.js.',
-    })),
+    apart('./server/platform', './server/core', './server/features', './server/demo'),
+    apart('./server/core', './server/features', './server/demo'),
+    onlyByIndex('./server/features', 'core'),
+    ...['core', 'features'].flatMap((floor) =>
+        modulesIn(floor).map((name) => onlyByIndex(`./server/${floor}/${name}`, floor, `./${name}`)),
+    ),
 ];
 
 export default [

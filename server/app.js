@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { MINUTE } from '../rules/days.js';
-import { admit } from './features/sessions/index.js';
+import { admit } from './core/sessions/index.js';
 import { openHub } from './open.js';
 import { tooFast } from './platform/errors.js';
 import { registerBrowserApp } from './platform/http/browserApp.js';

@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import { DAY } from '../../rules/days.js';
 import { makePdf } from '../demo/pdf.js';
-import { deleteFiles } from '../features/files/index.js';
+import { deleteFiles } from '../core/files/index.js';
 import { contentsOf, emptyPlace, quietly, settingsOf } from '../testing/contents.js';
 import { startHub } from '../testing/hub.js';
 import { runCli } from '../testing/process.js';

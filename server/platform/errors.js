@@ -1,7 +1,10 @@
-/** A refusal whose message is written for the person who asked. */
+import { word } from './wording.js';
+
+/** A refusal, with a phrase that tells the person who asked why. */
 export class Refusal extends Error {
-    constructor(status, message, code) {
-        super(message);
+    constructor(status, phrase, code) {
+        super(word(phrase));
+        this.phrase = phrase;
         this.status = status;
         this.code = code;
     }
@@ -9,8 +12,8 @@ export class Refusal extends Error {
 
 const refusal =
     (status, usualCode) =>
-    (message, code = usualCode) =>
-        new Refusal(status, message, code);
+    (phrase, code = usualCode) =>
+        new Refusal(status, phrase, code);
 
 export const invalid = refusal(400, 'invalid');
 export const unauthenticated = refusal(401, 'unauthenticated');

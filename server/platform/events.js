@@ -3,7 +3,7 @@ import { serialize } from './http/schemas.js';
 /**
  * Sends `{type, data}` to open sockets after the commit. `schema` keeps undeclared fields out.
  *
- * `to` and `except` name people as `{ everyone?, staff?, deptIds?, employeeIds? }`; matching any part counts.
+ * `to` and `except` are addresses, as core/audiences describes them.
  * With a `channel`, only sockets that subscribed to it hear the event.
  */
 export function emit(tx, { type, schema, data, ...address }) {

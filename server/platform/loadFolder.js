@@ -1,9 +1,12 @@
+import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 
-/** Imports a folder's modules, or `entry` in each of its subfolders. Returns them by name, in name order. */
+/** Imports a folder's modules, or `entry` in each subfolder that has one. Returns them by name, in name order. */
 export async function loadFolder(folder, entry) {
     const names = (await readdir(folder, { withFileTypes: true }))
-        .filter((item) => (entry ? item.isDirectory() : /(?<!\.test)\.js$/.test(item.name)))
+        .filter((item) =>
+            entry ? existsSync(new URL(`${item.name}/${entry}`, folder)) : /(?<!\.test)\.js$/.test(item.name),
+        )
         .map(({ name }) => name)
         .sort();
     const modules = await Promise.all(

@@ -9,13 +9,16 @@ const ADMITS = {
     admin: ({ employee }) => employee?.role === 'admin',
 };
 
+const isAdmitted = (session, access) =>
+    [access].flat().some((name) => ADMITS[name]?.(session) ?? session.employee?.permissions?.includes(name));
+
 /** Every screen of the app, as the files in routes/ declare them. */
 export const routeTable = [];
 
 /**
  * Declares screens, by name. Each is `{ path, load, access?, tab?, menu?, subject? }`:
  * - `path` is its address below /app/, and `load` imports it.
- * - `access` is `member` (the default), `staff`, `admin`, `guest` or `kiosk`.
+ * - `access` is `member` (the default), `guest`, `kiosk` or a permission, or a list of which any will do.
  * - `tab: { order, title, icon, subjects? }` makes it a tab, whose badge counts notices about those subjects.
  * - `menu: { group, order, title, hint, icon, figure? }` lists it in the HR Console, or with the group `account` in Profile.
  * - `subject` is the type of thing that it shows, given `{ id }`; notices about such a thing open it.
@@ -26,7 +29,7 @@ export function defineScreens(screens) {
     }
 }
 
-export const screensFor = (session) => routeTable.filter(({ access }) => ADMITS[access](session));
+export const screensFor = (session) => routeTable.filter(({ access }) => isAdmitted(session, access));
 
 export const tabsFor = (session) =>
     screensFor(session)

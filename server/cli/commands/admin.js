@@ -4,7 +4,7 @@ async function giveCode(flags) {
     const [{ emailField, idField }, { parseInput }, { newCodeForAdmin }] = await Promise.all([
         import('../../../rules/fields.js'),
         import('../../platform/http/schemas.js'),
-        import('../../features/people/index.js'),
+        import('../../core/people/index.js'),
     ]);
     const email = parseInput(emailField, flags.email);
     const companyId = parseInput(idField.optional(), flags.company);

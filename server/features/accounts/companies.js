@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hasAny } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
 import { sameSecret } from '../../platform/keys.js';
-import { addPerson } from '../people/index.js';
+import { addPerson } from '../../core/people/index.js';
 import { hashPassword } from './passwords.js';
 import { acceptInvite } from './signIn.js';
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { passwordChangeSchema, redeemSchema, setupSchema, signInSchema } from '../../../rules/accounts.js';
 import { photoSchema } from '../../../rules/photos.js';
 import { NO_CONTENT } from '../../platform/http/schemas.js';
-import { employeeSchema, setPhoto } from '../people/index.js';
+import { employeeSchema, setPhoto } from '../../core/people/index.js';
 import {
     clearCookie,
     endSessionHolding,
@@ -11,7 +11,7 @@ import {
     presentedRefreshToken,
     renewSession,
     tokensSchema,
-} from '../sessions/index.js';
+} from '../../core/sessions/index.js';
 import { setUpFirstCompany } from './companies.js';
 import { meSchema, readMe } from './me.js';
 import { changePassword, redeemInvite, signIn } from './signIn.js';

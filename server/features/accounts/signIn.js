@@ -1,7 +1,13 @@
 import { limitFailures } from '../../platform/attempts.js';
 import { forbidden, unauthenticated } from '../../platform/errors.js';
-import { endInvite, findInvite, personById, spendInvite, tellStaff } from '../people/index.js';
-import { deactivated, endSessions, endSessionsOf, startSession, viewerOfSession } from '../sessions/index.js';
+import { endInvite, findInvite, personById, spendInvite, tellStaff } from '../../core/people/index.js';
+import {
+    deactivated,
+    endSessions,
+    endSessionsOf,
+    startSession,
+    viewerOfSession,
+} from '../../core/sessions/index.js';
 import { hashPassword, isPassword } from './passwords.js';
 
 const wrongPassword = () => unauthenticated('Wrong e-mail or password.', 'wrong_credentials');

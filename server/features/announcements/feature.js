@@ -3,7 +3,7 @@ import { idField, pageFields } from '../../../rules/fields.js';
 import { MOST_PINS } from '../../../rules/posts.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { postSchema, sharedPostSchema } from '../feed/index.js';
-import { reachCountsSchema, reachRoutes } from '../reach/index.js';
+import { reachCountsSchema, reachRoutes } from '../../core/confirmations/index.js';
 import { SHELF_NAMES, listAnnouncements } from './list.js';
 import { orderPins } from './pins.js';
 import { readConfirmedVersion } from './versions.js';

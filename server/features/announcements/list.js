@@ -1,6 +1,6 @@
 import { paginate } from '../../platform/database/paging.js';
 import { isAnnouncement, postView, postsFor } from '../feed/index.js';
-import { reachCounts } from '../reach/index.js';
+import { reachCounts } from '../../core/confirmations/index.js';
 
 const NEWEST_FIRST = { by: { 'posts.seq': 'number' } };
 

@@ -1,5 +1,5 @@
 import { isStaff } from '../../../rules/roles.js';
-import { audienceIncludes, audienceOf } from '../people/index.js';
+import { audienceIncludes, audienceOf } from '../../core/people/index.js';
 
 /** The two ways in which a document is a person's: their own, and shared with an audience that they are in. */
 export const waysToHold = (ctx, person) => [

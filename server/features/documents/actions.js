@@ -1,10 +1,10 @@
 import { createOnce } from '../../platform/database/createOnce.js';
 import { json } from '../../platform/database/rows.js';
 import { conflict, invalid } from '../../platform/errors.js';
-import { audit } from '../audit/index.js';
-import { claimFiles } from '../files/index.js';
-import { checkDepartments, peopleAmong, personById } from '../people/index.js';
-import { trackReach } from '../reach/index.js';
+import { audit } from '../../core/audit/index.js';
+import { claimFiles } from '../../core/files/index.js';
+import { checkDepartments, peopleAmong, personById } from '../../core/people/index.js';
+import { trackReach } from '../../core/confirmations/index.js';
 import { holdersOf, readersOf } from './access.js';
 import { notifyOf, retitleNotices, tellGone, tellReaders, withdrawFiles } from './events.js';
 import { planExpiryNotice } from './expiry.js';

@@ -2,7 +2,7 @@ import { documentFileName } from '../../../rules/documents.js';
 import { isStaff } from '../../../rules/roles.js';
 import { notFound } from '../../platform/errors.js';
 import { payslipFilesOf } from '../payslips/index.js';
-import { personById } from '../people/index.js';
+import { personById } from '../../core/people/index.js';
 import { documentVisibleTo } from './access.js';
 import { documentsOf } from './queries.js';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { emit } from '../../platform/events.js';
-import { notify, rewordNotices } from '../notifications/index.js';
+import { notify, rewordNotices } from '../../core/notices/index.js';
 import { holdersOf, readersOf } from './access.js';
 import { sharedDocumentSchema, sharedDocumentView } from './views.js';
 

@@ -2,7 +2,7 @@ import { dayIn, instantIn, shiftDay } from '../../../rules/days.js';
 import { daysLeft, EXPIRY_WINDOW_DAYS, expiryLabel } from '../../../rules/documents.js';
 import { paginate } from '../../platform/database/paging.js';
 import { countOf } from '../../platform/database/rows.js';
-import { companyOf, personById } from '../people/index.js';
+import { companyOf, personById } from '../../core/people/index.js';
 import { documentVisibleTo } from './access.js';
 import { notifyOf } from './events.js';
 import { documentsOf, lockDocument, pageOfDocuments } from './queries.js';

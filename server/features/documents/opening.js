@@ -1,7 +1,7 @@
 import { found } from '../../platform/errors.js';
-import { recordOpen } from '../opens/index.js';
-import { isAmong, personById } from '../people/index.js';
-import { recordSeen } from '../reach/index.js';
+import { recordOpen } from '../../core/opens/index.js';
+import { isAmong, personById } from '../../core/people/index.js';
+import { recordSeen } from '../../core/confirmations/index.js';
 import { holdersOf } from './access.js';
 
 /** A document in the words of the audit log. */

@@ -3,9 +3,9 @@ import { isStaff } from '../../../rules/roles.js';
 import { paginate } from '../../platform/database/paging.js';
 import { wordIndex } from '../../platform/database/search.js';
 import { found } from '../../platform/errors.js';
-import { wasOpenedBy } from '../opens/index.js';
-import { personById, withColleague } from '../people/index.js';
-import { reachCounts, withReceipt } from '../reach/index.js';
+import { wasOpenedBy } from '../../core/opens/index.js';
+import { personById, withColleague } from '../../core/people/index.js';
+import { reachCounts, withReceipt } from '../../core/confirmations/index.js';
 import { documentVisibleTo, recordVisibleTo, waysToHold } from './access.js';
 import { documentView } from './views.js';
 

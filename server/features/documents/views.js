@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { categoryField, DOCUMENT_CATEGORIES } from '../../../rules/documents.js';
 import { pageOf } from '../../platform/http/schemas.js';
-import { colleagueOf, picturedColleagueSchema } from '../people/index.js';
-import { reachCountsSchema, receiptFields } from '../reach/index.js';
+import { colleagueOf, picturedColleagueSchema } from '../../core/people/index.js';
+import { reachCountsSchema, receiptFields } from '../../core/confirmations/index.js';
 
 const nullableText = z.string().nullable();
 

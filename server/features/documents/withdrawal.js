@@ -1,8 +1,8 @@
-import { audit } from '../audit/index.js';
-import { deleteFiles } from '../files/index.js';
-import { withdrawNotices } from '../notifications/index.js';
-import { forgetOpens } from '../opens/index.js';
-import { stopReach } from '../reach/index.js';
+import { audit } from '../../core/audit/index.js';
+import { deleteFiles } from '../../core/files/index.js';
+import { withdrawNotices } from '../../core/notices/index.js';
+import { forgetOpens } from '../../core/opens/index.js';
+import { stopReach } from '../../core/confirmations/index.js';
 import { tellGone } from './events.js';
 import { cancelExpiryNotice } from './expiry.js';
 import { describe } from './opening.js';

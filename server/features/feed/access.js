@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { isStaff } from '../../../rules/roles.js';
-import { audienceIncludes, audienceOf } from '../people/index.js';
+import { audienceIncludes, audienceOf } from '../../core/people/index.js';
 
 /** A `where` argument: the post is out, and not hidden or deleted. */
 export const isLive = (eb) => eb('posts.state', '=', sql.lit('visible'));

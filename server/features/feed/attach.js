@@ -1,7 +1,7 @@
 import { MEDIA_MAX } from '../../../rules/media.js';
 import { MOST_POST_ATTACHMENTS, POST_FILES_MESSAGE } from '../../../rules/posts.js';
 import { invalid } from '../../platform/errors.js';
-import { claimFiles, deleteFiles } from '../files/index.js';
+import { claimFiles, deleteFiles } from '../../core/files/index.js';
 import { isPdf } from './views.js';
 
 function entryOf({ id: fileId, purpose, name, mime, variants, facts }) {

@@ -1,8 +1,8 @@
 import { isReleased } from '../../../rules/posts.js';
 import { excerpt } from '../../../rules/text.js';
-import { notify, reviseNotice, withdrawNotices } from '../notifications/index.js';
-import { audienceOf } from '../people/index.js';
-import { trackReach } from '../reach/index.js';
+import { notify, reviseNotice, withdrawNotices } from '../../core/notices/index.js';
+import { audienceOf } from '../../core/people/index.js';
+import { trackReach } from '../../core/confirmations/index.js';
 import { postWords } from './search.js';
 import { attachmentsOf } from './views.js';
 

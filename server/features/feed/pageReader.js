@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { serialize } from '../../platform/http/schemas.js';
-import { ANY_VIEWER, linkStencil } from '../files/index.js';
+import { ANY_VIEWER, linkStencil } from '../../core/files/index.js';
 import { inFull, preparedPosts } from './queries.js';
 import { linkedPostSchema, ownMarksSchema, postView } from './views.js';
 

@@ -4,7 +4,7 @@ import { MOST_PINS, isReleased } from '../../../rules/posts.js';
 import { isStaff } from '../../../rules/roles.js';
 import { countOf } from '../../platform/database/rows.js';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
-import { checkDepartments, companyOf } from '../people/index.js';
+import { checkDepartments, companyOf } from '../../core/people/index.js';
 import { attachFiles } from './attach.js';
 
 const ANNOUNCEMENT_FIELDS = [

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { preparedFor } from '../../platform/database/preparedFor.js';
+import { preparedFor } from '../../core/permissions/index.js';
 import { found } from '../../platform/errors.js';
-import { withColleague } from '../people/index.js';
-import { withReceipt } from '../reach/index.js';
+import { withColleague } from '../../core/people/index.js';
+import { withReceipt } from '../../core/confirmations/index.js';
 import { postVisibleTo } from './access.js';
 import { postView } from './views.js';
 

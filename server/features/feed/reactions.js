@@ -1,5 +1,5 @@
 import { mapPage, paginate } from '../../platform/database/paging.js';
-import { colleagueOf, withColleague } from '../people/index.js';
+import { colleagueOf, withColleague } from '../../core/people/index.js';
 import { tellReactor } from './events.js';
 import { postRow } from './queries.js';
 import { lockLivePost, savePost } from './store.js';

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { pageFields, searchField } from '../../../rules/fields.js';
 import { REACTION_KINDS, newPostSchema, postChangeSchema } from '../../../rules/posts.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
-import { picturedColleagueSchema } from '../people/index.js';
+import { picturedColleagueSchema } from '../../core/people/index.js';
 import { FILTER_NAMES, readFeed } from './pages.js';
 import { readPost } from './queries.js';
 import { listReactions, setReaction } from './reactions.js';

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { REACTION_KINDS } from '../../../rules/posts.js';
-import { signLink } from '../files/index.js';
-import { colleagueOf, colleagueSchema, picturedColleagueSchema } from '../people/index.js';
-import { receiptFields } from '../reach/index.js';
+import { signLink } from '../../core/files/index.js';
+import { colleagueOf, colleagueSchema, picturedColleagueSchema } from '../../core/people/index.js';
+import { receiptFields } from '../../core/confirmations/index.js';
 
 const nullableText = z.string().nullable();
 

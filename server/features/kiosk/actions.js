@@ -2,8 +2,8 @@ import { limitFailures } from '../../platform/attempts.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { forbidden } from '../../platform/errors.js';
 import { hashPassword, isPassword } from '../accounts/index.js';
-import { audit } from '../audit/index.js';
-import { endSessions, startSession } from '../sessions/index.js';
+import { audit } from '../../core/audit/index.js';
+import { endSessions, startSession } from '../../core/sessions/index.js';
 import { kioskById } from './queries.js';
 
 const PIN_TRIES = 5;

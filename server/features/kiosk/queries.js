@@ -1,7 +1,7 @@
 import { wordsOf } from '../../../rules/text.js';
 import { paginate } from '../../platform/database/paging.js';
 import { found } from '../../platform/errors.js';
-import { pageOfPeople, peopleAmong } from '../people/index.js';
+import { pageOfPeople, peopleAmong } from '../../core/people/index.js';
 
 const kiosksOf = (ctx, { companyId }) =>
     ctx.db.selectFrom('kiosks').selectAll().where('companyId', '=', companyId);

@@ -5,8 +5,8 @@ import { createOnce } from '../../platform/database/createOnce.js';
 import { countOf, hasAny } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
 import { emit } from '../../platform/events.js';
-import { audit } from '../audit/index.js';
-import { notify, notifyEach, withdrawNotices } from '../notifications/index.js';
+import { audit } from '../../core/audit/index.js';
+import { notify, notifyEach, withdrawNotices } from '../../core/notices/index.js';
 import { reportById } from './queries.js';
 import { lockTarget } from './targets.js';
 

@@ -3,7 +3,7 @@ import { paginate } from '../../platform/database/paging.js';
 import { countOf } from '../../platform/database/rows.js';
 import { found } from '../../platform/errors.js';
 import { authorOf, mediaOf } from '../feed/index.js';
-import { colleagueOf, withColleague } from '../people/index.js';
+import { colleagueOf, withColleague } from '../../core/people/index.js';
 import { caseVisibleTo } from './access.js';
 
 const reporterOf = colleagueOf('reporter');

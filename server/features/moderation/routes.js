@@ -3,7 +3,7 @@ import { idField, pageFields } from '../../../rules/fields.js';
 import { reportReasonSchema } from '../../../rules/posts.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { commentViewSchema, postSchema } from '../feed/index.js';
-import { picturedColleagueSchema } from '../people/index.js';
+import { picturedColleagueSchema } from '../../core/people/index.js';
 import { addReport, decide } from './actions.js';
 import { listCases, readCase } from './queries.js';
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { daysUpTo } from '../../../rules/mood.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { json } from '../../platform/database/rows.js';
-import { colleagueOf, withColleague, departmentNames } from '../people/index.js';
+import { colleagueOf, withColleague, departmentNames } from '../../core/people/index.js';
 import { companyToday, lockDay, onDay, readDay } from './days.js';
 import { NO_SHOWINGS, averageOf, couldMove, disclose, figuresOf, shownRevisionOf } from './disclosure.js';
 

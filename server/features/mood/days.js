@@ -1,5 +1,5 @@
 import { dayIn } from '../../../rules/days.js';
-import { companyOf } from '../people/index.js';
+import { companyOf } from '../../core/people/index.js';
 
 /** The viewer's company, with `today` in its time zone. */
 export async function companyToday(ctx, viewer) {

@@ -5,7 +5,7 @@ import { MOOD_LATE_DAYS } from '../../../rules/mood.js';
 import { paginate } from '../../platform/database/paging.js';
 import { invalid } from '../../platform/errors.js';
 import { emit } from '../../platform/events.js';
-import { personById } from '../people/index.js';
+import { personById } from '../../core/people/index.js';
 import { entryShownTo, isHiddenFrom } from './access.js';
 import { countAnswer } from './answers.js';
 import { companyToday, lockDay, responseCount } from './days.js';

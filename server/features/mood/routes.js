@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { pageFields } from '../../../rules/fields.js';
 import { MOOD_DAYS, moodSchema } from '../../../rules/mood.js';
 import { pageOf } from '../../platform/http/schemas.js';
-import { picturedColleagueSchema } from '../people/index.js';
+import { picturedColleagueSchema } from '../../core/people/index.js';
 import { listSignedNotes, readClimate } from './climate.js';
 import { listMoods, saveMood } from './entries.js';
 

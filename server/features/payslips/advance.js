@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { payslipTitle } from '../../../rules/payslips.js';
-import { deleteFiles, moveFile } from '../files/index.js';
-import { notifyEach } from '../notifications/index.js';
+import { deleteFiles, moveFile } from '../../core/files/index.js';
+import { notifyEach } from '../../core/notices/index.js';
 import { saveEntries } from './entries.js';
 import { payslipChanged } from './events.js';
 import { judge } from './judge.js';

@@ -1,5 +1,5 @@
 import { periodLabel } from '../../../rules/payslips.js';
-import { audit } from '../audit/index.js';
+import { audit } from '../../core/audit/index.js';
 import { namesOf } from './queries.js';
 
 const VERBS = { published: 'Published', recalled: 'Recalled', amended: 'Changed net amounts in' };

@@ -4,7 +4,7 @@ import { MEGABYTE } from '../../../rules/files.js';
 import { amountsSchema, decisionsSchema, newBatchSchema } from '../../../rules/payslipInputs.js';
 import { ENTRY_GROUPS } from '../../../rules/payslips.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
-import { opensRoute } from '../opens/index.js';
+import { opensRoute } from '../../core/opens/index.js';
 import { setAmounts } from './amounts.js';
 import { batchById, batchSummary, listBatches, listEntries, listMissing } from './batchQueries.js';
 import { batchSchema, entrySchema, missingSchema, resultSchema, summarySchema } from './batchViews.js';

@@ -1,8 +1,8 @@
 import { payslipTitle } from '../../../rules/payslips.js';
 import { found } from '../../platform/errors.js';
-import { audit } from '../audit/index.js';
-import { markRead } from '../notifications/index.js';
-import { recordOpen } from '../opens/index.js';
+import { audit } from '../../core/audit/index.js';
+import { markRead } from '../../core/notices/index.js';
+import { recordOpen } from '../../core/opens/index.js';
 import { recount } from './entries.js';
 import { payslipChanged } from './events.js';
 import { livePayslips } from './queries.js';

@@ -1,6 +1,6 @@
 import { UNSENT, payslipTitle } from '../../../rules/payslips.js';
 import { conflict, found } from '../../platform/errors.js';
-import { audit } from '../audit/index.js';
+import { audit } from '../../core/audit/index.js';
 import { advance } from './advance.js';
 import { auditBatch } from './audits.js';
 import { batchById, batchSummary } from './batchQueries.js';

@@ -3,7 +3,7 @@ import { createOnce } from '../../platform/database/createOnce.js';
 import { json } from '../../platform/database/rows.js';
 import { inSteps } from '../../platform/database/steps.js';
 import { invalid } from '../../platform/errors.js';
-import { companyOf } from '../people/index.js';
+import { companyOf } from '../../core/people/index.js';
 import { keepSpareAmounts, shareOut, shownProblems } from './amounts.js';
 import { auditBatch } from './audits.js';
 import { batchById, dryRunResult, resultOf } from './batchQueries.js';

@@ -1,6 +1,6 @@
 import { inSteps, pagesOf } from '../../platform/database/steps.js';
 import { conflict, invalid } from '../../platform/errors.js';
-import { personById } from '../people/index.js';
+import { personById } from '../../core/people/index.js';
 import { advance } from './advance.js';
 import { takeSpareAmount } from './amounts.js';
 import { auditBatch, auditRelease } from './audits.js';

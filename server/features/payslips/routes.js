@@ -3,7 +3,7 @@ import { idField, pageFields } from '../../../rules/fields.js';
 import { yearField } from '../../../rules/payslipInputs.js';
 import { isStaff } from '../../../rules/roles.js';
 import { pageOf } from '../../platform/http/schemas.js';
-import { archiveRoutes, opensRoute } from '../opens/index.js';
+import { archiveRoutes, opensRoute } from '../../core/opens/index.js';
 import { listPayslips, openersOf, payslipById, payslipFilesOf } from './queries.js';
 import { anyPayslip, recallPayslip } from './recall.js';
 import { payslipSchema, payslipView, recallSchema, yearSchema } from './views.js';

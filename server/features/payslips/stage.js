@@ -1,5 +1,5 @@
 import { inChunks } from '../../platform/database/rows.js';
-import { deleteFiles, moveFile, storeFiles } from '../files/index.js';
+import { deleteFiles, moveFile, storeFiles } from '../../core/files/index.js';
 import { advance } from './advance.js';
 import { openBatch } from './batchQueries.js';
 import { entriesOf, isUnsent, recount, waitingEntries } from './entries.js';

@@ -1,5 +1,5 @@
-import { deleteFiles } from '../files/index.js';
-import { withdrawNotices } from '../notifications/index.js';
+import { deleteFiles } from '../../core/files/index.js';
+import { withdrawNotices } from '../../core/notices/index.js';
 import { entriesWithFiles, recount, saveEntries } from './entries.js';
 import { fileWithdrawn } from './events.js';
 

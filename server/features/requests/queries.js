@@ -1,7 +1,7 @@
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { countOf, hasAny } from '../../platform/database/rows.js';
 import { found } from '../../platform/errors.js';
-import { peopleAmong, withColleague } from '../people/index.js';
+import { peopleAmong, withColleague } from '../../core/people/index.js';
 import { requestVisibleTo } from './access.js';
 import { assigneeOf, entryView, requestView } from './views.js';
 

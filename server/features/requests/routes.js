@@ -8,7 +8,7 @@ import {
     requestMessageSchema,
 } from '../../../rules/requests.js';
 import { pageOf } from '../../platform/http/schemas.js';
-import { colleagueSchema } from '../people/index.js';
+import { colleagueSchema } from '../../core/people/index.js';
 import { changeRequest, createRequest, sendMessage } from './actions.js';
 import { listAssignees, listRequests, readRequest } from './queries.js';
 import { entrySchema, requestSchema } from './views.js';

@@ -3,7 +3,7 @@ import { statusLabel } from '../../../rules/requests.js';
 import { excerpt } from '../../../rules/text.js';
 import { countOf } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
-import { notify, notifyEach } from '../notifications/index.js';
+import { notify, notifyEach } from '../../core/notices/index.js';
 
 const MOST_ENTRIES = 1000;
 

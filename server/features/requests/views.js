@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { REQUEST_STATUSES, REQUEST_TYPES } from '../../../rules/requests.js';
-import { colleagueOf, colleagueSchema, picturedColleagueSchema } from '../people/index.js';
+import { colleagueOf, colleagueSchema, picturedColleagueSchema } from '../../core/people/index.js';
 
 const nullableText = z.string().nullable();
 

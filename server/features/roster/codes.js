@@ -1,8 +1,8 @@
 import { inviteLink } from '../../../rules/accounts.js';
 import { counted } from '../../../rules/text.js';
 import { toCsv } from '../../platform/csv.js';
-import { audit } from '../audit/index.js';
-import { codeOf, issueInvites, lockRoster, openInvites } from '../people/index.js';
+import { audit } from '../../core/audit/index.js';
+import { codeOf, issueInvites, lockRoster, openInvites } from '../../core/people/index.js';
 
 const ROWS_A_TURN = 500;
 const TITLES = ['Employee number', 'Name', 'E-mail', 'Code', 'Link'];

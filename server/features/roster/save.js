@@ -10,7 +10,7 @@ import {
     mailBatchFor,
     newPersonRow,
     savePerson,
-} from '../people/index.js';
+} from '../../core/people/index.js';
 
 const MAIL_AFTER_MS = 2 * SECOND;
 const OVERTAKEN = 'Someone changed this person during the import. Import the file again.';

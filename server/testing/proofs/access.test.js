@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MINUTE } from '../../../rules/days.js';
-import { ROLES_ADMITTED, endSessions } from '../../features/sessions/index.js';
+import { endSessions, isAdmitted } from '../../core/sessions/index.js';
 import { openSocket } from '../listener.js';
 import { suiteHub } from '../suite.js';
 import { casesOf, issuerOf, nameOf, prepareCall } from './calls.js';
@@ -71,7 +71,7 @@ async function assertRefused(route, caller, call, { status, text }) {
     const isPublic = route.access === 'public';
     const told = `${caller} got ${status} ${text}`;
     if (!isPublic && SHUT_OUT[caller]) return assert.equal(status, SHUT_OUT[caller], told);
-    if (!isPublic && !ROLES_ADMITTED[route.access].includes(ROLES[caller]))
+    if (!isPublic && !isAdmitted({ role: ROLES[caller] }, route.access))
         return assert.equal(status, 403, told);
     assert.ok(status >= 400 && status < 500, told);
     if (!route.url.includes(':id') || call.it.seenBy.includes(caller)) return undefined;

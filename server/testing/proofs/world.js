@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accessTokenOf, startSession, viewerOfToken } from '../../features/sessions/index.js';
+import { accessTokenOf, startSession, viewerOfToken } from '../../core/sessions/index.js';
 import { thingsOf } from './things.js';
 
 export const CALLERS = ['owner', 'colleague', 'hr', 'admin', 'kiosk', 'deactivated', 'signedOut', 'outsider'];

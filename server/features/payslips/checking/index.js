@@ -4,7 +4,7 @@ import { ROSTER_COLUMNS } from '../../../../rules/rosterColumns.js';
 import { inChunks } from '../../../platform/database/rows.js';
 import { invalid } from '../../../platform/errors.js';
 import { readTable } from '../../../platform/tables/index.js';
-import { ownUpload } from '../../files/index.js';
+import { ownUpload } from '../../../core/files/index.js';
 import { checkLimits } from './limits.js';
 
 const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);

@@ -1,0 +1,28 @@
+/*
+ * A phrase is `{ code, params }`: something to be said, not yet in any language. Notices, audit lines, batch
+ * reasons and refusals are made and stored as phrases, and put into words for each reader.
+ */
+
+/** The English of every code, in ICU MessageFormat. */
+export const ENGLISH = {};
+
+/**
+ * Declares the phrases of one topic, and returns a maker for each: with `{ full: '{name} is full.' }` under
+ * `room`, `full({ name })` makes `{ code: 'room.full', params: { name } }`. A code that has been stored stays.
+ *
+ * A parameter is a text, a number, another phrase, or a list of these. `{due, date, day}` spells a day, and
+ * `{period, date, month}` a month given as `YYYY-MM`.
+ */
+export function phrases(topic, messages) {
+    return Object.fromEntries(
+        Object.entries(messages).map(([name, message]) => {
+            const code = `${topic}.${name}`;
+            if (ENGLISH[code] && ENGLISH[code] !== message) throw new Error(`${code} is declared twice.`);
+            ENGLISH[code] = message;
+            return [name, (params = {}) => ({ code, params })];
+        }),
+    );
+}
+
+/** What a person wrote, or a sentence that an earlier release stored: it is shown as it is. */
+export const { verbatim } = phrases('text', { verbatim: '{text}' });

@@ -1,0 +1,5 @@
+export { audienceInScope, audienceIncludes, inAudience, memberTest } from './access.js';
+export { addressTest, addresseesOf, audienceAndHolders, peopleIn } from './addresses.js';
+export { checkAudience, checkIds, extentOf } from './extent.js';
+export { groupIdsOf, joinedGroupIds } from './groups.js';
+export { loadAudience, saveAudience } from './store.js';

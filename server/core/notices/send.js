@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { inChunks } from '../../platform/database/rows.js';
+import { addresseesOf } from '../audiences/index.js';
+import { fromOldAddress } from '../people/index.js';
+import { inboxChanged } from './inbox.js';
+import { sendPush } from './push.js';
+
+// Each person's copy lands on another page of the index, so a larger step would keep feed reads waiting.
+const RECIPIENTS_A_STEP = 100;
+
+const copyOf = ({ seq, subjectType }, employeeId) => ({ employeeId, noticeSeq: seq, subjectType });
+
+async function insertNotices(tx, contents) {
+    const seqs = await tx.nextSeqs(contents.length);
+    const notices = contents.map(
+        ({ companyId, kind, subjectType, subjectId, parentId = null, title, body = '' }, index) => ({
+            seq: seqs[index],
+            id: randomUUID(),
+            companyId,
+            kind,
+            subjectType,
+            subjectId,
+            parentId,
+            title,
+            body,
+            revision: 1,
+            createdAt: tx.now(),
+        }),
+    );
+    await tx.db.insertInto('notices').values(notices).execute();
+    return notices;
+}
+
+/**
+ * Gives each of these notices to its one `employeeId`, inside the transaction.
+ * A notice is `{ companyId, kind, subjectType, subjectId, parentId?, title, body? }`. `parentId` is what the
+ * subject is shown inside, as a comment is in its post: opening that reads the notice too.
+ */
+export async function notifyEach(tx, contents) {
+    for (const chunk of inChunks(contents)) {
+        const notices = await insertNotices(tx, chunk);
+        const rows = chunk.map(({ employeeId }, index) => copyOf(notices[index], employeeId));
+        await tx.db.insertInto('notifications').values(rows).execute();
+        await sendPush(
+            tx,
+            notices.map((notice, index) => ({ notice, employeeIds: [chunk[index].employeeId] })),
+        );
+    }
+}
+
+const queueDelivery = (tx, { seq, revision, companyId }, { to, exceptId = null }) =>
+    tx.enqueue('notifications.deliver', { seq, revision, companyId, to, exceptId });
+
+/** Gives one notice to everyone that `to` names, less `exceptId`. A job does the work, so the caller need not wait. */
+export async function notify(tx, content) {
+    const [notice] = await insertNotices(tx, [content]);
+    await queueDelivery(tx, notice, content);
+}
+
+/** After an edit, rewords a subject's latest notice of this `kind`, and gives it to those of `to` who lack it. */
+export async function reviseNotice(tx, { companyId, subjectId, kind, title, body = '', ...address }) {
+    const notice = await tx.db
+        .selectFrom('notices')
+        .selectAll()
+        .where((eb) => eb.and({ companyId, subjectId, kind }))
+        .orderBy('seq', 'desc')
+        .executeTakeFirst();
+    if (!notice) return;
+    const revised = await tx.db
+        .updateTable('notices')
+        .set((eb) => ({ title, body, revision: eb('revision', '+', 1) }))
+        .where('seq', '=', notice.seq)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    if (notice.title !== title || notice.body !== body) inboxChanged(tx, companyId, address.to);
+    await queueDelivery(tx, revised, address);
+}
+
+/** Rewords all of a subject's notices of this `kind` with `reword(notice)`, and gives them to no one new. */
+export async function rewordNotices(tx, { companyId, subjectId, kind, to }, reword) {
+    const notices = await tx.db
+        .selectFrom('notices')
+        .selectAll()
+        .where((eb) => eb.and({ companyId, subjectId, kind }))
+        .execute();
+    for (const notice of notices)
+        await tx.db.updateTable('notices').set(reword(notice)).where('seq', '=', notice.seq).execute();
+    if (notices.length > 0) inboxChanged(tx, companyId, to);
+}
+
+const recipientsOf = async (ctx, { companyId, to, exceptId }) =>
+    (await addresseesOf(ctx, companyId, fromOldAddress(to))).filter((id) => id !== exceptId);
+
+export async function deliverNotice(ctx, { seq, revision, ...address }) {
+    for (const employeeIds of inChunks(await recipientsOf(ctx, address), RECIPIENTS_A_STEP)) {
+        await ctx.transaction(async (tx) => {
+            const notice = await tx.db
+                .selectFrom('notices')
+                .selectAll()
+                .where('seq', '=', seq)
+                .executeTakeFirst();
+            // A revision has its own job, and its words may not be for this audience.
+            if (notice?.revision !== revision) return;
+            const added = await tx.db
+                .insertInto('notifications')
+                .values(employeeIds.map((employeeId) => copyOf(notice, employeeId)))
+                .onConflict((clash) => clash.doNothing())
+                .returning('employeeId')
+                .execute();
+            await sendPush(tx, [{ notice, employeeIds: added.map(({ employeeId }) => employeeId) }]);
+        });
+    }
+}
+
+/** Takes back every notice about these subjects. People's copies mean nothing without it, and a job clears them. */
+export async function withdrawNotices(tx, companyId, subjectIds) {
+    for (const chunk of inChunks(subjectIds)) {
+        const holders = await tx.db
+            .selectFrom('notices')
+            .innerJoin('notifications', 'notifications.noticeSeq', 'notices.seq')
+            .select('employeeId')
+            .where('subjectId', 'in', chunk)
+            .execute();
+        const gone = await tx.db
+            .deleteFrom('notices')
+            .where('subjectId', 'in', chunk)
+            .returning('seq')
+            .execute();
+        if (holders.length === 0) continue;
+        await tx.enqueue('notifications.clear', { seqs: gone.map(({ seq }) => seq) });
+        inboxChanged(tx, companyId, {
+            employeeIds: [...new Set(holders.map(({ employeeId }) => employeeId))],
+        });
+    }
+}
+
+export async function clearCopies(ctx, { seqs }) {
+    const clearSome = (chunk) =>
+        ctx.transaction(({ db }) => {
+            const some = db
+                .selectFrom('notifications')
+                .select(['employeeId', 'noticeSeq'])
+                .where('noticeSeq', 'in', chunk)
+                .limit(RECIPIENTS_A_STEP);
+            return db
+                .deleteFrom('notifications')
+                .where((eb) => eb(eb.refTuple('employeeId', 'noticeSeq'), 'in', some))
+                .executeTakeFirst();
+        });
+    for (const chunk of inChunks(seqs)) while ((await clearSome(chunk)).numDeletedRows > 0);
+}

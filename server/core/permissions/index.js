@@ -1,0 +1,12 @@
+export {
+    ANY_SCOPE,
+    WHOLE_COMPANY,
+    can,
+    inScope,
+    ownerInScope,
+    permissionsOf,
+    placeOf,
+    scopesOf,
+} from './access.js';
+export { holdersOf } from './holders.js';
+export { preparedFor } from './preparedFor.js';

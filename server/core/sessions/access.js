@@ -1,0 +1,37 @@
+import { PERMISSIONS } from '../../../rules/permissions.js';
+import { forbidden } from '../../platform/errors.js';
+import { ANY_SCOPE, can } from '../permissions/index.js';
+import { signedOut, viewerOfToken } from './viewer.js';
+
+const CALLERS = {
+    member: ({ role }) => role !== 'kiosk',
+    kiosk: ({ role }) => role === 'kiosk',
+    staff: ({ role }) => role === 'hr' || role === 'admin',
+    admin: ({ role }) => role === 'admin',
+};
+
+/**
+ * Whether a route's `access` lets a viewer in. It is `member`, `kiosk` or a permission, or a list of these of which
+ * any will do; `public` needs no sign-in. A permission lets in a holder of any scope, so the action checks the target.
+ */
+export const isAdmitted = (viewer, access) =>
+    [access].flat().some((name) => (CALLERS[name] ? CALLERS[name](viewer) : can(viewer, name, ANY_SCOPE)));
+
+export const wrongRole = () => forbidden('Your role does not allow this.');
+
+/** The address at which the caller reaches this server. */
+export const originOf = (ctx, request) => ctx.settings.publicUrl ?? `${request.protocol}://${request.host}`;
+
+/** The hook that sets `request.viewer`, or refuses. */
+export function admit(ctx, access) {
+    if (![access].flat().every((name) => CALLERS[name] || PERMISSIONS.includes(name)))
+        throw new Error(`"${access}" is not an access level.`);
+    return async (request) => {
+        const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+        if (!token) throw signedOut();
+        const viewer = await viewerOfToken(ctx, token);
+        if (!isAdmitted(viewer, access)) throw wrongRole();
+        viewer.origin = originOf(ctx, request);
+        request.viewer = viewer;
+    };
+}

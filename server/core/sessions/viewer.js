@@ -1,0 +1,46 @@
+import { prepared } from '../../platform/database/prepared.js';
+import { forbidden, unauthenticated } from '../../platform/errors.js';
+import { groupIdsOf, joinedGroupIds } from '../audiences/index.js';
+
+export const deactivated = () => forbidden('Access removed, contact HR', 'deactivated');
+export const signedOut = () => unauthenticated('Sign in to continue.');
+
+const sessionRows = prepared(({ db }, $) =>
+    db
+        .selectFrom('sessions')
+        .leftJoin('employees', 'employees.id', 'sessions.employeeId')
+        .select(['sessions.companyId', 'employeeId', 'kioskId', 'ended', 'status'])
+        .select(['role', 'grants', 'departmentId', 'siteId'])
+        .select(joinedGroupIds)
+        .where('sessions.id', '=', $.sessionId),
+);
+
+/**
+ * A viewer is who a session is right now: `{ id, companyId, sessionId, role, grants, departmentId, siteId, groupIds }`.
+ * A kiosk has its own id and the role `kiosk`. Nothing is cached, so a move, a lost right or a deactivation holds
+ * from the next call on.
+ */
+export async function viewerOfSession(ctx, sessionId) {
+    const [session] = await sessionRows(ctx, { sessionId });
+    if (session?.status === 'deactivated') throw deactivated();
+    if (!session || session.ended) throw signedOut();
+    const { companyId, employeeId, kioskId, role, grants, departmentId, siteId } = session;
+    return {
+        id: employeeId ?? kioskId,
+        companyId,
+        sessionId,
+        role: role ?? 'kiosk',
+        grants,
+        departmentId,
+        siteId,
+        groupIds: groupIdsOf(session),
+    };
+}
+
+export async function viewerOfToken(ctx, accessToken) {
+    const token = ctx.keys.unseal('access', accessToken);
+    if (!token) throw signedOut();
+    if (token.expiresMs <= ctx.nowMs())
+        throw unauthenticated('Your sign-in needs renewing.', 'token_expired');
+    return viewerOfSession(ctx, token.value);
+}
