@@ -5,7 +5,8 @@ import { inSteps, pagesOf } from '../../platform/database/steps.js';
 import { invalid } from '../../platform/errors.js';
 import { auditBatch } from './audits.js';
 import { batchSummary, openBatch } from './batchQueries.js';
-import { readAmounts, withWorkplace } from './checking/index.js';
+import { withScratchFolder } from '../../core/batches/index.js';
+import { readAmounts } from './amountSheet.js';
 import { BY_POSITION, entriesOf, entriesWithFiles, saveEntries } from './entries.js';
 import { batchChanged, payslipChanged } from './events.js';
 import { WRITES_A_STEP, payrollStep } from './steps.js';
@@ -98,7 +99,7 @@ function typedAmount({ fileId, netAmount }, known, currency) {
 }
 
 async function applyTable(ctx, viewer, batch, fileId, entries) {
-    const table = await withWorkplace(ctx, viewer, (workplace) =>
+    const table = await withScratchFolder(ctx, viewer, (workplace) =>
         readAmounts(ctx, viewer, fileId, { ...workplace, currency: batch.currency }),
     );
     const shared = shareOut(table, entries);

@@ -7,7 +7,8 @@ import { companyOf } from '../../core/people/index.js';
 import { keepSpareAmounts, shareOut, shownProblems } from './amounts.js';
 import { auditBatch } from './audits.js';
 import { batchById, dryRunResult, resultOf } from './batchQueries.js';
-import { checkLimits, checkUploads, readAmounts, withWorkplace } from './checking/index.js';
+import { checkLimits, checkUploads, withScratchFolder } from '../../core/batches/index.js';
+import { readAmounts } from './amountSheet.js';
 import { batchChanged, batchProgressed } from './events.js';
 import { judge } from './judge.js';
 import { OWN_SUBJECTS, recognise, stage, storedInSteps } from './stage.js';
@@ -107,7 +108,7 @@ export async function receiveBatch(ctx, viewer, { id = randomUUID(), fileIds, ye
 
     const uploads = await uploadsOf(ctx, viewer, fileIds);
     const report = progressReporter(ctx, identity);
-    return withWorkplace(ctx, viewer, async (workplace) => {
+    return withScratchFolder(ctx, viewer, async (workplace) => {
         const job = { ...workplace, period, currency, password: options.password };
         const table = options.amountsFileId
             ? await readAmounts(ctx, viewer, options.amountsFileId, job)

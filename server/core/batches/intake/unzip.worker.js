@@ -7,7 +7,7 @@ import yauzl from 'yauzl';
 import { MAX_UPLOAD_BYTES, safeFileName, tooLargeMessage } from '../../../../rules/files.js';
 import { Refusal } from '../../../platform/errors.js';
 import { checkLimits } from './limits.js';
-import { writeLoose } from './loose.js';
+import { writeScratchFile } from './scratchFile.js';
 
 // Folders, and what macOS and Windows leave in them.
 const CLUTTER = /(?:^|\/)(?:__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)|\/$/i;
@@ -56,7 +56,7 @@ async function unpackEntry(zip, entry, folder) {
     const bytes = await bytesOf(zip, entry).catch(() => null);
     if (!bytes) return { reason: 'This file is damaged inside the ZIP, or packed in an unusual way.' };
     const isPdf = !bytes.subarray(0, 2).includes('PK') && bytes.subarray(0, 1029).includes('%PDF-');
-    return isPdf ? writeLoose(folder, bytes) : { reason: 'This file is not a PDF.' };
+    return isPdf ? writeScratchFile(folder, bytes) : { reason: 'This file is not a PDF.' };
 }
 
 /**

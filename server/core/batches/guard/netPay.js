@@ -1,6 +1,6 @@
-import { parseAmount } from './money.js';
-import { labelsAt } from './payslipCells.js';
-import { NET_PAY_LABEL, TO_DATE } from './payslipLabels.js';
+import { parseAmount } from '../../../../rules/money.js';
+import { labelsAt } from './cells.js';
+import { NET_PAY_LABEL, TO_DATE } from './labels.js';
 
 const AMOUNT =
     /(?:[A-Z]{3} ?|[A-Z]?\p{Sc} ?)?[-−]?\d(?:[\d.,'’]|\s(?=\d{3}(?!\d)))*(?: ?(?:[A-Z]{3}\b|\p{Sc}))?/u;

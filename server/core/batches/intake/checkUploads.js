@@ -1,10 +1,6 @@
 import { MINUTE, SECOND } from '../../../../rules/days.js';
 import { MEGABYTE } from '../../../../rules/files.js';
-import { ROSTER_COLUMNS } from '../../../../rules/rosterColumns.js';
 import { inChunks } from '../../../platform/database/rows.js';
-import { invalid } from '../../../platform/errors.js';
-import { readTable } from '../../../platform/tables/index.js';
-import { ownUpload } from '../../../core/files/index.js';
 import { checkLimits } from './limits.js';
 
 const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);
@@ -12,32 +8,6 @@ const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);
 const FILES_A_TASK = 25;
 // Few enough that a photo for the feed does not wait behind a whole payroll.
 const TASKS_AT_ONCE = 4;
-
-const AMOUNT_COLUMNS = {
-    employeeNumber: ROSTER_COLUMNS.employeeNumber,
-    fullName: ROSTER_COLUMNS.fullName,
-    currency: ['currency', 'moeda', 'moneda', 'devise', 'währung', 'valuta'],
-    netAmount: [
-        'net amount, net pay, net salary, net wage, net payment, net total, total net, take home pay, take home, net',
-        'líquido a receber, valor líquido, salário líquido, total líquido, líquido, neto a pagar, salario neto, neto',
-        'net à payer, salaire net, auszahlungsbetrag, auszahlung, nettobetrag, nettolohn, nettogehalt, nettoloon',
-        'netto a pagare, netto, amount, valor, importe, montant, betrag, importo, bedrag',
-    ].flatMap((line) => line.split(', ')),
-};
-
-/** The net amounts in an uploaded table. See `matchAmounts`. */
-export async function readAmounts(ctx, viewer, fileId, { rosterPath, currency }) {
-    const { headers, rows } = await readTable(
-        ctx,
-        await ownUpload(ctx, viewer, fileId, ['import']),
-        AMOUNT_COLUMNS,
-    );
-    if (!headers.netAmount) throw invalid('The amounts file needs a column titled "Net amount".');
-    if (!rows.some(({ cells }) => cells.netAmount)) throw invalid('The amounts file has no amounts in it.');
-    if (!headers.employeeNumber && !headers.fullName)
-        throw invalid('The amounts file needs a column titled "Employee number".');
-    return ctx.workers.run(worker('amounts'), 'matchAmounts', { rows, rosterPath, currency });
-}
 
 const bytesOf = (files) => files.reduce((sum, { size = 0 }) => sum + size, 0);
 const allowing = (files) => ({
@@ -133,6 +103,3 @@ export async function checkUploads(ctx, uploads, job, onProgress) {
     checkLimits({ payslips: entries.length });
     return entries;
 }
-
-export { checkLimits };
-export { withWorkplace } from './workplace.js';

@@ -1,5 +1,5 @@
-import { labelOf, labelsAt } from './payslipCells.js';
-import * as labels from './payslipLabels.js';
+import { labelOf, labelsAt } from './cells.js';
+import * as labels from './labels.js';
 
 function introducesOther({ text, neighbour }) {
     // "Store Manager" after "Position" is the payee's own job.

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { cellsOf } from '../server/testing/pages.js';
-import * as guard from './payslipGuard.js';
-import { suggestNetPay } from './payslipNetPay.js';
-import { readPage } from './payslipPages.js';
-import { indexRoster } from './payslipRoster.js';
-import { splitPages } from './payslipSplit.js';
+import { cellsOf } from '../../../testing/pages.js';
+import * as guard from './ownership.js';
+import { suggestNetPay } from './netPay.js';
+import { readPage } from './page.js';
+import { indexRoster } from './roster.js';
+import { splitPages } from './split.js';
 
 const people = Object.entries({
     '000123': 'Sofia Almeida',

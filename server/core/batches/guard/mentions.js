@@ -1,7 +1,7 @@
-import { labelsAt, plainLabel } from './payslipCells.js';
-import * as labels from './payslipLabels.js';
-import { printedNames } from './payslipPrintedNames.js';
-import { nameRoleAt, roleBy } from './payslipRoles.js';
+import { labelsAt, plainLabel } from './cells.js';
+import * as labels from './labels.js';
+import { printedNames } from './printedNames.js';
+import { nameRoleAt, roleBy } from './roles.js';
 
 /* The numbers and names on a page. A mention is `{ text, people, line, role }`, and its role comes from its label. */
 

@@ -1,5 +1,5 @@
-import { FIRST_YEAR, LAST_YEAR } from './payslips.js';
-import { wordsOf } from './text.js';
+import { FIRST_YEAR, LAST_YEAR } from '../../../../rules/payslips.js';
+import { wordsOf } from '../../../../rules/text.js';
 
 const LOCALES = {
     long: 'en pt es fr de de-AT it nl pl sv da nb fi ro tr ru id',

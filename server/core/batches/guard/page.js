@@ -1,6 +1,6 @@
-import { mentionsOn } from './payslipMentions.js';
-import { netPaysOn } from './payslipNetPay.js';
-import { textOfCells, wordsOf } from './text.js';
+import { mentionsOn } from './mentions.js';
+import { netPaysOn } from './netPay.js';
+import { textOfCells, wordsOf } from '../../../../rules/text.js';
 
 // The share of their words that two payslips from one program have in common, in any language.
 const SAME_FORM = 0.6;

@@ -10,7 +10,7 @@ async function writeRoster(ctx, { companyId }, path) {
 }
 
 /** Calls `use` with what the threads need to check a company's files: a scratch folder with its roster in it. */
-export const withWorkplace = (ctx, viewer, use) =>
+export const withScratchFolder = (ctx, viewer, use) =>
     ctx.scratch.use(async (newPath) => {
         const folder = newPath();
         const rosterPath = join(folder, 'roster');

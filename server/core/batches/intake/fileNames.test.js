@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { matchName } from './payslipNames.js';
-import { indexRoster } from './payslipRoster.js';
-import { MONTH_NAMES } from './payslips.js';
+import { matchName } from './fileNames.js';
+import { indexRoster } from '../guard/roster.js';
+import { MONTH_NAMES } from '../../../../rules/payslips.js';
 
 const rosterOf = (numbers, names = {}) =>
     indexRoster(numbers.map((id) => ({ id, employeeNumber: id, fullName: names[id] ?? 'Unnamed' })));

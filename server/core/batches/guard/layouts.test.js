@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { cellsOf } from '../server/testing/pages.js';
-import { confirms, objectionTo } from './payslipGuard.js';
-import { readPage } from './payslipPages.js';
-import { indexRoster } from './payslipRoster.js';
-import { splitPages } from './payslipSplit.js';
+import { cellsOf } from '../../../testing/pages.js';
+import { confirms, objectionTo } from './ownership.js';
+import { readPage } from './page.js';
+import { indexRoster } from './roster.js';
+import { splitPages } from './split.js';
 
 function personOf(id, fullName) {
     const [first, last] = fullName.split(' ');

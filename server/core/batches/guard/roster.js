@@ -1,4 +1,4 @@
-import { foldText, wordsOf } from './text.js';
+import { foldText, wordsOf } from '../../../../rules/text.js';
 
 const MOST_NAME_WORDS = 12;
 const NOBODY = [];

@@ -1,7 +1,7 @@
-import { BESIDE_NAME, NAMED_AFTER, TITLE } from './payslipLabels.js';
-import { monthOfWord } from './payslipPeriods.js';
-import { isInitial } from './payslipRoster.js';
-import { wordsOf } from './text.js';
+import { BESIDE_NAME, NAMED_AFTER, TITLE } from './labels.js';
+import { monthOfWord } from './dates.js';
+import { isInitial } from './roster.js';
+import { wordsOf } from '../../../../rules/text.js';
 
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 const MOST_WORDS_BETWEEN = 3;

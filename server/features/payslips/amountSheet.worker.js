@@ -1,6 +1,6 @@
-import { decimalsOf, parseAmount } from '../../../../rules/money.js';
-import { wordsOf } from '../../../../rules/text.js';
-import { rosterAt } from './roster.js';
+import { decimalsOf, parseAmount } from '../../../rules/money.js';
+import { wordsOf } from '../../../rules/text.js';
+import { rosterAt } from '../../core/batches/index.js';
 
 const TOTAL_ROW = /^(?:(?:grand |sub ?)?tota[al]l?[es]?|sum(?:me)?|gesamt\w*)\b/i;
 

@@ -1,7 +1,7 @@
-import { hintsAt, monthOfWord, periodsIn } from './payslipPeriods.js';
-import { personLabel } from './payslipRoster.js';
-import { periodLabel } from './payslips.js';
-import { wordsOf } from './text.js';
+import { hintsAt, monthOfWord, periodsIn } from '../guard/dates.js';
+import { personLabel } from '../guard/roster.js';
+import { periodLabel } from '../../../../rules/payslips.js';
+import { wordsOf } from '../../../../rules/text.js';
 
 /*
  * A name is a list of tokens that matter (numbers and month words) among words that do not. A reading takes

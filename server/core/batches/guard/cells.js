@@ -1,4 +1,4 @@
-import { wordsOf } from './text.js';
+import { wordsOf } from '../../../../rules/text.js';
 
 /* A page is a list of cells: `{ text, line, left, above, below }`, where the last three are its neighbours. */
 

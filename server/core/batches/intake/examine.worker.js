@@ -1,12 +1,12 @@
-import { confirms, objectionTo } from '../../../../rules/payslipGuard.js';
-import { NO_NUMBER, NO_PERIOD, matchPath } from '../../../../rules/payslipNames.js';
-import { suggestNetPay } from '../../../../rules/payslipNetPay.js';
-import { readPage } from '../../../../rules/payslipPages.js';
-import { splitPages } from '../../../../rules/payslipSplit.js';
+import { confirms, objectionTo } from '../guard/ownership.js';
+import { NO_NUMBER, NO_PERIOD, matchPath } from './fileNames.js';
+import { suggestNetPay } from '../guard/netPay.js';
+import { readPage } from '../guard/page.js';
+import { splitPages } from '../guard/split.js';
 import { BATCH_LIMITS } from '../../../../rules/payslips.js';
 import { pageTexts } from '../../../platform/pdf/text.worker.js';
 import { checkLimits } from './limits.js';
-import { rosterAt } from './roster.js';
+import { rosterAt } from './rosterFile.js';
 
 const DAMAGED = 'This PDF is damaged and cannot be opened.';
 const UNREAD = {
@@ -58,7 +58,7 @@ async function examineNameless(file, text, named, job) {
         return people.length > 0 ? whole(reason, null, true) : whole();
     }
     checkLimits({ payslips: parts.length });
-    const { cutParts } = await import('./cut.js');
+    const { cutParts } = await import('./cutParts.js');
     const { files, fault } = await cutParts({ ...job, ...file, parts, text });
     if (fault) return [{ reason: fault, isUnusable: true }];
     return parts.map(({ pages, people, ...owner }, index) => ({

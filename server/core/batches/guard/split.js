@@ -1,7 +1,7 @@
-import { plainLabel } from './payslipCells.js';
-import { CONTINUED, PAGE_NUMBER, RUN_TOTALS } from './payslipLabels.js';
-import { haveSameForm, resembles, strangersOn } from './payslipPages.js';
-import { personLabel } from './payslipRoster.js';
+import { plainLabel } from './cells.js';
+import { CONTINUED, PAGE_NUMBER, RUN_TOTALS } from './labels.js';
+import { haveSameForm, resembles, strangersOn } from './page.js';
+import { personLabel } from './roster.js';
 
 const NO_ONE = 'No employee is identified here.';
 // A payslip and its duplicate. A name on more first pages than that is the accountant's.

@@ -1,5 +1,5 @@
-import { haveSameForm, resembles, strangersOn } from './payslipPages.js';
-import { personLabel } from './payslipRoster.js';
+import { haveSameForm, resembles, strangersOn } from './page.js';
+import { personLabel } from './roster.js';
 
 /** Whether a file's read pages all have text, and one of them pays `owner` and no one else. */
 export const confirms = (owner, pages) =>

@@ -1,9 +1,9 @@
 import { safeFileName } from '../../../../rules/files.js';
-import { strangersOn } from '../../../../rules/payslipPages.js';
+import { strangersOn } from '../guard/page.js';
 import { Refusal } from '../../../platform/errors.js';
 import { openForParts } from '../../../platform/pdf/parts.js';
 import { checkLimits } from './limits.js';
-import { writeLoose } from './loose.js';
+import { writeScratchFile } from './scratchFile.js';
 
 const ASK_PAYROLL = 'Ask payroll for one file for each person.';
 const CROPPED = `Its pages are cut from larger sheets, so each would carry other people's pay. ${ASK_PAYROLL}`;
@@ -29,7 +29,7 @@ async function cut({ name, folder, parts, text, ...source }) {
     for (const { pages } of parts) {
         const bytes = await pdf.write(pages);
         checkLimits({ inflatedBytes: (inflatedBytes += bytes.length) });
-        files.push({ name: partName(name, pages), ...writeLoose(folder, bytes) });
+        files.push({ name: partName(name, pages), ...writeScratchFile(folder, bytes) });
     }
     return { files };
 }

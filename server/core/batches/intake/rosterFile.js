@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { LRUCache } from 'lru-cache';
-import { indexRoster } from '../../../../rules/payslipRoster.js';
+import { indexRoster } from '../guard/roster.js';
 
 const read = (path) =>
     indexRoster(
@@ -12,5 +12,5 @@ const read = (path) =>
 
 const indexed = new LRUCache({ max: 2, memoMethod: read });
 
-/** On a thread: the roster that `withWorkplace` wrote. */
+/** On a thread: the roster that `withScratchFolder` wrote. */
 export const rosterAt = (path) => indexed.memo(path);
