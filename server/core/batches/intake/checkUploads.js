@@ -82,7 +82,8 @@ function entryOf(file, verdict) {
  * payslip, in order. One that is not a stored file yet has a `path`. `job` is the workplace with the batch's
  * `period`, `password` and `currency`.
  */
-export async function checkUploads(ctx, uploads, job, onProgress) {
+export async function checkUploads(ctx, uploads, { reading, ...options }, onProgress) {
+    const job = { ...options, ...reading };
     const files = await unpackAll(ctx, uploads, job);
     const readable = files.filter(({ reason }) => !reason);
     const groups = inChunks(readable, FILES_A_TASK);

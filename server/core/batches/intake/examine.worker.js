@@ -5,6 +5,7 @@ import { readPage } from '../guard/page.js';
 import { splitPages } from '../guard/split.js';
 import { BATCH_LIMITS } from '../../../../rules/payslips.js';
 import { pageTexts } from '../../../platform/pdf/text.worker.js';
+import { say } from '../guard/wording.js';
 import { checkLimits } from './limits.js';
 import { rosterAt } from './rosterFile.js';
 
@@ -100,4 +101,15 @@ export async function examine({ files, ...job }) {
     const verdicts = [];
     for (const file of files) verdicts.push(await examineFile(file, job, roster));
     return verdicts;
+}
+
+/** See `namesAnother`. */
+export async function findAnother({ path, rosterPath, employeeId }) {
+    const { pages } = await pageTexts({ path, mostPages: 50 }, (cells) =>
+        readPage(cells, rosterAt(rosterPath)),
+    );
+    if (pages.some(({ mentioned }) => [...mentioned].some(({ id }) => id === employeeId))) return null;
+    const at = pages.findIndex(({ payees }) => payees.length > 0);
+    const person = pages[at]?.payees[0][0];
+    return person ? { person, page: at + 1, reason: say.namesAnother({ name: person.fullName }) } : null;
 }

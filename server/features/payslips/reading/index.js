@@ -1,0 +1,4 @@
+const readerUrl = new URL('./reader.js', import.meta.url).href;
+
+/** What `checkUploads` needs to read files as payslips. `period` is the month that HR chose, if any. */
+export const payslipReading = ({ period, currency }) => ({ readerUrl, period, currency });
