@@ -1,19 +1,32 @@
 import * as z from 'zod';
+import { audienceListFields } from './audiences.js';
 import { emailField, idField, lineField } from './fields.js';
+import { GRANTABLE } from './permissions.js';
 import { ROLES } from './roles.js';
 
 export const PERSON_STATUSES = ['invited', 'active', 'deactivated'];
+export const MOST_CHANGED_AT_ONCE = 1000;
 
-export const departmentSchema = z.object({
-    id: idField.optional(),
-    name: lineField('The department name', 80),
-});
+const MOST_GROUPS = 200;
+const MOST_GRANTS = 40;
+
+/** A department, a site or a group. */
+export const unitSchema = z.object({ id: idField.optional(), name: lineField('The name', 80) });
+
+const idsField = (most) =>
+    z
+        .array(idField)
+        .max(most)
+        .transform((ids) => [...new Set(ids)].sort());
+
+const placeFields = { departmentId: idField.nullable(), siteId: idField.nullable() };
 
 const personFields = {
     employeeNumber: lineField('The employee number', 32),
     fullName: lineField('The full name', 120),
     email: emailField,
-    departmentId: idField.nullable(),
+    ...placeFields,
+    groupIds: idsField(MOST_GROUPS),
     role: z.enum(ROLES, { error: `The role is one of ${ROLES.join(', ')}.` }),
 };
 
@@ -21,10 +34,25 @@ export const newPersonSchema = z.object({
     ...personFields,
     id: idField.optional(),
     departmentId: personFields.departmentId.default(null),
+    siteId: personFields.siteId.default(null),
+    groupIds: personFields.groupIds.default([]),
     role: personFields.role.default('employee'),
 });
 
 export const personChangeSchema = z.object(personFields).partial();
+
+export const moveSchema = z
+    .object({ ...placeFields, addGroupIds: personFields.groupIds, removeGroupIds: personFields.groupIds })
+    .partial()
+    .extend({ ids: idsField(MOST_CHANGED_AT_ONCE) });
+
+export const grantSchema = z.object({
+    permission: z.enum(GRANTABLE),
+    siteIds: audienceListFields.siteIds.default(null),
+    deptIds: audienceListFields.deptIds.default(null),
+});
+
+export const grantsSchema = z.object({ grants: z.array(grantSchema).max(MOST_GRANTS) });
 
 export const newCodeSchema = z.object({ byMailOnly: z.boolean().default(false) });
 

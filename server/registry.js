@@ -4,9 +4,18 @@ const declaredIn = async (floor) => [
     ...(await loadFolder(new URL(`./${floor}/`, import.meta.url), 'feature.js')).values(),
 ];
 
+/** Several modules may listen for one thing that happens. They become one job of that name, which calls each in turn. */
+function jobsOfListeners(features) {
+    const entries = features.flatMap(({ listeners = {} }) => Object.entries(listeners));
+    const jobOf = (name) => async (ctx, payload) => {
+        for (const [heard, listen] of entries) if (heard === name) await listen(ctx, payload);
+    };
+    return Object.fromEntries(entries.map(([name]) => [name, jobOf(name)]));
+}
+
 /**
- * Gathers what the `feature.js` of each folder in `core/` and `features/` declares: `routes`, `jobs`, `subjects`,
- * `channels`, `figures` (counts for the HR Console) and `attach(app, ctx)`. Adding a feature is adding a folder.
+ * Gathers what the `feature.js` of each folder in `core/` and `features/` declares: `routes`, `jobs`, `listeners`,
+ * `subjects`, `channels`, `figures` (counts for the HR Console) and `attach(app, ctx)`. Adding a feature is adding a folder.
  */
 export async function loadRegistry() {
     const features = [...(await declaredIn('core')), ...(await declaredIn('features'))];
@@ -14,7 +23,7 @@ export async function loadRegistry() {
     return {
         routes: features.flatMap(({ routes = [] }) => routes),
         attachments: features.flatMap(({ attach = [] }) => attach),
-        jobs: merged('jobs'),
+        jobs: { ...merged('jobs'), ...jobsOfListeners(features) },
         subjects: merged('subjects'),
         channels: merged('channels'),
         figures: merged('figures'),

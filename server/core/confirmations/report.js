@@ -5,7 +5,7 @@ import { countAll } from '../../platform/database/rows.js';
 import { pagesOf } from '../../platform/database/steps.js';
 import { savePresence } from '../live/index.js';
 import { pushDevices } from '../notices/index.js';
-import { colleagueOf, withColleague, departmentNames } from '../people/index.js';
+import { colleagueOf, withColleague, unitNames } from '../people/index.js';
 import { audienceWithReceipts, lastOnline, readersOf, standingIn } from './standings.js';
 import { recentReminders } from './reminders.js';
 
@@ -23,7 +23,7 @@ const countsOf = (tallies) => ({
 });
 
 async function byDepartment(ctx, { companyId }, tallies) {
-    const departments = await departmentNames(ctx, { companyId });
+    const departments = await unitNames(ctx, { companyId }, 'department');
     const groups = new Map(
         [...departments, { id: null, name: null }].map((one) => [one.id, { ...one, own: [] }]),
     );

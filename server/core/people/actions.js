@@ -2,14 +2,14 @@ import { foldText, wordsOf } from '../../../rules/text.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { hasAny } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
-import { accessChanged } from '../../platform/events.js';
 import { audit } from '../audit/index.js';
 import { endSessionsOf } from '../sessions/index.js';
-import { checkDepartments } from './audiences.js';
 import { firstCodeOf, sendCode } from './codes.js';
-import { tellOfPerson, tellStaff } from './events.js';
+import { peopleMoved, tellOfPerson, tellOfRoster } from './events.js';
 import { endInvite } from './invites.js';
+import { checkPlace, joinGroups, setGroups } from './moves.js';
 import { lockRoster, personById, readPerson } from './queries.js';
+import { say } from './wording.js';
 
 const searchColumns = ({ fullName, employeeNumber, email }) => ({
     sortName: foldText(fullName),
@@ -23,21 +23,20 @@ const updatePerson = (tx, id, columns) =>
     tx.db.updateTable('employees').set(columns).where('id', '=', id).execute();
 
 async function checkPerson(tx, person) {
-    await checkDepartments(tx, person, person.departmentId && [person.departmentId]);
-    for (const [column, label] of [
-        ['employeeNumber', 'employee number'],
-        ['email', 'e-mail address'],
-    ]) {
-        if (await hasAny(othersIn(tx, person).where(column, '=', person[column]))) {
-            throw conflict(`Someone already has the ${label} ${person[column]}.`);
-        }
+    await checkPlace(tx, person, person);
+    for (const [column, isTaken] of Object.entries({
+        employeeNumber: say.numberTaken,
+        email: say.emailTaken,
+    })) {
+        const value = person[column];
+        if (await hasAny(othersIn(tx, person).where(column, '=', value))) throw conflict(isTaken({ value }));
     }
 }
 
 async function keepAnAdmin(tx, person) {
     if (person.role !== 'admin') return;
     if (await hasAny(othersIn(tx, person).where('role', '=', 'admin').where('status', '=', 'active'))) return;
-    throw conflict('This is the last admin. Make someone else an admin first.', 'last_admin');
+    throw conflict(say.lastAdmin(), 'last_admin');
 }
 
 const withCode = async (tx, person) => ({ ...person, inviteCode: await firstCodeOf(tx, person) });
@@ -61,17 +60,19 @@ export async function auditRole(tx, actor, { id, fullName, role }) {
 }
 
 /** Invites a person to the actor's company. Returns them with their `inviteCode`. */
-export const addPerson = (ctx, actor, { id, ...fields }) =>
+export const addPerson = (ctx, actor, { id, groupIds, ...fields }) =>
     ctx.transaction(async (tx) => {
         await lockRoster(tx, actor);
         const owner = { companyId: actor.companyId };
         const personId = await createOnce(tx, { table: 'employees', id, owner }, async (newId) => {
             const person = newPersonRow(tx, actor, { ...fields, id: newId });
-            await checkPerson(tx, person);
+            await checkPerson(tx, { ...person, groupIds });
             await tx.db.insertInto('employees').values(person).execute();
+            await joinGroups(tx, [{ id: newId, groupIds }]);
             await sendCode(tx, actor, newId);
             await auditRole(tx, actor, person);
-            tellStaff(tx, actor);
+            await peopleMoved(tx, actor, [newId]);
+            tellOfRoster(tx, actor);
         });
         return withCode(tx, await readPerson(tx, actor, personId));
     });
@@ -87,7 +88,9 @@ async function changeAddress(tx, viewer, { id, fullName, email, status }, newEma
 }
 
 /** Writes changes that are known to clash with no one, under the roster's lock. */
-export async function savePerson(tx, viewer, before, changes) {
+export async function savePerson(tx, viewer, before, { groupIds, ...changes }) {
+    // Rights that a role has made idle must not wake when it is taken away.
+    if (changes.role && changes.role !== before.role) changes.grants = null;
     const after = { ...before, ...changes };
     if (after.role !== before.role) {
         await keepAnAdmin(tx, before);
@@ -96,25 +99,27 @@ export async function savePerson(tx, viewer, before, changes) {
     }
     if (after.email !== before.email) await changeAddress(tx, viewer, before, after.email);
     await updatePerson(tx, before.id, { ...changes, ...searchColumns(after) });
+    if (groupIds) await setGroups(tx, before.id, groupIds);
 }
 
 /** Runs `work(tx, person)` under the roster's lock, and returns the person as they then are. */
-const amend = (ctx, viewer, id, work) =>
+export const amendPerson = (ctx, viewer, id, work) =>
     ctx.transaction(async (tx) => {
         await lockRoster(tx, viewer);
-        await work(tx, await personById(tx, viewer, id));
-        accessChanged(tx, [id]);
-        return tellOfPerson(tx, viewer, id);
+        const before = await personById(tx, viewer, id);
+        await work(tx, before);
+        await peopleMoved(tx, viewer, [id]);
+        return tellOfPerson(tx, viewer, id, { ...before, former: before.status === 'deactivated' });
     });
 
 export const changePerson = (ctx, viewer, id, changes) =>
-    amend(ctx, viewer, id, async (tx, person) => {
+    amendPerson(ctx, viewer, id, async (tx, person) => {
         await checkPerson(tx, { ...person, ...changes });
         await savePerson(tx, viewer, person, changes);
     });
 
 export const deactivatePerson = (ctx, viewer, id) =>
-    amend(ctx, viewer, id, async (tx, person) => {
+    amendPerson(ctx, viewer, id, async (tx, person) => {
         if (person.status === 'deactivated') return;
         await keepAnAdmin(tx, person);
         await updatePerson(tx, id, { status: 'deactivated' });
@@ -125,7 +130,7 @@ export const deactivatePerson = (ctx, viewer, id) =>
 
 /** Their password works again. Their old sign-ins and codes do not. */
 export async function reactivatePerson(ctx, viewer, id) {
-    const person = await amend(ctx, viewer, id, async (tx, { status, passwordHash, fullName }) => {
+    const person = await amendPerson(ctx, viewer, id, async (tx, { status, passwordHash, fullName }) => {
         if (status !== 'deactivated') return;
         await (passwordHash ? endInvite(tx, id) : sendCode(tx, viewer, id));
         await updatePerson(tx, id, { status: passwordHash ? 'active' : 'invited' });

@@ -1,16 +1,24 @@
 import { countOf } from '../../platform/database/rows.js';
+import { inScope } from '../permissions/index.js';
 import { personVisibleTo } from './access.js';
-import { departmentRoutes } from './departmentRoutes.js';
+import { audienceRoutes } from './audienceRoutes.js';
 import { mailInvites } from './inviteMail.js';
 import { peopleRoutes } from './routes.js';
+import { unitRoutes } from './unitRoutes.js';
 
-export const routes = [...peopleRoutes, ...departmentRoutes];
+export const routes = [...peopleRoutes, ...unitRoutes, ...audienceRoutes];
 
 export const jobs = { 'people.mailInvites': mailInvites };
 
 export const subjects = { person: { table: 'employees', visibleTo: personVisibleTo } };
 
 const withStatus = (status) => (ctx, viewer) =>
-    countOf(ctx.db.selectFrom('employees').where(personVisibleTo(ctx, viewer)).where('status', '=', status));
+    countOf(
+        ctx.db
+            .selectFrom('employees')
+            .where(personVisibleTo(ctx, viewer))
+            .where(inScope(viewer, 'directory'))
+            .where('status', '=', status),
+    );
 
 export const figures = { activePeople: withStatus('active'), invitedPeople: withStatus('invited') };

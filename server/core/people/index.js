@@ -8,12 +8,21 @@ export {
     peopleAmong,
 } from './audiences.js';
 export { newCodeForAdmin } from './codes.js';
-export { addDepartment, departmentNames } from './departments.js';
-export { tellOfEveryone, tellStaff } from './events.js';
+export { peopleMoved, tellOfMany, tellOfRoster } from './events.js';
 export { mailBatchFor } from './inviteMail.js';
 export { codeOf, endInvite, findInvite, issueInvites, openInvites, spendInvite } from './invites.js';
 export { setPhoto } from './photos.js';
-export { companyOf, lockRoster, pageOfPeople, personById, readPerson } from './queries.js';
+export {
+    companyOf,
+    lockRoster,
+    matchingWords,
+    pageOfPeople,
+    peopleInScope,
+    personById,
+    personInScope,
+    readPerson,
+} from './queries.js';
+export { addUnit, unitNames } from './units.js';
 export {
     colleagueOf,
     colleagueSchema,

@@ -1,10 +1,13 @@
+import { EVERYONE } from '../../../rules/audiences.js';
 import { wordsOf } from '../../../rules/text.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { found } from '../../platform/errors.js';
+import { inAudience, joinedGroupIds } from '../audiences/index.js';
+import { inScope } from '../permissions/index.js';
 import { employeeView } from './views.js';
 
 /**
- * Every change to a company's people or departments starts here. It holds the company's row, so such changes
+ * Every change to a company's people or units starts here. It holds the company's row, so such changes
  * run one at a time, and tells whatever remembers a name or a photo that it may be out of date.
  */
 export const lockRoster = (tx, { companyId }) =>
@@ -18,13 +21,25 @@ const employeesOf = (ctx, { companyId }) =>
     ctx.db
         .selectFrom('employees')
         .leftJoin('departments', 'departments.id', 'employees.departmentId')
+        .leftJoin('sites', 'sites.id', 'employees.siteId')
         .selectAll('employees')
-        .select('departments.name as departmentName')
+        .select(['departments.name as departmentName', 'sites.name as siteName', joinedGroupIds])
         .where('employees.companyId', '=', companyId);
 
 /** A person of the viewer's company, or a 404. */
 export const personById = async (ctx, viewer, id) =>
     found(await employeesOf(ctx, viewer).where('employees.id', '=', id).executeTakeFirst(), 'person');
+
+/** A query over the people, former ones included, over whom the viewer holds a right. */
+export const peopleInScope = (ctx, viewer, permission) =>
+    employeesOf(ctx, viewer).where(inScope(viewer, permission));
+
+/** One of them, or a 404. */
+export const personInScope = async (ctx, viewer, permission, id) =>
+    found(
+        await peopleInScope(ctx, viewer, permission).where('employees.id', '=', id).executeTakeFirst(),
+        'person',
+    );
 
 export const readPerson = async (ctx, viewer, id) =>
     employeeView(ctx, viewer, await personById(ctx, viewer, id));
@@ -37,15 +52,21 @@ export async function pageOfPeople(ctx, viewer, people, page) {
     );
 }
 
-export function listPeople(ctx, viewer, { q = '', departmentId, status, role, ...page }) {
-    const filters = Object.entries({ departmentId, status, role }).filter(([, value]) => value);
-    const people = employeesOf(ctx, viewer).where((eb) =>
-        eb.and([
-            ...filters.map(([column, value]) => eb(column, '=', value)),
-            ...wordsOf(q).map((word) => ctx.dialect.contains('searchText', word)),
-        ]),
-    );
-    return pageOfPeople(ctx, viewer, people, page);
+/** A `where` argument over `employees`: each word of a search is in the name, number or address. */
+export const matchingWords =
+    (ctx, q = '') =>
+    (eb) =>
+        eb.and(wordsOf(q).map((word) => ctx.dialect.contains('searchText', word)));
+
+export function listPeople(ctx, viewer, { q, permission, groupId, hasRights, limit, cursor, ...columns }) {
+    const people = peopleInScope(ctx, viewer, permission)
+        .where((eb) => eb.and(columns))
+        .where(matchingWords(ctx, q))
+        .$if(Boolean(groupId), (all) => all.where(inAudience({ ...EVERYONE, groupIds: [groupId] })))
+        .$if(Boolean(hasRights), (all) =>
+            all.where((eb) => eb('role', '!=', 'employee').or('grants', 'is not', null)),
+        );
+    return pageOfPeople(ctx, viewer, people, { limit, cursor });
 }
 
 export const companyOf = (ctx, { companyId }) =>

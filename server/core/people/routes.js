@@ -2,16 +2,21 @@ import * as z from 'zod';
 import { idField, pageFields, searchField } from '../../../rules/fields.js';
 import {
     PERSON_STATUSES,
+    grantsSchema,
+    moveSchema,
     newCodeSchema,
     newPersonSchema,
     personChangeSchema,
 } from '../../../rules/people.js';
+import { GRANTABLE } from '../../../rules/permissions.js';
 import { ROLES } from '../../../rules/roles.js';
-import { pageOf } from '../../platform/http/schemas.js';
+import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { addPerson, changePerson, deactivatePerson, reactivatePerson } from './actions.js';
 import { giveNewCode } from './codes.js';
-import { listPeople, readPerson } from './queries.js';
-import { employeeSchema } from './views.js';
+import { setGrants } from './grants.js';
+import { movePeople } from './moves.js';
+import { listPeople, personInScope } from './queries.js';
+import { employeeSchema, employeeView } from './views.js';
 
 const withCodeSchema = employeeSchema.extend({ inviteCode: z.string().nullable() });
 
@@ -19,12 +24,16 @@ export const peopleRoutes = [
     {
         method: 'GET',
         url: '/people',
-        access: 'staff',
-        summary: 'List and search people, by name',
+        access: 'directory',
+        summary: "List and search the caller's people, by name",
         query: z.object({
             ...pageFields,
             q: searchField,
             departmentId: idField.optional(),
+            siteId: idField.optional(),
+            groupId: idField.optional(),
+            hasRights: z.stringbool().optional(),
+            permission: z.enum([...GRANTABLE, 'directory']).default('directory'),
             status: z.enum(PERSON_STATUSES).optional(),
             role: z.enum(ROLES).optional(),
         }),
@@ -34,7 +43,7 @@ export const peopleRoutes = [
     {
         method: 'POST',
         url: '/people',
-        access: 'admin',
+        access: 'people',
         summary: 'Invite a person',
         body: newPersonSchema,
         status: 201,
@@ -44,24 +53,43 @@ export const peopleRoutes = [
     {
         method: 'GET',
         url: '/people/:id',
-        access: 'staff',
+        access: 'directory',
         summary: 'Read a person',
         response: employeeSchema,
-        handler: (ctx, { viewer, params }) => readPerson(ctx, viewer, params.id),
+        handler: async (ctx, { viewer, params }) =>
+            employeeView(ctx, viewer, await personInScope(ctx, viewer, 'directory', params.id)),
     },
     {
         method: 'PATCH',
         url: '/people/:id',
-        access: 'admin',
+        access: 'people',
         summary: 'Change a person',
         body: personChangeSchema,
         response: employeeSchema,
         handler: (ctx, { viewer, params, body }) => changePerson(ctx, viewer, params.id, body),
     },
     {
+        method: 'PATCH',
+        url: '/people',
+        access: 'people',
+        summary: 'Change the department, site or groups of many people',
+        body: moveSchema,
+        response: NO_CONTENT,
+        handler: (ctx, { viewer, body }) => movePeople(ctx, viewer, body),
+    },
+    {
+        method: 'PUT',
+        url: '/people/:id/grants',
+        access: 'administer',
+        summary: "Replace an employee's rights",
+        body: grantsSchema,
+        response: employeeSchema,
+        handler: (ctx, { viewer, params, body }) => setGrants(ctx, viewer, params.id, body),
+    },
+    {
         method: 'POST',
         url: '/people/:id/deactivate',
-        access: 'admin',
+        access: 'people',
         summary: "End a person's access",
         response: employeeSchema,
         handler: (ctx, { viewer, params }) => deactivatePerson(ctx, viewer, params.id),
@@ -69,7 +97,7 @@ export const peopleRoutes = [
     {
         method: 'POST',
         url: '/people/:id/reactivate',
-        access: 'admin',
+        access: 'people',
         summary: "Restore a person's access; one who never joined gets a new code",
         response: withCodeSchema,
         handler: (ctx, { viewer, params }) => reactivatePerson(ctx, viewer, params.id),
@@ -77,7 +105,7 @@ export const peopleRoutes = [
     {
         method: 'POST',
         url: '/people/:id/code',
-        access: 'admin',
+        access: 'people',
         summary: 'Give a new code for a lost invite or password',
         body: newCodeSchema,
         response: withCodeSchema,

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import { PERSON_STATUSES } from '../../../rules/people.js';
 import { ROLES } from '../../../rules/roles.js';
+import { groupIdsOf } from '../audiences/index.js';
 import { signLink } from '../files/index.js';
 
 const nullableText = z.string().nullable();
+const idsSchema = z.array(z.string()).nullable();
 
 /** What any colleague may know of a person. Events carry this. */
 export const colleagueSchema = z.object({
@@ -22,17 +24,22 @@ export const employeeSchema = picturedColleagueSchema.extend({
     employeeNumber: z.string(),
     email: z.string(),
     departmentId: nullableText,
+    siteId: nullableText,
+    siteName: nullableText,
+    groupIds: z.array(z.string()),
     role: z.enum(ROLES),
+    grants: z.array(z.object({ permission: z.string(), siteIds: idsSchema, deptIds: idsSchema })),
     status: z.enum(PERSON_STATUSES),
     photoPath: nullableText,
     createdAt: z.string(),
 });
 
-export const departmentViewSchema = z.object({
+export const unitViewSchema = z.object({
     id: z.string(),
     companyId: z.string(),
     name: z.string(),
     memberCount: z.int(),
+    formerCount: z.int(),
 });
 
 const photoUrlOf = (ctx, viewer, photoFileId) =>
@@ -75,6 +82,8 @@ export function colleagueOf(as) {
 
 export const employeeView = (ctx, viewer, row) => ({
     ...row,
+    groupIds: groupIdsOf(row),
+    grants: row.grants ?? [],
     former: row.status === 'deactivated',
     photoPath: row.photoFileId && `/files/${row.photoFileId}/link`,
     photoUrl: photoUrlOf(ctx, viewer, row.photoFileId),

@@ -1,6 +1,6 @@
 import { limitFailures } from '../../platform/attempts.js';
 import { forbidden, unauthenticated } from '../../platform/errors.js';
-import { endInvite, findInvite, personById, spendInvite, tellStaff } from '../../core/people/index.js';
+import { endInvite, findInvite, personById, spendInvite, tellOfRoster } from '../../core/people/index.js';
 import {
     deactivated,
     endSessions,
@@ -74,7 +74,7 @@ export async function acceptInvite(tx, code, passwordHash) {
         .executeTakeFirst();
     if (!account) throw deactivated();
     await endSessionsOf(tx, account.id);
-    tellStaff(tx, account);
+    tellOfRoster(tx, account);
     return enter(tx, account);
 }
 

@@ -4,7 +4,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/console',
-        access: 'staff',
+        access: 'directory',
         summary: "Count what needs HR's attention",
         response: z.record(z.string(), z.number().nullable()),
         handler: async (ctx, { viewer }) => {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { daysUpTo } from '../../../rules/mood.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { json } from '../../platform/database/rows.js';
-import { colleagueOf, withColleague, departmentNames } from '../../core/people/index.js';
+import { colleagueOf, withColleague, unitNames } from '../../core/people/index.js';
 import { companyToday, lockDay, onDay, readDay } from './days.js';
 import { NO_SHOWINGS, averageOf, couldMove, disclose, figuresOf, shownRevisionOf } from './disclosure.js';
 
@@ -83,7 +83,7 @@ export async function readClimate(ctx, viewer) {
     const today = await readDay(ctx, { companyId, day }, ['count', 'company', 'departments', 'notes']);
     const figures = new Map(past.map((row) => [row.day, row.company])).set(day, today?.company);
     const figureOn = (each) => ({ day: each, ...(figures.get(each) ?? NO_FIGURE) });
-    const departments = await departmentNames(ctx, { companyId });
+    const departments = await unitNames(ctx, { companyId }, 'department');
     return {
         minGroup: company.moodMinGroup,
         today: { ...figureOn(day), count: today?.count ?? 0 },

@@ -1,4 +1,4 @@
-import { departmentSchema, newPersonSchema } from '../../../rules/people.js';
+import { unitSchema, newPersonSchema } from '../../../rules/people.js';
 import { wordsOf } from '../../../rules/text.js';
 import { invalid } from '../../platform/errors.js';
 
@@ -16,7 +16,7 @@ const plain = (text = '') => wordsOf(text).join('');
 
 const rowSchema = newPersonSchema
     .pick({ employeeNumber: true, fullName: true, email: true })
-    .extend({ departmentName: departmentSchema.shape.name.optional() });
+    .extend({ departmentName: unitSchema.shape.name.optional() });
 
 /** Beside a first or last name, a column called "Name" or "Nom" holds the other half. */
 function nameColumns({ firstName, lastName, fullName }) {

@@ -21,7 +21,7 @@ export const routes = [
     {
         method: 'POST',
         url: '/people/import',
-        access: 'admin',
+        access: 'people',
         summary: 'Add and update people from a CSV or XLSX file; with dryRun, only say what that would do',
         body: rosterImportSchema,
         response: z.object({
@@ -36,7 +36,7 @@ export const routes = [
     },
     ...downloadRoutes({
         url: '/invite-codes',
-        access: 'admin',
+        access: 'people',
         summary: 'Get a link to the codes of everyone who has not joined, as CSV; expired ones are renewed',
         describe: () => ({ name: 'Invite codes.csv', mime: 'text/csv' }),
         send: exportCodes,

@@ -5,7 +5,7 @@ import { inSteps, pagesOf } from '../../platform/database/steps.js';
 import { readTable } from '../../platform/tables/index.js';
 import { audit } from '../../core/audit/index.js';
 import { ownUpload } from '../../core/files/index.js';
-import { tellOfEveryone, tellStaff } from '../../core/people/index.js';
+import { tellOfMany, tellOfRoster } from '../../core/people/index.js';
 import { entryOf, layoutOf } from './entries.js';
 import { rosterPlanner } from './plan.js';
 import { departmentIds, saveChanges, saveNewPeople } from './save.js';
@@ -57,7 +57,7 @@ async function apply(ctx, viewer, { additions, updates }, mailInvites) {
         const added = counted(saved.additions.filter(({ id }) => id).length, 'person', 'people');
         const summary = `Imported a roster: ${added} added, ${updates.length} updated`;
         await audit(tx, viewer, { action: 'people.imported', summary });
-        const tell = updates.length > 0 ? tellOfEveryone : tellStaff;
+        const tell = updates.length > 0 ? tellOfMany : tellOfRoster;
         tell(tx, viewer);
     });
     return saved;

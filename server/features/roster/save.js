@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND, later } from '../../../rules/days.js';
 import { foldText } from '../../../rules/text.js';
-import { accessChanged } from '../../platform/events.js';
 import {
-    addDepartment,
+    addUnit,
     auditRole,
     issueInvites,
     lockRoster,
     mailBatchFor,
     newPersonRow,
+    peopleMoved,
     savePerson,
 } from '../../core/people/index.js';
 
@@ -31,7 +31,7 @@ async function departmentResolver(tx, viewer) {
     return async ({ departmentName: name, ...fields }) => {
         if (!name) return fields;
         const key = foldText(name);
-        if (!ids.has(key)) ids.set(key, (await addDepartment(tx, viewer, { name })).id);
+        if (!ids.has(key)) ids.set(key, (await addUnit(tx, viewer, 'department', { name })).id);
         return { ...fields, departmentId: ids.get(key) };
     };
 }
@@ -60,6 +60,7 @@ export const saveNewPeople = inTurn(async (tx, viewer, steps, { resolve, batch }
     const mailBatch =
         batch && (await mailBatchFor(tx, viewer, { batch, runAt: later(tx.now(), MAIL_AFTER_MS) }));
     const ids = added.map(({ id }) => id);
+    await peopleMoved(tx, viewer, ids);
     const codes = new Map((await issueInvites(tx, ids, { mailBatch })).map((code, at) => [ids[at], code]));
     return steps.map((step, at) => {
         const { id } = people[at];
@@ -75,6 +76,6 @@ export const saveChanges = inTurn(async (tx, viewer, steps, { resolve }) => {
     const byId = new Map(current.map((person) => [person.id, person]));
     for (const { person, changes } of steps)
         await savePerson(tx, viewer, byId.get(person.id), await resolve(changes));
-    accessChanged(tx, ids);
+    await peopleMoved(tx, viewer, ids);
     return steps;
 });

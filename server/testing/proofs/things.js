@@ -75,6 +75,8 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
             return person;
         },
         department: async () => kept(MEMBERS, await company.department(words(MEMBERS))),
+        site: async () => kept(MEMBERS, await company.site(words(MEMBERS))),
+        group: async () => kept(STAFF, await company.group(words(STAFF))),
         kiosk: async () => kept(['admin'], await pairKiosk(words(['admin']))),
         upload: async () => ({ id: await file(owner, 'attachment', ['owner']), seenBy: ['owner'] }),
         photoUpload: async () => ({ id: await file(owner, 'photo', ['owner']), seenBy: ['owner'] }),

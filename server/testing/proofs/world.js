@@ -32,7 +32,11 @@ export async function openWorld(hub) {
         const [founder, hireAny] = [company.admin, company.hire];
         const admin = await lasting(founder, () => signIn(founder, company));
         const hire = async (role) => {
-            const person = await hireAny({ role, departmentId: (await company.department(randomUUID())).id });
+            const [department, site] = [
+                await company.department(randomUUID()),
+                await company.site(randomUUID()),
+            ];
+            const person = await hireAny({ role, departmentId: department.id, siteId: site.id });
             return lasting(person, () => signIn(person, company));
         };
         const pairKiosk = async (label) => {

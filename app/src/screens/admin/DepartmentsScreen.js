@@ -1,5 +1,5 @@
 import { v4 as newId } from 'uuid';
-import { departmentSchema } from '../../../../rules/people';
+import { unitSchema } from '../../../../rules/people';
 import { counted } from '../../../../rules/text';
 import FormText from '../../components/form/FormText';
 import SchemaForm from '../../components/form/SchemaForm';
@@ -22,7 +22,7 @@ import { report } from '../../utils/toast';
 const askName = (title, department, save) =>
     ask(title, (close) => (
         <SchemaForm
-            schema={departmentSchema}
+            schema={unitSchema}
             initialValues={department}
             onSubmit={(fields) => save(fields).unwrap().then(close)}
         >

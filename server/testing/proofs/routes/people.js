@@ -1,9 +1,25 @@
 import { ADMIN, ANY_ADMIN, ANY_MEMBER, ANY_STAFF, named, newcomer, ownDepartment, table } from '../inputs.js';
 import { STAFF } from '../things.js';
 
+const unitRows = (kind, readers) => ({
+    [`GET /${kind}s`]: [readers],
+    [`POST /${kind}s`]: [ANY_ADMIN, null, named],
+    [`PATCH /${kind}s/:id`]: [ADMIN, kind, named],
+    [`DELETE /${kind}s/:id`]: [ADMIN, kind],
+});
+
 export const rows = {
     'GET /people': [ANY_STAFF],
-    'POST /people': [ADMIN, null, (tools) => ({ ...newcomer(), ...ownDepartment(tools) })],
+    'POST /people': [
+        ADMIN,
+        null,
+        async (tools) => ({
+            ...newcomer(),
+            ...ownDepartment(tools),
+            siteId: tools.owner.siteId,
+            groupIds: [(await tools.make.group()).id],
+        }),
+    ],
     'POST /people/import': [
         ANY_ADMIN,
         null,
@@ -15,14 +31,37 @@ export const rows = {
     'PATCH /people/:id': [
         ADMIN,
         'person',
-        async ({ make }) => ({ departmentId: (await make.department()).id }),
+        async ({ make }) => ({
+            departmentId: (await make.department()).id,
+            siteId: (await make.site()).id,
+            groupIds: [(await make.group()).id],
+        }),
     ],
     'POST /people/:id/deactivate': [ADMIN, 'person'],
     'POST /people/:id/reactivate': [ADMIN, 'leaver'],
     'POST /people/:id/code': [ADMIN, 'person'],
+    'PATCH /people': [
+        ADMIN,
+        'person',
+        async ({ it, make }) => ({
+            ids: [it.id],
+            departmentId: (await make.department()).id,
+            siteId: (await make.site()).id,
+            addGroupIds: [(await make.group()).id],
+            removeGroupIds: [(await make.group()).id],
+        }),
+    ],
+    'PUT /people/:id/grants': [
+        ADMIN,
+        'person',
+        ({ owner }) => ({
+            grants: [{ permission: 'announce', siteIds: [owner.siteId], deptIds: [owner.departmentId] }],
+        }),
+    ],
+    'POST /audiences/preview': [ANY_STAFF, null, { permission: 'announce', audience: { deptIds: null } }],
+    'POST /audiences/people': [ANY_STAFF, null, { permission: 'documents', audience: { deptIds: null } }],
     'GET /invite-codes': [ANY_ADMIN],
-    'GET /departments': [ANY_MEMBER],
-    'POST /departments': [ANY_ADMIN, null, named],
-    'PATCH /departments/:id': [ADMIN, 'department', named],
-    'DELETE /departments/:id': [ADMIN, 'department'],
+    ...unitRows('department', ANY_MEMBER),
+    ...unitRows('site', ANY_MEMBER),
+    ...unitRows('group', ANY_STAFF),
 };
