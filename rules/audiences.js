@@ -29,7 +29,7 @@ export const audienceListFields = {
     deptIds: listField(MOST_UNITS, 'Choose at least one department, or everyone.'),
     siteIds: listField(MOST_UNITS, 'Choose at least one site, or everyone.'),
     groupIds: listField(MOST_UNITS, 'Choose at least one group, or everyone.'),
-    employeeIds: listField(MOST_NAMES, 'Choose at least one person, or everyone.'),
+    employeeIds: listField(MOST_NAMES, 'Choose who this is for.'),
 };
 
 /** An audience as a caller gives it: an absent list is null. At least one is given, so that `{}` is not everyone. */

@@ -15,7 +15,7 @@ function jobsOfListeners(features) {
 
 /**
  * Gathers what the `feature.js` of each folder in `core/` and `features/` declares: `routes`, `jobs`, `listeners`,
- * `subjects`, `channels`, `figures` (counts for the HR Console) and `attach(app, ctx)`. Adding a feature is adding a folder.
+ * `subjects`, `channels`, `figures` (the HR Console's counts, each `{ access, count }`) and `attach(app, ctx)`. Adding a feature is adding a folder.
  */
 export async function loadRegistry() {
     const features = [...(await declaredIn('core')), ...(await declaredIn('features'))];

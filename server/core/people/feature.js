@@ -12,13 +12,16 @@ export const jobs = { 'people.mailInvites': mailInvites };
 
 export const subjects = { person: { table: 'employees', visibleTo: personVisibleTo } };
 
-const withStatus = (status) => (ctx, viewer) =>
-    countOf(
-        ctx.db
-            .selectFrom('employees')
-            .where(personVisibleTo(ctx, viewer))
-            .where(inScope(viewer, 'directory'))
-            .where('status', '=', status),
-    );
+const withStatus = (status) => ({
+    access: 'directory',
+    count: (ctx, viewer) =>
+        countOf(
+            ctx.db
+                .selectFrom('employees')
+                .where(personVisibleTo(ctx, viewer))
+                .where(inScope(viewer, 'directory'))
+                .where('status', '=', status),
+        ),
+});
 
 export const figures = { activePeople: withStatus('active'), invitedPeople: withStatus('invited') };

@@ -12,4 +12,4 @@ export const subjects = {
 
 export const jobs = { 'documents.index': indexText, 'documents.expiry': noticeExpiry };
 
-export const figures = { expiringDocuments: countExpiring };
+export const figures = { expiringDocuments: { access: 'documents', count: countExpiring } };

@@ -5,4 +5,4 @@ export { routes } from './routes.js';
 
 export const subjects = { moderation: { table: 'moderationCases', visibleTo: caseVisibleTo } };
 
-export const figures = { openReports: countOpenReports };
+export const figures = { openReports: { access: 'moderate', count: countOpenReports } };

@@ -7,5 +7,8 @@ export const channels = { climate: mayWatchClimate };
 
 // The count alone: an average would count as seen each time that the console opens.
 export const figures = {
-    moodsToday: async (ctx, viewer) => responseCount(ctx, await companyToday(ctx, viewer)),
+    moodsToday: {
+        access: 'climate',
+        count: async (ctx, viewer) => responseCount(ctx, await companyToday(ctx, viewer)),
+    },
 };

@@ -12,4 +12,6 @@ export const subjects = {
     payslipBatch: { table: 'payslipBatches', visibleTo: batchVisibleTo, onFileLink: notePreview },
 };
 
-export const figures = { payslipsToReview: (ctx, viewer) => countOf(waitingEntries(ctx, viewer)) };
+export const figures = {
+    payslipsToReview: { access: 'payslips', count: (ctx, viewer) => countOf(waitingEntries(ctx, viewer)) },
+};

@@ -7,4 +7,4 @@ export const subjects = { request: { table: 'requests', visibleTo: requestVisibl
 
 export const channels = { requests: () => true };
 
-export const figures = { openRequests: countWithStatus('open') };
+export const figures = { openRequests: { access: 'requests', count: countWithStatus('open') } };

@@ -9,14 +9,6 @@ import { casesOf, issuerOf, nameOf, prepareCall } from './calls.js';
 import { CHANNELS, ROUTES } from './table.js';
 import { CALLERS, openWorld } from './world.js';
 
-const ROLES = {
-    owner: 'employee',
-    colleague: 'employee',
-    hr: 'hr',
-    admin: 'admin',
-    kiosk: 'kiosk',
-    outsider: 'admin',
-};
 const SHUT_OUT = { signedOut: 401, deactivated: 403 };
 
 const hub = await suiteHub();
@@ -71,7 +63,7 @@ async function assertRefused(route, caller, call, { status, text }) {
     const isPublic = route.access === 'public';
     const told = `${caller} got ${status} ${text}`;
     if (!isPublic && SHUT_OUT[caller]) return assert.equal(status, SHUT_OUT[caller], told);
-    if (!isPublic && !isAdmitted({ role: ROLES[caller] }, route.access))
+    if (!isPublic && !isAdmitted({ role: 'kiosk', ...world.callers[caller] }, route.access))
         return assert.equal(status, 403, told);
     assert.ok(status >= 400 && status < 500, told);
     if (!route.url.includes(':id') || call.it.seenBy.includes(caller)) return undefined;

@@ -4,6 +4,10 @@ import { MEMBERS, STAFF } from './things.js';
 // The outsider succeeds where a call names nothing of this company's, and so acts on their own.
 export const ANY_MEMBER = [...MEMBERS, 'outsider'];
 export const ANY_STAFF = [...STAFF, 'outsider'];
+export const anyHolding = (...permissions) => [
+    ...ANY_STAFF,
+    ...permissions.flatMap((name) => [`${name}In`, `${name}Out`]),
+];
 export const ANY_ADMIN = ['admin', 'outsider'];
 export const OWNER = ['owner'];
 export const ADMIN = ['admin'];
@@ -25,3 +29,11 @@ export const newcomer = () => {
     return { employeeNumber: number, fullName: 'New Comer', email: `${number}@example.com` };
 };
 export const refreshToken = async ({ company }) => ({ refreshToken: (await company.hire()).refreshToken });
+
+/** An audience with all four lists, of which only the owner is a member. */
+export const everyList = async ({ owner, make }) => ({
+    deptIds: [owner.departmentId],
+    siteIds: [owner.siteId],
+    groupIds: [(await make.group()).id],
+    employeeIds: [owner.id],
+});

@@ -1,10 +1,21 @@
 import { randomBytes } from 'node:crypto';
+import { GRANTABLE } from '../../../rules/permissions.js';
 import { makePdf } from '../../demo/pdf.js';
 import { makePhoto } from '../media.js';
 
 export const STAFF = ['hr', 'admin'];
 export const PRIVATE = ['owner', ...STAFF];
-export const MEMBERS = ['colleague', ...PRIVATE];
+
+// For each right there is an employee who holds it over the owner, and one who holds it over others only.
+export const HOLDERS_INSIDE = GRANTABLE.map((permission) => `${permission}In`);
+export const HOLDERS = [...HOLDERS_INSIDE, ...GRANTABLE.map((permission) => `${permission}Out`)];
+export const MEMBERS = ['colleague', ...PRIVATE, ...HOLDERS];
+
+/** Those who hold a right over the owner. */
+export const holding = (permission) => [...STAFF, `${permission}In`];
+export const ownerOr = (permission) => ['owner', ...holding(permission)];
+
+const DIRECTORY = [...STAFF, ...HOLDERS];
 
 export const photo = await makePhoto({ width: 64, height: 64 });
 const unique = () => randomBytes(8).toString('hex');
@@ -69,6 +80,7 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
             const email = `${words(STAFF)}@example.com`;
             return kept([...MEMBERS, 'kiosk'], await company.invite({ email }));
         },
+        owner: async () => ({ ...owner, seenBy: [...STAFF, ...HOLDERS_INSIDE] }),
         async leaver() {
             const person = await make.person();
             await company.admin.post(`/people/${person.id}/deactivate`);
@@ -76,7 +88,7 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
         },
         department: async () => kept(MEMBERS, await company.department(words(MEMBERS))),
         site: async () => kept(MEMBERS, await company.site(words(MEMBERS))),
-        group: async () => kept(STAFF, await company.group(words(STAFF))),
+        group: async () => kept(DIRECTORY, await company.group(words(DIRECTORY))),
         kiosk: async () => kept(['admin'], await pairKiosk(words(['admin']))),
         upload: async () => ({ id: await file(owner, 'attachment', ['owner']), seenBy: ['owner'] }),
         photoUpload: async () => ({ id: await file(owner, 'photo', ['owner']), seenBy: ['owner'] }),

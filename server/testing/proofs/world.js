@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { accessTokenOf, startSession, viewerOfToken } from '../../core/sessions/index.js';
-import { thingsOf } from './things.js';
+import { HOLDERS, HOLDERS_INSIDE, MEMBERS, thingsOf } from './things.js';
 
-export const CALLERS = ['owner', 'colleague', 'hr', 'admin', 'kiosk', 'deactivated', 'signedOut', 'outsider'];
+export const CALLERS = [...MEMBERS, 'kiosk', 'deactivated', 'signedOut', 'outsider'];
 export const PIN = '135790';
 
 const TRACEABLE = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}|secret[0-9a-f]{16}/g;
 
 /**
- * Two companies, and the eight callers of the access matrix. Things are made in three places: `own` for the
+ * Two companies, and the callers of the access matrix. Things are made in three places: `own` for the
  * owner, `apart` for a bystander in the same company, and `abroad` in the outsider's company.
  */
 export async function openWorld(hub) {
@@ -70,7 +70,23 @@ export async function openWorld(hub) {
     for (const id of [away.company.id, away.owner.id, away.hr.id, away.owner.departmentId])
         secrets.set(id, ['outsider']);
     const withoutOwner = (seenBy) =>
-        seenBy.includes('colleague') ? seenBy : seenBy.filter((name) => name !== 'owner');
+        HOLDERS.every((name) => seenBy.includes(name))
+            ? seenBy
+            : seenBy.filter((name) => !['owner', ...HOLDERS_INSIDE].includes(name));
+
+    async function holder(name) {
+        const person = await home.hire('employee');
+        const permission = name.replace(/In$|Out$/, '');
+        const { siteId, departmentId } = HOLDERS_INSIDE.includes(name) ? home.owner : person;
+        const scopes = [{ siteIds: [siteId] }, { deptIds: [departmentId] }];
+        const { grants } = await home.company.grant(
+            person,
+            ...scopes.map((scope) => ({ permission, ...scope })),
+        );
+        return [name, { ...person, grants }];
+    }
+    const holders = [];
+    for (const name of HOLDERS) holders.push(await holder(name));
 
     return {
         hub,
@@ -78,6 +94,7 @@ export async function openWorld(hub) {
         callers: {
             owner: home.owner,
             colleague: await home.hire('employee'),
+            ...Object.fromEntries(holders),
             hr: home.hr,
             admin: home.admin,
             kiosk: await lasting({}, async () => (await home.pairKiosk('Lobby')).accessToken),

@@ -1,5 +1,6 @@
+import { GRANTABLE } from '../../../../rules/permissions.js';
 import { SAMPLE_PASSWORD as password } from '../../../demo/client.js';
-import { ANY_ADMIN, ANY_MEMBER, ANY_STAFF, named, photo, refreshToken } from '../inputs.js';
+import { ANY_ADMIN, ANY_MEMBER, anyHolding, named, photo, refreshToken } from '../inputs.js';
 import { CALLERS } from '../world.js';
 
 export const rows = {
@@ -22,5 +23,5 @@ export const rows = {
     'PUT /me/photo': [ANY_MEMBER, null, photo],
     'PUT /me/password': [ANY_MEMBER, null, { currentPassword: password, newPassword: password }],
     'GET /audit': [ANY_ADMIN],
-    'GET /console': [ANY_STAFF],
+    'GET /console': [anyHolding(...GRANTABLE)],
 };

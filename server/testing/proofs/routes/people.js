@@ -1,5 +1,23 @@
-import { ADMIN, ANY_ADMIN, ANY_MEMBER, ANY_STAFF, named, newcomer, ownDepartment, table } from '../inputs.js';
-import { STAFF } from '../things.js';
+import { GRANTABLE } from '../../../../rules/permissions.js';
+import {
+    ADMIN,
+    ANY_ADMIN,
+    ANY_MEMBER,
+    anyHolding,
+    everyList,
+    named,
+    newcomer,
+    ownDepartment,
+    table,
+} from '../inputs.js';
+import { HOLDERS_INSIDE, STAFF } from '../things.js';
+
+const audienceRow = [
+    anyHolding('announce', 'documents'),
+    null,
+    { permission: 'documents', audience: { deptIds: null } },
+    async (tools) => ({ permission: 'announce', audience: await everyList(tools) }),
+];
 
 const unitRows = (kind, readers) => ({
     [`GET /${kind}s`]: [readers],
@@ -9,7 +27,7 @@ const unitRows = (kind, readers) => ({
 });
 
 export const rows = {
-    'GET /people': [ANY_STAFF],
+    'GET /people': [anyHolding(...GRANTABLE)],
     'POST /people': [
         ADMIN,
         null,
@@ -28,6 +46,7 @@ export const rows = {
         }),
     ],
     'GET /people/:id': [STAFF, 'person'],
+    'GET /people/:id, one in a scope': [[...STAFF, ...HOLDERS_INSIDE], 'owner'],
     'PATCH /people/:id': [
         ADMIN,
         'person',
@@ -58,10 +77,10 @@ export const rows = {
             grants: [{ permission: 'announce', siteIds: [owner.siteId], deptIds: [owner.departmentId] }],
         }),
     ],
-    'POST /audiences/preview': [ANY_STAFF, null, { permission: 'announce', audience: { deptIds: null } }],
-    'POST /audiences/people': [ANY_STAFF, null, { permission: 'documents', audience: { deptIds: null } }],
+    'POST /audiences/preview': audienceRow,
+    'POST /audiences/people': audienceRow,
     'GET /invite-codes': [ANY_ADMIN],
     ...unitRows('department', ANY_MEMBER),
     ...unitRows('site', ANY_MEMBER),
-    ...unitRows('group', ANY_STAFF),
+    ...unitRows('group', anyHolding(...GRANTABLE)),
 };
