@@ -93,7 +93,7 @@ const onSent =
     };
 
 defineOutboxKind('post', { onSent });
-defineOutboxKind('postChange', { onSent: (post) => showPost(post) });
+defineOutboxKind('postChange', { createsNothing: true, onSent: (post) => showPost(post) });
 
 export const queuePost = (body, files) =>
     queueWrite({ kind: 'post', method: 'POST', url: '/posts', body, files, filePurpose: 'media' });

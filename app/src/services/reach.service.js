@@ -73,6 +73,7 @@ for (const type of REMOVAL_EVENTS)
 const showReceipt = (data) => liveEvent({ type: 'receipt.updated', data });
 
 defineOutboxKind('confirmation', {
+    createsNothing: true,
     onSent: showReceipt,
     // The subject changed or went while the confirmation waited, so what is shown of it is out of date.
     onRefused(error) {
@@ -81,6 +82,7 @@ defineOutboxKind('confirmation', {
     },
 });
 defineOutboxKind('seen', {
+    createsNothing: true,
     isQuiet: true,
     onSent:
         ({ receipts }) =>

@@ -26,7 +26,7 @@ let failures = 0;
 /**
  * Declares a kind of write. `onSent(reply, item)` is the action that shows its result. A refused write waits
  * for the person, unless the kind has `onRefused(error, item)`, an action that deals with it, or `isQuiet`:
- * such a write is never mentioned.
+ * such a write is never mentioned. With `createsNothing`, its `body.id` stays on the device.
  */
 export const defineOutboxKind = (kind, definition) => void (kinds[kind] = definition);
 
@@ -132,7 +132,8 @@ const send = (listed) => async (dispatch) => {
         dispatch(item ? writeChanged(item) : writeRemoved(listed.revision));
         return true;
     }
-    const { revision, method, url, body, files, filePurpose } = item;
+    const { revision, method, url, files, filePurpose } = item;
+    const body = kinds[item.kind]?.createsNothing ? { ...item.body, id: undefined } : item.body;
     let { uploaded } = item;
     let reply;
     try {

@@ -4,12 +4,14 @@ import { idField } from '../../../rules/fields.js';
 import { FILE_PURPOSES, MOST_FILES_A_CALL } from '../../../rules/files.js';
 import { Refusal, invalid, tooLarge, wrongType } from '../../platform/errors.js';
 import { parseInput } from '../../platform/http/schemas.js';
+import { unknownField } from '../../platform/http/unknownFields.js';
 import { wrongRole } from '../sessions/index.js';
 import { mayUpload } from './access.js';
 import { convert } from './convert.js';
 import { identify } from './kinds.js';
 import { saveUploads } from './save.js';
 import { spool } from './spool.js';
+import { say } from './wording.js';
 
 export const uploadFields = z.object({
     id: idField.optional(),
@@ -23,10 +25,8 @@ const limitsFor = (files) => ({ files, fields: 8 * files, fieldSize: 2048, fileS
 
 // Errors of our own disk have a `syscall`; any other comes from the body or the connection.
 const brokenUpload = (error) => {
-    throw error.status || error.syscall ? error : invalid('The upload did not arrive whole. Send it again.');
+    throw error.status || error.syscall ? error : invalid(say.cutOff());
 };
-
-const noFile = () => invalid('The upload has no file.');
 
 const receive = async (stream, fields, newPath) =>
     Object.assign(await spool(stream, newPath, fields.purpose).catch(brokenUpload), fields);
@@ -35,19 +35,15 @@ const receive = async (stream, fields, newPath) =>
 const check = async (ctx, upload, newPath) =>
     convert(ctx, Object.assign(upload, await identify(upload.head, upload.purpose)), newPath);
 
-const saveStream = (ctx, viewer, stream, fields) =>
+const saveOne = (ctx, viewer, arrive) =>
     ctx.scratch.use(async (newPath) => {
-        const file = await check(ctx, await receive(stream, fields, newPath), newPath);
+        const file = await check(ctx, await arrive(newPath), newPath);
         return (await saveUploads(ctx, viewer, [file]))[0];
     });
 
 /** Saves a file that the server made as if the viewer had uploaded it. */
 export const saveFile = (ctx, viewer, { path, ...fields }) =>
-    saveStream(ctx, viewer, createReadStream(path), fields);
-
-function checkIsForm(request) {
-    if (!request.isMultipart()) throw wrongType('Send the file as multipart/form-data.');
-}
+    saveOne(ctx, viewer, (newPath) => receive(createReadStream(path), fields, newPath));
 
 /** What the fields that came before a file say of it. */
 function fieldsOf(viewer, file, parts) {
@@ -57,34 +53,36 @@ function fieldsOf(viewer, file, parts) {
     return { id, purpose, name: name || file.filename || 'file' };
 }
 
-export async function receiveUpload(ctx, viewer, request) {
-    checkIsForm(request);
-    const part = await request.file({ limits: limitsFor(1) }).catch(brokenUpload);
-    if (!part) throw noFile();
-    return saveStream(ctx, viewer, part.file, fieldsOf(viewer, part, Object.values(part.fields)));
-}
+const isKnown = ({ file, fieldname }) =>
+    fieldname === 'file' || (!file && Object.hasOwn(uploadFields.shape, fieldname));
 
-async function receiveAll(viewer, request, newPath) {
+async function receiveParts(viewer, request, most, newPath) {
+    if (!request.isMultipart()) throw wrongType(say.notForm());
     const [uploads, fields] = [[], []];
-    for await (const part of request.parts({ limits: limitsFor(MOST_FILES_A_CALL + 1) })) {
+    for await (const part of request.parts({ limits: limitsFor(most + 1) })) {
+        if (!isKnown(part)) throw unknownField(part.fieldname);
         if (!part.file) fields.push(part);
-        else if (uploads.length === MOST_FILES_A_CALL)
-            throw tooLarge(`Send at most ${MOST_FILES_A_CALL} files in one call.`);
+        else if (uploads.length === most) throw tooLarge(say.tooMany({ most }));
         else uploads.push(await receive(part.file, fieldsOf(viewer, part, fields.splice(0)), newPath));
     }
-    if (uploads.length === 0) throw noFile();
+    if (uploads.length === 0) throw invalid(say.noFile());
+    if (fields.length > 0) throw invalid(say.lateField({ field: fields[0].fieldname }));
     return uploads;
 }
+
+const receiveAll = (...call) => receiveParts(...call).catch(brokenUpload);
+
+export const receiveUpload = (ctx, viewer, request) =>
+    saveOne(ctx, viewer, async (newPath) => (await receiveAll(viewer, request, 1, newPath))[0]);
 
 const isRefusal = (outcome) => outcome instanceof Refusal;
 const asOutcome = (error) => (isRefusal(error) ? error : Promise.reject(error));
 
 /** Saves several uploads with one commit. Resolves to each one's row, or to the Refusal of its bytes, in order. */
 export function receiveUploads(ctx, viewer, request) {
-    checkIsForm(request);
     return ctx.scratch.use(async (newPath) => {
         const outcomes = [];
-        for (const upload of await receiveAll(viewer, request, newPath).catch(brokenUpload))
+        for (const upload of await receiveAll(viewer, request, MOST_FILES_A_CALL, newPath))
             outcomes.push(await check(ctx, upload, newPath).catch(asOutcome));
         const sound = outcomes.filter((outcome) => !isRefusal(outcome));
         const rows = await saveUploads(ctx, viewer, sound);

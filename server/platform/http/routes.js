@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
-import { found } from '../errors.js';
+import { found, wrongType } from '../errors.js';
 import { BYTES, NO_CONTENT, parseInput, serialize } from './schemas.js';
+import { refuseUnknownFields } from './unknownFields.js';
+import { say } from './wording.js';
 
 /** The schema of a route's path. A parameter is a UUID unless the route says otherwise. */
 export const paramsOf = ({ url, params }) =>
@@ -10,6 +12,14 @@ export const paramsOf = ({ url, params }) =>
     );
 
 export const statusOf = ({ response, status }) => (response === NO_CONTENT ? 204 : (status ?? 200));
+
+/** A write does all that it was asked or nothing, so no part of one may go unread. A `form` checks its own fields. */
+function refuseUnread({ method, query, body, form }, request) {
+    if (method === 'GET') return;
+    if (!form && request.isMultipart()) throw wrongType(say.notJson());
+    refuseUnknownFields(query, request.query);
+    if (!form) refuseUnknownFields(body, request.body);
+}
 
 /**
  * Mounts one declared route:
@@ -31,6 +41,7 @@ export function mountRoute(app, ctx, route, guards) {
         config: { route },
         onRequest: guards(access),
         async handler(request, reply) {
+            refuseUnread(route, request);
             const result = await handler(ctx, {
                 request,
                 reply: reply.code(status),

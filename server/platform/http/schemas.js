@@ -11,8 +11,12 @@ export const NO_CONTENT = Symbol('no content');
 /** The response of a route that sends a file. */
 export const BYTES = Symbol('bytes');
 
+function closeObject({ jsonSchema }) {
+    if (jsonSchema.type === 'object') jsonSchema.additionalProperties ??= false;
+}
+
 export const toJsonSchema = (schema, io) =>
-    z.toJSONSchema(schema, { target: 'openapi-3.0', io, unrepresentable: 'any' });
+    z.toJSONSchema(schema, { target: 'openapi-3.0', io, unrepresentable: 'any', override: closeObject });
 
 /** A reply that its handler has put together from parts, each made by `serialize`. */
 export class Serialized {

@@ -81,7 +81,7 @@ function PostForm({ post, start = post }) {
         if (!post && hasTried.current) await dispatch(savePost(undefined, { id, ...request }));
         const savedId = post || hasTried.current ? id : undefined;
         hasTried.current = true;
-        const { state } = await dispatch(savePost(savedId, { id, ...request }));
+        const { state } = await dispatch(savePost(savedId, savedId ? request : { id, ...request }));
         toastSuccess(isOut ? 'Saved' : RESULTS[state]);
     }
 

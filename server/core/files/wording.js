@@ -1,0 +1,9 @@
+import { phrases } from '../../../rules/wording.js';
+
+export const say = phrases('file', {
+    notForm: 'Send the file as multipart/form-data.',
+    lateField: 'Send "{field}" before the file.',
+    noFile: 'The upload has no file.',
+    tooMany: 'Send at most {most, plural, one {# file} other {# files}} in one call.',
+    cutOff: 'The upload did not arrive whole. Send it again.',
+});
