@@ -51,6 +51,7 @@ export async function openContext({ settings, log, clock, registry }) {
         registry,
         db: database.db,
         dialect: database.dialect,
+        erasure: database.erasure,
         keys: await loadKeys(database),
         bus: await database.openBus(),
         workers: workerPool(),

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
+import { DAY, SECOND } from '../../../rules/days.js';
 import { unavailable } from '../../platform/http/errorReplies.js';
 import { BYTES } from '../../platform/http/schemas.js';
 
@@ -25,3 +26,8 @@ export const routes = [
         handler: (ctx, { request }) => request.server.swagger(),
     },
 ];
+
+export const jobs = {
+    'database.emptyLog': { everyMs: 20 * SECOND, run: (ctx) => ctx.erasure?.emptyLog() },
+    'database.compact': { everyMs: DAY, run: (ctx) => ctx.erasure?.compact() },
+};

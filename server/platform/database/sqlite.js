@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { localBus } from '../bus/local.js';
+import { erasureOf } from './sqliteErasure.js';
 import { sqliteWords } from './sqliteWords.js';
 
 const DECODERS = { boolean: Boolean, jsontext: JSON.parse };
@@ -61,6 +62,7 @@ function queryBuilder(connection) {
 function writeQueue(connection) {
     const db = queryBuilder(connection);
     const waiting = [];
+    const chores = [];
     let draining = null;
 
     async function attempt({ work, resolve, reject }) {
@@ -93,19 +95,20 @@ function writeQueue(connection) {
     async function drain() {
         do {
             await nextTurn();
-            await commit(waiting.splice(0, MOST_WRITES_A_COMMIT));
-        } while (waiting.length > 0);
+            if (waiting.length > 0) await commit(waiting.splice(0, MOST_WRITES_A_COMMIT));
+            for (const { work, resolve, reject } of chores.splice(0))
+                await Promise.resolve().then(work).then(resolve, reject);
+        } while (waiting.length + chores.length > 0);
         draining = null;
     }
 
-    return {
-        idle: () => draining,
-        run: (work) =>
-            new Promise((resolve, reject) => {
-                waiting.push({ work, resolve, reject });
-                draining ??= drain();
-            }),
-    };
+    const joining = (line) => (work) =>
+        new Promise((resolve, reject) => {
+            line.push({ work, resolve, reject });
+            draining ??= drain();
+        });
+
+    return { idle: () => draining, run: joining(waiting), between: joining(chores) };
 }
 
 const dialect = {
@@ -156,6 +159,7 @@ export function openSqlite(path) {
     writer.pragma('journal_mode = WAL');
     writer.pragma('synchronous = FULL');
     writer.pragma('foreign_keys = ON');
+    writer.pragma('secure_delete = ON');
     const reader = writer.memory ? writer : new Database(path, { readonly: true });
     const writes = writeQueue(writer);
     const db = queryBuilder(reader);
@@ -168,6 +172,7 @@ export function openSqlite(path) {
         },
         presence,
         transaction: writes.run,
+        erasure: erasureOf(writer, writes.between),
         openBus: localBus,
         close: async () => {
             await writes.idle();

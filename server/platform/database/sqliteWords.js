@@ -30,6 +30,9 @@ export const sqliteWords = {
         await sql`create virtual table ${sql.table(table)} using fts5(words, tokenize = ascii, detail = none, prefix = '1 2')`.execute(
             db,
         );
+        await sql`insert into ${sql.table(table)} (${sql.table(table)}, rank) values ('secure-delete', 1)`.execute(
+            db,
+        );
         await sql`create virtual table ${vocabularyOf(table)} using fts5vocab(${sql.table(table)}, instance)`.execute(
             db,
         );
