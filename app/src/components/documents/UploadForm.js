@@ -33,7 +33,7 @@ function UploadForm({
         setProgress(0);
         try {
             await uploadFile(file, 'document', { onProgress: setProgress });
-            await onSubmit(request);
+            return await onSubmit(request);
         } catch (error) {
             setCutOff(isPassing(error));
             throw error;

@@ -4,7 +4,7 @@ import { useForm, useFormState } from 'react-final-form';
 import { askBeforeClosing } from '../../platform/appShell';
 import { confirm } from '../ui/dialogs';
 
-const QUESTION = {
+const UNSAVED = {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',
     action: 'Discard',
@@ -12,7 +12,22 @@ const QUESTION = {
     danger: true,
 };
 
-/** Inside a screen's form: asks before leaving would lose what was typed. */
+const SENDING = {
+    title: 'This is still being sent',
+    message: 'If you leave, it goes on. Should it then fail, what you entered is lost.',
+    action: 'Leave anyway',
+    cancel: 'Wait',
+    danger: true,
+};
+
+function endOfSubmit(form) {
+    let stop;
+    return new Promise((resolve) => {
+        stop = form.subscribe(({ submitting }) => submitting || resolve(), { submitting: true });
+    }).then(() => stop());
+}
+
+/** Inside a screen's form: asks before leaving would lose what was typed, also while it is being sent. */
 function LeaveGuard() {
     const navigation = useNavigation();
     const form = useForm();
@@ -20,8 +35,9 @@ function LeaveGuard() {
     useEffect(() => (dirty ? askBeforeClosing() : undefined), [dirty]);
     usePreventRemove(dirty, async ({ data }) => {
         const { submitting, submitSucceeded, dirtySinceLastSubmit } = form.getState();
-        const isSaved = submitting || (submitSucceeded && !dirtySinceLastSubmit);
-        if (isSaved || (await confirm(QUESTION))) navigation.dispatch(data.action);
+        const isSaved = !submitting && submitSucceeded && !dirtySinceLastSubmit;
+        if (isSaved || (await confirm(submitting ? { ...SENDING, until: endOfSubmit(form) } : UNSAVED)))
+            navigation.dispatch(data.action);
     });
     return null;
 }

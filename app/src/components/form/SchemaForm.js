@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FORM_ERROR } from 'final-form';
-import { useContext, useEffect, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { Form, useFormState } from 'react-final-form';
+import { toastError } from '../../utils/toast';
 import { UnsavedContext } from '../ui/Dialog';
 
 /** The first fault of each field. */
@@ -20,17 +22,36 @@ function DialogGuard() {
     return null;
 }
 
+/** Runs `next` once the form counts as saved and its screen is in front, so that it closes no other screen. */
+function MoveOn({ next }) {
+    const isFocused = useIsFocused();
+    const { submitting } = useFormState({ subscription: { submitting: true } });
+    useEffect(() => {
+        if (isFocused && !submitting) next();
+    }, [isFocused, submitting, next]);
+    return null;
+}
+
 /**
  * A form checked by a schema from rules/, the same one that the server applies. `toInput` shapes the values
  * for it. `onSubmit` gets what the schema read and the raw values; what it throws shows by the submit button.
+ * It does not navigate, but resolves to a function that does, as in `return navigation.goBack`.
  * Children may be a function of react-final-form's state.
  */
 function SchemaForm({ schema, initialValues, toInput = (values) => values, onSubmit, children }) {
     const [firstValues] = useState(initialValues);
+    const [next, setNext] = useState(null);
+    const isShown = useRef(false);
+    useEffect(() => {
+        isShown.current = true;
+        return () => void (isShown.current = false);
+    }, []);
     async function submit(values, form) {
         try {
-            await onSubmit(schema.parse(toInput(values)), values, form);
+            const result = await onSubmit(schema.parse(toInput(values)), values, form);
+            if (typeof result === 'function') setNext(() => result);
         } catch (error) {
+            if (!isShown.current && error.message) toastError(error);
             return { [FORM_ERROR]: error.message };
         }
         return undefined;
@@ -44,6 +65,7 @@ function SchemaForm({ schema, initialValues, toInput = (values) => values, onSub
             {(state) => (
                 <>
                     <DialogGuard />
+                    {next && <MoveOn next={next} />}
                     {typeof children === 'function' ? children(state) : children}
                 </>
             )}

@@ -11,30 +11,40 @@ let present = () => {};
 
 /**
  * Shows `render(answer)` in a dialog. Resolves, once the dialog has gone, to what `answer` was given, or to
- * undefined if it was dismissed.
+ * undefined if it was dismissed. It also goes by itself when the promise `until` resolves.
  */
-export const ask = (title, render) => new Promise((resolve) => present({ title, render, resolve }));
+export const ask = (title, render, until) =>
+    new Promise((resolve) => present({ title, render, until, resolve }));
 
 /** Resolves to whether the person agreed. `action` names the button that agrees. */
-export const confirm = async ({ title, message, action, cancel = 'Cancel', danger }) =>
+export const confirm = async ({ title, message, action, cancel = 'Cancel', danger, until }) =>
     Boolean(
-        await ask(title, (answer) => (
-            <>
-                {Boolean(message) && (
-                    <Text variant="prose" color="label">
-                        {message}
-                    </Text>
-                )}
-                <Stack gap="sm">
-                    <ActionButton
-                        title={action}
-                        tone={danger ? 'error' : 'primary'}
-                        onPress={() => answer(true)}
-                    />
-                    <ActionButton title={cancel} kind="tinted" tone="neutral" onPress={() => answer(false)} />
-                </Stack>
-            </>
-        )),
+        await ask(
+            title,
+            (answer) => (
+                <>
+                    {Boolean(message) && (
+                        <Text variant="prose" color="label">
+                            {message}
+                        </Text>
+                    )}
+                    <Stack gap="sm">
+                        <ActionButton
+                            title={action}
+                            tone={danger ? 'error' : 'primary'}
+                            onPress={() => answer(true)}
+                        />
+                        <ActionButton
+                            title={cancel}
+                            kind="tinted"
+                            tone="neutral"
+                            onPress={() => answer(false)}
+                        />
+                    </Stack>
+                </>
+            ),
+            until,
+        ),
     );
 
 /** Offers `actions` of `{ title, hint?, icon, tone?, run }`, skipping falsy ones, and runs the one chosen. */
@@ -62,6 +72,11 @@ export function DialogHost() {
         setQuestions([]);
         setAnswered(null);
     }, [status]);
+    useEffect(() => {
+        let isAsked = true;
+        question?.until?.then(() => isAsked && setAnswered((first) => first ?? {}));
+        return () => void (isAsked = false);
+    }, [question]);
     if (!question) return null;
 
     const answer = (value) => setAnswered((first) => first ?? { value });

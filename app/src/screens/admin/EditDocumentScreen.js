@@ -14,7 +14,7 @@ function EditDocumentScreen({ navigation, route }) {
     async function save(fields) {
         await changeDocument({ id: route.params.id, ...fields }).unwrap();
         toastSuccess('Changes saved');
-        navigation.goBack();
+        return navigation.goBack;
     }
     const renderForm = ({
         title,

@@ -17,7 +17,7 @@ function EditPersonScreen({ navigation, route }) {
         const edited = Object.keys(form.getState().dirtyFields).map((name) => [name, fields[name]]);
         await changePerson({ id, ...Object.fromEntries(edited) }).unwrap();
         toastSuccess('Saved');
-        if (navigation.isFocused()) navigation.goBack();
+        return navigation.goBack;
     }
     return query.currentData ? (
         <FormScreen

@@ -9,8 +9,8 @@ function InvitePersonScreen({ navigation }) {
     const [invitePerson] = useInvitePersonMutation();
     async function invite(person) {
         const invited = await invitePerson(person).unwrap();
-        navigation.goBack();
         showCode('Invite created', invited);
+        return navigation.goBack;
     }
     const initialValues = { id: useNewId(), role: 'employee', departmentId: null };
     return (

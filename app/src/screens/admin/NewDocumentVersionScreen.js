@@ -17,7 +17,7 @@ function NewDocumentVersionScreen({ navigation, route }) {
     async function send(request) {
         const { version } = await addVersion({ id: route.params.id, ...request }).unwrap();
         toastSuccess(`Version ${version} sent`);
-        navigation.goBack();
+        return navigation.goBack;
     }
     const renderForm = ({ title, version, requiresAck, expiresOn }) => (
         <UploadForm

@@ -53,7 +53,7 @@ function UploadDocumentScreen({ navigation, route }) {
     async function send(request) {
         if (!isAsAsked(await giveDocument(request).unwrap(), request)) throw new Error(SENT_EARLIER);
         toastSuccess('Document sent');
-        navigation.goBack();
+        return navigation.goBack;
     }
     return (
         <UploadForm

@@ -104,7 +104,7 @@ function UploadPayslipsScreen({ navigation }) {
             throw error;
         }
         dispatch(refetch(['payslipBatches', 'console']));
-        navigation.replace('PayslipBatch', { id });
+        return () => navigation.replace('PayslipBatch', { id });
     }
     return (
         <FormScreen

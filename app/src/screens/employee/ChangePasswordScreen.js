@@ -11,7 +11,7 @@ function ChangePasswordScreen({ navigation }) {
     async function save(passwords) {
         await changePassword(passwords).unwrap();
         toastSuccess('Password changed');
-        navigation.goBack();
+        return navigation.goBack;
     }
     return (
         <FormScreen

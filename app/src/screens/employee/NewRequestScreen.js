@@ -42,7 +42,7 @@ function NewRequestScreen({ navigation, route: { params = {} } }) {
     const refused = useQueued('request').find(({ slot }) => slot === params.slot);
     async function send(body, { files }) {
         await dispatch(queueRequest(body, files, refused?.slot));
-        navigation.popTo('Home', { screen: 'Requests' });
+        return () => navigation.popTo('Home', { screen: 'Requests' });
     }
     return (
         <FormScreen

@@ -88,7 +88,7 @@ function PostForm({ post, start = post }) {
     async function submit(request, values) {
         if (post || request.isAnnouncement) await saveNow(request, values);
         else await dispatch(queuePost({ id, text: request.text }, values.media));
-        navigation.goBack();
+        return navigation.goBack;
     }
 
     const actionFor = (values) => (values.isAnnouncement && values.publishAt ? 'Schedule' : 'Publish');
