@@ -10,7 +10,7 @@ export const ENGLISH = {};
  * Declares the phrases of one topic, and returns a maker for each: with `{ full: '{name} is full.' }` under
  * `room`, `full({ name })` makes `{ code: 'room.full', params: { name } }`. A code that has been stored stays.
  *
- * A parameter is a text, a number, another phrase, or a list of these. `{due, date, day}` spells a day, and
+ * A parameter is a text, a number, another phrase, a `lookUp`, or a list of these. `{due, date, day}` spells a day, and
  * `{period, date, month}` a month given as `YYYY-MM`.
  */
 export function phrases(topic, messages) {
@@ -26,3 +26,9 @@ export function phrases(topic, messages) {
 
 /** What a person wrote, or a sentence that an earlier release stored: it is shown as it is. */
 export const { verbatim } = phrases('text', { verbatim: '{text}' });
+
+/**
+ * Stands for a field of a row as it is when the phrase is read, so that a stored phrase keeps no name or title
+ * that has since been changed, deleted or erased. It can be a parameter, or take the place of a whole phrase.
+ */
+export const lookUp = (type, id, field = 'name') => ({ type, id, field });

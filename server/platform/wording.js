@@ -1,6 +1,7 @@
 import { setupI18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
-import { ENGLISH } from '../../rules/wording.js';
+import { ENGLISH, verbatim } from '../../rules/wording.js';
+import { lookUpAll } from './lookups.js';
 
 const LOCALE = 'en-GB';
 const formats = {
@@ -15,7 +16,7 @@ function spell(param) {
     return param?.code ? word(param) : param;
 }
 
-/** A phrase in words. */
+/** A phrase without lookups, in words. */
 export function word(phrase) {
     if (typeof phrase === 'string') return phrase;
     const { code, params } = phrase;
@@ -23,3 +24,21 @@ export function word(phrase) {
     const values = Object.fromEntries(Object.entries(params).map(([name, param]) => [name, spell(param)]));
     return i18n._(code, values, { formats });
 }
+
+/** Phrases in words, with what they look up. */
+export const wordAll = async (ctx, list) => (await lookUpAll(ctx, list)).map((one) => spell(one));
+
+/** These rows, with the phrases in some of their fields put into words. */
+export async function wordFields(ctx, rows, fields) {
+    const words = await wordAll(
+        ctx,
+        rows.flatMap((row) => fields.map((field) => row[field])),
+    );
+    return rows.map((row, at) => ({
+        ...row,
+        ...Object.fromEntries(fields.map((field, index) => [field, words[at * fields.length + index]])),
+    }));
+}
+
+/** What is stored for a phrase or a lookup. */
+export const asPhrase = (phrase) => (typeof phrase === 'string' ? verbatim({ text: phrase }) : phrase);

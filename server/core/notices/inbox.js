@@ -5,7 +5,7 @@ import { countAll } from '../../platform/database/rows.js';
 import { emit } from '../../platform/events.js';
 import { subjectIsVisible } from '../../platform/subjects.js';
 import { mutedKindsOf } from './settings.js';
-import { emptySchema } from './views.js';
+import { emptySchema, wordNotices } from './views.js';
 
 // Badges stop at "99+", and counting on would cost a person who never reads more each month.
 const MOST_COUNTED = 200;
@@ -57,7 +57,7 @@ export async function readInbox(ctx, viewer, { unread, limit, cursor }) {
     ]);
     return {
         ...mapPage(
-            toPage(rows, limit, ({ seq }) => [seq]),
+            toPage(await wordNotices(ctx, rows), limit, ({ seq }) => [seq]),
             (notice) => ({ ...notice, silent: muted.includes(notice.kind) }),
         ),
         unreadCount: Object.values(unreadBySubject).reduce((sum, count) => sum + count, 0),

@@ -1,3 +1,3 @@
-export { markRead } from './inbox.js';
+export { inboxChanged, markRead } from './inbox.js';
 export { pushDevices } from './push.js';
-export { notify, notifyEach, reviseNotice, rewordNotices, withdrawNotices } from './send.js';
+export { extendNotice, notify, notifyEach, reviseNotice, rewordNotices, withdrawNotices } from './send.js';

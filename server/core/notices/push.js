@@ -1,5 +1,5 @@
 import { emit } from '../../platform/events.js';
-import { noticeSchema } from './views.js';
+import { noticeSchema, wordNotices } from './views.js';
 
 /**
  * The server's side of the push gateway: hands each `{ notice, employeeIds }` to its people's devices after
@@ -15,7 +15,12 @@ export async function sendPush(tx, deliveries) {
         .where('employeeId', 'in', everyone)
         .execute();
     const muted = new Set(mutes.map(({ employeeId, kind }) => `${employeeId} ${kind}`));
-    for (const { notice, employeeIds } of deliveries) {
+    const notices = await wordNotices(
+        tx,
+        deliveries.map(({ notice }) => notice),
+    );
+    for (const [at, notice] of notices.entries()) {
+        const { employeeIds } = deliveries[at];
         for (const silent of [false, true]) {
             const to = {
                 employeeIds: employeeIds.filter((id) => muted.has(`${id} ${notice.kind}`) === silent),

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { inChunks } from '../../platform/database/rows.js';
+import { inChunks, json } from '../../platform/database/rows.js';
+import { asPhrase } from '../../platform/wording.js';
 import { addresseesOf } from '../audiences/index.js';
 import { fromOldAddress } from '../people/index.js';
 import { inboxChanged } from './inbox.js';
 import { sendPush } from './push.js';
+import { wordNotices } from './views.js';
 
 // Each person's copy lands on another page of the index, so a larger step would keep feed reads waiting.
 const RECIPIENTS_A_STEP = 100;
@@ -13,7 +15,7 @@ const copyOf = ({ seq, subjectType }, employeeId) => ({ employeeId, noticeSeq: s
 async function insertNotices(tx, contents) {
     const seqs = await tx.nextSeqs(contents.length);
     const notices = contents.map(
-        ({ companyId, kind, subjectType, subjectId, parentId = null, title, body = '' }, index) => ({
+        ({ companyId, kind, subjectType, subjectId, parentId = null, title, body }, index) => ({
             seq: seqs[index],
             id: randomUUID(),
             companyId,
@@ -21,20 +23,23 @@ async function insertNotices(tx, contents) {
             subjectType,
             subjectId,
             parentId,
-            title,
-            body,
+            title: asPhrase(title),
+            body: body ? asPhrase(body) : null,
             revision: 1,
             createdAt: tx.now(),
         }),
     );
-    await tx.db.insertInto('notices').values(notices).execute();
+    await tx.db
+        .insertInto('notices')
+        .values(notices.map((notice) => ({ ...notice, title: json(notice.title), body: json(notice.body) })))
+        .execute();
     return notices;
 }
 
 /**
  * Gives each of these notices to its one `employeeId`, inside the transaction.
- * A notice is `{ companyId, kind, subjectType, subjectId, parentId?, title, body? }`. `parentId` is what the
- * subject is shown inside, as a comment is in its post: opening that reads the notice too.
+ * A notice is `{ companyId, kind, subjectType, subjectId, parentId?, title, body? }`, with phrases for
+ * its words. `parentId` is what the subject is shown inside, as a comment is in its post: opening that reads the notice too.
  */
 export async function notifyEach(tx, contents) {
     for (const chunk of inChunks(contents)) {
@@ -57,6 +62,19 @@ export async function notify(tx, content) {
     await queueDelivery(tx, notice, content);
 }
 
+/** After an edit, has `to` read a subject's notices anew, and gives its latest of this `kind` to those who lack it. */
+export async function extendNotice(tx, { companyId, subjectId, kind, ...address }) {
+    const notice = await tx.db
+        .selectFrom('notices')
+        .selectAll()
+        .where((eb) => eb.and({ companyId, subjectId, kind }))
+        .orderBy('seq', 'desc')
+        .executeTakeFirst();
+    if (!notice) return;
+    inboxChanged(tx, companyId, address.to);
+    await queueDelivery(tx, notice, address);
+}
+
 /** After an edit, rewords a subject's latest notice of this `kind`, and gives it to those of `to` who lack it. */
 export async function reviseNotice(tx, { companyId, subjectId, kind, title, body = '', ...address }) {
     const notice = await tx.db
@@ -68,11 +86,15 @@ export async function reviseNotice(tx, { companyId, subjectId, kind, title, body
     if (!notice) return;
     const revised = await tx.db
         .updateTable('notices')
-        .set((eb) => ({ title, body, revision: eb('revision', '+', 1) }))
+        .set((eb) => ({
+            title: json(asPhrase(title)),
+            body: json(asPhrase(body)),
+            revision: eb('revision', '+', 1),
+        }))
         .where('seq', '=', notice.seq)
         .returningAll()
         .executeTakeFirstOrThrow();
-    if (notice.title !== title || notice.body !== body) inboxChanged(tx, companyId, address.to);
+    inboxChanged(tx, companyId, address.to);
     await queueDelivery(tx, revised, address);
 }
 
@@ -83,8 +105,14 @@ export async function rewordNotices(tx, { companyId, subjectId, kind, to }, rewo
         .selectAll()
         .where((eb) => eb.and({ companyId, subjectId, kind }))
         .execute();
-    for (const notice of notices)
-        await tx.db.updateTable('notices').set(reword(notice)).where('seq', '=', notice.seq).execute();
+    for (const notice of await wordNotices(tx, notices)) {
+        const { title, body } = { ...notice, ...reword(notice) };
+        await tx.db
+            .updateTable('notices')
+            .set({ title: json(asPhrase(title)), body: json(asPhrase(body)) })
+            .where('seq', '=', notice.seq)
+            .execute();
+    }
     if (notices.length > 0) inboxChanged(tx, companyId, to);
 }
 

@@ -1,6 +1,14 @@
 import * as z from 'zod';
 import { NOTICE_KINDS } from '../../../rules/notifications.js';
 import { pageOf } from '../../platform/http/schemas.js';
+import { wordFields } from '../../platform/wording.js';
+
+export const wordNotices = (ctx, notices) =>
+    wordFields(
+        ctx,
+        notices.map((notice) => ({ ...notice, body: notice.body ?? '' })),
+        ['title', 'body'],
+    );
 
 export const noticeSchema = z.object({
     id: z.string(),
