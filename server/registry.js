@@ -15,7 +15,8 @@ function jobsOfListeners(features) {
 
 /**
  * Gathers what the `feature.js` of each folder in `core/` and `features/` declares: `routes`, `jobs`, `listeners`,
- * `subjects`, `channels`, `figures` (the HR Console's counts, each `{ access, count }`) and `attach(app, ctx)`. Adding a feature is adding a folder.
+ * `subjects`, `lookups`, `letters`, `channels`, `figures` (the HR Console's counts, each `{ access, count }`) and
+ * `attach(app, ctx)`. Adding a feature is adding a folder.
  */
 export async function loadRegistry() {
     const features = [...(await declaredIn('core')), ...(await declaredIn('features'))];
@@ -25,6 +26,8 @@ export async function loadRegistry() {
         attachments: features.flatMap(({ attach = [] }) => attach),
         jobs: { ...merged('jobs'), ...jobsOfListeners(features) },
         subjects: merged('subjects'),
+        lookups: merged('lookups'),
+        letters: merged('letters'),
         channels: merged('channels'),
         figures: merged('figures'),
     };

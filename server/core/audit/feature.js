@@ -32,7 +32,7 @@ async function listEntries(ctx, { companyId }, { action, topic, ...page }) {
     return { items: await wordFields(ctx, named, ['actorName', 'summary']), nextCursor };
 }
 
-export const lookups = { person: namesIn('employees', 'fullName'), kiosk: namesIn('kiosks', 'label') };
+export const lookups = { kiosk: namesIn('kiosks', 'label') };
 
 export const routes = [
     {

@@ -1,4 +1,5 @@
 import { countOf } from '../../platform/database/rows.js';
+import { namesIn } from '../../platform/lookups.js';
 import { inScope } from '../permissions/index.js';
 import { personVisibleTo } from './access.js';
 import { audienceRoutes } from './audienceRoutes.js';
@@ -9,6 +10,8 @@ import { unitRoutes } from './unitRoutes.js';
 export const routes = [...peopleRoutes, ...unitRoutes, ...audienceRoutes];
 
 export const jobs = { 'people.mailInvites': mailInvites };
+
+export const lookups = { person: namesIn('employees', 'fullName') };
 
 export const subjects = { person: { table: 'employees', visibleTo: personVisibleTo } };
 
