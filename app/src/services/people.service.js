@@ -4,7 +4,7 @@ import { defineEndpoints, plainError } from './endpoints';
 import { call } from './http.service';
 
 const ROSTER_TIMEOUT_MS = 5 * MINUTE;
-const topics = ['people', 'departments', 'console', 'me'];
+const topics = ['people', 'units', 'departments', 'console', 'me'];
 
 async function allDepartments(cursor) {
     const { items, nextCursor } = await call({ url: '/departments', params: { cursor } });

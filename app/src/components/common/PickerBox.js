@@ -5,11 +5,11 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** Looks like a text field, and opens a picker. */
-const PickerBox = ({ label, text, placeholder, icon = 'chevron-down', invalid, onPress }) => (
+const PickerBox = ({ label, text, placeholder, icon = 'chevron-down', invalid, ...props }) => (
     <Touchable
         label={`${label}: ${text || placeholder}`}
-        onPress={onPress}
         style={[styles.box, invalid && styles.invalid]}
+        {...props}
     >
         <Text variant="prose" color={text ? 'text' : 'secondary'} style={styles.text}>
             {text || placeholder}

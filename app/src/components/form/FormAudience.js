@@ -1,51 +1,62 @@
-import { counted } from '../../../../rules/text';
-import { useAudienceSize } from '../../hooks/useAudience';
-import { useDepartmentsQuery } from '../../services/people.service';
+import { EVERYONE, isEveryone } from '../../../../rules/audiences';
+import { useFirstAudience } from '../audience/audienceWords';
+import AudienceSummary from '../audience/AudienceSummary';
+import NamesPicker from '../audience/NamesPicker';
+import { UNIT_LOOKS } from '../audience/unitLooks';
+import UnitPicker from '../audience/UnitPicker';
 import Labelled from '../common/Labelled';
-import Loaded from '../ui/Loaded';
+import Stack from '../common/Stack';
 import Pills from '../ui/Pills';
-import Strip from '../ui/Strip';
 import { useFormField } from './useFormField';
 
 const SCOPES = [
-    { value: false, label: 'Everyone' },
-    { value: true, label: 'Departments' },
+    { value: true, label: 'Everyone' },
+    { value: false, label: 'Chosen people' },
 ];
 
-/** Who receives something: null for everyone, or a list of department ids. */
-function FormAudience({ name, label = 'Audience' }) {
-    const { value = null, onChange, error } = useFormField(name);
-    const departments = useDepartmentsQuery();
-    const size = useAudienceSize(value);
+// Unticking the last choice must not mean everyone. An empty list is refused, so the form waits.
+const UNFINISHED = { ...EVERYONE, employeeIds: [] };
+
+const orNull = (ids) => (ids?.length ? [...ids].sort() : null);
+
+function withList(audience, list, ids) {
+    const next = { ...audience, employeeIds: orNull(audience.employeeIds), [list]: orNull(ids) };
+    return isEveryone(next) ? UNFINISHED : next;
+}
+
+/** Who receives something, as an audience. `permission` is the right by which it is sent. */
+function FormAudience({ name, permission, label = 'Audience' }) {
+    const { value = EVERYONE, onChange, error } = useFormField(name);
+    const mayReachAll = isEveryone(useFirstAudience(permission));
+    const listProps = (list) => ({
+        permission,
+        value: value[list] ?? [],
+        onChange: (ids) => onChange(withList(value, list, ids)),
+    });
     return (
         <Labelled label={label} error={error}>
-            <Pills
-                segments
-                label={label}
-                options={SCOPES}
-                value={value !== null}
-                onChange={(isChosen) => onChange(isChosen ? (value ?? []) : null)}
-            />
-            {value && (
-                <Loaded query={departments}>
-                    {(all) => (
-                        <Pills
-                            multiple
-                            label="Departments"
-                            options={all.map(({ id, name: title }) => ({ value: id, label: title }))}
-                            value={value}
-                            onChange={onChange}
-                        />
-                    )}
-                </Loaded>
-            )}
-            {size !== undefined && (
-                <Strip
-                    icon="users"
-                    tone={size > 0 ? 'primary' : 'warning'}
-                    text={`Reaches ${counted(size, 'person', 'people')}`}
-                />
-            )}
+            <Stack>
+                {(mayReachAll || isEveryone(value)) && (
+                    <Pills
+                        segments
+                        label={label}
+                        options={SCOPES}
+                        value={isEveryone(value)}
+                        onChange={(isAll) =>
+                            isAll === isEveryone(value) || onChange(isAll ? EVERYONE : UNFINISHED)
+                        }
+                    />
+                )}
+                {!isEveryone(value) && (
+                    <>
+                        {Object.entries(UNIT_LOOKS).map(([kind, { list }]) => (
+                            <UnitPicker key={kind} multiple kind={kind} {...listProps(list)} />
+                        ))}
+                        <NamesPicker {...listProps('employeeIds')} />
+                    </>
+                )}
+                <AudienceSummary audience={value} permission={permission} />
+            </Stack>
         </Labelled>
     );
 }

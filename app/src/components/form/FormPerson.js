@@ -4,12 +4,12 @@ import PickerBox from '../common/PickerBox';
 import { choosePerson } from '../people/choosePerson';
 import { useFormField } from './useFormField';
 
-/** For HR: the id of one person, found by search. */
-function FormPerson({ name, label, hint }) {
+/** The id of one person, found by search among those over whom the user holds `permission`. */
+function FormPerson({ name, label, hint, permission }) {
     const { value, onChange, error } = useFormField(name);
     const { currentData: person } = usePersonQuery(value, { skip: !value });
     async function choose() {
-        const chosen = await choosePerson(label);
+        const chosen = await choosePerson(label, { permission });
         if (chosen) onChange(chosen.id);
     }
     const text = value && person && `${person.fullName} · ${person.employeeNumber}`;

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { numberLabel } from '../../../../rules/text';
 import { colors, radius, sizes, space, tones } from '../../theme/tokens';
+import { toggled } from '../../utils/toggled';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -12,8 +13,6 @@ import Touchable from '../common/Touchable';
  */
 function Pills({ label, options, value, onChange, multiple, scroll, segments }) {
     const isChosen = (option) => (multiple ? value.includes(option) : option === value);
-    const toggled = (option) =>
-        isChosen(option) ? value.filter((other) => other !== option) : [...value, option];
     const pills = (
         <Stack
             row
@@ -31,7 +30,7 @@ function Pills({ label, options, value, onChange, multiple, scroll, segments }) 
                         key={String(option.value)}
                         role={multiple ? 'checkbox' : 'radio'}
                         aria-checked={chosen}
-                        onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
+                        onPress={() => onChange(multiple ? toggled(value, option.value) : option.value)}
                         style={[
                             styles.pill,
                             chosen && styles.chosen,
