@@ -48,9 +48,17 @@ test('of transactions that run together, a failed one loses only its own writes 
     assert.deepEqual(told.sort(), ['a', 'c']);
 });
 
-test('word search ignores case and accents, takes prefixes, and treats operators as text', async () => {
+test('word search ignores case, accents and hyphens, takes prefixes, and treats operators as text', async () => {
     const index = wordIndex('noteWords');
-    const notes = ['Férias de Verão', 'Straße AND "quotes"', '給与明細のお知らせ', 'Отпуск'];
+    const notes = [
+        'Férias de Verão',
+        'Straße AND "quotes"',
+        '給与明細のお知らせ',
+        'Отпуск',
+        'Guest-Wi‑Fi',
+        'wifi code',
+        'wi fi code',
+    ];
     await ctx.transaction(async (tx) => {
         await tx.db.schema.createTable('notes').addColumn('seq', 'bigint').execute();
         await tx.dialect.createWordIndex(tx.db, 'noteWords');
@@ -69,6 +77,10 @@ test('word search ignores case and accents, takes prefixes, and treats operators
         отп: [3],
         'ferias strasse': [],
         '&|!': [],
+        wifi: [4, 5],
+        'wi-fi': [4, 5, 6],
+        'code WI-FI': [5, 6],
+        'guest fi': [4],
     };
     for (const [text, expected] of Object.entries(searches)) {
         assert.deepEqual(await foundIn('notes', index, text), expected, text);

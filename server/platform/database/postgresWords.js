@@ -2,8 +2,10 @@ import { sql } from 'kysely';
 
 const RECENT_ROWS = 2000;
 
-const rowHasWords = (table, words) =>
-    sql`${sql.table(table)}.words @@ ${words.map((word) => `${word}:*`).join(' & ')}::tsquery`;
+const allOf = (words) => words.map((word) => `${word}:*`).join(' & ');
+
+const rowHasWords = (table, spellings) =>
+    sql`${sql.table(table)}.words @@ ${spellings.map(allOf).join(' | ')}::tsquery`;
 
 /** The word index on PostgreSQL: a table of `tsvector`s with a GIN index. */
 export const postgresWords = {
@@ -19,8 +21,8 @@ export const postgresWords = {
      * a page from the latest rows, and the rest use the GIN index. The `+ 0` and the `any` each keep it from
      * reading a whole table in order.
      */
-    wordJoins(table, words, before) {
-        const [name, matches] = [sql.table(table), rowHasWords(table, words)];
+    wordJoins(table, spellings, before) {
+        const [name, matches] = [sql.table(table), rowHasWords(table, spellings)];
         const recent = sql`(select * from ${name} where rowid < ${before} order by rowid desc limit ${sql.lit(RECENT_ROWS)})`;
         return [
             sql`(select rowid + 0 as rowid from ${recent} as ${name} where ${matches} order by 1 desc)`,

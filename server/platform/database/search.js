@@ -4,18 +4,41 @@ import { paginate, seqBefore } from './paging.js';
 const LONGEST_WORD = 40;
 const MOST_INDEXED_WORDS = 20_000;
 const MOST_SEARCHED_WORDS = 12;
+const MOST_JOINED_PARTS = 4;
 
-const distinctWords = (text, most) =>
-    [...new Set(wordsOf(text).map((word) => [...word].slice(0, LONGEST_WORD).join('')))].slice(0, most);
+const HYPHENATED = /[\p{L}\p{N}\p{M}]+(?:[-\u00ad\u2010\u2011][\p{L}\p{N}\p{M}]+)*/gu;
+
+const distinct = (words, most) =>
+    [...new Set(words.map((word) => [...word].slice(0, LONGEST_WORD).join('')))].slice(0, most);
+
+/** The parts of each word or hyphenated compound of a text. */
+const compoundsOf = (text) => (text.match(HYPHENATED) ?? []).map((run) => run.split(/[^\p{L}\p{N}\p{M}]/u));
+
+/** A text's words, and each part of a compound joined to those after it: "guest-wi-fi" adds "guestwifi" and "wifi". */
+function indexedWords(text) {
+    const joined = compoundsOf(text).flatMap((parts) =>
+        parts.slice(0, -1).map((_, at) => parts.slice(at, at + MOST_JOINED_PARTS).join('')),
+    );
+    return distinct([...wordsOf(text), ...wordsOf(joined.join(' '))], MOST_INDEXED_WORDS);
+}
+
+/** The lists of words that a search stands for: "wi-fi" is "wi fi" or "wifi". */
+function spellingsOf(text) {
+    const joined = compoundsOf(text).map((parts) => parts.join(''));
+    const spellings = [text, joined.join(' ')].map((one) =>
+        distinct(wordsOf(one), MOST_SEARCHED_WORDS).join(' '),
+    );
+    return [...new Set(spellings)].filter(Boolean).map((words) => words.split(' '));
+}
 
 /**
  * A word index (made by `dialect.createWordIndex`) over the rows of another table, keyed by their `seq`.
- * Search ignores case and accents, and finds rows that have a word starting with each word asked for.
+ * Search ignores case, accents and hyphens, and finds rows that have a word starting with each word asked for.
  */
 export function wordIndex(table) {
     const remove = (tx, seq) => tx.db.deleteFrom(table).where('rowid', '=', seq).execute();
     const add = (tx, seq, text) => {
-        const words = distinctWords(text, MOST_INDEXED_WORDS).join(' ');
+        const words = indexedWords(text).join(' ');
         return tx.db.insertInto(table).values({ rowid: seq, words }).execute();
     };
     return {
@@ -27,18 +50,18 @@ export function wordIndex(table) {
         },
         /** The test that `find` makes, as a `where` argument that works row by row: for a few rows among many. */
         has: (ctx, seqColumn, text) => (eb) => {
-            const words = distinctWords(text, MOST_SEARCHED_WORDS);
-            if (words.length === 0) return eb.lit(false);
+            const spellings = spellingsOf(text);
+            if (spellings.length === 0) return eb.lit(false);
             const row = eb.selectFrom(table).select('rowid').whereRef(`${table}.rowid`, '=', seqColumn);
-            return eb(row.where(ctx.dialect.rowHasWords(table, words)), 'is not', null);
+            return eb(row.where(ctx.dialect.rowHasWords(table, spellings)), 'is not', null);
         },
         /** A page of the query's rows that have the words, newest first. */
         async find(ctx, query, seqColumn, text, page) {
-            const words = distinctWords(text, MOST_SEARCHED_WORDS);
+            const spellings = spellingsOf(text);
             let found = { items: [], nextCursor: null };
-            if (words.length === 0) return found;
+            if (spellings.length === 0) return found;
             // Each join covers more rows than the one before, and the last covers all.
-            for (const join of ctx.dialect.wordJoins(table, words, seqBefore(page.cursor))) {
+            for (const join of ctx.dialect.wordJoins(table, spellings, seqBefore(page.cursor))) {
                 found = await paginate(join(query, seqColumn), page, {
                     by: { [`${table}.rowid`]: 'number' },
                 });

@@ -24,6 +24,13 @@ function completionsOf(table, word) {
         from found where ${completes})`;
 }
 
+/** Every word of any one spelling. In SQL and in FTS5 alike, `and` binds more tightly than `or`. */
+const anyOf = (spellings, test, and, or) =>
+    sql.join(
+        spellings.map((words) => sql.join(words.map(test), and)),
+        or,
+    );
+
 /** The word index on SQLite: an FTS5 table, and a view of the words in it. */
 export const sqliteWords = {
     async createWordIndex(db, table) {
@@ -37,10 +44,12 @@ export const sqliteWords = {
             db,
         );
     },
-    wordJoins(table, words) {
-        const all = sql.join(
-            words.map((word) => completionsOf(table, word)),
+    wordJoins(table, spellings) {
+        const all = anyOf(
+            spellings,
+            (word) => completionsOf(table, word),
             sql` || ' AND ' || `,
+            sql` || ' OR ' || `,
         );
         return [
             (query, seqColumn) =>
@@ -49,9 +58,8 @@ export const sqliteWords = {
                     .where(sql`${sql.table(table)} match ${all}`),
         ];
     },
-    rowHasWords: (table, words) =>
-        sql.join(
-            words.map((word) => sql`instr(' ' || ${sql.table(table)}.words, ${` ${word}`}) > 0`),
-            sql` and `,
-        ),
+    rowHasWords(table, spellings) {
+        const has = (word) => sql`instr(' ' || ${sql.table(table)}.words, ${` ${word}`}) > 0`;
+        return sql`(${anyOf(spellings, has, sql` and `, sql` or `)})`;
+    },
 };
