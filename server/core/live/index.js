@@ -1,1 +1,2 @@
+export { emitGathered } from './gathering.js';
 export { callTheRoll, savePresence } from './presence.js';

@@ -1,5 +1,6 @@
 import { addressTest } from '../audiences/index.js';
 import { fromOldAddress } from '../people/index.js';
+import { gatherer } from './gathering.js';
 
 const MOST_UNREAD_BYTES = 1024 * 1024;
 const TEXT = { binary: false };
@@ -60,6 +61,7 @@ export function switchboard(presence) {
             const bytes = Buffer.from(event.frame);
             eachAddressed(event, ({ socket }) => sendTo(socket, bytes));
         },
+        gathered: gatherer(eachAddressed, ({ socket }, bytes) => sendTo(socket, bytes)),
         roll: (roll) => eachAddressed(roll, ({ viewer }) => presence.note(viewer.id, roll.atMs)),
         access({ ids }) {
             accessChanges++;
