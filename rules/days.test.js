@@ -15,6 +15,9 @@ const ZONES = [
 test('a wall time is read in its zone, summer time included', () => {
     assert.equal(instantIn('Europe/Lisbon', '2027-01-06', '09:00'), '2027-01-06T09:00:00.000Z');
     assert.equal(instantIn('Europe/Lisbon', '2027-07-06', '09:00'), '2027-07-06T08:00:00.000Z');
+    assert.equal(instantIn('Europe/Lisbon', '2027-03-28', '01:30'), '2027-03-28T01:30:00.000Z');
+    assert.equal(instantIn('Europe/Lisbon', '2027-03-28', '09:00'), '2027-03-28T08:00:00.000Z');
+    assert.equal(instantIn('Europe/Lisbon', '2027-10-31', '01:30'), '2027-10-31T00:30:00.000Z');
     assert.equal(shiftDay('2028-03-01', -1), '2028-02-29');
 });
 

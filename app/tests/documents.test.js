@@ -30,7 +30,7 @@ test('a locked PDF asks for its password, and is saved and shared by its title e
     await app.sees('3 of 117');
     await viewerSays('scaleChanged|2');
     await app.press('Zoom in');
-    expect((await viewer()).props.scale).toBe(2.5);
+    expect((await viewer()).props).toMatchObject({ scale: 2.5, page: 3 });
     for (const link of ['intent://settings', 'https://example.com/']) await viewerSays(`linkPressed|${link}`);
     await until(() => expect(phone.opened).toEqual(['https://example.com/']));
 

@@ -69,3 +69,25 @@ test("a request takes a file with no name or type, HR's reply is a notification,
         expect((await person.get('/mood')).items).toMatchObject([{ score: 4, anonymous: true }]),
     );
 });
+
+test('the photo picker opens once its dialog has gone, and a day is picked in a sheet or the system dialog', async () => {
+    const { phone, app } = await newcomer(launchAs);
+    await app.tab('Profile');
+    await app.press('Change photo');
+    phone.picks.push([{ name: 'me.jpg', type: 'image/jpg', bytes: await makePhoto() }]);
+    await app.press('Choose a photo');
+    await until(() => expect(phone.picks).toEqual([]));
+
+    await app.tab('Requests');
+    await app.press('New request');
+    await app.press('Time off', 'radio');
+    const timestamp = +new Date(2031, 4, 6, 12);
+    phone.picks.push({ action: 'dateSetAction', timestamp, utcOffset: 0 });
+    await app.press(/^Start date/);
+    if (phone.platform === 'ios') {
+        await app.role('heading', 'Start date');
+        app.fireEvent(app.views('RNDateTimePicker')[0], 'change', { nativeEvent: { timestamp } });
+        await app.press('Done');
+    }
+    await app.sees('6 May 2031');
+});

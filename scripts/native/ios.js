@@ -5,6 +5,8 @@ import { broken, captures, linkingFaults } from './project.js';
 export const INFO = 'ios/HRHub/Info.plist';
 export const PODFILE = 'ios/Podfile';
 export const DELEGATE = 'ios/HRHub/AppDelegate.swift';
+export const SCENE = 'ios/HRHub/SceneDelegate.swift';
+export const XCODE_PROJECT = 'ios/HRHub.xcodeproj/project.pbxproj';
 
 const GRANTS = /UsageDescription$|^UIBackgroundModes$|^UIFileSharingEnabled$|^BGTask/;
 
@@ -41,6 +43,10 @@ function podfileClaims({ read, exists, source }) {
             exists(`../node_modules/${path}`),
             `The Podfile names ${path}, which does not exist.`,
         ]),
+        [
+            /react_native_post_install\(.*^\s+raise_resource_bundles\(installer\)/ms.test(podfile),
+            'Resource bundles keep a target that Xcode 27 refuses.',
+        ],
         ...asked.map((name) => [built.includes(name), `The Podfile lacks the ${name} handler.`]),
         ...built.map((name) => [asked.includes(name), `The ${name} handler is built, and nothing needs it.`]),
     ];
@@ -48,13 +54,35 @@ function podfileClaims({ read, exists, source }) {
 
 function delegateClaims({ read, libraries }) {
     const { name } = JSON.parse(read('app.json'));
-    return [...needsOf(libraries, 'appDelegate'), 'RCTLinkingManager.application(', `"${name}"`].map(
+    return [...needsOf(libraries, 'appDelegate'), 'DispatchQueue.main.asyncAfter', `"${name}"`].map(
         (line) => [read(DELEGATE).includes(line), `AppDelegate lacks ${line}.`],
     );
+}
+
+/** Built for iOS 27, an app with no scene stops at launch, and one whose scene has no window stays blank. */
+function sceneClaims({ read }) {
+    const { UIApplicationSceneManifest: manifest } = plist.parse(read(INFO));
+    const [scene] = manifest?.UISceneConfigurations?.UIWindowSceneSessionRoleApplication ?? [];
+    return [
+        [
+            scene?.UISceneDelegateClassName === '$(PRODUCT_MODULE_NAME).SceneDelegate',
+            'Info.plist does not name the scene delegate.',
+        ],
+        [
+            read(XCODE_PROJECT).includes('SceneDelegate.swift in Sources */,'),
+            'SceneDelegate is not compiled.',
+        ],
+        ...[
+            'UIWindow(windowScene:',
+            '.windowScene =',
+            'launchOptions[.url]',
+            'RCTLinkingManager.application(',
+        ].map((line) => [read(SCENE).includes(line), `SceneDelegate lacks ${line}.`]),
+    ];
 }
 
 /** What is wrong with the iOS project, in words. */
 export const iosFaults = (project) => [
     ...linkingFaults(project, 'ios'),
-    ...broken([infoClaims, podfileClaims, delegateClaims].flatMap((of) => of(project))),
+    ...broken([infoClaims, podfileClaims, delegateClaims, sceneClaims].flatMap((of) => of(project))),
 ];

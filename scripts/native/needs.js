@@ -1,3 +1,5 @@
+import { MAX_UPLOAD_BYTES, MEGABYTE } from '../../rules/files.js';
+
 /*
  * What each library, as this app uses it, needs of the native projects. `android` lists the permissions that
  * may end up in the app, whoever declares them; `ios` lists Info.plist keys, each with a value it must hold.
@@ -12,8 +14,10 @@ const NEEDS = {
         appDelegate: 'TSBackgroundFetch.sharedInstance().didFinishLaunching()',
     },
     'react-native-blob-util': { android: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'] },
+    'react-native-image-crop-picker': { appDelegate: 'self.window = window' },
     'react-native-image-picker': {
         android: ['CAMERA'],
+        mainActivity: `EXTRA_SIZE_LIMIT, ${(MAX_UPLOAD_BYTES.media / MEGABYTE) * 0.95}L * 1024 * 1024`,
         ios: {
             NSCameraUsageDescription: '',
             NSMicrophoneUsageDescription: '',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ACTIVITY, androidFaults, BACKUP_RULES, BUILD, MANIFEST, SETTINGS } from './android.js';
-import { DELEGATE, INFO, iosFaults, PODFILE } from './ios.js';
+import { DELEGATE, INFO, iosFaults, PODFILE, SCENE, XCODE_PROJECT } from './ios.js';
 import { readProject, withEdit } from './project.js';
 
 const project = await readProject();
@@ -32,6 +32,7 @@ const ANDROID_FAULTS = [
     [/debug key/, edit(BUILD, 'signingConfigs.release', 'signingConfigs.debug')],
     [/key is in the repository/, edit(BUILD, 'file(releaseKeystore)', 'file("release.jks")')],
     [/MainActivity lacks fragmentFactory/, edit(ACTIVITY, /.*fragmentFactory =.*/, '')],
+    [/MainActivity lacks EXTRA_SIZE_LIMIT/, edit(ACTIVITY, '95L', '950L')],
     [/icon ic_absent/, using("smallIcon: 'ic_absent'")],
 ];
 
@@ -53,7 +54,12 @@ const IOS_FAULTS = [
     [/absent.rb, which does not exist/, edit(PODFILE, 'setup.rb', 'absent.rb')],
     [/lacks the CONTACTS handler/, using('PERMISSIONS.IOS.CONTACTS;')],
     [/SIRI handler is built/, edit(PODFILE, 'setup_permissions([', "$&'Siri', ")],
-    [/AppDelegate lacks RCTLinkingManager/, edit(DELEGATE, 'RCTLinkingManager', 'Other')],
+    [/Xcode 27 refuses/, edit(PODFILE, /^ +raise_resource_bundles.*/m, '')],
+    [/does not name the scene delegate/, edit(INFO, 'UIApplicationSceneManifest', 'Other')],
+    [/SceneDelegate is not compiled/, edit(XCODE_PROJECT, /.*SceneDelegate.swift in Sources \*\/,/, '')],
+    [/SceneDelegate lacks RCTLinkingManager/, edit(SCENE, 'RCTLinkingManager', 'Other')],
+    [/SceneDelegate lacks launchOptions/, edit(SCENE, /.*launchOptions\[.url\].*/, '')],
+    [/AppDelegate lacks self.window/, edit(DELEGATE, 'self.window = window', '')],
     [/AppDelegate lacks TSBackgroundFetch/, edit(DELEGATE, /.*didFinishLaunching\(\)/, '')],
 ];
 

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Logo from '../components/ui/Logo';
-import { useIsWide } from '../hooks/useIsWide';
+import { useRailWidth } from '../hooks/useRailWidth';
 import { useSession } from '../hooks/useSession';
 import { navigationTheme } from '../theme/libraryThemes';
 import { linkingFor, takeWantedState } from './linking';
@@ -22,7 +22,7 @@ const DOCUMENT_TITLE = { formatter: (options) => (options?.title ? `${options.ti
 function RootNavigator() {
     const session = useSession();
     const isMember = session.status === 'member';
-    const hasRail = useIsWide() && isMember;
+    const hasRail = useRailWidth() > 0;
     const linking = useMemo(() => linkingFor(session.status), [session.status]);
     usePreload(session);
     useEffect(() => {

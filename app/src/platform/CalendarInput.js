@@ -2,8 +2,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import ActionButton from '../components/common/ActionButton';
 import PickerBox from '../components/common/PickerBox';
+import Dialog from '../components/ui/Dialog';
 import { dayLabel } from '../utils/dates';
 
 const MODES = {
@@ -20,17 +22,22 @@ const MODES = {
 /** Picks a `YYYY-MM-DD` day, or with `mode="time"` an `HH:mm`. Neither is an instant, so no time zone shifts it. */
 function CalendarInput({ label, mode = 'date', value, onChange, invalid }) {
     const [isOpen, setOpen] = useState(false);
+    const [marked, setMarked] = useState(null);
     const { pattern, read, show, icon, display } = MODES[mode];
-    const picker = {
-        mode,
-        value: value ? read(value) : new Date(),
-        onValueChange: (event, date) => onChange(lightFormat(date, pattern)),
-    };
+    function choose(date) {
+        onChange(lightFormat(date, pattern));
+        setOpen(false);
+    }
     function open() {
-        if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
-        // iOS reports nothing for the value that it opens on.
-        if (!value) onChange(lightFormat(picker.value, pattern));
-        return setOpen(!value || !isOpen);
+        const start = value ? read(value) : new Date();
+        if (Platform.OS === 'android')
+            return DateTimePickerAndroid.open({
+                mode,
+                value: start,
+                onValueChange: (event, date) => choose(date),
+            });
+        setMarked(start);
+        return setOpen(true);
     }
     return (
         <>
@@ -42,11 +49,24 @@ function CalendarInput({ label, mode = 'date', value, onChange, invalid }) {
                 invalid={invalid}
                 onPress={open}
             />
-            {Boolean(isOpen && value) && (
-                <DateTimePicker {...picker} display={display} themeVariant="light" />
+            {/* iOS draws its picker about 330 points wide, which no column of a form has room for. */}
+            {marked && (
+                <Dialog visible={isOpen} title={label} onClose={() => setOpen(false)}>
+                    <DateTimePicker
+                        mode={mode}
+                        value={marked}
+                        display={display}
+                        themeVariant="light"
+                        onValueChange={(event, date) => setMarked(date)}
+                        style={styles.picker}
+                    />
+                    <ActionButton title="Done" onPress={() => choose(marked)} />
+                </Dialog>
             )}
         </>
     );
 }
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
 
 export default CalendarInput;

@@ -17,20 +17,24 @@ export const preparePdfView = () => {};
  */
 function PdfView({ ref, copy, password = '', onPage, onLocked, onError }) {
     const pdf = useRef();
-    // Android redraws the document whenever a prop changes, so a pinch is not fed back as one.
-    const shownScale = useRef(1);
-    const [scale, setScale] = useState(1);
+    // The viewer redraws at its `page` whenever a prop changes, so what it shows is fed back only with a zoom.
+    const shown = useRef({ page: 1, scale: 1 });
+    const [{ page, scale }, setView] = useState({ page: 1, scale: 1 });
     const isLoaded = useRef(false);
     useImperativeHandle(ref, () => ({
         zoomBy(factor) {
-            shownScale.current = Math.min(MOST_ZOOM, Math.max(1, shownScale.current * factor));
-            setScale(shownScale.current);
+            shown.current.scale = Math.min(MOST_ZOOM, Math.max(1, shown.current.scale * factor));
+            setView({ ...shown.current });
         },
-        goTo: (page) => pdf.current.setPage(page),
+        goTo: (wanted) => pdf.current.setPage(wanted),
     }));
     function onLoadComplete(pageCount) {
         if (!isLoaded.current) onPage({ page: 1, pageCount });
         isLoaded.current = true;
+    }
+    function onPageChanged(next, pageCount) {
+        shown.current.page = next;
+        onPage({ page: next, pageCount });
     }
     return (
         <Pdf
@@ -39,12 +43,13 @@ function PdfView({ ref, copy, password = '', onPage, onLocked, onError }) {
             password={password}
             trustAllCerts={false}
             fitPolicy={FIT_WIDTH}
+            page={page}
             scale={scale}
             maxScale={MOST_ZOOM}
             accessibilityLabel="PDF pages"
             onLoadComplete={onLoadComplete}
-            onPageChanged={(page, pageCount) => onPage({ page, pageCount })}
-            onScaleChanged={(next) => (shownScale.current = next)}
+            onPageChanged={onPageChanged}
+            onScaleChanged={(next) => (shown.current.scale = next)}
             onPressLink={followLink}
             onError={(error) => (/^Password required/.test(error.message) ? onLocked() : onError(error))}
             style={styles.pages}

@@ -60,6 +60,8 @@ export async function captureMedia(mediaType, { front = false } = {}) {
         ...OPTIONS,
         mediaType,
         durationLimit: VIDEO_MAX_SECONDS,
+        // A minute at high quality passes the upload limit. Android has no medium, so MainActivity caps the size.
+        videoQuality: Platform.OS === 'ios' ? 'medium' : 'high',
         cameraType: front ? 'front' : 'back',
     };
     return filesOf(await launchCamera(options), 'camera');

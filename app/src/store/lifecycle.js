@@ -1,3 +1,4 @@
+import { learnTimeZone } from '../../../rules/days';
 import { wakeFor } from '../platform/background';
 import { watchForeground } from '../platform/foreground';
 import { watchNetwork } from '../platform/network';
@@ -15,6 +16,12 @@ import { followOtherTab, rememberEmployee, restoreSession } from './session';
 import { accountIdOf } from './sessionSlice';
 
 const wantsSocket = (state) => Boolean(accountIdOf(state)) && state.connection.isForeground;
+
+function onEmployee(employee) {
+    if (!employee) return;
+    learnTimeZone(employee.company.timeZone, employee.company.utcOffsets);
+    rememberEmployee(employee).catch(() => {});
+}
 
 /** Restores the session, and keeps the socket, the kept queries and the outbox in step with it. Returns a way to stop. */
 export function startLifecycle(store) {
@@ -84,10 +91,7 @@ export function startLifecycle(store) {
             ({ connection }) => connection.isLive,
             (isLive) => isLive && dispatch(flushOutbox()),
         ),
-        whenChanged(
-            ({ session }) => session.employee,
-            (employee) => employee && rememberEmployee(employee).catch(() => {}),
-        ),
+        whenChanged(({ session }) => session.employee, onEmployee),
     ];
     dispatch(restoreSession()).then(() => settleSignOut());
     return () => stops.forEach((stop) => stop());

@@ -1,14 +1,13 @@
-import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { DAY, HOUR, MINUTE } from '../../../rules/days';
+import { clockIn, DAY, HOUR, MINUTE } from '../../../rules/days';
 
 /** "6 Jan 2027", for a `YYYY-MM-DD` day or an instant. */
 export const dayLabel = (dayOrInstant) => format(parseISO(dayOrInstant), 'd MMM yyyy');
 
 /** "6 Jan 2027, 14:30", in the device's time zone or the one given. */
 export const momentLabel = (instant, timeZone) =>
-    format(timeZone ? new TZDate(instant, timeZone) : parseISO(instant), 'd MMM yyyy, HH:mm');
+    format(timeZone ? clockIn(timeZone, instant) : parseISO(instant), 'd MMM yyyy, HH:mm');
 
 /** "5 min ago", and the day once a week has passed. */
 export function agoLabel(instant, now = Date.now()) {

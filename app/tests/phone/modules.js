@@ -52,6 +52,7 @@ const documentPicker = (phone) => ({
 
 function imagePicker(phone) {
     function answer(options, done) {
+        if (require('./modal').modals.isDismissing) return;
         const files = phone.picks.shift();
         const assetOf = ({ name, bytes, ...facts }) => ({
             uri: lend(phone, { name, bytes }),

@@ -14,6 +14,7 @@ jest.mock(
     () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-vision-camera', () => require('./camera'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal'));
 
 const complaints = [];
 for (const level of ['error', 'warn']) global.console[level] = (...args) => complaints.push(format(...args));

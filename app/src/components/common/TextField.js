@@ -23,6 +23,8 @@ function TextField({ label, error, hint, limit, secret, multiline, value, style,
                     value={value}
                     error={Boolean(error)}
                     multiline={multiline}
+                    // iOS brings a field above the keyboard only if the field does not scroll by itself.
+                    scrollEnabled={multiline ? false : undefined}
                     secureTextEntry={secret && !isShown}
                     {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
                     style={[styles.input, !multiline && styles.line]}

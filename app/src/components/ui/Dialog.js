@@ -3,6 +3,8 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useRailWidth } from '../../hooks/useRailWidth';
+import { ON_MODAL_GONE } from '../../platform/modalEvents';
 import { colors, radius, space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
@@ -14,6 +16,7 @@ export const UnsavedContext = createContext(null);
 /** A sheet on a phone and a centred box on a desk. iOS shows one at a time: open the next from `onHidden`. */
 function Dialog({ visible, title, onClose, onHidden, children }) {
     const isWide = useIsWide();
+    const paddingLeft = useRailWidth();
     const { top, bottom } = useSafeAreaInsets();
     const [isUnsaved, setUnsaved] = useState(false);
     return (
@@ -22,7 +25,7 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
             aria-label={title}
             onBackdropPress={isUnsaved ? Keyboard.dismiss : onClose}
             onBackButtonPress={onClose}
-            onModalHide={onHidden}
+            {...{ [ON_MODAL_GONE]: onHidden }}
             animationIn={isWide ? 'fadeIn' : 'slideInUp'}
             animationOut={isWide ? 'fadeOut' : 'slideOutDown'}
             animationInTiming={180}
@@ -35,7 +38,7 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
             {/* The library avoids the keyboard on iOS alone. */}
             <KeyboardAvoidingView
                 behavior="padding"
-                style={[styles.frame, { paddingTop: top + space.xxl }, isWide && styles.centred]}
+                style={[styles.frame, { paddingTop: top + space.xxl, paddingLeft }, isWide && styles.centred]}
             >
                 <View style={[styles.sheet, { paddingBottom: bottom }, isWide && styles.box]}>
                     <Stack row style={styles.heading}>

@@ -1,20 +1,25 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useRailWidth } from '../../hooks/useRailWidth';
 import { shadow, sizes, space } from '../../theme/tokens';
 import Text from '../common/Text';
 import Card from './Card';
 
-const toastWith =
-    (edge) =>
-    ({ text1, isVisible }) =>
-        isVisible && (
-            <Card edge={edge} role="status" style={styles.toast}>
-                <Text variant="strong">{text1}</Text>
-            </Card>
-        );
+function ToastCard({ edge, text1, isVisible }) {
+    const marginLeft = useRailWidth();
+    if (!isVisible) return null;
+    return (
+        <Card edge={edge} role="status" style={[styles.toast, { marginLeft }]}>
+            <Text variant="strong">{text1}</Text>
+        </Card>
+    );
+}
 
-const LOOKS = { success: toastWith('success'), error: toastWith('error') };
+const LOOKS = {
+    success: (toast) => <ToastCard {...toast} edge="success" />,
+    error: (toast) => <ToastCard {...toast} edge="error" />,
+};
 
 // The offset keeps the top bar's buttons in reach.
 const ToastHost = () => <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 64 + space.xs} />;

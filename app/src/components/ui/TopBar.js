@@ -2,7 +2,7 @@ import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useRailWidth } from '../../hooks/useRailWidth';
 import { useSession } from '../../hooks/useSession';
 import { colors, sizes, space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
@@ -17,7 +17,7 @@ function TopBar({ title, actions }) {
     const isTab = useNavigationState(({ type }) => type === 'tab');
     const isMember = useSession().status === 'member';
     const isRoot = isTab || !isMember;
-    const hasRail = useIsWide() && isMember;
+    const hasRail = useRailWidth() > 0;
     const { top } = useSafeAreaInsets();
     // A browser shows this as the page's title.
     useEffect(() => navigation.setOptions({ title }), [navigation, title]);

@@ -1,7 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 import * as z from 'zod';
-import { dayIn, instantIn } from '../../../../../rules/days';
+import { clockIn, dayIn, instantIn } from '../../../../../rules/days';
 import { isReleased, postChangeSchema } from '../../../../../rules/posts';
 
 const futureField = z
@@ -17,7 +16,7 @@ export const postFormSchema = postChangeSchema
 /** In the form, an instant is `{ day, time }` on the company's clocks, or null for none. */
 const momentOf = (timeZone, instant) =>
     instant
-        ? { day: dayIn(timeZone, instant), time: lightFormat(new TZDate(instant, timeZone), 'HH:mm') }
+        ? { day: dayIn(timeZone, instant), time: lightFormat(clockIn(timeZone, instant), 'HH:mm') }
         : null;
 
 function instantOf(timeZone, moment) {

@@ -1,0 +1,1 @@
+export const ON_MODAL_GONE = 'onModalHide';
