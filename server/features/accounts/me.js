@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { utcOffsetsOf, utcOffsetsSchema } from '../../platform/timeZones.js';
 import { companyOf, employeeSchema, readPerson } from '../../core/people/index.js';
 import { permissionsOf } from '../../core/permissions/index.js';
 
@@ -8,14 +9,18 @@ export const meSchema = employeeSchema.extend({
         id: z.string(),
         name: z.string(),
         timeZone: z.string(),
+        utcOffsets: utcOffsetsSchema,
         currency: z.string(),
         moodMinGroup: z.int(),
         sendsMail: z.boolean(),
     }),
 });
 
-export const readMe = async (ctx, viewer) => ({
-    ...(await readPerson(ctx, viewer, viewer.id)),
-    permissions: permissionsOf(viewer),
-    company: { ...(await companyOf(ctx, viewer)), sendsMail: Boolean(ctx.mail) },
-});
+export async function readMe(ctx, viewer) {
+    const company = await companyOf(ctx, viewer);
+    return {
+        ...(await readPerson(ctx, viewer, viewer.id)),
+        permissions: permissionsOf(viewer),
+        company: { ...company, utcOffsets: utcOffsetsOf(company.timeZone), sendsMail: Boolean(ctx.mail) },
+    };
+}
