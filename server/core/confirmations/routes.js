@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idField, pageFields, searchField } from '../../../rules/fields.js';
 import { MOST_SEEN_A_CALL, NO_DEPARTMENT, REASONS, STANDINGS } from '../../../rules/reach.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
-import { downloadRoutes } from '../opens/index.js';
+import { downloadRoutes } from '../files/index.js';
 import { subjectFor } from './access.js';
 import { listMustReads } from './attention.js';
 import { describeExport, exportReach } from './export.js';

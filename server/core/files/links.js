@@ -1,8 +1,7 @@
-import { SECOND } from '../../../rules/days.js';
-import { LINK_SECONDS } from '../../../rules/files.js';
-import { forbidden, found } from '../../platform/errors.js';
-import { viewerOfSession } from '../sessions/index.js';
+import { found } from '../../platform/errors.js';
 import { readableFile } from './access.js';
+import { holderOfToken, linkExpiry, tokenFor } from './linkTokens.js';
+import { say } from './wording.js';
 
 const ENDINGS = {
     'application/pdf': '.pdf',
@@ -11,10 +10,8 @@ const ENDINGS = {
     'video/quicktime': '.mov',
 };
 
-const expiryMs = (ctx) => ctx.nowMs() + LINK_SECONDS * SECOND;
-
 function signedPath(ctx, viewer, fileId, variant = 'thumb', mime = 'image/jpeg') {
-    const token = ctx.keys.seal(`link ${fileId} ${variant}`, viewer.sessionId, expiryMs(ctx));
+    const token = tokenFor(ctx, viewer, `link ${fileId} ${variant}`);
     // iOS plays a video only from an address that ends as its type does.
     return `/content/${fileId}/${token}/${variant}${ENDINGS[mime] ?? ''}`;
 }
@@ -50,7 +47,7 @@ export async function issueLink(ctx, viewer, fileId, variant) {
     if (!file?.variants[variant]) return undefined;
     await ctx.registry.subjects[file.subjectType]?.onFileLink?.(ctx, viewer, file);
     const { name, mime, variants } = file;
-    const expiresAt = new Date(expiryMs(ctx)).toISOString();
+    const expiresAt = linkExpiry(ctx);
     const url = signLink(ctx, viewer, fileId, variant, variant === 'full' ? mime : undefined);
     return { fileId, variant, url, expiresAt, name, mime, size: variants[variant].size };
 }
@@ -58,11 +55,8 @@ export async function issueLink(ctx, viewer, fileId, variant) {
 /** What a link leads to, if its holder may still read it. */
 export async function followLink(ctx, { id, token, variant: fileName }) {
     const [variant] = fileName.split('.');
-    const link = found(ctx.keys.unseal(`link ${id} ${variant}`, token), 'file');
-    if (link.expiresMs <= ctx.nowMs())
-        throw forbidden('This link has expired. Open the file again.', 'link_expired');
-    const file = await readableFile(ctx, await viewerOfSession(ctx, link.value), id);
-    const stored = found(file?.variants[variant], 'file');
+    const file = await readableFile(ctx, await holderOfToken(ctx, `link ${id} ${variant}`, token), id);
+    const stored = found(file?.variants[variant], say.gone());
     const mime = variant === 'full' ? file.mime : 'image/jpeg';
     return { ...stored, mime, name: file.name, inline: Object.hasOwn(ENDINGS, mime) };
 }

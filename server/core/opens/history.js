@@ -17,10 +17,10 @@ const openSchema = z.object({
 const openerOf = colleagueOf('opener');
 
 /**
- * Notes that the viewer was handed a subject's file, in its history and in the audit log. `what` names it
- * for the log, as in "the April 2025 payslip of Ana Reis". `via` is what `onFileLink` was given.
+ * Notes that the viewer was handed one version of a subject's file: in its history, and as `summary` in the
+ * audit log. `via` is what `onFileLink` was given.
  */
-export const recordOpen = (ctx, viewer, { subjectType, subjectId, fileId, via = 'link', what }) =>
+export const recordOpen = (ctx, viewer, { subjectType, subjectId, fileId, via = 'link', summary }) =>
     ctx.transaction(async (tx) => {
         await tx.db
             .insertInto('opens')
@@ -33,7 +33,6 @@ export const recordOpen = (ctx, viewer, { subjectType, subjectId, fileId, via = 
                 openedAt: tx.now(),
             })
             .execute();
-        const summary = via === 'archive' ? `Downloaded ${what} in a ZIP` : `Opened ${what}`;
         await audit(tx, viewer, { action: `${subjectType}.opened`, subjectId, summary });
     });
 
@@ -55,7 +54,8 @@ export const wasOpenedBy = (employeeId, column) => (eb) =>
 
 /**
  * The route that lists who opened something, newest first. `scope(ctx, viewer, id)` refuses, or resolves to
- * `{ subjectIds, openerId? }`: a list of ids or a query for them, and the one person whose opens may be shown.
+ * `{ subjectIds or fileIds, openerId? }`: a list of ids or a query for them, and the one person whose opens may
+ * be shown. With `fileIds`, the opens of other versions are left out.
  */
 export const opensRoute = ({ url, access = 'member', summary, scope }) => ({
     method: 'GET',
@@ -65,12 +65,12 @@ export const opensRoute = ({ url, access = 'member', summary, scope }) => ({
     query: z.object(pageFields),
     response: pageOf(openSchema),
     async handler(ctx, { viewer, params, query }) {
-        const { subjectIds, openerId } = await scope(ctx, viewer, params.id);
+        const { subjectIds, fileIds, openerId } = await scope(ctx, viewer, params.id);
         const opens = ctx.db
             .selectFrom('opens')
             .selectAll('opens')
             .$call(withColleague('opens.openerId', 'opener'))
-            .where('opens.subjectId', 'in', subjectIds)
+            .where(fileIds ? 'opens.fileId' : 'opens.subjectId', 'in', fileIds ?? subjectIds)
             .$if(Boolean(openerId), (all) => all.where('opens.openerId', '=', openerId));
         return mapPage(await paginate(opens, query, { by: { 'opens.seq': 'number' } }), (row) => ({
             ...row,

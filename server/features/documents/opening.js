@@ -28,7 +28,7 @@ export const noteOpening = (ctx, viewer, file, via) =>
             subjectId: document.id,
             fileId: file.id,
             via,
-            what,
+            summary: via === 'archive' ? `Downloaded ${what} in a ZIP` : `Opened ${what}`,
         });
         if (isAmong(viewer, holdersOf(document))) await recordSeen(tx, viewer, [document]);
     });

@@ -7,7 +7,8 @@ import {
 } from '../../../rules/documents.js';
 import { idField, pageFields, searchField } from '../../../rules/fields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
-import { archiveRoutes, opensRoute } from '../../core/opens/index.js';
+import { archiveRoutes } from '../../core/files/index.js';
+import { opensRoute } from '../../core/opens/index.js';
 import { reachRoutes } from '../../core/confirmations/index.js';
 import { openerShownTo } from './access.js';
 import { addVersion, changeDocument, giveDocument } from './actions.js';

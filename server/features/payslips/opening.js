@@ -41,7 +41,7 @@ export async function notePayslipOpened(ctx, viewer, file, via) {
         subjectId: payslip.id,
         fileId: file.id,
         via,
-        what,
+        summary: via === 'archive' ? `Downloaded ${what} in a ZIP` : `Opened ${what}`,
     });
 }
 

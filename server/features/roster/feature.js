@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { rosterImportSchema } from '../../../rules/people.js';
 import { ROLES } from '../../../rules/roles.js';
-import { downloadRoutes } from '../../core/opens/index.js';
+import { downloadRoutes } from '../../core/files/index.js';
 import { exportCodes } from './codes.js';
 import { importRoster } from './import.js';
 

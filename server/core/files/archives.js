@@ -1,8 +1,9 @@
-import { counted } from '../../../rules/text.js';
 import { inChunks } from '../../platform/database/rows.js';
-import { found, Refusal } from '../../platform/errors.js';
+import { found, notFound } from '../../platform/errors.js';
+import { wordAll } from '../../platform/wording.js';
 import { audit } from '../audit/index.js';
 import { downloadRoutes } from './downloads.js';
+import { say } from './wording.js';
 import { zipOf } from './zip.js';
 
 async function withFiles(ctx, { companyId }, entries) {
@@ -11,7 +12,7 @@ async function withFiles(ctx, { companyId }, entries) {
         const files = ctx.db.selectFrom('files').selectAll().where('companyId', '=', companyId);
         for (const file of await files.where('id', 'in', ids).execute()) byId.set(file.id, file);
     }
-    return entries.map((entry) => ({ ...entry, file: found(byId.get(entry.fileId), 'file') }));
+    return entries.map((entry) => ({ ...entry, file: found(byId.get(entry.fileId), say.gone()) }));
 }
 
 async function sendZip(ctx, { viewer }, described) {
@@ -19,7 +20,7 @@ async function sendZip(ctx, { viewer }, described) {
     await ctx.transaction(async (tx) => {
         for (const { file } of entries)
             await ctx.registry.subjects[file.subjectType].onFileLink?.(tx, viewer, file, 'archive');
-        const summary = `Downloaded ${described.name} (${counted(entries.length, 'file')})`;
+        const summary = say.zipped({ name: described.phrase, count: entries.length });
         await audit(tx, viewer, { action: 'archive.exported', summary });
     });
     return zipOf(ctx, entries);
@@ -27,16 +28,17 @@ async function sendZip(ctx, { viewer }, described) {
 
 /**
  * The `downloadRoutes` of stored files as one ZIP. `gather(ctx, viewer, query)` refuses, or resolves to
- * `{ name, entries: [{ fileId, name, folder? }] }` with files that the viewer may read. When the link is
- * used, each file's subject learns of it through `onFileLink(tx, viewer, file, 'archive')`.
+ * `{ name, entries: [{ fileId, name, folder? }] }` with files that the viewer may read, and a phrase for
+ * the ZIP's `name`. When the link is used, each file's subject learns of it through `onFileLink(tx, viewer, file, 'archive')`.
  */
 export const archiveRoutes = ({ gather, ...route }) =>
     downloadRoutes({
         ...route,
         async describe(ctx, { viewer, query }) {
             const { name, entries } = await gather(ctx, viewer, query);
-            if (entries.length === 0) throw new Refusal(404, 'There are no files to download.', 'not_found');
-            return { name: `${name}.zip`, mime: 'application/zip', entries };
+            if (entries.length === 0) throw notFound(say.nothingToZip());
+            const [words] = await wordAll(ctx, [name]);
+            return { name: `${words}.zip`, phrase: name, mime: 'application/zip', entries };
         },
         send: sendZip,
     });

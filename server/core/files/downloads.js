@@ -1,10 +1,9 @@
 import * as z from 'zod';
-import { SECOND } from '../../../rules/days.js';
-import { LINK_SECONDS, safeFileName } from '../../../rules/files.js';
-import { forbidden, found } from '../../platform/errors.js';
+import { safeFileName } from '../../../rules/files.js';
 import { BYTES } from '../../platform/http/schemas.js';
 import { fileHeaders } from '../../platform/http/sendStored.js';
-import { isAdmitted, originOf, viewerOfSession, wrongRole } from '../sessions/index.js';
+import { isAdmitted, originOf, wrongRole } from '../sessions/index.js';
+import { holderOfToken, linkExpiry, tokenFor } from './linkTokens.js';
 
 const linkSchema = z.object({ url: z.string(), expiresAt: z.string(), name: z.string(), mime: z.string() });
 
@@ -23,21 +22,17 @@ export function downloadRoutes({ url, access, summary, query: querySchema, descr
     async function issue(ctx, call) {
         const { name, mime } = await describe(ctx, call);
         const { path, search, purpose } = addressOf(call);
-        const expiresMs = ctx.nowMs() + LINK_SECONDS * SECOND;
-        const token = ctx.keys.seal(purpose, call.viewer.sessionId, expiresMs);
         return {
-            url: `${call.viewer.origin}${path}/${token}?${search}`,
-            expiresAt: new Date(expiresMs).toISOString(),
+            url: `${call.viewer.origin}${path}/${tokenFor(ctx, call.viewer, purpose)}?${search}`,
+            expiresAt: linkExpiry(ctx),
             name: safeFileName(name),
             mime,
         };
     }
 
     async function follow(ctx, { params, query, request, reply }) {
-        const link = found(ctx.keys.unseal(addressOf({ params, query }).purpose, params.token), 'file');
-        if (link.expiresMs <= ctx.nowMs())
-            throw forbidden('This link has expired. Start the download again.', 'link_expired');
-        const viewer = { ...(await viewerOfSession(ctx, link.value)), origin: originOf(ctx, request) };
+        const holder = await holderOfToken(ctx, addressOf({ params, query }).purpose, params.token);
+        const viewer = { ...holder, origin: originOf(ctx, request) };
         if (!isAdmitted(viewer, access)) throw wrongRole();
 
         const call = { viewer, params, query };
