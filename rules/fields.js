@@ -36,14 +36,20 @@ export const emailField = string('E-mail')
         'Enter an e-mail address such as name@company.com.',
     );
 
+// A browser's date field turns a year typed as "27" into 0027.
+const hasLikelyYear = (value) => /^(19|2\d)\d\d-/.test(value);
+const YEAR_FAULT = 'That date is out of range. Enter a year from 1900 to 2999.';
+
 /** A calendar day, `YYYY-MM-DD`. */
-export const dayField = z.iso.date({ error: 'Enter a date as YYYY-MM-DD.' });
+export const dayField = z.iso
+    .date({ error: 'Enter a date as YYYY-MM-DD.', abort: true })
+    .refine(hasLikelyYear, YEAR_FAULT);
 
 /** An ISO instant with any offset, kept in UTC so that stored instants compare as text. */
 export const instantField = z.iso
     .datetime({ offset: true, error: 'Enter a date and time in ISO 8601 with its offset.' })
     .transform((value) => new Date(value).toISOString())
-    .refine((value) => /^\d{4}-/.test(value), 'That date is out of range.');
+    .refine(hasLikelyYear, YEAR_FAULT);
 
 /** The departments that something is for. Null is everyone. */
 export const audienceField = z

@@ -19,6 +19,7 @@ export const moodSchema = z.object({
         .transform((note) => note || null),
     anonymous: z.boolean().default(true),
     loggedAt: instantField.optional(),
+    sentAt: instantField.optional(),
 });
 
 /** The days of a mood line, oldest first. */

@@ -6,6 +6,7 @@ import { plainError } from '../services/endpoints';
 import { uploadFile } from '../services/files.service';
 import { callerNow, isPassing } from '../services/http.service';
 import { backoffMs } from '../utils/timing';
+import { isOffline } from './connectionSlice';
 import { outboxRestored, writeChanged, writeQueued, writeRemoved } from './outboxSlice';
 import { checkReachable } from './reachability';
 import { accountIdOf } from './sessionSlice';
@@ -26,7 +27,8 @@ let failures = 0;
 /**
  * Declares a kind of write. `onSent(reply, item)` is the action that shows its result. A refused write waits
  * for the person, unless the kind has `onRefused(error, item)`, an action that deals with it, or `isQuiet`:
- * such a write is never mentioned. With `createsNothing`, its `body.id` stays on the device.
+ * such a write is never mentioned. With `createsNothing`, its `body.id` stays on the device. `atSending()` gives
+ * fields that are added to the body at each try.
  */
 export const defineOutboxKind = (kind, definition) => void (kinds[kind] = definition);
 
@@ -85,6 +87,7 @@ export const queueWrite =
                 files: [],
                 uploaded: 0,
                 error: null,
+                isUntried: true,
             };
             for (const file of files) item.files.push(await keepFile(file));
             item.queuedAt = Math.max(Date.now(), (getState().outbox.at(-1)?.queuedAt ?? 0) + 1);
@@ -125,7 +128,7 @@ const settleFailure = (item, error, wasUploading) => async (dispatch) => {
 };
 
 /** Tries one write. Resolves to whether the queue can move on. */
-const send = (listed) => async (dispatch) => {
+const send = (listed) => async (dispatch, getState) => {
     const call = callerNow(listed.accountId);
     const item = await stored(listed);
     if (!item || item.error) {
@@ -133,7 +136,8 @@ const send = (listed) => async (dispatch) => {
         return true;
     }
     const { revision, method, url, files, filePurpose } = item;
-    const body = kinds[item.kind]?.createsNothing ? { ...item.body, id: undefined } : item.body;
+    const { createsNothing, atSending } = kinds[item.kind] ?? {};
+    const body = { ...item.body, ...(createsNothing && { id: undefined }), ...atSending?.() };
     let { uploaded } = item;
     let reply;
     try {
@@ -146,6 +150,8 @@ const send = (listed) => async (dispatch) => {
             onProgress(0);
             if (!(await stored(item))) return true;
         }
+        // From here on a failure may be only a lost reply.
+        if (item.isUntried && !isOffline(getState())) await dispatch(amend(item, { isUntried: false }));
         reply = await call({
             method,
             url,

@@ -64,6 +64,18 @@ test('search finds current employees by name or number, and reveals name, number
     for (const q of ['', '%25', 'secret']) assert.deepEqual(await search(q), []);
 });
 
+test('a number typed in full comes first, on the first page alone', async () => {
+    const company = await hub.company();
+    for (const employeeNumber of ['1200', '1201', '1312'])
+        await company.invite({ fullName: 'Abe', employeeNumber });
+    await company.invite({ fullName: 'Zed', employeeNumber: '0012' });
+    const kiosk = await pair(company);
+    const first = await kiosk.get('/kiosk/people?q=12&limit=1');
+    const rest = await kiosk.get(`/kiosk/people?q=12&cursor=${first.nextCursor}`);
+    assert.equal(first.items[0].fullName, 'Zed');
+    assert.equal(rest.items.filter(({ fullName }) => ['Abe', 'Zed'].includes(fullName)).length, 3);
+});
+
 test('a photo replaces the one before, for current employees of the company alone', async () => {
     const company = await hub.company();
     const [kiosk, person, leaver] = [await pair(company), await company.hire(), await company.hire()];

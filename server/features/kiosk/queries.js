@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
 import { wordsOf } from '../../../rules/text.js';
 import { paginate } from '../../platform/database/paging.js';
 import { found } from '../../platform/errors.js';
-import { pageOfPeople, peopleAmong } from '../../core/people/index.js';
+import { peopleIn } from '../../core/audiences/index.js';
+import { pageOfPeople } from '../../core/people/index.js';
 
 const kiosksOf = (ctx, { companyId }) =>
     ctx.db.selectFrom('kiosks').selectAll().where('companyId', '=', companyId);
@@ -12,6 +14,18 @@ export const kioskById = async (ctx, viewer, id) =>
 export const listKiosks = (ctx, viewer, page) =>
     paginate(kiosksOf(ctx, viewer).where('active', '=', true), page, { by: { 'kiosks.seq': 'number' } });
 
+const bare = (number) => sql`ltrim(lower(${number}), '0')`;
+
+/** Sorts by name, but puts first the person whose whole number was typed, with or without its leading zeros. */
+const numberFirst = (q) => (eb) =>
+    eb
+        .case()
+        .when(bare(eb.ref('employeeNumber')), '=', bare(q))
+        .then(sql.lit(''))
+        .else(eb.ref('sortName'))
+        .end()
+        .as('sortName');
+
 /** Matches names and numbers alone, and lists no one unasked: anyone may walk up to a kiosk. */
 export function searchPeople(ctx, viewer, { q = '', ...page }) {
     const words = wordsOf(q);
@@ -21,8 +35,9 @@ export function searchPeople(ctx, viewer, { q = '', ...page }) {
             ctx.dialect.contains('sortName', word),
             eb(eb.fn('lower', ['employeeNumber']), 'like', `%${word}%`),
         ]);
-    const matches = peopleAmong(ctx, viewer.companyId, { everyone: true })
+    const matches = peopleIn(ctx, viewer.companyId)
         .select(['id', 'fullName', 'employeeNumber', 'photoFileId'])
+        .select(numberFirst(q))
         .where((eb) => eb.and(words.map((word) => holds(eb, word))));
-    return pageOfPeople(ctx, viewer, matches, page);
+    return pageOfPeople(ctx, viewer, ctx.db.selectFrom(matches.as('employees')).selectAll(), page);
 }

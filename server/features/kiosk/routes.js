@@ -28,7 +28,7 @@ export const routes = [
     {
         method: 'POST',
         url: '/kiosks',
-        access: 'admin',
+        access: 'administer',
         summary: "Turn this device into a kiosk, which ends the admin's sign-in on it",
         body: pairingSchema,
         status: 201,
@@ -41,7 +41,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/kiosks',
-        access: 'admin',
+        access: 'administer',
         summary: 'List the paired kiosks, newest first',
         query: z.object(pageFields),
         response: pageOf(kioskSchema),
@@ -50,7 +50,7 @@ export const routes = [
     {
         method: 'DELETE',
         url: '/kiosks/:id',
-        access: 'admin',
+        access: 'administer',
         summary: 'Revoke a kiosk',
         response: NO_CONTENT,
         handler: (ctx, { viewer, params }) => revokeKiosk(ctx, viewer, params.id),

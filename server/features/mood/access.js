@@ -1,4 +1,4 @@
-import { isStaff } from '../../../rules/roles.js';
+import { WHOLE_COMPANY, can } from '../../core/permissions/index.js';
 
 /**
  * An admin who saw a reset code may be the one now signed in, so the account no longer shows the anonymous
@@ -13,4 +13,11 @@ export const entryShownTo =
     (eb) =>
         eb('employeeId', '=', id).and(eb('anonymous', '=', false).or('savedAt', '>', resetByAdminAt ?? ''));
 
-export const mayWatchClimate = (ctx, viewer) => isStaff(viewer);
+export const mayWatchClimate = (ctx, viewer) => can(viewer, 'climate', WHOLE_COMPANY);
+
+/** The same rule, as the address of an event. */
+export const watchersOf = (companyId) => ({
+    companyId,
+    channel: 'climate',
+    to: { permission: 'climate', over: WHOLE_COMPANY },
+});

@@ -16,5 +16,12 @@ export const lockDay = (tx, { companyId, day }) => tx.lock(`climate:${companyId}
 export const readDay = (ctx, companyDay, columns) =>
     ctx.db.selectFrom('climateDays').select(columns).where(onDay(companyDay)).executeTakeFirst();
 
+export const daysBetween = (ctx, companyId, days) =>
+    ctx.db
+        .selectFrom('climateDays')
+        .where('companyId', '=', companyId)
+        .where((eb) => eb.between('day', days[0], days.at(-1)))
+        .orderBy('day');
+
 export const responseCount = async (ctx, { id, today }) =>
     (await readDay(ctx, { companyId: id, day: today }, ['count']))?.count ?? 0;

@@ -15,7 +15,16 @@ const UNSHOWN = Object.freeze([]);
 
 export const NO_SHOWINGS = { company: [], departments: {}, notes: [] };
 
-const lastOf = (showings) => showings.at(-1) ?? 0;
+export const lastOf = (showings) => showings.at(-1) ?? 0;
+
+const BANDS = { low: 1.5, high: 4.5 };
+
+/** An average as HR reads it. At 1.0 or 5.0 it would be everyone's score, so each end of the scale is one band. */
+export function banded(average) {
+    if (average === null) return { average, band: null };
+    if (average <= BANDS.low) return { average: BANDS.low, band: 'low' };
+    return average >= BANDS.high ? { average: BANDS.high, band: 'high' } : { average, band: null };
+}
 
 /** Sum ÷ count, to one decimal. */
 export const averageOf = (sum, count) => Math.round((sum * 10) / count) / 10;
@@ -110,8 +119,9 @@ function byDepartment(items) {
 }
 
 /** Moves what departments it safely can, from the largest down, so that the smallest gives way. */
-function discloseDepartments(answers, { company, departments: before }, minGroup) {
+function discloseDepartments(allAnswers, { company, departments: before }, minGroup) {
     const revision = lastOf(company);
+    const answers = allAnswers.filter((answer) => answer.revision <= revision);
     const edges = edgesOf(answers);
     const edgesIn = byDepartment(edges);
     joinBatches(edges, 'company', company);
@@ -129,26 +139,44 @@ function discloseDepartments(answers, { company, departments: before }, minGroup
     return after;
 }
 
+const areDepartmentsDue = ({ company, departmentsJudgedAt = 0 }) => departmentsJudgedAt < lastOf(company);
+
 /**
- * The showings after HR has looked once more at `answers`, which are in order of revision. Departments move
- * only together with the company, so a new company batch is in no other and is safe by its size alone.
- * With `companyOnly`, for a day that has ended, nothing else moves.
+ * The showings after HR has looked once more at `answers`, which are in order of revision. No department
+ * runs ahead of the company, so a new company batch is in no other and is safe by its size alone.
+ * With `companyOnly`, for a day that is only a point of the trend, nothing else moves.
  */
 export function disclose(answers, before, { minGroup, companyOnly }) {
     const { revision } = answers.at(-1);
     const after = { ...before };
-    if (moversSince(answers, before.company, hasNewScore) >= minGroup) {
+    if (moversSince(answers, before.company, hasNewScore) >= minGroup)
         after.company = [...before.company, revision];
-        if (!companyOnly) after.departments = discloseDepartments(answers, after, minGroup);
+    if (companyOnly) return after;
+    if (areDepartmentsDue(after)) {
+        after.departments = discloseDepartments(answers, after, minGroup);
+        after.departmentsJudgedAt = lastOf(after.company);
     }
-    if (!companyOnly && moversSince(answers, before.notes, hasNewUnsignedAnswer) >= minGroup)
-        after.notes = [revision];
+    if (moversSince(answers, before.notes, hasNewUnsignedAnswer) >= minGroup) after.notes = [revision];
     return after;
 }
 
+/**
+ * A day's `showings` and shown `notes` once one of those notes has been replaced. It goes at once, unless its writer
+ * now signs: HR would see the name come and the note go. Then it stays, as a kept note that belongs to no one.
+ */
+export function withoutNote({ showings, notes }, note, { signed }) {
+    const kept = showings.keptNotes ?? [];
+    if (signed) return { showings: { ...showings, keptNotes: [...new Set([...kept, note])] }, notes };
+    const isGone = (each, at) => at === notes.indexOf(note) && !kept.includes(note);
+    return { showings, notes: notes.filter((each, at) => !isGone(each, at)) };
+}
+
 /** Whether enough has been written for `disclose` to have anything to judge. */
-export const couldMove = ({ company, notes }, revision, { minGroup, companyOnly }) =>
-    (companyOnly ? [company] : [company, notes]).some((showings) => revision - lastOf(showings) >= minGroup);
+export function couldMove(showings, revision, { minGroup, companyOnly }) {
+    const isGroupBehind = (own) => revision - lastOf(own) >= minGroup;
+    if (isGroupBehind(showings.company)) return true;
+    return !companyOnly && (isGroupBehind(showings.notes) || areDepartmentsDue(showings));
+}
 
 /** The newest revision that any figure covers. */
 export const shownRevisionOf = ({ company, departments, notes }) =>
@@ -164,6 +192,9 @@ export function figuresOf(answers, showings) {
         );
     const covered = shown(answers, showings.company);
     const groups = byDepartment(answers);
+    const notes = shown(answers, showings.notes).flatMap(({ note }) => note ?? []);
+    // A kept note that its writer has gone back to must not show twice.
+    const kept = (showings.keptNotes ?? []).filter((note) => !notes.includes(note));
     return {
         company: covered.length > 0 ? { average: average(covered), covers: covered.length } : null,
         departments: Object.fromEntries(
@@ -173,8 +204,21 @@ export function figuresOf(answers, showings) {
             ]),
         ),
         // Sorted by their text, which says nothing of who wrote when.
-        notes: shown(answers, showings.notes)
-            .flatMap(({ note }) => note ?? [])
-            .sort(),
+        notes: [...notes, ...kept].sort(),
     };
+}
+
+/**
+ * Which figures leave out answers that have been given: `{ company, departments }`, a flag and a set of ids. A turnout
+ * is a department's `{ departmentId, people, revision }`. While the company waits, so does every department that has
+ * a figure: marking only the one that moved would say where the last answer came from.
+ */
+export function heldBackOf(turnouts, showings, minGroup) {
+    const { company, departments } = showings ?? NO_SHOWINGS;
+    const isCompanyBehind = company.length > 0 && turnouts.some(({ revision }) => revision > lastOf(company));
+    const behind = turnouts.filter(({ departmentId, people, revision }) => {
+        const own = departments[departmentId];
+        return own ? isCompanyBehind || revision > lastOf(own) : people >= minGroup;
+    });
+    return { company: isCompanyBehind, departments: new Set(behind.map(({ departmentId }) => departmentId)) };
 }

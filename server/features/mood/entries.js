@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
-import { shiftDay } from '../../../rules/days.js';
+import { later, shiftDay } from '../../../rules/days.js';
 import { MOOD_LATE_DAYS } from '../../../rules/mood.js';
 import { paginate } from '../../platform/database/paging.js';
 import { invalid } from '../../platform/errors.js';
 import { emit } from '../../platform/events.js';
 import { personById } from '../../core/people/index.js';
-import { entryShownTo, isHiddenFrom } from './access.js';
+import { entryShownTo, isHiddenFrom, watchersOf } from './access.js';
 import { countAnswer } from './answers.js';
 import { companyToday, lockDay, responseCount } from './days.js';
+import { say } from './wording.js';
 
 const countSchema = z.object({ count: z.int() });
 
@@ -19,9 +20,8 @@ export async function listMoods(ctx, viewer, page) {
 }
 
 function checkDay(day, today) {
-    if (day > today) throw invalid('A mood cannot be logged for a day that has not begun.');
-    if (day < shiftDay(today, -MOOD_LATE_DAYS))
-        throw invalid(`A mood can be logged at most ${MOOD_LATE_DAYS} days late.`);
+    if (day > today) throw invalid(say.early());
+    if (day < shiftDay(today, -MOOD_LATE_DAYS)) throw invalid(say.late({ days: MOOD_LATE_DAYS }));
 }
 
 /** Remembers a write. If the same one came before, gives the day on which it was saved. */
@@ -35,6 +35,17 @@ async function dayOfReplay(tx, viewer, { id, day, score, note, anonymous }, save
         .executeTakeFirst();
     if (!first) await tx.db.insertInto('moodWrites').values({ key, day: savedDay }).execute();
     return first?.day;
+}
+
+/** When a mood was logged, by our clock. With `sentAt`, only its age is taken from the device, whose clock may be wrong. */
+function loggedAtOf(now, { loggedAt = now, sentAt = now }) {
+    const ageMs = Date.parse(sentAt) - Date.parse(loggedAt);
+    return later(now, -Math.max(0, ageMs));
+}
+
+async function tellWatchers(tx, company) {
+    const data = { count: await responseCount(tx, company) };
+    emit(tx, { ...watchersOf(company.id), type: 'mood.updated', schema: countSchema, data });
 }
 
 /** The entry that a write leaves. It takes nothing from a hidden one. */
@@ -70,7 +81,7 @@ export const saveMood = (ctx, viewer, body) =>
         await lockDay(tx, { companyId, day: meantDay });
         const replayedDay = await dayOfReplay(tx, viewer, body, meantDay);
         const day = replayedDay ?? meantDay;
-        const loggedAt = body.loggedAt < tx.now() ? body.loggedAt : tx.now();
+        const loggedAt = loggedAtOf(tx.now(), body);
 
         const earlier = await tx.db
             .selectFrom('moodEntries')
@@ -88,13 +99,7 @@ export const saveMood = (ctx, viewer, body) =>
             .onConflict((clash) => clash.columns(['employeeId', 'day']).doUpdateSet(entry))
             .execute();
         if (entry.counts) await countAnswer(tx, entry, earlier);
-        emit(tx, {
-            companyId,
-            channel: 'climate',
-            to: { staff: true },
-            type: 'mood.updated',
-            schema: countSchema,
-            data: { count: await responseCount(tx, company) },
-        });
+        // An event for a change would tell HR the moment at which a note went, or who had answered before.
+        if (!earlier && day === company.today) await tellWatchers(tx, company);
         return entry;
     });

@@ -72,6 +72,16 @@ test('a replay, or an older write from another phone, does not overwrite a newer
     assert.deepEqual(await scoresOf(admin), [3]);
 });
 
+test('a device whose clock is slow can change a mood, and its stale write still loses', async () => {
+    const { admin } = await hub.company();
+    const slow = (minutesAgo) => later(hub.ctx.now(), -(20 + minutesAgo) * MINUTE);
+    const write = (score, minutesAgo) =>
+        admin.put('/mood', { score, sentAt: slow(0), loggedAt: slow(minutesAgo) });
+    await admin.put('/mood', { score: 2 });
+    assert.equal((await write(4, 0)).score, 4);
+    assert.equal((await write(1, 5)).score, 4);
+});
+
 test('a reset by a code that the admin saw hides anonymous moods, and overwriting one gives nothing away', async () => {
     const { admin, hire } = await hub.company();
     const [person, ...others] = await Promise.all(Array.from({ length: 10 }, () => hire()));
@@ -92,5 +102,5 @@ test('a reset by a code that the admin saw hides anonymous moods, and overwritin
 
     for (const other of others.slice(4)) await other.put('/mood', { score: 1 });
     const { today: figure, notes } = await admin.get('/climate');
-    assert.deepEqual([figure.average, figure.covers, notes], [1, 10, ['My manager shouts']]);
+    assert.deepEqual([figure.average, figure.covers, notes], [1.5, 10, ['My manager shouts']]);
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { pageFields } from '../../../rules/fields.js';
+import { dayField, pageFields } from '../../../rules/fields.js';
 import { MOOD_DAYS, moodSchema } from '../../../rules/mood.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { picturedColleagueSchema } from '../../core/people/index.js';
@@ -18,14 +18,14 @@ const entrySchema = z.object({
     createdAt: z.string(),
 });
 
-const average = z.number().nullable();
-const figureSchema = z.object({ day: z.string(), average, covers: z.int() });
+const averageSchema = z.object({ average: z.number().nullable(), band: z.enum(['low', 'high']).nullable() });
+const figureSchema = averageSchema.extend({ day: z.string(), covers: z.int() });
 
 const climateSchema = z.object({
     minGroup: z.int(),
-    today: figureSchema.extend({ count: z.int() }),
+    today: figureSchema.extend({ count: z.int(), heldBack: z.boolean() }),
     trend: z.array(figureSchema),
-    departments: z.array(z.object({ id: z.string(), name: z.string(), average })),
+    departments: z.array(averageSchema.extend({ id: z.string(), name: z.string(), heldBack: z.boolean() })),
     notes: z.array(z.string()),
 });
 
@@ -51,15 +51,17 @@ export const routes = [
     {
         method: 'GET',
         url: '/climate',
-        access: 'staff',
-        summary: 'Read the climate. A figure that has been read moves again only after a group of answers',
+        access: 'climate',
+        summary:
+            "Read a day's climate. A figure that has been read moves again only after a group of answers",
+        query: z.object({ day: dayField.optional() }),
         response: climateSchema,
-        handler: (ctx, { viewer }) => readClimate(ctx, viewer),
+        handler: (ctx, { viewer, query }) => readClimate(ctx, viewer, query),
     },
     {
         method: 'GET',
         url: '/climate/signed-notes',
-        access: 'staff',
+        access: 'climate',
         summary: 'List the notes that people chose to sign, without scores',
         query: z.object(pageFields),
         response: pageOf(

@@ -1,5 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { isPassing } from '../../services/http.service';
 import { discardWrite, retryWrite } from '../../store/outbox';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
@@ -7,6 +8,8 @@ import { confirm } from './dialogs';
 import ProgressBar from './ProgressBar';
 import Strip from './Strip';
 import Tag from './Tag';
+
+const mayHaveArrived = ({ isUntried, error }) => !isUntried && (!error || isPassing(error));
 
 /**
  * The state of a write in the outbox: pending, uploading, or refused with what can be done about it. A pending
@@ -18,7 +21,9 @@ function QueuedStatus({ item, onEdit, editsPending = false }) {
     async function discard() {
         const question = {
             title: 'Discard this?',
-            message: 'It has not been sent.',
+            message: mayHaveArrived(item)
+                ? 'It may have arrived already. Discarding only stops this device from trying again.'
+                : 'It has not been sent.',
             action: 'Discard',
             danger: true,
         };

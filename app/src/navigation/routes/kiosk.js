@@ -4,7 +4,7 @@ defineScreens({
     Kiosk: { path: 'kiosk', access: 'kiosk', load: () => import('../../screens/kiosk/KioskScreen') },
     Kiosks: {
         path: 'console/kiosks',
-        access: 'admin',
+        access: 'administer',
         menu: {
             group: 'company',
             order: 3,
@@ -16,7 +16,7 @@ defineScreens({
     },
     PairKiosk: {
         path: 'console/kiosks/pair',
-        access: 'admin',
+        access: 'administer',
         load: () => import('../../screens/admin/PairKioskScreen'),
     },
 });

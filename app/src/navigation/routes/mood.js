@@ -9,7 +9,7 @@ defineScreens({
     },
     Climate: {
         path: 'console/climate',
-        access: 'staff',
+        access: 'climate',
         menu: {
             group: 'care',
             order: 2,
@@ -21,7 +21,7 @@ defineScreens({
     },
     SignedNotes: {
         path: 'console/climate/signed-notes',
-        access: 'staff',
+        access: 'climate',
         load: () => import('../../screens/admin/SignedNotesScreen'),
     },
 });

@@ -20,22 +20,22 @@ function MoodScreen() {
     const dispatch = useDispatch();
     const { timeZone } = useSession().employee.company;
     const today = useCompanyToday();
-    const [isChanging, setChanging] = useState(false);
+    const [changingDay, setChangingDay] = useState(null);
     const saved = useOwnMoodsQuery();
     const unsent = useQueued('mood').map((write) => ({ ...write.body, write }));
     const byDay = new Map([...(saved.data?.items ?? []), ...unsent].map((entry) => [entry.day, entry]));
     const entry = byDay.get(today);
     async function save(mood) {
         await dispatch(queueMood(mood, dayIn(timeZone, Date.now())));
-        setChanging(false);
+        setChangingDay(null);
     }
     return (
         <Screen title="Mood">
             <Page onRefresh={saved.refetch}>
-                {entry && !isChanging ? (
-                    <LoggedMood entry={entry} onChange={() => setChanging(true)} />
+                {entry && changingDay !== today ? (
+                    <LoggedMood entry={entry} onChange={() => setChangingDay(today)} />
                 ) : (
-                    <MoodForm entry={entry} onSubmit={save} />
+                    <MoodForm key={entry?.day} entry={entry} onSubmit={save} />
                 )}
                 {unsent.map((late) => late.day !== today && <LoggedMood key={late.id} entry={late} />)}
                 <TitledGroup title={HISTORY} icon="chart-line">
