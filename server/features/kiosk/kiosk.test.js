@@ -43,7 +43,9 @@ test("in cookie mode the kiosk's token takes the place of the admin's, and leavi
         (await hub.anonymous.send('POST', '/auth/refresh', {}, { ...mode, cookie })).body.employee,
         null,
     );
-    const exit = await hub.withToken(body.accessToken).send('POST', '/kiosk/exit', pairing, mode);
+    const exit = await hub
+        .withToken(body.accessToken)
+        .send('POST', '/kiosk/exit', { pin: pairing.pin }, mode);
     assert.match(exit.headers['set-cookie'], /Max-Age=0/);
 });
 
