@@ -1,53 +1,87 @@
 import { availableParallelism } from 'node:os';
-import { Refusal, invalid } from './errors.js';
+import { taskLine } from './threads/line.js';
+import { startThread } from './threads/thread.js';
 
-const HEAP_MEGABYTES = 768;
-const TIME_LIMIT_MS = 30_000;
+/** What all threads together may hold. With the rest of the process, that stays under 1 GB. */
+export const THREADS_MEGABYTES = 700;
+const BARE_THREAD_MEGABYTES = 30;
+const IDLE_MS = 20_000;
 
-/** Threads for PDF, image and table work, started on first use, each with a time and memory limit. */
-export function workerPool() {
-    let pool;
-    const start = async () => {
-        const { Piscina } = await import('piscina');
-        return new Piscina({
-            filename: new URL('./workerEntry.js', import.meta.url).href,
-            minThreads: 0,
-            maxThreads: Math.min(4, availableParallelism()),
-            idleTimeout: 20_000,
-            resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
-        });
-    };
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-    /** Calls the export `name` of the module at `url` on a thread. A Refusal that it throws arrives whole. */
-    async function run(url, name, input, { timeLimitMs = TIME_LIMIT_MS } = {}) {
-        const threads = await (pool ??= start());
-        const stop = new AbortController();
-        // The clock starts when a thread takes the task, so that waiting in line does not count.
-        const { port1, port2 } = new MessageChannel();
-        let timer;
-        port1.once('message', () => (timer = setTimeout(() => stop.abort(), timeLimitMs)));
-        try {
-            const task = { url: String(url), name, input, started: port2 };
-            const { result, refusal } = await threads.run(task, {
-                signal: stop.signal,
-                transferList: [port2],
-            });
-            if (refusal) throw new Refusal(...refusal);
-            return result;
-        } catch (error) {
-            if (!stop.signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-            throw invalid('This file is too complex to process.', 'too_complex');
-        } finally {
-            clearTimeout(timer);
-            port1.close();
+/** WebAssembly never gives memory back, so a thread counts for the largest task of each module that it has run. */
+const weightOf = (peaks) => BARE_THREAD_MEGABYTES + sum(Object.values(peaks));
+const peaksWith = (peaks, { url, megabytes }) => ({ ...peaks, [url]: Math.max(peaks[url] ?? 0, megabytes) });
+
+/** Threads for PDF, image and table work. They start when needed, and take on only as much as fits in memory. */
+export function workerPool({ mostThreads = Math.min(4, availableParallelism()), start = startThread } = {}) {
+    const line = taskLine();
+    const threads = new Set();
+    const idle = () => [...threads].filter(({ isBusy }) => !isBusy);
+    const totalWeight = () => sum([...threads].map(({ peaks }) => weightOf(peaks)));
+
+    async function retire(thread) {
+        clearTimeout(thread.idleTimer);
+        Object.assign(thread, { isBusy: true, isStopping: true });
+        await thread.stop();
+        threads.delete(thread);
+        advance();
+    }
+
+    /** The thread that can take a task within the budget, if any. A task too large to share it runs alone. */
+    function threadFor(task) {
+        const growthOf = ({ peaks }) => weightOf(peaksWith(peaks, task)) - weightOf(peaks);
+        const room = THREADS_MEGABYTES - totalWeight();
+        const [best] = idle().sort((one, other) => growthOf(one) - growthOf(other));
+        if (best && growthOf(best) <= room) return best;
+        const fits = threads.size < mostThreads && weightOf(peaksWith({}, task)) <= room;
+        return fits || threads.size === 0 ? { ...start(), peaks: {} } : undefined;
+    }
+
+    async function perform(thread, task) {
+        clearTimeout(thread.idleTimer);
+        threads.add(Object.assign(thread, { isBusy: true, peaks: peaksWith(thread.peaks, task) }));
+        const outcome = thread.run(task);
+        await outcome.catch(() => {});
+        task.resolve(outcome);
+        if (thread.isStopping) return;
+        // Only the end of a thread is sure to free what a large task leaves.
+        if (task.megabytes > THREADS_MEGABYTES / 2) return void retire(thread);
+        Object.assign(thread, { isBusy: false, idleTimer: setTimeout(retire, IDLE_MS, thread).unref() });
+        advance();
+    }
+
+    function advance() {
+        while (line.first()) {
+            const thread = threadFor(line.first());
+            if (!thread) {
+                const isFreeing = [...threads].some(({ isStopping }) => isStopping);
+                if (!isFreeing && idle().length > 0) retire(idle()[0]);
+                return;
+            }
+            perform(thread, line.shift());
         }
     }
 
+    /**
+     * Calls the export `name` of the module at `url` on a thread. A Refusal that it throws arrives whole. Options:
+     * `timeLimitMs`; `megabytes`, the most that it will hold; and `priority`: `normal`, `low` or `lowest`.
+     */
+    const run = (url, name, input, { timeLimitMs = 30_000, megabytes = 40, priority = 'normal' } = {}) =>
+        new Promise((resolve) => {
+            line.add({ url: String(url), name, input, timeLimitMs, megabytes, priority, resolve });
+            advance();
+        });
+
     /** Runs a task that readies a thread for coming work, unless every thread has started already. */
     async function warm(url, name) {
-        const { threads, maxThreads } = await (pool ??= start());
-        if (threads.length < maxThreads) await run(url, name);
+        if (threads.size < mostThreads && !line.first()) await run(url, name);
     }
 
-    return { run, warm, close: async () => (await pool)?.destroy() };
+    async function close() {
+        while (line.first()) line.shift().resolve(Promise.reject(new Error('The server is stopping.')));
+        await Promise.all([...threads].map(retire));
+    }
+
+    return { run, warm, close };
 }

@@ -1,5 +1,5 @@
 import { getPriority, setPriority } from 'node:os';
-import { Refusal } from './errors.js';
+import { Refusal } from '../errors.js';
 
 // Calls come before file work. Only on Linux does this lower the one thread and not the whole process.
 if (process.platform === 'linux') setPriority(Math.min(19, getPriority() + 5));
@@ -10,7 +10,7 @@ export default async function runTask({ url, name, input, started }) {
     try {
         return { result: await tasks[name](input) };
     } catch (error) {
-        if (error instanceof Refusal) return { refusal: [error.status, error.message, error.code] };
+        if (error instanceof Refusal) return { refusal: [error.status, error.phrase, error.code] };
         throw error;
     }
 }
