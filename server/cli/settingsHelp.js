@@ -8,4 +8,6 @@ Settings, from the environment:
   HR_HUB_S3_REGION      an S3-compatible store, in place of files in the data folder
   HR_HUB_SMTP_URL       the mail server, such as smtps://user:password@mail.example.com
   HR_HUB_MAIL_FROM      the sender of e-mails
+  HR_HUB_MAIL_PER_MINUTE
+                        the most e-mails to send a minute; 30 for Microsoft 365
   HR_HUB_LOG_LEVEL      debug, info (the default), warn, error or silent`;

@@ -46,6 +46,10 @@ const schema = z.object({
         .optional(),
     smtpUrl: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
     mailFrom: z.string().includes('@', 'Expected a sender such as "HR <hr@example.com>"').optional(),
+    mailPerMinute: z.coerce
+        .number({ error: 'Expected a number of e-mails, such as 30' })
+        .positive()
+        .optional(),
     s3Endpoint: url(/^https?$/, 'https://files.example.com:8333').optional(),
     s3Bucket: z
         .string()

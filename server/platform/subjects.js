@@ -17,16 +17,18 @@ export function canSeeSubject(ctx, viewer, type, id) {
 }
 
 /** A `where` argument that keeps the rows of `table` whose `subjectType` and `subjectId` the viewer may see. */
-export const subjectIsVisible = (ctx, viewer, table) => (eb) =>
-    Object.keys(ctx.registry.subjects)
-        .reduce(
-            (cases, type) => {
-                const [rows, idColumn] = visibleRows(ctx, viewer, type);
-                return cases
-                    .when(type)
-                    .then(eb.exists(rows.select(idColumn).whereRef(idColumn, '=', `${table}.subjectId`)));
-            },
-            eb.case(eb.ref(`${table}.subjectType`)),
-        )
-        .else(eb.lit(false))
-        .end();
+export const subjectIsVisible =
+    (ctx, viewer, table, types = Object.keys(ctx.registry.subjects)) =>
+    (eb) =>
+        types
+            .reduce(
+                (cases, type) => {
+                    const [rows, idColumn] = visibleRows(ctx, viewer, type);
+                    return cases
+                        .when(type)
+                        .then(eb.exists(rows.select(idColumn).whereRef(idColumn, '=', `${table}.subjectId`)));
+                },
+                eb.case(eb.ref(`${table}.subjectType`)),
+            )
+            .else(eb.lit(false))
+            .end();

@@ -1,5 +1,5 @@
 import { DAY } from '../../../rules/days.js';
-import { forgetStaleTokens } from './push.js';
+import { forgetStaleTokens } from './devices.js';
 import { clearCopies, deliverNotice } from './send.js';
 
 export { routes } from './routes.js';

@@ -4,8 +4,9 @@ import { preparedFor } from '../permissions/index.js';
 import { countAll } from '../../platform/database/rows.js';
 import { emit } from '../../platform/events.js';
 import { subjectIsVisible } from '../../platform/subjects.js';
+import { wordNotices } from '../delivery/index.js';
 import { mutedKindsOf } from './settings.js';
-import { emptySchema, wordNotices } from './views.js';
+import { emptySchema } from './views.js';
 
 // Badges stop at "99+", and counting on would cost a person who never reads more each month.
 const MOST_COUNTED = 200;

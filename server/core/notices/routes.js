@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idField, lineField, pageFields } from '../../../rules/fields.js';
 import { NO_CONTENT } from '../../platform/http/schemas.js';
 import { markRead, readInbox } from './inbox.js';
-import { setPushToken } from './push.js';
+import { setPushToken } from './devices.js';
 import { changeSettings, readSettings } from './settings.js';
 import { inboxSchema, settingsSchema } from './views.js';
 

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { inChunks, json } from '../../platform/database/rows.js';
 import { asPhrase } from '../../platform/wording.js';
 import { addresseesOf } from '../audiences/index.js';
+import { queuePush, wordNotices } from '../delivery/index.js';
 import { fromOldAddress } from '../people/index.js';
 import { inboxChanged } from './inbox.js';
-import { sendPush } from './push.js';
-import { wordNotices } from './views.js';
 
 // Each person's copy lands on another page of the index, so a larger step would keep feed reads waiting.
 const RECIPIENTS_A_STEP = 100;
@@ -46,15 +45,15 @@ export async function notifyEach(tx, contents) {
         const notices = await insertNotices(tx, chunk);
         const rows = chunk.map(({ employeeId }, index) => copyOf(notices[index], employeeId));
         await tx.db.insertInto('notifications').values(rows).execute();
-        await sendPush(
+        await queuePush(
             tx,
-            notices.map((notice, index) => ({ notice, employeeIds: [chunk[index].employeeId] })),
+            notices.map(({ seq }) => seq),
         );
     }
 }
 
-const queueDelivery = (tx, { seq, revision, companyId }, { to, exceptId = null }) =>
-    tx.enqueue('notifications.deliver', { seq, revision, companyId, to, exceptId });
+const queueDelivery = (tx, { seq, companyId }, { to, exceptId = null }) =>
+    tx.enqueue('notifications.deliver', { seq, companyId, to, exceptId });
 
 /** Gives one notice to everyone that `to` names, less `exceptId`. A job does the work, so the caller need not wait. */
 export async function notify(tx, content) {
@@ -119,7 +118,7 @@ export async function rewordNotices(tx, { companyId, subjectId, kind, to }, rewo
 const recipientsOf = async (ctx, { companyId, to, exceptId }) =>
     (await addresseesOf(ctx, companyId, fromOldAddress(to))).filter((id) => id !== exceptId);
 
-export async function deliverNotice(ctx, { seq, revision, ...address }) {
+export async function deliverNotice(ctx, { seq, ...address }) {
     for (const employeeIds of inChunks(await recipientsOf(ctx, address), RECIPIENTS_A_STEP)) {
         await ctx.transaction(async (tx) => {
             const notice = await tx.db
@@ -127,15 +126,19 @@ export async function deliverNotice(ctx, { seq, revision, ...address }) {
                 .selectAll()
                 .where('seq', '=', seq)
                 .executeTakeFirst();
-            // A revision has its own job, and its words may not be for this audience.
-            if (notice?.revision !== revision) return;
+            if (!notice) return;
             const added = await tx.db
                 .insertInto('notifications')
                 .values(employeeIds.map((employeeId) => copyOf(notice, employeeId)))
                 .onConflict((clash) => clash.doNothing())
                 .returning('employeeId')
                 .execute();
-            await sendPush(tx, [{ notice, employeeIds: added.map(({ employeeId }) => employeeId) }]);
+            if (added.length > 0)
+                await queuePush(
+                    tx,
+                    [seq],
+                    added.map(({ employeeId }) => employeeId),
+                );
         });
     }
 }

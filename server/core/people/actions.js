@@ -3,6 +3,7 @@ import { createOnce } from '../../platform/database/createOnce.js';
 import { hasAny } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
 import { audit } from '../audit/index.js';
+import { retryLetters } from '../delivery/index.js';
 import { endSessionsOf } from '../sessions/index.js';
 import { firstCodeOf, sendCode } from './codes.js';
 import { peopleMoved, tellOfPerson, tellOfRoster } from './events.js';
@@ -80,6 +81,7 @@ export const addPerson = (ctx, actor, { id, groupIds, ...fields }) =>
 /** A code that was mailed to the old address ends, and one who has not joined is invited at the new one. */
 async function changeAddress(tx, viewer, { id, fullName, email, status }, newEmail) {
     const wasMailed = await endInvite(tx, id, { ifMailed: true });
+    await retryLetters(tx, (eb) => eb('employeeId', '=', id));
     if (wasMailed && status === 'invited') await sendCode(tx, viewer, id);
     if (status === 'invited') return;
     await updatePerson(tx, id, { emailChangedAt: tx.now() });

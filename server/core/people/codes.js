@@ -1,12 +1,11 @@
 import { conflict, invalid } from '../../platform/errors.js';
 import { audit } from '../audit/index.js';
-import { mailBatchFor } from './inviteMail.js';
 import { codeOf, issueInvites, openInvites } from './invites.js';
 import { lockRoster, readPerson } from './queries.js';
 
 /** A person's new code, which is also mailed where mail is set up. */
 export async function sendCode(tx, actor, id, { seenByAdmin } = {}) {
-    const [code] = await issueInvites(tx, [id], { seenByAdmin, mailBatch: await mailBatchFor(tx, actor) });
+    const [code] = await issueInvites(tx, [id], { seenByAdmin, mail: actor });
     return code;
 }
 

@@ -3,13 +3,13 @@ import { namesIn } from '../../platform/lookups.js';
 import { inScope } from '../permissions/index.js';
 import { personVisibleTo } from './access.js';
 import { audienceRoutes } from './audienceRoutes.js';
-import { mailInvites } from './inviteMail.js';
+import { inviteLetter } from './inviteLetter.js';
 import { peopleRoutes } from './routes.js';
 import { unitRoutes } from './unitRoutes.js';
 
 export const routes = [...peopleRoutes, ...unitRoutes, ...audienceRoutes];
 
-export const jobs = { 'people.mailInvites': mailInvites };
+export const letters = { invite: inviteLetter };
 
 export const lookups = { person: namesIn('employees', 'fullName') };
 

@@ -9,7 +9,6 @@ export {
 } from './audiences.js';
 export { newCodeForAdmin } from './codes.js';
 export { peopleMoved, tellOfMany, tellOfRoster } from './events.js';
-export { mailBatchFor } from './inviteMail.js';
 export { codeOf, endInvite, findInvite, issueInvites, openInvites, spendInvite } from './invites.js';
 export { setPhoto } from './photos.js';
 export {

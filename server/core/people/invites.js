@@ -1,6 +1,7 @@
 import { INVITE_CODE_LENGTH, INVITE_DAYS } from '../../../rules/accounts.js';
 import { DAY, later } from '../../../rules/days.js';
 import { digest, randomToken } from '../../platform/keys.js';
+import { queueLetters } from '../delivery/index.js';
 
 // No 0, 1, I or O, which look alike.
 const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -11,10 +12,24 @@ export const codeOf = (ctx, nonce) =>
         .map((byte) => ALPHABET[byte % ALPHABET.length])
         .join('');
 
-/** Gives each person a new single-use code, which ends any earlier one. Returns the codes in order. */
-export async function issueInvites(tx, employeeIds, { seenByAdmin = true, mailBatch = null } = {}) {
+const letterFor = (id, { companyId, origin, priority }) => ({
+    companyId,
+    kind: 'invite',
+    subjectType: 'person',
+    subjectId: id,
+    employeeIds: [id],
+    params: { origin },
+    priority,
+});
+
+/**
+ * Gives each person a new single-use code, which ends any earlier one. Returns the codes in order. With `mail`, as
+ * `{ companyId, origin, priority? }`, they are also mailed, where mail is set up and there is an `origin` to link to.
+ */
+export async function issueInvites(tx, employeeIds, { seenByAdmin = true, mail } = {}) {
     if (employeeIds.length === 0) return [];
-    const terms = { seenByAdmin, mailBatch, mailedAt: null, expiresAt: later(tx.now(), INVITE_DAYS * DAY) };
+    const isMailed = Boolean(tx.mail && mail?.origin);
+    const terms = { seenByAdmin, isMailed, expiresAt: later(tx.now(), INVITE_DAYS * DAY) };
     const nonces = employeeIds.map(randomToken);
     const codes = nonces.map((nonce) => codeOf(tx, nonce));
     await tx.db
@@ -35,6 +50,11 @@ export async function issueInvites(tx, employeeIds, { seenByAdmin = true, mailBa
             })),
         )
         .execute();
+    if (isMailed)
+        await queueLetters(
+            tx,
+            employeeIds.map((id) => letterFor(id, mail)),
+        );
     return codes;
 }
 
@@ -60,7 +80,7 @@ export async function endInvite(tx, employeeId, { ifMailed = false } = {}) {
     const { numDeletedRows } = await tx.db
         .deleteFrom('invites')
         .where('employeeId', '=', employeeId)
-        .$if(ifMailed, (invites) => invites.where('mailBatch', 'is not', null))
+        .$if(ifMailed, (invites) => invites.where('isMailed', '=', true))
         .executeTakeFirst();
     return numDeletedRows > 0n;
 }

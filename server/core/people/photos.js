@@ -33,11 +33,7 @@ export async function setPhoto(ctx, viewer, id, { fileId, crop }) {
         await deleteFiles(tx, [person.photoFileId, crop && fileId].filter(Boolean));
         if (viewer.id !== id) {
             const summary = `A kiosk replaced the photo of ${person.fullName}`;
-            await audit(
-                tx,
-                { companyId: viewer.companyId },
-                { action: 'person.photo', subjectId: id, summary },
-            );
+            await audit(tx, viewer, { action: 'person.photo', subjectId: id, summary });
         }
         return tellOfPerson(tx, viewer, id);
     });

@@ -3,6 +3,7 @@ import { wordsOf } from '../../../rules/text.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { found } from '../../platform/errors.js';
 import { inAudience, joinedGroupIds } from '../audiences/index.js';
+import { mailFailure } from '../delivery/index.js';
 import { inScope } from '../permissions/index.js';
 import { employeeView } from './views.js';
 
@@ -23,7 +24,7 @@ const employeesOf = (ctx, { companyId }) =>
         .leftJoin('departments', 'departments.id', 'employees.departmentId')
         .leftJoin('sites', 'sites.id', 'employees.siteId')
         .selectAll('employees')
-        .select(['departments.name as departmentName', 'sites.name as siteName', joinedGroupIds])
+        .select(['departments.name as departmentName', 'sites.name as siteName', joinedGroupIds, mailFailure])
         .where('employees.companyId', '=', companyId);
 
 /** A person of the viewer's company, or a 404. */

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { PERSON_STATUSES } from '../../../rules/people.js';
 import { ROLES } from '../../../rules/roles.js';
 import { groupIdsOf } from '../audiences/index.js';
+import { mailFailureSchema } from '../delivery/index.js';
 import { signLink } from '../files/index.js';
 
 const nullableText = z.string().nullable();
@@ -30,6 +31,7 @@ export const employeeSchema = picturedColleagueSchema.extend({
     role: z.enum(ROLES),
     grants: z.array(z.object({ permission: z.string(), siteIds: idsSchema, deptIds: idsSchema })),
     status: z.enum(PERSON_STATUSES),
+    mailFailure: mailFailureSchema,
     photoPath: nullableText,
     createdAt: z.string(),
 });
@@ -85,6 +87,7 @@ export const employeeView = (ctx, viewer, row) => ({
     groupIds: groupIdsOf(row),
     grants: row.grants ?? [],
     former: row.status === 'deactivated',
+    mailFailure: row.mailFailure ?? null,
     photoPath: row.photoFileId && `/files/${row.photoFileId}/link`,
     photoUrl: photoUrlOf(ctx, viewer, row.photoFileId),
 });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { ROSTER_COLUMNS } from '../../../rules/rosterColumns.js';
 import { counted, foldText } from '../../../rules/text.js';
 import { inSteps, pagesOf } from '../../platform/database/steps.js';
@@ -48,9 +47,8 @@ async function newDepartmentsIn(ctx, viewer, steps) {
 
 /** Each turn commits by itself. An import that is cut short is finished by running it again. */
 async function apply(ctx, viewer, { additions, updates }, mailInvites) {
-    const batch = mailInvites ? randomUUID() : null;
     const saved = {
-        additions: await inTurns(additions, (steps) => saveNewPeople(ctx, viewer, steps, { batch })),
+        additions: await inTurns(additions, (steps) => saveNewPeople(ctx, viewer, steps, { mailInvites })),
         updates: await inTurns(updates, (steps) => saveChanges(ctx, viewer, steps)),
     };
     await ctx.transaction(async (tx) => {

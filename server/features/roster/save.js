@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND, later } from '../../../rules/days.js';
 import { foldText } from '../../../rules/text.js';
 import {
     addUnit,
     auditRole,
     issueInvites,
     lockRoster,
-    mailBatchFor,
     newPersonRow,
     peopleMoved,
     savePerson,
 } from '../../core/people/index.js';
 
-const MAIL_AFTER_MS = 2 * SECOND;
 const OVERTAKEN = 'Someone changed this person during the import. Import the file again.';
 
 /** The company's departments, by folded name. */
@@ -43,7 +40,7 @@ const inTurn = (write) => (ctx, viewer, steps, options) =>
         return write(tx, viewer, steps, { ...options, resolve: await departmentResolver(tx, viewer) });
     });
 
-export const saveNewPeople = inTurn(async (tx, viewer, steps, { resolve, batch }) => {
+export const saveNewPeople = inTurn(async (tx, viewer, steps, { resolve, mailInvites }) => {
     const people = [];
     for (const { entry } of steps) {
         const fields = { id: randomUUID(), role: 'employee', departmentId: null, ...(await resolve(entry)) };
@@ -56,12 +53,10 @@ export const saveNewPeople = inTurn(async (tx, viewer, steps, { resolve, batch }
         .returning(['id', 'fullName', 'role'])
         .execute();
     for (const person of added) await auditRole(tx, viewer, person);
-    // Each turn puts the batch's one job off, so that mailing starts when the import is done.
-    const mailBatch =
-        batch && (await mailBatchFor(tx, viewer, { batch, runAt: later(tx.now(), MAIL_AFTER_MS) }));
+    const mail = mailInvites && { ...viewer, priority: 'bulk' };
     const ids = added.map(({ id }) => id);
     await peopleMoved(tx, viewer, ids);
-    const codes = new Map((await issueInvites(tx, ids, { mailBatch })).map((code, at) => [ids[at], code]));
+    const codes = new Map((await issueInvites(tx, ids, { mail })).map((code, at) => [ids[at], code]));
     return steps.map((step, at) => {
         const { id } = people[at];
         return codes.has(id)
