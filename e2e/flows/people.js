@@ -13,7 +13,8 @@ export async function invite(admin, { name, number, department }) {
     await admin.press(/^People/);
     await admin.press('Invite someone');
     await admin.fill({ 'Full name': name, 'E-mail': `${number}@acme.example`, 'Employee number': number });
-    await admin.choose(department);
+    await admin.press(/^Department:/);
+    await admin.choose(new RegExp(`^${department}`));
     await admin.press('Create invite');
     const code = await admin.page.getByTestId('invite-code').textContent();
     await admin.press('Close');

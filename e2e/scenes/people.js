@@ -53,5 +53,15 @@ export const scenes = {
             await admin.sees('New people');
         },
     },
+    'people-rights': person('Tomasz', (admin) => admin.press(/^Rights/)),
+    'people-move': people(async (admin) => {
+        await admin.press('Select several');
+        await admin.choose(/^Amara/);
+        await admin.choose(/^Chloe/);
+        await admin.press('Change 2 people');
+        await admin.press(/^Site:/);
+    }),
+    'console-limited': { as: 'tomasz', path: 'console' },
+    groups: { as: 'alex', path: 'console/groups' },
     departments: { as: 'alex', path: 'console/departments' },
 };

@@ -29,9 +29,8 @@ export const {
     useImportRosterMutation,
     useSetMyPhotoMutation,
     useChangePasswordMutation,
-    useAddDepartmentMutation,
-    useRenameDepartmentMutation,
-    useRemoveDepartmentMutation,
+    useMovePeopleMutation,
+    useSetGrantsMutation,
 } = defineEndpoints(({ read, readPages, write }) => ({
     people: readPages({ query: (params) => ({ url: '/people', params }), topics: ['people'] }),
     person: read({ query: (id) => `/people/${id}`, topics: ['people'] }),
@@ -54,12 +53,11 @@ export const {
     importRoster: write({ query: importRequest, topics }),
     setMyPhoto: write({ query: (data) => ({ method: 'PUT', url: '/me/photo', data }), topics }),
     changePassword: write({ query: (data) => ({ method: 'PUT', url: '/me/password', data }) }),
-    addDepartment: write({ query: (data) => ({ method: 'POST', url: '/departments', data }), topics }),
-    renameDepartment: write({
-        query: ({ id, ...data }) => ({ method: 'PATCH', url: `/departments/${id}`, data }),
+    movePeople: write({ query: (data) => ({ method: 'PATCH', url: '/people', data }), topics }),
+    setGrants: write({
+        query: ({ id, ...data }) => ({ method: 'PUT', url: `/people/${id}/grants`, data }),
         topics,
     }),
-    removeDepartment: write({ query: (id) => ({ method: 'DELETE', url: `/departments/${id}` }), topics }),
 }));
 
 export const previewRoster = (fileId) => call(importRequest({ fileId, dryRun: true }));

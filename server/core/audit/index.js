@@ -1,1 +1,1 @@
-export { audit } from './record.js';
+export { audit, auditEach } from './record.js';

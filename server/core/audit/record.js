@@ -1,5 +1,5 @@
 import { auditTopicOf } from '../../../rules/audit.js';
-import { json } from '../../platform/database/rows.js';
+import { inChunks, json } from '../../platform/database/rows.js';
 import { asPhrase } from '../../platform/wording.js';
 
 // The lookup that names an actor. One without an id is the server itself, or its operator.
@@ -9,11 +9,13 @@ const typeOf = ({ id, role }) => (id ? ({ kiosk: 'kiosk' }[role] ?? 'person') : 
  * Adds a line to the company's audit log. `action` is a dotted name such as `person.deactivated`;
  * `summary` is a phrase that says what happened to whom, without the actor, and never holds an amount or a mood.
  */
-export async function audit(tx, actor, { action, subjectId = null, summary }) {
-    await tx.db
-        .insertInto('auditEntries')
-        .values({
-            seq: await tx.nextSeq(),
+export const audit = (tx, actor, line) => auditEach(tx, actor, [line]);
+
+export async function auditEach(tx, actor, lines) {
+    for (const chunk of inChunks(lines)) {
+        const seqs = await tx.nextSeqs(chunk.length);
+        const rows = chunk.map(({ action, subjectId = null, summary }, at) => ({
+            seq: seqs[at],
             companyId: actor.companyId,
             actorId: actor.id ?? null,
             actorType: typeOf(actor),
@@ -22,6 +24,7 @@ export async function audit(tx, actor, { action, subjectId = null, summary }) {
             subjectId,
             summary: json(asPhrase(summary)),
             createdAt: tx.now(),
-        })
-        .execute();
+        }));
+        await tx.db.insertInto('auditEntries').values(rows).execute();
+    }
 }

@@ -2,11 +2,11 @@ import { foldText, wordsOf } from '../../../rules/text.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { hasAny } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
-import { audit } from '../audit/index.js';
 import { retryLetters } from '../delivery/index.js';
 import { endSessionsOf } from '../sessions/index.js';
 import { firstCodeOf, sendCode } from './codes.js';
 import { peopleMoved, tellOfPerson, tellOfRoster } from './events.js';
+import { auditChanges, auditInvites, auditPerson } from './history.js';
 import { endInvite } from './invites.js';
 import { checkPlace, joinGroups, setGroups } from './moves.js';
 import { lockRoster, personById, readPerson } from './queries.js';
@@ -50,16 +50,6 @@ export const newPersonRow = (tx, { companyId }, fields) => ({
     createdAt: tx.now(),
 });
 
-/** Records that someone was invited with more than an employee's rights. */
-export async function auditRole(tx, actor, { id, fullName, role }) {
-    if (role === 'employee') return;
-    await audit(tx, actor, {
-        action: 'person.role',
-        subjectId: id,
-        summary: `Invited ${fullName} as ${role}`,
-    });
-}
-
 /** Invites a person to the actor's company. Returns them with their `inviteCode`. */
 export const addPerson = (ctx, actor, { id, groupIds, ...fields }) =>
     ctx.transaction(async (tx) => {
@@ -71,7 +61,7 @@ export const addPerson = (ctx, actor, { id, groupIds, ...fields }) =>
             await tx.db.insertInto('employees').values(person).execute();
             await joinGroups(tx, [{ id: newId, groupIds }]);
             await sendCode(tx, actor, newId);
-            await auditRole(tx, actor, person);
+            await auditInvites(tx, actor, [person]);
             await peopleMoved(tx, actor, [newId]);
             tellOfRoster(tx, actor);
         });
@@ -79,14 +69,12 @@ export const addPerson = (ctx, actor, { id, groupIds, ...fields }) =>
     });
 
 /** A code that was mailed to the old address ends, and one who has not joined is invited at the new one. */
-async function changeAddress(tx, viewer, { id, fullName, email, status }, newEmail) {
+async function changeAddress(tx, viewer, { id, status }) {
     const wasMailed = await endInvite(tx, id, { ifMailed: true });
     await retryLetters(tx, (eb) => eb('employeeId', '=', id));
     if (wasMailed && status === 'invited') await sendCode(tx, viewer, id);
     if (status === 'invited') return;
     await updatePerson(tx, id, { emailChangedAt: tx.now() });
-    const summary = `Changed the e-mail address of ${fullName} from ${email} to ${newEmail}`;
-    await audit(tx, viewer, { action: 'person.email', subjectId: id, summary });
 }
 
 /** Writes changes that are known to clash with no one, under the roster's lock. */
@@ -94,12 +82,9 @@ export async function savePerson(tx, viewer, before, { groupIds, ...changes }) {
     // Rights that a role has made idle must not wake when it is taken away.
     if (changes.role && changes.role !== before.role) changes.grants = null;
     const after = { ...before, ...changes };
-    if (after.role !== before.role) {
-        await keepAnAdmin(tx, before);
-        const summary = `Changed the role of ${after.fullName} from ${before.role} to ${after.role}`;
-        await audit(tx, viewer, { action: 'person.role', subjectId: before.id, summary });
-    }
-    if (after.email !== before.email) await changeAddress(tx, viewer, before, after.email);
+    if (after.role !== before.role) await keepAnAdmin(tx, before);
+    await auditChanges(tx, viewer, [[before, after]]);
+    if (after.email !== before.email) await changeAddress(tx, viewer, before);
     await updatePerson(tx, before.id, { ...changes, ...searchColumns(after) });
     if (groupIds) await setGroups(tx, before.id, groupIds);
 }
@@ -126,18 +111,16 @@ export const deactivatePerson = (ctx, viewer, id) =>
         await keepAnAdmin(tx, person);
         await updatePerson(tx, id, { status: 'deactivated' });
         await endSessionsOf(tx, id);
-        const summary = `Deactivated ${person.fullName}`;
-        await audit(tx, viewer, { action: 'person.deactivated', subjectId: id, summary });
+        await auditPerson(tx, viewer, person, 'deactivated', say.deactivated);
     });
 
 /** Their password works again. Their old sign-ins and codes do not. */
 export async function reactivatePerson(ctx, viewer, id) {
-    const person = await amendPerson(ctx, viewer, id, async (tx, { status, passwordHash, fullName }) => {
+    const person = await amendPerson(ctx, viewer, id, async (tx, { status, passwordHash }) => {
         if (status !== 'deactivated') return;
         await (passwordHash ? endInvite(tx, id) : sendCode(tx, viewer, id));
         await updatePerson(tx, id, { status: passwordHash ? 'active' : 'invited' });
-        const summary = `Reactivated ${fullName}`;
-        await audit(tx, viewer, { action: 'person.reactivated', subjectId: id, summary });
+        await auditPerson(tx, viewer, { id }, 'reactivated', say.reactivated);
     });
     return withCode(ctx, person);
 }

@@ -1,7 +1,8 @@
 import { conflict, invalid } from '../../platform/errors.js';
-import { audit } from '../audit/index.js';
+import { auditPerson } from './history.js';
 import { codeOf, issueInvites, openInvites } from './invites.js';
 import { lockRoster, readPerson } from './queries.js';
+import { say } from './wording.js';
 
 /** A person's new code, which is also mailed where mail is set up. */
 export async function sendCode(tx, actor, id, { seenByAdmin } = {}) {
@@ -16,19 +17,18 @@ export async function firstCodeOf(ctx, { id, status }) {
     return invite ? codeOf(ctx, invite.nonce) : null;
 }
 
-const auditCode = (tx, actor, { id, fullName }, how) =>
-    audit(tx, actor, { action: 'person.code', subjectId: id, summary: `Gave ${fullName} a new code ${how}` });
+const auditCode = (tx, actor, person, how) => auditPerson(tx, actor, person, 'code', say.codeGiven, { how });
 
 export const giveNewCode = (ctx, viewer, id, { byMailOnly }) =>
     ctx.transaction(async (tx) => {
-        if (byMailOnly && !tx.mail) throw invalid('This server sends no e-mail.');
+        if (byMailOnly && !tx.mail) throw invalid(say.noMail());
         await lockRoster(tx, viewer);
         const person = await readPerson(tx, viewer, id);
-        if (person.status === 'deactivated') throw conflict('Reactivate this person first.');
+        if (person.status === 'deactivated') throw conflict(say.reactivateFirst());
         // An admin who changed the address may be the one who reads its mail.
         const seenByAdmin = !byMailOnly || Boolean(person.emailChangedAt);
         const code = await sendCode(tx, viewer, id, { seenByAdmin });
-        await auditCode(tx, viewer, person, byMailOnly ? 'by e-mail' : 'on screen');
+        await auditCode(tx, viewer, person, byMailOnly ? 'mail' : 'screen');
         return { ...person, inviteCode: byMailOnly ? null : code };
     });
 
@@ -42,12 +42,12 @@ export const newCodeForAdmin = (ctx, { email, companyId }) =>
             .where((eb) => eb.and({ email, role: 'admin', ...(companyId && { companyId }) }))
             .where('status', '!=', 'deactivated')
             .execute();
-        if (admins.length === 0) throw invalid(`No current admin has the address ${email}.`);
+        if (admins.length === 0) throw invalid(say.noSuchAdmin({ email }));
         if (admins.length > 1) {
             const choices = admins.map((admin) => `${admin.companyId} (${admin.name})`).join(', ');
-            throw conflict(`Several companies have this admin. Give --company as one of ${choices}.`);
+            throw conflict(say.severalAdmins({ choices }));
         }
         const operator = { companyId: admins[0].companyId };
-        await auditCode(tx, operator, admins[0], 'from the command line');
+        await auditCode(tx, operator, admins[0], 'command');
         return { ...operator, inviteCode: await sendCode(tx, operator, admins[0].id) };
     });

@@ -11,7 +11,12 @@ export const routes = [...peopleRoutes, ...unitRoutes, ...audienceRoutes];
 
 export const letters = { invite: inviteLetter };
 
-export const lookups = { person: namesIn('employees', 'fullName') };
+export const lookups = {
+    person: namesIn('employees', 'fullName'),
+    department: namesIn('departments', 'name'),
+    site: namesIn('sites', 'name'),
+    group: namesIn('groups', 'name'),
+};
 
 export const subjects = { person: { table: 'employees', visibleTo: personVisibleTo } };
 

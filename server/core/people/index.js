@@ -1,4 +1,4 @@
-export { addPerson, auditRole, newPersonRow, savePerson } from './actions.js';
+export { addPerson, newPersonRow, savePerson } from './actions.js';
 export {
     audienceIncludes,
     audienceOf,
@@ -10,6 +10,7 @@ export {
 export { newCodeForAdmin } from './codes.js';
 export { peopleMoved, tellOfMany, tellOfRoster } from './events.js';
 export { codeOf, endInvite, findInvite, issueInvites, openInvites, spendInvite } from './invites.js';
+export { auditInvites } from './history.js';
 export { setPhoto } from './photos.js';
 export {
     companyOf,

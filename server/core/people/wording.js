@@ -10,4 +10,28 @@ export const say = phrases('people', {
     emailTaken: 'Someone already has the e-mail address {value}.',
     lastAdmin: 'This is the last admin. Make someone else an admin first.',
     grantsForEmployees: 'HR and admins already have every right. Make this person an employee first.',
+    noMail: 'This server sends no e-mail.',
+    reactivateFirst: 'Reactivate this person first.',
+    noSuchAdmin: 'No current admin has the address {email}.',
+    severalAdmins: 'Several companies have this admin. Give --company as one of {choices}.',
+    gone: '{kind, select, department {This department is not available.} site {This site is not available.} group {This group is not available.} other {This person is not available.}}',
+
+    invited:
+        '{role, select, admin {Invited {name} as an admin} hr {Invited {name} as HR} other {Invited {name}}}',
+    renamed: 'Changed the name of {from} to {to}',
+    numberChanged: 'Changed the employee number of {name} from {from} to {to}',
+    emailChanged: 'Changed the e-mail address of {name} from {from} to {to}',
+    roleChanged: 'Changed the role of {name} from {from} to {to}',
+    departmentChanged: 'Changed the department of {name} from {from} to {to}',
+    siteChanged: 'Changed the site of {name} from {from} to {to}',
+    grantsChanged: 'Changed the rights of {name}. Before: {from}. Now: {to}',
+    grant: '{scope, select, sites {{right} (at {sites})} departments {{right} (in {departments})} sites_departments {{right} (in {departments} at {sites})} other {{right} (whole company)}}',
+    right: '{permission, select, announce {announcements} documents {documents} payslips {payslips} other {requests}}',
+    role: '{role, select, admin {admin} hr {HR} other {employee}}',
+    noUnit: 'none',
+    deactivated: 'Deactivated {name}',
+    reactivated: 'Reactivated {name}',
+    codeGiven:
+        '{how, select, mail {Gave {name} a new code by e-mail} command {Gave {name} a new code from the command line} other {Gave {name} a new code on screen}}',
+    photoReplaced: 'Replaced the photo of {name}',
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { foldText } from '../../../rules/text.js';
 import {
     addUnit,
-    auditRole,
+    auditInvites,
     issueInvites,
     lockRoster,
     newPersonRow,
@@ -50,9 +50,9 @@ export const saveNewPeople = inTurn(async (tx, viewer, steps, { resolve, mailInv
         .insertInto('employees')
         .values(people)
         .onConflict((clash) => clash.doNothing())
-        .returning(['id', 'fullName', 'role'])
+        .returning(['id', 'role'])
         .execute();
-    for (const person of added) await auditRole(tx, viewer, person);
+    await auditInvites(tx, viewer, added);
     const mail = mailInvites && { ...viewer, priority: 'bulk' };
     const ids = added.map(({ id }) => id);
     await peopleMoved(tx, viewer, ids);

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { PERSON_STATUS_LOOKS, ROLE_LOOKS, optionsOf } from '../../config/labels';
-import { useDepartmentsQuery } from '../../services/people.service';
+import { UNIT_LOOKS } from '../audience/unitLooks';
+import UnitPicker from '../audience/UnitPicker';
+import { useUnitNames } from '../audience/useUnitNames';
 import ActionButton from '../common/ActionButton';
 import Labelled from '../common/Labelled';
 import RoundButton from '../common/RoundButton';
@@ -10,61 +12,59 @@ import { ask } from '../ui/dialogs';
 import Pills from '../ui/Pills';
 
 const ANY = { value: undefined, label: 'Any' };
+const KINDS = Object.keys(UNIT_LOOKS);
+const CHOICES = {
+    status: { label: 'Status', options: optionsOf(PERSON_STATUS_LOOKS) },
+    role: { label: 'Role', options: optionsOf(ROLE_LOOKS) },
+    hasRights: { label: 'Rights', options: [{ value: 'true', label: 'Has rights over others' }] },
+};
 
-const groupsFor = (departments) => [
-    { name: 'status', label: 'Status', options: optionsOf(PERSON_STATUS_LOOKS) },
-    { name: 'role', label: 'Role', options: optionsOf(ROLE_LOOKS) },
-    {
-        name: 'departmentId',
-        label: 'Department',
-        options: departments.map(({ id, name }) => ({ value: id, label: name })),
-    },
-];
+export const PEOPLE_FILTERS = [...Object.keys(CHOICES), ...KINDS.map((kind) => `${kind}Id`)];
 
-function FilterSheet({ groups, initial, onDone }) {
+function FilterSheet({ initial, onDone }) {
     const [filter, setFilter] = useState(initial);
+    const control = (name) => ({
+        value: filter[name],
+        onChange: (value) => setFilter({ ...filter, [name]: value ?? undefined }),
+    });
     return (
         <>
-            {groups.map(({ name, label, options }) => (
+            {Object.entries(CHOICES).map(([name, { label, options }]) => (
                 <Labelled key={name} label={label}>
-                    <Pills
-                        label={label}
-                        options={[ANY, ...options]}
-                        value={filter[name]}
-                        onChange={(value) => setFilter({ ...filter, [name]: value })}
-                    />
+                    <Pills label={label} options={[ANY, ...options]} {...control(name)} />
                 </Labelled>
+            ))}
+            {KINDS.map((kind) => (
+                <UnitPicker key={kind} kind={kind} {...control(`${kind}Id`)} />
             ))}
             <ActionButton title="Show people" onPress={() => onDone(filter)} />
         </>
     );
 }
 
+function Chip({ name, value, onRemove }) {
+    const choice = CHOICES[name];
+    const [unit] = useUnitNames(name.replace(/Id$/, ''), choice ? [] : [value]) ?? [];
+    const title = unit ?? choice?.options.find((option) => option.value === value)?.label ?? '…';
+    return (
+        <ActionButton
+            small
+            kind="tinted"
+            icon="times"
+            title={title}
+            label={`Remove the filter ${title}`}
+            onPress={onRemove}
+        />
+    );
+}
+
 /** The search box, the filter button, and a removable chip for each filter. `onChange` gets those that changed. */
 function PeopleFilters({ box, filter, onChange }) {
-    const groups = groupsFor(useDepartmentsQuery().data ?? []);
-    const chosen = groups.filter(({ name }) => filter[name]);
+    const chosen = PEOPLE_FILTERS.filter((name) => filter[name]);
     async function choose() {
-        const next = await ask('Filter people', (answer) => (
-            <FilterSheet groups={groups} initial={filter} onDone={answer} />
-        ));
+        const next = await ask('Filter people', (answer) => <FilterSheet initial={filter} onDone={answer} />);
         if (next) onChange(next);
     }
-    const chipFor = ({ name, label, options }) => {
-        const title = options.find(({ value }) => value === filter[name])?.label ?? label;
-        const remove = () => onChange({ [name]: undefined });
-        return (
-            <ActionButton
-                key={name}
-                small
-                kind="tinted"
-                icon="times"
-                title={title}
-                label={`Remove the filter ${title}`}
-                onPress={remove}
-            />
-        );
-    };
     return (
         <Stack>
             <Stack row gap="sm">
@@ -80,7 +80,14 @@ function PeopleFilters({ box, filter, onChange }) {
             </Stack>
             {chosen.length > 0 && (
                 <Stack row wrap gap="sm">
-                    {chosen.map(chipFor)}
+                    {chosen.map((name) => (
+                        <Chip
+                            key={name}
+                            name={name}
+                            value={filter[name]}
+                            onRemove={() => onChange({ [name]: undefined })}
+                        />
+                    ))}
                 </Stack>
             )}
         </Stack>

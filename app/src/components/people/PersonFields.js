@@ -1,14 +1,8 @@
 import { ROLE_LOOKS, optionsOf } from '../../config/labels';
-import { useDepartmentsQuery } from '../../services/people.service';
 import FormChoice from '../form/FormChoice';
 import FormText from '../form/FormText';
+import FormUnit from '../form/FormUnit';
 import Card from '../ui/Card';
-import Loaded from '../ui/Loaded';
-
-const departmentOptions = (departments) => [
-    ...departments.map(({ id, name }) => ({ value: id, label: name })),
-    { value: null, label: 'None' },
-];
 
 const PersonFields = () => (
     <>
@@ -23,15 +17,9 @@ const PersonFields = () => (
             />
         </Card>
         <Card>
-            <Loaded query={useDepartmentsQuery()}>
-                {(departments) => (
-                    <FormChoice
-                        name="departmentId"
-                        label="Department"
-                        options={departmentOptions(departments)}
-                    />
-                )}
-            </Loaded>
+            <FormUnit name="siteId" kind="site" none="None" />
+            <FormUnit name="departmentId" kind="department" none="None" />
+            <FormUnit multiple name="groupIds" kind="group" none="None" />
             <FormChoice
                 name="role"
                 label="Role"

@@ -35,6 +35,11 @@ const PersonHero = ({ person, photoAction, children }) => (
             <Text color="onFill" center selectable>
                 {person.email}
             </Text>
+            {Boolean(person.siteName) && (
+                <Text color="onFill" center>
+                    {person.siteName}
+                </Text>
+            )}
             {children}
         </Stack>
         <Stack row gap="sm" style={styles.facts}>

@@ -1,6 +1,13 @@
 import '../../services/people.service';
 import { defineScreens } from '../routeTable';
 
+const unitScreen = (path, order, title, hint, icon) => ({
+    path: `console/${path}`,
+    access: 'people',
+    menu: { group: 'company', order, title, hint, icon },
+    load: () => import('../../screens/admin/UnitsScreen'),
+});
+
 defineScreens({
     Account: {
         path: 'profile',
@@ -20,13 +27,13 @@ defineScreens({
     },
     Console: {
         path: 'console',
-        access: 'staff',
+        access: 'directory',
         tab: { order: 6, title: 'HR Console', icon: 'briefcase' },
         load: () => import('../../screens/admin/ConsoleScreen'),
     },
     People: {
         path: 'console/people',
-        access: 'admin',
+        access: 'people',
         menu: {
             group: 'company',
             order: 1,
@@ -38,34 +45,30 @@ defineScreens({
     },
     InvitePerson: {
         path: 'console/people/invite',
-        access: 'admin',
+        access: 'people',
         load: () => import('../../screens/admin/InvitePersonScreen'),
     },
     ImportRoster: {
         path: 'console/people/import',
-        access: 'admin',
+        access: 'people',
         load: () => import('../../screens/admin/ImportRosterScreen'),
     },
     EditPerson: {
         path: 'console/people/:id/edit',
-        access: 'admin',
+        access: 'people',
         load: () => import('../../screens/admin/EditPersonScreen'),
+    },
+    Rights: {
+        path: 'console/people/:id/rights',
+        access: 'administer',
+        load: () => import('../../screens/admin/RightsScreen'),
     },
     Person: {
         path: 'console/people/:id',
-        access: 'admin',
+        access: 'people',
         load: () => import('../../screens/admin/PersonScreen'),
     },
-    Departments: {
-        path: 'console/departments',
-        access: 'admin',
-        menu: {
-            group: 'company',
-            order: 2,
-            title: 'Departments',
-            hint: 'Add, rename and remove',
-            icon: 'sitemap',
-        },
-        load: () => import('../../screens/admin/DepartmentsScreen'),
-    },
+    Sites: unitScreen('sites', 2, 'Sites', 'Plants, shops and offices', 'industry'),
+    Departments: unitScreen('departments', 2, 'Departments', 'Add, rename and remove', 'sitemap'),
+    Groups: unitScreen('groups', 2, 'Groups', 'Shifts, first aiders, managers', 'user-friends'),
 });

@@ -9,23 +9,33 @@ import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { useChannel } from '../../hooks/useChannel';
+import { useSession } from '../../hooks/useSession';
 import { useMenu } from '../../navigation/menus';
 import { useConsoleFiguresQuery } from '../../services/console.service';
 
 const TILES = [
-    { figure: 'activePeople', caption: 'Active people', icon: 'users', tone: 'primary' },
+    { figure: 'activePeople', caption: 'Active people', icon: 'users', tone: 'primary', access: 'directory' },
     {
         figure: 'openRequests',
         caption: 'Open requests',
         icon: 'inbox',
         tone: 'warning',
         screen: 'RequestQueue',
+        access: 'requests',
     },
-    { figure: 'moodsToday', caption: 'Moods today', icon: 'smile', tone: 'success', screen: 'Climate' },
+    {
+        figure: 'moodsToday',
+        caption: 'Moods today',
+        icon: 'smile',
+        tone: 'success',
+        screen: 'Climate',
+        access: 'climate',
+    },
 ];
 
 function ConsoleScreen({ navigation }) {
-    useChannel('climate');
+    const { permissions } = useSession().employee;
+    useChannel(permissions.includes('climate') && 'climate');
     const { data: figures, error, refetch } = useConsoleFiguresQuery();
     const groups = [
         { title: 'Communication', icon: 'bullhorn', tone: 'primary', rows: useMenu('communication') },
@@ -53,14 +63,16 @@ function ConsoleScreen({ navigation }) {
                     />
                 )}
                 <Stack row gap="sm">
-                    {TILES.map(({ figure, screen, ...tile }) => (
-                        <MetricTile
-                            key={figure}
-                            value={figures?.[figure]}
-                            onPress={screen && (() => navigation.navigate(screen))}
-                            {...tile}
-                        />
-                    ))}
+                    {TILES.filter(({ access }) => permissions.includes(access)).map(
+                        ({ figure, screen, access, ...tile }) => (
+                            <MetricTile
+                                key={figure}
+                                value={figures?.[figure]}
+                                onPress={screen && (() => navigation.navigate(screen))}
+                                {...tile}
+                            />
+                        ),
+                    )}
                 </Stack>
                 <DueCard rows={groups.flatMap(({ rows }) => rows)} figures={figures} />
                 {groups.map(({ rows, ...group }) => (

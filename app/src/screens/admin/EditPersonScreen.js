@@ -1,34 +1,51 @@
 import { personChangeSchema } from '../../../../rules/people';
 import FormScreen from '../../components/form/FormScreen';
+import { useEdit } from '../../components/form/useEdit';
 import PersonFields from '../../components/people/PersonFields';
+import { confirm } from '../../components/ui/dialogs';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
+import { useSession } from '../../hooks/useSession';
 import { useChangePersonMutation, usePersonQuery } from '../../services/people.service';
 import { toastSuccess } from '../../utils/toast';
 
 const TITLE = 'Edit details';
 
-function EditPersonScreen({ navigation, route }) {
-    const { id } = route.params;
-    const query = usePersonQuery(id);
+const confirmOwnRole = (role) =>
+    confirm({
+        title: 'Change your own role?',
+        message: `You become ${role === 'hr' ? 'HR' : 'an employee'} at once, and only another admin can change that back.`,
+        action: 'Change my role',
+        danger: true,
+    });
+
+function PersonForm({ person, onSaved }) {
+    const isMe = useSession().employee.id === person.id;
     const [changePerson] = useChangePersonMutation();
-    // Only what was edited is sent, so that another admin's change to another field stands.
-    async function save(fields, values, form) {
-        const edited = Object.keys(form.getState().dirtyFields).map((name) => [name, fields[name]]);
-        await changePerson({ id, ...Object.fromEntries(edited) }).unwrap();
+    const saveChanges = useEdit({ resource: person, inputOf: personChangeSchema.parse });
+    async function save(fields) {
+        if (isMe && fields.role !== person.role && !(await confirmOwnRole(fields.role))) throw new Error('');
+        await saveChanges(fields, (changes) => changePerson({ id: person.id, ...changes }).unwrap());
         toastSuccess('Saved');
-        return navigation.goBack;
+        return onSaved;
     }
-    return query.currentData ? (
+    return (
         <FormScreen
             title={TITLE}
             submit="Save changes"
             schema={personChangeSchema}
-            initialValues={query.currentData}
+            initialValues={person}
             onSubmit={save}
         >
             <PersonFields />
         </FormScreen>
+    );
+}
+
+function EditPersonScreen({ navigation, route }) {
+    const query = usePersonQuery(route.params.id);
+    return query.currentData ? (
+        <PersonForm person={query.currentData} onSaved={navigation.goBack} />
     ) : (
         <Screen title={TITLE}>
             <Loaded query={query} />

@@ -12,7 +12,7 @@ function InvitePersonScreen({ navigation }) {
         showCode('Invite created', invited);
         return navigation.goBack;
     }
-    const initialValues = { id: useNewId(), role: 'employee', departmentId: null };
+    const initialValues = { id: useNewId(), role: 'employee' };
     return (
         <FormScreen
             title="Invite someone"

@@ -7,7 +7,7 @@ import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import Tag from '../../components/ui/Tag';
 import TitledGroup from '../../components/ui/TitledGroup';
-import { PERSON_STATUS_LOOKS } from '../../config/labels';
+import { PERSON_STATUS_LOOKS, rightsOf } from '../../config/labels';
 import { usePersonQuery } from '../../services/people.service';
 
 function PersonScreen({ navigation, route }) {
@@ -24,7 +24,7 @@ function PersonScreen({ navigation, route }) {
                             <MenuRow
                                 icon="user-edit"
                                 title="Edit details"
-                                hint="Name, e-mail, number, department and role"
+                                hint="Name, e-mail, number, site, department, groups and role"
                                 onPress={open('EditPerson')}
                             />
                             <MenuRow
@@ -39,6 +39,19 @@ function PersonScreen({ navigation, route }) {
                             flush
                             action={<Tag {...PERSON_STATUS_LOOKS[person.status]} />}
                         >
+                            {person.role === 'employee' && (
+                                <MenuRow
+                                    icon="user-shield"
+                                    tone="violet"
+                                    title="Rights"
+                                    hint={
+                                        rightsOf(person)
+                                            .map(({ label }) => label)
+                                            .join(', ') || 'None over others'
+                                    }
+                                    onPress={open('Rights')}
+                                />
+                            )}
                             <AccessRows person={person} />
                         </TitledGroup>
                     </Page>
