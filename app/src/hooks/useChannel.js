@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 
-/** Hears a live channel while mounted. Once subscribed, queries with the channel's name as a topic refetch. */
+/** Hears a live channel, if one is given, while mounted. Once subscribed, queries with the channel's name as a topic refetch. */
 export function useChannel(channel) {
     const { socket } = useStore();
-    useEffect(() => socket.listen(channel), [socket, channel]);
+    useEffect(() => (channel ? socket.listen(channel) : undefined), [socket, channel]);
 }

@@ -97,5 +97,5 @@ test('a change of role holds from the next call, and is in the audit log', async
     const person = await hire({ fullName: 'Bo', role: 'hr' });
     await admin.patch(`/people/${person.id}`, { role: 'employee' });
     await assert.rejects(person.get('/people'), { status: 403 });
-    assert.equal((await admin.get('/audit')).items[0].summary, 'Changed the role of Bo from hr to employee');
+    assert.equal((await admin.get('/audit')).items[0].summary, 'Changed the role of Bo from HR to employee');
 });

@@ -1,9 +1,10 @@
 import { squareOf } from '../../../rules/photos.js';
 import { found } from '../../platform/errors.js';
-import { audit } from '../audit/index.js';
 import { claimFiles, deleteFiles, ownUpload, saveFile } from '../files/index.js';
 import { tellOfPerson } from './events.js';
+import { auditPerson } from './history.js';
 import { lockRoster, readPerson } from './queries.js';
+import { say } from './wording.js';
 
 const cropWorker = new URL('./crop.worker.js', import.meta.url);
 
@@ -25,16 +26,13 @@ export async function setPhoto(ctx, viewer, id, { fileId, crop }) {
     return ctx.transaction(async (tx) => {
         await lockRoster(tx, viewer);
         const person = await readPerson(tx, viewer, id);
-        found(!person.former, 'person');
+        found(!person.former, say.gone());
         if (person.photoFileId === photoFileId) return person;
         const claim = { purposes: ['photo'], subjectType: 'person', subjectId: id };
         await claimFiles(tx, viewer, [photoFileId], claim);
         await tx.db.updateTable('employees').set({ photoFileId }).where('id', '=', id).execute();
         await deleteFiles(tx, [person.photoFileId, crop && fileId].filter(Boolean));
-        if (viewer.id !== id) {
-            const summary = `A kiosk replaced the photo of ${person.fullName}`;
-            await audit(tx, viewer, { action: 'person.photo', subjectId: id, summary });
-        }
+        if (viewer.id !== id) await auditPerson(tx, viewer, person, 'photo', say.photoReplaced);
         return tellOfPerson(tx, viewer, id);
     });
 }

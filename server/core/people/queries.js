@@ -6,6 +6,7 @@ import { inAudience, joinedGroupIds } from '../audiences/index.js';
 import { mailFailure } from '../delivery/index.js';
 import { inScope } from '../permissions/index.js';
 import { employeeView } from './views.js';
+import { say } from './wording.js';
 
 /**
  * Every change to a company's people or units starts here. It holds the company's row, so such changes
@@ -29,7 +30,7 @@ const employeesOf = (ctx, { companyId }) =>
 
 /** A person of the viewer's company, or a 404. */
 export const personById = async (ctx, viewer, id) =>
-    found(await employeesOf(ctx, viewer).where('employees.id', '=', id).executeTakeFirst(), 'person');
+    found(await employeesOf(ctx, viewer).where('employees.id', '=', id).executeTakeFirst(), say.gone());
 
 /** A query over the people, former ones included, over whom the viewer holds a right. */
 export const peopleInScope = (ctx, viewer, permission) =>
@@ -39,7 +40,7 @@ export const peopleInScope = (ctx, viewer, permission) =>
 export const personInScope = async (ctx, viewer, permission, id) =>
     found(
         await peopleInScope(ctx, viewer, permission).where('employees.id', '=', id).executeTakeFirst(),
-        'person',
+        say.gone(),
     );
 
 export const readPerson = async (ctx, viewer, id) =>

@@ -24,7 +24,7 @@ const unitsOf = (ctx, { companyId }, kind) =>
         .where('companyId', '=', companyId);
 
 const unitById = async (ctx, viewer, kind, id) =>
-    found(await unitsOf(ctx, viewer, kind).where('id', '=', id).executeTakeFirst(), kind);
+    found(await unitsOf(ctx, viewer, kind).where('id', '=', id).executeTakeFirst(), say.gone({ kind }));
 
 /** Adds to each unit how many current and deactivated members it has. One who has a right counts their own people. */
 async function withCounts(ctx, viewer, kind, units, permission = 'directory') {

@@ -1,8 +1,8 @@
 import { inviteLink } from '../../../rules/accounts.js';
-import { counted } from '../../../rules/text.js';
 import { toCsv } from '../../platform/csv.js';
 import { audit } from '../../core/audit/index.js';
 import { codeOf, issueInvites, lockRoster, openInvites } from '../../core/people/index.js';
+import { say } from './wording.js';
 
 const ROWS_A_TURN = 500;
 const TITLES = ['Employee number', 'Name', 'E-mail', 'Code', 'Link'];
@@ -34,7 +34,7 @@ export async function exportCodes(ctx, { viewer }) {
         next = await ctx.transaction((tx) => rowsAfter(tx, viewer, rows.at(-1)?.[0]));
         rows.push(...next);
     } while (next.length === ROWS_A_TURN);
-    const summary = `Exported ${counted(rows.length, 'invite code')}`;
+    const summary = say.codesExported({ count: rows.length });
     await ctx.transaction((tx) => audit(tx, viewer, { action: 'people.codes', summary }));
     const body = await toCsv([TITLES, ...rows]);
     return { body, size: body.length };

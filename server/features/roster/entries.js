@@ -1,6 +1,7 @@
 import { unitSchema, newPersonSchema } from '../../../rules/people.js';
 import { wordsOf } from '../../../rules/text.js';
 import { invalid } from '../../platform/errors.js';
+import { say } from './wording.js';
 
 const ROLE_OF_WORD = new Map(
     Object.entries({
@@ -41,9 +42,7 @@ export function layoutOf({ headers, rows }) {
         !headers.email && '"E-mail"',
     ].filter(Boolean);
     if (missing.length > 0) {
-        throw invalid(
-            `This file has no column titled ${missing.join(' or ')}. Add what is missing and try again.`,
-        );
+        throw invalid(say.missingColumns({ titles: missing.join(' or ') }));
     }
     const hasRoles = holdsRoles(rows);
     const keys = ['employeeNumber', ...names, 'email', 'department', hasRoles && 'role', 'status'];
@@ -64,10 +63,10 @@ function nameIn(cells, names) {
 /** A row as `{ employeeNumber, fullName, email, departmentName?, role? }`, or as `{ problem }`. */
 export function entryOf({ cells, fault }, { names, hasRoles }) {
     if (fault) return { problem: fault };
-    if (LEFT.test(plain(cells.status))) return { problem: `Left out: the status is "${cells.status}".` };
+    if (LEFT.test(plain(cells.status))) return { problem: say.leftOut(cells) };
     if (/^\d+([.,]\d+)?e\+\d+$/i.test(cells.employeeNumber)) {
         return {
-            problem: `The spreadsheet shortened the number to ${cells.employeeNumber}. Format it as text.`,
+            problem: say.shortened({ number: cells.employeeNumber }),
         };
     }
     const { data, error } = rowSchema.safeParse({
@@ -79,5 +78,5 @@ export function entryOf({ cells, fault }, { names, hasRoles }) {
     if (error) return { problem: error.issues[0].message };
     if (!hasRoles || !plain(cells.role)) return data;
     const role = ROLE_OF_WORD.get(plain(cells.role));
-    return role ? { ...data, role } : { problem: 'The role is one of employee, hr, admin.' };
+    return role ? { ...data, role } : { problem: say.unknownRole() };
 }

@@ -1,13 +1,15 @@
 import { ROSTER_COLUMNS } from '../../../rules/rosterColumns.js';
-import { counted, foldText } from '../../../rules/text.js';
+import { foldText } from '../../../rules/text.js';
 import { inSteps, pagesOf } from '../../platform/database/steps.js';
 import { readTable } from '../../platform/tables/index.js';
+import { word } from '../../platform/wording.js';
 import { audit } from '../../core/audit/index.js';
 import { ownUpload } from '../../core/files/index.js';
 import { tellOfMany, tellOfRoster } from '../../core/people/index.js';
 import { entryOf, layoutOf } from './entries.js';
 import { rosterPlanner } from './plan.js';
 import { departmentIds, saveChanges, saveNewPeople } from './save.js';
+import { say } from './wording.js';
 
 /** Maps a long list a piece at a time, so that other calls are answered meanwhile. */
 async function inTurns(list, work) {
@@ -52,8 +54,8 @@ async function apply(ctx, viewer, { additions, updates }, mailInvites) {
         updates: await inTurns(updates, (steps) => saveChanges(ctx, viewer, steps)),
     };
     await ctx.transaction(async (tx) => {
-        const added = counted(saved.additions.filter(({ id }) => id).length, 'person', 'people');
-        const summary = `Imported a roster: ${added} added, ${updates.length} updated`;
+        const added = saved.additions.filter(({ id }) => id).length;
+        const summary = say.imported({ added, updated: updates.length });
         await audit(tx, viewer, { action: 'people.imported', summary });
         const tell = updates.length > 0 ? tellOfMany : tellOfRoster;
         tell(tx, viewer);
@@ -89,7 +91,7 @@ export async function importRoster(ctx, viewer, { fileId, dryRun, mailInvites })
         })),
         problems: [...steps, ...additions]
             .filter(({ problem }) => problem)
-            .map(({ row, problem }) => ({ row, message: problem })),
+            .map(({ row, problem }) => ({ row, message: word(problem) })),
         unchanged: matched.length - updates.length,
         newDepartments,
         columns: layout.titles,

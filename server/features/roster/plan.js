@@ -1,5 +1,6 @@
 import { foldText, wordsOf } from '../../../rules/text.js';
 import { FIRST_ADMIN_NUMBER } from '../accounts/index.js';
+import { say } from './wording.js';
 
 // A spreadsheet drops leading zeros, so 123 and 000123 are one number.
 const numberKey = (number) => number.toLowerCase().replace(/^0+(?=.)/, '');
@@ -21,14 +22,13 @@ function changesTo(person, { departmentName, ...fields }) {
 }
 
 function problemWith(person, entry) {
-    if (person.status === 'deactivated')
-        return `${person.fullName} is deactivated. Reactivate them under People.`;
+    if (person.status === 'deactivated') return say.deactivated({ name: person.fullName });
     if (person.role === 'admin' && entry.role && entry.role !== 'admin') {
-        return `${person.fullName} is an admin. Change an admin's role under People.`;
+        return say.isAdmin({ name: person.fullName });
     }
     // A mistyped number must not hand one person's account and payslips to another.
     if (person.email !== entry.email && !haveOneName(person, entry)) {
-        return `The employee number ${person.employeeNumber} belongs to ${person.fullName}.`;
+        return say.numberOfAnother({ number: person.employeeNumber, name: person.fullName });
     }
     return null;
 }
@@ -51,7 +51,11 @@ export function rosterPlanner() {
         const person = isFirstAdmin ? holder : numbered;
         if (holder && holder !== person) {
             return {
-                problem: `${entry.email} belongs to ${holder.fullName}, number ${holder.employeeNumber}.`,
+                problem: say.emailOfAnother({
+                    email: entry.email,
+                    name: holder.fullName,
+                    number: holder.employeeNumber,
+                }),
             };
         }
         if (!person) return { entry };
@@ -71,11 +75,11 @@ export function rosterPlanner() {
             const [number, { email, employeeNumber }] = [numberKey(entry.employeeNumber), entry];
             if (rowOfNumber.has(number)) {
                 return {
-                    problem: `The employee number ${employeeNumber} is also in row ${rowOfNumber.get(number)}.`,
+                    problem: say.numberRepeated({ number: employeeNumber, row: rowOfNumber.get(number) }),
                 };
             }
             if (rowOfEmail.has(email))
-                return { problem: `${email} is also in row ${rowOfEmail.get(email)}.` };
+                return { problem: say.emailRepeated({ email, row: rowOfEmail.get(email) }) };
             const outcome = match(entry);
             if (!outcome.problem) {
                 rowOfNumber.set(number, row);

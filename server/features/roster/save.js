@@ -9,8 +9,7 @@ import {
     peopleMoved,
     savePerson,
 } from '../../core/people/index.js';
-
-const OVERTAKEN = 'Someone changed this person during the import. Import the file again.';
+import { say } from './wording.js';
 
 /** The company's departments, by folded name. */
 export async function departmentIds(ctx, { companyId }) {
@@ -61,7 +60,7 @@ export const saveNewPeople = inTurn(async (tx, viewer, steps, { resolve, mailInv
         const { id } = people[at];
         return codes.has(id)
             ? { ...step, id, inviteCode: codes.get(id) }
-            : { row: step.row, problem: OVERTAKEN };
+            : { row: step.row, problem: say.overtaken() };
     });
 });
 
