@@ -7,17 +7,19 @@ export const REASONS = ['never_signed_in', 'not_online', 'not_seen', 'not_confir
 export const STANDING_LABELS = {
     never_signed_in: 'Never signed in',
     not_online: 'Not online since it was published',
-    not_seen: 'Online but has not seen it',
+    not_seen: 'Has not seen it',
     not_confirmed: 'Seen but not confirmed',
     seen: 'Seen',
     confirmed: 'Confirmed',
+    moved: 'No longer in the audience',
+    left: 'Left the company',
 };
 
-/** Where a person of the audience stands: missing for a reason, or done. */
+/** Where a person stands: missing for a reason, done, or apart, having confirmed and gone. */
 export const STANDINGS = Object.keys(STANDING_LABELS);
 
-/** The `departmentId` that stands for people who have none. */
-export const NO_DEPARTMENT = 'none';
+/** The `departmentId`, `siteId` or `groupId` that stands for people who have none. */
+export const NO_UNIT = 'none';
 
 export const MOST_SEEN_A_CALL = 100;
 

@@ -5,7 +5,7 @@ async function openReach(hr, { app }) {
         .selectAll()
         .where('requiresAck', '=', true)
         .where('employeeId', 'is', null)
-        .where('audienceDeptIds', 'is', null)
+        .where('audienceId', 'is', null)
         .orderBy('seq', 'desc')
         .executeTakeFirstOrThrow();
     await hr.go(`console/reach/${subjectType}/${subjectId}`);

@@ -1,39 +1,107 @@
-import { preparedFor } from '../permissions/index.js';
 import { found } from '../../platform/errors.js';
 import { subjectIsVisible } from '../../platform/subjects.js';
-import { audienceIncludes, audienceOf } from '../people/index.js';
+import { audienceInScope, audienceIncludes, extentOf } from '../audiences/index.js';
+import { can, ownerInScope, placeOf, preparedFor } from '../permissions/index.js';
+import { subjectOf } from './subjects.js';
+import { MANAGING_PERMISSIONS, SUBJECT_TYPES } from './subjectTypes.js';
+import { say } from './wording.js';
 
-/** A tracked subject, whoever asks: for jobs, and for callers who have checked access. */
-export const trackedSubject = (ctx, subjectId) =>
-    ctx.db.selectFrom('trackedSubjects').selectAll().where('subjectId', '=', subjectId).executeTakeFirst();
+const isOut = (eb) => eb('trackedSubjects.state', '!=', 'draft');
+const isShared = (eb) => eb('trackedSubjects.employeeId', 'is', null);
 
-/** The tracked subjects that the viewer may see, by each subject's own rule. */
-export const trackedFor = (ctx, viewer) =>
+/** A `where` argument over `trackedSubjects`: one of the types passes `test(permission)` for the right that manages it. */
+const byType = (test) => (eb) =>
+    eb.or(
+        Object.entries(SUBJECT_TYPES).map(([type, { permission }]) =>
+            eb.and([eb('trackedSubjects.subjectType', '=', type), test(permission, eb)]),
+        ),
+    );
+
+/** Who reads a subject's reach and record, even once it is deleted: whoever has the right over all its readers. */
+const managedBy = (viewer) => (eb) =>
+    eb.and([
+        eb('trackedSubjects.companyId', '=', viewer.companyId),
+        byType((permission) =>
+            eb.or([
+                eb.and([isShared(eb), audienceInScope(viewer, permission, 'trackedSubjects.audienceId')(eb)]),
+                eb.and([
+                    eb.not(isShared(eb)),
+                    ownerInScope(viewer, permission, 'trackedSubjects.employeeId')(eb),
+                ]),
+            ]),
+        )(eb),
+    ]);
+
+/** The same people, as the `to` of an event. */
+export const managersOf = async (ctx, subject) => ({
+    permission: SUBJECT_TYPES[subject.subjectType].permission,
+    over: await extentOf(ctx, subject.audience),
+});
+
+const readableRows = preparedFor((ctx, viewer, $) =>
     ctx.db
         .selectFrom('trackedSubjects')
-        .selectAll('trackedSubjects')
-        .where(subjectIsVisible(ctx, viewer, 'trackedSubjects'));
+        .selectAll()
+        .where('subjectId', '=', $.id)
+        .where(isOut)
+        .where(subjectIsVisible(ctx, viewer, 'trackedSubjects')),
+);
 
-const rowsById = preparedFor((ctx, viewer, $) => trackedFor(ctx, viewer).where('subjectId', '=', $.id));
+/** The row of a subject that the viewer may read, by that subject's own rule, or undefined. */
+export const findReadable = async (ctx, viewer, id) => (await readableRows(ctx, viewer, { id }))[0];
 
-/** One of them, or undefined. */
-export const findSubject = async (ctx, viewer, id) => (await rowsById(ctx, viewer, { id }))[0];
-
-/** One of them of this type, or a 404. */
-export async function subjectFor(ctx, viewer, type, id) {
-    const subject = await findSubject(ctx, viewer, id);
-    return found(subject?.subjectType === type && subject, type);
+/** A subject of this type that the viewer manages, or a 404. */
+export async function managedSubject(ctx, viewer, subjectType, subjectId) {
+    const row = await ctx.db
+        .selectFrom('trackedSubjects')
+        .selectAll()
+        .where((eb) => eb.and({ subjectType, subjectId }))
+        .where(isOut)
+        .where(managedBy(viewer))
+        .executeTakeFirst();
+    return subjectOf(ctx, found(row, say.gone({ subjectType })));
 }
 
-/** A subject's audience, as the `to` of an event or a notice. */
-export const addresseesOf = ({ employeeId, audienceDeptIds }) =>
-    employeeId ? { employeeIds: [employeeId] } : audienceOf(audienceDeptIds);
+/** Who opens a file that is kept only for the record. */
+export const keptVersionVisibleTo = (ctx, viewer) => (eb) =>
+    eb.exists(
+        eb
+            .selectFrom('trackedSubjects')
+            .select('trackedSubjects.subjectId')
+            .whereRef('trackedSubjects.subjectId', '=', 'subjectVersions.subjectId')
+            .where(managedBy(viewer)),
+    );
 
-/** The same rule from the other side, as two `where` arguments that each have an index: for the viewer alone, and for a group. */
-export const addressedTo = (ctx, viewer) => [
-    (eb) => eb('trackedSubjects.employeeId', '=', viewer.id),
+/** The person whose confirmations the viewer may list, or a 404: themselves, or one of their people. */
+export async function personFor(ctx, viewer, id) {
+    const person = await ctx.db
+        .selectFrom('employees')
+        .select(['id', 'companyId', 'fullName', 'employeeNumber', 'status', 'departmentId', 'siteId'])
+        .where((eb) => eb.and({ id, companyId: viewer.companyId }))
+        .executeTakeFirst();
+    const isAllowed = (permission) => can(viewer, permission, placeOf(person));
+    return found(
+        person && (id === viewer.id || MANAGING_PERMISSIONS.some(isAllowed)) && person,
+        say.noPerson(),
+    );
+}
+
+/** A `where` argument over `trackedSubjects`: what the viewer may know of in that person's list. */
+export const shownOf = (ctx, viewer, person) => (eb) =>
+    person.id === viewer.id
+        ? eb.lit(true)
+        : eb.and([
+              byType((permission) => eb.lit(can(viewer, permission, placeOf(person))))(eb),
+              eb.or([managedBy(viewer)(eb), subjectIsVisible(ctx, viewer, 'trackedSubjects')(eb)]),
+          ]);
+
+/** Whom a subject asks, as two `where` arguments that each have an index: its owner, and its audience less its author. */
+export const addressedTo = (person) => [
+    (eb) => eb('trackedSubjects.employeeId', '=', person.id),
     (eb) =>
-        eb('trackedSubjects.employeeId', 'is', null).and(
-            audienceIncludes(ctx, 'trackedSubjects.audienceDeptIds', viewer.departmentId)(eb),
-        ),
+        eb.and([
+            isShared(eb),
+            eb('trackedSubjects.authorId', 'is distinct from', person.id),
+            audienceIncludes('trackedSubjects.audienceId', person)(eb),
+        ]),
 ];

@@ -1,23 +1,28 @@
 import { sql } from 'kysely';
 import { NO_DUE_DAY } from '../../../rules/reach.js';
 import { readCursor, toPage } from '../../platform/database/paging.js';
+import { subjectIsVisible } from '../../platform/subjects.js';
 import { preparedFor } from '../permissions/index.js';
-import { addressedTo, trackedFor } from './access.js';
+import { addressedTo, shownOf } from './access.js';
 
-/** The ids of must-reads that `isAddressed` picks and the viewer has not confirmed. */
-const unconfirmed = (ctx, viewer, isAddressed) =>
+/** A query over `trackedSubjects` for the must-reads that are out. */
+export const liveMustReads = (ctx, { companyId }) =>
     ctx.db
         .selectFrom('trackedSubjects')
-        .select('trackedSubjects.subjectId')
-        .where('trackedSubjects.companyId', '=', viewer.companyId)
+        .where('trackedSubjects.companyId', '=', companyId)
         .where('requiresAck', '=', sql.lit(true))
-        .where('isLive', '=', sql.lit(true))
+        .where('state', '=', sql.lit('live'));
+
+/** The ids of must-reads that `isAddressed` picks and the person has not confirmed. */
+const unconfirmed = (ctx, person, isAddressed) =>
+    liveMustReads(ctx, person)
+        .select('trackedSubjects.subjectId')
         .where(
             ({ selectFrom }) =>
                 selectFrom('receipts')
                     .select('acknowledgedVersion')
                     .whereRef('receipts.subjectId', '=', 'trackedSubjects.subjectId')
-                    .where('receipts.employeeId', '=', viewer.id)
+                    .where('receipts.employeeId', '=', person.id)
                     .whereRef('acknowledgedVersion', '>=', 'trackedSubjects.ackVersion'),
             'is',
             null,
@@ -26,21 +31,30 @@ const unconfirmed = (ctx, viewer, isAddressed) =>
 
 const dueKey = sql`coalesce("ackDueDay", ${sql.lit(NO_DUE_DAY)})`;
 
-const waitingRows = preparedFor((ctx, viewer, $) => {
-    const [own, shared] = addressedTo(ctx, viewer).map((isAddressed) =>
-        unconfirmed(ctx, viewer, isAddressed),
-    );
-    return trackedFor(ctx, viewer)
+function owedBy(ctx, person, { dueDay, seq, limit }) {
+    const [own, shared] = addressedTo(person).map((isAddressed) => unconfirmed(ctx, person, isAddressed));
+    return ctx.db
+        .selectFrom('trackedSubjects')
+        .selectAll()
         .where('subjectId', 'in', own.unionAll(shared))
-        .where(sql`(${dueKey}, seq)`, '>', sql`(${$.dueDay}, ${$.seq})`)
+        .where(sql`(${dueKey}, seq)`, '>', sql`(${dueDay}, ${seq})`)
         .orderBy(dueKey)
         .orderBy('seq')
-        .limit($.limit);
-});
+        .limit(limit);
+}
 
-/** What waits for the viewer's confirmation, soonest due first. */
-export async function listMustReads(ctx, viewer, { limit, cursor }) {
+const ownRows = preparedFor((ctx, viewer, $) =>
+    owedBy(ctx, viewer, $).where(subjectIsVisible(ctx, viewer, 'trackedSubjects')),
+);
+
+/** What waits for a person's confirmation, soonest due first. Someone who has left owes nothing. */
+export async function listMustReads(ctx, viewer, person, { limit, cursor }) {
     const [dueDay, seq] = cursor ? readCursor(cursor, ['string', 'number']) : ['', 0];
-    const rows = await waitingRows(ctx, viewer, { dueDay, seq, limit: limit + 1 });
+    const from = { dueDay, seq, limit: person.status === 'deactivated' ? 0 : limit + 1 };
+    const rows = await (person.id === viewer.id
+        ? ownRows(ctx, viewer, from)
+        : owedBy(ctx, person, from)
+              .where(shownOf(ctx, viewer, person))
+              .execute());
     return toPage(rows, limit, (row) => [row.ackDueDay ?? NO_DUE_DAY, row.seq]);
 }

@@ -1,24 +1,15 @@
 import { sql } from 'kysely';
-import { isAddressedTo } from '../../../rules/reach.js';
-import { countAll } from '../../platform/database/rows.js';
-import { audienceWithReceipts, hasConfirmed, hasSeen } from './standings.js';
+import { isEveryone } from '../../../rules/audiences.js';
+import { countOf } from '../../platform/database/rows.js';
+import { peopleIn } from '../audiences/index.js';
+import { audienceWithReceipts, hasConfirmed, hasSeen, unaskedAuthorOf } from './standings.js';
+import { trackedSubjects } from './subjects.js';
 
 /*
  * HR's lists show the figures of many subjects at once, so these avoid looking up 10,000 people for each.
- * A small audience is counted person by person. For a large one, all receipts are counted from their index,
- * and those of the few people outside it are taken off.
+ * A chosen audience is counted person by person. For the whole company, all receipts are counted from their index,
+ * and those of the few people who do not count are taken off.
  */
-
-/** How many people of each status each department has. */
-const headcountsOf = (ctx, companyId) =>
-    ctx.db
-        .selectFrom('employees')
-        .select(['departmentId', 'status', countAll])
-        .where('companyId', '=', companyId)
-        .groupBy(['departmentId', 'status'])
-        .execute();
-
-const total = (groups) => groups.reduce((sum, { count }) => sum + count, 0);
 
 const figures =
     (subject) =>
@@ -27,59 +18,48 @@ const figures =
         fn.countAll().filterWhere(hasConfirmed(subject)).as('acknowledged'),
     ];
 
-const countInsiders = (ctx, subject) =>
-    audienceWithReceipts(ctx, subject)
+const countPeople = (people, subject) =>
+    people
         .select((eb) => eb.fn.countAll().as('audience'))
         .select(figures(subject))
         .executeTakeFirstOrThrow();
 
-function countAllButOutsiders(ctx, subject) {
-    const { subjectId, companyId, audienceDeptIds } = subject;
+async function countEveryone(ctx, subject, headcount) {
+    const { subjectId, companyId } = subject;
+    const authorId = unaskedAuthorOf(subject) ?? '';
     const receipts = ctx.db
         .selectFrom('receipts')
         .where('subjectId', '=', subjectId)
         .select(figures(subject));
-    const outsiders = ctx.db
+    const leavers = ctx.db
         .selectFrom('employees')
         .select('id')
         .where('companyId', '=', companyId)
-        .where((eb) =>
-            eb.or([
-                eb('status', '=', sql.lit('deactivated')),
-                ...(audienceDeptIds
-                    ? [eb('departmentId', 'is', null), eb('departmentId', 'not in', audienceDeptIds)]
-                    : []),
-            ]),
-        );
+        .where('status', '=', sql.lit('deactivated'));
     const difference = (name) => sql`whole.${sql.ref(name)} - part.${sql.ref(name)}`.as(name);
-    return ctx.db
-        .selectFrom([receipts.as('whole'), receipts.where('employeeId', 'in', outsiders).as('part')])
+    const all = await ctx.db
+        .selectFrom([receipts.as('whole'), receipts.where('employeeId', 'in', leavers).as('part')])
         .select(['seen', 'acknowledged'].map(difference))
         .executeTakeFirstOrThrow();
-}
-
-async function countSubject(ctx, subject, headcounts) {
-    const audience = total(
-        headcounts.filter((group) => group.status !== 'deactivated' && isAddressedTo(subject, group)),
+    const author = await countPeople(
+        audienceWithReceipts(ctx, { ...subject, authorId: null })
+            .where('employees.id', '=', authorId)
+            .where((eb) => eb.not(hasConfirmed(subject))),
+        subject,
     );
-    if (audience * 2 <= total(headcounts)) return countInsiders(ctx, subject);
-    return { audience, ...(await countAllButOutsiders(ctx, subject)) };
+    return { ...all, audience: headcount - author.audience, seen: all.seen - author.seen };
 }
 
-/** For HR's lists: a Map from each tracked subject among `ids` to its `{ audience, seen, acknowledged }`. */
+/** For HR's lists: a Map from each subject among `ids` that has gone out to its `{ audience, seen, acknowledged }`. */
 export async function reachCounts(ctx, { companyId }, ids) {
     const counts = new Map();
-    if (ids.length === 0) return counts;
-    const subjects = await ctx.db
-        .selectFrom('trackedSubjects')
-        .selectAll()
-        .where('subjectId', 'in', ids)
-        .execute();
-    const headcounts = subjects.some(({ employeeId }) => !employeeId)
-        ? await headcountsOf(ctx, companyId)
-        : [];
-    for (const subject of subjects.filter((one) => one.companyId === companyId)) {
-        counts.set(subject.subjectId, await countSubject(ctx, subject, headcounts));
+    let headcount;
+    for (const subject of await trackedSubjects(ctx, ids)) {
+        if (subject.companyId !== companyId || subject.state === 'draft') continue;
+        const figuresOfIt = isEveryone(subject.audience)
+            ? countEveryone(ctx, subject, (headcount ??= await countOf(peopleIn(ctx, companyId))))
+            : countPeople(audienceWithReceipts(ctx, subject), subject);
+        counts.set(subject.subjectId, await figuresOfIt);
     }
     return counts;
 }

@@ -1,13 +1,19 @@
 import { emit } from '../../platform/events.js';
-import { addresseesOf } from './access.js';
+import { managersOf } from './access.js';
+import { unaskedAuthorOf } from './standings.js';
 import { changeSchema, mustReadSchema, nothingSchema, receiptSchema } from './views.js';
 
-/** Tells HR's open reports that a subject's figures have moved. */
-export const tellHr = (tx, subject) =>
+const SHOWN_FIELDS = ['state', 'audienceId', 'title', 'requiresAck', 'ackVersion', 'ackDueDay'];
+
+export const differsForReaders = (subject, before) =>
+    SHOWN_FIELDS.some((field) => before[field] !== subject[field]);
+
+/** Tells the open reports of those who manage a subject that its figures have moved. */
+export const tellManagers = async (tx, subject) =>
     emit(tx, {
         companyId: subject.companyId,
         channel: 'reach',
-        to: { staff: true },
+        to: await managersOf(tx, subject),
         type: 'reach.updated',
         schema: changeSchema,
         data: subject,
@@ -23,16 +29,26 @@ export const tellReader = (tx, { companyId, id }, receipt) =>
         data: receipt,
     });
 
+const attentionChanged = (tx, companyId, address) =>
+    emit(tx, { companyId, ...address, type: 'attention.changed', schema: nothingSchema, data: {} });
+
+/** A subject's audience as the `to` of an event or a notice. */
+export const addressOf = ({ employeeId, audience }) =>
+    employeeId ? { employeeIds: [employeeId] } : { audience };
+
 /**
  * Tells a subject's audience how their must-reads have changed. A new request is sent whole, so that 10,000
  * apps need not all fetch at once. Those who lose access hear of the subject's removal, which is enough.
  */
-export function tellAudience(tx, subject, before) {
-    const address = { companyId: subject.companyId, to: addresseesOf(subject) };
-    const changed = { ...address, type: 'attention.changed', schema: nothingSchema, data: {} };
+export async function tellAudience(tx, subject, before) {
+    if (before && !differsForReaders(subject, before)) return;
+    const { companyId } = subject;
+    const to = addressOf(subject);
     if (subject.requiresAck && subject.ackVersion > (before?.ackVersion ?? 0)) {
-        emit(tx, { ...address, type: 'attention.added', schema: mustReadSchema, data: subject });
-    } else if (subject.requiresAck || before?.requiresAck) emit(tx, changed);
-    // HR keeps sight of what is no longer addressed to them.
-    if (before?.requiresAck) emit(tx, { ...changed, to: { staff: true }, except: address.to });
+        const except = { employeeIds: [unaskedAuthorOf(subject)] };
+        emit(tx, { companyId, to, except, type: 'attention.added', schema: mustReadSchema, data: subject });
+    } else if (subject.requiresAck || before?.requiresAck) attentionChanged(tx, companyId, { to });
+    // A manager keeps sight of what is no longer addressed to them.
+    if (before?.requiresAck)
+        attentionChanged(tx, companyId, { to: await managersOf(tx, before), except: to });
 }

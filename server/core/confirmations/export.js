@@ -1,44 +1,53 @@
-import { STANDING_LABELS } from '../../../rules/reach.js';
 import { excerpt } from '../../../rules/text.js';
+import { lookUp } from '../../../rules/wording.js';
 import { toCsv } from '../../platform/csv.js';
+import { word } from '../../platform/wording.js';
 import { audit } from '../audit/index.js';
-import { companyOf } from '../people/index.js';
+import { clockIn } from './clock.js';
 import { allReaders } from './report.js';
+import { column, say, standingNamed } from './wording.js';
 
 export const describeExport = (subject) => ({
-    name: `Reach - ${excerpt(subject.title, 60)}.csv`,
+    name: `${word(say.exportName({ title: excerpt(subject.title, 60) }))}.csv`,
     mime: 'text/csv',
     subject,
 });
 
-function columnsFor({ requiresAck }, timeZone) {
-    // The Swedish form is YYYY-MM-DD HH:mm, which every spreadsheet reads as a time.
-    const clock = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
-    const time = (instant) => instant && clock.format(Date.parse(instant));
-    return Object.entries({
-        'Employee number': (row) => row.employeeNumber,
-        Name: (row) => row.personFullName,
-        'E-mail': (row) => row.email,
-        Department: (row) => row.personDepartmentName,
-        Status: (row) => STANDING_LABELS[row.standing],
-        [`First seen (${timeZone})`]: (row) => time(row.seenAt),
-        ...(requiresAck && {
-            [`Confirmed (${timeZone})`]: (row) => time(row.acknowledgedAt),
-            'Confirmed version': (row) => row.acknowledgedVersion,
-        }),
-    });
+/** A confirmation that HR has since outdated goes in columns of its own, so that no row contradicts its status. */
+function columnsFor({ requiresAck, ackVersion, version, timeZone }) {
+    const time = clockIn(timeZone, 'short');
+    const ifConfirmed = (isCurrent, cell) => (row) =>
+        row.acknowledgedVersion && row.acknowledgedVersion >= ackVersion === isCurrent ? cell(row) : null;
+    const [when, which] = [(row) => time(row.acknowledgedAt), (row) => row.acknowledgedVersion];
+    return [
+        [column.number(), (row) => row.employeeNumber],
+        [column.name(), (row) => row.personFullName],
+        [column.email(), (row) => row.email],
+        [column.department(), (row) => row.personDepartmentName],
+        [column.status(), (row) => word(standingNamed[row.standing]())],
+        [column.seen({ timeZone }), (row) => row.seenDay],
+        ...(requiresAck
+            ? [
+                  [column.confirmed({ timeZone }), ifConfirmed(true, when)],
+                  [column.confirmedVersion(), ifConfirmed(true, which)],
+                  [column.confirmedEarlier({ timeZone }), ifConfirmed(false, when)],
+                  [column.earlierVersion(), ifConfirmed(false, which)],
+              ]
+            : []),
+        [column.currentVersion(), () => version],
+        [column.site(), (row) => row.siteName],
+    ];
 }
 
-/** The whole audience with where each person stands, as a CSV file. */
+/** The whole audience, and those who confirmed and are gone from it, with where each stands, as a CSV file. */
 export async function exportReach(ctx, { viewer }, { subject }) {
-    const columns = columnsFor(subject, (await companyOf(ctx, viewer)).timeZone);
+    const columns = columnsFor(subject);
     const rows = [];
-    for await (const readers of allReaders(ctx, subject))
+    for await (const readers of allReaders(ctx, viewer, subject))
         rows.push(...readers.map((reader) => columns.map(([, cell]) => cell(reader))));
-    const body = await toCsv([columns.map(([title]) => title), ...rows]);
-    const summary = `Exported the reach of “${subject.title}”`;
-    await ctx.transaction((tx) =>
-        audit(tx, viewer, { action: 'reach.exported', subjectId: subject.subjectId, summary }),
-    );
+    const body = await toCsv([columns.map(([title]) => word(title)), ...rows]);
+    const { subjectId } = subject;
+    const summary = say.exported({ title: lookUp('subject', subjectId) });
+    await ctx.transaction((tx) => audit(tx, viewer, { action: 'reach.exported', subjectId, summary }));
     return { body, size: body.length };
 }

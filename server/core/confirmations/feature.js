@@ -1,9 +1,21 @@
-import { isStaff } from '../../../rules/roles.js';
-import { sendMail } from './mail.js';
+import { ANY_SCOPE, can } from '../permissions/index.js';
+import { keptVersionVisibleTo } from './access.js';
+import { writeToAudience } from './letters.js';
+import { lookUpSubjects, welcomeNewcomers } from './notices.js';
 import { remindWhenDue } from './reminders.js';
+import { MANAGING_PERMISSIONS } from './subjectTypes.js';
 
+export { letters } from './letters.js';
 export { routes } from './routes.js';
 
-export const jobs = { 'reach.mail': sendMail, 'reach.remind': remindWhenDue };
+export const subjects = { confirmedVersion: { table: 'subjectVersions', visibleTo: keptVersionVisibleTo } };
 
-export const channels = { reach: (ctx, viewer) => isStaff(viewer) };
+export const lookups = { subject: lookUpSubjects };
+
+export const jobs = { 'reach.ask': writeToAudience, 'reach.remind': remindWhenDue };
+
+export const listeners = { 'people.moved': welcomeNewcomers };
+
+export const channels = {
+    reach: (ctx, viewer) => MANAGING_PERMISSIONS.some((permission) => can(viewer, permission, ANY_SCOPE)),
+};

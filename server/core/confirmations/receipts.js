@@ -1,26 +1,34 @@
 import { sql } from 'kysely';
 import { receiptUnder } from '../../../rules/reach.js';
-import { conflict, invalid } from '../../platform/errors.js';
+import { conflict, found, invalid } from '../../platform/errors.js';
 import { markRead } from '../notices/index.js';
-import { findSubject, subjectFor } from './access.js';
-import { tellHr, tellReader } from './events.js';
+import { findReadable } from './access.js';
+import { tellManagers, tellReader } from './events.js';
+import { appendLine } from './record.js';
+import { lockRecord, subjectOf } from './subjects.js';
+import { versionNumbered } from './versions.js';
+import { say } from './wording.js';
+
+/* A receipt is where one person stands with one subject now. The record has each step that led there. */
 
 // Seeing a post says nothing of the comments under it, so their notices stay unread.
 const KINDS_ANSWERED_BY_SEEING = ['announcement', 'document', 'reminder'];
 
 /**
- * Adds the viewer's `seenAt`, `acknowledgedAt` and `acknowledgedVersion` to a query over `table`.
+ * Adds a person's `seenAt`, `acknowledgedAt` and `acknowledgedVersion` to a query over `table`.
  * These are subqueries because a join makes PostgreSQL scan a paged table.
  * Rows for which `isTracked` is false have no receipt, and are not looked up.
  */
 export const withReceipt =
-    (table, viewerId, isTracked = sql`true`) =>
+    (table, personId, isTracked = sql`true`) =>
     (query) =>
         query.select(({ selectFrom }) => {
             const own = selectFrom('receipts')
                 .whereRef('receipts.subjectId', '=', `${table}.id`)
-                .where('receipts.employeeId', '=', viewerId);
-            const current = own.whereRef('receipts.acknowledgedVersion', '>=', `${table}.ackVersion`);
+                .where('receipts.employeeId', '=', personId);
+            const current = own
+                .innerJoin('trackedSubjects', 'trackedSubjects.subjectId', 'receipts.subjectId')
+                .whereRef('receipts.acknowledgedVersion', '>=', 'trackedSubjects.ackVersion');
             const read = (receipt, name) =>
                 sql`case when ${isTracked} then ${receipt.select(`receipts.${name}`)} end`.as(name);
             return [read(own, 'seenAt'), read(own, 'acknowledgedVersion'), read(current, 'acknowledgedAt')];
@@ -35,7 +43,7 @@ async function amendReceipt(tx, viewer, subject, change) {
         .selectAll()
         .where((eb) => eb.and(key))
         .executeTakeFirst();
-    const fields = change(before ?? { seenVersion: 0 });
+    const fields = await change(before ?? { seenVersion: 0 });
     const after = { ...key, ...before, ...fields };
     const receipt = { subjectType, subjectId, ...receiptUnder(subject, after) };
     if (!fields) return receipt;
@@ -45,12 +53,15 @@ async function amendReceipt(tx, viewer, subject, change) {
         .onConflict((clash) => clash.columns(Object.keys(key)).doUpdateSet(fields))
         .execute();
     tellReader(tx, viewer, receipt);
-    tellHr(tx, subject);
+    await tellManagers(tx, await subjectOf(tx, subject));
     return receipt;
 }
 
-const seeing = (tx, version, { seenAt = tx.now(), seenVersion }) =>
-    version > seenVersion ? { seenAt, seenVersion: version } : null;
+/** `seenAt` is the first sight since HR last asked. */
+const seeing = (tx, { ackVersion }, version, { seenAt, seenVersion }) =>
+    version > seenVersion
+        ? { seenAt: seenVersion >= ackVersion ? seenAt : tx.now(), seenVersion: version }
+        : null;
 
 const readNotices = (tx, viewer, subjects) =>
     subjects.length > 0 &&
@@ -65,10 +76,10 @@ export const recordSeen = (ctx, viewer, sightings) =>
         await tx.lock(`receipts:${viewer.id}`);
         const [receipts, upToDate] = [[], []];
         for (const { id, version = Infinity } of sightings) {
-            const subject = await findSubject(tx, viewer, id);
-            if (!subject?.isLive) continue;
+            const subject = await findReadable(tx, viewer, id);
+            if (subject?.state !== 'live') continue;
             const shown = Math.min(version, subject.version);
-            receipts.push(await amendReceipt(tx, viewer, subject, (old) => seeing(tx, shown, old)));
+            receipts.push(await amendReceipt(tx, viewer, subject, (old) => seeing(tx, subject, shown, old)));
             if (shown >= subject.ackVersion) upToDate.push(subject);
         }
         await readNotices(tx, viewer, upToDate);
@@ -76,22 +87,30 @@ export const recordSeen = (ctx, viewer, sightings) =>
     });
 
 function checkConfirmable(subject, version) {
-    if (!subject.requiresAck || !subject.isLive) throw invalid('This does not need confirming.');
-    if (version > subject.version) throw invalid('That version does not exist.');
-    if (version < subject.ackVersion)
-        throw conflict('This has changed. Read the new version and confirm again.', 'version_outdated');
+    if (!subject.requiresAck || subject.state !== 'live') throw invalid(say.notAsked());
+    if (version > subject.version) throw invalid(say.noVersion());
+    if (version < subject.ackVersion) throw conflict(say.outdated(), 'version_outdated');
 }
 
-export const acknowledge = (ctx, viewer, subjectType, id, { version }) =>
+export const acknowledge = (ctx, viewer, subjectType, subjectId, { version }) =>
     ctx.transaction(async (tx) => {
         await tx.lock(`receipts:${viewer.id}`);
-        const subject = await subjectFor(tx, viewer, subjectType, id);
+        await lockRecord(tx, viewer);
+        const subject = await findReadable(tx, viewer, subjectId);
+        found(subject?.subjectType === subjectType, say.gone({ subjectType }));
         checkConfirmable(subject, version);
         await readNotices(tx, viewer, [subject]);
-        const confirmation = { acknowledgedAt: tx.now(), acknowledgedVersion: version };
-        return amendReceipt(tx, viewer, subject, (old) =>
-            version > (old.acknowledgedVersion ?? 0)
-                ? { ...seeing(tx, version, old), ...confirmation }
-                : null,
-        );
+        return amendReceipt(tx, viewer, subject, async (old) => {
+            if (version <= (old.acknowledgedVersion ?? 0)) return null;
+            const content = await versionNumbered(tx, subjectId, version);
+            if (!content) throw conflict(say.outdated(), 'version_outdated');
+            const [{ companyId, id: employeeId }, { contentHash }, confirmedAt] = [viewer, content, tx.now()];
+            const what = { subjectType, subjectId, version, contentHash };
+            await appendLine(tx, { companyId, kind: 'confirmed', employeeId, ...what, confirmedAt });
+            return {
+                ...seeing(tx, subject, version, old),
+                acknowledgedAt: confirmedAt,
+                acknowledgedVersion: version,
+            };
+        });
     });

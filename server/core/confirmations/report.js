@@ -1,13 +1,23 @@
+import { dayIn } from '../../../rules/days.js';
 import { REASONS } from '../../../rules/reach.js';
 import { wordsOf } from '../../../rules/text.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
-import { countAll } from '../../platform/database/rows.js';
+import { countAll, countOf } from '../../platform/database/rows.js';
 import { pagesOf } from '../../platform/database/steps.js';
-import { savePresence } from '../live/index.js';
+import { mailFailure, mailIsFailing } from '../delivery/index.js';
+import { lastDayOnlineBefore } from '../live/index.js';
 import { pushDevices } from '../notices/index.js';
-import { colleagueOf, withColleague, unitNames } from '../people/index.js';
-import { audienceWithReceipts, lastOnline, readersOf, standingIn } from './standings.js';
+import { colleagueOf, unitNames, withColleague } from '../people/index.js';
 import { recentReminders } from './reminders.js';
+import {
+    audienceWithReceipts,
+    inUnits,
+    isReachable,
+    readersOf,
+    standingApart,
+    standingIn,
+    thoseApart,
+} from './standings.js';
 
 const sumOf = (tallies, standings) =>
     tallies.reduce(
@@ -15,35 +25,58 @@ const sumOf = (tallies, standings) =>
         0,
     );
 
+const byReason = (tallies) => Object.fromEntries(REASONS.map((reason) => [reason, sumOf(tallies, [reason])]));
+
 const countsOf = (tallies) => ({
     audience: sumOf(tallies),
     seen: sumOf(tallies, ['not_confirmed', 'seen', 'confirmed']),
     acknowledged: sumOf(tallies, ['confirmed']),
-    missing: Object.fromEntries(REASONS.map((reason) => [reason, sumOf(tallies, [reason])])),
+    missing: byReason(tallies),
+    remindable: byReason(tallies.filter((tally) => tally.isReachable)),
 });
 
-async function byDepartment(ctx, { companyId }, tallies) {
-    const departments = await unitNames(ctx, { companyId }, 'department');
-    const groups = new Map(
-        [...departments, { id: null, name: null }].map((one) => [one.id, { ...one, own: [] }]),
-    );
-    tallies.forEach((tally) => groups.get(tally.departmentId)?.own.push(tally));
-    return [...groups.values()]
-        .filter(({ own }) => own.length > 0)
-        .map(({ own, ...department }) => ({ ...department, ...countsOf(own) }));
+/** The counts of each unit that has someone in the audience, the one with the largest share missing first. */
+async function breakDown(ctx, subject, kind, tallies) {
+    const units = [...(await unitNames(ctx, subject, kind)), { id: null, name: null }];
+    const own = new Map(units.map(({ id }) => [id, []]));
+    tallies.forEach((tally) => own.get(tally[`${kind}Id`])?.push(tally));
+    return units
+        .filter(({ id }) => own.get(id).length > 0)
+        .map((unit) => ({
+            ...unit,
+            ...countsOf(own.get(unit.id)),
+            lacking: sumOf(own.get(unit.id), REASONS),
+        }))
+        .sort(
+            (one, other) =>
+                other.lacking / other.audience - one.lacking / one.audience || other.lacking - one.lacking,
+        );
 }
 
-export async function readReach(ctx, subject) {
-    await savePresence(ctx);
-    const tallies = await audienceWithReceipts(ctx, subject)
-        .select(['employees.departmentId', standingIn(subject).as('standing'), countAll])
-        .groupBy(['employees.departmentId', 'standing'])
+const talliesOf = (ctx, subject, people, columns) =>
+    people
+        .select([
+            ...columns,
+            standingIn(subject).as('standing'),
+            isReachable(ctx).as('isReachable'),
+            countAll,
+        ])
+        .groupBy([...columns, 'standing', 'isReachable'])
         .execute();
+
+export async function readReach(ctx, viewer, subject) {
+    const audience = audienceWithReceipts(ctx, subject);
+    const members = audience.leftJoin('groupMembers', 'groupMembers.employeeId', 'employees.id');
+    const tallies = await talliesOf(ctx, subject, audience, ['employees.departmentId', 'employees.siteId']);
     return {
         ...subject,
         ...countsOf(tallies),
         sendsMail: Boolean(ctx.mail),
-        departments: await byDepartment(ctx, subject, tallies),
+        mailFailures: await countOf(readersOf(ctx, subject, { standing: 'missing' }).where(mailIsFailing)),
+        apart: await countOf(thoseApart(ctx, viewer, subject)),
+        departments: await breakDown(ctx, subject, 'department', tallies),
+        sites: await breakDown(ctx, subject, 'site', tallies),
+        groups: await breakDown(ctx, subject, 'group', await talliesOf(ctx, subject, members, ['groupId'])),
         reminders: await recentReminders(ctx, subject),
     };
 }
@@ -51,26 +84,37 @@ export async function readReach(ctx, subject) {
 const personOf = colleagueOf('person');
 const BY_NAME = { 'employees.sortName': 'string', 'employees.id': 'string' };
 
-const readerRows = (ctx, subject, filter) =>
-    readersOf(ctx, subject, filter)
+const readerRows = (ctx, viewer, subject, filter) =>
+    (filter.standing === 'apart'
+        ? thoseApart(ctx, viewer, subject).where(inUnits(filter)).select(standingApart.as('standing'))
+        : readersOf(ctx, subject, filter).select(standingIn(subject).as('standing'))
+    )
         .$call(withColleague('employees.id', 'person'))
         .select(['employees.id as personId', 'employees.employeeNumber', 'employees.email'])
-        .select(['seenAt', 'acknowledgedAt', 'acknowledgedVersion', standingIn(subject).as('standing')]);
+        .select(['seenAt', 'seenVersion', 'acknowledgedAt', 'acknowledgedVersion']);
 
-/** A page of the audience by name, each with where they stand. */
-export async function listReaders(ctx, viewer, subject, { standing, departmentId, q = '', ...page }) {
-    await savePresence(ctx);
-    const readers = readerRows(ctx, subject, { standing, departmentId })
+/** Seeing happens by opening the app, so its time would say when someone was online: HR gets the day. */
+const readerOf = ({ timeZone, ackVersion }, row) => ({
+    ...row,
+    seenDay: row.seenVersion >= ackVersion ? dayIn(timeZone, row.seenAt) : null,
+});
+
+/** A page of the audience, or of those apart from it, by name, each with where they stand. */
+export async function listReaders(ctx, viewer, subject, { q = '', limit, cursor, ...filter }) {
+    const readers = readerRows(ctx, viewer, subject, filter)
         .where((eb) => eb.and(wordsOf(q).map((word) => ctx.dialect.contains('employees.searchText', word))))
-        .select([lastOnline.as('onlineAt'), pushDevices]);
-    return mapPage(await paginate(readers, page, { by: BY_NAME, direction: 'asc' }), (row) => ({
-        ...row,
+        .select([lastDayOnlineBefore(subject.today).as('onlineDay'), pushDevices, mailFailure]);
+    return mapPage(await paginate(readers, { limit, cursor }, { by: BY_NAME, direction: 'asc' }), (row) => ({
+        ...readerOf(subject, row),
         ...personOf(ctx, viewer, row),
     }));
 }
 
-/** The whole audience by name, some at a time. */
-export async function* allReaders(ctx, subject) {
-    await savePresence(ctx);
-    yield* pagesOf(readerRows(ctx, subject), BY_NAME);
+/** The whole audience by name and then those apart from it, some at a time. */
+export async function* allReaders(ctx, viewer, subject) {
+    const siteName = (eb) =>
+        eb.selectFrom('sites').select('name').whereRef('sites.id', '=', 'employees.siteId').as('siteName');
+    for (const filter of [{}, { standing: 'apart' }])
+        for await (const rows of pagesOf(readerRows(ctx, viewer, subject, filter).select(siteName), BY_NAME))
+            yield rows.map((row) => readerOf(subject, row));
 }

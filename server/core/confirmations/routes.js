@@ -1,18 +1,31 @@
 import * as z from 'zod';
 import { idField, pageFields, searchField } from '../../../rules/fields.js';
-import { MOST_SEEN_A_CALL, NO_DEPARTMENT, REASONS, STANDINGS } from '../../../rules/reach.js';
+import { MOST_SEEN_A_CALL, NO_UNIT, REASONS } from '../../../rules/reach.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { downloadRoutes } from '../files/index.js';
-import { subjectFor } from './access.js';
+import { managedSubject, personFor } from './access.js';
 import { listMustReads } from './attention.js';
 import { describeExport, exportReach } from './export.js';
+import { linesOfPerson, linesOfSubject, pageOfLines } from './lines.js';
 import { acknowledge, recordSeen } from './receipts.js';
 import { remind, setAutoRemind } from './reminders.js';
 import { listReaders, readReach } from './report.js';
-import { mustReadSchema, reachSchema, readerSchema, receiptSchema, reminderSchema } from './views.js';
+import { forReport } from './standings.js';
+import { SUBJECT_TYPES } from './subjectTypes.js';
+import {
+    lineSchema,
+    mustReadSchema,
+    ownLineSchema,
+    ownLineView,
+    reachSchema,
+    readerSchema,
+    receiptSchema,
+    reminderSchema,
+} from './views.js';
 
 const versionField = z.int32({ error: 'Say which version was read.' }).min(1);
-const departmentField = z.union([idField, z.literal(NO_DEPARTMENT)]).optional();
+const unitField = z.union([idField, z.literal(NO_UNIT)]).optional();
+const unitFields = { departmentId: unitField, siteId: unitField, groupId: unitField };
 const sightingSchema = z.object({ id: idField, version: versionField.optional() });
 
 export const routes = [
@@ -34,17 +47,43 @@ export const routes = [
         summary: 'List what the caller has yet to confirm, soonest due first',
         query: z.object(pageFields),
         response: pageOf(mustReadSchema),
-        handler: (ctx, { viewer, query }) => listMustReads(ctx, viewer, query),
+        handler: (ctx, { viewer, query }) => listMustReads(ctx, viewer, viewer, query),
+    },
+    {
+        method: 'GET',
+        url: '/people/:id/attention',
+        access: 'member',
+        summary: 'List what a person has yet to confirm, soonest due first',
+        query: z.object(pageFields),
+        response: pageOf(mustReadSchema),
+        handler: async (ctx, { viewer, params, query }) =>
+            listMustReads(ctx, viewer, await personFor(ctx, viewer, params.id), query),
+    },
+    {
+        method: 'GET',
+        url: '/people/:id/confirmations',
+        access: 'member',
+        summary: 'List all that a person has confirmed, the newest first',
+        query: z.object(pageFields),
+        response: pageOf(ownLineSchema),
+        handler: async (ctx, { viewer, params, query }) =>
+            pageOfLines(
+                linesOfPerson(ctx, viewer, await personFor(ctx, viewer, params.id)),
+                query,
+                ownLineView,
+            ),
     },
 ];
 
 /** The routes that confirm one type of subject and report its reach, below a prefix such as `/posts`. */
 export function reachRoutes(subjectType, prefix) {
-    const subjectOf = (ctx, { viewer, params }) => subjectFor(ctx, viewer, subjectType, params.id);
-    const forHr = ({ url, handler, ...route }) => ({
+    const access = SUBJECT_TYPES[subjectType].permission;
+    const subjectOf = async (ctx, { viewer, params }) =>
+        forReport(ctx, await managedSubject(ctx, viewer, subjectType, params.id));
+    const forManagers = ({ url, handler, ...route }) => ({
         ...route,
         url: `${prefix}/:id/${url}`,
-        access: 'staff',
+        access,
         handler: async (ctx, call) => handler(ctx, await subjectOf(ctx, call), call),
     });
     return [
@@ -58,14 +97,14 @@ export function reachRoutes(subjectType, prefix) {
             handler: (ctx, { viewer, params, body }) =>
                 acknowledge(ctx, viewer, subjectType, params.id, body),
         },
-        forHr({
+        forManagers({
             method: 'GET',
             url: 'reach',
             summary: `Count who has seen and confirmed a ${subjectType}, and why others have not`,
             response: reachSchema,
-            handler: readReach,
+            handler: (ctx, subject, { viewer }) => readReach(ctx, viewer, subject),
         }),
-        forHr({
+        forManagers({
             method: 'PATCH',
             url: 'reach',
             summary: 'Turn the automatic reminder before the due date on or off',
@@ -73,34 +112,43 @@ export function reachRoutes(subjectType, prefix) {
             response: NO_CONTENT,
             handler: (ctx, subject, { body }) => setAutoRemind(ctx, subject, body.autoRemind),
         }),
-        forHr({
+        forManagers({
             method: 'GET',
             url: 'reach/people',
             summary: `List a ${subjectType}'s audience by name, with where each person stands`,
             query: z.object({
                 ...pageFields,
                 q: searchField,
-                standing: z.enum([...STANDINGS, 'missing', 'done']).optional(),
-                departmentId: departmentField,
+                standing: z.enum([...REASONS, 'seen', 'confirmed', 'missing', 'done', 'apart']).optional(),
+                ...unitFields,
             }),
             response: pageOf(readerSchema),
             handler: (ctx, subject, { viewer, query }) => listReaders(ctx, viewer, subject, query),
         }),
+        forManagers({
+            method: 'GET',
+            url: 'confirmations',
+            summary: `List every confirmation of a ${subjectType}, with leavers, movers and earlier versions`,
+            query: z.object(pageFields),
+            response: pageOf(lineSchema),
+            handler: (ctx, subject, { viewer, query }) =>
+                pageOfLines(linesOfSubject(ctx, viewer, subject), query),
+        }),
         ...downloadRoutes({
             url: `${prefix}/:id/reach/export`,
-            access: 'staff',
+            access,
             summary: `Get a link to a ${subjectType}'s audience as CSV, with where each person stands`,
             describe: async (ctx, call) => describeExport(await subjectOf(ctx, call)),
             send: exportReach,
         }),
-        forHr({
+        forManagers({
             method: 'POST',
             url: 'remind',
             summary: 'Remind those who are missing, or only some of them',
             body: z.object({
                 id: idField.optional(),
                 standing: z.enum([...REASONS, 'missing']).optional(),
-                departmentId: departmentField,
+                ...unitFields,
             }),
             response: reminderSchema,
             handler: (ctx, subject, { viewer, body }) => remind(ctx, viewer, subject, body),

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { REASONS, STANDINGS } from '../../../rules/reach.js';
+import { mailFailureSchema } from '../delivery/index.js';
 import { picturedColleagueSchema } from '../people/index.js';
+import { titleOf } from './versions.js';
 
 const nullableText = z.string().nullable();
 
@@ -33,9 +35,9 @@ export const reminderSchema = z.object({
     createdAt: z.string(),
 });
 
-const tallySchema = reachCountsSchema.extend({
-    missing: z.object(Object.fromEntries(REASONS.map((reason) => [reason, z.int()]))),
-});
+const byReason = z.object(Object.fromEntries(REASONS.map((reason) => [reason, z.int()])));
+const tallySchema = reachCountsSchema.extend({ missing: byReason, remindable: byReason });
+const breakdownSchema = z.array(tallySchema.extend({ id: nullableText, name: nullableText }));
 
 export const reachSchema = tallySchema.extend({
     ...mustReadSchema.shape,
@@ -44,16 +46,50 @@ export const reachSchema = tallySchema.extend({
     autoRemind: z.boolean(),
     remindAt: nullableText,
     sendsMail: z.boolean(),
-    departments: z.array(tallySchema.extend({ id: nullableText, name: nullableText })),
+    state: z.string(),
+    version: z.int(),
+    timeZone: z.string(),
+    apart: z.int(),
+    mailFailures: z.int(),
+    departments: breakdownSchema,
+    sites: breakdownSchema,
+    groups: breakdownSchema,
     reminders: z.array(reminderSchema),
 });
 
 export const readerSchema = picturedColleagueSchema.extend({
-    ...receiptFields,
+    seenDay: nullableText,
+    acknowledgedAt: nullableText,
+    acknowledgedVersion: z.int().nullable(),
     employeeNumber: z.string(),
     standing: z.enum(STANDINGS),
-    onlineAt: nullableText,
+    onlineDay: nullableText,
     pushDevices: z.int(),
+    mailFailure: mailFailureSchema,
+});
+
+export const lineSchema = z.object({
+    ...subjectFields,
+    number: z.int(),
+    kind: z.string(),
+    employeeId: z.string(),
+    fullName: z.string(),
+    version: z.int(),
+    confirmedAt: z.string(),
+    contentHash: z.string(),
+    hash: z.string(),
+});
+
+export const ownLineSchema = lineSchema.extend({
+    title: z.string(),
+    state: z.string(),
+    isOutdated: z.boolean(),
+});
+
+export const ownLineView = (line) => ({
+    ...line,
+    title: titleOf(line),
+    isOutdated: line.version < line.ackVersion,
 });
 
 export const changeSchema = z.object(subjectFields);

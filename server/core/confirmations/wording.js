@@ -1,28 +1,51 @@
-const spelled = (day) => new Date(day).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+import { STANDING_LABELS } from '../../../rules/reach.js';
+import { phrases } from '../../../rules/wording.js';
 
-/** What HR asks of a reader, as a sentence. */
-export function requestOf({ requiresAck, ackDueDay }) {
-    if (!requiresAck) return 'Please read this.';
-    return ackDueDay
-        ? `Please read and confirm this by ${spelled(ackDueDay)}.`
-        : 'Please read and confirm this.';
-}
+export const say = phrases('confirmation', {
+    gone: '{subjectType, select, post {This announcement is not available.} other {This document is not available.}}',
+    noPerson: 'This person is not available.',
+    dueWithoutAsking: 'Only a must-read can have a due date.',
+    duePast: 'The due date cannot be in the past, or before this goes out.',
+    notAsked: 'This does not need confirming.',
+    noVersion: 'That version does not exist.',
+    outdated: 'This has changed. Read the new version and confirm again.',
+    withdrawn: 'This has been withdrawn, so no one can be reminded of it.',
 
-function directionsFor({ settings: { publicUrl }, registry }, subject, person) {
-    const where = publicUrl
-        ? `Open it in HR Hub: ${publicUrl}/app/${registry.subjects[subject.subjectType].table}/${subject.subjectId}`
-        : 'Open the HR Hub app to read it.';
-    const firstTime = 'You have not signed in yet. Use your invite code, or ask HR for a new one.';
-    return person.status === 'invited' ? `${where}\n${firstTime}` : where;
-}
+    untitled: 'New announcement',
+    announcement: '{asks, select, true {Must read: {title}} other {{title}}}',
+    newDocument: '{asks, select, true {New document to confirm} other {New document}}',
+    newVersion: '{asks, select, true {New version to confirm} other {New version}}',
+    pleaseConfirm: '{asks, select, true {Please confirm this document} other {Document}}',
+    reminder: 'Reminder: {title}',
+    mustRead: 'Must read: {title}',
+    sentYou: '{company} has sent you “{title}”. {request}',
+    read: 'Please read this.',
+    confirm: 'Please read and confirm this.',
+    confirmBy: 'Please read and confirm this by {due, date, day}.',
 
-/** The e-mail about a subject. It names the subject and holds none of its content, which stays behind sign-in. */
-export const letterAbout = (ctx, subject, { person, company, isReminder }) => ({
-    to: person.email,
-    subject: `${isReminder ? 'Reminder' : 'Must read'}: ${subject.title}`,
-    text: [
-        `Hello ${person.fullName},`,
-        `${company.name} has sent you “${subject.title}”. ${requestOf(subject)}`,
-        directionsFor(ctx, subject, person),
-    ].join('\n\n'),
+    exportName: 'Reach - {title}',
+    exported: 'Exported the reach of “{title}”',
 });
+
+export const standingNamed = phrases('standing', STANDING_LABELS);
+
+export const column = phrases('reachColumn', {
+    number: 'Employee number',
+    name: 'Name',
+    email: 'E-mail',
+    department: 'Department',
+    site: 'Site',
+    status: 'Status',
+    seen: 'First seen ({timeZone})',
+    confirmed: 'Confirmed ({timeZone})',
+    confirmedVersion: 'Confirmed version',
+    confirmedEarlier: 'Earlier version confirmed ({timeZone})',
+    earlierVersion: 'Earlier version',
+    currentVersion: 'Current version',
+});
+
+/** What HR asks of a reader. */
+export function requestOf({ requiresAck, ackDueDay }) {
+    if (!requiresAck) return say.read();
+    return ackDueDay ? say.confirmBy({ due: ackDueDay }) : say.confirm();
+}

@@ -1,2 +1,2 @@
 export { emitGathered } from './gathering.js';
-export { callTheRoll, savePresence } from './presence.js';
+export { lastDayOnlineBefore, savePresence } from './presence.js';

@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
+import { dayIn } from '../../../rules/days.js';
 import { inChunks } from '../../platform/database/rows.js';
 
 /*
- * Presence answers one question: has this person been online since a given publication? So nothing is
- * written while a socket merely stays open. A person is noted when they call, connect or leave, and when
- * something is published for them while they are connected. Notes are saved together, a little later.
+ * Presence answers one question: on which day was this person last online? It is kept by the day, and told only of
+ * days that have ended, so that no one can be seen to come online: that would name who had just logged a mood.
+ * A person is noted when they call, connect or leave. Notes are saved together, a little later.
  */
 
 const SAVE_DELAY_MS = 2000;
@@ -11,10 +13,27 @@ const NOTES_A_STEP = 250;
 
 const books = new WeakMap();
 
+/** The notes of these people that say something new, as rows. */
+async function newsIn(ctx, notes, ids) {
+    const people = await ctx.db
+        .selectFrom('employees')
+        .innerJoin('companies', 'companies.id', 'employees.companyId')
+        .leftJoin('presence', 'presence.employeeId', 'employees.id')
+        .select(['employees.id', 'timeZone', 'onlineDay'])
+        .where('employees.id', 'in', ids)
+        .orderBy('employees.id')
+        .execute();
+    return people.flatMap(({ id, timeZone, onlineDay }) => {
+        const day = dayIn(timeZone, notes.get(id));
+        return day === onlineDay ? [] : { employeeId: id, onlineDay: day };
+    });
+}
+
 // Rows go in id order, so that two processes cannot deadlock.
 async function write(ctx, notes) {
     for (const ids of inChunks([...notes.keys()].sort(), NOTES_A_STEP)) {
-        const rows = ids.map((id) => ({ employeeId: id, onlineAt: new Date(notes.get(id)).toISOString() }));
+        const rows = await newsIn(ctx, notes, ids);
+        if (rows.length === 0) continue;
         await ctx.transaction((tx) =>
             tx.db
                 .insertInto('presence')
@@ -22,8 +41,11 @@ async function write(ctx, notes) {
                 .onConflict((clash) =>
                     clash
                         .column('employeeId')
-                        .doUpdateSet((eb) => ({ onlineAt: eb.ref('excluded.onlineAt') }))
-                        .whereRef('presence.onlineAt', '<', 'excluded.onlineAt'),
+                        .doUpdateSet(({ ref }) => ({
+                            onlineDay: ref('excluded.onlineDay'),
+                            earlierDay: ref('presence.onlineDay'),
+                        }))
+                        .whereRef('presence.onlineDay', '<', 'excluded.onlineDay'),
                 )
                 .execute(),
         );
@@ -69,6 +91,7 @@ export function presenceBook(ctx) {
 /** Saves what this process has noted, for a report that is about to read it. Not for use inside a transaction. */
 export const savePresence = (ctx) => books.get(ctx.bus)();
 
-/** Has every process note those of `to` who are connected now. */
-export const callTheRoll = (tx, companyId, to) =>
-    tx.publish({ kind: 'roll', companyId, to, atMs: tx.nowMs() });
+/** An expression over `employees`: the last day before `today` on which the person was online, or null. */
+export const lastDayOnlineBefore = (today) =>
+    sql`(select case when "onlineDay" < ${today} then "onlineDay" when "earlierDay" < ${today} then "earlierDay" end
+        from presence where presence."employeeId" = employees.id)`;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { NO_DEPARTMENT, REASONS, STANDING_LABELS } from '../../../../rules/reach';
+import { NO_UNIT, REASONS, STANDING_LABELS } from '../../../../rules/reach';
 import { numberLabel } from '../../../../rules/text';
 import { space } from '../../theme/tokens';
 import Icon from '../common/Icon';
@@ -58,7 +58,7 @@ export const DepartmentGroup = ({ reach: { departments, requiresAck }, onOpen })
                         <Chevron />
                     </>
                 }
-                onPress={() => onOpen({ departmentId: id ?? NO_DEPARTMENT })}
+                onPress={() => onOpen({ departmentId: id ?? NO_UNIT })}
             >
                 <View style={styles.bar}>
                     <ReachSummary counts={counts} requiresAck={requiresAck} />

@@ -1,4 +1,4 @@
-import { NO_DEPARTMENT, REASONS, STANDING_LABELS, peopleCount } from '../../../../rules/reach';
+import { NO_UNIT, REASONS, STANDING_LABELS, peopleCount } from '../../../../rules/reach';
 import { numberLabel } from '../../../../rules/text';
 import PickerBox from '../../components/common/PickerBox';
 import SearchBox from '../../components/common/SearchBox';
@@ -80,7 +80,7 @@ function ReadersScreen({ navigation, route: { params } }) {
     const { q, box } = useSearch();
     const reach = useLiveReach(params).currentData;
     const readers = useReadersInfiniteQuery({ subjectType, id, filter: { ...filter, q } }, useLiveOptions());
-    const department = reach?.departments.find((one) => (one.id ?? NO_DEPARTMENT) === departmentId);
+    const department = reach?.departments.find((one) => (one.id ?? NO_UNIT) === departmentId);
     const counts = departmentId ? department : reach;
     const groups = counts ? groupsOf(counts, reach.requiresAck) : [];
     const group = groups.find(({ value }) => value === standing);

@@ -1,16 +1,21 @@
 import { ownDepartment } from '../inputs.js';
-import { PRIVATE, STAFF } from '../things.js';
+import { PRIVATE, holding } from '../things.js';
 
-const reachRows = (url, kind) => ({
+const reachRows = (url, kind, permission) => ({
     [`POST ${url}/acknowledge`]: [PRIVATE, kind, { version: 1 }],
-    [`GET ${url}/reach`]: [STAFF, kind],
-    [`PATCH ${url}/reach`]: [STAFF, kind, { autoRemind: false }],
-    [`GET ${url}/reach/people`]: [STAFF, kind],
-    [`GET ${url}/reach/export`]: [STAFF, kind],
-    [`POST ${url}/remind`]: [STAFF, kind, ownDepartment],
+    [`GET ${url}/reach`]: [holding(permission), kind],
+    [`PATCH ${url}/reach`]: [holding(permission), kind, { autoRemind: false }],
+    [`GET ${url}/reach/people`]: [holding(permission), kind],
+    [`GET ${url}/reach/export`]: [holding(permission), kind],
+    [`GET ${url}/confirmations`]: [holding(permission), kind],
+    [`POST ${url}/remind`]: [holding(permission), kind, ownDepartment],
 });
 
+const personRow = [['owner', ...holding('announce'), 'documentsIn'], 'owner'];
+
 export const rows = {
-    ...reachRows('/posts/:id', 'announcement'),
-    ...reachRows('/documents/:id', 'policy'),
+    ...reachRows('/posts/:id', 'announcement', 'announce'),
+    ...reachRows('/documents/:id', 'policy', 'documents'),
+    'GET /people/:id/attention': personRow,
+    'GET /people/:id/confirmations': personRow,
 };

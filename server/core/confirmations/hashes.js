@@ -1,0 +1,23 @@
+import { hash } from 'node:crypto';
+
+// Both forms are in docs/confirmations.md, and stored hashes depend on them: neither can change.
+const sha256 = (value) => hash('sha256', JSON.stringify(value));
+
+export const contentHashOf = ({ title, text, files }) =>
+    sha256({ title, text, files: files.map((file) => file.sha256) });
+
+const LINE_FIELDS = [
+    'companyId',
+    'number',
+    'kind',
+    'employeeId',
+    'subjectType',
+    'subjectId',
+    'version',
+    'contentHash',
+    'confirmedAt',
+    'details',
+];
+
+export const lineHashOf = (previousHash, line) =>
+    sha256([previousHash, ...LINE_FIELDS.map((field) => line[field])]);

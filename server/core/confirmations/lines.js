@@ -1,0 +1,39 @@
+import { mapPage, paginate } from '../../platform/database/paging.js';
+import { inScope } from '../permissions/index.js';
+import { shownOf } from './access.js';
+import { SUBJECT_TYPES } from './subjectTypes.js';
+
+/* The record as people read it: each line with the names and the version that it stands for. */
+
+export const BY_NUMBER = { 'recordLines.number': 'number' };
+
+const namedLines = (ctx) =>
+    ctx.db
+        .selectFrom('recordLines')
+        .innerJoin('employees', 'employees.id', 'recordLines.employeeId')
+        .selectAll('recordLines')
+        .select(['employees.fullName', 'employees.employeeNumber', 'employees.status']);
+
+/** A subject's lines, less those of anyone who has moved out of the viewer's scope. */
+export const linesOfSubject = (ctx, viewer, { subjectType, subjectId }) =>
+    namedLines(ctx)
+        .where('recordLines.subjectId', '=', subjectId)
+        .where(inScope(viewer, SUBJECT_TYPES[subjectType].permission));
+
+/** Those of a person's lines that the viewer may know of, each with what it confirmed. */
+export const linesOfPerson = (ctx, viewer, person) =>
+    namedLines(ctx)
+        .innerJoin('trackedSubjects', 'trackedSubjects.subjectId', 'recordLines.subjectId')
+        .innerJoin('subjectVersions', (join) =>
+            ['subjectId', 'version', 'contentHash'].reduce(
+                (on, name) => on.onRef(`subjectVersions.${name}`, '=', `recordLines.${name}`),
+                join,
+            ),
+        )
+        .select(['subjectVersions.title', 'text', 'files', 'trackedSubjects.state', 'ackVersion'])
+        .where('recordLines.employeeId', '=', person.id)
+        .where(shownOf(ctx, viewer, person));
+
+/** A page of either, the newest first. */
+export const pageOfLines = async (lines, page, view = (line) => line) =>
+    mapPage(await paginate(lines, page, { by: BY_NUMBER, direction: 'desc' }), view);

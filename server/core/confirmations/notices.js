@@ -1,0 +1,132 @@
+import { excerpt } from '../../../rules/text.js';
+import { lookUp } from '../../../rules/wording.js';
+import { inChunks } from '../../platform/database/rows.js';
+import { queueLetters } from '../delivery/index.js';
+import { extendNotice, inboxChanged, notify, notifyEach, withdrawNotices } from '../notices/index.js';
+import { liveMustReads } from './attention.js';
+import { addressOf, differsForReaders } from './events.js';
+import { letterAbout } from './letters.js';
+import { idsOf, thoseWhoOwe, unaskedAuthorOf } from './standings.js';
+import { lockSubject } from './subjects.js';
+import { SUBJECT_TYPES } from './subjectTypes.js';
+import { isLastOfItsNumber } from './versions.js';
+import { requestOf, say } from './wording.js';
+
+/** What notices and audit lines say of subjects. It is looked up when they are read, so they follow every edit. */
+export async function lookUpSubjects(ctx, ids) {
+    const rows = await ctx.db
+        .selectFrom('trackedSubjects')
+        .innerJoin('subjectVersions', (join) =>
+            join
+                .onRef('subjectVersions.subjectId', '=', 'trackedSubjects.subjectId')
+                .onRef('subjectVersions.version', '=', 'trackedSubjects.version'),
+        )
+        .selectAll('trackedSubjects')
+        .select(['subjectVersions.title as ownTitle', 'text'])
+        .where('trackedSubjects.subjectId', 'in', ids)
+        .where(isLastOfItsNumber)
+        .execute();
+    return rows.map(({ subjectId, title, ownTitle, text, ...terms }) => ({
+        id: subjectId,
+        name: title,
+        headline: ownTitle ?? say.untitled(),
+        excerpt: excerpt(text ?? ''),
+        requiresAck: terms.requiresAck,
+        request: requestOf(terms),
+    }));
+}
+
+/** `occasion` is `new`, `version`, or `asking` for what was out already and has become a must-read. */
+function wordsFor({ subjectType, subjectId, version, ackVersion }, occasion) {
+    const field = (name) => lookUp('subject', subjectId, name);
+    const asks = occasion === 'version' && ackVersion < version ? false : field('requiresAck');
+    if (subjectType === 'post')
+        return { title: say.announcement({ asks, title: field('headline') }), body: field('excerpt') };
+    const title = { new: say.newDocument, version: say.newVersion, asking: say.pleaseConfirm }[occasion];
+    return { title: title({ asks }), body: field('name') };
+}
+
+const about = ({ companyId, subjectType, subjectId }) => ({
+    companyId,
+    subjectType,
+    subjectId,
+    kind: SUBJECT_TYPES[subjectType].noticeKind,
+});
+
+function occasionOf({ subject, before, isAsking }) {
+    if (!before?.isLive) return 'new';
+    const isNews = isAsking && subject.requiresAck;
+    if (subject.version > before.version && (isNews || SUBJECT_TYPES[subject.subjectType].versionsAreNews))
+        return 'version';
+    return isNews ? 'asking' : null;
+}
+
+/** Someone whose confirmation still counts is not asked a second time. */
+const addressFor = async (tx, { subject, before }, occasion) =>
+    before && subject.requiresAck && occasion !== 'version'
+        ? { employeeIds: await idsOf(thoseWhoOwe(tx, subject)) }
+        : addressOf(subject);
+
+/** Gives the latest notice to those whom an edit brought in. Everyone else's follows the edit by itself. */
+async function followEdit(tx, change, exceptId) {
+    const { subject, before } = change;
+    if (before.audienceId !== subject.audienceId)
+        await extendNotice(tx, { ...about(subject), to: await addressFor(tx, change), exceptId });
+    else if (before.version !== subject.version || differsForReaders(subject, before))
+        inboxChanged(tx, subject.companyId, addressOf(subject));
+}
+
+async function tellOf(tx, change, exceptId) {
+    const { subject, before, isAsking } = change;
+    const { companyId, subjectId } = subject;
+    const occasion = occasionOf(change);
+    if (before && isAsking && subject.requiresAck) await withdrawNotices(tx, companyId, [subjectId]);
+    if (occasion) {
+        const to = await addressFor(tx, change, occasion);
+        await notify(tx, { ...about(subject), ...wordsFor(subject, occasion), to, exceptId });
+    } else await followEdit(tx, change, exceptId);
+
+    if (!tx.mail || !subject.requiresAck) return;
+    if (isAsking || !before.isLive) await tx.enqueue('reach.ask', { subjectId });
+    else if (before.audienceId !== subject.audienceId)
+        await tx.enqueue('reach.ask', { subjectId, before: { audienceId: before.audienceId } });
+}
+
+/** New subjects for one person each come by the thousand, so their notices and letters are written together. */
+async function handOut(tx, subjects) {
+    await notifyEach(
+        tx,
+        subjects.map((one) => ({ ...about(one), ...wordsFor(one, 'new'), employeeId: one.employeeId })),
+    );
+    const asked = subjects.filter(({ requiresAck }) => requiresAck);
+    await queueLetters(
+        tx,
+        asked.map((one) => letterAbout(one, 'mustRead', [one.employeeId])),
+    );
+}
+
+/** Gives the notices and e-mails that follow from these `{ subject, before, isAsking }`. No one is told of their own. */
+export async function giveNotices(tx, changes, actorId) {
+    const personal = [];
+    for (const change of changes) {
+        const { subject, before } = change;
+        if (before || !subject.employeeId) await tellOf(tx, change, unaskedAuthorOf(subject) ?? actorId);
+        else if (subject.employeeId !== actorId) personal.push(subject);
+    }
+    if (personal.length > 0) await handOut(tx, personal);
+}
+
+/** The listener for people who have joined or moved: each gets the notices of what they have yet to confirm. */
+export async function welcomeNewcomers(ctx, { companyId, employeeIds }) {
+    const shared = liveMustReads(ctx, { companyId }).select('subjectId').where('employeeId', 'is', null);
+    for (const { subjectId } of await shared.orderBy('seq').execute())
+        await ctx.transaction(async (tx) => {
+            const subject = await lockSubject(tx, subjectId);
+            if (!subject?.isLive || !subject.requiresAck) return;
+            for (const ids of inChunks(employeeIds, 5000)) {
+                const owing = await idsOf(thoseWhoOwe(tx, subject).where('employees.id', 'in', ids));
+                if (owing.length > 0)
+                    await extendNotice(tx, { ...about(subject), to: { employeeIds: owing } });
+            }
+        });
+}
