@@ -1,5 +1,14 @@
 import * as z from 'zod';
 import { idField } from './fields.js';
+import { faults } from './wording.js';
+
+const say = faults('audienceField', {
+    noDepartment: 'Choose at least one department, or everyone.',
+    noSite: 'Choose at least one site, or everyone.',
+    noGroup: 'Choose at least one group, or everyone.',
+    noPerson: 'Choose who this is for.',
+    empty: 'Say who this is for.',
+});
 
 /*
  * An audience is `{ deptIds, siteIds, groupIds, employeeIds }`, each a sorted list of ids or null. It is the people
@@ -26,15 +35,15 @@ const listField = (most, whenEmpty) =>
         .nullable();
 
 export const audienceListFields = {
-    deptIds: listField(MOST_UNITS, 'Choose at least one department, or everyone.'),
-    siteIds: listField(MOST_UNITS, 'Choose at least one site, or everyone.'),
-    groupIds: listField(MOST_UNITS, 'Choose at least one group, or everyone.'),
-    employeeIds: listField(MOST_NAMES, 'Choose who this is for.'),
+    deptIds: listField(MOST_UNITS, say.noDepartment()),
+    siteIds: listField(MOST_UNITS, say.noSite()),
+    groupIds: listField(MOST_UNITS, say.noGroup()),
+    employeeIds: listField(MOST_NAMES, say.noPerson()),
 };
 
 /** An audience as a caller gives it: an absent list is null. At least one is given, so that `{}` is not everyone. */
 export const audienceSchema = z
     .strictObject(audienceListFields)
     .partial()
-    .refine((given) => Object.keys(given).length > 0, 'Say who this is for.')
+    .refine((given) => Object.keys(given).length > 0, say.empty())
     .transform((given) => ({ ...EVERYONE, ...given }));

@@ -1,17 +1,36 @@
 import * as z from 'zod';
-import { numberLabel } from './text.js';
+import { faults } from './wording.js';
+
+const say = faults('field', {
+    emailRequired: 'E-mail is required.',
+    emailTooLong: 'That e-mail address is too long.',
+    notAnEmail: 'Enter an e-mail address such as name@company.com.',
+    notADay: 'Enter a date as YYYY-MM-DD.',
+    notAnInstant: 'Enter a date and time in ISO 8601 with its offset.',
+    unlikelyYear: 'That date is out of range. Enter a year from 1900 to 2999.',
+});
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
-const bounded = (schema, label, min, max) =>
-    schema
-        .trim()
-        .min(min, `${label} is required.`)
-        .max(max, `${label} can be at most ${numberLabel(max)} characters.`)
-        .refine((value) => !UNSTORABLE.test(value), `${label} has a character that cannot be saved.`);
+/** A field's faults are whole sentences with codes of their own, so that each can be translated as one. */
+const faultsOf = (label) =>
+    faults(`field.${label.toLowerCase().replace(/^the /, '').replace(/\W+/g, '_')}`, {
+        required: `${label} is required.`,
+        tooLong: `${label} can be at most {max, number} characters.`,
+        unstorable: `${label} has a character that cannot be saved.`,
+    });
 
-const string = (label) => z.string({ error: `${label} is required.` });
+function bounded(schema, label, min, max) {
+    const { required, tooLong, unstorable } = faultsOf(label);
+    return schema
+        .trim()
+        .min(min, required())
+        .max(max, tooLong({ max }))
+        .refine((value) => !UNSTORABLE.test(value), unstorable());
+}
+
+const string = (label) => z.string({ error: faultsOf(label).required() });
 
 /** Text that may run over several lines. */
 export const textField = (label, max, { min = 1 } = {}) => bounded(string(label), label, min, max);
@@ -25,31 +44,28 @@ export const lineField = (label, max, { min = 1 } = {}) =>
         max,
     );
 
-export const idField = z.guid({ error: 'Expected a UUID.' }).toLowerCase();
+export const idField = z.guid().toLowerCase();
 
-export const emailField = string('E-mail')
+export const emailField = z
+    .string({ error: say.emailRequired() })
     .trim()
     .toLowerCase()
-    .max(254, 'That e-mail address is too long.')
-    .regex(
-        /^[^\s@<>,;"\p{C}]+@[^\s@<>,;".\p{C}]+(\.[^\s@<>,;".\p{C}]+)+$/u,
-        'Enter an e-mail address such as name@company.com.',
-    );
+    .max(254, say.emailTooLong())
+    .regex(/^[^\s@<>,;"\p{C}]+@[^\s@<>,;".\p{C}]+(\.[^\s@<>,;".\p{C}]+)+$/u, say.notAnEmail());
 
 // A browser's date field turns a year typed as "27" into 0027.
 const hasLikelyYear = (value) => /^(19|2\d)\d\d-/.test(value);
-const YEAR_FAULT = 'That date is out of range. Enter a year from 1900 to 2999.';
 
 /** A calendar day, `YYYY-MM-DD`. */
 export const dayField = z.iso
-    .date({ error: 'Enter a date as YYYY-MM-DD.', abort: true })
-    .refine(hasLikelyYear, YEAR_FAULT);
+    .date({ error: say.notADay(), abort: true })
+    .refine(hasLikelyYear, say.unlikelyYear());
 
 /** An ISO instant with any offset, kept in UTC so that stored instants compare as text. */
 export const instantField = z.iso
-    .datetime({ offset: true, error: 'Enter a date and time in ISO 8601 with its offset.' })
+    .datetime({ offset: true, error: say.notAnInstant() })
     .transform((value) => new Date(value).toISOString())
-    .refine(hasLikelyYear, YEAR_FAULT);
+    .refine(hasLikelyYear, say.unlikelyYear());
 
 /** The departments that something is for. Null is everyone. */
 export const audienceField = z

@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { shiftDay } from './days.js';
 import { dayField, idField, instantField, textField } from './fields.js';
+import { faults } from './wording.js';
+
+const say = faults('moodField', {
+    notAScore: 'Choose a mood from 1 to 5.',
+});
 
 export const MOOD_NOTE_MAX = 300;
 export const MOOD_DAYS = 30;
@@ -8,7 +13,7 @@ export const MOOD_DAYS = 30;
 /** How many days late a mood may arrive, from a phone that was offline. */
 export const MOOD_LATE_DAYS = 90;
 
-const SCORE_FAULT = 'Choose a mood from 1 to 5.';
+const SCORE_FAULT = say.notAScore();
 
 export const moodSchema = z.object({
     id: idField.optional(),

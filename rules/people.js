@@ -3,6 +3,11 @@ import { audienceListFields } from './audiences.js';
 import { emailField, idField, lineField } from './fields.js';
 import { GRANTABLE } from './permissions.js';
 import { ROLES } from './roles.js';
+import { faults } from './wording.js';
+
+const say = faults('personField', {
+    notARole: 'The role is one of {roles}.',
+});
 
 export const PERSON_STATUSES = ['invited', 'active', 'deactivated'];
 export const MOST_CHANGED_AT_ONCE = 1000;
@@ -27,7 +32,7 @@ const personFields = {
     email: emailField,
     ...placeFields,
     groupIds: idsField(MOST_GROUPS),
-    role: z.enum(ROLES, { error: `The role is one of ${ROLES.join(', ')}.` }),
+    role: z.enum(ROLES, { error: say.notARole({ roles: ROLES.join(', ') }) }),
 };
 
 export const newPersonSchema = z.object({

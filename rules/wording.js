@@ -32,3 +32,22 @@ export const { verbatim } = phrases('text', { verbatim: '{text}' });
  * that has since been changed, deleted or erased. It can be a parameter, or take the place of a whole phrase.
  */
 export const lookUp = (type, id, field = 'name') => ({ type, id, field });
+
+/** A phrase as the message of a zod check, which has to be a text. */
+export const asFault = (phrase) => JSON.stringify(phrase);
+
+/**
+ * Declares phrases for zod's checks: each maker returns `asFault` of its phrase. The app words these itself, and
+ * knows only `{name}` and `{name, number}`.
+ */
+export const faults = (topic, messages) =>
+    Object.fromEntries(
+        Object.entries(phrases(topic, messages)).map(([name, make]) => [
+            name,
+            (params) => asFault(make(params)),
+        ]),
+    );
+
+/** The phrase of a zod issue. A message that is not from `faults`, such as zod's own, stays as it is. */
+export const phraseOfIssue = ({ message }) =>
+    message.startsWith('{"code"') ? JSON.parse(message) : verbatim({ text: message });

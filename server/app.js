@@ -12,6 +12,7 @@ import { registerOpenApi } from './platform/http/openapi.js';
 import { mountRoute } from './platform/http/routes.js';
 import { logRequest } from './platform/log.js';
 import { version } from './version.js';
+import { say } from './platform/http/wording.js';
 
 const CALLS_A_MINUTE = 60_000;
 const SILENT_CONNECTION_MS = 5 * MINUTE;
@@ -43,7 +44,7 @@ export async function buildApp(settings, options) {
         max: CALLS_A_MINUTE,
         timeWindow: MINUTE,
         keyGenerator: ({ viewer }) => viewer.id,
-        errorResponseBuilder: () => tooFast('Too many calls. Try again in a minute.'),
+        errorResponseBuilder: () => tooFast(say.tooManyCalls()),
     });
     const guards = (access) => (access === 'public' ? [] : [admit(ctx, access), limitCalls]);
     for (const route of ctx.registry.routes) mountRoute(app, ctx, route, guards);

@@ -1,6 +1,11 @@
 import { MINUTE, later } from '../../rules/days.js';
 import { tooFast } from './errors.js';
 import { digest } from './keys.js';
+import { phrases } from '../../rules/wording.js';
+
+const say = phrases('attempts', {
+    spent: 'Too many failed attempts. Try again in {minutes} min.',
+});
 
 const WINDOW_MS = 15 * MINUTE;
 
@@ -14,7 +19,7 @@ async function refuseIfSpent(ctx, limits) {
     const spent = rows.find(({ key, failures }) => failures >= limits.get(key));
     if (!spent) return;
     const minutes = Math.ceil((Date.parse(spent.resetAt) - ctx.nowMs()) / MINUTE);
-    throw tooFast(`Too many failed attempts. Try again in ${minutes} min.`);
+    throw tooFast(say.spent({ minutes }));
 }
 
 async function countFailure(tx, keys) {

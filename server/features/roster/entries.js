@@ -1,5 +1,6 @@
 import { unitSchema, newPersonSchema } from '../../../rules/people.js';
 import { wordsOf } from '../../../rules/text.js';
+import { phraseOfIssue } from '../../../rules/wording.js';
 import { invalid } from '../../platform/errors.js';
 import { say } from './wording.js';
 
@@ -75,7 +76,7 @@ export function entryOf({ cells, fault }, { names, hasRoles }) {
         email: addressIn(cells.email),
         ...(cells.department && { departmentName: cells.department }),
     });
-    if (error) return { problem: error.issues[0].message };
+    if (error) return { problem: phraseOfIssue(error.issues[0]) };
     if (!hasRoles || !plain(cells.role)) return data;
     const role = ROLE_OF_WORD.get(plain(cells.role));
     return role ? { ...data, role } : { problem: say.unknownRole() };

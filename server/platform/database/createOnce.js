@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../errors.js';
 import { prepared } from './prepared.js';
+import { say } from './wording.js';
 
 // Notices, receipts and sockets know a subject by its id alone, so one kind must not take the id of another.
 const subjectsWithId = prepared(({ db, registry }, $) =>
@@ -19,8 +20,7 @@ export async function createOnce(tx, { table, id, owner }, create) {
         const columns = Object.keys(owner);
         const earlier = await tx.db.selectFrom(table).select(columns).where('id', '=', id).executeTakeFirst();
         if (earlier && columns.every((column) => earlier[column] === owner[column])) return id;
-        if (earlier || (await subjectsWithId(tx, { id })).length > 0)
-            throw conflict('That id is already in use.');
+        if (earlier || (await subjectsWithId(tx, { id })).length > 0) throw conflict(say.idInUse());
     }
     const newId = id ?? randomUUID();
     await create(newId);

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { invalid } from '../errors.js';
+import { say } from './wording.js';
 
 const FITS = {
     number: Number.isSafeInteger,
@@ -15,7 +16,7 @@ export function readCursor(cursor, types) {
     } catch {
         // Refused below, like any other cursor that we did not write.
     }
-    throw invalid('That cursor is not valid. Start again from the first page.');
+    throw invalid(say.badCursor());
 }
 
 /** The `seq` below which a page of a newest-first list starts. */

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import { notFound } from '../errors.js';
+import { say } from './wording.js';
 
 const root = fileURLToPath(new URL('../../../dist/', import.meta.url));
 
@@ -32,7 +33,8 @@ export function registerBrowserApp(app) {
                 reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
             });
             scope.setNotFoundHandler((request, reply) => {
-                if (request.method !== 'GET' || /^[^?]*\.\w+($|\?)/.test(request.url)) throw notFound('file');
+                if (request.method !== 'GET' || /^[^?]*\.\w+($|\?)/.test(request.url))
+                    throw notFound(say.noFile());
                 return reply.code(200).sendFile('index.html');
             });
         },

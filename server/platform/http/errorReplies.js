@@ -1,4 +1,6 @@
+import { verbatim } from '../../../rules/wording.js';
 import { Refusal, conflict, notFound } from '../errors.js';
+import { say } from './wording.js';
 
 const DISCARD_MS = 60_000;
 const FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/;
@@ -8,26 +10,20 @@ const AWAY =
 const DROPPED =
     /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying)/;
 
-export const unavailable = () =>
-    new Refusal(503, 'The server is unavailable for a moment. Try again.', 'unavailable');
+export const unavailable = () => new Refusal(503, say.unavailable(), 'unavailable');
 
 function refusalFor(ctx, error) {
     if (error instanceof Refusal) return error;
-    if (ctx.dialect.isDuplicate(error)) return conflict('This already exists.');
+    if (ctx.dialect.isDuplicate(error)) return conflict(say.duplicate());
     if (error.statusCode >= 400 && error.statusCode < 500)
         return new Refusal(
             error.statusCode,
-            error.message,
+            verbatim({ text: error.message }),
             error.statusCode === 413 ? 'too_large' : 'invalid',
         );
-    if (FULL.test(error.code))
-        return new Refusal(
-            507,
-            "The server's disk is full, so nothing was saved. Tell your admin.",
-            'disk_full',
-        );
+    if (FULL.test(error.code)) return new Refusal(507, say.diskFull(), 'disk_full');
     if (AWAY.test(error.code) || DROPPED.test(error.message)) return unavailable();
-    return new Refusal(500, 'Something went wrong on the server. Try again.', 'server_error');
+    return new Refusal(500, say.serverFault(), 'server_error');
 }
 
 /** A refused upload is still arriving. Unless it is read, its sender never hears why, and the connection sticks. */
@@ -39,7 +35,7 @@ function discardRest(body) {
 /** Every failure answers `{message, code}`. What is not the caller's fault is logged, and its detail not shown. */
 export function registerErrorReplies(app, ctx) {
     app.setNotFoundHandler(() => {
-        throw notFound('address');
+        throw notFound(say.noAddress());
     });
     app.setErrorHandler((error, request, reply) => {
         const { status, message, code } = refusalFor(ctx, error);

@@ -46,7 +46,7 @@ export function mountRoute(app, ctx, route, guards) {
                 request,
                 reply: reply.code(status),
                 viewer: request.viewer,
-                params: found(params.safeParse(request.params).data, 'item'),
+                params: found(params.safeParse(request.params).data, say.noItem()),
                 query: query && parseInput(query, request.query),
                 body: body && parseInput(body, request.body ?? {}),
             });

@@ -1,6 +1,8 @@
 import compileSerializer from 'fast-json-stringify';
 import * as z from 'zod';
+import { phraseOfIssue } from '../../../rules/wording.js';
 import { invalid } from '../errors.js';
+import { say } from './wording.js';
 
 export const pageOf = (item, more) =>
     z.object({ items: z.array(item), nextCursor: z.string().nullable(), ...more });
@@ -40,8 +42,13 @@ export function serialize(schema, value) {
 export function parseInput(schema, input) {
     const { data, error } = schema.safeParse(input);
     if (!error) return data;
-    const [{ path, message }] = error.issues;
+    const [issue] = error.issues;
+    const phrase = phraseOfIssue(issue);
     // Our own messages are sentences that name their field; zod's are not.
-    const isOurs = message.endsWith('.') && !message.startsWith('Expected');
-    throw invalid(isOurs || path.length === 0 ? message : `${path.join('.')}: ${message}`);
+    const isOurs = !phrase.params.text || issue.message.endsWith('.');
+    throw invalid(
+        isOurs || issue.path.length === 0
+            ? phrase
+            : say.badField({ field: issue.path.join('.'), fault: phrase }),
+    );
 }

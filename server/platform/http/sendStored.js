@@ -1,6 +1,7 @@
 import { create as contentDisposition } from 'content-disposition';
 import parseRange from 'range-parser';
 import { Refusal } from '../errors.js';
+import { say } from './wording.js';
 
 /** Headers for a private file that must never run as a page on our origin. */
 export const fileHeaders = ({ name, mime, inline = false }) => ({
@@ -14,7 +15,7 @@ export async function sendStored(ctx, { request, reply }, { key, size, ...file }
     const ranges = request.headers.range ? parseRange(size, request.headers.range, { combine: true }) : null;
     if (ranges === -1) {
         reply.header('content-range', `bytes */${size}`);
-        throw new Refusal(416, 'That range is outside the file.', 'invalid');
+        throw new Refusal(416, say.badRange(), 'invalid');
     }
     const range = ranges?.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
     const stream = await ctx.store.read(key, range);

@@ -4,6 +4,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { invalid } from '../errors.js';
 import { HEADER_WITHIN_ROWS } from './header.js';
+import { say } from './wording.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -11,7 +12,7 @@ function decode(bytes) {
     try {
         return iconv.decode(bytes, detect(bytes));
     } catch {
-        throw invalid('The text of this file cannot be read. Save it as "CSV UTF-8".');
+        throw invalid(say.unreadableText());
     }
 }
 
@@ -23,7 +24,7 @@ export async function readDelimited(path, mostRows) {
         function allRows() {
             const { data, errors } = parse(mostRows + 1);
             if (errors.length === 0) return data;
-            throw invalid(`Row ${errors[0].row + 1} has a quotation mark that is not closed or doubled.`);
+            throw invalid(say.openQuote({ row: errors[0].row + 1 }));
         }
         return { rows: parse(HEADER_WITHIN_ROWS).data, allRows, isDelimited: true };
     });

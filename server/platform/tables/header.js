@@ -1,5 +1,6 @@
 import { wordsOf } from '../../../rules/text.js';
 import { invalid } from '../errors.js';
+import { say } from './wording.js';
 
 export const HEADER_WITHIN_ROWS = 50;
 const LONGEST_TITLE = 100;
@@ -34,9 +35,7 @@ export function findHeader(sheets, columns) {
         .filter((header) => header?.places.length > 0)
         .sort(byMostColumns);
     if (second?.sheet.name && byMostColumns(best, second) === 0) {
-        throw invalid(
-            `The sheets "${best.sheet.name}" and "${second.sheet.name}" both have such a table. Save the one you mean as its own file.`,
-        );
+        throw invalid(say.twoSheets({ first: best.sheet.name, second: second.sheet.name }));
     }
     return best;
 }
@@ -45,7 +44,7 @@ export function findHeader(sheets, columns) {
 export const onePlaceEach = ({ places }, titles, rows) =>
     places.map(([key, [first, ...others]]) => {
         if (others.some((other) => rows.some((row) => (row[other] ?? '') !== (row[first] ?? '')))) {
-            throw invalid(`Two columns have the title "${titles[first]}". Remove or rename one of them.`);
+            throw invalid(say.twoColumns({ title: titles[first] }));
         }
         return [key, first];
     });

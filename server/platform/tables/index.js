@@ -1,5 +1,6 @@
 import { MEGABYTE } from '../../../rules/files.js';
 import { tooLarge, wrongType } from '../errors.js';
+import { say } from './wording.js';
 
 const MOST_BYTES = 25 * MEGABYTE;
 const worker = new URL('./table.worker.js', import.meta.url);
@@ -15,8 +16,8 @@ const worker = new URL('./table.worker.js', import.meta.url);
  *   that a workbook holds as numbers. `fault` is a message where the cells cannot be trusted, or null.
  */
 export async function readTable(ctx, { facts: { kind }, variants: { full } }, columns) {
-    if (!['text', 'sheet'].includes(kind)) throw wrongType('This file is not a CSV or XLSX table.');
-    if (full.size > MOST_BYTES) throw tooLarge(`A table can be at most ${MOST_BYTES / MEGABYTE} MB.`);
+    if (!['text', 'sheet'].includes(kind)) throw wrongType(say.notATable());
+    if (full.size > MOST_BYTES) throw tooLarge(say.tooLarge({ megabytes: MOST_BYTES / MEGABYTE }));
     return ctx.store.withPath(full.key, (path) =>
         ctx.workers.run(worker, 'readRows', { path, kind, columns }),
     );

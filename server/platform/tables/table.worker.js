@@ -1,6 +1,6 @@
-import { numberLabel } from '../../../rules/text.js';
 import { tooLarge } from '../errors.js';
 import { findHeader, onePlaceEach } from './header.js';
+import { say } from './wording.js';
 
 const MOST_ROWS = 100_000;
 const SPILLED = 'This row has more cells than the header. Put a value that has the separator in quotes.';
@@ -25,7 +25,7 @@ export async function readRows({ path, kind, columns }) {
     if (!header) return { headers: {}, rows: [] };
     const all = header.sheet.allRows();
     if (all.length > MOST_ROWS) {
-        throw tooLarge(`A table can have at most ${numberLabel(MOST_ROWS)} rows.`);
+        throw tooLarge(say.tooLong({ rows: MOST_ROWS }));
     }
     const [titles, body] = [all[header.at].map(textOf), all.slice(header.at + 1)];
     const places = onePlaceEach(header, titles, body);

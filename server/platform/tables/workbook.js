@@ -6,6 +6,7 @@ import yauzl from 'yauzl';
 import { ZipFile } from 'yazl';
 import { MEGABYTE } from '../../../rules/files.js';
 import { Refusal, invalid, tooLarge } from '../errors.js';
+import { say } from './wording.js';
 
 const MOST_UNPACKED_BYTES = 150 * MEGABYTE;
 const WHOLE_NUMBER_CELL =
@@ -20,7 +21,7 @@ async function unpack(path) {
     for await (const entry of zip.eachEntry()) {
         if (!/\.(xml|rels)$/.test(entry.fileName)) continue;
         size += entry.uncompressedSize;
-        if (size > MOST_UNPACKED_BYTES) throw tooLarge('This workbook is too large. Save the table as CSV.');
+        if (size > MOST_UNPACKED_BYTES) throw tooLarge(say.workbookTooLarge());
         parts.set(entry.fileName, await buffer(await zip.openReadStreamPromise(entry)));
     }
     return parts;
@@ -66,6 +67,6 @@ export async function readSheets(path) {
         return sheets.map(({ sheet: name, data }) => ({ name, rows: data, allRows: () => data }));
     } catch (error) {
         if (error instanceof Refusal) throw error;
-        throw invalid('This workbook is damaged and cannot be read. Save it again as XLSX or CSV.');
+        throw invalid(say.workbookDamaged());
     }
 }

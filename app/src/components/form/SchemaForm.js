@@ -2,13 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { FORM_ERROR } from 'final-form';
 import { useContext, useEffect, useRef, useState } from 'react';
 import { Form, useFormState } from 'react-final-form';
+import { phraseOfIssue } from '../../../../rules/wording';
 import { toastError } from '../../utils/toast';
+import { word } from '../../utils/wording';
 import { UnsavedContext } from '../ui/Dialog';
 
 /** The first fault of each field. */
 const faultsIn = (error) =>
     Object.fromEntries(
-        [...(error?.issues ?? [])].reverse().map(({ path, message }) => [path[0] ?? FORM_ERROR, message]),
+        [...(error?.issues ?? [])]
+            .reverse()
+            .map((issue) => [issue.path[0] ?? FORM_ERROR, word(phraseOfIssue(issue))]),
     );
 
 /** A tap beside a dialog is often meant to put the keyboard away, and must not lose what was typed. */
