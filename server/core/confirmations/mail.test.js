@@ -29,7 +29,7 @@ test('must-reads and reminders are mailed to those of the audience who have not 
         await invite({ departmentId: sales.id }),
     ];
     const outsider = await hire({ departmentId: legal.id });
-    await admin.post('/posts', MUST_READ);
+    await admin.post('/posts', { ...MUST_READ, requiresAck: false });
     const { id } = await admin.post('/posts', { ...MUST_READ, audienceDeptIds: [sales.id] });
     await hub.settle();
     const [{ text }] = lettersFor(absent);
