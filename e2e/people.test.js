@@ -37,7 +37,8 @@ test('an admin previews and imports a roster, hands out its codes, and sees peop
 
     await desk.press('Back');
     await desk.press('Filter people');
-    await desk.choose('Sales');
+    await desk.press(/^Department:/);
+    await desk.choose(/^Sales/);
     await desk.press('Show people');
     await desk.seesNo(/^ADMIN$/);
     await desk.role('button', /Al Ek.*Invited/).waitFor();
@@ -52,13 +53,46 @@ test('an admin previews and imports a roster, hands out its codes, and sees peop
     await desk.sees('2 people');
 });
 
+test('an admin moves two people to a shop and gives one a right there, which opens and closes their console live', async () => {
+    const company = await hub.company();
+    for (let number = 1; number <= 12; number++) await company.site(`Shop ${number}`);
+    const [ann] = [await company.hire({ fullName: 'Ann Ek' }), await company.invite({ fullName: 'Bo Li' })];
+    const [desk, phone] = [await deskAt(company.admin, 'console/people'), await visit(ann)];
+    await desk.press('Select several');
+    for (const name of [/Ann Ek/, /Bo Li/]) await desk.choose(name);
+    await desk.press('Change 2 people');
+    await desk.press(/^Site:/);
+    await desk.sees('Shop 12');
+    const shops = await desk.role('radio', /^Shop/).allInnerTexts();
+    assert.deepEqual(
+        shops.map((text) => Number(/\d+/.exec(text))),
+        [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12],
+    );
+    await desk.fill({ 'Search sites': '10' });
+    await desk.choose(/^Shop 10/);
+    await desk.press('Change them');
+    await desk.press(/Ann Ek.*Shop 10/);
+    await desk.press(/^Rights/);
+    await desk.press('Give a right');
+    await desk.press(/^Announcements/);
+    await desk.role('button', 'Sites: Shop 10').waitFor();
+    await desk.press('Save rights');
+
+    await phone.tab('HR Console');
+    await phone.role('button', /^Announcements/).waitFor();
+    assert.equal(await phone.role('button', /^(People|Payslips|Request queue)/).count(), 0);
+    await company.grant(ann);
+    await phone.role('tab', /^HR Console/).waitFor({ state: 'detached' });
+});
+
 test('an admin edits, deactivates and reactivates someone, who then pastes a new code', async () => {
     const { admin, hire, department } = await hub.company();
     await department('Legal');
     const { id } = await hire({ fullName: 'Rui Paz' });
     const desk = await deskAt(admin, `console/people/${id}`);
     await desk.press(/^Edit details/);
-    await desk.choose('Legal');
+    await desk.press(/^Department:/);
+    await desk.choose(/^Legal/);
     await admin.patch(`/people/${id}`, { role: 'hr' });
     await desk.press('Save changes');
     await desk.sees('Saved');
