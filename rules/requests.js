@@ -2,36 +2,35 @@ import { isBefore } from 'date-fns/isBefore';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 import { dayField, idField, lineField, textField } from './fields.js';
-import { isStaff } from './roles.js';
 
 export const REQUEST_TYPES = ['time_off', 'document', 'data_change', 'payroll_question', 'other'];
 export const REQUEST_TITLE_MAX = 120;
 export const REQUEST_TEXT_MAX = 4000;
 export const MOST_ATTACHMENTS = 5;
 
-/** The status machine. Its author cancels a request; every other move is HR's. */
-const STATUSES = {
-    open: { label: 'Open', next: ['in_progress', 'cancelled'] },
-    in_progress: { label: 'In progress', next: ['approved', 'rejected'] },
-    approved: { label: 'Approved', next: ['done'] },
-    rejected: { label: 'Rejected', next: ['done'] },
-    done: { label: 'Done', next: [] },
-    cancelled: { label: 'Cancelled', next: [] },
+/** The status machine. */
+const NEXT = {
+    open: ['in_progress', 'cancelled'],
+    in_progress: ['approved', 'rejected'],
+    approved: ['done'],
+    rejected: ['done'],
+    done: [],
+    cancelled: [],
 };
 
-export const REQUEST_STATUSES = Object.keys(STATUSES);
+export const REQUEST_STATUSES = Object.keys(NEXT);
+export const REQUEST_OUTCOMES = NEXT.in_progress;
 
-export const statusLabel = (status) => STATUSES[status].label;
+export const nextStatuses = (status) => NEXT[status];
+export const isDecision = (status) => REQUEST_OUTCOMES.includes(status);
+export const isClosed = (status) => NEXT[status].length === 0;
 
-export const leadsTo = (from, to) => STATUSES[from].next.includes(to);
+export const UNFINISHED_STATUSES = REQUEST_STATUSES.filter((status) => !isClosed(status));
 
-/** Whether giving a request this status is up to this person, wherever the request stands. */
-export const mayGiveStatus = (person, request, status) =>
-    status === 'cancelled' ? person.id === request.employeeId : isStaff(person);
-
-/** The statuses to which this person can move a request now. */
-export const movesFor = (person, request) =>
-    STATUSES[request.status].next.filter((status) => mayGiveStatus(person, request, status));
+const attachmentsField = z
+    .array(idField)
+    .max(MOST_ATTACHMENTS, `Attach at most ${MOST_ATTACHMENTS} files.`)
+    .nullish();
 
 function checkDates({ type, startDate, endDate }, fault) {
     if (type !== 'time_off') {
@@ -52,10 +51,7 @@ export const newRequestSchema = z
         description: textField('The description', REQUEST_TEXT_MAX),
         startDate: dayField.nullish(),
         endDate: dayField.nullish(),
-        fileIds: z
-            .array(idField)
-            .max(MOST_ATTACHMENTS, `A request can have at most ${MOST_ATTACHMENTS} attachments.`)
-            .nullish(),
+        fileIds: attachmentsField,
         subjectType: z.enum(['post', 'document', 'payslip']).nullish(),
         subjectId: idField.nullish(),
     })
@@ -73,10 +69,17 @@ export const requestChangeSchema = z
             .optional(),
         note: textField('The note', REQUEST_TEXT_MAX, { min: 0 }).nullish(),
         assigneeId: idField.nullish(),
+        claim: z.boolean().optional(),
     })
     .refine(({ status, note }) => status || !note, 'A note goes with a change of status.');
 
-export const requestMessageSchema = z.object({
-    id: idField.optional(),
-    text: textField('The message', REQUEST_TEXT_MAX),
-});
+export const requestMessageSchema = z
+    .object({
+        id: idField.optional(),
+        text: textField('The message', REQUEST_TEXT_MAX, { min: 0 }).optional(),
+        fileIds: attachmentsField,
+    })
+    .refine(({ text, fileIds }) => text || fileIds?.length > 0, {
+        path: ['text'],
+        error: 'The message is required.',
+    });

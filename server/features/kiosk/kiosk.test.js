@@ -92,6 +92,7 @@ test('a photo replaces the one before, for current employees of the company alon
         [(await fetch(first.photoUrl)).status, (await fetch(second.photoUrl)).status],
         [404, 200],
     );
+    assert.equal((await company.admin.get('/audit?action=person.photo')).items[0].actorName, 'Front desk');
     for (const other of [leaver, (await hub.company()).admin])
         await assert.rejects(shoot(other), { status: 404 });
 });

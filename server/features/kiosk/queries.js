@@ -4,12 +4,13 @@ import { paginate } from '../../platform/database/paging.js';
 import { found } from '../../platform/errors.js';
 import { peopleIn } from '../../core/audiences/index.js';
 import { pageOfPeople } from '../../core/people/index.js';
+import { say } from './wording.js';
 
 const kiosksOf = (ctx, { companyId }) =>
     ctx.db.selectFrom('kiosks').selectAll().where('companyId', '=', companyId);
 
 export const kioskById = async (ctx, viewer, id) =>
-    found(await kiosksOf(ctx, viewer).where('id', '=', id).executeTakeFirst(), 'kiosk');
+    found(await kiosksOf(ctx, viewer).where('id', '=', id).executeTakeFirst(), say.gone());
 
 export const listKiosks = (ctx, viewer, page) =>
     paginate(kiosksOf(ctx, viewer).where('active', '=', true), page, { by: { 'kiosks.seq': 'number' } });

@@ -1,45 +1,48 @@
-import { leadsTo, mayGiveStatus, statusLabel } from '../../../rules/requests.js';
-import { isStaff } from '../../../rules/roles.js';
+import { isClosed, isDecision, nextStatuses } from '../../../rules/requests.js';
 import { createOnce } from '../../platform/database/createOnce.js';
-import { hasAny, json } from '../../platform/database/rows.js';
-import { conflict, forbidden, found, invalid } from '../../platform/errors.js';
+import { json } from '../../platform/database/rows.js';
+import { conflict, forbidden, found } from '../../platform/errors.js';
 import { emit } from '../../platform/events.js';
 import { canSeeSubject } from '../../platform/subjects.js';
 import { claimFiles } from '../../core/files/index.js';
-import { peopleAmong } from '../../core/people/index.js';
-import { followersOf } from './access.js';
-import { readEntry, readRequest, requestById } from './queries.js';
-import { addEntry } from './timeline.js';
-import { sharedEntrySchema, sharedRequestSchema } from './views.js';
+import { followersOf, mayGiveStatus, standingOf } from './access.js';
+import { assign, returnIfStranded } from './assignment.js';
+import { readEntry, readRequest, requestRow, searchTitleOf, visibleRequestRow } from './queries.js';
+import { lockRequest, saveRequest, tellFollowers } from './store.js';
+import { addEntry, checkRoom } from './timeline.js';
+import { sharedEntrySchema } from './views.js';
+import { say } from './wording.js';
 
-async function tellFollowers(tx, viewer, id) {
-    const data = await requestById(tx, viewer, id);
-    emit(tx, { ...followersOf(data), type: 'request.updated', schema: sharedRequestSchema, data });
+/** Ties uploads to a request, and gives the column that lists them. */
+async function attach(tx, viewer, requestId, fileIds) {
+    const claim = { purposes: ['attachment'], subjectType: 'request', subjectId: requestId };
+    const files = await claimFiles(tx, viewer, fileIds ?? [], claim);
+    return json(
+        files.map(({ id, name, mime, variants }) => ({ fileId: id, name, mime, size: variants.full.size })),
+    );
 }
 
 async function insertRequest(tx, viewer, { fileIds, ...fields }) {
-    const { id, subjectType, subjectId } = fields;
-    if (subjectType) found(await canSeeSubject(tx, viewer, subjectType, subjectId), 'linked item');
-    const claim = { purposes: ['attachment'], subjectType: 'request', subjectId: id };
-    const files = (await claimFiles(tx, viewer, fileIds ?? [], claim)).map((file) => ({
-        fileId: file.id,
-        name: file.name,
-        mime: file.mime,
-        size: file.variants.full.size,
-    }));
-    const request = {
-        ...fields,
-        seq: await tx.nextSeq(),
-        companyId: viewer.companyId,
-        employeeId: viewer.id,
-        status: 'open',
-        files: json(files),
-        createdAt: tx.now(),
-        updatedAt: tx.now(),
-    };
-    await tx.db.insertInto('requests').values(request).execute();
+    const { id, title, subjectType, subjectId } = fields;
+    if (subjectType) found(await canSeeSubject(tx, viewer, subjectType, subjectId), say.linkGone());
+    await tx.db
+        .insertInto('requests')
+        .values({
+            ...fields,
+            seq: await tx.nextSeq(),
+            companyId: viewer.companyId,
+            employeeId: viewer.id,
+            searchTitle: searchTitleOf(title),
+            status: 'open',
+            waitingOnHr: true,
+            files: await attach(tx, viewer, id, fileIds),
+            createdAt: tx.now(),
+            updatedAt: tx.now(),
+        })
+        .execute();
+    const request = await requestRow(tx, id);
     await addEntry(tx, viewer, request, { kind: 'status', status: 'open' });
-    await tellFollowers(tx, viewer, id);
+    tellFollowers(tx, request);
 }
 
 export const createRequest = (ctx, viewer, body) =>
@@ -50,65 +53,63 @@ export const createRequest = (ctx, viewer, body) =>
     });
 
 async function lockedRequest(tx, viewer, id) {
-    await tx.lock(`requests:${id}`);
-    return requestById(tx, viewer, id);
+    await lockRequest(tx, id);
+    return visibleRequestRow(tx, viewer, id);
 }
 
-async function saveRequest(tx, viewer, { id, status, assigneeId }) {
-    await tx.db
-        .updateTable('requests')
-        .set({ status, assigneeId, updatedAt: tx.now() })
-        .where('id', '=', id)
-        .execute();
-    await tellFollowers(tx, viewer, id);
+function checkMove(standing, { status: from }, status) {
+    if (!mayGiveStatus(standing, status))
+        throw forbidden(standing.works && isDecision(status) ? say.ownDecision() : say.notYourMove());
+    if (!nextStatuses(from).includes(status))
+        throw conflict(from === status ? say.sameStatus({ from }) : say.wrongMove({ from }));
 }
 
-function checkMove(viewer, request, status) {
-    if (!mayGiveStatus(viewer, request, status))
-        throw forbidden('HR decides on a request, and only its author can cancel it.');
-    if (leadsTo(request.status, status)) return;
-    const [from, to] = [request.status, status].map((each) => statusLabel(each).toLowerCase());
-    throw conflict(
-        from === to
-            ? `This request is already ${to}.`
-            : `This request is ${from}, so it cannot be marked ${to}.`,
-    );
+async function move(tx, viewer, standing, request, { status, note }) {
+    checkMove(standing, request, status);
+    request.status = status;
+    if (isDecision(status)) request.outcome = status;
+    if (status !== 'in_progress') request.waitingOnHr = false;
+    await addEntry(tx, viewer, request, { kind: 'status', status, text: note || null });
 }
 
-async function checkAssignee(tx, viewer, assigneeId) {
-    if (!isStaff(viewer)) throw forbidden('Only HR can assign a request.');
-    const staff = peopleAmong(tx, viewer.companyId, { staff: true });
-    if (assigneeId && !(await hasAny(staff.where('employees.id', '=', assigneeId))))
-        throw invalid('A request can only be assigned to someone in HR.');
-}
-
-export const changeRequest = (ctx, viewer, id, { status, note, assigneeId }) =>
+export const changeRequest = (ctx, viewer, id, changes) =>
     ctx.transaction(async (tx) => {
         const request = await lockedRequest(tx, viewer, id);
-        const isAssigned = assigneeId !== undefined && assigneeId !== request.assigneeId;
-        if (isAssigned) {
-            await checkAssignee(tx, viewer, assigneeId);
-            request.assigneeId = assigneeId;
-            await addEntry(tx, viewer, request, { kind: 'assignment', assigneeId });
-        }
-        if (status) {
-            checkMove(viewer, request, status);
-            request.status = status;
-            await addEntry(tx, viewer, request, { kind: 'status', status, text: note || null });
-        }
-        if (isAssigned || status) await saveRequest(tx, viewer, request);
+        const standing = await standingOf(tx, viewer, request);
+        const claims = changes.claim && standing.decides && !request.assigneeId;
+        const { assigneeId = claims ? viewer.id : request.assigneeId } = changes;
+        const isAssigned = assigneeId !== request.assigneeId;
+        if (isAssigned) await assign(tx, viewer, standing, request, assigneeId);
+        if (changes.status) await move(tx, viewer, standing, request, changes);
+        if (isAssigned || changes.status) await saveRequest(tx, request);
         return readRequest(tx, viewer, id);
     });
 
-export const sendMessage = (ctx, viewer, requestId, { id, text }) =>
+/** HR owes an answer until it has picked a request up, and then whenever the employee has had the last word. */
+const waitsAfterMessage = ({ status, employeeId }, writer) =>
+    status === 'open' || (writer.id === employeeId && !isClosed(status));
+
+async function insertMessage(tx, viewer, request, { id, text, fileIds }) {
+    await checkRoom(tx, request);
+    // A finished request keeps its assignee until there is something for them to hear.
+    await returnIfStranded(tx, request);
+    const files = await attach(tx, viewer, request.id, fileIds);
+    await addEntry(tx, viewer, request, { id, kind: 'message', text: text || null, files });
+    const data = await readEntry(tx, viewer, id);
+    emit(tx, { ...followersOf(request), type: 'request.message', schema: sharedEntrySchema, data });
+    await saveRequest(tx, { ...request, waitingOnHr: waitsAfterMessage(request, viewer) });
+}
+
+export const sendMessage = (ctx, viewer, requestId, body) =>
     ctx.transaction(async (tx) => {
         const request = await lockedRequest(tx, viewer, requestId);
-        const owner = { requestId, authorId: viewer.id, kind: 'message' };
-        const messageId = await createOnce(tx, { table: 'requestEvents', id, owner }, async (newId) => {
-            await addEntry(tx, viewer, request, { id: newId, kind: 'message', text });
-            const data = await readEntry(tx, viewer, newId);
-            emit(tx, { ...followersOf(request), type: 'request.message', schema: sharedEntrySchema, data });
-            await saveRequest(tx, viewer, request);
-        });
+        const once = {
+            table: 'requestEvents',
+            id: body.id,
+            owner: { requestId, authorId: viewer.id, kind: 'message' },
+        };
+        const messageId = await createOnce(tx, once, (id) =>
+            insertMessage(tx, viewer, request, { ...body, id }),
+        );
         return readEntry(tx, viewer, messageId);
     });

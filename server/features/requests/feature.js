@@ -1,10 +1,17 @@
+import { namesIn } from '../../platform/lookups.js';
 import { requestVisibleTo } from './access.js';
-import { countWithStatus } from './queries.js';
+import { returnStranded } from './assignment.js';
+import { countOpen } from './queries.js';
+import { excerptsOf } from './timeline.js';
 
 export { routes } from './routes.js';
 
 export const subjects = { request: { table: 'requests', visibleTo: requestVisibleTo } };
 
+export const lookups = { request: namesIn('requests', 'title'), requestEntry: excerptsOf };
+
 export const channels = { requests: () => true };
 
-export const figures = { openRequests: { access: 'requests', count: countWithStatus('open') } };
+export const figures = { openRequests: { access: 'requests', count: countOpen } };
+
+export const listeners = { 'people.moved': returnStranded };

@@ -1,19 +1,35 @@
+import { foldText, wordsOf } from '../../../rules/text.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { countOf, hasAny } from '../../platform/database/rows.js';
 import { found } from '../../platform/errors.js';
-import { peopleAmong, withColleague } from '../../core/people/index.js';
-import { requestVisibleTo } from './access.js';
+import { canSeeSubject } from '../../platform/subjects.js';
+import { peopleIn } from '../../core/audiences/index.js';
+import { matchingWords, withColleague } from '../../core/people/index.js';
+import { WHOLE_COMPANY, holdersOf } from '../../core/permissions/index.js';
+import { abilitiesOf, deciderIdsOf, requestVisibleTo, standingOf } from './access.js';
 import { assigneeOf, entryView, requestView } from './views.js';
+import { say } from './wording.js';
 
 const SMALL_DEPARTMENT = 50;
+const MOST_SEARCHED_WORDS = 12;
 
-const visibleRequests = (ctx, viewer) => ctx.db.selectFrom('requests').where(requestVisibleTo(ctx, viewer));
-
-const requestsFor = (ctx, viewer) =>
-    visibleRequests(ctx, viewer)
+const requestRows = (ctx) =>
+    ctx.db
+        .selectFrom('requests')
         .selectAll('requests')
         .$call(withColleague('requests.employeeId', 'employee'))
-        .$call(withColleague('requests.assigneeId', 'assignee'));
+        .$call(withColleague('requests.assigneeId', 'assignee'))
+        .select(['employee.siteId as authorSiteId', 'employee.departmentId as authorDepartmentId']);
+
+const visibleRows = (ctx, viewer) => requestRows(ctx).where(requestVisibleTo(ctx, viewer));
+
+/** A request, before any access rule. */
+export const requestRow = (ctx, id) =>
+    requestRows(ctx).where('requests.id', '=', id).executeTakeFirstOrThrow();
+
+/** A request that the viewer may see, or a 404. */
+export const visibleRequestRow = async (ctx, viewer, id) =>
+    found(await visibleRows(ctx, viewer).where('requests.id', '=', id).executeTakeFirst(), say.gone());
 
 async function entriesWhere(ctx, viewer, ...condition) {
     const rows = await ctx.db
@@ -37,16 +53,22 @@ async function addTimelines(ctx, viewer, requests) {
         timelines.get(entry.requestId).push(entry);
 }
 
-/** A request without its timeline, or a 404. */
-export async function requestById(ctx, viewer, id) {
-    const row = await requestsFor(ctx, viewer).where('requests.id', '=', id).executeTakeFirst();
-    return requestView(ctx, viewer, found(row, 'request'));
+/** Rows as one viewer reads them, with what they may do. How they stand to a request depends on its author alone. */
+async function viewsFor(ctx, viewer, rows) {
+    const standings = new Map();
+    for (const row of rows) {
+        const { employeeId, subjectType, subjectId } = row;
+        if (!standings.has(employeeId)) standings.set(employeeId, await standingOf(ctx, viewer, row));
+        const openLinked = Boolean(subjectType) && (await canSeeSubject(ctx, viewer, subjectType, subjectId));
+        row.can = { ...abilitiesOf(standings.get(employeeId), row), openLinked };
+    }
+    return rows.map((row) => requestView(ctx, viewer, row));
 }
 
 export async function readRequest(ctx, viewer, id) {
-    const request = await requestById(ctx, viewer, id);
-    await addTimelines(ctx, viewer, [request]);
-    return request;
+    const requests = await viewsFor(ctx, viewer, [await visibleRequestRow(ctx, viewer, id)]);
+    await addTimelines(ctx, viewer, requests);
+    return requests[0];
 }
 
 /**
@@ -68,26 +90,53 @@ async function fromDepartment(ctx, { companyId }, departmentId) {
     return (eb) => eb('requests.seq', 'in', theirs);
 }
 
-export async function listRequests(ctx, viewer, { limit, cursor, timelines, departmentId, ...filters }) {
-    let requests = requestsFor(ctx, viewer);
-    for (const [column, value] of Object.entries(filters))
-        requests = requests.where(`requests.${column}`, '=', value);
-    if (departmentId) requests = requests.where(await fromDepartment(ctx, viewer, departmentId));
-    const rows = await paginate(requests, { limit, cursor }, { by: { 'requests.seq': 'number' } });
-    const page = mapPage(rows, (row) => requestView(ctx, viewer, row));
-    if (timelines) await addTimelines(ctx, viewer, page.items);
-    return page;
+/** A title as it is searched: without its hyphens, "wi-fi" is found by "wifi" too. */
+export const searchTitleOf = (title) => foldText(title).replace(/\p{Dash}/gu, '');
+
+/** A `where` argument: the word is in the title, or in the author's name, number or address. */
+function hasWord(ctx, { companyId }, word) {
+    const people = ctx.db
+        .selectFrom('employees')
+        .select('id')
+        .where('companyId', '=', companyId)
+        .where(matchingWords(ctx, word));
+    return (eb) =>
+        eb.or([ctx.dialect.contains('searchTitle', word), eb('requests.employeeId', 'in', people)]);
 }
 
-export async function listAssignees(ctx, viewer, page) {
-    const staff = peopleAmong(ctx, viewer.companyId, { staff: true })
+export async function listRequests(
+    ctx,
+    viewer,
+    { limit, cursor, timelines, departmentId, q = '', ...filters },
+) {
+    let requests = visibleRows(ctx, viewer);
+    for (const [column, value] of Object.entries(filters))
+        requests = requests.where(`requests.${column}`, '=', value);
+    for (const word of wordsOf(q).slice(0, MOST_SEARCHED_WORDS))
+        requests = requests.where(hasWord(ctx, viewer, word));
+    if (departmentId) requests = requests.where(await fromDepartment(ctx, viewer, departmentId));
+    const page = await paginate(requests, { limit, cursor }, { by: { 'requests.seq': 'number' } });
+    const items = await viewsFor(ctx, viewer, page.items);
+    if (timelines) await addTimelines(ctx, viewer, items);
+    return { ...page, items };
+}
+
+/** Those who can be given this request or, with none named, anyone's. */
+async function assignableIds(ctx, viewer, requestId) {
+    if (requestId) return deciderIdsOf(ctx, await visibleRequestRow(ctx, viewer, requestId));
+    return (await holdersOf(ctx, viewer.companyId, 'requests', WHOLE_COMPANY)).map(({ id }) => id);
+}
+
+export async function listAssignees(ctx, viewer, { requestId, ...page }) {
+    const people = peopleIn(ctx, viewer.companyId)
+        .where('employees.id', 'in', await assignableIds(ctx, viewer, requestId))
         .select('employees.id as assigneeId')
         .$call(withColleague('employees.id', 'assignee'));
     const by = { 'employees.sortName': 'string', 'employees.id': 'string' };
-    return mapPage(await paginate(staff, page, { by, direction: 'asc' }), (row) =>
+    return mapPage(await paginate(people, page, { by, direction: 'asc' }), (row) =>
         assigneeOf(ctx, null, row),
     );
 }
 
-export const countWithStatus = (status) => (ctx, viewer) =>
-    countOf(visibleRequests(ctx, viewer).where('status', '=', status));
+export const countOpen = (ctx, viewer) =>
+    countOf(ctx.db.selectFrom('requests').where(requestVisibleTo(ctx, viewer)).where('status', '=', 'open'));

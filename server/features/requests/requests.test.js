@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { REQUEST_STATUSES } from '../../../rules/requests.js';
+import { makePdf } from '../../demo/pdf.js';
 import { suiteHub } from '../../testing/suite.js';
 
 const hub = await suiteHub();
@@ -12,7 +13,7 @@ async function office() {
     const company = await hub.company();
     const [hr, employee, colleague] = await Promise.all([
         company.hire({ role: 'hr', fullName: 'Hana' }),
-        company.hire(),
+        company.hire({ fullName: 'Sam' }),
         company.hire(),
     ]);
     const file = async (fields) =>
@@ -32,6 +33,7 @@ test('time off keeps its days, and bad requests are refused with their reason', 
         [{ startDate: null }, /start date is required/],
         [{ endDate: undefined }, /end date is required/],
         [{ endDate: '2027-02-30' }, /YYYY-MM-DD/],
+        [{ startDate: '0027-03-27', endDate: '0027-03-29' }, /year from 1900/],
         [{ type: 'other' }, /Only time off/],
         [{ type: 'holiday' }, /one of time_off/],
         [{ title: ' ' }, /title is required/],
@@ -134,6 +136,7 @@ test('of two simultaneous moves one wins and the other is told', async () => {
 test('the timeline holds everything in order, and each side is notified of what the other does', async () => {
     const { admin, hr, employee, file } = await office();
     const url = await file();
+    await hub.settle();
     await employee.post(`${url}/messages`, { text: 'It is urgent.' });
     await admin.patch(url, { assigneeId: hr.id });
     await hr.patch(url, { status: 'in_progress' });
@@ -157,8 +160,11 @@ test('the timeline holds everything in order, and each side is notified of what 
     assert.deepEqual((await employee.get('/requests?timelines=true')).items[0].timeline, timeline);
     const about = (...headlines) => headlines.map((headline) => `${headline}: Bank letter`);
     assert.deepEqual(await noticesOf(employee), about('In progress', 'New message', 'Approved'));
-    assert.deepEqual(await noticesOf(hr), about('New message', 'Assigned to you', 'New message'));
-    assert.deepEqual(await noticesOf(admin), about('New message'));
+    assert.deepEqual(
+        await noticesOf(hr),
+        about('New request from Sam', 'New message', 'Assigned to you', 'New message'),
+    );
+    assert.deepEqual(await noticesOf(admin), about('New request from Sam', 'New message'));
 });
 
 test('a request is assigned by HR, to current HR of the same company', async () => {
@@ -230,4 +236,176 @@ test('the queue filters by status, type and current department, and the console 
 
     await Promise.all(Array.from({ length: 50 }, () => invite({ departmentId: sales.id })));
     assert.equal(await titles(`departmentId=${sales.id}`), 'ba');
+});
+
+const titlesOf = async (person, query = '') =>
+    (await person.get(`/requests?${query}`)).items.map(({ title }) => title);
+
+test('the queue searches by person and title, and knows what is mine and what waits on HR', async () => {
+    const { hr, employee, colleague, file } = await office();
+    const wifi = await file({ title: 'Wi-Fi na recepção' });
+    const desk = await file({ title: 'Desk' });
+    await colleague.post('/requests', { ...LETTER, title: 'Chair' });
+    for (const q of ['wifi', 'wi-fi', 'RECEPCAO sam'])
+        assert.deepEqual(await titlesOf(hr, `q=${q}`), ['Wi-Fi na recepção']);
+    assert.deepEqual(await titlesOf(hr, 'q=sam'), ['Desk', 'Wi-Fi na recepção']);
+    assert.deepEqual(await titlesOf(colleague, 'q=sam'), []);
+
+    await employee.patch(wifi, { status: 'cancelled' });
+    await hr.patch(desk, { status: 'in_progress', claim: true });
+    assert.deepEqual(await titlesOf(hr, `assigneeId=${hr.id}`), ['Desk']);
+    const waiting = () => titlesOf(hr, 'waitingOnHr=true');
+    assert.deepEqual(await waiting(), ['Chair', 'Desk']);
+    await hr.post(`${desk}/messages`, { text: 'How tall?' });
+    assert.deepEqual(await waiting(), ['Chair']);
+    await employee.post(`${desk}/messages`, { text: 'Very.' });
+    assert.deepEqual(await waiting(), ['Chair', 'Desk']);
+    await hr.patch(desk, { status: 'approved' });
+    assert.deepEqual(await waiting(), ['Chair']);
+});
+
+test("a finished request keeps its outcome, and starting on one leaves a colleague's assignment alone", async () => {
+    const { admin, hr, employee, file } = await office();
+    const url = await file();
+    await admin.patch(url, { assigneeId: admin.id });
+    assert.equal((await hr.patch(url, { status: 'in_progress', claim: true })).assigneeId, admin.id);
+    await hr.patch(url, { status: 'rejected' });
+    const { status, outcome } = await hr.patch(url, { status: 'done' });
+    assert.deepEqual([status, outcome], ['done', 'rejected']);
+    assert.equal((await noticesOf(employee)).at(-1), 'Rejected and closed: Bank letter');
+    assert.deepEqual(
+        [await titlesOf(hr, 'outcome=rejected'), await titlesOf(hr, 'outcome=approved')],
+        [['Bank letter'], []],
+    );
+});
+
+test('either side attaches files to a message, which follow the request', async () => {
+    const { hr, employee, colleague, file } = await office();
+    const url = await file();
+    for (const [writer, reader] of [
+        [employee, hr],
+        [hr, employee],
+    ]) {
+        const { id: fileId } = await writer.upload('attachment', 'form.txt', 'Form');
+        await writer.post(`${url}/messages`, { fileIds: [fileId] });
+        assert.deepEqual((await reader.get(url)).timeline.at(-1).files, [
+            { fileId, name: 'form.txt', mime: 'text/plain', size: 4 },
+        ]);
+        await reader.get(`/files/${fileId}/link`);
+        await assert.rejects(colleague.get(`/files/${fileId}/link`), { status: 404 });
+    }
+    await assert.rejects(hr.post(`${url}/messages`, { text: ' ', fileIds: [] }), { status: 400 });
+});
+
+test('nobody decides their own request while someone else who has joined can', async () => {
+    const { admin, hire, invite } = await hub.company();
+    await invite({ role: 'hr' });
+    const start = async () =>
+        admin.patch(`/requests/${(await admin.post('/requests', LETTER)).id}`, {
+            status: 'in_progress',
+            claim: true,
+        });
+    const alone = await start();
+    assert.deepEqual([alone.assigneeId, alone.can.giveStatus], [admin.id, ['approved', 'rejected']]);
+
+    const hr = await hire({ role: 'hr' });
+    const { id, assigneeId, can } = await start();
+    assert.deepEqual([assigneeId, can.giveStatus], [null, []]);
+    await assert.rejects(admin.patch(`/requests/${id}`, { status: 'approved' }), {
+        status: 403,
+        message: /Someone else/,
+    });
+    await assert.rejects(admin.patch(`/requests/${id}`, { assigneeId: admin.id }), { status: 400 });
+    await hr.patch(`/requests/${id}`, { status: 'approved' });
+});
+
+/** An office with two plants, whose employee is at the north one. Each plant has a clerk who works its requests. */
+async function plants() {
+    const company = await office();
+    const [north, south] = [await company.site('North'), await company.site('South')];
+    await company.admin.patch(`/people/${company.employee.id}`, { siteId: north.id });
+    const [inside, outside] = [await company.hire(), await company.hire()];
+    await company.grant(inside, { permission: 'requests', siteIds: [north.id] });
+    await company.grant(outside, { permission: 'requests', siteIds: [south.id] });
+    return { ...company, south, inside, outside };
+}
+
+test('a limited right reaches the requests of its own people, and nothing that they link to', async () => {
+    const { admin, hr, employee, inside, outside, file } = await plants();
+    const [near, far] = await Promise.all([inside, outside].map((clerk) => hub.listen(clerk, 'requests')));
+    const { id: pdfId } = await hr.upload('document', 'contract.pdf', await makePdf(['Contract']));
+    const contract = await hr.post('/documents', {
+        fileId: pdfId,
+        title: 'Contract',
+        category: 'contract',
+        employeeId: employee.id,
+    });
+    const { id: fileId } = await employee.upload('attachment', 'note.txt', 'A note');
+    const url = await file({ fileIds: [fileId], subjectType: 'document', subjectId: contract.id });
+
+    const { id, can } = await inside.get(url);
+    assert.deepEqual(can, { giveStatus: ['in_progress'], assign: true, openLinked: false });
+    assert.deepEqual((await employee.get(url)).can, {
+        giveStatus: ['cancelled'],
+        assign: false,
+        openLinked: true,
+    });
+    await assert.rejects(inside.get(`/files/${pdfId}/link`), { status: 404 });
+    await inside.get(`/files/${fileId}/link`);
+    await near.next('request.updated');
+    assert.deepEqual(await noticesOf(inside), ['New request from Sam: Bank letter']);
+    const { items } = await inside.get(`/requests/assignees?requestId=${id}`);
+    assert.deepEqual(
+        items.map((person) => person.id),
+        [admin.id, hr.id, inside.id],
+    );
+    await assert.rejects(inside.patch(url, { assigneeId: outside.id }), { status: 400 });
+
+    for (const path of [url, `/files/${fileId}/link`, `/requests/assignees?requestId=${id}`])
+        await assert.rejects(outside.get(path), { status: 404 });
+    assert.deepEqual(
+        [await titlesOf(outside, 'q=sam'), await noticesOf(outside), await far.events()],
+        [[], [], []],
+    );
+    const counts = await Promise.all([inside, outside].map((clerk) => clerk.get('/console')));
+    assert.deepEqual(
+        counts.map(({ openRequests }) => openRequests),
+        [1, 0],
+    );
+});
+
+test('a request whose assignee can no longer work on it returns to the queue, and they hear no more of it', async () => {
+    const changes = {
+        role: ({ admin, hr }) => admin.patch(`/people/${hr.id}`, { role: 'employee' }),
+        leaving: ({ admin, hr }) => admin.post(`/people/${hr.id}/deactivate`),
+        grant: ({ grant, inside }) => grant(inside),
+        move: ({ admin, employee, south }) => admin.patch(`/people/${employee.id}`, { siteId: south.id }),
+    };
+    for (const [name, change] of Object.entries(changes)) {
+        const company = await plants();
+        const { admin, employee, file } = company;
+        const assignee = ['role', 'leaving'].includes(name) ? company.hr : company.inside;
+        const [url, finished] = [await file(), await file({ title: 'Old' })];
+        for (const each of [url, finished])
+            await assignee.patch(each, { status: 'in_progress', claim: true });
+        for (const status of ['approved', 'done']) await assignee.patch(finished, { status });
+        await assignee.post(`${url}/messages`, { text: 'Which bank?' });
+        await hub.settle();
+        const listener = await hub.listen(assignee, 'requests');
+
+        await change(company);
+        assert.equal((await noticesOf(admin)).at(-1), 'Back in the queue: Bank letter', name);
+        const { assigneeId, waitingOnHr } = await admin.get(url);
+        assert.deepEqual(
+            [assigneeId, waitingOnHr, (await admin.get(finished)).assigneeId],
+            [null, true, assignee.id],
+        );
+        for (const each of [url, finished])
+            await employee.post(`${each}/messages`, { text: 'Private words' });
+        assert.deepEqual((await noticesOf(admin)).slice(-2), [
+            'New message: Bank letter',
+            'New message: Old',
+        ]);
+        if (name !== 'leaving') assert.doesNotMatch(JSON.stringify(await listener.events()), /Private|Bank/);
+    }
 });

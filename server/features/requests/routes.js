@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { idField, pageFields } from '../../../rules/fields.js';
+import { idField, pageFields, searchField } from '../../../rules/fields.js';
 import {
+    REQUEST_OUTCOMES,
     REQUEST_STATUSES,
     REQUEST_TYPES,
     newRequestSchema,
@@ -18,10 +19,14 @@ export const routes = [
         method: 'GET',
         url: '/requests',
         access: 'member',
-        summary: "List requests, newest first: an employee's own, or all for HR",
+        summary: "List requests, newest first: the caller's own, and those that they may work on",
         query: z.object({
             ...pageFields,
             status: z.enum(REQUEST_STATUSES).optional(),
+            outcome: z.enum(REQUEST_OUTCOMES).optional(),
+            waitingOnHr: z.stringbool().optional(),
+            q: searchField,
+            assigneeId: idField.optional(),
             type: z.enum(REQUEST_TYPES).optional(),
             departmentId: idField.optional(),
             employeeId: idField.optional(),
@@ -43,9 +48,9 @@ export const routes = [
     {
         method: 'GET',
         url: '/requests/assignees',
-        access: 'staff',
+        access: 'requests',
         summary: 'List the people to whom a request can be assigned',
-        query: z.object(pageFields),
+        query: z.object({ ...pageFields, requestId: idField.optional() }),
         response: pageOf(colleagueSchema),
         handler: (ctx, { viewer, query }) => listAssignees(ctx, viewer, query),
     },

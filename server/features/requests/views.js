@@ -1,8 +1,11 @@
 import * as z from 'zod';
-import { REQUEST_STATUSES, REQUEST_TYPES } from '../../../rules/requests.js';
+import { REQUEST_OUTCOMES, REQUEST_STATUSES, REQUEST_TYPES } from '../../../rules/requests.js';
 import { colleagueOf, colleagueSchema, picturedColleagueSchema } from '../../core/people/index.js';
 
 const nullableText = z.string().nullable();
+const filesSchema = z.array(
+    z.object({ fileId: z.string(), name: z.string(), mime: z.string(), size: z.int() }),
+);
 
 /** A request as events carry it: the same for every reader. */
 export const sharedRequestSchema = z.object({
@@ -16,10 +19,12 @@ export const sharedRequestSchema = z.object({
     startDate: nullableText,
     endDate: nullableText,
     status: z.enum(REQUEST_STATUSES),
+    outcome: z.enum(REQUEST_OUTCOMES).nullable(),
+    waitingOnHr: z.boolean(),
     assigneeId: nullableText,
     assignee: colleagueSchema.nullable(),
     attachments: z.array(z.string()),
-    files: z.array(z.object({ fileId: z.string(), name: z.string(), mime: z.string(), size: z.int() })),
+    files: filesSchema,
     subjectType: nullableText,
     subjectId: nullableText,
     createdAt: z.string(),
@@ -37,6 +42,7 @@ export const sharedEntrySchema = z.object({
     assigneeId: nullableText,
     assignee: colleagueSchema.nullable(),
     text: nullableText,
+    files: filesSchema,
     createdAt: z.string(),
 });
 
@@ -45,6 +51,11 @@ export const entrySchema = sharedEntrySchema.extend({ author: picturedColleagueS
 export const requestSchema = sharedRequestSchema.extend({
     employee: picturedColleagueSchema,
     timeline: z.array(entrySchema).nullable(),
+    can: z.object({
+        giveStatus: z.array(z.enum(REQUEST_STATUSES)),
+        assign: z.boolean(),
+        openLinked: z.boolean(),
+    }),
 });
 
 const employeeOf = colleagueOf('employee');
@@ -60,4 +71,8 @@ export const requestView = (ctx, viewer, row) =>
     });
 
 export const entryView = (ctx, viewer, row) =>
-    Object.assign(row, { author: authorOf(ctx, viewer, row), assignee: assigneeOf(ctx, null, row) });
+    Object.assign(row, {
+        author: authorOf(ctx, viewer, row),
+        assignee: assigneeOf(ctx, null, row),
+        files: row.files ?? [],
+    });

@@ -145,14 +145,15 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
         },
         payslipFile: async () => ({ id: (await batch()).fileId, seenBy: PRIVATE }),
         async request() {
-            const fileId = await file(owner, 'attachment', PRIVATE);
+            const seenBy = ownerOr('requests');
+            const fileId = await file(owner, 'attachment', seenBy);
             const fields = {
                 type: 'other',
-                title: words(PRIVATE),
-                description: words(PRIVATE),
+                title: words(seenBy),
+                description: words(seenBy),
                 fileIds: [fileId],
             };
-            return kept(PRIVATE, { ...(await owner.post('/requests', fields)), fileId });
+            return kept(seenBy, { ...(await owner.post('/requests', fields)), fileId });
         },
         async mood() {
             return { ...(await owner.put('/mood', { score: 2, note: words(PRIVATE) })), seenBy: ['owner'] };

@@ -1,8 +1,8 @@
-import { ANY_MEMBER, ANY_STAFF, OWNER, text } from '../inputs.js';
-import { PRIVATE, STAFF } from '../things.js';
+import { ANY_MEMBER, OWNER, anyHolding, text } from '../inputs.js';
+import { PRIVATE, holding, ownerOr } from '../things.js';
 
 export const rows = {
-    'GET /requests': [ANY_MEMBER, null, {}, { timelines: true }],
+    'GET /requests': [ANY_MEMBER, null, {}, { timelines: true }, { q: 'secret', waitingOnHr: true }],
     'POST /requests': [
         PRIVATE,
         'document',
@@ -15,9 +15,20 @@ export const rows = {
             subjectId: it.id,
         }),
     ],
-    'GET /requests/assignees': [ANY_STAFF],
-    'GET /requests/:id': [PRIVATE, 'request'],
-    'PATCH /requests/:id': [STAFF, 'request', { status: 'in_progress' }, ({ hr }) => ({ assigneeId: hr.id })],
+    'GET /requests/assignees': [anyHolding('requests')],
+    'GET /requests/assignees, of one': [holding('requests'), 'request', ({ it }) => ({ requestId: it.id })],
+    'GET /requests/:id': [ownerOr('requests'), 'request'],
+    'PATCH /requests/:id': [
+        holding('requests'),
+        'request',
+        { status: 'in_progress', claim: true },
+        ({ hr }) => ({ assigneeId: hr.id }),
+    ],
     'PATCH /requests/:id, cancelling': [OWNER, 'request', { status: 'cancelled' }],
-    'POST /requests/:id/messages': [PRIVATE, 'request', text],
+    'POST /requests/:id/messages': [
+        ownerOr('requests'),
+        'request',
+        text,
+        async ({ upload }) => ({ fileIds: [await upload('attachment')] }),
+    ],
 };
