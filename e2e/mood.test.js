@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, dayIn, shiftDay } from '../rules/days.js';
+import { DAY, MINUTE, dayIn, shiftDay } from '../rules/days.js';
 import { DESK } from './support/browser.js';
 import { browserSuite } from './support/suite.js';
 
@@ -75,6 +75,12 @@ test('a department with four answers is hidden, no name shows, and the dashboard
     await hr.sees(/^Legal\s*not enough responses/);
     assert.doesNotMatch(await hr.page.content(), /Secret Name|Talk to me/);
 
+    await hr.sees(/^The newest answers are held back/);
+    await hr.press('Day before');
+    await hr.sees(/Average\s+not enough responses/);
+    await hr.press('Day after');
+    await hr.sees('Busy week');
+
     await hr.press(/^Signed notes/);
     await hr.sees('Talk to me');
     assert.equal(await hr.text('Secret Name').count(), 1);
@@ -100,4 +106,24 @@ test('an offline mood is pending, then syncs once, to the day on which it was lo
     await sam.seesNo('Pending');
     await sam.sees('Today: Great');
     assert.deepEqual(await moodsOf(person), [[today, 5]]);
+});
+
+test('a slow clock does not lose a change, and a form or dashboard left open moves on at midnight', async () => {
+    const { admin } = await hub.company({ timeZone: zoneAtNoon() });
+    await admin.put('/mood', { score: 2, note: 'Tired' });
+    const [form, dashboard] = [await visit(admin), await visit(admin)];
+    for (const { page } of [form, dashboard])
+        await page.clock.install({ time: hub.ctx.nowMs() - 20 * MINUTE });
+    await form.go('mood');
+    await form.press("Change today's mood");
+    await Promise.all([sent(form), log(form, 'Good')]);
+    assert.equal((await moodsOf(admin))[0][1], 4);
+
+    await form.press("Change today's mood");
+    await dashboard.go('console/climate');
+    await dashboard.sees(/1\s*Responses today/);
+    await hub.travel(DAY);
+    for (const { page } of [form, dashboard]) await page.clock.fastForward(DAY);
+    await dashboard.sees(/0\s*Responses today/);
+    assert.equal(await form.role('textbox', /^Note/).inputValue(), '');
 });

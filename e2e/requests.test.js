@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MEGABYTE } from '../rules/files.js';
 import { makePdf } from '../server/demo/pdf.js';
 import { DESK } from './support/browser.js';
 import { recordNotifications } from './support/notifications.js';
@@ -42,15 +43,23 @@ test('time off from the form to a decision, across the date line (acceptance che
     await sam.sees('The end date cannot be before the start date.');
     assert.deepEqual((await person.get('/requests')).items, []);
     await sam.fill({ 'End date': '2031-03-03' });
+    await sam.attach('Attach files', { ...(await pdf('Scan')), buffer: Buffer.alloc(26 * MEGABYTE) });
+    await sam.sees('Scan.pdf is larger than the limit of 25 MB.');
     await sam.attach('Attach files', await pdf('Cover plan'));
     await sam.press('Send request');
 
     await hr.press('1 request to pick up');
-    await hr.press(/^Filter by department/);
-    await hr.choose('Legal');
+    await hr.press('Filters');
+    await hr.press(/^Department:/);
+    await hr.choose(/^Legal/);
+    await hr.fill({ 'Search by person or title': 'reis' });
+    await hr.page.waitForURL(/q=reis/);
+    await hr.page.reload();
     await hr.sees('No requests here');
-    await hr.press(/^Filter by department/);
-    await hr.choose('Sales');
+    assert.equal(await hr.role('textbox', 'Search by person or title').inputValue(), 'reis');
+    await hr.press('Filters, 1 set');
+    await hr.press('Department: Legal');
+    await hr.choose(/^Sales/);
     for (const visitor of [sam, hr]) await visitor.sees('1 Mar 2031 to 3 Mar 2031 · 3 days');
     await hr.press(/Spring break/);
     await hr.press(/^Cover plan\.pdf/);
@@ -59,6 +68,7 @@ test('time off from the form to a decision, across the date line (acceptance che
     await hr.press('Start working on it');
     await hr.sees('With Hana Kim');
     await hr.fill({ Reply: 'Checking the rota.' });
+    await hr.attach('Attach files', await pdf('Rota'));
     await hr.press('Send message');
 
     await sam.page.waitForFunction(() => window.raised.length === 2);
@@ -69,6 +79,7 @@ test('time off from the form to a decision, across the date line (acceptance che
     await sam.press(/Spring break.*Unread/);
     await sam.sees('Hana Kim set it to In progress');
     await sam.sees('Checking the rota.');
+    await sam.sees('Rota.pdf');
     assert.equal(await sam.role('button', /Cancel/).count(), 0);
 
     await sam.fill({ 'Message to HR': 'Thank you.' });
@@ -82,6 +93,8 @@ test('time off from the form to a decision, across the date line (acceptance che
     await hr.press(/^Assign:/);
     await hr.press('Ada Admin');
     await sam.sees('Assigned to Ada Admin');
+    await hr.press('Mark as done');
+    await sam.sees('Approved, done');
 });
 
 test('offline, requests are read and queued; a refused one is edited, sent once and cancelled', async () => {
@@ -102,6 +115,9 @@ test('offline, requests are read and queued; a refused one is edited, sent once 
     await sam.goOffline();
     await sam.press('Send request');
     await sam.sees('Pending');
+    await sam.press('Discard');
+    await sam.sees('It has not been sent.');
+    await sam.press('Cancel');
     await sam.press(/Parking/);
     await sam.sees('Bay 12 is free.');
     await sam.press('Back');
@@ -126,4 +142,24 @@ test('offline, requests are read and queued; a refused one is edited, sent once 
             ['Any space?', 'open'],
         ],
     );
+});
+
+test('discarding a request whose reply was lost does not claim that it was never sent', async () => {
+    const person = await (await hub.company()).hire();
+    const sam = await visit(person);
+    await sam.go('requests/new');
+    await sam.choose('Other');
+    await sam.fill({ Title: 'Parking', Description: 'Any space?' });
+    await sam.context.route(/\/requests(\?|$)/, async (route) => {
+        if (route.request().method() === 'POST') await route.fetch();
+        await route.abort();
+    });
+    await Promise.all([
+        sam.page.waitForEvent('requestfailed', (request) => request.method() === 'POST'),
+        sam.press('Send request'),
+    ]);
+    await sam.goOffline();
+    await sam.press('Discard');
+    await sam.sees(/^It may have arrived already/);
+    assert.equal((await person.get('/requests')).items.length, 1);
 });

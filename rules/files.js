@@ -16,8 +16,8 @@ export const LINK_SECONDS = 300;
 // File systems allow 255 bytes, and a copy needs room for its suffix.
 const MAX_NAME_BYTES = 200;
 
-export const tooLargeMessage = (purpose) =>
-    `This file is larger than the limit of ${MAX_UPLOAD_BYTES[purpose] / MEGABYTE} MB.`;
+export const tooLargeMessage = (purpose, name = 'This file') =>
+    `${name} is larger than the limit of ${MAX_UPLOAD_BYTES[purpose] / MEGABYTE} MB.`;
 
 const utf8Length = (text) => encodeURIComponent(text).replace(/%../g, '.').length;
 

@@ -6,12 +6,16 @@ export const scenes = {
     'request-new': { as: 'sofia', path: 'requests/new' },
     request: { as: 'sofia', path: 'requests', open: opening('Overtime') },
     'request-queue': { as: 'helena', path: 'console/requests' },
+    'request-filters': {
+        as: 'helena',
+        path: 'console/requests?status=approved',
+        open: (hr) => hr.press(/^Filters/),
+    },
     'request-handling': { as: 'helena', path: 'console/requests', open: opening('New home address') },
     'request-decision': {
         as: 'marcus',
         path: 'console/requests',
         async open(hr) {
-            await hr.choose('In progress');
             await hr.press(/Overtime/);
             await hr.press('Approve');
         },

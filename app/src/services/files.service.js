@@ -11,7 +11,8 @@ const UPLOAD_TIMEOUT_MS = 30 * 60_000;
 async function formOf(uploads) {
     const form = new FormData();
     for (const { file, purpose } of uploads) {
-        if (file.size > MAX_UPLOAD_BYTES[purpose]) throw failure(413, tooLargeMessage(purpose), 'too_large');
+        if (file.size > MAX_UPLOAD_BYTES[purpose])
+            throw failure(413, tooLargeMessage(purpose, file.name), 'too_large');
         const part = await formPart(file);
         if (!part)
             throw failure(400, `${file.name} is no longer on this device. Attach it again.`, 'file_gone');

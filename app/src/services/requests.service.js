@@ -23,7 +23,10 @@ export const {
         topics: ['requests', 'queue'],
     }),
     request: read({ query: (id) => `/requests/${id}`, topics: (id) => ['requests', `request:${id}`] }),
-    assignees: read({ query: () => '/requests/assignees?limit=100', topics: ['people'] }),
+    assignees: read({
+        query: (requestId) => ({ url: '/requests/assignees', params: { requestId, limit: 100 } }),
+        topics: ['people'],
+    }),
     changeRequest: write({
         query: ({ request, ...data }) => ({ method: 'PATCH', url: `/requests/${request.id}`, data }),
         topics: ({ request }) => topicsOf(request),

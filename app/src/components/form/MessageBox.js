@@ -7,19 +7,31 @@ import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Strip from '../ui/Strip';
 import LeaveGuard from './LeaveGuard';
+import PickedFiles from './PickedFiles';
 import SchemaForm from './SchemaForm';
 import { useFormField } from './useFormField';
+import { useFormFiles } from './useFormFiles';
 
-function Fields({ label, sendLabel }) {
+function Fields({ label, sendLabel, attachments }) {
     const form = useForm();
     const { value, onChange } = useFormField('text');
     const { submitting, submitError, errors } = useFormState();
-    const isBlank = !value.trim();
+    const { files, hasRoom, pick, remove } = useFormFiles('files', attachments);
+    const isBlank = !value.trim() && files.length === 0;
     const fault = !isBlank && !submitting && (errors.text ?? submitError);
     return (
         <Stack gap="sm">
             {Boolean(fault) && <Strip tone="error" text={fault} />}
+            <PickedFiles files={files} onRemove={remove} />
             <Stack row gap="sm" style={styles.row}>
+                {attachments && (
+                    <RoundButton
+                        icon="paperclip"
+                        label="Attach files"
+                        disabled={!hasRoom || submitting}
+                        onPress={pick}
+                    />
+                )}
                 <TextInput
                     multiline
                     aria-label={label}
@@ -42,22 +54,30 @@ function Fields({ label, sendLabel }) {
     );
 }
 
+const toInput = ({ text, files }) => ({
+    text,
+    ...(files?.length > 0 && { fileIds: files.map(({ id }) => id) }),
+});
+
 /**
- * The footer in which a thread is written to, named by `label` and `sendLabel`. What is typed stays until
- * `onSend({ id, text })` has succeeded, and another try of the same text has the same id.
+ * The footer in which a thread is written to, named by `label` and `sendLabel`. With `attachments`, the options of
+ * `useFormFiles`, it takes files too. What is typed stays until `onSend({ id, text, fileIds? }, files)` has
+ * succeeded, and another try of the same message has the same id.
  */
-function MessageBox({ schema, onSend, ...labels }) {
+function MessageBox({ schema, onSend, ...fields }) {
     const attempt = useRef(null);
-    async function send({ text }, typed, form) {
-        if (attempt.current?.text !== text) attempt.current = { id: newId(), text };
-        await onSend(attempt.current);
+    async function send(message, typed, form) {
+        const content = JSON.stringify(message);
+        if (attempt.current?.content !== content) attempt.current = { id: newId(), content };
+        await onSend({ ...message, id: attempt.current.id }, typed.files ?? []);
         attempt.current = null;
         if (form.getState().values.text === typed.text) form.change('text', '');
+        form.change('files', undefined);
     }
     return (
-        <SchemaForm schema={schema} initialValues={{ text: '' }} onSubmit={send}>
+        <SchemaForm schema={schema} initialValues={{ text: '' }} toInput={toInput} onSubmit={send}>
             <LeaveGuard />
-            <Fields {...labels} />
+            <Fields {...fields} />
         </SchemaForm>
     );
 }

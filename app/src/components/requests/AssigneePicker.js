@@ -7,8 +7,8 @@ import { ask } from '../ui/dialogs';
 import Loaded from '../ui/Loaded';
 import MenuRow from '../ui/MenuRow';
 
-const Assignees = ({ onChoose }) => (
-    <Loaded query={useAssigneesQuery(undefined, { refetchOnMountOrArgChange: true })}>
+const Assignees = ({ requestId, onChoose }) => (
+    <Loaded query={useAssigneesQuery(requestId, { refetchOnMountOrArgChange: true })}>
         {({ items }) => (
             <Card flush>
                 {items.map((person) => (
@@ -36,7 +36,9 @@ const Assignees = ({ onChoose }) => (
 function AssigneePicker({ request }) {
     const [changeRequest] = useChangeRequestMutation();
     async function choose() {
-        const assigneeId = await ask('Assign to', (answer) => <Assignees onChoose={answer} />);
+        const assigneeId = await ask('Assign to', (answer) => (
+            <Assignees requestId={request.id} onChoose={answer} />
+        ));
         if (assigneeId !== undefined) report(changeRequest({ request, assigneeId }));
     }
     const text = request.assignee && `With ${request.assignee.fullName}`;

@@ -8,20 +8,20 @@ import Text from '../common/Text';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Tag from '../ui/Tag';
-import { REQUEST_STATUS_LOOKS } from './looks';
+import { standingLook } from './looks';
 import { datesLabel } from './requestDates';
 import RequestHeading from './RequestHeading';
 
 /** A request in a list. In HR's queue, `withPeople` adds who asked and who has it. */
 function RequestCard({ request, withPeople }) {
     const navigation = useNavigation();
-    const { id, status, startDate, employee, assignee, updatedAt } = request;
+    const { id, startDate, employee, assignee, updatedAt } = request;
     const hasNews = useSelector((state) =>
         newestPageOf(state)?.items.some((notice) => !notice.readAt && isAbout(notice, id)),
     );
     const holder = assignee ? `With ${assignee.fullName}` : 'Unassigned';
     return (
-        <Card edge={REQUEST_STATUS_LOOKS[status].tone} onPress={() => navigation.navigate('Request', { id })}>
+        <Card edge={standingLook(request).tone} onPress={() => navigation.navigate('Request', { id })}>
             <RequestHeading request={request} />
             {withPeople && (
                 <Stack row gap="sm">

@@ -1,5 +1,4 @@
-import { REQUEST_TEXT_MAX, movesFor, requestChangeSchema } from '../../../../rules/requests';
-import { useSession } from '../../hooks/useSession';
+import { REQUEST_TEXT_MAX, requestChangeSchema } from '../../../../rules/requests';
 import { useChangeRequestMutation } from '../../services/requests.service';
 import { report } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
@@ -27,7 +26,6 @@ const CANCEL_QUESTION = {
 
 /** A button for each status that this person can give the request now. */
 function RequestMoves({ request }) {
-    const { employee } = useSession();
     const [changeRequest, { isLoading }] = useChangeRequestMutation();
     const change = (changes) => changeRequest({ request, ...changes });
 
@@ -48,14 +46,15 @@ function RequestMoves({ request }) {
             </SchemaForm>
         ));
     const moves = {
-        in_progress: (status) => report(change({ status, assigneeId: request.assigneeId ?? employee.id })),
+        in_progress: (status) => report(change({ status, claim: true })),
         approved: decide,
         rejected: decide,
         done: (status) => report(change({ status })),
         cancelled: async (status) => (await confirm(CANCEL_QUESTION)) && report(change({ status })),
     };
 
-    const statuses = movesFor(employee, request);
+    // A copy that an earlier release kept on the device has no abilities.
+    const statuses = request.can?.giveStatus ?? [];
     const isDecision = statuses.includes('approved');
     return (
         statuses.length > 0 && (

@@ -5,6 +5,7 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';
 import IconTile from '../ui/IconTile';
+import AttachmentRows from './AttachmentRows';
 import { REQUEST_STATUS_LOOKS } from './looks';
 
 const MARK_SIZE = 32;
@@ -46,6 +47,11 @@ function Entry({ entry, isFromHr, isLast }) {
                         </Text>
                     </View>
                 )}
+                {entry.files?.length > 0 && (
+                    <View style={styles.files}>
+                        <AttachmentRows files={entry.files} />
+                    </View>
+                )}
             </Stack>
         </View>
     );
@@ -74,6 +80,13 @@ const styles = StyleSheet.create({
         padding: space.md,
         borderRadius: radius.button,
         backgroundColor: tones.neutral.tint,
+    },
+    files: {
+        marginTop: space.sm,
+        borderWidth: 1,
+        borderColor: colors.border,
+        borderRadius: radius.button,
+        overflow: 'hidden',
     },
     fromHr: { backgroundColor: tones.primary.tint },
 });

@@ -1,5 +1,3 @@
-import { statusLabel } from '../../../../rules/requests';
-
 export const REQUEST_TYPE_LOOKS = {
     time_off: { label: 'Time off', icon: 'umbrella-beach', tone: 'cyan' },
     document: { label: 'Document', icon: 'file-alt', tone: 'info' },
@@ -8,16 +6,23 @@ export const REQUEST_TYPE_LOOKS = {
     other: { label: 'Other', icon: 'comment-dots', tone: 'pink' },
 };
 
-const look = (status, tone, icon) => ({ [status]: { label: statusLabel(status), tone, icon } });
-
 export const REQUEST_STATUS_LOOKS = {
-    ...look('open', 'primary', 'inbox'),
-    ...look('in_progress', 'info', 'hourglass-half'),
-    ...look('approved', 'success', 'check'),
-    ...look('rejected', 'error', 'times'),
-    ...look('done', 'neutral', 'flag-checkered'),
-    ...look('cancelled', 'neutral', 'ban'),
+    open: { label: 'Open', tone: 'primary', icon: 'inbox' },
+    in_progress: { label: 'In progress', tone: 'info', icon: 'hourglass-half' },
+    approved: { label: 'Approved', tone: 'success', icon: 'check' },
+    rejected: { label: 'Rejected', tone: 'error', icon: 'times' },
+    done: { label: 'Done', tone: 'neutral', icon: 'flag-checkered' },
+    cancelled: { label: 'Cancelled', tone: 'neutral', icon: 'ban' },
 };
+
+const DONE_LOOKS = {
+    approved: { label: 'Approved, done', tone: 'success' },
+    rejected: { label: 'Rejected, closed', tone: 'error' },
+};
+
+/** Where a request stands. One that is done still says how it was decided. */
+export const standingLook = ({ status, outcome }) =>
+    (status === 'done' && DONE_LOOKS[outcome]) || REQUEST_STATUS_LOOKS[status];
 
 /** What a request can be about, and the type that such a request starts with. */
 export const LINKED_ITEM_LOOKS = {

@@ -15,7 +15,7 @@ defineScreens({
     },
     RequestQueue: {
         path: 'console/requests',
-        access: 'staff',
+        access: 'requests',
         menu: {
             group: 'care',
             order: 1,

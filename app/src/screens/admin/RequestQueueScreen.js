@@ -1,74 +1,75 @@
-import { useState } from 'react';
-import PickerBox from '../../components/common/PickerBox';
+import { useEffect, useState } from 'react';
+import { isDecision } from '../../../../rules/requests';
+import RoundButton from '../../components/common/RoundButton';
+import SearchBox from '../../components/common/SearchBox';
 import Stack from '../../components/common/Stack';
-import { REQUEST_STATUS_LOOKS, REQUEST_TYPE_LOOKS } from '../../components/requests/looks';
+import QueueFilters from '../../components/requests/QueueFilters';
 import RequestCard from '../../components/requests/RequestCard';
-import { ask } from '../../components/ui/dialogs';
 import PagedList from '../../components/ui/PagedList';
 import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
-import { optionsOf } from '../../config/labels';
-import { useDepartmentsQuery } from '../../services/people.service';
+import { useSearch } from '../../hooks/useSearch';
+import { useSession } from '../../hooks/useSession';
 import { useRequestQueueInfiniteQuery } from '../../services/requests.service';
 
-const ALL = { value: null, label: 'All' };
-const STATUSES = [ALL, ...optionsOf(REQUEST_STATUS_LOOKS).map(({ value, label }) => ({ value, label }))];
-const EMPTY = {
-    icon: 'check-double',
-    tone: 'success',
-    title: 'No requests here',
-    hint: 'Nothing matches these filters.',
-};
+const VIEWS = [
+    { value: 'waiting', label: 'Waiting on HR' },
+    { value: 'mine', label: 'Mine' },
+    { value: 'all', label: 'All' },
+];
 
 const renderRequest = ({ item }) => <RequestCard withPeople request={item} />;
 
-function Filter({ label, options, value, onChange }) {
-    async function choose() {
-        const chosen = await ask(label, (answer) => (
-            <Pills label={label} options={[ALL, ...options]} value={value} onChange={answer} />
-        ));
-        if (chosen !== undefined) onChange(chosen);
-    }
-    const text = options.find((option) => option.value === value)?.label;
-    return (
-        <Stack fill>
-            <PickerBox
-                label={`Filter by ${label.toLowerCase()}`}
-                text={text}
-                placeholder={label}
-                onPress={choose}
-            />
-        </Stack>
-    );
-}
+const queryOf = (view, { status, ...filters }, employeeId) => ({
+    ...filters,
+    // "Approved" and "Rejected" also find what has since been marked done.
+    ...(isDecision(status) ? { outcome: status } : { status }),
+    ...{ waiting: { waitingOnHr: true }, mine: { assigneeId: employeeId } }[view],
+});
 
-function RequestQueueScreen() {
-    const [filters, setFilters] = useState({ status: 'open', type: null, departmentId: null });
-    const { data: departments = [] } = useDepartmentsQuery();
-    const field = (name) => ({
-        value: filters[name],
-        onChange: (value) => setFilters({ ...filters, [name]: value }),
-    });
+/** Its search and filters are its params, so that a reload or a shared address keeps them. */
+function RequestQueueScreen({ navigation, route: { params = {} } }) {
+    const { employee } = useSession();
+    const { q, box } = useSearch(params.q);
+    useEffect(() => navigation.setParams({ q }), [navigation, q]);
+    const { status, type, departmentId } = params;
+    const filters = { status, type, departmentId };
+    const filterCount = Object.values(filters).filter(Boolean).length;
+    // Someone who looks for a person or a status means the whole history, unless they have chosen a view.
+    const { view = q || status ? 'all' : 'waiting' } = params;
+    const [isFiltering, setFiltering] = useState(false);
     const header = (
         <>
-            <Pills scroll label="Status" options={STATUSES} {...field('status')} />
             <Stack row gap="sm">
-                <Filter label="Type" options={optionsOf(REQUEST_TYPE_LOOKS)} {...field('type')} />
-                <Filter
-                    label="Department"
-                    options={departments.map(({ id, name }) => ({ value: id, label: name }))}
-                    {...field('departmentId')}
+                <Stack fill>
+                    <SearchBox label="Search by person or title" {...box} />
+                </Stack>
+                <RoundButton
+                    icon="sliders-h"
+                    label={filterCount > 0 ? `Filters, ${filterCount} set` : 'Filters'}
+                    count={filterCount}
+                    aria-expanded={isFiltering}
+                    onPress={() => setFiltering(!isFiltering)}
                 />
             </Stack>
+            {isFiltering && <QueueFilters filters={filters} onChange={navigation.setParams} />}
+            <Pills
+                label="View"
+                options={VIEWS}
+                value={view}
+                onChange={(chosen) => navigation.setParams({ view: chosen })}
+            />
         </>
     );
+    const hint =
+        view === 'all' ? 'Nothing matches this search and these filters.' : 'Choose All to see the rest.';
     return (
         <Screen title="Request queue">
             <PagedList
-                query={useRequestQueueInfiniteQuery(filters)}
+                query={useRequestQueueInfiniteQuery(queryOf(view, { ...filters, q }, employee.id))}
                 header={header}
                 renderItem={renderRequest}
-                empty={EMPTY}
+                empty={{ icon: 'check-double', tone: 'success', title: 'No requests here', hint }}
             />
         </Screen>
     );

@@ -12,6 +12,7 @@ import FormChoice from '../../components/form/FormChoice';
 import FormFiles from '../../components/form/FormFiles';
 import FormScreen from '../../components/form/FormScreen';
 import FormText from '../../components/form/FormText';
+import { ATTACHMENTS } from '../../components/requests/attachments';
 import LinkedItem from '../../components/requests/LinkedItem';
 import { LINKED_ITEM_LOOKS, REQUEST_TYPE_LOOKS } from '../../components/requests/looks';
 import Card from '../../components/ui/Card';
@@ -58,7 +59,7 @@ function NewRequestScreen({ navigation, route: { params = {} } }) {
                     {Boolean(values.subjectId) && (
                         <LinkedItem
                             subjectType={values.subjectType}
-                            hint="HR can open it from your request."
+                            hint="It is linked from your request."
                             trailing={
                                 <RoundButton
                                     bare
@@ -86,8 +87,7 @@ function NewRequestScreen({ navigation, route: { params = {} } }) {
                             label="Attachments (optional)"
                             hint={`Up to ${MOST_ATTACHMENTS} PDFs, photos, spreadsheets or Word files.`}
                             action="Attach files"
-                            kinds={['pdf', 'image', 'table', 'word']}
-                            most={MOST_ATTACHMENTS}
+                            {...ATTACHMENTS}
                         />
                     </Card>
                     <Strip icon="lock" text="Only you and HR can see this request." />

@@ -1,9 +1,10 @@
 import { useRef } from 'react';
 import { requestMessageSchema } from '../../../../rules/requests';
-import { isStaff } from '../../../../rules/roles';
 import Text from '../../components/common/Text';
 import MessageBox from '../../components/form/MessageBox';
 import AssigneePicker from '../../components/requests/AssigneePicker';
+import AttachmentRows from '../../components/requests/AttachmentRows';
+import { ATTACHMENTS } from '../../components/requests/attachments';
 import LinkedItem from '../../components/requests/LinkedItem';
 import { datesLabel } from '../../components/requests/requestDates';
 import RequestHeading from '../../components/requests/RequestHeading';
@@ -12,18 +13,17 @@ import Timeline from '../../components/requests/Timeline';
 import Card from '../../components/ui/Card';
 import FactRow from '../../components/ui/FactRow';
 import Loaded from '../../components/ui/Loaded';
-import MenuRow from '../../components/ui/MenuRow';
 import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { useSession } from '../../hooks/useSession';
 import { openSubject } from '../../navigation/subjects';
+import { uploadFile } from '../../services/files.service';
 import {
     useOwnRequestsInfiniteQuery,
     useRequestQuery,
     useSendRequestMessageMutation,
 } from '../../services/requests.service';
-import { sizeLabel } from '../../utils/sizes';
 
 /** The request's own query. Until that answers, the copy in the list that is kept offline stands in. */
 function useRequest(id, employeeId) {
@@ -33,7 +33,7 @@ function useRequest(id, employeeId) {
     return { ...query, currentData: query.currentData ?? kept };
 }
 
-const Summary = ({ request, isOwn, isHr }) => (
+const Summary = ({ request, isOwn }) => (
     <Card>
         <RequestHeading request={request} />
         {!isOwn && <FactRow label="From" value={request.employee.fullName} />}
@@ -42,33 +42,20 @@ const Summary = ({ request, isOwn, isHr }) => (
         <Text variant="prose" color="label" selectable>
             {request.description}
         </Text>
-        {isHr && <AssigneePicker request={request} />}
+        {request.can?.assign && <AssigneePicker request={request} />}
         <RequestMoves request={request} />
     </Card>
 );
 
-const Attachments = ({ files, navigation }) => (
-    <TitledGroup flush title="Attachments" icon="paperclip" tone="info">
-        {files.map(({ fileId, name, mime, size }) => (
-            <MenuRow
-                key={fileId}
-                icon={mime.startsWith('image/') ? 'image' : 'file-alt'}
-                title={name}
-                hint={sizeLabel(size)}
-                onPress={() => navigation.navigate('File', { fileId, title: name })}
-            />
-        ))}
-    </TitledGroup>
-);
-
-function RequestScreen({ navigation, route: { params } }) {
+function RequestScreen({ route: { params } }) {
     const { employee } = useSession();
     const query = useRequest(params.id, employee.id);
     const isOwn = query.currentData?.employeeId === employee.id;
     const [sendMessage] = useSendRequestMessageMutation();
     const page = useRef(null);
     const hasJustSent = useRef(false);
-    function send(message) {
+    async function send(message, files) {
+        for (const file of files) await uploadFile(file, ATTACHMENTS.purpose);
         hasJustSent.current = true;
         return sendMessage({ request: query.currentData, ...message }).unwrap();
     }
@@ -82,6 +69,7 @@ function RequestScreen({ navigation, route: { params } }) {
             label={isOwn ? 'Message to HR' : 'Reply'}
             sendLabel="Send message"
             schema={requestMessageSchema}
+            attachments={ATTACHMENTS}
             onSend={send}
         />
     );
@@ -90,15 +78,19 @@ function RequestScreen({ navigation, route: { params } }) {
             <Loaded query={query}>
                 {(request) => (
                     <Page ref={page} onRefresh={query.refetch} onContentSizeChange={revealSent}>
-                        <Summary request={request} isOwn={isOwn} isHr={isStaff(employee)} />
+                        <Summary request={request} isOwn={isOwn} />
                         {request.subjectType && (
                             <LinkedItem
                                 subjectType={request.subjectType}
-                                onPress={() => openSubject(request)}
+                                {...(request.can?.openLinked
+                                    ? { onPress: () => openSubject(request) }
+                                    : { hint: 'It is not available to you.', trailing: false })}
                             />
                         )}
                         {request.files.length > 0 && (
-                            <Attachments files={request.files} navigation={navigation} />
+                            <TitledGroup flush title="Attachments" icon="paperclip" tone="info">
+                                <AttachmentRows files={request.files} />
+                            </TitledGroup>
                         )}
                         <TitledGroup title="Timeline" icon="stream">
                             <Timeline request={request} />

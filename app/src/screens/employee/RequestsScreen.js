@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { isStaff } from '../../../../rules/roles';
 import RequestCard from '../../components/requests/RequestCard';
 import RequestHeading from '../../components/requests/RequestHeading';
 import Card from '../../components/ui/Card';
@@ -38,13 +37,13 @@ function RequestsScreen({ navigation }) {
         ) : (
             <RequestCard request={item} />
         );
-    const toQueue = isStaff(employee) ? (
+    const toQueue = employee.permissions?.includes('requests') ? (
         <Card flush>
             <MenuRow
                 icon="inbox"
                 tone="warning"
-                title="Everyone's requests"
-                hint="Your own are below"
+                title="Request queue"
+                hint="Your own requests are below"
                 onPress={() => navigation.navigate('RequestQueue')}
             />
         </Card>
