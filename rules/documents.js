@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { audienceSchema } from './audiences.js';
 import { DAY } from './days.js';
-import { audienceField, dayField, idField, lineField, textField } from './fields.js';
+import { dayField, idField, lineField, textField } from './fields.js';
+import { termsFields } from './terms.js';
 
 export const DOCUMENT_CATEGORIES = ['contract', 'policy', 'certificate', 'other'];
 export const DOCUMENT_TITLE_MAX = 160;
@@ -8,6 +10,9 @@ export const DOCUMENT_NOTE_MAX = 500;
 
 /** A document is "expiring soon" from this many days before its last day until as many after. */
 export const EXPIRY_WINDOW_DAYS = 30;
+
+/** The rights that each open a part of an employee's file. */
+export const FILE_RIGHTS = ['payslips', 'documents'];
 
 export const categoryField = z.enum(DOCUMENT_CATEGORIES, { error: 'Choose a category.' });
 
@@ -18,21 +23,22 @@ const optionalDay = dayField
 const details = {
     title: lineField('The title', DOCUMENT_TITLE_MAX),
     category: categoryField,
-    requiresAck: z.boolean().optional(),
-    ackDueDay: optionalDay,
+    ...termsFields,
     expiresOn: optionalDay,
 };
 
-// `deptIds` has no default, so that a misspelt key cannot send a document to everyone.
-const audience = z.object({ deptIds: audienceField });
+/** The code of the refusal of a personal file that names someone else. `recipientConfirmed` sends it all the same. */
+export const NAMES_ANOTHER = 'names_another';
+
+const fileFields = { fileId: idField, recipientConfirmed: z.boolean().optional() };
 
 export const newDocumentSchema = z
     .object({
         id: idField.optional(),
-        fileId: idField,
+        ...fileFields,
         ...details,
         employeeId: idField.nullish(),
-        audience: audience.nullish(),
+        audience: audienceSchema.nullish(),
     })
     .refine((fields) => fields?.employeeId || fields?.audience, {
         path: ['employeeId'],
@@ -47,18 +53,19 @@ export const newDocumentSchema = z
 export const documentChangeSchema = z
     .object({
         ...details,
-        audience,
+        audience: audienceSchema,
+        revision: z.int(),
         employeeId: z.never({ error: 'A document cannot change hands. Recall it and send it again.' }),
         fileId: z.never({ error: 'Add a version to replace the file.' }),
     })
     .partial();
 
 export const newVersionSchema = z.object({
-    fileId: idField,
+    ...fileFields,
     note: textField('The note', DOCUMENT_NOTE_MAX, { min: 0 }).nullish(),
     /** False lets earlier confirmations stand, as after a typo. */
     reconfirm: z.boolean().default(true),
-    ackDueDay: optionalDay,
+    ackDueDay: termsFields.ackDueDay,
     expiresOn: optionalDay,
 });
 

@@ -15,6 +15,7 @@ export const {
     useDocumentsInfiniteQuery,
     useExpiringDocumentsInfiniteQuery,
     useDocumentQuery,
+    useLazyDocumentQuery,
     useDocumentVersionsInfiniteQuery,
     useGiveDocumentMutation,
     useChangeDocumentMutation,

@@ -1,6 +1,6 @@
 import { storage } from '../platform/storage';
 import { api } from '../services/endpoints';
-import { detailEndpoints, detailsAmong, setDetails } from './keptDetails';
+import { detailEndpoints, detailsAmong, fetchDetails, setDetails } from './keptDetails';
 import { forgetKeptFiles, matchKeptFiles, restoreKeptFiles, stopKeepingFiles } from './keptFiles';
 
 /*
@@ -14,6 +14,7 @@ const FIRST_FILL_AFTER_MS = 1000;
 const MOST_PAGES = 3;
 
 const kept = [];
+const leads = new Map();
 let stopSaving = () => {};
 
 /**
@@ -24,6 +25,12 @@ export const keepOffline = (endpoint, argOf = () => undefined) => void kept.push
 
 /** Keeps the last opened results of an endpoint that takes an id, while a kept list has that id. */
 export const keepOpened = (endpoint) => void detailEndpoints.add(endpoint);
+
+/**
+ * Fetches and keeps the details that a kept list leads to, so that they open offline unseen. `wantedOf(item)` gives
+ * `{ endpointName, id, version }`, or nothing. What another kept list holds whole is not fetched again.
+ */
+export const keepDetailsOf = (endpoint, wantedOf) => void leads.set(endpoint, wantedOf);
 
 const bounded = (data) =>
     data.pages
@@ -71,6 +78,7 @@ export const restoreKeptQueries = (accountId) => async (dispatch) => {
 export function startKeeping(store, accountId) {
     const entries = entriesOf(accountId).map(({ endpointName, arg, key }) => ({
         key,
+        wantedOf: leads.get(endpointName),
         select: api.endpoints[endpointName].select(arg),
         subscribe: () => store.dispatch(api.endpoints[endpointName].initiate(arg, { forceRefetch: true })),
     }));
@@ -85,6 +93,7 @@ export function startKeeping(store, accountId) {
     );
     const saved = new Map();
     let named = null;
+    let wanted = [];
     let timer = null;
 
     function saveIfChanged(key, data) {
@@ -94,6 +103,12 @@ export function startKeeping(store, accountId) {
         storage.write(key, bounded(data)).catch(() => {});
         return true;
     }
+    const wantedBy = ({ key, wantedOf }) =>
+        wantedOf && saved.has(key)
+            ? bounded(saved.get(key)).pages.flatMap(({ items }) =>
+                  items.flatMap((item) => wantedOf(item) || []),
+              )
+            : [];
     function save() {
         timer = null;
         const state = store.getState();
@@ -103,12 +118,15 @@ export function startKeeping(store, accountId) {
                 .filter(({ key }) => saved.has(key))
                 .map(({ key }) => bounded(saved.get(key)));
             named = namedIn([state.session.employee, lists]);
+            wanted = entries.flatMap(wantedBy);
         }
         if (!named) return;
-        saveIfChanged(detailsKeyOf(accountId), detailsAmong(named.ids));
+        saveIfChanged(detailsKeyOf(accountId), detailsAmong(named.ids, wanted));
         // A list that has yet to answer may be the one that names an opened file.
         const isWhole = entries.every(({ key, select }) => saved.has(key) || select(state).isError);
-        if (changed.length > 0) matchKeptFiles(named, isWhole);
+        if (changed.length === 0) return;
+        matchKeptFiles(named, isWhole);
+        if (isWhole) store.dispatch(fetchDetails(wanted.filter(({ id }) => !named.ids.has(id))));
     }
 
     const unsubscribe = store.subscribe(() => (timer ??= setTimeout(save, SAVE_DELAY_MS)));

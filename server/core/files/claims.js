@@ -55,6 +55,14 @@ const moveRow = prepared(({ db }, $) =>
 export const moveFile = (tx, id, { name, ...subject }) =>
     moveRow(tx, { ...subject, id, name: name ? safeFileName(name) : null });
 
+/** Ties each of these files to the subject of this type that has the file's own id. */
+export const moveFiles = (tx, ids, subjectType) =>
+    tx.db
+        .updateTable('files')
+        .set((eb) => ({ subjectType, subjectId: eb.ref('id') }))
+        .where('id', 'in', ids)
+        .execute();
+
 async function deleteWhere(tx, which) {
     const files = await tx.db.deleteFrom('files').where(which).returning('variants').execute();
     const keys = files.flatMap(({ variants }) => keysOf(variants));

@@ -1,5 +1,5 @@
 export { archiveRoutes } from './archives.js';
-export { claimFiles, deleteFiles, deleteFilesOf, moveFile, ownUpload } from './claims.js';
+export { claimFiles, deleteFiles, deleteFilesOf, moveFile, moveFiles, ownUpload } from './claims.js';
 export { downloadRoutes } from './downloads.js';
 export { ANY_VIEWER, linkStencil, signLink } from './links.js';
 export { storeFiles } from './save.js';

@@ -1,30 +1,48 @@
-import { isStaff } from '../../../rules/roles.js';
-import { audienceIncludes, audienceOf } from '../../core/people/index.js';
+import {
+    audienceAndHolders,
+    audienceInScope,
+    audienceIncludes,
+    loadAudience,
+} from '../../core/audiences/index.js';
+import { personById } from '../../core/people/index.js';
+import { ANY_SCOPE, WHOLE_COMPANY, can, ownerInScope, placeOf } from '../../core/permissions/index.js';
+
+const isShared = (eb) => eb('documents.employeeId', 'is', null);
 
 /** The two ways in which a document is a person's: their own, and shared with an audience that they are in. */
-export const waysToHold = (ctx, person) => [
+export const waysToHold = (person) => [
     (eb) => eb('documents.employeeId', '=', person.id),
-    (eb) =>
-        eb('documents.employeeId', 'is', null).and(
-            audienceIncludes(ctx, 'documents.audienceDeptIds', person.departmentId)(eb),
-        ),
+    (eb) => isShared(eb).and(audienceIncludes('documents.audienceId', person)(eb)),
 ];
 
-/** Who sees a document: those who hold it, and HR, until it is recalled. This decides every way to one. */
-export const documentVisibleTo = (ctx, viewer) => (eb) =>
-    eb.and([
-        eb('documents.companyId', '=', viewer.companyId),
-        eb('documents.recalledAt', 'is', null),
-        ...(isStaff(viewer) ? [] : [eb.or(waysToHold(ctx, viewer).map((way) => way(eb)))]),
-    ]);
+export const heldBy = (person) => (eb) => eb.or(waysToHold(person).map((way) => way(eb)));
 
-/** HR keeps the record of a recalled document, to see who had opened it. */
-export const recordVisibleTo = (ctx, viewer) =>
-    isStaff(viewer)
-        ? (eb) => eb('documents.companyId', '=', viewer.companyId)
-        : documentVisibleTo(ctx, viewer);
+/** A document is managed by whoever may hand documents to its owner, or to the whole of its audience. */
+export const managedBy = (viewer) => (eb) => {
+    if (!can(viewer, 'documents', ANY_SCOPE)) return eb.lit(false);
+    if (can(viewer, 'documents', WHOLE_COMPANY)) return eb.lit(true);
+    return eb
+        .case()
+        .when(isShared(eb))
+        .then(audienceInScope(viewer, 'documents', 'documents.audienceId')(eb))
+        .else(ownerInScope(viewer, 'documents', 'documents.employeeId')(eb))
+        .end();
+};
 
-/** Only HR reads a replaced file: it may have been replaced because it was the wrong one. */
+const isLive = (eb) => eb('documents.recalledAt', 'is', null);
+
+/** Those who manage a recalled document keep its record, to see who had opened it. */
+export const recordVisibleTo = (ctx, viewer) => (eb) =>
+    eb('documents.companyId', '=', viewer.companyId).and(
+        can(viewer, 'documents', WHOLE_COMPANY)
+            ? eb.lit(true)
+            : eb.or([isLive(eb).and(heldBy(viewer)(eb)), managedBy(viewer)(eb)]),
+    );
+
+/** Who sees a document: those who hold it or manage it, until it is recalled. This decides every way to one. */
+export const documentVisibleTo = (ctx, viewer) => (eb) => isLive(eb).and(recordVisibleTo(ctx, viewer)(eb));
+
+/** Only those who manage it read a replaced file: it may have been replaced because it was the wrong one. */
 export const versionVisibleTo = (ctx, viewer) => (eb) =>
     eb.exists(
         eb
@@ -32,16 +50,27 @@ export const versionVisibleTo = (ctx, viewer) => (eb) =>
             .select('documents.id')
             .whereRef('documents.id', '=', 'documentVersions.documentId')
             .where(documentVisibleTo(ctx, viewer))
-            .$if(!isStaff(viewer), (all) => all.whereRef('documents.fileId', '=', 'documentVersions.id')),
+            .where((inner) =>
+                inner('documents.fileId', '=', inner.ref('documentVersions.id')).or(managedBy(viewer)(inner)),
+            ),
     );
 
-/** Those who hold a document, as the `to` of a notice. */
-export const holdersOf = ({ employeeId, audienceDeptIds }) =>
-    employeeId ? { employeeIds: [employeeId] } : audienceOf(audienceDeptIds);
+/** What a viewer may do with a document, given its `isHeld` and `isManaged`. */
+export const abilitiesOver = ({ isHeld, isManaged, employeeId, recalledAt }) => ({
+    manage: isManaged,
+    edit: isManaged && !recalledAt,
+    // An owner sees every access to their own file, but no reader sees which colleagues read a shared one.
+    seeAllOpens: isManaged || Boolean(employeeId),
+    askHr: isHeld && !recalledAt,
+});
 
-/** Those who see it, as the `to` of an event. */
-export const readersOf = (document) => ({ ...holdersOf(document), staff: true });
+/** The address of those who hold a document. */
+export const holdersOf = async (ctx, { employeeId, audienceId }) =>
+    employeeId ? { employeeIds: [employeeId] } : { audience: await loadAudience(ctx, audienceId) };
 
-/** An employee sees every access to their own file, but not which colleagues read a shared one. */
-export const openerShownTo = (viewer, document) =>
-    isStaff(viewer) || document.employeeId ? undefined : viewer.id;
+/** The address of those who hold it or manage it. */
+export async function viewersOf(ctx, document) {
+    if (!document.employeeId) return audienceAndHolders(ctx, document.audienceId, 'documents');
+    const owner = await personById(ctx, document, document.employeeId);
+    return { employeeIds: [owner.id], permission: 'documents', over: placeOf(owner) };
+}

@@ -1,17 +1,23 @@
-import { documentFileName } from '../../../rules/documents.js';
-import { isStaff } from '../../../rules/roles.js';
+import { documentFileName, FILE_RIGHTS } from '../../../rules/documents.js';
+import { lookUp } from '../../../rules/wording.js';
 import { notFound } from '../../platform/errors.js';
 import { payslipFilesOf } from '../payslips/index.js';
 import { personById } from '../../core/people/index.js';
+import { can, placeOf } from '../../core/permissions/index.js';
 import { documentVisibleTo } from './access.js';
 import { documentsOf } from './queries.js';
+import { say } from './wording.js';
 
 const FOLDERS = { contract: 'Contracts', policy: 'Policies', certificate: 'Certificates', other: 'Other' };
 
-/** What a leaver takes along: their own documents and payslips. Shared documents stay with the company. */
+/**
+ * What a leaver takes along: their own documents and payslips. Shared documents stay with the company.
+ * Someone else gets the part that their rights over that person open.
+ */
 export async function gatherEmployeeFile(ctx, viewer, { employeeId = viewer.id }) {
-    if (employeeId !== viewer.id && !isStaff(viewer)) throw notFound('person');
-    const { fullName } = await personById(ctx, viewer, employeeId);
+    const place = placeOf(await personById(ctx, viewer, employeeId));
+    const hasRight = FILE_RIGHTS.some((permission) => can(viewer, permission, place));
+    if (employeeId !== viewer.id && !hasRight) throw notFound(say.noPerson());
     const documents = await documentsOf(ctx, documentVisibleTo(ctx, viewer))
         .select(['fileId', 'title', 'category'])
         .where('employeeId', '=', employeeId)
@@ -19,7 +25,7 @@ export async function gatherEmployeeFile(ctx, viewer, { employeeId = viewer.id }
         .execute();
     const payslips = await payslipFilesOf(ctx, viewer, employeeId);
     return {
-        name: `${fullName} - documents and payslips`,
+        name: say.zipName({ owner: lookUp('person', employeeId) }),
         entries: [
             ...documents.map((document) => ({
                 fileId: document.fileId,

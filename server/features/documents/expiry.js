@@ -1,11 +1,12 @@
 import { dayIn, instantIn, shiftDay } from '../../../rules/days.js';
-import { daysLeft, EXPIRY_WINDOW_DAYS, expiryLabel } from '../../../rules/documents.js';
+import { daysLeft, EXPIRY_WINDOW_DAYS } from '../../../rules/documents.js';
 import { paginate } from '../../platform/database/paging.js';
 import { countOf } from '../../platform/database/rows.js';
+import { notify } from '../../core/notices/index.js';
 import { companyOf, personById } from '../../core/people/index.js';
-import { documentVisibleTo } from './access.js';
-import { notifyOf } from './events.js';
+import { documentVisibleTo, managedBy, viewersOf } from './access.js';
 import { documentsOf, lockDocument, pageOfDocuments } from './queries.js';
+import { namesOf, say } from './wording.js';
 
 const NOTICE_DAYS = [EXPIRY_WINDOW_DAYS, 7];
 const NOTICE_TIME = '09:00';
@@ -32,13 +33,25 @@ export async function planExpiryNotice(tx, document) {
 }
 
 /** A person and HR hear of the person's own document. Only HR can renew a shared one, so only HR hears of it. */
-async function sendNotice(tx, document, title) {
-    if (!document.employeeId) return notifyOf(tx, document, { title, to: { staff: true } });
-    const owner = await personById(tx, document, document.employeeId);
-    if (owner.status === 'deactivated') return undefined;
-    await notifyOf(tx, document, { title });
-    const body = `${document.title} · ${owner.fullName}`;
-    return notifyOf(tx, document, { title, body, to: { staff: true }, exceptId: owner.id });
+async function sendNotice(tx, document, days) {
+    const { id: subjectId, companyId, employeeId } = document;
+    const { permission, over } = await viewersOf(tx, document);
+    const names = namesOf(document);
+    const send = (body, to, exceptId) =>
+        notify(tx, {
+            companyId,
+            kind: 'document',
+            subjectType: 'document',
+            subjectId,
+            title: say.expires({ days }),
+            body,
+            to,
+            exceptId,
+        });
+    if (!employeeId) return send(names.title, { permission, over });
+    if ((await personById(tx, document, employeeId)).status === 'deactivated') return undefined;
+    await send(names.title, { employeeIds: [employeeId] });
+    return send(say.titleAndOwner(names), { permission, over }, employeeId);
 }
 
 /** The job. Moving `expiryNoticeAt` on in the same transaction makes each notice happen once. */
@@ -52,7 +65,7 @@ export const noticeExpiry = (ctx, { id }) =>
         if (!document) return;
         const { timeZone } = await companyOf(tx, document);
         const days = daysLeft(document.expiresOn, dayIn(timeZone, tx.now()));
-        if (days >= 0) await sendNotice(tx, document, expiryLabel(days));
+        if (days >= 0) await sendNotice(tx, document, days);
         const next = noticeInstants(timeZone, document.expiresOn).find((_, step) => NOTICE_DAYS[step] < days);
         await schedule(tx, document, next ?? null);
     });
@@ -64,6 +77,7 @@ const statusOfOwner = ({ selectFrom }) =>
 
 const expiringAround = (ctx, viewer, today) =>
     documentsOf(ctx, documentVisibleTo(ctx, viewer))
+        .where(managedBy(viewer))
         .where('expiresOn', '>=', shiftDay(today, -EXPIRY_WINDOW_DAYS))
         .where('expiresOn', '<=', shiftDay(today, EXPIRY_WINDOW_DAYS))
         .where(statusOfOwner, 'is distinct from', 'deactivated');

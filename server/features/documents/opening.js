@@ -1,34 +1,27 @@
 import { found } from '../../platform/errors.js';
-import { recordOpen } from '../../core/opens/index.js';
-import { isAmong, personById } from '../../core/people/index.js';
 import { recordSeen } from '../../core/confirmations/index.js';
-import { holdersOf } from './access.js';
-
-/** A document in the words of the audit log. */
-export async function describe(ctx, document) {
-    const { employeeId, title, version } = document;
-    const whose = employeeId ? ` of ${(await personById(ctx, document, employeeId)).fullName}` : '';
-    return `${version > 1 ? `version ${version} of ` : ''}the document "${title}"${whose}`;
-}
+import { recordOpen } from '../../core/opens/index.js';
+import { heldBy } from './access.js';
+import { describe, say } from './wording.js';
 
 /** Runs whenever someone is handed the file of one of a document's versions. */
-export const noteOpening = (ctx, viewer, file, via) =>
+export const noteOpening = (ctx, viewer, file, via = 'link') =>
     ctx.transaction(async (tx) => {
         const row = await tx.db
             .selectFrom('documentVersions')
             .innerJoin('documents', 'documents.id', 'documentId')
-            .select(['documents.id', 'companyId', 'employeeId', 'audienceDeptIds', 'title'])
-            .select('documentVersions.version')
+            .select(['documents.id', 'documents.employeeId', 'documentVersions.version'])
+            .select((eb) => heldBy(viewer)(eb).as('isHeld'))
             .where('documentVersions.id', '=', file.id)
             .executeTakeFirst();
-        const document = found(row, 'file');
-        const what = await describe(tx, document);
+        const document = found(row, say.gone());
+        const summary = say.opened({ document: describe(document), via });
         await recordOpen(tx, viewer, {
             subjectType: 'document',
             subjectId: document.id,
             fileId: file.id,
             via,
-            summary: via === 'archive' ? `Downloaded ${what} in a ZIP` : `Opened ${what}`,
+            summary,
         });
-        if (isAmong(viewer, holdersOf(document))) await recordSeen(tx, viewer, [document]);
+        if (document.isHeld) await recordSeen(tx, viewer, [document]);
     });

@@ -1,13 +1,14 @@
 import { DOCUMENT_CATEGORIES } from '../../../rules/documents.js';
-import { isStaff } from '../../../rules/roles.js';
 import { paginate } from '../../platform/database/paging.js';
 import { wordIndex } from '../../platform/database/search.js';
-import { found } from '../../platform/errors.js';
+import { forbidden, found } from '../../platform/errors.js';
 import { wasOpenedBy } from '../../core/opens/index.js';
-import { personById, withColleague } from '../../core/people/index.js';
-import { reachCounts, withReceipt } from '../../core/confirmations/index.js';
-import { documentVisibleTo, recordVisibleTo, waysToHold } from './access.js';
+import { personInScope, withColleague } from '../../core/people/index.js';
+import { ANY_SCOPE, can } from '../../core/permissions/index.js';
+import { reachCounts, withReceipt, withTerms } from '../../core/confirmations/index.js';
+import { documentVisibleTo, heldBy, managedBy, recordVisibleTo, waysToHold } from './access.js';
 import { documentView } from './views.js';
+import { say } from './wording.js';
 
 export const documentWords = wordIndex('documentWords');
 
@@ -15,31 +16,34 @@ export const lockDocument = (tx, id) => tx.lock(`documents:${id}`);
 
 export const documentsOf = (ctx, rule) => ctx.db.selectFrom('documents').where(rule);
 
-/** A document that the viewer may know of, as it is stored, or a 404. */
-export const documentById = async (ctx, viewer, id) =>
-    found(
-        await documentsOf(ctx, recordVisibleTo(ctx, viewer))
-            .selectAll()
-            .where('id', '=', id)
-            .executeTakeFirst(),
-        'document',
-    );
+const recordOf = (ctx, viewer, id) =>
+    documentsOf(ctx, recordVisibleTo(ctx, viewer)).where('documents.id', '=', id);
 
-const withDetails = (ctx, viewer) => (documents) =>
+/** The row of a document that the viewer manages. One that they only read is a 403, and any other a 404. */
+export async function managedDocument(ctx, viewer, id) {
+    const row = await recordOf(ctx, viewer, id)
+        .selectAll()
+        .select((eb) => managedBy(viewer)(eb).as('isManaged'))
+        .executeTakeFirst();
+    if (!found(row, say.gone()).isManaged) throw forbidden(say.notYours());
+    return row;
+}
+
+const withDetails = (viewer) => (documents) =>
     documents
         .selectAll('documents')
         .$call(withColleague('documents.employeeId', 'employee'))
+        .$call(withTerms('documents'))
         .$call(withReceipt('documents', viewer.id))
-        .select((eb) =>
-            eb
-                .or(waysToHold(ctx, viewer).map((way) => way(eb)))
-                .and(eb.not(wasOpenedBy(viewer.id, 'documents.fileId')(eb)))
-                .as('isNew'),
-        );
+        .select((eb) => [
+            heldBy(viewer)(eb).as('isHeld'),
+            managedBy(viewer)(eb).as('isManaged'),
+            wasOpenedBy(viewer.id, 'documents.fileId')(eb).as('wasOpened'),
+        ]);
 
-/** Each way has an index of its own, which one condition with an OR would not use. */
-function heldBy(ctx, person) {
-    const [own, shared] = waysToHold(ctx, person).map((way) =>
+/** `heldBy` for a list. Each way has an index of its own, which one condition with an OR would not use. */
+function inFileOf(ctx, person) {
+    const [own, shared] = waysToHold(person).map((way) =>
         documentsOf(ctx, way).select('documents.seq').where('documents.companyId', '=', person.companyId),
     );
     return (eb) => eb('documents.seq', 'in', own.unionAll(shared));
@@ -57,8 +61,9 @@ const countByCategory = (documents) =>
 
 /** The page that `pageOf(query)` cuts from documents, as the viewer is shown it. */
 export async function pageOfDocuments(ctx, viewer, documents, pageOf) {
-    const { items, nextCursor } = await pageOf(documents.$call(withDetails(ctx, viewer)));
-    return { items: items.map((row) => documentView(ctx, viewer, row)), nextCursor, counts: null };
+    const { items, nextCursor } = await pageOf(documents.$call(withDetails(viewer)));
+    const views = await Promise.all(items.map((row) => documentView(ctx, viewer, row)));
+    return { items: views, nextCursor, counts: null };
 }
 
 const KINDS = {
@@ -66,12 +71,14 @@ const KINDS = {
     shared: (eb) => eb('documents.employeeId', 'is', null),
 };
 
-/** A person's documents with their counts, or for HR with no `employeeId` those of the whole company. */
+/** A person's documents with their counts, or with no `employeeId` all those that the viewer manages. */
 export async function listDocuments(ctx, viewer, { employeeId, category, kind, recalled, q, ...page }) {
-    const isForHr = isStaff(viewer) && employeeId !== viewer.id;
+    const isForHr = can(viewer, 'documents', ANY_SCOPE) && employeeId !== viewer.id;
     if (!isForHr && (employeeId ?? viewer.id) !== viewer.id)
         return { items: [], nextCursor: null, counts: null };
-    const person = isForHr ? employeeId && (await personById(ctx, viewer, employeeId)) : viewer;
+    const person = isForHr
+        ? employeeId && (await personInScope(ctx, viewer, 'documents', employeeId))
+        : viewer;
 
     // One person's few documents are quicker read than looked up among everyone's matches.
     const pageOf = (documents) =>
@@ -81,7 +88,7 @@ export async function listDocuments(ctx, viewer, { employeeId, category, kind, r
     const rule = recalled ? recordVisibleTo : documentVisibleTo;
     const matching = documentsOf(ctx, rule(ctx, viewer))
         .$if(Boolean(recalled), (all) => all.where('documents.recalledAt', 'is not', null))
-        .$if(Boolean(person), (all) => all.where(heldBy(ctx, person)))
+        .where(person ? inFileOf(ctx, person) : managedBy(viewer))
         .$if(Boolean(kind), (all) => all.where(KINDS[kind]))
         .$if(Boolean(q && person), (all) => all.where(documentWords.has(ctx, 'documents.seq', q)));
     const chosen = matching.$if(Boolean(category), (all) => all.where('documents.category', '=', category));
@@ -92,21 +99,18 @@ export async function listDocuments(ctx, viewer, { employeeId, category, kind, r
 }
 
 export async function readDocument(ctx, viewer, id) {
-    const row = await documentsOf(ctx, recordVisibleTo(ctx, viewer))
-        .$call(withDetails(ctx, viewer))
-        .where('documents.id', '=', id)
-        .executeTakeFirst();
-    return documentView(ctx, viewer, found(row, 'document'));
+    const row = await recordOf(ctx, viewer, id).$call(withDetails(viewer)).executeTakeFirst();
+    return documentView(ctx, viewer, found(row, say.gone()));
 }
 
-/** For HR, adds how far a document has got. */
+/** For those who manage it, adds how far a document has got. */
 export async function withReach(ctx, viewer, document) {
-    if (!isStaff(viewer) || document.recalledAt) return document;
+    if (!document.can.edit) return document;
     return { ...document, reach: (await reachCounts(ctx, viewer, [document.id])).get(document.id) };
 }
 
 export async function listVersions(ctx, viewer, id, page) {
-    await documentById(ctx, viewer, id);
+    await readDocument(ctx, viewer, id);
     const versions = ctx.db
         .selectFrom('documentVersions')
         .innerJoin('employees', 'employees.id', 'uploaderId')
@@ -120,8 +124,3 @@ export async function listVersions(ctx, viewer, id, page) {
         .where('documentId', '=', id);
     return paginate(versions, page, { by: { version: 'number' } });
 }
-
-export const fileIdsOf = async (ctx, id) =>
-    (await ctx.db.selectFrom('documentVersions').select('id').where('documentId', '=', id).execute()).map(
-        (version) => version.id,
-    );

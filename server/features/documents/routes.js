@@ -10,11 +10,11 @@ import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { archiveRoutes } from '../../core/files/index.js';
 import { opensRoute } from '../../core/opens/index.js';
 import { reachRoutes } from '../../core/confirmations/index.js';
-import { openerShownTo } from './access.js';
-import { addVersion, changeDocument, giveDocument } from './actions.js';
 import { gatherEmployeeFile } from './archive.js';
+import { addVersion, changeDocument } from './editing.js';
 import { listExpiring } from './expiry.js';
-import { documentById, listDocuments, listVersions, readDocument, withReach } from './queries.js';
+import { giveDocument } from './giving.js';
+import { listDocuments, listVersions, readDocument, withReach } from './queries.js';
 import { documentPageSchema, documentSchema, versionSchema } from './views.js';
 import { deleteDocument, recallDocument } from './withdrawal.js';
 
@@ -38,7 +38,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/documents/expiring',
-        access: 'staff',
+        access: 'documents',
         summary: 'List documents that expire soon or have just expired, earliest first',
         query: z.object(pageFields),
         response: pageOf(documentSchema),
@@ -47,8 +47,8 @@ export const routes = [
     {
         method: 'POST',
         url: '/documents',
-        access: 'staff',
-        summary: 'Hand a document to one employee, some departments or everyone',
+        access: 'documents',
+        summary: 'Hand a document to one employee or to an audience',
         body: newDocumentSchema,
         status: 201,
         response: documentSchema,
@@ -66,7 +66,7 @@ export const routes = [
     {
         method: 'PATCH',
         url: '/documents/:id',
-        access: 'staff',
+        access: 'documents',
         summary: "Change a document's details or audience",
         body: documentChangeSchema,
         response: documentSchema,
@@ -75,15 +75,15 @@ export const routes = [
     {
         method: 'DELETE',
         url: '/documents/:id',
-        access: 'staff',
-        summary: 'Delete a document with its versions and history',
+        access: 'documents',
+        summary: 'Delete a document, but for the versions that were confirmed',
         response: NO_CONTENT,
         handler: (ctx, { viewer, params }) => deleteDocument(ctx, viewer, params.id),
     },
     {
         method: 'POST',
         url: '/documents/:id/recall',
-        access: 'staff',
+        access: 'documents',
         summary: 'Take a document back, keeping the record of who had opened it',
         response: documentSchema,
         handler: (ctx, { viewer, params }) => recallDocument(ctx, viewer, params.id),
@@ -100,7 +100,7 @@ export const routes = [
     {
         method: 'POST',
         url: '/documents/:id/versions',
-        access: 'staff',
+        access: 'documents',
         summary: "Replace a document's file with a new version",
         body: newVersionSchema,
         status: 201,
@@ -112,7 +112,7 @@ export const routes = [
         summary: 'List who opened a document, newest first',
         scope: async (ctx, viewer, id) => ({
             subjectIds: [id],
-            openerId: openerShownTo(viewer, await documentById(ctx, viewer, id)),
+            openerId: (await readDocument(ctx, viewer, id)).can.seeAllOpens ? undefined : viewer.id,
         }),
     }),
     ...archiveRoutes({

@@ -1,21 +1,31 @@
+import { inChunks } from '../../platform/database/rows.js';
 import { Refusal } from '../../platform/errors.js';
 import { readPdfText } from '../../platform/pdf/index.js';
-import { documentWords, lockDocument } from './queries.js';
+import { documentWords } from './queries.js';
 
 const MOST_INDEXED_PAGES = 500;
+const FILES_A_JOB = 20;
 
-/** Makes a document findable by its title at once, and by its text once a job has read it. */
-export async function indexDocument(tx, { id, seq, title }) {
-    await documentWords.replace(tx, seq, title);
-    await tx.enqueue('documents.index', { id }, { key: `documents.index:${id}` });
+/** Leaves these documents findable by their titles alone. */
+export const indexTitles = (tx, documents) =>
+    documentWords.replaceAll(
+        tx,
+        documents.map(({ seq, title }) => ({ seq, text: title })),
+    );
+
+/** Makes documents findable by their titles at once, and by their text once a job has read it. */
+export async function indexDocuments(tx, documents) {
+    await indexTitles(tx, documents);
+    for (const chunk of inChunks(documents, FILES_A_JOB))
+        await tx.enqueue('documents.indexMany', { ids: chunk.map(({ id }) => id) });
 }
 
-const liveDocument = (ctx, id) =>
-    ctx.db.selectFrom('documents').where('documents.id', '=', id).where('recalledAt', 'is', null);
-
-/** The job. A scan, a locked file or one too complex to read is found by its title alone. */
+/** Reads a file's text, a scan's by OCR. A locked file, or one too complex to read, is found by its title alone. */
 export async function indexText(ctx, { id }) {
-    const file = await liveDocument(ctx, id)
+    const isLive = (eb) => eb('documents.id', '=', id).and('recalledAt', 'is', null);
+    const file = await ctx.db
+        .selectFrom('documents')
+        .where(isLive)
         .innerJoin('files', 'files.id', 'documents.fileId')
         .selectAll('files')
         .executeTakeFirst();
@@ -25,11 +35,18 @@ export async function indexText(ctx, { id }) {
         throw error;
     });
     await ctx.transaction(async (tx) => {
-        await lockDocument(tx, id);
-        const document = await liveDocument(tx, id)
-            .selectAll()
+        // The update changes nothing. It holds the row, so that a recall cannot slip in before the words.
+        const document = await tx.db
+            .updateTable('documents')
+            .set({ fileId: file.id })
+            .where(isLive)
             .where('fileId', '=', file.id)
+            .returning(['seq', 'title'])
             .executeTakeFirst();
         if (document) await documentWords.replace(tx, document.seq, [document.title, ...pages].join('\n'));
     });
+}
+
+export async function indexTexts(ctx, { ids }) {
+    for (const id of ids) await indexText(ctx, { id });
 }

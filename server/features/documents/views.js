@@ -1,8 +1,11 @@
 import * as z from 'zod';
+import { AUDIENCE_LISTS } from '../../../rules/audiences.js';
 import { categoryField, DOCUMENT_CATEGORIES } from '../../../rules/documents.js';
 import { pageOf } from '../../platform/http/schemas.js';
+import { loadAudience } from '../../core/audiences/index.js';
 import { colleagueOf, picturedColleagueSchema } from '../../core/people/index.js';
 import { reachCountsSchema, receiptFields } from '../../core/confirmations/index.js';
+import { abilitiesOver } from './access.js';
 
 const nullableText = z.string().nullable();
 
@@ -10,13 +13,12 @@ const nullableText = z.string().nullable();
 export const sharedDocumentSchema = z.object({
     id: z.string(),
     employeeId: nullableText,
-    audienceDeptIds: z.array(z.string()).nullable(),
-    audience: z.object({ deptIds: z.array(z.string()).nullable() }).nullable(),
     category: categoryField,
     title: z.string(),
     fileId: z.string(),
     filePath: z.string(),
     version: z.int(),
+    revision: z.int(),
     note: nullableText,
     requiresAck: z.boolean(),
     ackVersion: z.int(),
@@ -29,7 +31,13 @@ export const sharedDocumentSchema = z.object({
 export const documentSchema = sharedDocumentSchema.extend({
     ...receiptFields,
     employee: picturedColleagueSchema.nullable(),
+    /** Only for those who manage a shared document: readers do not learn who else is in it. */
+    audience: z
+        .object(Object.fromEntries(AUDIENCE_LISTS.map((list) => [list, z.array(z.string()).nullable()])))
+        .nullable(),
+    isHeld: z.boolean(),
     isNew: z.boolean(),
+    can: z.object({ manage: z.boolean(), edit: z.boolean(), seeAllOpens: z.boolean(), askHr: z.boolean() }),
     reach: reachCountsSchema.nullable(),
 });
 
@@ -47,15 +55,17 @@ export const versionSchema = z.object({
 
 const employeeOf = colleagueOf('employee');
 
-export const sharedDocumentView = (row) => ({
-    ...row,
-    audience: row.employeeId ? null : { deptIds: row.audienceDeptIds },
-    filePath: `/files/${row.fileId}/link`,
-});
+export const sharedDocumentView = (row) => ({ ...row, filePath: `/files/${row.fileId}/link` });
 
-export const documentView = (ctx, viewer, row) => ({
-    ...sharedDocumentView(row),
-    employee: employeeOf(ctx, viewer, row),
-    isNew: Boolean(row.isNew),
-    reach: null,
-});
+export async function documentView(ctx, viewer, row) {
+    const [isHeld, isManaged] = [Boolean(row.isHeld), Boolean(row.isManaged)];
+    return {
+        ...sharedDocumentView(row),
+        employee: employeeOf(ctx, viewer, row),
+        audience: isManaged && !row.employeeId ? await loadAudience(ctx, row.audienceId) : null,
+        isHeld,
+        isNew: isHeld && !row.wasOpened,
+        can: abilitiesOver({ ...row, isHeld, isManaged }),
+        reach: null,
+    };
+}

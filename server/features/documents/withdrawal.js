@@ -1,45 +1,70 @@
+import { inChunks } from '../../platform/database/rows.js';
 import { audit } from '../../core/audit/index.js';
+import { deleteSubject, recallSubjects } from '../../core/confirmations/index.js';
 import { deleteFiles } from '../../core/files/index.js';
-import { withdrawNotices } from '../../core/notices/index.js';
 import { forgetOpens } from '../../core/opens/index.js';
-import { stopReach } from '../../core/confirmations/index.js';
+import { holdersOf, viewersOf } from './access.js';
 import { tellGone } from './events.js';
 import { cancelExpiryNotice } from './expiry.js';
-import { describe } from './opening.js';
-import { documentById, documentWords, fileIdsOf, lockDocument, readDocument } from './queries.js';
+import { documentWords, lockDocument, managedDocument, readDocument } from './queries.js';
+import { indexTitles } from './search.js';
+import { fileIdsOf } from './versions.js';
+import { describe, namesOf, say } from './wording.js';
 
-/** Erases a document's files, and takes it out of every list, inbox and app. */
-async function withdraw(tx, viewer, document, action, verb) {
-    const { id, companyId } = document;
-    await deleteFiles(tx, await fileIdsOf(tx, id));
-    await stopReach(tx, id);
-    await cancelExpiryNotice(tx, document);
-    await withdrawNotices(tx, companyId, [id]);
-    await audit(tx, viewer, { action, subjectId: id, summary: `${verb} ${await describe(tx, document)}` });
-    tellGone(tx, document);
+/**
+ * Of documents that are marked as recalled, erases the files, notes and search words, and takes them out of every
+ * inbox and app. The title stays, for the record. The caller writes the audit line.
+ */
+export async function withdrawDocuments(tx, documents, addressOf = holdersOf) {
+    for (const chunk of inChunks(documents)) {
+        const ids = chunk.map(({ id }) => id);
+        await recallSubjects(tx, ids);
+        await deleteFiles(tx, await fileIdsOf(tx, ids));
+        await tx.db.updateTable('documents').set({ note: null }).where('id', 'in', ids).execute();
+        await tx.db
+            .updateTable('documentVersions')
+            .set({ note: null })
+            .where('documentId', 'in', ids)
+            .execute();
+        await indexTitles(tx, chunk);
+    }
+    for (const document of documents) {
+        if (document.expiryNoticeAt) await cancelExpiryNotice(tx, document);
+        tellGone(tx, document, { to: await addressOf(tx, document) });
+    }
 }
 
 /** HR keeps the record, with who had opened it. */
 export const recallDocument = (ctx, viewer, id) =>
     ctx.transaction(async (tx) => {
         await lockDocument(tx, id);
-        const document = await documentById(tx, viewer, id);
+        const document = await managedDocument(tx, viewer, id);
         if (!document.recalledAt) {
             await tx.db.updateTable('documents').set({ recalledAt: tx.now() }).where('id', '=', id).execute();
-            await documentWords.replace(tx, document.seq, document.title);
-            await withdraw(tx, viewer, document, 'document.recalled', 'Recalled');
+            await withdrawDocuments(tx, [document], viewersOf);
+            const summary = say.recalled({ document: describe(document) });
+            await audit(tx, viewer, { action: 'document.recalled', subjectId: id, summary });
         }
         return readDocument(tx, viewer, id);
     });
 
-/** Only the audit log remembers it. */
+/** Nothing stays but the versions that someone confirmed, which go to the record of confirmations. */
 export const deleteDocument = (ctx, viewer, id) =>
     ctx.transaction(async (tx) => {
         await lockDocument(tx, id);
-        const document = await documentById(tx, viewer, id);
-        await withdraw(tx, viewer, document, 'document.deleted', 'Deleted');
+        const document = await managedDocument(tx, viewer, id);
+        const kept = await deleteSubject(tx, id);
+        await deleteFiles(
+            tx,
+            (await fileIdsOf(tx, [id])).filter((fileId) => !kept.includes(fileId)),
+        );
+        await cancelExpiryNotice(tx, document);
         await documentWords.remove(tx, document.seq);
         await forgetOpens(tx, id);
         await tx.db.deleteFrom('documentVersions').where('documentId', '=', id).execute();
         await tx.db.deleteFrom('documents').where('id', '=', id).execute();
+
+        const summary = document.employeeId ? say.deletedPersonal(namesOf(document)) : say.deletedShared();
+        await audit(tx, viewer, { action: 'document.deleted', subjectId: id, summary });
+        tellGone(tx, document, { to: await viewersOf(tx, document) });
     });

@@ -1,5 +1,6 @@
 import { wordsOf } from '../../../rules/text.js';
 import { paginate, seqBefore } from './paging.js';
+import { inChunks } from './rows.js';
 
 const LONGEST_WORD = 40;
 const MOST_INDEXED_WORDS = 20_000;
@@ -37,16 +38,28 @@ function spellingsOf(text) {
  */
 export function wordIndex(table) {
     const remove = (tx, seq) => tx.db.deleteFrom(table).where('rowid', '=', seq).execute();
-    const add = (tx, seq, text) => {
-        const words = indexedWords(text).join(' ');
-        return tx.db.insertInto(table).values({ rowid: seq, words }).execute();
-    };
+    const rowOf = ({ seq, text }) => ({ rowid: seq, words: indexedWords(text).join(' ') });
+    const add = (tx, seq, text) => tx.db.insertInto(table).values(rowOf({ seq, text })).execute();
     return {
         add,
         remove,
         replace: async (tx, seq, text) => {
             await remove(tx, seq);
             await add(tx, seq, text);
+        },
+        /** `replace` for a list of `{ seq, text }`. */
+        async replaceAll(tx, texts) {
+            for (const rows of inChunks(texts.map(rowOf))) {
+                await tx.db
+                    .deleteFrom(table)
+                    .where(
+                        'rowid',
+                        'in',
+                        rows.map(({ rowid }) => rowid),
+                    )
+                    .execute();
+                await tx.db.insertInto(table).values(rows).execute();
+            }
         },
         /** The test that `find` makes, as a `where` argument that works row by row: for a few rows among many. */
         has: (ctx, seqColumn, text) => (eb) => {

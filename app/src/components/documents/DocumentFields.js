@@ -1,6 +1,8 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { DOCUMENT_TITLE_MAX } from '../../../../rules/documents';
 import { MAX_UPLOAD_BYTES, MEGABYTE } from '../../../../rules/files';
+import { excerpt } from '../../../../rules/text';
 import { optionsOf } from '../../config/labels';
 import { useFileDrop } from '../../platform/useFileDrop';
 import { report } from '../../utils/toast';
@@ -14,13 +16,12 @@ import { CATEGORY_LOOKS } from './categoryLooks';
 const LIMIT = `A PDF of up to ${MAX_UPLOAD_BYTES.document / MEGABYTE} MB.`;
 
 /** One PDF: picked, or in a browser dropped anywhere on the page. */
-export function PdfField({ onPicked }) {
+export function PdfField() {
     const form = useForm();
     async function take(arriving) {
         const files = await arriving;
         if (files.length !== 1) throw new Error('Drop one PDF at a time.');
         form.change('files', files);
-        onPicked?.(files);
     }
     const isOver = useFileDrop((arriving) => report(take(arriving)));
     return (
@@ -30,9 +31,24 @@ export function PdfField({ onPicked }) {
             hint={LIMIT}
             action={isOver ? 'Drop it here' : 'Choose a PDF'}
             kinds={['pdf']}
-            onPicked={onPicked}
         />
     );
+}
+
+const titleOf = ({ name }) => excerpt(name.replace(/\.pdf$/i, '').replace(/_/g, ' '), DOCUMENT_TITLE_MAX);
+
+/** Names the document after its file. A title that the person has not changed goes when that file does. */
+export function TitleFromFile() {
+    const form = useForm();
+    const { values } = useFormState({ subscription: { values: true } });
+    const [file] = values.files;
+    const offered = useRef();
+    const follow = useEffectEvent((next) => {
+        if (!values.title || values.title === offered.current) form.change('title', next);
+        offered.current = next;
+    });
+    useEffect(() => follow(file && titleOf(file)), [file]);
+    return null;
 }
 
 export const NameFields = () => (

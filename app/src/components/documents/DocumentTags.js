@@ -1,6 +1,6 @@
 import { dayIn } from '../../../../rules/days';
 import { daysLeft, EXPIRY_WINDOW_DAYS, expiryLabel } from '../../../../rules/documents';
-import { isAddressedTo, needsConfirming } from '../../../../rules/reach';
+import { needsConfirming } from '../../../../rules/reach';
 import { useSession } from '../../hooks/useSession';
 import { dayLabel } from '../../utils/dates';
 import Stack from '../common/Stack';
@@ -24,7 +24,7 @@ function confirmationTag(document, isOwn) {
 /** What is notable about a document. With `asHr`, the viewer's own standing is left out. */
 function DocumentTags({ document, asHr }) {
     const { employee } = useSession();
-    const isOwn = !asHr && isAddressedTo(document, employee);
+    const isOwn = !asHr;
     const tags = document.recalledAt
         ? [{ label: 'Recalled', icon: 'undo', tone: 'error' }]
         : [

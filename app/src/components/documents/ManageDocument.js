@@ -15,13 +15,19 @@ const RECALL = {
 
 const DELETE = {
     title: 'Delete this document?',
-    message: 'Every version goes for good, with its confirmations and the list of who opened it.',
+    message:
+        'It is withdrawn from its readers, and the list of who opened it goes. Any version that someone has confirmed is kept for the record; the others are erased. To erase a wrong file, recall it instead.',
     action: 'Delete',
     danger: true,
 };
 
+const DELETE_RECALLED = {
+    ...DELETE,
+    message: 'The list of who had opened it goes. Its confirmations stay in the record.',
+};
+
 /** What HR can do with a document. */
-function ManageDocument({ document: { id, employee, recalledAt } }) {
+function ManageDocument({ document: { id, employee, can } }) {
     const navigation = useNavigation();
     const [recallDocument] = useRecallDocumentMutation();
     const [deleteDocument] = useDeleteDocumentMutation();
@@ -29,13 +35,16 @@ function ManageDocument({ document: { id, employee, recalledAt } }) {
         if (await confirm(RECALL)) await report(recallDocument({ id }), 'Document recalled');
     }
     async function remove() {
-        if ((await confirm(DELETE)) && (await report(deleteDocument({ id }), 'Document deleted')))
+        if (
+            (await confirm(can.edit ? DELETE : DELETE_RECALLED)) &&
+            (await report(deleteDocument({ id }), 'Document deleted'))
+        )
             navigation.goBack();
     }
     const leadsTo = (screen, params) => () => navigation.navigate(screen, params);
     return (
         <TitledGroup flush title="Manage" icon="sliders-h">
-            {!recalledAt && (
+            {can.edit && (
                 <>
                     <MenuRow icon="pen" title="Edit details" onPress={leadsTo('EditDocument', { id })} />
                     <MenuRow
@@ -52,7 +61,7 @@ function ManageDocument({ document: { id, employee, recalledAt } }) {
                     onPress={leadsTo('EmployeeFile', { id: employee.id })}
                 />
             )}
-            {!recalledAt && (
+            {can.edit && (
                 <MenuRow
                     icon="undo"
                     tone="warning"

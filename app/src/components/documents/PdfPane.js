@@ -28,7 +28,7 @@ const NoPreview = (slate) => (
     </Page>
 );
 
-function OpenCopy({ copy }) {
+function OpenCopy({ copy, onReadable }) {
     const viewer = useRef();
     const [place, setPlace] = useState(null);
     const [{ stage, password }, setState] = useState({ stage: 'showing' });
@@ -36,6 +36,11 @@ function OpenCopy({ copy }) {
         setPlace(null);
         setState({ stage: next, password });
     };
+    const tellReadable = useEffectEvent(() => onReadable?.());
+    const isReadable = Boolean(place) || stage === 'failed';
+    useEffect(() => {
+        if (isReadable) tellReadable();
+    }, [isReadable]);
 
     function content() {
         if (stage === 'failed') return <NoPreview tone="warning" title="This file cannot be displayed" />;
@@ -72,7 +77,7 @@ function OpenCopy({ copy }) {
     );
 }
 
-function FetchedFile({ fileId, name, keep, onOpen }) {
+function FetchedFile({ fileId, name, keep, onOpen, onReadable }) {
     const { copy, progress, error, retry } = useOpenFile(fileId, { keep });
     const tellOpened = useEffectEvent(() => onOpen?.());
     useEffect(preparePdfView, []);
@@ -81,13 +86,19 @@ function FetchedFile({ fileId, name, keep, onOpen }) {
     }, [copy]);
     if (error) return <Failure error={error} onRetry={retry} />;
     if (!copy) return <Opening progress={progress} />;
-    return <OpenCopy key={copy.uri} copy={{ ...copy, fileId, name: safeFileName(name ?? copy.name) }} />;
+    return (
+        <OpenCopy
+            key={copy.uri}
+            copy={{ ...copy, fileId, name: safeFileName(name ?? copy.name) }}
+            onReadable={onReadable}
+        />
+    );
 }
 
 /**
  * Shows a stored PDF or picture, with Download and Share for a file of any type. `name`, with its ending,
  * replaces the name that it was uploaded under. `keep` marks the person's own file, which may stay on the device.
- * `onOpen` is called once its bytes are here.
+ * `onOpen` is called once its bytes are here, and `onReadable` once a PDF's pages show, or prove to need another app.
  */
 const PdfPane = (props) => <FetchedFile key={props.fileId} {...props} />;
 

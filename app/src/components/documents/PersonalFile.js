@@ -8,10 +8,12 @@ import DocumentList from './DocumentList';
 const EMPTY = { icon: 'folder-open', title: 'No documents yet' };
 const OWN_HINT = 'Contracts, policies and certificates from HR appear here.';
 
-/** One person's payslips and documents: one's own, or for HR those of `employeeId`. The address keeps the segment. */
-function PersonalFile({ employeeId, header, firstSegment }) {
+/** One person's payslips and documents: one's own, or the `parts` of those of `employeeId`. The address keeps the segment. */
+function PersonalFile({ employeeId, parts, header, firstSegment }) {
     const navigation = useNavigation();
-    const { segment = firstSegment } = useRoute().params ?? {};
+    const { segment: wanted = firstSegment } = useRoute().params ?? {};
+    const onlyPart = parts?.length === 1 ? parts[0] : null;
+    const segment = onlyPart ?? wanted;
     const { employee } = useSession();
     const hasNews = (count) => count > 0 && !employeeId;
     const segments = [
@@ -31,13 +33,15 @@ function PersonalFile({ employeeId, header, firstSegment }) {
     const top = (
         <>
             {header}
-            <Pills
-                segments
-                label="Show"
-                options={segments}
-                value={segment}
-                onChange={(next) => navigation.setParams({ segment: next })}
-            />
+            {!onlyPart && (
+                <Pills
+                    segments
+                    label="Show"
+                    options={segments}
+                    value={segment}
+                    onChange={(next) => navigation.setParams({ segment: next })}
+                />
+            )}
         </>
     );
     if (segment === 'payslips') return <PayslipList header={top} employeeId={employeeId} />;

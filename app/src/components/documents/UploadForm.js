@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import * as z from 'zod';
+import { NAMES_ANOTHER } from '../../../../rules/documents';
 import { MAX_UPLOAD_BYTES, tooLargeMessage } from '../../../../rules/files';
 import { uploadFile } from '../../services/files.service';
 import { isPassing } from '../../services/http.service';
 import FormScreen from '../form/FormScreen';
+import { confirm } from '../ui/dialogs';
 import ProgressBar from '../ui/ProgressBar';
 
 const pickedSchema = z.object({
@@ -12,6 +14,20 @@ const pickedSchema = z.object({
         .min(1, 'Choose a PDF.')
         .refine(([file]) => !(file?.size > MAX_UPLOAD_BYTES.document), tooLargeMessage('document')),
 });
+
+const nothingSent = () => new Error('Nothing was sent.');
+
+/** Sends a request, and again if the server doubts its recipient and the person vouches for them. */
+async function sendChecked(send, request) {
+    try {
+        return await send(request);
+    } catch (error) {
+        if (error.code !== NAMES_ANOTHER) throw error;
+        const question = { title: 'Is this the right file?', action: 'Send it anyway', cancel: 'Go back' };
+        if (!(await confirm({ ...question, message: error.message, danger: true }))) throw nothingSent();
+        return send({ ...request, recipientConfirmed: true });
+    }
+}
 
 /**
  * A FormScreen that uploads the PDF in its `PdfField` and then calls `onSubmit` with the request, which
@@ -29,11 +45,11 @@ function UploadForm({
     const [progress, setProgress] = useState(null);
     const [wasCutOff, setCutOff] = useState(false);
     async function send({ files: [file], ...request }) {
-        if (mayProceed && !(await mayProceed(request))) throw new Error('Nothing was sent.');
+        if (mayProceed && !(await mayProceed(request))) throw nothingSent();
         setProgress(0);
         try {
             await uploadFile(file, 'document', { onProgress: setProgress });
-            return await onSubmit(request);
+            return await sendChecked(onSubmit, request);
         } catch (error) {
             setCutOff(isPassing(error));
             throw error;

@@ -1,16 +1,15 @@
-import { isStaff } from '../../../../rules/roles';
 import { showOpens } from './OpensList';
 
 /** What a reader can do besides reading, as `{ title, hint, icon, run }`. */
-export const readerActions = (navigation, employee, document) =>
+export const readerActions = (navigation, document) =>
     [
-        (isStaff(employee) || document.employeeId) && {
+        document.can.seeAllOpens && {
             title: 'Who opened this',
             hint: 'Every access, with name and time',
             icon: 'eye',
             run: () => showOpens(`/documents/${document.id}/opens`),
         },
-        (!isStaff(employee) || document.employeeId === employee.id) && {
+        document.can.askHr && {
             title: 'Ask HR about this',
             hint: 'Start a request',
             icon: 'question-circle',

@@ -1,3 +1,4 @@
+import { FILE_RIGHTS } from '../../../../rules/documents';
 import '../../services/documents.service';
 import { defineScreens } from '../routeTable';
 
@@ -19,7 +20,7 @@ defineScreens({
     File: { path: 'files/:fileId', load: () => import('../../screens/employee/FileScreen') },
     UploadDocument: {
         path: 'console/upload',
-        access: 'staff',
+        access: 'documents',
         menu: {
             group: 'documents',
             order: 2,
@@ -31,7 +32,7 @@ defineScreens({
     },
     DocumentLibrary: {
         path: 'console/documents',
-        access: 'staff',
+        access: 'documents',
         menu: {
             group: 'documents',
             order: 4,
@@ -43,7 +44,7 @@ defineScreens({
     },
     EmployeeFiles: {
         path: 'console/files',
-        access: 'staff',
+        access: FILE_RIGHTS,
         menu: {
             group: 'documents',
             order: 5,
@@ -55,7 +56,7 @@ defineScreens({
     },
     ExpiringDocuments: {
         path: 'console/expiring',
-        access: 'staff',
+        access: 'documents',
         menu: {
             group: 'documents',
             order: 6,
@@ -68,17 +69,17 @@ defineScreens({
     },
     EmployeeFile: {
         path: 'console/files/:id',
-        access: 'staff',
+        access: FILE_RIGHTS,
         load: () => import('../../screens/admin/EmployeeFileScreen'),
     },
     EditDocument: {
         path: 'console/documents/:id/edit',
-        access: 'staff',
+        access: 'documents',
         load: () => import('../../screens/admin/EditDocumentScreen'),
     },
     NewDocumentVersion: {
         path: 'console/documents/:id/version',
-        access: 'staff',
+        access: 'documents',
         load: () => import('../../screens/admin/NewDocumentVersionScreen'),
     },
 });

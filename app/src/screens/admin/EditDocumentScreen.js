@@ -1,46 +1,75 @@
 import { documentChangeSchema } from '../../../../rules/documents';
+import AudienceSummary from '../../components/audience/AudienceSummary';
+import { CATEGORY_LOOKS } from '../../components/documents/categoryLooks';
 import { ConfirmationFields, ExpiryField, NameFields } from '../../components/documents/DocumentFields';
 import WithDocument from '../../components/documents/WithDocument';
 import FormAudience from '../../components/form/FormAudience';
 import FormScreen from '../../components/form/FormScreen';
+import { useEdit } from '../../components/form/useEdit';
 import Card from '../../components/ui/Card';
-import { useChangeDocumentMutation } from '../../services/documents.service';
+import { useChangeDocumentMutation, useLazyDocumentQuery } from '../../services/documents.service';
+import { dayLabel } from '../../utils/dates';
 import { toastSuccess } from '../../utils/toast';
 
 const TITLE = 'Edit document';
 
-function EditDocumentScreen({ navigation, route }) {
+const showDay = (day) => (day ? dayLabel(day) : 'No date');
+
+const FIELDS = {
+    title: { label: 'Title' },
+    category: { label: 'Category', show: (category) => CATEGORY_LOOKS[category].label },
+    audience: {
+        label: 'Audience',
+        show: (audience) => <AudienceSummary audience={audience} permission="documents" />,
+    },
+    requiresAck: {
+        label: 'Ask for confirmation',
+        show: (isOn) => (isOn ? 'Yes' : 'No'),
+        bearsOn: ['ackDueDay'],
+    },
+    ackDueDay: { label: 'Confirm by', show: showDay },
+    expiresOn: { label: 'Expires on', show: showDay },
+};
+
+const inputOf = ({ title, category, audience, requiresAck, ackDueDay, expiresOn }) => ({
+    title,
+    category,
+    ...(audience && { audience }),
+    requiresAck,
+    ackDueDay: (requiresAck && ackDueDay) || null,
+    expiresOn: expiresOn ?? null,
+});
+
+function EditForm({ document, onSaved }) {
+    const { id } = document;
     const [changeDocument] = useChangeDocumentMutation();
-    async function save(fields) {
-        await changeDocument({ id: route.params.id, ...fields }).unwrap();
+    const [fetchDocument] = useLazyDocumentQuery();
+    const saveEdit = useEdit({
+        resource: document,
+        inputOf,
+        reload: () => fetchDocument(id).unwrap(),
+        fields: FIELDS,
+    });
+    async function save(input) {
+        await saveEdit(input, (changes) => changeDocument({ id, ...changes }).unwrap());
         toastSuccess('Changes saved');
-        return navigation.goBack;
+        return onSaved;
     }
-    const renderForm = ({
-        title,
-        category,
-        requiresAck,
-        ackDueDay,
-        expiresOn,
-        employeeId,
-        audienceDeptIds,
-    }) => (
+    return (
         <FormScreen
             title={TITLE}
             submit="Save changes"
             schema={documentChangeSchema}
-            initialValues={{ title, category, requiresAck, ackDueDay, expiresOn, audience: audienceDeptIds }}
-            toInput={({ audience, ...values }) =>
-                employeeId ? values : { ...values, audience: { deptIds: audience } }
-            }
+            initialValues={inputOf(document)}
+            toInput={inputOf}
             onSubmit={save}
         >
             <Card>
                 <NameFields />
             </Card>
-            {!employeeId && (
+            {document.audience && (
                 <Card>
-                    <FormAudience name="audience" />
+                    <FormAudience name="audience" permission="documents" />
                 </Card>
             )}
             <Card>
@@ -49,7 +78,12 @@ function EditDocumentScreen({ navigation, route }) {
             </Card>
         </FormScreen>
     );
-    return <WithDocument title={TITLE}>{renderForm}</WithDocument>;
 }
+
+const EditDocumentScreen = ({ navigation }) => (
+    <WithDocument title={TITLE}>
+        {(document) => <EditForm document={document} onSaved={navigation.goBack} />}
+    </WithDocument>
+);
 
 export default EditDocumentScreen;

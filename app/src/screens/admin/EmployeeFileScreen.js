@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import ArchiveButton from '../../components/documents/ArchiveButton';
 import PersonalFile from '../../components/documents/PersonalFile';
+import { useFileRights } from '../../components/documents/useFileRights';
 import PersonRow from '../../components/people/PersonRow';
 import Card from '../../components/ui/Card';
 import Loaded from '../../components/ui/Loaded';
@@ -23,7 +24,8 @@ const Owner = ({ person }) => (
 
 function EmployeeFileScreen({ navigation, route }) {
     const { id } = route.params;
-    const add = {
+    const rights = useFileRights();
+    const add = rights.includes('documents') && {
         label: 'Upload a document',
         onPress: () => navigation.navigate('UploadDocument', { employeeId: id }),
     };
@@ -33,6 +35,7 @@ function EmployeeFileScreen({ navigation, route }) {
                 {(person) => (
                     <PersonalFile
                         employeeId={id}
+                        parts={rights}
                         firstSegment="documents"
                         header={<Owner person={person} />}
                     />

@@ -1,4 +1,5 @@
 import SearchBox from '../../components/common/SearchBox';
+import { useFileRights } from '../../components/documents/useFileRights';
 import PersonRow from '../../components/people/PersonRow';
 import Card from '../../components/ui/Card';
 import PagedList from '../../components/ui/PagedList';
@@ -10,6 +11,8 @@ const EMPTY = { icon: 'search', title: 'No one matches', hint: 'Try part of a na
 
 function EmployeeFilesScreen({ navigation }) {
     const { q, box } = useSearch();
+    const rights = useFileRights();
+    const permission = rights.length === 1 ? rights[0] : undefined;
     const renderPerson = ({ item }) => (
         <Card flush>
             <PersonRow person={item} onPress={() => navigation.navigate('EmployeeFile', { id: item.id })} />
@@ -18,7 +21,7 @@ function EmployeeFilesScreen({ navigation }) {
     return (
         <Screen title="Employee files">
             <PagedList
-                query={usePeopleInfiniteQuery({ q })}
+                query={usePeopleInfiniteQuery({ q, permission })}
                 header={<SearchBox label="Search by name or number" {...box} />}
                 renderItem={renderPerson}
                 empty={EMPTY}

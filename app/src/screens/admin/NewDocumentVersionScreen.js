@@ -1,5 +1,6 @@
 import { DOCUMENT_NOTE_MAX, newVersionSchema } from '../../../../rules/documents';
 import { ConfirmationFields, ExpiryField, PdfField } from '../../components/documents/DocumentFields';
+import { filedFor } from '../../components/documents/LeaverNote';
 import UploadForm from '../../components/documents/UploadForm';
 import WithDocument from '../../components/documents/WithDocument';
 import FormText from '../../components/form/FormText';
@@ -10,13 +11,18 @@ import { toastSuccess } from '../../utils/toast';
 
 const TITLE = 'New version';
 
-const toInput = ({ ackDueDay, ...values }) => (values.reconfirm ? { ...values, ackDueDay } : values);
+/** The expiry date is sent only if it was changed, since a colleague may have changed it meanwhile. */
+const toInput = ({ ackDueDay, expiresOn, openedExpiry, ...values }) => ({
+    ...values,
+    ...(values.reconfirm && { ackDueDay }),
+    ...(expiresOn !== openedExpiry && { expiresOn }),
+});
 
 function NewDocumentVersionScreen({ navigation, route }) {
     const [addVersion] = useAddDocumentVersionMutation();
     async function send(request) {
-        const { version } = await addVersion({ id: route.params.id, ...request }).unwrap();
-        toastSuccess(`Version ${version} sent`);
+        const { version, employee } = await addVersion({ id: route.params.id, ...request }).unwrap();
+        toastSuccess(employee?.former ? filedFor(employee) : `Version ${version} sent`);
         return navigation.goBack;
     }
     const renderForm = ({ title, version, requiresAck, expiresOn }) => (
@@ -24,7 +30,7 @@ function NewDocumentVersionScreen({ navigation, route }) {
             title={TITLE}
             submit="Send new version"
             schema={newVersionSchema}
-            initialValues={{ files: [], reconfirm: true, expiresOn }}
+            initialValues={{ files: [], reconfirm: true, expiresOn, openedExpiry: expiresOn }}
             toInput={toInput}
             onSubmit={send}
         >

@@ -1,11 +1,14 @@
-import { DOCUMENT_TITLE_MAX, newDocumentSchema } from '../../../../rules/documents';
-import { excerpt } from '../../../../rules/text';
+import { newDocumentSchema } from '../../../../rules/documents';
+import { changesBetween } from '../../../../rules/edits';
+import { useFirstAudience } from '../../components/audience/audienceWords';
 import {
     ConfirmationFields,
     ExpiryField,
     NameFields,
     PdfField,
+    TitleFromFile,
 } from '../../components/documents/DocumentFields';
+import LeaverNote, { filedFor } from '../../components/documents/LeaverNote';
 import UploadForm from '../../components/documents/UploadForm';
 import FormAudience from '../../components/form/FormAudience';
 import FormChoice from '../../components/form/FormChoice';
@@ -14,6 +17,7 @@ import Card from '../../components/ui/Card';
 import { confirm } from '../../components/ui/dialogs';
 import { useNewId } from '../../hooks/useNewId';
 import { useGiveDocumentMutation } from '../../services/documents.service';
+import { usePersonQuery } from '../../services/people.service';
 import { toastSuccess } from '../../utils/toast';
 
 const RECIPIENTS = [
@@ -28,31 +32,45 @@ const SHARED_CONTRACT = {
     cancel: 'Go back',
 };
 
-const titleOf = ({ name }) => excerpt(name.replace(/\.pdf$/i, '').replace(/_/g, ' '), DOCUMENT_TITLE_MAX);
-
-const toInput = ({ isShared, employeeId, audience: deptIds, ...values }) => ({
+const toInput = ({ isShared, employeeId, audience, ackDueDay, ...values }) => ({
     ...values,
-    ...(isShared ? { audience: { deptIds } } : { employeeId }),
+    ...(values.requiresAck && { ackDueDay }),
+    ...(isShared ? { audience } : { employeeId }),
 });
 
 const SENT_EARLIER =
     'An earlier try went through, without your later changes. Edit or recall it in All documents.';
 
 /** After a lost reply, the server answers with the document that the first try made. */
-const isAsAsked = (document, { id, ...request }) =>
-    Object.entries(request).every(
-        ([field, value]) => value === undefined || JSON.stringify(value) === JSON.stringify(document[field]),
-    );
+const isAsAsked = (document, { id, recipientConfirmed, ...request }) =>
+    Object.values(changesBetween(document, request)).every((value) => value === undefined);
 
 const mayProceed = ({ audience, category }) =>
     !audience || category !== 'contract' || confirm(SHARED_CONTRACT);
 
+function Recipient({ id }) {
+    const { currentData: person } = usePersonQuery(id, { skip: !id });
+    return (
+        <>
+            <FormPerson
+                name="employeeId"
+                label="Employee"
+                permission="documents"
+                hint="Only they and HR can open it."
+            />
+            {person?.status === 'deactivated' && <LeaverNote person={person} />}
+        </>
+    );
+}
+
 function UploadDocumentScreen({ navigation, route }) {
     const [giveDocument] = useGiveDocumentMutation();
     const { employeeId } = route.params ?? {};
+    const audience = useFirstAudience('documents');
     async function send(request) {
-        if (!isAsAsked(await giveDocument(request).unwrap(), request)) throw new Error(SENT_EARLIER);
-        toastSuccess('Document sent');
+        const document = await giveDocument(request).unwrap();
+        if (!isAsAsked(document, request)) throw new Error(SENT_EARLIER);
+        toastSuccess(document.employee?.former ? filedFor(document.employee) : 'Document sent');
         return navigation.goBack;
     }
     return (
@@ -60,29 +78,28 @@ function UploadDocumentScreen({ navigation, route }) {
             title="Upload a document"
             submit="Send document"
             schema={newDocumentSchema}
-            initialValues={{ id: useNewId(), files: [], isShared: false, employeeId, audience: null }}
+            initialValues={{ id: useNewId(), files: [], isShared: false, employeeId, audience }}
             toInput={toInput}
             mayProceed={mayProceed}
             onSubmit={send}
         >
-            {({ form, values }) => (
+            {({ values }) => (
                 <>
                     <Card>
-                        <PdfField
-                            onPicked={([file]) => values.title || form.change('title', titleOf(file))}
-                        />
+                        <PdfField />
+                        <TitleFromFile />
                         <NameFields />
                     </Card>
                     <Card>
                         <FormChoice segments name="isShared" label="Send to" options={RECIPIENTS} />
                         {values.isShared ? (
-                            <FormAudience name="audience" label="Audience, later joiners included" />
-                        ) : (
-                            <FormPerson
-                                name="employeeId"
-                                label="Employee"
-                                hint="Only they and HR can open it."
+                            <FormAudience
+                                name="audience"
+                                permission="documents"
+                                label="Audience, later joiners included"
                             />
+                        ) : (
+                            <Recipient id={values.employeeId} />
                         )}
                     </Card>
                     <Card>

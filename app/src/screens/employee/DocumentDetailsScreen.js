@@ -1,9 +1,9 @@
-import { isStaff } from '../../../../rules/roles';
 import ActionButton from '../../components/common/ActionButton';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
 import { CATEGORY_LOOKS } from '../../components/documents/categoryLooks';
 import DocumentTags from '../../components/documents/DocumentTags';
+import LeaverNote from '../../components/documents/LeaverNote';
 import ManageDocument from '../../components/documents/ManageDocument';
 import OpensList from '../../components/documents/OpensList';
 import { readerActions } from '../../components/documents/readerActions';
@@ -20,10 +20,9 @@ import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { useChannel } from '../../hooks/useChannel';
-import { useSession } from '../../hooks/useSession';
 import { dayLabel, momentLabel } from '../../utils/dates';
 
-function Summary({ document, asHr, onOpen }) {
+function Summary({ document, onOpen }) {
     const { title, category, version, uploadedAt, expiresOn, requiresAck, ackDueDay, recalledAt } = document;
     const { label, icon, tone } = CATEGORY_LOOKS[category];
     return (
@@ -32,9 +31,10 @@ function Summary({ document, asHr, onOpen }) {
                 <IconTile icon={icon} tone={tone} size={52} />
                 <Stack fill gap="xs">
                     <Text variant="title">{title}</Text>
-                    <DocumentTags document={document} asHr={asHr} />
+                    <DocumentTags document={document} asHr={document.can.manage} />
                 </Stack>
             </Stack>
+            {Boolean(document.employee?.former && !recalledAt) && <LeaverNote person={document.employee} />}
             <FactRow label="For" value={useHolderLabel(document)} />
             <FactRow label="Category" value={label} />
             <FactRow label={version > 1 ? 'Updated' : 'Sent'} value={momentLabel(uploadedAt)} />
@@ -61,21 +61,19 @@ function Progress({ document: { reach, requiresAck }, onOpen }) {
 
 function DocumentDetailsScreen({ navigation, route }) {
     const { id } = route.params;
-    const { employee } = useSession();
-    const isHr = isStaff(employee);
     const query = useDocument(id);
-    const renderActions = (actions) => (
-        <Card flush>
-            {actions.map(({ run, ...row }) => (
-                <MenuRow key={row.title} {...row} onPress={run} />
-            ))}
-        </Card>
-    );
+    const renderActions = (actions) =>
+        actions.length > 0 && (
+            <Card flush>
+                {actions.map(({ run, ...row }) => (
+                    <MenuRow key={row.title} {...row} onPress={run} />
+                ))}
+            </Card>
+        );
     const renderDocument = (document) => (
         <Page onRefresh={query.refetch}>
             <Summary
                 document={document}
-                asHr={isHr}
                 onOpen={() => navigation.navigate('Document', { id }, { pop: true })}
             />
             {document.reach && (
@@ -92,10 +90,10 @@ function DocumentDetailsScreen({ navigation, route }) {
                     <OpensList url={`/documents/${id}/opens`} />
                 </Stack>
             ) : (
-                renderActions(readerActions(navigation, employee, document))
+                renderActions(readerActions(navigation, document))
             )}
-            <VersionHistory document={document} canOpen={isHr && !document.recalledAt} />
-            {isHr && <ManageDocument document={document} />}
+            <VersionHistory document={document} canOpen={document.can.edit} />
+            {document.can.manage && <ManageDocument document={document} />}
         </Page>
     );
     return (

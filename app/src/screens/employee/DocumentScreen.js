@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { documentFileName } from '../../../../rules/documents';
-import { isAddressedTo, needsConfirming } from '../../../../rules/reach';
+import { needsConfirming } from '../../../../rules/reach';
 import { excerpt } from '../../../../rules/text';
 import RoundButton from '../../components/common/RoundButton';
 import PdfPane from '../../components/documents/PdfPane';
@@ -15,7 +15,6 @@ import { offer } from '../../components/ui/dialogs';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
-import { useSession } from '../../hooks/useSession';
 import { documentOpened } from '../../services/documents.service';
 import { colors, column, space } from '../../theme/tokens';
 
@@ -27,8 +26,9 @@ const Band = ({ children }) => (
 
 function Reader({ document }) {
     const dispatch = useDispatch();
-    const isOwn = isAddressedTo(document, useSession().employee);
+    const isOwn = document.isHeld;
     const [isOpen, setOpen] = useState(false);
+    const [isReadable, setReadable] = useState(false);
     // The note is for those who have yet to read this version, and stays while they do.
     const [hasNews, setNews] = useState(document.isNew || (isOwn && needsConfirming(document)));
     // A version that arrives while another screen is on top must not count as opened.
@@ -63,8 +63,9 @@ function Reader({ document }) {
                 name={documentFileName(document)}
                 keep={isOwn}
                 onOpen={onOpen}
+                onReadable={() => setReadable(true)}
             />
-            {isOpen && isOwn && document.requiresAck && (
+            {isReadable && isOwn && document.requiresAck && (
                 <Band>
                     <ConfirmBar subjectType="document" subject={document} />
                 </Band>
@@ -75,14 +76,13 @@ function Reader({ document }) {
 
 function DocumentScreen({ navigation, route }) {
     const { id } = route.params;
-    const { employee } = useSession();
     const query = useDocument(id);
     const document = query.error?.status === 404 ? undefined : query.currentData;
     const showDetails = () => navigation.navigate('DocumentDetails', { id });
     const showMore = () =>
         offer(document.title, [
             { title: 'Details and versions', icon: 'info-circle', run: showDetails },
-            ...readerActions(navigation, employee, document),
+            ...readerActions(navigation, document),
         ]);
     const renderDocument = (shown) =>
         shown.recalledAt ? (
