@@ -3,6 +3,16 @@ import { audienceSchema } from './audiences.js';
 import { DAY } from './days.js';
 import { dayField, idField, lineField, textField } from './fields.js';
 import { termsFields } from './terms.js';
+import { faults } from './wording.js';
+
+const say = faults('documentField', {
+    noCategory: 'Choose a category.',
+    outOfRange: 'That date is out of range.',
+    noRecipient: 'Choose who receives it.',
+    twoRecipients: 'Send it to one employee or to an audience, not both.',
+    changesHands: 'A document cannot change hands. Recall it and send it again.',
+    changesFile: 'Add a version to replace the file.',
+});
 
 export const DOCUMENT_CATEGORIES = ['contract', 'policy', 'certificate', 'other'];
 export const DOCUMENT_TITLE_MAX = 160;
@@ -14,11 +24,9 @@ export const EXPIRY_WINDOW_DAYS = 30;
 /** The rights that each open a part of an employee's file. */
 export const FILE_RIGHTS = ['payslips', 'documents'];
 
-export const categoryField = z.enum(DOCUMENT_CATEGORIES, { error: 'Choose a category.' });
+export const categoryField = z.enum(DOCUMENT_CATEGORIES, { error: say.noCategory() });
 
-const optionalDay = dayField
-    .refine((day) => day >= '1970' && day < '3000', 'That date is out of range.')
-    .nullish();
+const optionalDay = dayField.refine((day) => day >= '1970' && day < '3000', say.outOfRange()).nullish();
 
 const details = {
     title: lineField('The title', DOCUMENT_TITLE_MAX),
@@ -42,12 +50,12 @@ export const newDocumentSchema = z
     })
     .refine((fields) => fields?.employeeId || fields?.audience, {
         path: ['employeeId'],
-        error: 'Choose who receives it.',
+        error: say.noRecipient(),
         when: () => true,
     })
     .refine((fields) => !(fields.employeeId && fields.audience), {
         path: ['audience'],
-        error: 'Send it to one employee or to an audience, not both.',
+        error: say.twoRecipients(),
     });
 
 export const documentChangeSchema = z
@@ -55,8 +63,8 @@ export const documentChangeSchema = z
         ...details,
         audience: audienceSchema,
         revision: z.int(),
-        employeeId: z.never({ error: 'A document cannot change hands. Recall it and send it again.' }),
-        fileId: z.never({ error: 'Add a version to replace the file.' }),
+        employeeId: z.never({ error: say.changesHands() }),
+        fileId: z.never({ error: say.changesFile() }),
     })
     .partial();
 

@@ -1,5 +1,5 @@
 import { MOST_SEEN_A_CALL, NO_DUE_DAY } from '../../../rules/reach';
-import { keepOffline } from '../store/keptQueries';
+import { keepDetailsOf, keepOffline } from '../store/keptQueries';
 import { liveEvent, patchOn, refetchOn } from '../store/liveEvents';
 import { defineOutboxKind, queueWrite } from '../store/outbox';
 import { accountIdOf } from '../store/sessionSlice';
@@ -60,6 +60,12 @@ const placeMustRead = (mustRead) => (dispatch) => {
 };
 
 keepOffline('attention');
+// A document's file is not fetched ahead, since that would count as opening it.
+keepDetailsOf(
+    'attention',
+    ({ subjectType, subjectId: id, ackVersion: version }) =>
+        subjectType === 'post' && { endpointName: 'post', id, version },
+);
 refetchOn('attention.changed', ['attention']);
 refetchOn('reach.updated', ['reach']);
 patchOn('attention.added', placeMustRead);

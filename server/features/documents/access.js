@@ -55,13 +55,13 @@ export const versionVisibleTo = (ctx, viewer) => (eb) =>
             ),
     );
 
-/** What a viewer may do with a document, given its `isHeld` and `isManaged`. */
-export const abilitiesOver = ({ isHeld, isManaged, employeeId, recalledAt }) => ({
+/** What a viewer may do with a document, given its `isAddressed` and `isManaged`. */
+export const abilitiesOver = ({ isAddressed, isManaged, employeeId, recalledAt }) => ({
     manage: isManaged,
     edit: isManaged && !recalledAt,
     // An owner sees every access to their own file, but no reader sees which colleagues read a shared one.
     seeAllOpens: isManaged || Boolean(employeeId),
-    askHr: isHeld && !recalledAt,
+    askHr: isAddressed && !recalledAt,
 });
 
 /** The address of those who hold a document. */

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { shiftDay } from '../../../rules/days.js';
 import { makePdf } from '../../demo/pdf.js';
 import { bytesAt, EVERYONE, handOut, lockPdf, uploadPdf } from '../../testing/documents.js';
 import { suiteHub } from '../../testing/suite.js';
+import { rareWord, tracesOf } from '../../testing/traces.js';
+import { giveDocuments, withdrawDocuments } from './index.js';
 
 const hub = await suiteHub();
 
@@ -138,7 +141,10 @@ test('a new version asks for confirmation again, unless HR says not, and only HR
 
     await admin.post(`${path}/versions`, { fileId: await uploadPdf(admin, 'Raise'), note: 'New salary' });
     const { version, isNew, acknowledgedAt, ackDueDay, note } = await ana.get(path);
-    assert.deepEqual([version, isNew, acknowledgedAt, ackDueDay, note], [3, true, null, null, 'New salary']);
+    assert.deepEqual(
+        [version, isNew, acknowledgedAt, ackDueDay, note],
+        [3, true, null, '2999-01-01', 'New salary'],
+    );
     assert.equal((await notices(ana))[0], 'New version to confirm: Contract');
     await assert.rejects(ana.post(`${path}/acknowledge`, { version: 2 }), { status: 409 });
     const history = (await ana.get(`${path}/versions`)).items.map((one) => [one.version, one.note]);
@@ -171,6 +177,7 @@ test('an edit changes only what it names, and asking for confirmation tells the 
     assert.deepEqual(await admin.patch(`/documents/${before.id}`, { requiresAck: true }), {
         ...before,
         requiresAck: true,
+        revision: 2,
     });
     assert.equal((await notices(ana))[0], 'Please confirm this document: Contract');
     assert.equal((await admin.patch(`/documents/${before.id}`, { expiresOn: null })).expiresOn, null);
@@ -187,7 +194,7 @@ test('sending again makes one document and one notice, and bad requests say why'
     };
     const refusals = [
         [{}, 400, /Choose who receives it/],
-        [{ audience: {} }, 400, /deptIds/],
+        [{ audience: {} }, 400, /Say who this is for/],
         [{ audience: { deptIds: [] } }, 400, /at least one department/],
         [{ audience: { deptIds: [(await other.department('Theirs')).id] } }, 400, /does not exist/],
         [{ employeeId: ana.id, ...EVERYONE }, 400, /not both/],
@@ -271,4 +278,178 @@ test('a new title or due date replaces the old one in every notice that was sent
         'Reminder: Letter: Please read and confirm this by 1 February 2099.',
         'New document to confirm: Letter',
     ]);
+});
+
+test('an edit made from an earlier revision is refused', async () => {
+    const { admin } = await hub.company();
+    const { id, revision } = await handOut(admin, EVERYONE);
+    await admin.patch(`/documents/${id}`, { title: 'First', revision });
+    await assert.rejects(admin.patch(`/documents/${id}`, { title: 'Second', revision }), { status: 409 });
+    await admin.post(`/documents/${id}/versions`, { fileId: await uploadPdf(admin, 'Two') });
+    const { title, revision: latest } = await admin.get(`/documents/${id}`);
+    assert.deepEqual([title, latest], ['First', revision + 2]);
+});
+
+test('a personal file that names a colleague and not its recipient is stopped until HR confirms', async () => {
+    const { admin, hire } = await hub.company();
+    const [ada, bo] = [await hire({ fullName: 'Ada Quill' }), await hire({ fullName: 'Bo Tarn' })];
+    const stopped = { status: 409, code: 'names_another', message: /Bo Tarn/ };
+    const fileId = await uploadPdf(admin, 'Pay rise', 'Employee: Bo Tarn');
+    const body = { id: randomUUID(), fileId, title: 'Rise', category: 'other', employeeId: ada.id };
+    await assert.rejects(admin.post('/documents', body), stopped);
+    assert.deepEqual(await titles(ada), []);
+    await admin.post('/documents', { ...body, recipientConfirmed: true });
+    assert.equal((await admin.post('/documents', body)).id, body.id);
+    assert.match((await admin.get('/audit?action=document.sent')).items[0].summary, /names someone else/);
+
+    const next = { fileId: await uploadPdf(admin, 'Again', 'Employee: Bo Tarn') };
+    await assert.rejects(admin.post(`/documents/${body.id}/versions`, next), stopped);
+    await handOut(admin, { text: 'Employee: Bo Tarn', employeeId: bo.id });
+    await handOut(admin, { text: 'Employee: Ada Quill, manager Bo Tarn', employeeId: ada.id });
+    await handOut(admin, { text: 'Employee: Bo Tarn', ...EVERYONE });
+});
+
+test('deleting leaves no word behind, and a recall only the title', async () => {
+    const { admin, hire } = await hub.company();
+    const ana = await hire();
+    for (const isRecalled of [false, true]) {
+        const [title, text, note] = [rareWord(), rareWord(), rareWord()];
+        const { id, filePath } = await handOut(admin, {
+            title,
+            text,
+            employeeId: ana.id,
+            requiresAck: true,
+            expiresOn: hub.ctx.now().slice(0, 10),
+        });
+        await ana.get(filePath);
+        await admin.post(`/documents/${id}/versions`, { fileId: await uploadPdf(admin, text), note });
+        await hub.settle();
+        if (isRecalled) {
+            await admin.post(`/documents/${id}/recall`);
+            for (const word of [text, note]) assert.deepEqual(await tracesOf(hub, word), []);
+        }
+        await admin.delete(`/documents/${id}`);
+        for (const word of [title, text, note]) assert.deepEqual(await tracesOf(hub, word), []);
+    }
+});
+
+test('deleting a confirmed document withdraws it, and keeps the confirmed file for the record', async () => {
+    const { admin, hire } = await hub.company();
+    const ana = await hire();
+    const first = await handOut(admin, { employeeId: ana.id, requiresAck: true });
+    const isConfirmed = async () =>
+        (await admin.get(`/documents?employeeId=${ana.id}`)).items[0].holderConfirmed;
+    await ana.post(`/documents/${first.id}/acknowledge`, { version: 1 });
+    assert.equal(await isConfirmed(), true);
+    const second = await admin.post(`/documents/${first.id}/versions`, {
+        fileId: await uploadPdf(admin, 'Two'),
+    });
+    assert.equal(await isConfirmed(), false);
+    await admin.delete(`/documents/${first.id}`);
+    await assertHidden(ana, second);
+    assert.equal((await fetch((await admin.get(first.filePath)).url)).status, 200);
+    assert.equal((await admin.get(`/documents/${first.id}/confirmations`)).items.length, 1);
+});
+
+test('many documents are given and withdrawn together', async () => {
+    const { admin, hire } = await hub.company();
+    const people = [await hire(), await hire()];
+    const items = [];
+    for (const { id } of people) items.push({ employeeId: id, fileId: await uploadPdf(admin, 'Statement') });
+    const details = { title: 'Tax', category: 'other', requiresAck: true };
+    const rows = await hub.ctx.transaction((tx) => giveDocuments(tx, admin, details, items));
+    for (const [index, person] of people.entries()) {
+        assert.deepEqual(await notices(person), ['New document to confirm: Tax']);
+        assert.deepEqual(await titles(person, 'q=statement'), ['Tax']);
+        await person.get(`/files/${items[index].fileId}/link`);
+    }
+    await hub.ctx.transaction(async (tx) => {
+        await tx.db
+            .updateTable('documents')
+            .set({ recalledAt: tx.now() })
+            .where('companyId', '=', admin.companyId)
+            .execute();
+        await withdrawDocuments(tx, rows);
+    });
+    for (const [index, person] of people.entries()) await assertHidden(person, rows[index]);
+    assert.deepEqual(await titles(admin, 'recalled=true&q=statement'), []);
+});
+
+async function twoPlants() {
+    const company = await hub.company();
+    const [north, south, night] = [
+        await company.site('North'),
+        await company.site('South'),
+        await company.group('Night'),
+    ];
+    const [clerk, owl, lark, far] = [
+        await company.hire({ siteId: south.id }),
+        await company.hire({ siteId: north.id, groupIds: [night.id] }),
+        await company.hire({ siteId: north.id }),
+        await company.hire({ siteId: south.id, groupIds: [night.id], fullName: 'Bo Tarn' }),
+    ];
+    await company.grant(clerk, { permission: 'documents', siteIds: [north.id] });
+    return { ...company, north, night, clerk, owl, lark, far };
+}
+
+test('a shared document reaches a group at a site and those named, and tells its readers of no one else', async () => {
+    const { admin, north, night, owl, lark, far, clerk } = await twoPlants();
+    const audience = { deptIds: null, siteIds: [north.id], groupIds: [night.id], employeeIds: [far.id] };
+    const socket = await hub.listen(owl);
+    const document = await handOut(admin, { audience });
+    assert.deepEqual(document.audience, audience);
+    for (const reader of [owl, far]) assert.deepEqual(await notices(reader), ['New document: Contract']);
+    for (const other of [lark, clerk]) await assertHidden(other, document);
+    assert.ok(!JSON.stringify([await socket.events(), await owl.get('/documents')]).includes(far.id));
+});
+
+test('a limited right opens the documents of its own people, on every path, until it is taken away', async () => {
+    const { admin, grant, north, clerk, owl, far } = await twoPlants();
+    const expiresOn = shiftDay(hub.ctx.now(), 5);
+    const socket = await hub.listen(clerk);
+    const give = (title, to) => handOut(admin, { title, text: 'Forklift', expiresOn, ...to });
+    const outside = await give('Outside', { employeeId: far.id });
+    const inside = await give('Inside', { employeeId: owl.id });
+    const handbook = await give('Handbook', EVERYONE);
+    const plant = await handOut(clerk, { title: 'Plant', audience: { siteIds: [north.id] } });
+    await hub.settle();
+
+    assert.deepEqual(await titles(clerk), ['Plant', 'Inside']);
+    assert.deepEqual(await titles(clerk, 'q=forklift'), ['Inside']);
+    assert.deepEqual(await titles(clerk, `employeeId=${clerk.id}`), ['Handbook']);
+    assert.deepEqual(await titles(clerk, `employeeId=${owl.id}`), ['Plant', 'Handbook', 'Inside']);
+    assert.equal((await clerk.get('/console')).expiringDocuments, 1);
+    assert.deepEqual((await notices(clerk)).filter((notice) => /^Expires/.test(notice)).length, 1);
+    assert.ok(!JSON.stringify(await socket.events()).includes(outside.id));
+    await clerk.get(inside.filePath);
+    await clerk.get(`/document-archives?employeeId=${owl.id}`);
+    await owl.get(handbook.filePath);
+    assert.deepEqual((await clerk.get(`/documents/${handbook.id}/opens`)).items, []);
+    assert.deepEqual((await clerk.get(`/documents/${handbook.id}`)).can, {
+        manage: false,
+        edit: false,
+        seeAllOpens: false,
+        askHr: true,
+    });
+
+    for (const [status, call] of [
+        [404, () => clerk.get(outside.filePath)],
+        [404, () => clerk.get(`/documents?employeeId=${far.id}`)],
+        [404, () => clerk.get(`/document-archives?employeeId=${far.id}`)],
+        [404, () => handOut(clerk, { employeeId: far.id })],
+        [403, () => handOut(clerk, EVERYONE)],
+        [403, () => handOut(clerk, { audience: { siteIds: [north.id], employeeIds: [far.id] } })],
+        [403, () => clerk.patch(`/documents/${plant.id}`, EVERYONE)],
+        [403, () => clerk.patch(`/documents/${handbook.id}`, { audience: { siteIds: [north.id] } })],
+        [403, () => clerk.delete(`/documents/${handbook.id}`)],
+    ])
+        await assert.rejects(call(), { status });
+    await assert.rejects(handOut(clerk, { text: 'Employee: Bo Tarn', employeeId: owl.id }), {
+        message: 'This file names another employee, and not its recipient.',
+    });
+
+    const { url } = await clerk.get(inside.filePath);
+    await grant(clerk);
+    assert.equal((await fetch(url)).status, 404);
+    assert.deepEqual(await titles(clerk), ['Handbook']);
 });

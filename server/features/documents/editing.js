@@ -83,10 +83,9 @@ export async function replaceFile(
     };
     await keepVersions(tx, sender, [{ id: before.id, ...next }]);
     await documentWords.remove(tx, before.seq);
-    // The old due date belonged to the old request.
     return save(tx, sender, before, next, {
         askAgain: reconfirm,
-        ackDueDay: reconfirm ? (ackDueDay ?? null) : ackDueDay,
+        ackDueDay,
     });
 }
 

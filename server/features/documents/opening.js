@@ -11,7 +11,7 @@ export const noteOpening = (ctx, viewer, file, via = 'link') =>
             .selectFrom('documentVersions')
             .innerJoin('documents', 'documents.id', 'documentId')
             .select(['documents.id', 'documents.employeeId', 'documentVersions.version'])
-            .select((eb) => heldBy(viewer)(eb).as('isHeld'))
+            .select((eb) => heldBy(viewer)(eb).as('isAddressed'))
             .where('documentVersions.id', '=', file.id)
             .executeTakeFirst();
         const document = found(row, say.gone());
@@ -23,5 +23,5 @@ export const noteOpening = (ctx, viewer, file, via = 'link') =>
             via,
             summary,
         });
-        if (document.isHeld) await recordSeen(tx, viewer, [document]);
+        if (document.isAddressed) await recordSeen(tx, viewer, [document]);
     });

@@ -7,7 +7,7 @@ import { personInScope, withColleague } from '../../core/people/index.js';
 import { ANY_SCOPE, can } from '../../core/permissions/index.js';
 import { reachCounts, withReceipt, withTerms } from '../../core/confirmations/index.js';
 import { documentVisibleTo, heldBy, managedBy, recordVisibleTo, waysToHold } from './access.js';
-import { documentView } from './views.js';
+import { documentView, inAnothersFile } from './views.js';
 import { say } from './wording.js';
 
 export const documentWords = wordIndex('documentWords');
@@ -29,17 +29,19 @@ export async function managedDocument(ctx, viewer, id) {
     return row;
 }
 
-const withDetails = (viewer) => (documents) =>
-    documents
-        .selectAll('documents')
-        .$call(withColleague('documents.employeeId', 'employee'))
-        .$call(withTerms('documents'))
-        .$call(withReceipt('documents', viewer.id))
-        .select((eb) => [
-            heldBy(viewer)(eb).as('isHeld'),
-            managedBy(viewer)(eb).as('isManaged'),
-            wasOpenedBy(viewer.id, 'documents.fileId')(eb).as('wasOpened'),
-        ]);
+const withDetails =
+    (viewer, reader = viewer) =>
+    (documents) =>
+        documents
+            .selectAll('documents')
+            .$call(withColleague('documents.employeeId', 'employee'))
+            .$call(withTerms('documents'))
+            .$call(withReceipt('documents', reader.id))
+            .select((eb) => [
+                heldBy(viewer)(eb).as('isAddressed'),
+                managedBy(viewer)(eb).as('isManaged'),
+                wasOpenedBy(viewer.id, 'documents.fileId')(eb).as('wasOpened'),
+            ]);
 
 /** `heldBy` for a list. Each way has an index of its own, which one condition with an OR would not use. */
 function inFileOf(ctx, person) {
@@ -59,11 +61,11 @@ const countByCategory = (documents) =>
         )
         .executeTakeFirstOrThrow();
 
-/** The page that `pageOf(query)` cuts from documents, as the viewer is shown it. */
-export async function pageOfDocuments(ctx, viewer, documents, pageOf) {
-    const { items, nextCursor } = await pageOf(documents.$call(withDetails(viewer)));
+/** The page that `pageOf(query)` cuts from documents, as the viewer is shown it: from the file of `holder`, if given. */
+export async function pageOfDocuments(ctx, viewer, documents, pageOf, holder) {
+    const { items, nextCursor } = await pageOf(documents.$call(withDetails(viewer, holder)));
     const views = await Promise.all(items.map((row) => documentView(ctx, viewer, row)));
-    return { items: views, nextCursor, counts: null };
+    return { items: holder ? views.map(inAnothersFile) : views, nextCursor, counts: null };
 }
 
 const KINDS = {
@@ -93,7 +95,7 @@ export async function listDocuments(ctx, viewer, { employeeId, category, kind, r
         .$if(Boolean(q && person), (all) => all.where(documentWords.has(ctx, 'documents.seq', q)));
     const chosen = matching.$if(Boolean(category), (all) => all.where('documents.category', '=', category));
     return {
-        ...(await pageOfDocuments(ctx, viewer, chosen, pageOf)),
+        ...(await pageOfDocuments(ctx, viewer, chosen, pageOf, isForHr ? person : undefined)),
         counts: person && !page.cursor ? await countByCategory(matching) : null,
     };
 }

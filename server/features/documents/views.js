@@ -35,7 +35,9 @@ export const documentSchema = sharedDocumentSchema.extend({
     audience: z
         .object(Object.fromEntries(AUDIENCE_LISTS.map((list) => [list, z.array(z.string()).nullable()])))
         .nullable(),
-    isHeld: z.boolean(),
+    isAddressed: z.boolean(),
+    /** In someone else's file: whether that person has confirmed it. */
+    holderConfirmed: z.boolean().nullable(),
     isNew: z.boolean(),
     can: z.object({ manage: z.boolean(), edit: z.boolean(), seeAllOpens: z.boolean(), askHr: z.boolean() }),
     reach: reachCountsSchema.nullable(),
@@ -58,14 +60,23 @@ const employeeOf = colleagueOf('employee');
 export const sharedDocumentView = (row) => ({ ...row, filePath: `/files/${row.fileId}/link` });
 
 export async function documentView(ctx, viewer, row) {
-    const [isHeld, isManaged] = [Boolean(row.isHeld), Boolean(row.isManaged)];
+    const [isAddressed, isManaged] = [Boolean(row.isAddressed), Boolean(row.isManaged)];
     return {
         ...sharedDocumentView(row),
         employee: employeeOf(ctx, viewer, row),
         audience: isManaged && !row.employeeId ? await loadAudience(ctx, row.audienceId) : null,
-        isHeld,
-        isNew: isHeld && !row.wasOpened,
-        can: abilitiesOver({ ...row, isHeld, isManaged }),
+        isAddressed,
+        requiresAck: Boolean(row.requiresAck),
+        holderConfirmed: null,
+        isNew: isAddressed && !row.wasOpened,
+        can: abilitiesOver({ ...row, isAddressed, isManaged }),
         reach: null,
     };
 }
+
+/** A document that was read with its holder's receipt, which must not pass for the viewer's. */
+export const inAnothersFile = (view) => ({
+    ...view,
+    ...Object.fromEntries(Object.keys(receiptFields).map((field) => [field, null])),
+    holderConfirmed: Boolean(view.acknowledgedAt),
+});

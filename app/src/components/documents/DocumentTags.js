@@ -14,11 +14,13 @@ function expiryTag({ expiresOn }, { timeZone }) {
     return { label: isNear ? expiryLabel(days) : farLabel, icon: 'hourglass-half', tone };
 }
 
+const CONFIRMED = { label: 'Confirmed', icon: 'check', tone: 'success' };
+const OWED = { icon: 'exclamation-circle', tone: 'warning' };
+
 function confirmationTag(document, isOwn) {
-    if (!isOwn) return { label: 'Must read', icon: 'clipboard-check' };
-    return needsConfirming(document)
-        ? { label: 'Please confirm', icon: 'exclamation-circle', tone: 'warning' }
-        : { label: 'Confirmed', icon: 'check', tone: 'success' };
+    if (isOwn) return needsConfirming(document) ? { ...OWED, label: 'Please confirm' } : CONFIRMED;
+    if (document.holderConfirmed === null) return { label: 'Must read', icon: 'clipboard-check' };
+    return document.holderConfirmed ? CONFIRMED : { ...OWED, label: 'Not confirmed' };
 }
 
 /** What is notable about a document. With `asHr`, the viewer's own standing is left out. */

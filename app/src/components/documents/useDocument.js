@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { selectOwnDocument, useDocumentQuery } from '../../services/documents.service';
 
 // A list that an earlier release kept on the device lacks these.
-const AS_READER = { isHeld: true, can: {} };
+const AS_READER = { isAddressed: true, can: {} };
 
 /** The query for a document. Until the server answers, the person's own list stands in, so it opens at once and offline. */
 export function useDocument(id) {

@@ -1,5 +1,5 @@
 import { documentChangeSchema } from '../../../../rules/documents';
-import AudienceSummary from '../../components/audience/AudienceSummary';
+import { useAudienceLabel } from '../../components/audience/audienceWords';
 import { CATEGORY_LOOKS } from '../../components/documents/categoryLooks';
 import { ConfirmationFields, ExpiryField, NameFields } from '../../components/documents/DocumentFields';
 import WithDocument from '../../components/documents/WithDocument';
@@ -15,16 +15,17 @@ const TITLE = 'Edit document';
 
 const showDay = (day) => (day ? dayLabel(day) : 'No date');
 
+const AudienceLabel = ({ audience }) => useAudienceLabel(audience);
+
 const FIELDS = {
     title: { label: 'Title' },
     category: { label: 'Category', show: (category) => CATEGORY_LOOKS[category].label },
     audience: {
         label: 'Audience',
-        show: (audience) => <AudienceSummary audience={audience} permission="documents" />,
+        show: (audience) => <AudienceLabel audience={audience} />,
     },
     requiresAck: {
         label: 'Ask for confirmation',
-        show: (isOn) => (isOn ? 'Yes' : 'No'),
         bearsOn: ['ackDueDay'],
     },
     ackDueDay: { label: 'Confirm by', show: showDay },

@@ -14,7 +14,7 @@ const TITLE = 'New version';
 /** The expiry date is sent only if it was changed, since a colleague may have changed it meanwhile. */
 const toInput = ({ ackDueDay, expiresOn, openedExpiry, ...values }) => ({
     ...values,
-    ...(values.reconfirm && { ackDueDay }),
+    ...(values.reconfirm && ackDueDay && { ackDueDay }),
     ...(expiresOn !== openedExpiry && { expiresOn }),
 });
 

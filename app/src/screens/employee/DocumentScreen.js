@@ -26,7 +26,7 @@ const Band = ({ children }) => (
 
 function Reader({ document }) {
     const dispatch = useDispatch();
-    const isOwn = document.isHeld;
+    const isOwn = document.isAddressed;
     const [isOpen, setOpen] = useState(false);
     const [isReadable, setReadable] = useState(false);
     // The note is for those who have yet to read this version, and stays while they do.
