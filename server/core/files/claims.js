@@ -55,13 +55,32 @@ const moveRow = prepared(({ db }, $) =>
 export const moveFile = (tx, id, { name, ...subject }) =>
     moveRow(tx, { ...subject, id, name: name ? safeFileName(name) : null });
 
-/** Ties each of these files to the subject of this type that has the file's own id. */
-export const moveFiles = (tx, ids, subjectType) =>
-    tx.db
-        .updateTable('files')
-        .set((eb) => ({ subjectType, subjectId: eb.ref('id') }))
-        .where('id', 'in', ids)
-        .execute();
+/** `moveFile` for a list of `{ id, subjectType, subjectId, name? }`, in few statements. */
+export async function moveFiles(tx, moves) {
+    for (const chunk of inChunks(moves)) {
+        const byId = (eb, column, valueOf = (move) => move[column]) =>
+            chunk
+                .reduce(
+                    (cases, move) => cases.when(move.id).then(valueOf(move) ?? eb.ref(column)),
+                    eb.case('id'),
+                )
+                .else(eb.ref(column))
+                .end();
+        await tx.db
+            .updateTable('files')
+            .set((eb) => ({
+                subjectType: byId(eb, 'subjectType'),
+                subjectId: byId(eb, 'subjectId'),
+                name: byId(eb, 'name', ({ name }) => (name ? safeFileName(name) : null)),
+            }))
+            .where(
+                'id',
+                'in',
+                chunk.map(({ id }) => id),
+            )
+            .execute();
+    }
+}
 
 async function deleteWhere(tx, which) {
     const files = await tx.db.deleteFrom('files').where(which).returning('variants').execute();

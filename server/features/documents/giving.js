@@ -27,6 +27,8 @@ async function insertDocuments(
         uploaderId: sender.id,
         version: 1,
         revision: 1,
+        note: null,
+        recalledAt: null,
         uploadedAt: tx.now(),
     }));
     for (const chunk of inChunks(rows)) await tx.db.insertInto('documents').values(chunk).execute();

@@ -23,5 +23,8 @@ export async function checkRecipient(ctx, viewer, employeeId, { fileId, recipien
     const mayKnow = await hasAny(
         peopleInScope(ctx, viewer, 'documents').where('employees.id', '=', other.person.id),
     );
-    throw conflict(mayKnow ? other.reason : say.namesAnother(), NAMES_ANOTHER);
+    throw conflict(
+        mayKnow ? say.namesColleague({ name: other.person.fullName, page: other.page }) : say.namesAnother(),
+        NAMES_ANOTHER,
+    );
 }

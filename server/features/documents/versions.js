@@ -12,7 +12,7 @@ export const claimUpload = (tx, viewer, fileId) =>
 
 /** Adds the present file of each document to its versions. A version has the id of its file. */
 export async function keepVersions(tx, uploader, documents) {
-    const rows = documents.map(({ id, fileId, version, note = null, uploadedAt }) => ({
+    const rows = documents.map(({ id, fileId, version, note, uploadedAt }) => ({
         id: fileId,
         documentId: id,
         version,
@@ -24,8 +24,7 @@ export async function keepVersions(tx, uploader, documents) {
         await tx.db.insertInto('documentVersions').values(chunk).execute();
         await moveFiles(
             tx,
-            chunk.map(({ id }) => id),
-            'documentVersion',
+            chunk.map(({ id }) => ({ id, subjectType: 'documentVersion', subjectId: id })),
         );
     }
 }

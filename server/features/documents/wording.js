@@ -6,6 +6,7 @@ export const say = phrases('document', {
     notYours: 'This document reaches people outside the sites and departments that you are responsible for.',
     isRecalled: 'This document has been recalled.',
     isPersonal: 'A personal document cannot be shared with others.',
+    namesColleague: 'Page {page} of this file names {name}, and nothing in it names its recipient.',
     namesAnother: 'This file names another employee, and not its recipient.',
 
     shared: '{version, plural, =1 {the document "{title}"} other {version # of the document "{title}"}}',
