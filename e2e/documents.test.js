@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { shiftDay } from '../rules/days.js';
 import { makePdf } from '../server/demo/pdf.js';
-import { EVERYONE, handOut, unzip, uploadPdf } from '../server/testing/documents.js';
-import { download, openDocumentList, pdfFile } from './flows/documents.js';
+import { EVERYONE, handOut, lockPdf, unzip, uploadPdf } from '../server/testing/documents.js';
+import { download, openDocument, openDocumentList, pdfFile } from './flows/documents.js';
 import { DESK } from './support/browser.js';
 import { browserSuite } from './support/suite.js';
 
@@ -26,8 +26,10 @@ test('a policy goes to a department, is confirmed, replaced, confirmed again and
         await hr.sees(fault);
     await hr.attach('Choose a PDF', pdfFile('notes.pdf', Buffer.from('Not a PDF')));
     await hr.fill({ Title: 'Travel rules' });
-    for (const choice of ['Policy', 'A group', 'Departments', 'Sales', 'Ask for confirmation'])
+    for (const choice of ['Policy', 'A group', 'Chosen people', 'Ask for confirmation'])
         await hr.choose(choice);
+    await hr.press(/^Departments/);
+    await hr.choose(/^Sales/);
     await hr.press('Send document');
     await hr.sees('This file is not a PDF.');
     await hr.press('Remove notes.pdf');
@@ -130,7 +132,7 @@ test("HR renews what expires, deletes a document, and downloads a leaver's file"
     const rui = await hire({ fullName: 'Rui Paz' });
     const inDays = (count) => shiftDay(hub.ctx.now(), count);
     const bytes = await makePdf(['Licence']);
-    await handOut(admin, {
+    const licence = await handOut(admin, {
         title: 'Licence',
         category: 'certificate',
         bytes,
@@ -145,18 +147,65 @@ test("HR renews what expires, deletes a document, and downloads a leaver's file"
     await hr.press(/^Licence.*Rui Paz.*Expires in 1\d days/);
     await hr.press('Edit details');
     await hr.fill({ Title: 'Forklift licence', 'Expires on': inDays(400) });
+    await admin.patch(`/documents/${licence.id}`, { title: 'Truck licence', requiresAck: true });
     await hr.press('Save changes');
+    await hr.sees('Theirs, saved');
+    await hr.press('Use mine');
     await hr.sees('Valid until');
+    assert.equal((await admin.get(`/documents/${licence.id}`)).requiresAck, true);
 
     await admin.post(`/people/${rui.id}/deactivate`);
     await hr.press('Rui Paz’s file');
     await hr.press(/^Draft/);
+    await hr.sees('Rui Paz has left and cannot open this.');
     await hr.press('Delete');
-    await hr.sees('Delete this document?');
+    await hr.sees('Any version that someone has confirmed is kept');
     await hr.press('Delete');
     const archive = await download(hr, 'Download their files as a ZIP');
     assert.equal(archive.name, 'Rui Paz - documents and payslips.zip');
     assert.deepEqual(await unzip(archive.bytes), { 'Certificates/Forklift licence.pdf': bytes });
     await hr.go('console/expiring');
     await hr.sees('Nothing expires soon');
+});
+
+test("a plant's clerk is stopped from sending the wrong file, and a locked one is confirmed only once open", async () => {
+    const { hire, site, grant } = await hub.company();
+    const siteId = (await site('North')).id;
+    const [person, ada] = [await hire(), await hire({ fullName: 'Ada Quill', siteId })];
+    await hire({ fullName: 'Bo Tarn', siteId });
+    await grant(person, { permission: 'documents', siteIds: [siteId] });
+    const [clerk, reader] = await Promise.all([visit(person, { viewport: DESK }), visit(ada)]);
+    await clerk.go(`console/files/${ada.id}`);
+    await clerk.sees('No documents yet');
+    await clerk.seesNo('Payslips');
+    await clerk.press('Upload a document');
+    await clerk.attach(
+        'Choose a PDF',
+        pdfFile('Bo_Tarn_rise.pdf', await makePdf(['Rise', 'Employee: Bo Tarn'])),
+    );
+    for (const choice of ['Other', 'Ask for confirmation']) await clerk.choose(choice);
+    await clerk.press('Send document');
+    await clerk.sees('Page 1 of this file names Bo Tarn');
+    const middleOf = async (locator) => locator.boundingBox().then(({ x, width }) => x + width / 2);
+    const [dialog, main] = [
+        clerk.role('button', 'Go back'),
+        clerk.page.getByRole('main', { includeHidden: true }),
+    ];
+    assert.equal(await middleOf(dialog), await middleOf(main));
+    await clerk.press('Go back');
+    await clerk.press('Remove Bo_Tarn_rise.pdf');
+    await clerk.attach(
+        'Choose a PDF',
+        pdfFile('Pay_rise.pdf', await lockPdf(makePdf(['Four per cent']), 'key')),
+    );
+    await clerk.press('Send document');
+    await clerk.role('button', /^Pay rise.*Not confirmed/).waitFor();
+
+    await openDocument(reader, 'Pay rise');
+    await reader.sees('This PDF is locked');
+    await reader.seesNo('I have read this');
+    await reader.fill({ 'PDF password': 'key' });
+    await reader.press('Open');
+    await reader.press('I have read this');
+    await reader.sees('You confirmed this on');
 });

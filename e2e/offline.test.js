@@ -156,3 +156,18 @@ test('two tabs share one outbox and one sign-in while the server is out of reach
     await sam.role('heading', 'Mood').waitFor();
     await other.getByRole('tab', { name: /^Feed/ }).waitFor();
 });
+
+test('a must-read that has left the first page of the feed opens offline, though it was never opened', async () => {
+    const { admin, hire } = await hub.company();
+    const person = await hire();
+    const drill = { title: 'Fire drill', text: 'Meet at the gate', isAnnouncement: true, requiresAck: true };
+    const { id } = await admin.post('/posts', drill);
+    for (let count = 0; count < 21; count++) await admin.post('/posts', { text: 'Chatter' });
+    const ana = await visit(person);
+    await ana.page.waitForResponse((reply) => reply.url().endsWith(`/posts/${id}`));
+    await ana.page.waitForTimeout(600);
+    await ana.goOffline();
+    await ana.page.reload();
+    await ana.press(/^Fire drill/);
+    await ana.sees('Meet at the gate');
+});

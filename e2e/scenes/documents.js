@@ -1,6 +1,6 @@
 import { makePdf } from '../../server/demo/pdf.js';
 import { lockPdf } from '../../server/testing/documents.js';
-import { openDocument } from '../flows/documents.js';
+import { openDocument, pdfFile } from '../flows/documents.js';
 
 const OWN_LIST = 'documents?segment=documents';
 
@@ -58,6 +58,17 @@ export const scenes = {
         },
     },
     'document-upload': { as: 'helena', path: 'console/upload', open: (hr) => hr.choose('A group') },
+    'document-wrong-file': {
+        as: 'helena',
+        async open(hr, { people: { sofia, kwame } }) {
+            await hr.go(`console/upload?employeeId=${sofia.id}`);
+            const bytes = await makePdf(['Salary review', `Employee: ${kwame.fullName}`]);
+            await hr.attach('Choose a PDF', pdfFile('Salary review.pdf', bytes));
+            await hr.choose('Other');
+            await hr.press('Send document');
+            await hr.sees('Is this the right file?');
+        },
+    },
     'document-library': { as: 'helena', path: 'console/documents' },
     'document-details': fromLibrary('Employee handbook'),
     'document-edit': fromLibrary('Warehouse safety rules', 'Edit details'),

@@ -52,12 +52,13 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
     }
 
     async function document(audience) {
+        const seenBy = ownerOr('documents');
         const fields = {
-            fileId: await file(hr, 'document', PRIVATE),
-            title: words(PRIVATE),
+            fileId: await file(hr, 'document', seenBy),
+            title: words(seenBy),
             category: 'contract',
         };
-        return kept(PRIVATE, await hr.post('/documents', { ...fields, ...audience, requiresAck: true }));
+        return kept(seenBy, await hr.post('/documents', { ...fields, ...audience, requiresAck: true }));
     }
 
     /** An uploaded payslip of the owner's, for a month of its own. */

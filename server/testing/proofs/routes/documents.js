@@ -1,22 +1,28 @@
-import { ANY_MEMBER, ANY_STAFF, audience, paper, pdf } from '../inputs.js';
-import { PRIVATE, STAFF } from '../things.js';
+import { ANY_MEMBER, anyHolding, audience, everyList, paper, pdf } from '../inputs.js';
+import { holding, ownerOr } from '../things.js';
+
+const [MANAGERS, READERS] = [holding('documents'), ownerOr('documents')];
 
 export const rows = {
     'GET /documents': [ANY_MEMBER, null, {}, { q: 'secret' }, { recalled: true }],
-    'GET /documents/expiring': [ANY_STAFF],
+    'GET /documents/expiring': [anyHolding('documents')],
     'POST /documents': [
-        STAFF,
+        MANAGERS,
         null,
         async (tools) => ({ ...(await paper(tools)), employeeId: tools.owner.id }),
-        async (tools) => ({ ...(await paper(tools)), ...audience(tools) }),
+        async (tools) => ({ ...(await paper(tools)), audience: await everyList(tools) }),
     ],
-    'GET /documents/:id': [PRIVATE, 'document'],
-    'GET /documents/:id, a policy': [PRIVATE, 'policy'],
-    'PATCH /documents/:id': [STAFF, 'policy', audience],
-    'DELETE /documents/:id': [STAFF, 'document'],
-    'POST /documents/:id/recall': [STAFF, 'document'],
-    'GET /documents/:id/versions': [PRIVATE, 'document'],
-    'POST /documents/:id/versions': [STAFF, 'document', pdf],
-    'GET /documents/:id/opens': [PRIVATE, 'document'],
-    'GET /document-archives': [PRIVATE, 'document', ({ owner }) => ({ employeeId: owner.id })],
+    'GET /documents/:id': [READERS, 'document'],
+    'GET /documents/:id, a policy': [READERS, 'policy'],
+    'PATCH /documents/:id': [MANAGERS, 'policy', audience],
+    'DELETE /documents/:id': [MANAGERS, 'document'],
+    'POST /documents/:id/recall': [MANAGERS, 'document'],
+    'GET /documents/:id/versions': [READERS, 'document'],
+    'POST /documents/:id/versions': [MANAGERS, 'document', pdf],
+    'GET /documents/:id/opens': [READERS, 'document'],
+    'GET /document-archives': [
+        [...READERS, 'payslipsIn'],
+        'document',
+        ({ owner }) => ({ employeeId: owner.id }),
+    ],
 };
