@@ -25,7 +25,11 @@ export function phrases(topic, messages) {
 }
 
 /** What a person wrote, or a sentence that an earlier release stored: it is shown as it is. */
-export const { verbatim } = phrases('text', { verbatim: '{text}' });
+export const { verbatim } = phrases('text', {
+    verbatim: '{text}',
+    // Such a sentence, with the name in it looked up.
+    around: '{before}{name}{after}',
+});
 
 /**
  * Stands for a field of a row as it is when the phrase is read, so that a stored phrase keeps no name or title

@@ -44,8 +44,7 @@ async function carryInvites({ db, column }) {
         .where('name', '=', 'people.mailInvites')
         .returningAll()
         .execute();
-    const now = new Date().toISOString();
-    for (const { payload } of jobs) {
+    for (const { payload, runAt } of jobs) {
         const waiting = await db
             .selectFrom('invites')
             .innerJoin('employees', 'employees.id', 'invites.employeeId')
@@ -58,7 +57,7 @@ async function carryInvites({ db, column }) {
             kind: 'invite',
             params: JSON.stringify({ origin: payload.origin }),
         };
-        const progress = { round: 0, priority: NORMAL_PRIORITY, queuedAt: now, dueAt: now, attempts: 0 };
+        const progress = { round: 0, priority: NORMAL_PRIORITY, queuedAt: runAt, dueAt: runAt, attempts: 0 };
         for (const invite of waiting)
             await db
                 .insertInto('letters')

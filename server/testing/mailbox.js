@@ -6,9 +6,9 @@ const WAIT_MS = 10_000;
 
 /**
  * A real SMTP server on a free loopback port. Give its `url` to a hub as `smtpUrl`.
- * `messages` holds what it accepted, as `{ to, subject, text, messageId }`.
+ * `messages` holds what it accepted, as `{ to, subject, text, messageId }`. `serverOptions` are smtp-server's.
  */
-export async function openMailbox() {
+export async function openMailbox(serverOptions) {
     const messages = [];
     const refusals = new Map();
     const arrivals = new EventEmitter();
@@ -18,12 +18,11 @@ export async function openMailbox() {
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 1,
-        onRcptTo({ address }, session, done) {
-            const responseCode = refusals.get(address);
-            done(responseCode && Object.assign(new Error('Mailbox unavailable'), { responseCode }));
-        },
+        onRcptTo: ({ address }, session, done) => done(refusals.get(`RCPT ${address}`)),
         onData(stream, { envelope }, done) {
             simpleParser(stream).then(({ subject, text, messageId }) => {
+                const refusal = refusals.get(`DATA ${envelope.rcptTo[0].address}`);
+                if (refusal) return done(refusal);
                 envelope.rcptTo.forEach(({ address }) =>
                     messages.push({ to: address, subject, text, messageId }),
                 );
@@ -31,6 +30,7 @@ export async function openMailbox() {
                 arrivals.emit('message');
             }, done);
         },
+        ...serverOptions,
     };
 
     async function listen(port) {
@@ -52,7 +52,12 @@ export async function openMailbox() {
             return to(address)[count - 1];
         },
         /** Answers an address with an SMTP code such as 450 or 550, or with no code accepts it again. */
-        refuse: (address, code) => void refusals.set(address, code),
+        refuse(address, responseCode, { text = 'Mailbox unavailable', at = 'RCPT' } = {}) {
+            refusals.set(
+                `${at} ${address}`,
+                responseCode && Object.assign(new Error(text), { responseCode }),
+            );
+        },
         close: () => new Promise((resolve) => server.close(resolve)),
         /** Comes back on the same port after `close`. */
         reopen: () => listen(port),

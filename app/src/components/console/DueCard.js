@@ -13,6 +13,7 @@ const DUE = {
     openReports: (count) => `${counted(count, 'reported item')} to review`,
     payslipsToReview: (count) => `${counted(count, 'payslip')} to review`,
     expiringDocuments: (count) => `${counted(count, 'document')} to renew`,
+    mailFailures: (count) => `E-mail does not reach ${counted(count, 'person', 'people')}`,
 };
 
 /** What needs HR's attention, among the console's `rows`. It shows only when something does. */

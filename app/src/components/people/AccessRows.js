@@ -48,7 +48,7 @@ function AccessRows({ person }) {
         showOrSay(
             await newCode({ id, ...options }).unwrap(),
             'New code',
-            `A code is on its way to ${person.email}`,
+            `A code is being sent to ${person.email}. This page will say so if it fails.`,
         );
     }
     async function deactivate() {

@@ -3,7 +3,7 @@ import { defineScreens } from '../routeTable';
 defineScreens({
     Audit: {
         path: 'console/audit',
-        access: 'admin',
+        access: 'administer',
         menu: {
             group: 'company',
             order: 9,

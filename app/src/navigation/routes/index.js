@@ -5,6 +5,7 @@ import './documents';
 import './feed';
 import './inbox';
 import './kiosk';
+import './mail';
 import './mood';
 import './payslips';
 import './people';

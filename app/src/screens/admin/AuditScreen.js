@@ -26,7 +26,7 @@ const FILTERS = [
     ...Object.entries(TOPICS).map(([value, { label }]) => ({ value, label })),
 ];
 
-function Entry({ entry: { topic, summary, actorId, actorName, createdAt } }) {
+function Entry({ entry: { topic, summary, actorName, createdAt } }) {
     const { timeZone } = useSession().employee.company;
     const { icon, tone } = TOPICS[topic] ?? TOPICS.other;
     return (
@@ -36,8 +36,7 @@ function Entry({ entry: { topic, summary, actorId, actorName, createdAt } }) {
                 <Stack fill gap="xs">
                     <Text variant="strong">{summary}</Text>
                     <Text variant="caption" color="secondary">
-                        {actorName ?? (actorId ? 'A kiosk' : 'The server')} ·{' '}
-                        {momentLabel(createdAt, timeZone)}
+                        {actorName ?? 'The server'} · {momentLabel(createdAt, timeZone)}
                     </Text>
                 </Stack>
             </Stack>

@@ -5,10 +5,12 @@ import Loaded from '../../components/ui/Loaded';
 import MenuRow from '../../components/ui/MenuRow';
 import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
+import Strip from '../../components/ui/Strip';
 import Tag from '../../components/ui/Tag';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { PERSON_STATUS_LOOKS, rightsOf } from '../../config/labels';
 import { usePersonQuery } from '../../services/people.service';
+import { mailFailureText } from '../../utils/mailFailures';
 
 function PersonScreen({ navigation, route }) {
     const { id } = route.params;
@@ -20,6 +22,13 @@ function PersonScreen({ navigation, route }) {
                 {(person) => (
                     <Page onRefresh={query.refetch}>
                         <PersonHero person={person} />
+                        {person.mailFailure && person.status !== 'deactivated' && (
+                            <Strip
+                                tone="warning"
+                                icon="envelope"
+                                text={mailFailureText(person.mailFailure)}
+                            />
+                        )}
                         <Card flush>
                             <MenuRow
                                 icon="user-edit"
