@@ -21,7 +21,9 @@ function queueWork(path, runAt) {
             .prepare('insert into jobs (key, name, payload, runAt, attempts) values (?, ?, ?, ?, 0)')
             .run(name, name, JSON.stringify(payload), runAt);
     const invited = one(`select * from employees join invites on employeeId = id where status = 'invited'`);
-    db.prepare(`update invites set mailBatch = 'batch' where employeeId = ?`).run(invited.id);
+    db.prepare(`update invites set mailBatch = 'batch', expiresAt = '2999' where employeeId = ?`).run(
+        invited.id,
+    );
     queue('people.mailInvites', { batch: 'batch', origin: 'https://hr.example.com' });
 
     const notice = one(`select notices.* from notices join trackedSubjects using (subjectId)
