@@ -36,9 +36,26 @@ export function placeHeld(pages, item) {
     list.splice(at < 0 ? list.length : at, 0, item);
 }
 
+const countsOf = ({ countsStamp, reactionCount, reactionCounts, commentCount }) => ({
+    countsStamp,
+    reactionCount,
+    reactionCounts,
+    commentCount,
+});
+
+// A post kept by an earlier release has no stamps, so any news is later than it.
+const isOlder = (news, held, stamp) => news[stamp] < held[stamp];
+
+/** Takes a post's counts, and the viewer's own reaction where it comes with them, unless later ones are held. */
+export function updateCounts(held, news) {
+    if (!isOlder(news, held, 'countsStamp')) Object.assign(held, countsOf(news));
+    if (news.myReaction !== undefined) held.myReaction = news.myReaction;
+}
+
 /** Brings a held post up to date. It keeps the viewer's own fields, and ignores news older than it is. */
 export function updatePost(held, post) {
-    if (post.revision >= held.revision) Object.assign(held, post, receiptUnder(post, held));
+    updateCounts(held, post);
+    if (!isOlder(post, held, 'stamp')) Object.assign(held, post, countsOf(held), receiptUnder(post, held));
 }
 
 export const applyReceipt = (held, receipt) => Object.assign(held, receiptUnder(held, receipt));
@@ -66,11 +83,18 @@ function takePost(pages, post, { isNew, filter, q } = {}) {
     return !isNew;
 }
 
+function takeCounts(pages, counts) {
+    const held = findHeld(pages, counts.id);
+    if (held) updateCounts(held, counts);
+}
+
 /** What each event means to a feed, as `(pages, data, view) => mustFetch`. */
 export const FEED_EVENTS = {
     'post.created': (pages, post, view) => takePost(pages, post, { ...view, isNew: true }),
     'post.updated': takePost,
     'post.reacted': takePost,
+    'post.commented': takeCounts,
+    'post.counts': (pages, { items }) => items.forEach((counts) => takeCounts(pages, counts)),
     'post.removed': (pages, { id }) => removeHeld(pages, id),
     'colleague.updated': (pages, colleague) => updateAuthor(heldItems(pages), colleague),
     'colleagues.changed': () => true,

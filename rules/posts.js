@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { audienceField, dayField, idField, instantField, lineField, textField } from './fields.js';
+import { audienceListFields } from './audiences.js';
+import { idField, instantField, lineField, textField } from './fields.js';
 import { MEDIA_MAX } from './media.js';
-import { isStaff } from './roles.js';
+import { termsFields } from './terms.js';
 
 export const POST_TEXT_MAX = 2000;
 export const POST_TITLE_MAX = 120;
@@ -12,34 +13,62 @@ export const MOST_PINS = 50;
 export const REPORTS_THAT_HIDE = 3;
 export const REACTION_KINDS = ['like', 'celebrate', 'support'];
 
-export const POST_FILES_MESSAGE = `A post can have at most ${MEDIA_MAX} photos or videos, and an announcement ${MOST_POST_ATTACHMENTS} PDFs besides.`;
+const POST_FILES_MESSAGE = `A post can have at most ${MEDIA_MAX} photos or videos, and an announcement ${MOST_POST_ATTACHMENTS} PDFs besides.`;
+
+/** The field of a post that holds each list of its audience. */
+export const AUDIENCE_FIELDS = {
+    deptIds: 'audienceDeptIds',
+    siteIds: 'audienceSiteIds',
+    groupIds: 'audienceGroupIds',
+    employeeIds: 'audienceEmployeeIds',
+};
+
+/** The lists of an audience, under a post's names for them. */
+export const audienceFieldsOf = (audience) =>
+    Object.fromEntries(Object.entries(AUDIENCE_FIELDS).map(([list, name]) => [name, audience[list]]));
+
+/** The lists of an audience that a post, or a request about one, gives. */
+export const audienceListsOf = (fields) =>
+    Object.fromEntries(
+        Object.entries(AUDIENCE_FIELDS)
+            .filter(([, name]) => fields[name] !== undefined)
+            .map(([list, name]) => [list, fields[name]]),
+    );
 
 // No field has a default here: on a change, an absent field stays as it is.
-const postFields = z.object({
-    text: textField('The text', POST_TEXT_MAX),
-    fileIds: z
-        .array(idField)
-        .max(MEDIA_MAX + MOST_POST_ATTACHMENTS, POST_FILES_MESSAGE)
-        .transform((ids) => [...new Set(ids)])
-        .optional(),
-    isAnnouncement: z.boolean().optional(),
-    title: lineField('The title', POST_TITLE_MAX, { min: 0 })
-        .transform((title) => title || null)
-        .nullish(),
-    audienceDeptIds: audienceField.optional(),
-    pinned: z.boolean().optional(),
-    pinnedUntil: instantField.nullish(),
-    commentsEnabled: z.boolean().optional(),
-    requiresAck: z.boolean().optional(),
-    ackDueDay: dayField.nullish(),
-    publishAt: instantField.nullish(),
-    draft: z.boolean().optional(),
-});
+const postFields = z
+    .object({
+        text: textField('The text', POST_TEXT_MAX, { min: 0 }).describe('Only a draft can do without.'),
+        fileIds: z
+            .array(idField)
+            .max(MEDIA_MAX + MOST_POST_ATTACHMENTS, POST_FILES_MESSAGE)
+            .transform((ids) => [...new Set(ids)]),
+        isAnnouncement: z.boolean(),
+        title: lineField('The title', POST_TITLE_MAX, { min: 0 })
+            .transform((title) => title || null)
+            .nullable(),
+        ...audienceFieldsOf(audienceListFields),
+        pinned: z.boolean(),
+        pinnedUntil: instantField.nullable(),
+        commentsEnabled: z.boolean(),
+        ...termsFields,
+        publishAt: instantField.nullable(),
+        draft: z.boolean(),
+    })
+    .partial();
 
 export const newPostSchema = postFields.extend({ id: idField.optional() });
 
 /** An edit of a must-read asks everyone to confirm again unless `askAgain` is false. */
-export const postChangeSchema = postFields.partial().extend({ askAgain: z.boolean().optional() });
+export const postChangeSchema = postFields.extend({
+    askAgain: z.boolean().optional(),
+    revision: z
+        .int()
+        .optional()
+        .describe('Refuses the change if the post has been edited since this revision.'),
+});
+
+export const lacksText = ({ text, draft }) => !text && !draft;
 
 export const commentSchema = z.object({ text: textField('The comment', COMMENT_TEXT_MAX) });
 
@@ -47,7 +76,3 @@ export const reportReasonSchema = z.object({ reason: textField('The reason', REP
 
 /** Drafts and scheduled announcements have not gone out yet. */
 export const isReleased = ({ state }) => state !== 'draft' && state !== 'scheduled';
-
-/** Authors change their own posts; any of HR changes an announcement. */
-export const mayChangePost = (person, post) =>
-    post.isAnnouncement ? isStaff(person) : post.authorId === person.id;

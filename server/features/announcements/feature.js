@@ -1,45 +1,10 @@
-import * as z from 'zod';
-import { idField, pageFields } from '../../../rules/fields.js';
-import { MOST_PINS } from '../../../rules/posts.js';
-import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
-import { postSchema, sharedPostSchema } from '../feed/index.js';
-import { reachCountsSchema, reachRoutes } from '../../core/confirmations/index.js';
-import { SHELF_NAMES, listAnnouncements } from './list.js';
-import { orderPins } from './pins.js';
-import { readConfirmedVersion } from './versions.js';
+import { followAnnouncement } from './followUp.js';
+import { endPin } from './pins.js';
+import { planAnnouncement } from './plan.js';
+import { releaseDue } from './schedule.js';
 
-export const routes = [
-    {
-        method: 'GET',
-        url: '/announcements',
-        access: 'staff',
-        summary: 'List published, scheduled, draft or pinned announcements with their reach',
-        query: z.object({ ...pageFields, state: z.enum(SHELF_NAMES).default('published') }),
-        response: pageOf(postSchema.extend({ reach: reachCountsSchema.nullable() })),
-        handler: (ctx, { viewer, query }) => listAnnouncements(ctx, viewer, query),
-    },
-    {
-        method: 'PUT',
-        url: '/pins',
-        access: 'staff',
-        summary: 'Put pinned announcements in order, the first on top',
-        body: z.object({ ids: z.array(idField).min(1).max(MOST_PINS) }),
-        response: NO_CONTENT,
-        handler: (ctx, { viewer, body }) => orderPins(ctx, viewer, [...new Set(body.ids)]),
-    },
-    {
-        method: 'GET',
-        url: '/posts/:id/confirmed-version',
-        access: 'member',
-        summary: 'Read the earlier version of an announcement that the caller confirmed',
-        response: sharedPostSchema.pick({
-            version: true,
-            title: true,
-            text: true,
-            media: true,
-            attachments: true,
-        }),
-        handler: (ctx, { viewer, params }) => readConfirmedVersion(ctx, viewer, params.id),
-    },
-    ...reachRoutes('post', '/posts'),
-];
+export { routes } from './routes.js';
+
+export const postHooks = { plan: planAnnouncement, saved: followAnnouncement };
+
+export const jobs = { 'posts.release': releaseDue, 'posts.unpin': endPin };

@@ -1,15 +1,33 @@
+import * as z from 'zod';
+import { confirmedVersion } from '../../core/confirmations/index.js';
 import { found } from '../../platform/errors.js';
-import { attachmentsOf, mediaOf, postRow } from '../feed/index.js';
+import { postRow } from '../feed/index.js';
+import { say } from './wording.js';
 
-/** The earlier version that the viewer confirmed. No other is shown: HR may have taken something out of it. */
+const fileSchema = z.object({ fileId: z.string().nullable(), kind: z.string(), name: z.string().nullable() });
+
+export const confirmedVersionSchema = z.object({
+    version: z.int(),
+    title: z.string().nullable(),
+    text: z.string(),
+    media: z.array(fileSchema),
+    attachments: z.array(fileSchema),
+});
+
+// The record knows only the hash of a file that was gone before the record began.
+function fileView({ fileId = null, name = null, mime = '' }) {
+    const kind = ['image', 'video'].find((one) => mime.startsWith(one)) ?? 'pdf';
+    return { fileId, kind, name: kind === 'pdf' ? name : null };
+}
+
 export async function readConfirmedVersion(ctx, viewer, postId) {
-    const { acknowledgedVersion } = await postRow(ctx, viewer, postId);
-    const earlier = await ctx.db
-        .selectFrom('postVersions')
-        .selectAll()
-        .where('postId', '=', postId)
-        .where('version', '=', acknowledgedVersion)
-        .executeTakeFirst();
-    found(earlier, 'version');
-    return { ...earlier, media: mediaOf(ctx, null, earlier), attachments: attachmentsOf(earlier) };
+    await postRow(ctx, viewer, postId);
+    const earlier = found(await confirmedVersion(ctx, viewer, postId), say.versionGone());
+    const files = earlier.files.map(fileView);
+    return {
+        ...earlier,
+        text: earlier.text ?? '',
+        media: files.filter(({ kind }) => kind !== 'pdf'),
+        attachments: files.filter(({ kind }) => kind === 'pdf'),
+    };
 }

@@ -46,7 +46,7 @@ export const commentRoutes = [
         method: 'DELETE',
         url: '/comments/:id',
         access: 'member',
-        summary: "Delete one's own comment",
+        summary: "Delete one's own comment, or as a moderator a hidden one",
         response: NO_CONTENT,
         handler: (ctx, { viewer, params }) => deleteComment(ctx, viewer, params.id),
     },

@@ -1,15 +1,17 @@
-import { isStaff } from '../../../rules/roles.js';
-import { excerpt } from '../../../rules/text.js';
+import { lookUp } from '../../../rules/wording.js';
+import { audit } from '../../core/audit/index.js';
+import { inboxChanged, notifyEach, withdrawNotices } from '../../core/notices/index.js';
+import { withColleague } from '../../core/people/index.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { conflict, forbidden, found } from '../../platform/errors.js';
-import { notifyEach, reviseNotice, withdrawNotices } from '../../core/notices/index.js';
-import { withColleague } from '../../core/people/index.js';
-import { commentVisibleTo } from './access.js';
-import { tellThread } from './events.js';
+import { abilitiesOf, commentVisibleTo, moderates } from './access.js';
+import { tellActor, tellThread } from './events.js';
+import { runHooks } from './hooks.js';
 import { postRow } from './queries.js';
-import { lockLivePost, lockPost, savePost } from './store.js';
+import { lockLivePost, lockPost, saveCounts } from './store.js';
 import { commentView } from './views.js';
+import { say } from './wording.js';
 
 const allComments = (ctx, { companyId }) =>
     ctx.db
@@ -21,7 +23,7 @@ const allComments = (ctx, { companyId }) =>
 const commentsFor = (ctx, viewer) => allComments(ctx, viewer).where(commentVisibleTo(ctx, viewer));
 
 const oneOf = async (comments, id) =>
-    found(await comments.where('comments.id', '=', id).executeTakeFirst(), 'comment');
+    found(await comments.where('comments.id', '=', id).executeTakeFirst(), say.commentGone());
 
 export const readComment = async (ctx, viewer, id) =>
     commentView(ctx, viewer, await oneOf(commentsFor(ctx, viewer), id));
@@ -35,25 +37,26 @@ export async function listComments(ctx, viewer, postId, { order, ...page }) {
     return mapPage(comments, (row) => commentView(ctx, viewer, row));
 }
 
-/** `{ post, comment }`, under the post's lock. HR also reaches a hidden comment, to restore it. */
+/** `{ post, comment }`, under the post's lock. A moderator also reaches a hidden comment. */
 export async function lockComment(tx, viewer, id) {
-    const comments = isStaff(viewer)
+    const comments = moderates(viewer)
         ? allComments(tx, viewer).where('comments.state', '!=', 'deleted')
         : commentsFor(tx, viewer);
     const post = await lockPost(tx, viewer, (await oneOf(comments, id)).postId);
     return { post, comment: await oneOf(comments, id) };
 }
 
-const recount = (tx, post, step) => savePost(tx, post, { commentCount: post.commentCount + step });
+const recount = (tx, post, step) => saveCounts(tx, post, { commentCount: post.commentCount + step });
 
-const noticeOf = ({ id, postId, companyId, authorFullName, text }) => ({
-    companyId,
+const noticeOf = (post, { id, authorId }) => ({
+    companyId: post.companyId,
+    employeeId: post.authorId,
     kind: 'comment',
     subjectType: 'comment',
     subjectId: id,
-    parentId: postId,
-    title: `${authorFullName} commented on your post`,
-    body: excerpt(text),
+    parentId: post.id,
+    title: say.commented({ name: lookUp('person', authorId) }),
+    body: lookUp('comment', id, 'excerpt'),
 });
 
 export const addComment = (ctx, viewer, postId, { id, text }) =>
@@ -61,49 +64,52 @@ export const addComment = (ctx, viewer, postId, { id, text }) =>
         const post = await lockLivePost(tx, viewer, postId);
         const owner = { authorId: viewer.id, postId };
         const commentId = await createOnce(tx, { table: 'comments', id, owner }, async (newId) => {
-            if (!post.commentsEnabled) throw conflict('Comments are turned off here.', 'comments_off');
+            if (!post.commentsEnabled) throw conflict(say.commentsOff(), 'comments_off');
             const place = { id: newId, seq: await tx.nextSeq(), companyId: viewer.companyId };
             await tx.db
                 .insertInto('comments')
                 .values({ ...place, ...owner, text, state: 'visible', createdAt: tx.now() })
                 .execute();
             const comment = await oneOf(allComments(tx, viewer), newId);
-            tellThread(tx, post, comment, 'comment.created');
-            await recount(tx, post, 1);
-            if (post.authorId !== viewer.id)
-                await notifyEach(tx, [{ ...noticeOf(comment), employeeId: post.authorId }]);
+            await tellThread(tx, post, comment, 'comment.created');
+            tellActor(tx, viewer, await recount(tx, post, 1), 'post.commented');
+            if (post.authorId !== viewer.id) await notifyEach(tx, [noticeOf(post, comment)]);
         });
         return readComment(tx, viewer, commentId);
     });
 
-/** Changes a comment from `lockComment`, and keeps its post's count and its notice in step. */
-export async function saveComment(tx, { post, comment: before }, changes) {
+/** Changes a comment from `lockComment`, and keeps its post's count in step. Its notice is shown while it is. */
+export async function saveComment(tx, viewer, { post, comment: before }, changes) {
     await tx.db.updateTable('comments').set(changes).where('id', '=', before.id).execute();
     const comment = { ...before, ...changes };
-    tellThread(tx, post, comment, 'comment.updated');
+    await tellThread(tx, post, comment, 'comment.updated');
     const step = Number(comment.state === 'visible') - Number(before.state === 'visible');
-    if (step !== 0) await recount(tx, post, step);
-    if (step < 0) await withdrawNotices(tx, post.companyId, [comment.id]);
+    if (step !== 0) tellActor(tx, viewer, await recount(tx, post, step), 'post.commented');
+    inboxChanged(tx, post.companyId, { employeeIds: [post.authorId] });
     return comment;
 }
 
-async function lockOwnComment(tx, viewer, id) {
+async function lockCommentTo(ability, tx, viewer, id) {
     const locked = await lockComment(tx, viewer, id);
-    if (locked.comment.authorId !== viewer.id) throw forbidden('You can only change your own comments.');
+    if (!abilitiesOf(viewer, locked.comment)[ability]) throw forbidden(say.notYourComment());
     return locked;
 }
 
 export const changeComment = (ctx, viewer, id, { text }) =>
     ctx.transaction(async (tx) => {
-        const locked = await lockOwnComment(tx, viewer, id);
-        if (text && text !== locked.comment.text) {
-            const comment = await saveComment(tx, locked, { text, editedAt: tx.now() });
-            await reviseNotice(tx, { ...noticeOf(comment), to: { employeeIds: [locked.post.authorId] } });
-        }
+        const locked = await lockCommentTo('edit', tx, viewer, id);
+        if (text && text !== locked.comment.text)
+            await saveComment(tx, viewer, locked, { text, editedAt: tx.now() });
         return readComment(tx, viewer, id);
     });
 
 export const deleteComment = (ctx, viewer, id) =>
-    ctx.transaction(async (tx) =>
-        saveComment(tx, await lockOwnComment(tx, viewer, id), { state: 'deleted', text: '' }),
-    );
+    ctx.transaction(async (tx) => {
+        const locked = await lockCommentTo('delete', tx, viewer, id);
+        const { postId, authorId } = await saveComment(tx, viewer, locked, { state: 'deleted', text: '' });
+        await withdrawNotices(tx, viewer.companyId, [id]);
+        await runHooks(tx, 'erased', { postId, commentId: id });
+        if (authorId === viewer.id) return;
+        const summary = say.deletedHiddenComment({ name: lookUp('person', authorId) });
+        await audit(tx, viewer, { action: 'comment.deleted', subjectId: id, summary });
+    });

@@ -1,52 +1,60 @@
 import * as z from 'zod';
 import { isReleased } from '../../../rules/posts.js';
+import { emitGathered } from '../../core/live/index.js';
 import { emit } from '../../platform/events.js';
 import { readersOf } from './access.js';
-import { commentView, postView, sharedCommentSchema, sharedPostSchema } from './views.js';
+import { commentView, countsSchema, postView, sharedCommentSchema, sharedPostSchema } from './views.js';
+
+const COMMENTS_SENT_SINGLY = 5;
 
 const idSchema = z.object({ id: z.string() });
-const commentRemovalSchema = idSchema.extend({ postId: z.string() });
-const ownReactionSchema = sharedPostSchema.extend({ myReaction: z.string().nullable() });
+const postCountsSchema = idSchema.extend(countsSchema.shape);
+const commentRemovalSchema = idSchema.extend({ postId: z.string(), state: z.literal('removed') });
 
-const onFeed = (tx, { companyId }, event) => emit(tx, { companyId, channel: 'feed', ...event });
+const OWN_ACTS = {
+    'post.reacted': sharedPostSchema.extend({ myReaction: z.string().nullable() }),
+    'post.commented': postCountsSchema,
+};
+
+const onFeed = ({ companyId }, event) => ({ companyId, channel: 'feed', ...event });
 
 /** Tells a post's readers of it, and those who could read it `before` and no longer can of its removal. */
-export function tellReaders(tx, post, before) {
-    const readers = readersOf(post);
-    const wasReleased = Boolean(before) && isReleased(before);
+export async function tellReaders(tx, post, before) {
+    const readers = await readersOf(tx, post);
     if (post.state === 'visible') {
-        const type = wasReleased ? 'post.updated' : 'post.created';
-        onFeed(tx, post, { to: readers, type, schema: sharedPostSchema, data: postView(tx, null, post) });
+        const type = before && isReleased(before) ? 'post.updated' : 'post.created';
+        emit(
+            tx,
+            onFeed(post, { to: readers, type, schema: sharedPostSchema, data: postView(tx, null, post) }),
+        );
     }
-    const isSameAudience = String(post.audienceDeptIds) === String(before?.audienceDeptIds);
-    if (before?.state === 'visible' && !(post.state === 'visible' && isSameAudience)) {
-        const losers = { to: readersOf(before), except: readers };
-        onFeed(tx, post, { ...losers, type: 'post.removed', schema: idSchema, data: post });
+    if (before?.state === 'visible' && (post.state !== 'visible' || post.audienceId !== before.audienceId)) {
+        const losers = { to: await readersOf(tx, before), except: readers };
+        emit(tx, onFeed(post, { ...losers, type: 'post.removed', schema: idSchema, data: post }));
     }
-    if (post.isAnnouncement && post.state !== before?.state) tellStaff(tx, post);
 }
 
-/** HR's list has drafts too, of which no feed hears. */
-export const tellStaff = (tx, post) =>
-    onFeed(tx, post, { to: { staff: true }, type: 'announcement.changed', schema: idSchema, data: post });
+export async function tellCounts(tx, post) {
+    const news = { type: 'post.counts', schema: postCountsSchema, data: postView(tx, null, post) };
+    emitGathered(tx, onFeed(post, { ...news, to: await readersOf(tx, post), mayLag: true }));
+}
 
-/** A person's own devices get the new counts together with their own reaction. */
-export const tellReactor = (tx, viewer, post) =>
-    onFeed(tx, post, {
-        to: { employeeIds: [viewer.id] },
-        type: 'post.reacted',
-        schema: ownReactionSchema,
-        data: postView(tx, null, post),
-    });
+/** The devices of whoever reacted or commented get the new counts at once. */
+export function tellActor(tx, viewer, post, type) {
+    const data = { ...postView(tx, null, post), myReaction: post.myReaction };
+    emit(tx, onFeed(post, { to: { employeeIds: [viewer.id] }, type, schema: OWN_ACTS[type], data }));
+}
 
 /** Tells those who have a post open what became of a comment. `type` is used while it is visible. */
-export const tellThread = (tx, post, comment, type) =>
-    emit(tx, {
+export async function tellThread(tx, post, comment, type) {
+    const isShown = comment.state === 'visible';
+    emitGathered(tx, {
         companyId: post.companyId,
         channel: `post:${post.id}`,
-        to: readersOf(post),
-        data: commentView(tx, null, comment),
-        ...(comment.state === 'visible'
-            ? { type, schema: sharedCommentSchema }
-            : { type: 'comment.removed', schema: commentRemovalSchema }),
+        to: await readersOf(tx, post),
+        type: 'comments.changed',
+        singly: { most: COMMENTS_SENT_SINGLY, type: isShown ? type : 'comment.removed' },
+        schema: isShown ? sharedCommentSchema : commentRemovalSchema,
+        data: isShown ? commentView(tx, null, comment) : { ...comment, state: 'removed' },
     });
+}

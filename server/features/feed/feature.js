@@ -2,8 +2,11 @@ import { commentVisibleTo, postVisibleTo } from './access.js';
 import { commentRoutes } from './commentRoutes.js';
 import { findPostRow } from './queries.js';
 import { postRoutes } from './routes.js';
+import { indexAgain } from './search.js';
 
-export { jobs } from './release.js';
+export { lookups } from './lookups.js';
+
+export const jobs = { 'posts.indexAgain': indexAgain };
 
 export const routes = [...postRoutes, ...commentRoutes];
 

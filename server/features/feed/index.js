@@ -1,15 +1,14 @@
-export { lockComment, saveComment } from './comments.js';
-export { tellStaff } from './events.js';
-export { isAnnouncement, postRow, postsFor } from './queries.js';
-export { BLANK_POST, lockPost, savePost } from './store.js';
 export {
-    attachmentsOf,
-    authorOf,
-    commentView,
-    commentViewSchema,
-    mediaOf,
-    postSchema,
-    postView,
-    sharedPostSchema,
-} from './views.js';
-export { restorePost, withdrawPost } from './write.js';
+    abilitiesOf,
+    announces,
+    hasGoneOut,
+    isAnnouncement,
+    isLive,
+    isManagedBy,
+    moderates,
+} from './access.js';
+export { lockComment, saveComment } from './comments.js';
+export { fileIdsOf } from './files.js';
+export { postRow, postsFor, viewPosts } from './queries.js';
+export { BLANK_POST, lockForJob, lockPost, savePost } from './store.js';
+export { authorOf, commentView, commentViewSchema, mediaOf, postSchema, postView } from './views.js';

@@ -1,10 +1,20 @@
 import { LRUCache } from 'lru-cache';
-import { serialize } from '../../platform/http/schemas.js';
 import { ANY_VIEWER, linkStencil } from '../../core/files/index.js';
-import { inFull, preparedPosts } from './queries.js';
-import { linkedPostSchema, ownMarksSchema, postView } from './views.js';
+import { serialize } from '../../platform/http/schemas.js';
+import { inFull, preparedPosts, withAudience } from './queries.js';
+import { countsOf, countsSchema, ownFieldsOf, ownFieldsSchema, postView, steadyPostSchema } from './views.js';
 
 const MOST_REMEMBERED = 1000;
+
+const GLANCED = [
+    'seq',
+    'stamp',
+    'countsStamp',
+    'likeCount',
+    'celebrateCount',
+    'supportCount',
+    'commentCount',
+];
 
 const memories = new WeakMap();
 
@@ -23,42 +33,49 @@ const withRosterRevision = (posts, $, { db }) =>
     );
 
 /** What was remembered of a post, if neither it nor anyone's name, department or photo has changed since. */
-function recall(memory, { seq, revision, rosterRevision }) {
+function recall(memory, { seq, stamp, rosterRevision }) {
     const known = memory.get(seq);
-    return known?.revision === revision && known.rosterRevision === rosterRevision ? known : undefined;
+    return known?.stamp === stamp && known.rosterRevision === rosterRevision ? known : undefined;
 }
 
-function remember(ctx, row) {
-    const { seq, revision, rosterRevision, pinOrder } = row;
-    // The closing brace is left off, for the viewer's own marks to follow.
-    const opening = linkStencil(serialize(linkedPostSchema, postView(ctx, ANY_VIEWER, row)).slice(0, -1));
-    const known = { revision, rosterRevision, pinOrder, opening };
+/** An object's JSON without its braces, to be joined with others. */
+const membersOf = (schema, value) => serialize(schema, value).slice(1, -1);
+
+async function remember(ctx, row) {
+    const { seq, stamp, rosterRevision, pinOrder, authorId, state, isAnnouncement } = row;
+    const view = postView(ctx, ANY_VIEWER, await withAudience(ctx, row));
+    const steady = linkStencil(membersOf(steadyPostSchema, view));
+    const known = { stamp, rosterRevision, pinOrder, steady, post: { authorId, state, isAnnouncement } };
     memoryOf(ctx).set(seq, known);
     return known;
 }
 
-const entryOf = (ctx, viewer, row, { pinOrder, opening }) => ({
+const entryOf = (ctx, viewer, row, { pinOrder, steady, post }) => ({
     seq: row.seq,
     pinOrder,
-    toJson: () => `${opening(ctx, viewer)},${serialize(ownMarksSchema, row).slice(1)}`,
+    toJson() {
+        const own = membersOf(ownFieldsSchema, ownFieldsOf(viewer, row, post));
+        return `{${steady(ctx, viewer)},${membersOf(countsSchema, countsOf(row))},${own}}`;
+    },
 });
 
 /**
  * Reads a page as `{ seq, pinOrder, toJson }`. Most of a read's cost is carrying columns out of the database and
- * into JSON, and everyone reads the same few posts. So the database always says which posts, at which
- * revision and with which of the viewer's own marks; the rest cannot change within a revision, and is remembered.
+ * into JSON, and everyone reads the same few posts. So the database always says which posts, with their stamps, their
+ * counts and the viewer's own marks; the rest cannot change within a stamp, and is remembered.
  */
 export function pageReader(build) {
     const reading = (columns) =>
         preparedPosts((posts, $, ctx) => build(withRosterRevision(columns(posts), $, ctx), $, ctx));
-    const glance = reading((posts) => posts.select(['posts.seq', 'posts.revision']));
+    const glance = reading((posts) => posts.select(GLANCED.map((name) => `posts.${name}`)));
     const whole = reading(inFull);
     return async (ctx, viewer, values) => {
         const memory = memoryOf(ctx);
         const glances = await glance(ctx, viewer, values);
         const known = glances.map((row) => recall(memory, row));
         if (known.every(Boolean)) return glances.map((row, at) => entryOf(ctx, viewer, row, known[at]));
-        const rows = await whole(ctx, viewer, values);
-        return rows.map((row) => entryOf(ctx, viewer, row, recall(memory, row) ?? remember(ctx, row)));
+        const entry = async (row) =>
+            entryOf(ctx, viewer, row, recall(memory, row) ?? (await remember(ctx, row)));
+        return Promise.all((await whole(ctx, viewer, values)).map(entry));
     };
 }

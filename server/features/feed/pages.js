@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { seqBefore, toPage } from '../../platform/database/paging.js';
 import { Serialized } from '../../platform/http/schemas.js';
-import { isLive } from './access.js';
+import { isAnnouncement, isLive } from './access.js';
 import { pageReader } from './pageReader.js';
-import { isAnnouncement, postsFor } from './queries.js';
+import { postsFor } from './queries.js';
 import { searchPosts } from './search.js';
 
 // Both databases plan a statement anew for every run if its limit is a parameter, so there is one for each size.

@@ -1,8 +1,8 @@
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { colleagueOf, withColleague } from '../../core/people/index.js';
-import { tellReactor } from './events.js';
+import { tellActor } from './events.js';
 import { postRow } from './queries.js';
-import { lockLivePost, savePost } from './store.js';
+import { lockLivePost, saveCounts } from './store.js';
 import { postView } from './views.js';
 
 const reactorOf = colleagueOf('employee');
@@ -28,10 +28,8 @@ export const setReaction = (ctx, viewer, postId, kind) =>
                 .execute();
             counts[`${kind}Count`] = before[`${kind}Count`] + 1;
         }
-        const post = { ...before, ...counts, revision: before.revision + 1, myReaction: kind };
-        // Told first, or the reactor's screen would for a moment count their reaction twice.
-        tellReactor(tx, viewer, post);
-        await savePost(tx, before, counts);
+        const post = await saveCounts(tx, { ...before, myReaction: kind }, counts);
+        tellActor(tx, viewer, post, 'post.reacted');
         return postView(tx, viewer, post);
     });
 

@@ -1,12 +1,18 @@
 import * as z from 'zod';
 import { pageFields, searchField } from '../../../rules/fields.js';
-import { REACTION_KINDS, newPostSchema, postChangeSchema } from '../../../rules/posts.js';
+import {
+    AUDIENCE_FIELDS,
+    REACTION_KINDS,
+    audienceListsOf,
+    newPostSchema,
+    postChangeSchema,
+} from '../../../rules/posts.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { picturedColleagueSchema } from '../../core/people/index.js';
 import { FILTER_NAMES, readFeed } from './pages.js';
 import { readPost } from './queries.js';
 import { listReactions, setReaction } from './reactions.js';
-import { postSchema } from './views.js';
+import { postDetailSchema, postSchema } from './views.js';
 import { changePost, createPost, deletePost } from './write.js';
 
 const reactionSchema = z.object({
@@ -15,6 +21,14 @@ const reactionSchema = z.object({
     employee: picturedColleagueSchema,
     kind: z.string(),
     createdAt: z.string(),
+});
+
+const LIST_NAMES = Object.values(AUDIENCE_FIELDS);
+
+/** A request with its lists gathered into `audience`, which has only those that were given. */
+const withOneAudience = (body) => ({
+    ...Object.fromEntries(Object.entries(body).filter(([name]) => !LIST_NAMES.includes(name))),
+    audience: audienceListsOf(body),
 });
 
 export const postRoutes = [
@@ -38,15 +52,15 @@ export const postRoutes = [
         summary: 'Publish a post, or publish, schedule or draft an announcement',
         body: newPostSchema,
         status: 201,
-        response: postSchema,
-        handler: (ctx, { viewer, body }) => createPost(ctx, viewer, body),
+        response: postDetailSchema,
+        handler: (ctx, { viewer, body }) => createPost(ctx, viewer, withOneAudience(body)),
     },
     {
         method: 'GET',
         url: '/posts/:id',
         access: 'member',
         summary: 'Read a post',
-        response: postSchema,
+        response: postDetailSchema,
         handler: (ctx, { viewer, params }) => readPost(ctx, viewer, params.id),
     },
     {
@@ -55,14 +69,14 @@ export const postRoutes = [
         access: 'member',
         summary: 'Change a post; `draft: false` releases or schedules a draft',
         body: postChangeSchema,
-        response: postSchema,
-        handler: (ctx, { viewer, params, body }) => changePost(ctx, viewer, params.id, body),
+        response: postDetailSchema,
+        handler: (ctx, { viewer, params, body }) => changePost(ctx, viewer, params.id, withOneAudience(body)),
     },
     {
         method: 'DELETE',
         url: '/posts/:id',
         access: 'member',
-        summary: 'Delete a post with its comments and files',
+        summary: 'Delete a post with its comments and files; the record keeps any version that was confirmed',
         response: NO_CONTENT,
         handler: (ctx, { viewer, params }) => deletePost(ctx, viewer, params.id),
     },

@@ -1,9 +1,33 @@
-import { mapPage } from '../../platform/database/paging.js';
+import { sql } from 'kysely';
 import { wordIndex } from '../../platform/database/search.js';
-import { postView } from './views.js';
+import { hasGoneOut } from './access.js';
+import { viewPosts } from './queries.js';
+import { attachmentsOf } from './views.js';
+
+const POSTS_A_STEP = 200;
 
 export const postWords = wordIndex('postWords');
 
+export const searchedText = (post) =>
+    [post.title, post.text, ...attachmentsOf(post).map(({ name }) => name)].join(' ');
+
 /** A page of the `posts` that have the words of `q`. */
 export const searchPosts = async (ctx, viewer, posts, { q, ...page }) =>
-    mapPage(await postWords.find(ctx, posts, 'posts.seq', q, page), (row) => postView(ctx, viewer, row));
+    viewPosts(ctx, viewer, await postWords.find(ctx, posts, 'posts.seq', q, page));
+
+/** The job that a migration queues when words come to be read differently. It goes through all posts, a few at a time. */
+export const indexAgain = (ctx, { after = 0 }) =>
+    ctx.transaction(async (tx) => {
+        const released = tx.db.selectFrom('posts').where(hasGoneOut).orderBy('seq');
+        const some = await released
+            .select(['id', 'seq'])
+            .where('seq', '>', after)
+            .limit(sql.lit(POSTS_A_STEP))
+            .execute();
+        if (some.length === 0) return;
+        const ids = some.map(({ id }) => id).sort();
+        for (const id of ids) await tx.lock(`posts:${id}`);
+        for (const post of await released.selectAll().where('id', 'in', ids).execute())
+            await postWords.replace(tx, post.seq, searchedText(post));
+        await tx.enqueue('posts.indexAgain', { after: some.at(-1).seq });
+    });

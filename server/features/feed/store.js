@@ -1,14 +1,21 @@
+import { isReleased } from '../../../rules/posts.js';
 import { prepared } from '../../platform/database/prepared.js';
 import { json } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
-import { tellReaders } from './events.js';
-import { postRow } from './queries.js';
+import { tellCounts, tellReaders } from './events.js';
+import { runHooks } from './hooks.js';
+import { findPostRow, postRow, withAudience } from './queries.js';
+import { postWords, searchedText } from './search.js';
+import { say } from './wording.js';
 
-/** The columns of a new post, but for who wrote what and when. */
+/** The columns of a new post, but for who wrote what and when. `sharedPostSchema` describes its four counters. */
 export const BLANK_POST = {
     state: 'visible',
     revision: 1,
     version: 1,
+    stamp: 1,
+    countsStamp: 1,
+    text: '',
     files: null,
     likeCount: 0,
     celebrateCount: 0,
@@ -17,29 +24,25 @@ export const BLANK_POST = {
     editedAt: null,
     isAnnouncement: false,
     title: null,
-    audienceDeptIds: null,
+    audienceId: null,
     commentsEnabled: true,
     pinOrder: null,
     pinnedUntil: null,
-    requiresAck: false,
-    ackVersion: 1,
-    ackDueDay: null,
     publishAt: null,
 };
 
-const COLUMNS = ['id', 'seq', 'companyId', 'authorId', 'text', 'createdAt', ...Object.keys(BLANK_POST)];
+const COLUMNS = ['id', 'seq', 'companyId', 'authorId', 'createdAt', ...Object.keys(BLANK_POST)];
 
-const stored = (columns) => ({
-    ...columns,
-    files: json(columns.files),
-    audienceDeptIds: json(columns.audienceDeptIds),
-});
+const stored = (columns) => ({ ...columns, files: json(columns.files) });
 
 const insertRow = prepared(({ db }, $) =>
     db.insertInto('posts').values(Object.fromEntries(COLUMNS.map((column) => [column, $[column]]))),
 );
 
-export const insertPost = (tx, post) => insertRow(tx, stored(post));
+async function updateRow(tx, before, columns) {
+    await tx.db.updateTable('posts').set(stored(columns)).where('id', '=', before.id).execute();
+    return withAudience(tx, { ...before, ...columns });
+}
 
 /** A post that the viewer may see. Every change to a post, its comments included, holds this lock. */
 export async function lockPost(tx, viewer, id) {
@@ -50,15 +53,43 @@ export async function lockPost(tx, viewer, id) {
 /** The same, for what can be done only to a post that is in the feed. */
 export async function lockLivePost(tx, viewer, id) {
     const post = await lockPost(tx, viewer, id);
-    if (post.state !== 'visible') throw conflict('This post is not in the feed.');
+    if (post.state !== 'visible') throw conflict(say.notInFeed());
     return post;
 }
 
+/** The same for a job, which sees what HR does. It gets nothing for a post that has been deleted. */
+export async function lockForJob(tx, { companyId, id }) {
+    await tx.lock(`posts:${id}`);
+    return findPostRow(tx, { id: null, companyId, role: 'hr', departmentId: null, siteId: null }, id);
+}
+
+async function index(tx, post, before) {
+    if (post.state === 'deleted') await postWords.remove(tx, post.seq);
+    else if (!isReleased(post)) return;
+    else if (!before || !isReleased(before)) await postWords.add(tx, post.seq, searchedText(post));
+    else if (post.version > before.version) await postWords.replace(tx, post.seq, searchedText(post));
+}
+
+async function followUp(tx, row, before, act) {
+    const post = { ...row, ...(await runHooks(tx, 'saved', { ...act, post: row, before })) };
+    await index(tx, post, before);
+    await tellReaders(tx, post, before);
+    return post;
+}
+
+/** Adds a post and tells its readers. `act` is the `{ viewer, fields }` that asked for it. */
+export async function insertPost(tx, columns, act) {
+    await insertRow(tx, stored(columns));
+    return followUp(tx, await postRow(tx, act.viewer, columns.id), undefined, act);
+}
+
 /** Changes columns of a locked post and tells its readers. Returns the post as it now is. */
-export async function savePost(tx, before, changes) {
-    const columns = { ...changes, revision: before.revision + 1 };
-    await tx.db.updateTable('posts').set(stored(columns)).where('id', '=', before.id).execute();
-    const post = { ...before, ...columns };
-    tellReaders(tx, post, before);
+export const savePost = async (tx, before, changes, act) =>
+    followUp(tx, await updateRow(tx, before, { ...changes, stamp: before.stamp + 1 }), before, act);
+
+/** The same for its counts, which are no change to the post itself. */
+export async function saveCounts(tx, before, counts) {
+    const post = await updateRow(tx, before, { ...counts, countsStamp: before.countsStamp + 1 });
+    await tellCounts(tx, post);
     return post;
 }

@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import { REACTION_KINDS } from '../../../rules/posts.js';
+import { REACTION_KINDS, audienceFieldsOf } from '../../../rules/posts.js';
 import { signLink } from '../../core/files/index.js';
 import { colleagueOf, colleagueSchema, picturedColleagueSchema } from '../../core/people/index.js';
 import { receiptFields } from '../../core/confirmations/index.js';
+import { abilitiesOf } from './access.js';
 
 const nullableText = z.string().nullable();
 
@@ -15,12 +16,25 @@ const mediaSchema = z.object({
     durationSec: z.int().nullable(),
 });
 
-/** A post as events carry it: the same for every reader. */
-export const sharedPostSchema = z.object({
+const idList = z.array(z.string()).nullable();
+
+export const countsSchema = z.object({
+    countsStamp: z
+        .int()
+        .describe('Grows with every change to the counts, so that a client can tell the later.'),
+    reactionCount: z.int(),
+    reactionCounts: z.object(Object.fromEntries(REACTION_KINDS.map((kind) => [kind, z.int()]))),
+    commentCount: z.int(),
+});
+
+const contentSchema = z.object({
     id: z.string(),
     seq: z.int(),
-    revision: z.int().describe('Grows with every change, counts included.'),
+    revision: z.int().describe('Grows with every edit of the content or the settings.'),
     version: z.int().describe('Grows when the title, text or files change after release.'),
+    stamp: z
+        .int()
+        .describe('Grows with every change but to the counts, so that a client can tell the later.'),
     companyId: z.string(),
     authorId: z.string(),
     author: colleagueSchema,
@@ -30,7 +44,10 @@ export const sharedPostSchema = z.object({
     media: z.array(mediaSchema),
     attachments: z.array(z.object({ fileId: z.string(), name: z.string(), size: z.int() })),
     isAnnouncement: z.boolean(),
-    audienceDeptIds: z.array(z.string()).nullable(),
+    audienceDeptIds: idList,
+    audienceSiteIds: idList,
+    audienceGroupIds: idList,
+    audienceNameCount: z.int().describe('How many people the audience names.'),
     pinned: z.boolean(),
     pinOrder: z.int().nullable().describe('The greatest is shown first.'),
     pinnedUntil: nullableText,
@@ -40,23 +57,42 @@ export const sharedPostSchema = z.object({
     ackDueDay: nullableText,
     draft: z.boolean(),
     publishAt: nullableText,
-    reactionCount: z.int(),
-    reactionCounts: z.object(Object.fromEntries(REACTION_KINDS.map((kind) => [kind, z.int()]))),
-    commentCount: z.int(),
     createdAt: z.string(),
     editedAt: nullableText,
 });
 
-/** The same with its links. */
-export const linkedPostSchema = sharedPostSchema.extend({
+/** A post as events carry it: the same for every reader. */
+export const sharedPostSchema = contentSchema.extend(countsSchema.shape);
+
+/** What holds for every reader until the `stamp` moves, with its links. */
+export const steadyPostSchema = contentSchema.extend({
     author: picturedColleagueSchema,
     media: z.array(mediaSchema.extend({ thumbUrl: nullableText })),
 });
 
-/** What one viewer has done with a post. */
-export const ownMarksSchema = z.object({ myReaction: nullableText, ...receiptFields });
+const abilitiesSchema = z.object({
+    edit: z.boolean(),
+    delete: z.boolean(),
+    manage: z.boolean().describe('Pin an announcement, and read its reach.'),
+    report: z.boolean(),
+    hide: z.boolean(),
+    restore: z.boolean(),
+});
 
-export const postSchema = linkedPostSchema.extend(ownMarksSchema.shape);
+/** What one viewer has done with a post, and may do. */
+export const ownFieldsSchema = z.object({
+    myReaction: nullableText,
+    ...receiptFields,
+    isAddressed: z.boolean().describe('False for a manager who is not in the audience.'),
+    can: abilitiesSchema,
+});
+
+export const postSchema = steadyPostSchema.extend({ ...countsSchema.shape, ...ownFieldsSchema.shape });
+
+/** A post by itself. Lists leave out the names, of which there can be thousands. */
+export const postDetailSchema = postSchema.extend({
+    audienceEmployeeIds: idList.describe('Given only to those who manage the announcement.'),
+});
 
 export const sharedCommentSchema = z.object({
     id: z.string(),
@@ -70,7 +106,10 @@ export const sharedCommentSchema = z.object({
     editedAt: nullableText,
 });
 
-export const commentViewSchema = sharedCommentSchema.extend({ author: picturedColleagueSchema });
+export const commentViewSchema = sharedCommentSchema.extend({
+    author: picturedColleagueSchema,
+    can: abilitiesSchema.omit({ manage: true }),
+});
 
 export const authorOf = colleagueOf('author');
 
@@ -93,12 +132,29 @@ export const mediaOf = (ctx, viewer, { files }) =>
 
 export const attachmentsOf = ({ files }) => files?.filter(isPdf) ?? NONE;
 
-/** A row of `postsFor` as the API shows it. With no viewer it has no links. */
+export const countsOf = ({ countsStamp, likeCount, celebrateCount, supportCount, commentCount }) => ({
+    countsStamp,
+    reactionCount: likeCount + celebrateCount + supportCount,
+    reactionCounts: { like: likeCount, celebrate: celebrateCount, support: supportCount },
+    commentCount,
+});
+
+export const ownFieldsOf = (viewer, marks, { authorId, state, isAnnouncement } = marks) => ({
+    myReaction: marks.myReaction,
+    seenAt: marks.seenAt,
+    acknowledgedAt: marks.acknowledgedAt,
+    acknowledgedVersion: marks.acknowledgedVersion,
+    isAddressed: Boolean(marks.isAddressed ?? true),
+    can: abilitiesOf(viewer, { authorId, state, isAnnouncement, isManaged: marks.isManaged }),
+});
+
+/** A row of `postsFor`, with its `audience`, as the API shows it. With no viewer it has no links or own fields. */
 export const postView = (ctx, viewer, row) => ({
     id: row.id,
     seq: row.seq,
     revision: row.revision,
     version: row.version,
+    stamp: row.stamp,
     companyId: row.companyId,
     authorId: row.authorId,
     author: authorOf(ctx, viewer, row),
@@ -108,7 +164,8 @@ export const postView = (ctx, viewer, row) => ({
     media: mediaOf(ctx, viewer, row),
     attachments: attachmentsOf(row),
     isAnnouncement: row.isAnnouncement,
-    audienceDeptIds: row.audienceDeptIds,
+    ...audienceFieldsOf({ ...row.audience, employeeIds: row.isManaged ? row.audience.employeeIds : null }),
+    audienceNameCount: row.audience.employeeIds?.length ?? 0,
     pinned: row.pinOrder !== null,
     pinOrder: row.pinOrder,
     pinnedUntil: row.pinnedUntil,
@@ -118,15 +175,14 @@ export const postView = (ctx, viewer, row) => ({
     ackDueDay: row.ackDueDay,
     draft: row.state === 'draft',
     publishAt: row.publishAt,
-    reactionCount: row.likeCount + row.celebrateCount + row.supportCount,
-    reactionCounts: { like: row.likeCount, celebrate: row.celebrateCount, support: row.supportCount },
-    commentCount: row.commentCount,
     createdAt: row.createdAt,
     editedAt: row.editedAt,
-    myReaction: row.myReaction,
-    seenAt: row.seenAt,
-    acknowledgedAt: row.acknowledgedAt,
-    acknowledgedVersion: row.acknowledgedVersion,
+    ...countsOf(row),
+    ...(viewer && ownFieldsOf(viewer, row)),
 });
 
-export const commentView = (ctx, viewer, row) => ({ ...row, author: authorOf(ctx, viewer, row) });
+export const commentView = (ctx, viewer, row) => ({
+    ...row,
+    author: authorOf(ctx, viewer, row),
+    can: viewer && abilitiesOf(viewer, row),
+});

@@ -1,24 +1,35 @@
-import { isReleased, mayChangePost } from '../../../rules/posts.js';
-import { createOnce } from '../../platform/database/createOnce.js';
-import { json } from '../../platform/database/rows.js';
-import { forbidden } from '../../platform/errors.js';
+import { changesBetween } from '../../../rules/edits.js';
+import { isReleased, lacksText } from '../../../rules/posts.js';
+import { lookUp } from '../../../rules/wording.js';
+import { audit } from '../../core/audit/index.js';
+import { discardFiles } from '../../core/confirmations/index.js';
 import { deleteFilesOf } from '../../core/files/index.js';
 import { withdrawNotices } from '../../core/notices/index.js';
-import { stopReach } from '../../core/confirmations/index.js';
-import { tellReaders, tellStaff } from './events.js';
-import { followReach, followUp } from './followUp.js';
-import { planPost } from './plan.js';
-import { postRow } from './queries.js';
-import { goingOut } from './release.js';
-import { postWords } from './search.js';
+import { createOnce } from '../../platform/database/createOnce.js';
+import { checkRevision } from '../../platform/database/revisions.js';
+import { forbidden, invalid } from '../../platform/errors.js';
+import { abilitiesOf } from './access.js';
+import { attachFiles, fileIdsOf } from './files.js';
+import { runHooks } from './hooks.js';
+import { readPost } from './queries.js';
 import { BLANK_POST, insertPost, lockPost, savePost } from './store.js';
 import { postView } from './views.js';
+import { say } from './wording.js';
+
+/** Checks what a caller asks of a post, and returns the columns that follow. A field that is absent keeps its value. */
+async function planPost(tx, { viewer, post, before, fields }) {
+    const planned = await runHooks(tx, 'plan', { viewer, post, before, fields });
+    const { text = post.text, title = post.title, fileIds } = fields;
+    if (lacksText({ text, draft: planned.state === 'draft' })) throw invalid(say.textRequired());
+    const files = fileIds ? await attachFiles(tx, viewer, post, fileIds) : post.files;
+    return { ...planned, text, title, files };
+}
 
 export const createPost = (ctx, viewer, { id, ...fields }) =>
     ctx.transaction(async (tx) => {
         let created;
         await createOnce(tx, { table: 'posts', id, owner: { authorId: viewer.id } }, async (newId) => {
-            const blank = {
+            const post = {
                 ...BLANK_POST,
                 id: newId,
                 companyId: viewer.companyId,
@@ -26,75 +37,64 @@ export const createPost = (ctx, viewer, { id, ...fields }) =>
                 isAnnouncement: fields.isAnnouncement ?? false,
                 createdAt: tx.now(),
             };
-            const planned = await planPost(tx, viewer, blank, fields, false);
-            await insertPost(tx, { ...blank, ...planned, seq: await tx.nextSeq() });
-            created = await postRow(tx, viewer, newId);
-            tellReaders(tx, created);
-            await followUp(tx, created);
+            const planned = await planPost(tx, { viewer, post, fields });
+            created = await insertPost(
+                tx,
+                { ...post, ...planned, seq: await tx.nextSeq() },
+                { viewer, fields },
+            );
         });
-        return postView(tx, viewer, created ?? (await postRow(tx, viewer, id)));
+        return created ? postView(tx, viewer, created) : readPost(tx, viewer, id);
     });
 
-async function lockOwnPost(tx, viewer, id) {
+async function lockPostTo(ability, tx, viewer, id) {
     const post = await lockPost(tx, viewer, id);
-    if (!mayChangePost(viewer, post)) throw forbidden('You can only change your own posts.');
+    if (!abilitiesOf(viewer, post)[ability]) throw forbidden(say.notYourPost());
     return post;
 }
 
-const contentOf = ({ title, text, files }) =>
-    JSON.stringify([title, text, files?.map(({ fileId }) => fileId)]);
-
-/** The columns of an edit. An announcement keeps what it said before, for those who confirmed that. */
-async function nextVersion(tx, { id: postId, isAnnouncement, version, title, text, files }) {
-    if (isAnnouncement) {
-        await tx.db
-            .insertInto('postVersions')
-            .values({ postId, version, title, text, files: json(files) })
-            .execute();
-    }
-    return { version: version + 1, editedAt: tx.now() };
-}
-
-export const changePost = (ctx, viewer, id, { askAgain = true, ...fields }) =>
+export const changePost = (ctx, viewer, id, { revision, ...fields }) =>
     ctx.transaction(async (tx) => {
-        const before = await lockOwnPost(tx, viewer, id);
-        const wasOut = isReleased(before);
-        const columns = await planPost(tx, viewer, before, fields, wasOut);
-        const isEdit = wasOut && contentOf(columns) !== contentOf(before);
-        if (isEdit) Object.assign(columns, await nextVersion(tx, before));
-        const asksAnew = columns.requiresAck && (!before.requiresAck || (isEdit && askAgain));
-        if (asksAnew) columns.ackVersion = columns.version ?? before.version;
-        if (columns.state === 'visible') Object.assign(columns, await goingOut(tx, columns));
-        const post = await savePost(tx, before, columns);
-        await followUp(tx, post, before);
-        if (post.isAnnouncement && post.state === before.state) tellStaff(tx, post);
-        return postView(tx, viewer, post);
+        const before = await lockPostTo('edit', tx, viewer, id);
+        checkRevision(before, revision);
+        const columns = await planPost(tx, { viewer, post: before, before, fields });
+        const { requiresAck = before.requiresAck, ackDueDay = before.ackDueDay } = fields;
+        const changed = changesBetween(before, { ...columns, requiresAck, ackDueDay });
+        if (Object.keys(changed).length === 0) return postView(tx, viewer, before);
+
+        const isReworded = isReleased(before) && ['title', 'text', 'files'].some((name) => name in changed);
+        const version = isReworded && { version: before.version + 1, editedAt: tx.now() };
+        const edit = { ...columns, ...version, revision: before.revision + 1 };
+        const kept = fileIdsOf(await savePost(tx, before, edit, { viewer, fields }));
+        const dropped = fileIdsOf(before).filter((fileId) => !kept.includes(fileId));
+        if (dropped.length > 0) await discardFiles(tx, id, dropped);
+        return readPost(tx, viewer, id);
     });
 
-/** Takes a locked post out of the feed, along with the notices about it and its comments. */
-export async function withdrawPost(tx, post, columns) {
-    const comments = await tx.db.selectFrom('comments').select('id').where('postId', '=', post.id).execute();
-    await withdrawNotices(tx, post.companyId, [post.id, ...comments.map(({ id }) => id)]);
-    await stopReach(tx, post.id);
-    return savePost(tx, post, columns);
+async function eraseComments(tx, { id, companyId }) {
+    const comments = await tx.db
+        .updateTable('comments')
+        .set({ state: 'deleted', text: '' })
+        .where('postId', '=', id)
+        .returning('id')
+        .execute();
+    await withdrawNotices(
+        tx,
+        companyId,
+        comments.map((comment) => comment.id),
+    );
 }
 
-export async function restorePost(tx, post) {
-    if (post.isAnnouncement) await followReach(tx, post);
-    return savePost(tx, post, { state: 'visible' });
-}
+const ERASED = { state: 'deleted', text: '', title: null, files: null, pinOrder: null, pinnedUntil: null };
 
 export const deletePost = (ctx, viewer, id) =>
     ctx.transaction(async (tx) => {
-        const post = await lockOwnPost(tx, viewer, id);
-        const erased = { text: '', title: null, files: null, pinOrder: null, pinnedUntil: null };
-        await withdrawPost(tx, post, { state: 'deleted', ...erased });
-        await tx.db
-            .updateTable('comments')
-            .set({ state: 'deleted', text: '' })
-            .where('postId', '=', id)
-            .execute();
-        await tx.db.deleteFrom('postVersions').where('postId', '=', id).execute();
-        await postWords.remove(tx, post.seq);
+        const post = await lockPostTo('delete', tx, viewer, id);
+        await savePost(tx, post, ERASED, { viewer });
+        await eraseComments(tx, post);
         await deleteFilesOf(tx, 'post', id);
+        await runHooks(tx, 'erased', { postId: id });
+        if (abilitiesOf(viewer, post).edit) return;
+        const summary = say.deletedHiddenPost({ name: lookUp('person', post.authorId) });
+        await audit(tx, viewer, { action: 'post.deleted', subjectId: id, summary });
     });

@@ -1,10 +1,12 @@
-import { isStaff } from '../../../rules/roles.js';
+import { changesBetween } from '../../../rules/edits.js';
 import { paginate } from '../../platform/database/paging.js';
 import { countOf } from '../../platform/database/rows.js';
 import { found } from '../../platform/errors.js';
-import { authorOf, mediaOf } from '../feed/index.js';
+import { abilitiesOf, authorOf, mediaOf, moderates } from '../feed/index.js';
 import { colleagueOf, withColleague } from '../../core/people/index.js';
 import { caseVisibleTo } from './access.js';
+import { contentOf } from './targets.js';
+import { say } from './wording.js';
 
 const reporterOf = colleagueOf('reporter');
 
@@ -39,7 +41,7 @@ const casesFor = (ctx, viewer) =>
         .where(caseVisibleTo(ctx, viewer));
 
 async function reportsFor(ctx, viewer, cases) {
-    if (!isStaff(viewer) || cases.length === 0) return [];
+    if (!moderates(viewer) || cases.length === 0) return [];
     const reports = await withTarget(allReports(ctx))
         .$call(withColleague('reports.reporterId', 'reporter'))
         .where(
@@ -52,15 +54,26 @@ async function reportsFor(ctx, viewer, cases) {
     return reports.map((report) => ({ ...report, reporter: reporterOf(ctx, viewer, report) }));
 }
 
+/** What was reported, where the author has edited it since. */
+function asReported({ content }, now) {
+    if (!content || Object.keys(changesBetween(content, now)).length === 0) return null;
+    return { ...content, removedFileCount: content.fileIds.filter((id) => !now.fileIds.includes(id)).length };
+}
+
 async function caseViews(ctx, viewer, cases) {
     const reports = await reportsFor(ctx, viewer, cases);
-    return cases.map((row) => ({
-        ...row,
-        author: authorOf(ctx, viewer, row),
-        title: row.commentId ? null : row.title,
-        media: row.commentId || !isStaff(viewer) ? [] : mediaOf(ctx, viewer, row),
-        reports: reports.filter(({ caseId }) => caseId === row.id),
-    }));
+    return cases.map((joined) => {
+        const row = joined.commentId ? { ...joined, title: null, files: null } : joined;
+        return {
+            ...row,
+            author: authorOf(ctx, viewer, row),
+            media: moderates(viewer) ? mediaOf(ctx, viewer, row) : [],
+            reports: reports
+                .filter(({ caseId }) => caseId === row.id)
+                .map((report) => ({ ...report, asReported: asReported(report, contentOf(row)) })),
+            can: { decide: moderates(viewer), delete: abilitiesOf(viewer, row).restore },
+        };
+    });
 }
 
 export async function listCases(ctx, viewer, { status, ...page }) {
@@ -71,5 +84,5 @@ export async function listCases(ctx, viewer, { status, ...page }) {
 
 export async function readCase(ctx, viewer, id) {
     const row = await casesFor(ctx, viewer).where('moderationCases.id', '=', id).executeTakeFirst();
-    return (await caseViews(ctx, viewer, [found(row, 'item')]))[0];
+    return (await caseViews(ctx, viewer, [found(row, say.gone())]))[0];
 }

@@ -22,6 +22,11 @@ const reportSchema = z.object({
     createdAt: z.string(),
 });
 
+const asReportedSchema = z
+    .object({ ...postSchema.pick({ title: true, text: true }).shape, removedFileCount: z.int() })
+    .nullable()
+    .describe('What it said when it was reported, if it has been edited since.');
+
 const caseSchema = z.object({
     id: z.string(),
     ...target,
@@ -29,7 +34,10 @@ const caseSchema = z.object({
     state: z.string().describe('Of the post or comment: visible or hidden.'),
     author: picturedColleagueSchema,
     ...postSchema.pick({ title: true, text: true, media: true }).shape,
-    reports: z.array(reportSchema.extend({ reporter: picturedColleagueSchema })),
+    reports: z.array(
+        reportSchema.extend({ reporter: picturedColleagueSchema, asReported: asReportedSchema }),
+    ),
+    can: z.object({ decide: z.boolean(), delete: z.boolean() }),
     updatedAt: z.string(),
 });
 
@@ -37,7 +45,7 @@ const decisionRoutes = (noun, response) =>
     Object.entries({ hide: 'Hide', restore: 'Restore or keep' }).map(([verdict, verb]) => ({
         method: 'POST',
         url: `/${noun}s/:id/${verdict}`,
-        access: 'staff',
+        access: 'moderate',
         summary: `${verb} a ${noun}, which resolves its reports`,
         response,
         handler: (ctx, { viewer, params }) => decide(ctx, viewer, { [`${noun}Id`]: params.id }, verdict),
@@ -57,7 +65,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/moderation',
-        access: 'staff',
+        access: 'moderate',
         summary: 'List reported or hidden posts and comments',
         query: z.object({ ...pageFields, status: z.enum(['open', 'hidden', 'kept']).default('open') }),
         response: pageOf(caseSchema),

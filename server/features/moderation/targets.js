@@ -2,13 +2,14 @@ import { isReleased } from '../../../rules/posts.js';
 import { conflict } from '../../platform/errors.js';
 import {
     commentView,
+    fileIdsOf,
     lockComment,
     lockPost,
     postView,
-    restorePost,
     saveComment,
-    withdrawPost,
+    savePost,
 } from '../feed/index.js';
+import { say } from './wording.js';
 
 /*
  * A target is the post or comment that a case is about, held under its post's lock:
@@ -17,12 +18,12 @@ import {
 
 async function postTarget(tx, viewer, id) {
     const row = await lockPost(tx, viewer, id);
-    if (!isReleased(row)) throw conflict('This announcement has not gone out yet.');
+    if (!isReleased(row)) throw conflict(say.notOut());
     return {
         noun: 'post',
         row,
         ids: { postId: id, commentId: null },
-        moveTo: (state) => (state === 'hidden' ? withdrawPost(tx, row, { state }) : restorePost(tx, row)),
+        moveTo: (state) => savePost(tx, row, { state }, { viewer }),
         view: (post) => postView(tx, viewer, post),
     };
 }
@@ -33,10 +34,13 @@ async function commentTarget(tx, viewer, id) {
         noun: 'comment',
         row: locked.comment,
         ids: { postId: locked.post.id, commentId: id },
-        moveTo: (state) => saveComment(tx, locked, { state }),
+        moveTo: (state) => saveComment(tx, viewer, locked, { state }),
         view: (comment) => commentView(tx, viewer, comment),
     };
 }
 
 export const lockTarget = (tx, viewer, { postId, commentId }) =>
     commentId ? commentTarget(tx, viewer, commentId) : postTarget(tx, viewer, postId);
+
+/** What a post or a comment says now. A report keeps this, since the author can edit it afterwards. */
+export const contentOf = (row) => ({ title: row.title ?? null, text: row.text, fileIds: fileIdsOf(row) });
