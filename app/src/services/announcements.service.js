@@ -18,4 +18,5 @@ export const { useAnnouncementsInfiniteQuery, useConfirmedVersionQuery, useOrder
         }),
     }));
 
-refetchOn('announcement.changed', ['announcements']);
+// Only a fetch says what a manager may now do with it, and whether they are in its audience.
+refetchOn('announcement.changed', ({ id }) => ['announcements', 'feed', `post:${id}`]);

@@ -2,20 +2,27 @@ import { heldItems, heldPage, placeHeld, removeHeld, updateAuthor } from '../../
 import { patchOn } from '../store/liveEvents';
 import { defineEndpoints, patchCached } from './endpoints';
 
-const inThread = (change) => (comment) =>
-    patchCached('comments', ({ pages }, postId) => postId === comment.postId && change(pages, comment));
+function take(pages, comment) {
+    if (comment.state === 'visible') placeHeld(pages, comment);
+    else removeHeld(pages, comment.id);
+}
 
-const place = inThread(placeHeld);
-const remove = inThread((pages, { id }) => removeHeld(pages, id));
+/** Places or removes some comments of one thread. */
+const inThread = (comments) =>
+    patchCached(
+        'comments',
+        ({ pages }, postId) =>
+            postId === comments[0].postId && comments.forEach((comment) => take(pages, comment)),
+    );
+
+const show = (comment) => inThread([comment]);
 
 /** Shows the result of a write without waiting for its event. A failure is shown by whoever asked. */
-const showing = (toAction) => ({
-    onQueryStarted: (arg, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(
-            ({ data }) => dispatch(toAction(data || arg)),
-            () => {},
-        ),
-});
+const onQueryStarted = (arg, { dispatch, queryFulfilled }) =>
+    queryFulfilled.then(
+        ({ data }) => dispatch(show(data || arg)),
+        () => {},
+    );
 
 export const {
     useCommentsInfiniteQuery,
@@ -32,21 +39,20 @@ export const {
     comment: read({ query: (id) => `/comments/${id}`, topics: ['comment'] }),
     addComment: write({
         query: ({ postId, ...data }) => ({ method: 'POST', url: `/posts/${postId}/comments`, data }),
-        ...showing(place),
+        onQueryStarted,
     }),
     changeComment: write({
         query: ({ id, ...data }) => ({ method: 'PATCH', url: `/comments/${id}`, data }),
-        ...showing(place),
+        onQueryStarted,
     }),
     deleteComment: write({
         query: ({ id }) => ({ method: 'DELETE', url: `/comments/${id}` }),
-        ...showing(remove),
+        onQueryStarted,
     }),
 }));
 
-patchOn('comment.created', place);
-patchOn('comment.updated', place);
-patchOn('comment.removed', remove);
+['comment.created', 'comment.updated', 'comment.removed'].forEach((type) => patchOn(type, show));
+patchOn('comments.changed', ({ items }) => inThread(items));
 patchOn('colleague.updated', (colleague) =>
     patchCached('comments', ({ pages }) => updateAuthor(heldItems(pages), colleague)),
 );

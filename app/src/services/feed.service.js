@@ -1,4 +1,11 @@
-import { FEED_EVENTS, applyReceipt, heldPage, updateAuthor, updatePost } from '../../../rules/feedCache';
+import {
+    FEED_EVENTS,
+    applyReceipt,
+    heldPage,
+    updateAuthor,
+    updateCounts,
+    updatePost,
+} from '../../../rules/feedCache';
 import { keepOffline, keepOpened } from '../store/keptQueries';
 import { listenAlways, patchOn, refetchOn } from '../store/liveEvents';
 import { defineOutboxKind, queueWrite } from '../store/outbox';
@@ -39,14 +46,28 @@ const inDetail = (id, change) => patchCached('post', (held) => held.id === id &&
 
 const updateDetail = (post) => inDetail(post.id, (held) => updatePost(held, post));
 
+const countInDetail = (counts) => inDetail(counts.id, (held) => updateCounts(held, counts));
+
 listenAlways('feed');
 keepOffline('feed');
 keepOpened('post');
 Object.keys(FEED_EVENTS).forEach((type) => patchOn(type, inFeeds(type)));
 ['post.created', 'post.updated', 'post.reacted'].forEach((type) => patchOn(type, updateDetail));
+patchOn('post.commented', countInDetail);
+patchOn(
+    'post.counts',
+    ({ items }) =>
+        (dispatch) =>
+            items.map(countInDetail).forEach(dispatch),
+);
 patchOn('receipt.updated', (receipt) => inDetail(receipt.subjectId, (held) => applyReceipt(held, receipt)));
 patchOn('colleague.updated', (colleague) => patchCached('post', (held) => updateAuthor([held], colleague)));
 refetchOn('post.removed', ({ id }) => [`post:${id}`]);
+
+export const fetchPost = (id) => call({ url: `/posts/${id}` });
+
+/** What the person may do with one of the `posts` or `comments`. One that came by an event does not say. */
+export const abilitiesOver = async (list, { id, can }) => can ?? (await call({ url: `/${list}/${id}` })).can;
 
 /** Shows a post from the server's reply, without waiting for its event. */
 const showPost =

@@ -16,16 +16,16 @@ export const { useModerationCasesInfiniteQuery, useModerationCaseQuery } = defin
 
 export const sendReport = (data) => call({ method: 'POST', url: '/reports', data });
 
+const urlOf = ({ postId, commentId }) => (commentId ? `/comments/${commentId}` : `/posts/${postId}`);
+
+const thenRefetch = (request) => (dispatch) => call(request).then(() => dispatch(refetch(topics)));
+
 /** HR's verdict, `hide` or `restore`, on `{ postId }` or `{ commentId }`. */
-export const moderate =
-    ({ postId, commentId }, verdict) =>
-    async (dispatch) => {
-        const target = commentId ? `/comments/${commentId}` : `/posts/${postId}`;
-        await call({ method: 'POST', url: `${target}/${verdict}`, data: {} });
-        dispatch(refetch(topics));
-    };
+export const moderate = (target, verdict) =>
+    thenRefetch({ method: 'POST', url: `${urlOf(target)}/${verdict}`, data: {} });
+
+export const deleteHidden = (target) => thenRefetch({ method: 'DELETE', url: urlOf(target) });
 
 refetchOn('moderation.changed', topics);
-// Deleting a post closes its case, and an author learns of a decision from its notice.
-refetchOn('post.removed', topics);
+// An author learns of a decision from its notice.
 refetchOn('notification.created', ({ kind }) => (kind === 'moderation' ? ['moderation'] : []));

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { isReleased } from '../../../../rules/posts';
 import { excerpt } from '../../../../rules/text';
+import { useAgo } from '../../hooks/useAgo';
 import { space } from '../../theme/tokens';
-import { agoLabel } from '../../utils/dates';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -12,14 +13,14 @@ import Card from '../ui/Card';
 import PostMenu from './PostMenu';
 import PostTags from './PostTags';
 
-const EDGES = { draft: 'neutral', scheduled: 'info', visible: 'primary' };
+const EDGES = { draft: 'neutral', scheduled: 'info', visible: 'primary', hidden: 'error' };
 
 /** An announcement in HR's list. `moves` is `{ up, down }` for a pin, each null where it cannot go. */
 function AnnouncementRow({ post, moves }) {
     const { navigate } = useNavigation();
     const { id, reach } = post;
-    const name = post.title ?? excerpt(post.text, 80);
-    const isOut = post.state === 'visible';
+    const name = post.title ?? (excerpt(post.text, 80) || 'Empty draft');
+    const isOut = isReleased(post);
     return (
         <Card role="article" edge={EDGES[post.state]}>
             <Stack row gap="xs">
@@ -27,7 +28,7 @@ function AnnouncementRow({ post, moves }) {
                     <Touchable onPress={() => navigate(isOut ? 'Post' : 'EditPost', { id })}>
                         <Text variant="subtitle">{name}</Text>
                         <Text variant="caption" color="secondary">
-                            {post.author.fullName} · {agoLabel(post.createdAt)}
+                            {post.author.fullName} · {useAgo(post.createdAt)}
                         </Text>
                     </Touchable>
                 </Stack>

@@ -1,4 +1,4 @@
-import { agoLabel } from '../../utils/dates';
+import { useAgo } from '../../hooks/useAgo';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';
@@ -7,7 +7,7 @@ import Avatar from '../ui/Avatar';
 function Byline({ author, createdAt, editedAt, small, children }) {
     const facts = [
         author.former ? 'Former employee' : author.departmentName,
-        createdAt && agoLabel(createdAt),
+        useAgo(createdAt),
         editedAt && 'Edited',
     ];
     return (

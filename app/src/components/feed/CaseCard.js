@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { isStaff } from '../../../../rules/roles';
 import { counted } from '../../../../rules/text';
-import { useSession } from '../../hooks/useSession';
-import { agoLabel } from '../../utils/dates';
+import { useAgo } from '../../hooks/useAgo';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -15,19 +13,37 @@ import { useModeration } from './useModeration';
 
 const EDGES = { open: 'warning', hidden: 'error', kept: 'success' };
 
-const Report = ({ report: { reason, reporter, status, createdAt } }) => (
-    <Stack gap="none">
-        <Text color="label">“{reason}”</Text>
-        <Text variant="caption" color="secondary">
-            {reporter.fullName} · {agoLabel(createdAt)}
-            {status === 'resolved' && ' · Resolved'}
+const AsReported = ({ title, text, removedFileCount }) => (
+    <Card edge="warning">
+        <Text variant="caption" color="warning">
+            Edited since. When it was reported, it read:
         </Text>
-    </Stack>
+        <PostWords title={title} text={text} />
+        {removedFileCount > 0 && (
+            <Text color="secondary">The author has since removed {counted(removedFileCount, 'file')}.</Text>
+        )}
+    </Card>
 );
+
+function Report({ report: { reason, reporter, status, createdAt, asReported } }) {
+    const age = useAgo(createdAt);
+    return (
+        <Stack gap="sm">
+            <Stack gap="none">
+                <Text color="label">“{reason}”</Text>
+                <Text variant="caption" color="secondary">
+                    {reporter.fullName} · {age}
+                    {status === 'resolved' && ' · Resolved'}
+                </Text>
+            </Stack>
+            {asReported && <AsReported {...asReported} />}
+        </Stack>
+    );
+}
 
 function Verdicts({ item }) {
     const navigation = useNavigation();
-    const { decide } = useModeration();
+    const { decide, remove } = useModeration();
     const isHidden = item.state === 'hidden';
     const isOpen = item.status === 'open';
     const verdict = (name, title, done, tone) => (
@@ -55,13 +71,15 @@ function Verdicts({ item }) {
                 title="Open the post"
                 onPress={() => navigation.navigate('Post', { id: item.postId })}
             />
+            {item.can.delete && (
+                <ActionButton small kind="plain" tone="error" title="Delete" onPress={() => remove(item)} />
+            )}
         </Stack>
     );
 }
 
 /** A reported or hidden post or comment. HR also gets its reports and decides. */
 function CaseCard({ item }) {
-    const { employee } = useSession();
     const openCount = item.reports.filter(({ status }) => status === 'open').length;
     return (
         <Card role="article" edge={EDGES[item.status]}>
@@ -84,7 +102,7 @@ function CaseCard({ item }) {
             {item.reports.map((report) => (
                 <Report key={report.id} report={report} />
             ))}
-            {isStaff(employee) && <Verdicts item={item} />}
+            {item.can.decide && <Verdicts item={item} />}
         </Card>
     );
 }

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { COMMENT_TEXT_MAX, commentSchema } from '../../../../rules/posts';
-import { useSession } from '../../hooks/useSession';
 import { useChangeCommentMutation, useDeleteCommentMutation } from '../../services/comments.service';
+import { abilitiesOver } from '../../services/feed.service';
 import { space } from '../../theme/tokens';
-import { report } from '../../utils/toast';
+import { report, toastError } from '../../utils/toast';
 import LinkedText from '../common/LinkedText';
 import RoundButton from '../common/RoundButton';
 import FormText from '../form/FormText';
@@ -15,9 +15,9 @@ import { ask, confirm, offer } from '../ui/dialogs';
 import Byline from './Byline';
 import { useModeration } from './useModeration';
 
-function CommentCard({ comment }) {
+/** `isWanted` marks the comment that a notice led to. */
+function CommentCard({ comment, isWanted }) {
     const { id, postId, text } = comment;
-    const isOwn = useSession().employee.id === comment.authorId;
     const [changeComment] = useChangeCommentMutation();
     const [deleteComment] = useDeleteCommentMutation();
     const { rowsFor } = useModeration();
@@ -43,22 +43,22 @@ function CommentCard({ comment }) {
         if (await confirm(question)) await report(deleteComment({ id, postId }));
     }
 
-    const openMenu = () =>
+    const openMenu = (can) =>
         offer('This comment', [
-            isOwn && { title: 'Edit', icon: 'pen', run: edit },
-            ...rowsFor({ commentId: id }, comment),
-            isOwn && { title: 'Delete', icon: 'trash', tone: 'error', run: remove },
+            can.edit && { title: 'Edit', icon: 'pen', run: edit },
+            ...rowsFor({ commentId: id }, can),
+            can.delete && { title: 'Delete', icon: 'trash', tone: 'error', run: remove },
         ]);
 
     return (
-        <Card role="article" style={styles.card}>
+        <Card role="article" edge={isWanted ? 'primary' : undefined} style={styles.card}>
             <Byline small author={comment.author} createdAt={comment.createdAt} editedAt={comment.editedAt}>
                 <RoundButton
                     bare
                     icon="ellipsis-h"
                     color="secondary"
                     label="Options for this comment"
-                    onPress={openMenu}
+                    onPress={() => abilitiesOver('comments', comment).then(openMenu, toastError)}
                 />
             </Byline>
             <LinkedText variant="prose" color="label">

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { mayChangePost } from '../../../../rules/posts';
-import { isStaff } from '../../../../rules/roles';
-import { useSession } from '../../hooks/useSession';
-import { deletePost, savePost } from '../../services/feed.service';
-import { report } from '../../utils/toast';
+import { isReleased } from '../../../../rules/posts';
+import { abilitiesOver, deletePost, savePost } from '../../services/feed.service';
+import { report, toastError } from '../../utils/toast';
 import RoundButton from '../common/RoundButton';
 import { confirm, offer } from '../ui/dialogs';
 import { useModeration } from './useModeration';
+
+const GONE = 'Its comments and files go with it. This cannot be undone.';
+const WITHDRAWN =
+    'It is withdrawn from its readers, with its comments. Any version that someone has confirmed is kept for the record. This cannot be undone.';
 
 /** What this person can do with a post. */
 function PostMenu({ post, onDeleted }) {
     const dispatch = useDispatch();
     const { navigate } = useNavigation();
-    const { employee } = useSession();
     const { rowsFor } = useModeration();
     const { id, isAnnouncement, pinned } = post;
     const noun = isAnnouncement ? 'announcement' : 'post';
@@ -21,17 +22,16 @@ function PostMenu({ post, onDeleted }) {
     async function remove() {
         const question = {
             title: `Delete this ${noun}?`,
-            message: 'Its comments and files go with it. This cannot be undone.',
+            message: isAnnouncement && isReleased(post) ? WITHDRAWN : GONE,
             action: 'Delete',
             danger: true,
         };
         if ((await confirm(question)) && (await report(dispatch(deletePost(id)), 'Deleted'))) onDeleted?.();
     }
 
-    function open() {
-        const mayChange = mayChangePost(employee, post);
+    function open(can) {
         const isLiveNews = isAnnouncement && post.state === 'visible';
-        const manages = isLiveNews && isStaff(employee);
+        const manages = isLiveNews && can.manage;
         const togglePin = () =>
             report(dispatch(savePost(id, { pinned: !pinned })), pinned ? 'Unpinned' : 'Pinned to the top');
         const go = (screen, params) => () => navigate(screen, params);
@@ -42,7 +42,7 @@ function PostMenu({ post, onDeleted }) {
                 icon: 'chart-bar',
                 run: go('Reach', { subjectType: 'post', id }),
             },
-            mayChange && { title: 'Edit', icon: 'pen', run: go('EditPost', { id }) },
+            can.edit && { title: 'Edit', icon: 'pen', run: go('EditPost', { id }) },
             manages && { title: pinned ? 'Unpin' : 'Pin', icon: 'thumbtack', run: togglePin },
             isLiveNews &&
                 !manages && {
@@ -59,8 +59,8 @@ function PostMenu({ post, onDeleted }) {
                 icon: 'thumbs-up',
                 run: go('Reactions', { id }),
             },
-            ...rowsFor({ postId: id }, post),
-            mayChange && { title: 'Delete', icon: 'trash', tone: 'error', run: remove },
+            ...rowsFor({ postId: id }, can),
+            can.delete && { title: 'Delete', icon: 'trash', tone: 'error', run: remove },
         ]);
     }
     return (
@@ -69,7 +69,7 @@ function PostMenu({ post, onDeleted }) {
             icon="ellipsis-h"
             color="secondary"
             label={`Options for this ${noun}`}
-            onPress={open}
+            onPress={() => abilitiesOver('posts', post).then(open, toastError)}
         />
     );
 }

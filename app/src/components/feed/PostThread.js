@@ -16,8 +16,7 @@ import PagedList from '../ui/PagedList';
 import Screen from '../ui/Screen';
 import CommentCard from './CommentCard';
 import PostCard from './PostCard';
-
-const renderComment = ({ item }) => <CommentCard comment={item} />;
+import { useWantedComment } from './useWantedComment';
 
 /** The feed's copy of a post stands in for it while it loads, and offline. */
 function usePost(id) {
@@ -27,10 +26,11 @@ function usePost(id) {
     return { ...query, currentData: isRefused ? undefined : (query.currentData ?? inFeed) };
 }
 
-function Thread({ post, listRef }) {
+function Thread({ post, commentId, listRef }) {
     const query = useCommentsInfiniteQuery(post.id);
     const { currentData, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
     const comments = useMemo(() => heldItems(currentData?.pages ?? []).reverse(), [currentData]);
+    const wanted = useWantedComment(commentId, { comments, query, listRef });
     const header = (
         <>
             <PostCard alone post={post} />
@@ -61,7 +61,8 @@ function Thread({ post, listRef }) {
             items={comments}
             header={header}
             empty={empty}
-            renderItem={renderComment}
+            renderItem={({ item }) => <CommentCard comment={item} isWanted={item.id === commentId} />}
+            {...wanted}
             initialNumToRender={30}
             onEndReached={undefined}
             ListFooterComponent={null}
@@ -69,8 +70,8 @@ function Thread({ post, listRef }) {
     );
 }
 
-/** The screen of one post: the post, its live comments and the comment box. */
-function PostThread({ id }) {
+/** The screen of one post: the post, its live comments and the comment box. It opens at `commentId`, if given. */
+function PostThread({ id, commentId }) {
     const query = usePost(id);
     const post = query.currentData;
     const list = useRef();
@@ -97,7 +98,7 @@ function PostThread({ id }) {
             title={post?.isAnnouncement ? 'Announcement' : 'Post'}
             footer={isLive && post.commentsEnabled && box}
         >
-            <Loaded query={query}>{() => <Thread post={post} listRef={list} />}</Loaded>
+            <Loaded query={query}>{() => <Thread post={post} commentId={commentId} listRef={list} />}</Loaded>
         </Screen>
     );
 }

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { isAddressedTo } from '../../../../rules/reach';
 import { useSession } from '../../hooks/useSession';
 import Tag from '../ui/Tag';
 
@@ -12,7 +11,7 @@ function UnreadMark({ post }) {
         post.state === 'visible' &&
         !post.seenAt &&
         post.authorId !== employee.id &&
-        isAddressedTo(post, employee);
+        post.isAddressed !== false;
     const [wasUnread, setWasUnread] = useState(isUnread);
     useEffect(() => {
         const timer = setTimeout(() => setWasUnread(isUnread), isUnread ? 0 : LINGER_MS);

@@ -1,8 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { reportReasonSchema, REPORT_REASON_MAX } from '../../../../rules/posts';
-import { isStaff } from '../../../../rules/roles';
-import { useSession } from '../../hooks/useSession';
-import { moderate, sendReport } from '../../services/moderation.service';
+import { deleteHidden, moderate, sendReport } from '../../services/moderation.service';
 import { report, toastSuccess } from '../../utils/toast';
 import Text from '../common/Text';
 import FormText from '../form/FormText';
@@ -15,7 +13,6 @@ const nounOf = ({ commentId }) => (commentId ? 'comment' : 'post');
 /** Reporting, hiding and restoring. A `target` is `{ postId }` or `{ commentId }`. */
 export function useModeration() {
     const dispatch = useDispatch();
-    const { employee } = useSession();
 
     function askWhy(target) {
         const send =
@@ -46,28 +43,21 @@ export function useModeration() {
         if (await confirm(question)) await decide(target, 'hide', 'Hidden');
     }
 
+    async function remove(target) {
+        const question = {
+            title: `Delete this ${nounOf(target)}?`,
+            message: 'It goes for good, with its reports.',
+            action: 'Delete',
+            danger: true,
+        };
+        if (await confirm(question)) await report(dispatch(deleteHidden(target)), 'Deleted');
+    }
+
     /** The rows of a menu about a post or a comment. */
-    const rowsFor = (target, { state, authorId }) => [
-        state === 'visible' &&
-            authorId !== employee.id && {
-                title: 'Report',
-                icon: 'flag',
-                tone: 'warning',
-                run: () => askWhy(target),
-            },
-        state === 'visible' &&
-            isStaff(employee) &&
-            authorId !== employee.id && {
-                title: 'Hide',
-                icon: 'eye-slash',
-                tone: 'error',
-                run: () => hide(target),
-            },
-        state === 'hidden' && {
-            title: 'Restore',
-            icon: 'undo',
-            run: () => decide(target, 'restore', 'Restored'),
-        },
+    const rowsFor = (target, can) => [
+        can.report && { title: 'Report', icon: 'flag', tone: 'warning', run: () => askWhy(target) },
+        can.hide && { title: 'Hide', icon: 'eye-slash', tone: 'error', run: () => hide(target) },
+        can.restore && { title: 'Restore', icon: 'undo', run: () => decide(target, 'restore', 'Restored') },
     ];
-    return { decide, rowsFor };
+    return { decide, remove, rowsFor };
 }

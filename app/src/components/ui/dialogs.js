@@ -16,8 +16,8 @@ let present = () => {};
 export const ask = (title, render, until) =>
     new Promise((resolve) => present({ title, render, until, resolve }));
 
-/** Resolves to whether the person agreed. `action` names the button that agrees. */
-export const confirm = async ({ title, message, action, cancel = 'Cancel', danger, until }) =>
+/** Resolves to whether the person agreed. `action` names the button that agrees; `details` go under the message. */
+export const confirm = async ({ title, message, details, action, cancel = 'Cancel', danger, until }) =>
     Boolean(
         await ask(
             title,
@@ -28,6 +28,7 @@ export const confirm = async ({ title, message, action, cancel = 'Cancel', dange
                             {message}
                         </Text>
                     )}
+                    {details}
                     <Stack gap="sm">
                         <ActionButton
                             title={action}

@@ -27,7 +27,7 @@ defineScreens({
     },
     Announcements: {
         path: 'console/announcements',
-        access: 'staff',
+        access: 'announce',
         menu: {
             group: 'communication',
             order: 1,
@@ -39,7 +39,7 @@ defineScreens({
     },
     Moderation: {
         path: 'console/moderation',
-        access: 'staff',
+        access: 'moderate',
         menu: {
             group: 'communication',
             order: 2,

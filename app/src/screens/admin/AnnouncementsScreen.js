@@ -32,7 +32,7 @@ const EMPTY = {
         title: 'Nothing is scheduled',
         hint: 'Choose Later when you write an announcement.',
     },
-    draft: { icon: 'pen', title: 'No drafts', hint: 'Only HR can see a draft.' },
+    draft: { icon: 'pen', title: 'No drafts', hint: 'Its audience sees nothing of a draft.' },
 };
 
 function AnnouncementsScreen({ navigation }) {

@@ -1,15 +1,18 @@
-import PostThread from '../../components/feed/PostThread';
+import { useEffect } from 'react';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
 import { useCommentQuery } from '../../services/comments.service';
 
-/** Where a notice about a comment leads: the thread that the comment is in. */
-function CommentScreen({ route }) {
-    const query = useCommentQuery(route.params.id);
-    if (query.currentData) return <PostThread id={query.currentData.postId} />;
+/** Where a notice about a comment leads. It gives way to the comment's post, whose other notices are then read too. */
+function CommentScreen({ navigation, route: { params } }) {
+    const query = useCommentQuery(params.id);
+    const postId = query.currentData?.postId;
+    useEffect(() => {
+        if (postId) navigation.replace('Post', { id: postId, comment: params.id });
+    }, [navigation, postId, params.id]);
     return (
         <Screen title="Post">
-            <Loaded query={query} />
+            <Loaded query={{ ...query, currentData: undefined }} />
         </Screen>
     );
 }

@@ -1,10 +1,8 @@
-import { isStaff } from '../../../../rules/roles';
 import CaseCard from '../../components/feed/CaseCard';
 import Loaded from '../../components/ui/Loaded';
 import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
-import { useSession } from '../../hooks/useSession';
 import { useModerationCaseQuery } from '../../services/moderation.service';
 
 function explanationOf({ state, status }) {
@@ -22,14 +20,13 @@ function explanationOf({ state, status }) {
 
 /** Where a moderation notice leads: for HR to decide, and for the author to learn what happened. */
 function ModerationCaseScreen({ route }) {
-    const { employee } = useSession();
     const query = useModerationCaseQuery(route.params.id);
     return (
         <Screen title="Moderation">
             <Loaded query={query}>
                 {(item) => (
                     <Page onRefresh={query.refetch}>
-                        {!isStaff(employee) && <Strip {...explanationOf(item)} />}
+                        {!item.can.decide && <Strip {...explanationOf(item)} />}
                         <CaseCard item={item} />
                     </Page>
                 )}

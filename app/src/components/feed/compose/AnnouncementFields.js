@@ -19,7 +19,7 @@ import FormMoment from './FormMoment';
 const Preview = ({ author, values: { kept, media, pdfs, ...values } }) => (
     <Card edge="primary">
         <Byline author={author} />
-        <PostTags post={values} />
+        <PostTags post={values} audience={values.audience} />
         <PostWords title={values.title} text={values.text} />
         <MediaGrid items={kept.filter(({ kind }) => kind)} />
         <LocalMedia files={media} />
@@ -48,7 +48,7 @@ function AnnouncementFields({ values, post }) {
     return (
         <>
             <Card>
-                <FormAudience name="audienceDeptIds" />
+                <FormAudience name="audience" permission="announce" />
             </Card>
             <Card>
                 <FormSwitch name="requiresAck" label="Must read" hint="Each person confirms with one tap." />
@@ -65,7 +65,7 @@ function AnnouncementFields({ values, post }) {
                     <FormMoment
                         name="pinnedUntil"
                         label="Pinned until"
-                        choices={['Unpinned', 'A set time']}
+                        choices={['No end date', 'A set time']}
                         daysAhead={7}
                     />
                 )}
@@ -78,7 +78,8 @@ function AnnouncementFields({ values, post }) {
             )}
             <Stack row gap="sm">
                 {button('Preview', 'eye', preview)}
-                {!isOut && button('Save draft', 'save', saveDraft)}
+                {!isOut &&
+                    button(post?.state === 'scheduled' ? 'Move to drafts' : 'Save draft', 'save', saveDraft)}
             </Stack>
         </>
     );

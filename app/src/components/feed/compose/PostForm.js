@@ -3,13 +3,13 @@ import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { MEDIA_MAX } from '../../../../../rules/media';
 import { MOST_POST_ATTACHMENTS, POST_TEXT_MAX, POST_TITLE_MAX, isReleased } from '../../../../../rules/posts';
-import { isStaff } from '../../../../../rules/roles';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useNewId } from '../../../hooks/useNewId';
 import { useSession } from '../../../hooks/useSession';
-import { queuePost, savePost } from '../../../services/feed.service';
+import { fetchPost, queuePost, savePost } from '../../../services/feed.service';
 import { uploadFile } from '../../../services/files.service';
 import { toastSuccess } from '../../../utils/toast';
+import { useFirstAudience } from '../../audience/audienceWords';
 import FormFiles from '../../form/FormFiles';
 import FormMedia from '../../form/FormMedia';
 import FormSwitch from '../../form/FormSwitch';
@@ -17,14 +17,16 @@ import FormText from '../../form/FormText';
 import LeaveGuard from '../../form/LeaveGuard';
 import SchemaForm from '../../form/SchemaForm';
 import SubmitButton from '../../form/SubmitButton';
+import { useEdit } from '../../form/useEdit';
 import Card from '../../ui/Card';
 import Page from '../../ui/Page';
 import ProgressBar from '../../ui/ProgressBar';
 import Strip from '../../ui/Strip';
 import AnnouncementFields from './AnnouncementFields';
-import { confirmAudience } from './confirmAudience';
+import { clashFields } from './clashFields';
+import { confirmSending } from './confirmSending';
 import KeptFiles from './KeptFiles';
-import { localFilesOf, postFormSchema, requestOf, valuesOf } from './postValues';
+import { inputOf, inputOfSaved, localFilesOf, postFormSchema, requestOf, valuesOf } from './postValues';
 
 const RESULTS = { draft: 'Draft saved', scheduled: 'Scheduled', visible: 'Published' };
 
@@ -64,6 +66,14 @@ function PostForm({ post, start = post }) {
     const hasTried = useRef(false);
     const { timeZone } = employee.company;
     const isOut = Boolean(post) && isReleased(post);
+    const audience = useFirstAudience('announce');
+    const saveEdit = useEdit({
+        resource: post,
+        inputOf: (saved) => inputOfSaved(timeZone, saved),
+        reload: () => fetchPost(id),
+        fields: clashFields(timeZone),
+    });
+    const change = (fields) => dispatch(savePost(id, requestOf(fields)));
 
     async function upload(values) {
         const files = localFilesOf(values);
@@ -73,21 +83,25 @@ function PostForm({ post, start = post }) {
         }
     }
 
-    async function saveNow(request, values) {
-        // An error with no message leaves the form as it is, unsaved.
-        if (request.isAnnouncement && !(await confirmAudience(timeZone, request, post))) throw new Error('');
-        await upload(values).finally(() => setProgress(null));
-        // A try whose reply was lost has made the post as it was then, so a later try follows as a change.
-        if (!post && hasTried.current) await dispatch(savePost(undefined, { id, ...request }));
-        const savedId = post || hasTried.current ? id : undefined;
+    // A try whose reply was lost has made the post as it was then, so a later try follows as a change.
+    async function create(input) {
+        const isRetry = hasTried.current;
         hasTried.current = true;
-        const { state } = await dispatch(savePost(savedId, savedId ? request : { id, ...request }));
+        const made = await dispatch(savePost(undefined, { id, ...requestOf(input) }));
+        return isRetry ? change(input) : made;
+    }
+
+    async function saveNow(input, values) {
+        // An error with no message leaves the form as it is, unsaved.
+        if (input.isAnnouncement && !(await confirmSending(timeZone, input, post))) throw new Error('');
+        await upload(values).finally(() => setProgress(null));
+        const { state } = await (post ? saveEdit(input, change) : create(input));
         toastSuccess(isOut ? 'Saved' : RESULTS[state]);
     }
 
-    async function submit(request, values) {
-        if (post || request.isAnnouncement) await saveNow(request, values);
-        else await dispatch(queuePost({ id, text: request.text }, values.media));
+    async function submit(input, values) {
+        if (post || input.isAnnouncement) await saveNow(input, values);
+        else await dispatch(queuePost({ id, text: input.text }, values.media));
         return navigation.goBack;
     }
 
@@ -95,19 +109,19 @@ function PostForm({ post, start = post }) {
     return (
         <SchemaForm
             schema={postFormSchema}
-            initialValues={valuesOf(timeZone, start)}
-            toInput={(values) => requestOf(timeZone, values, post)}
+            initialValues={valuesOf(timeZone, post ?? { audience, ...start })}
+            toInput={(values) => inputOf(timeZone, values, post)}
             onSubmit={submit}
         >
             {({ values }) => (
                 <Page>
                     <LeaveGuard />
-                    {isStaff(employee) && !start.id && (
+                    {employee.permissions?.includes('announce') && !start.id && (
                         <Card>
                             <FormSwitch
                                 name="isAnnouncement"
                                 label="Announcement"
-                                hint="From HR, with a notification."
+                                hint="To people you choose, with a notification."
                             />
                         </Card>
                     )}

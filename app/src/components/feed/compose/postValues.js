@@ -1,7 +1,14 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import * as z from 'zod';
+import { EVERYONE, audienceSchema } from '../../../../../rules/audiences';
 import { clockIn, dayIn, instantIn } from '../../../../../rules/days';
-import { isReleased, postChangeSchema } from '../../../../../rules/posts';
+import {
+    audienceFieldsOf,
+    audienceListsOf,
+    isReleased,
+    lacksText,
+    postChangeSchema,
+} from '../../../../../rules/posts';
 
 const futureField = z
     .string()
@@ -10,8 +17,10 @@ const futureField = z
     .nullish();
 
 export const postFormSchema = postChangeSchema
-    .required({ text: true })
-    .extend({ publishAt: futureField, pinnedUntil: futureField });
+    .extend({ audience: audienceSchema.optional(), publishAt: futureField, pinnedUntil: futureField })
+    .refine((input) => !lacksText(input), { path: ['text'], error: 'The text is required.' });
+
+export const audienceOf = (post) => ({ ...EVERYONE, ...audienceListsOf(post) });
 
 /** In the form, an instant is `{ day, time }` on the company's clocks, or null for none. */
 const momentOf = (timeZone, instant) =>
@@ -32,7 +41,7 @@ export const valuesOf = (timeZone, post) => ({
     kept: [...(post.media ?? []), ...(post.attachments ?? [])],
     media: post.localFiles ?? [],
     pdfs: [],
-    audienceDeptIds: post.audienceDeptIds ?? null,
+    audience: post.audience ?? audienceOf(post),
     pinned: post.pinned ?? false,
     pinnedUntil: momentOf(timeZone, post.pinnedUntil),
     commentsEnabled: post.commentsEnabled ?? true,
@@ -46,14 +55,14 @@ export const valuesOf = (timeZone, post) => ({
 export const localFilesOf = ({ isAnnouncement, media, pdfs }) =>
     isAnnouncement ? [...media, ...pdfs] : media;
 
-/** The request that the form's values stand for. `post` is the one being edited, if any. */
-export function requestOf(timeZone, values, post) {
-    const { text, isAnnouncement, title, audienceDeptIds, pinned, commentsEnabled, requiresAck, askAgain } =
-        values;
+/** What the form's values stand for. `post` is the one being edited, if any. */
+export function inputOf(timeZone, values, post) {
+    const { text, isAnnouncement, audience, pinned, commentsEnabled, requiresAck, askAgain } = values;
     const fileIds = [...values.kept.map(({ fileId }) => fileId), ...localFilesOf(values).map(({ id }) => id)];
     if (!isAnnouncement) return { text, fileIds };
     return {
-        ...{ text, fileIds, isAnnouncement, title, audienceDeptIds, pinned, commentsEnabled, requiresAck },
+        ...{ text, fileIds, isAnnouncement, audience, pinned, commentsEnabled, requiresAck },
+        title: values.title || null,
         pinnedUntil: pinned ? instantOf(timeZone, values.pinnedUntil) : null,
         ackDueDay: requiresAck ? values.ackDueDay : null,
         ...(post && isReleased(post)
@@ -61,3 +70,13 @@ export function requestOf(timeZone, values, post) {
             : { draft: values.draft, publishAt: instantOf(timeZone, values.publishAt) }),
     };
 }
+
+/** The input that would leave a post as it is. */
+export const inputOfSaved = (timeZone, post) =>
+    inputOf(timeZone, { ...valuesOf(timeZone, post), draft: post.draft }, post);
+
+/** An input, or some of it, as the API takes it. */
+export const requestOf = ({ audience, ...fields }) => ({
+    ...fields,
+    ...(audience && audienceFieldsOf(audience)),
+});
