@@ -3,6 +3,7 @@ import { audienceListFields } from './audiences.js';
 import { idField, instantField, lineField, textField } from './fields.js';
 import { MEDIA_MAX } from './media.js';
 import { termsFields } from './terms.js';
+import { faults } from './wording.js';
 
 export const POST_TEXT_MAX = 2000;
 export const POST_TITLE_MAX = 120;
@@ -13,7 +14,9 @@ export const MOST_PINS = 50;
 export const REPORTS_THAT_HIDE = 3;
 export const REACTION_KINDS = ['like', 'celebrate', 'support'];
 
-const POST_FILES_MESSAGE = `A post can have at most ${MEDIA_MAX} photos or videos, and an announcement ${MOST_POST_ATTACHMENTS} PDFs besides.`;
+const say = faults('postField', { tooManyFiles: 'A post can have at most {most, number} files.' });
+
+const MOST_FILES = MEDIA_MAX + MOST_POST_ATTACHMENTS;
 
 /** The field of a post that holds each list of its audience. */
 export const AUDIENCE_FIELDS = {
@@ -41,7 +44,7 @@ const postFields = z
         text: textField('The text', POST_TEXT_MAX, { min: 0 }).describe('Only a draft can do without.'),
         fileIds: z
             .array(idField)
-            .max(MEDIA_MAX + MOST_POST_ATTACHMENTS, POST_FILES_MESSAGE)
+            .max(MOST_FILES, say.tooManyFiles({ most: MOST_FILES }))
             .transform((ids) => [...new Set(ids)]),
         isAnnouncement: z.boolean(),
         title: lineField('The title', POST_TITLE_MAX, { min: 0 })

@@ -14,7 +14,7 @@ test('comments arrive live, are counted once, and page from either end', async (
     const first = { id: randomUUID(), text: 'Yes' };
     await Promise.all([lea.post(url, first), lea.post(url, first)]);
     assert.equal((await listener.next('comment.created')).data.author.fullName, 'Lea Roth');
-    assert.equal((await listener.next('post.updated')).data.commentCount, 1);
+    assert.equal((await listener.next('post.counts')).data.items[0].commentCount, 1);
     for (const text of ['Noon?', 'Or one']) await sam.post(url, { text });
 
     assert.deepEqual(texts((await lea.get(url)).items), ['Yes', 'Noon?', 'Or one']);
@@ -43,7 +43,7 @@ test("a comment is its author's to edit or delete, and its notice follows it", a
     assert.deepEqual(await notices(), ['Lea Roth commented on your post: Maybe']);
 
     await lea.delete(url);
-    assert.deepEqual(Object.keys((await listener.next('comment.removed')).data), ['id', 'postId']);
+    assert.deepEqual(Object.keys((await listener.next('comment.removed')).data), ['id', 'postId', 'state']);
     assert.equal((await sam.get(`/posts/${post.id}`)).commentCount, 0);
     assert.deepEqual(await notices(), []);
 

@@ -155,7 +155,7 @@ test('each person has one reaction, and counts stay right when many arrive at on
     const listener = await hub.listen(lea, 'feed');
     await sam.delete(`${url}/reaction`);
     await sam.delete(`${url}/reaction`);
-    assert.equal((await listener.next('post.updated')).data.reactionCount, 2);
+    assert.equal((await listener.next('post.counts')).data.items[0].reactionCount, 2);
     const { reactionCounts, myReaction } = await lea.get(url);
     assert.deepEqual([reactionCounts, myReaction], [{ like: 1, celebrate: 0, support: 1 }, 'support']);
     const { items } = await sam.get(`${url}/reactions`);

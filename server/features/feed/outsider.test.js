@@ -55,7 +55,10 @@ async function assertFindsNothing(outsider, post, comment) {
         const { items, pinned = [], unreadCount = 0 } = await outsider.get(url);
         assert.deepEqual([items, pinned, unreadCount], [[], [], 0], url);
     }
-    assert.deepEqual((await outsider.post('/files/links', { files: post.media })).items, []);
+    assert.deepEqual(
+        (await outsider.post('/files/links', { files: post.media.map(({ fileId }) => ({ fileId })) })).items,
+        [],
+    );
     assert.deepEqual((await outsider.post('/seen', { subjects: [{ id: post.id }] })).receipts, []);
     const listener = await hub.listen(outsider);
     listener.send({ type: 'subscribe', channel: `post:${post.id}` });

@@ -170,7 +170,7 @@ export const postView = (ctx, viewer, row) => ({
     pinOrder: row.pinOrder,
     pinnedUntil: row.pinnedUntil,
     commentsEnabled: row.commentsEnabled,
-    requiresAck: row.requiresAck,
+    requiresAck: Boolean(row.requiresAck),
     ackVersion: row.ackVersion,
     ackDueDay: row.ackDueDay,
     draft: row.state === 'draft',

@@ -59,7 +59,10 @@ export const changePost = (ctx, viewer, id, { revision, ...fields }) =>
         checkRevision(before, revision);
         const columns = await planPost(tx, { viewer, post: before, before, fields });
         const { requiresAck = before.requiresAck, ackDueDay = before.ackDueDay } = fields;
-        const changed = changesBetween(before, { ...columns, requiresAck, ackDueDay });
+        const changed = changesBetween(before, {
+            ...columns,
+            ...(before.isAnnouncement && { requiresAck, ackDueDay }),
+        });
         if (Object.keys(changed).length === 0) return postView(tx, viewer, before);
 
         const isReworded = isReleased(before) && ['title', 'text', 'files'].some((name) => name in changed);

@@ -1,15 +1,17 @@
 import * as z from 'zod';
 import { idField, pageFields } from '../../../rules/fields.js';
 import { reportReasonSchema } from '../../../rules/posts.js';
+import { asFault } from '../../../rules/wording.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { commentViewSchema, postSchema } from '../feed/index.js';
 import { picturedColleagueSchema } from '../../core/people/index.js';
 import { addReport, decide } from './actions.js';
 import { listCases, readCase } from './queries.js';
+import { say } from './wording.js';
 
 const newReportSchema = reportReasonSchema
     .extend({ id: idField.optional(), postId: idField.nullish(), commentId: idField.nullish() })
-    .refine(({ postId, commentId }) => postId || commentId, 'Name the post or the comment to report.');
+    .refine(({ postId, commentId }) => postId || commentId, asFault(say.nameOne()));
 
 const target = { postId: z.string(), commentId: z.string().nullable() };
 

@@ -3,6 +3,7 @@ import { phrases } from '../../../rules/wording.js';
 /** `noun` is `post` or `comment`. */
 export const say = phrases('moderation', {
     gone: 'This item is not available.',
+    nameOne: 'Name the post or the comment to report.',
     notOut: 'This announcement has not gone out yet.',
     alreadyHidden:
         '{noun, select, post {This post is already hidden.} other {This comment is already hidden.}}',

@@ -15,6 +15,7 @@ export const MEMBERS = ['colleague', ...PRIVATE, ...HOLDERS];
 export const holding = (permission) => [...STAFF, `${permission}In`];
 export const ownerOr = (permission) => ['owner', ...holding(permission)];
 
+const ANNOUNCED = ownerOr('announce');
 const DIRECTORY = [...STAFF, ...HOLDERS];
 
 export const photo = await makePhoto({ width: 64, height: 64 });
@@ -97,18 +98,18 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
         pdfUpload: async () => ({ id: await file(hr, 'document', ['hr']), seenBy: ['hr'] }),
         tableUpload: async () => ({ id: await file(hr, 'import', ['hr']), seenBy: ['hr'] }),
         post: async () => kept(MEMBERS, await owner.post('/posts', { text: words(MEMBERS) })),
-        announcement: () => announcement(PRIVATE),
-        pin: () => announcement(PRIVATE, { pinned: true }),
+        announcement: () => announcement(ANNOUNCED),
+        pin: () => announcement(ANNOUNCED, { pinned: true }),
         draft: () => announcement(STAFF, { draft: true }),
         async reworded() {
             const post = await make.announcement();
             await owner.post(`/posts/${post.id}/acknowledge`, { version: 1 });
-            await hr.patch(`/posts/${post.id}`, { text: words(PRIVATE), askAgain: true });
+            await hr.patch(`/posts/${post.id}`, { text: words(ANNOUNCED), askAgain: true });
             return post;
         },
         async comment() {
             const { id } = await make.announcement();
-            return kept(PRIVATE, await owner.post(`/posts/${id}/comments`, { text: words(PRIVATE) }));
+            return kept(ANNOUNCED, await owner.post(`/posts/${id}/comments`, { text: words(ANNOUNCED) }));
         },
         async hidden() {
             const comment = await make.comment();

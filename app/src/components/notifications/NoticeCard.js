@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, tones } from '../../theme/tokens';
-import { agoLabel } from '../../utils/dates';
+import { useAgo } from '../../hooks/useAgo';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Card from '../ui/Card';
@@ -11,7 +11,7 @@ import { lookOfKind } from './kindLooks';
 function NoticeCard({ notice, onOpen }) {
     const { kind, title, body, readAt, createdAt } = notice;
     const { icon, tone, name } = lookOfKind(kind);
-    const age = agoLabel(createdAt);
+    const age = useAgo(createdAt);
     return (
         <Card
             edge={readAt ? 'neutral' : tone}

@@ -1,11 +1,15 @@
-import { ANY_MEMBER, ANY_STAFF, OWNER, media, text } from '../inputs.js';
-import { PRIVATE, STAFF } from '../things.js';
+import { audienceFieldsOf } from '../../../../rules/posts.js';
+import { ANY_MEMBER, OWNER, anyHolding, everyList, media, text } from '../inputs.js';
+import { STAFF, holding, ownerOr } from '../things.js';
+
+const READERS = ownerOr('announce');
+const MANAGERS = holding('announce');
 
 export const rows = {
     'GET /posts': [ANY_MEMBER, null, {}, { q: 'secret' }, { filter: 'announcements' }],
     'POST /posts': [ANY_MEMBER, null, media],
     'POST /posts, an announcement': [
-        STAFF,
+        MANAGERS,
         null,
         ({ owner }) => ({
             ...text,
@@ -14,30 +18,37 @@ export const rows = {
             audienceDeptIds: [owner.departmentId],
         }),
     ],
-    'GET /posts/:id': [PRIVATE, 'announcement'],
+    'GET /posts/:id': [READERS, 'announcement'],
     'GET /posts/:id, a draft': [STAFF, 'draft'],
     'PATCH /posts/:id': [OWNER, 'post', media],
     'PATCH /posts/:id, an announcement': [
-        STAFF,
+        MANAGERS,
         'announcement',
         ({ owner }) => ({ audienceDeptIds: [owner.departmentId] }),
     ],
+    'PATCH /posts/:id, every list': [
+        MANAGERS,
+        'announcement',
+        async (tools) => audienceFieldsOf(await everyList(tools)),
+    ],
+    'PATCH /posts/:id, to everyone': [STAFF, 'announcement', { audienceDeptIds: null }],
     'PATCH /posts/:id, pinning a plain post': [
         [],
         'post',
         { isAnnouncement: true, title: 'Mine', pinned: true },
     ],
     'DELETE /posts/:id': [OWNER, 'post'],
-    'DELETE /posts/:id, an announcement': [STAFF, 'announcement'],
-    'GET /announcements': [ANY_STAFF, null, {}, { state: 'draft' }],
-    'PUT /pins': [STAFF, 'pin', ({ it }) => ({ ids: [it.id] })],
+    'DELETE /posts/:id, an announcement': [MANAGERS, 'announcement'],
+    'GET /announcements': [anyHolding('announce'), null, {}, { state: 'draft' }],
+    'PUT /pins': [MANAGERS, 'pin', ({ it }) => ({ ids: [it.id] })],
     'GET /posts/:id/confirmed-version': [OWNER, 'reworded'],
-    'PUT /posts/:id/reaction': [PRIVATE, 'announcement', { kind: 'like' }],
-    'DELETE /posts/:id/reaction': [PRIVATE, 'announcement'],
-    'GET /posts/:id/reactions': [PRIVATE, 'announcement'],
-    'GET /posts/:id/comments': [PRIVATE, 'announcement'],
-    'POST /posts/:id/comments': [PRIVATE, 'announcement', text],
-    'GET /comments/:id': [PRIVATE, 'comment'],
+    'PUT /posts/:id/reaction': [READERS, 'announcement', { kind: 'like' }],
+    'DELETE /posts/:id/reaction': [READERS, 'announcement'],
+    'GET /posts/:id/reactions': [READERS, 'announcement'],
+    'GET /posts/:id/comments': [READERS, 'announcement'],
+    'POST /posts/:id/comments': [READERS, 'announcement', text],
+    'GET /comments/:id': [READERS, 'comment'],
     'PATCH /comments/:id': [OWNER, 'comment', text],
     'DELETE /comments/:id': [OWNER, 'comment'],
+    'DELETE /comments/:id, a hidden one': [STAFF, 'hidden'],
 };

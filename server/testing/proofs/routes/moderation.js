@@ -1,9 +1,13 @@
 import { ANY_STAFF } from '../inputs.js';
-import { MEMBERS, PRIVATE, STAFF } from '../things.js';
+import { MEMBERS, PRIVATE, STAFF, ownerOr } from '../things.js';
 
 export const rows = {
     'POST /reports': [MEMBERS, 'post', ({ it }) => ({ postId: it.id, reason: 'Rude' })],
-    'POST /reports, a comment': [PRIVATE, 'comment', ({ it }) => ({ commentId: it.id, reason: 'Rude' })],
+    'POST /reports, a comment': [
+        ownerOr('announce'),
+        'comment',
+        ({ it }) => ({ commentId: it.id, reason: 'Rude' }),
+    ],
     'GET /moderation': [ANY_STAFF, null, {}, { status: 'hidden' }],
     'GET /moderation/:id': [PRIVATE, 'moderation'],
     'POST /posts/:id/hide': [STAFF, 'post'],
