@@ -32,21 +32,3 @@ export const periodLabel = ({ year, month }) => `${MONTH_NAMES[month - 1]} ${yea
 
 /** "April 2025", or "April 2025 · Bonus" for a month's second payslip. */
 export const payslipTitle = (payslip) => [periodLabel(payslip), payslip.label].filter(Boolean).join(' · ');
-
-/** The states of a batch's file in which it waits for HR to decide. */
-export const UNDECIDED = ['unmatched', 'conflict', 'held'];
-
-/** The states in which it has not reached anyone yet. */
-export const UNSENT = ['ready', ...UNDECIDED];
-
-/** The states in which it is known whose it is, so that it can take their net amount. */
-export const OWNED = ['ready', 'saved', 'conflict'];
-
-/** The states of the files under each heading of a batch's review. */
-export const ENTRY_GROUPS = {
-    saved: ['ready', 'saved', 'unchanged'],
-    unmatched: ['unmatched'],
-    conflicts: ['conflict'],
-    held: ['held'],
-    closed: ['discarded', 'replaced', 'recalled'],
-};
