@@ -14,7 +14,7 @@ const modulesIn = (floor) => readdirSync(new URL(`./server/${floor}`, import.met
 const onlyByIndex = (target, floor, ...own) => ({
     target,
     from: `./server/${floor}`,
-    except: [...own, ...modulesIn(floor).map((name) => `./${name}/index.js`)],
+    except: [...own, ...modulesIn(floor).flatMap((name) => [`./${name}/index.js`, `./${name}/onThread.js`])],
     message: 'Reach another module through its index.js.',
 });
 const zones = [

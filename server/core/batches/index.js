@@ -1,5 +1,13 @@
 export { checkUploads } from './intake/checkUploads.js';
 export { checkLimits } from './intake/limits.js';
 export { namesAnother } from './intake/namesAnother.js';
-export { rosterAt } from './intake/rosterFile.js';
 export { withScratchFolder } from './intake/scratchFolder.js';
+export { entryVisibleTo } from './access.js';
+export { BY_POSITION, OWNED, changeEntries, entriesOf, entriesWithFiles, saveEntries } from './entries.js';
+export { batchChanged } from './events.js';
+export { batchesOf } from './pipeline.js';
+export { noteErased, noteViewed } from './publish/afterSending.js';
+export { recallEntries } from './publish/recall.js';
+export { actionRoute } from './routes.js';
+export { WRITES_A_STEP, batchStep, batchTransaction, openBatch, storedBatch, updateBatch } from './store.js';
+export { periodOf } from './wording.js';

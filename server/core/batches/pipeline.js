@@ -48,5 +48,5 @@ export const batchesOf = (kind) => ({
         [`${kind.type}.send`]: sendWhenDue(kind),
         [`${kind.type}.close`]: finishClosing(kind),
     },
-    figures: { [`${kind.item}sToReview`]: countWaiting(kind) },
+    figures: { [`${kind.item}sToReview`]: { access: kind.permission, count: countWaiting(kind) } },
 });

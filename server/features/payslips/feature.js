@@ -1,17 +1,23 @@
-import { countOf } from '../../platform/database/rows.js';
-import { batchVisibleTo, payslipVisibleTo } from './access.js';
-import { batchRoutes } from './batchRoutes.js';
-import { waitingEntries } from './entries.js';
-import { notePayslipOpened, notePreview } from './opening.js';
+import { batchesOf } from '../../core/batches/index.js';
+import { payslipVisibleTo } from './access.js';
+import { amountsRoute } from './amounts/setAmounts.js';
+import { payslipBatches } from './batchKind.js';
+import { payslipLetter } from './delivery.js';
+import { notePayslipOpened } from './opening.js';
+import { titlesOf } from './queries.js';
 import { payslipRoutes } from './routes.js';
 
-export const routes = [...payslipRoutes, ...batchRoutes];
+const batches = batchesOf(payslipBatches);
+
+export const { jobs, figures } = batches;
+
+export const routes = [...payslipRoutes, ...batches.routes, amountsRoute];
 
 export const subjects = {
+    ...batches.subjects,
     payslip: { table: 'payslips', visibleTo: payslipVisibleTo, onFileLink: notePayslipOpened },
-    payslipBatch: { table: 'payslipBatches', visibleTo: batchVisibleTo, onFileLink: notePreview },
 };
 
-export const figures = {
-    payslipsToReview: { access: 'payslips', count: (ctx, viewer) => countOf(waitingEntries(ctx, viewer)) },
-};
+export const lookups = { payslip: titlesOf };
+
+export const letters = { payslip: payslipLetter };

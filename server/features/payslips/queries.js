@@ -2,8 +2,9 @@ import { safeFileName } from '../../../rules/files.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { countAll } from '../../platform/database/rows.js';
 import { found } from '../../platform/errors.js';
-import { payslipVisibleTo } from './access.js';
+import { payslipManagedBy, payslipVisibleTo } from './access.js';
 import { payslipView, withNetAmount } from './views.js';
+import { say, titleOf } from './wording.js';
 
 const NEWEST_FIRST = { 'payslips.year': 'number', 'payslips.month': 'number', 'payslips.seq': 'number' };
 
@@ -21,12 +22,12 @@ export async function namesOf(ctx, ids) {
 }
 
 /** Each person who has opened a payslip's last file, with the first time that they did. */
-export const openersOf = (ctx, { id, fileId }) =>
+export const openersOf = (ctx, { fileId }) =>
     ctx.db
         .selectFrom('opens')
         .innerJoin('employees', 'employees.id', 'openerId')
         .select(({ fn }) => ['openerId as employeeId', 'fullName', fn.min('openedAt').as('openedAt')])
-        .where((eb) => eb.and({ subjectId: id, fileId }))
+        .where('fileId', '=', fileId)
         .groupBy(['openerId', 'fullName'])
         .orderBy('openedAt')
         .execute();
@@ -34,7 +35,27 @@ export const openersOf = (ctx, { id, fileId }) =>
 const payslipsFor = (ctx, viewer) => ctx.db.selectFrom('payslips').where(payslipVisibleTo(ctx, viewer));
 
 export const payslipById = async (ctx, viewer, id) =>
-    found(await payslipsFor(ctx, viewer).selectAll().where('id', '=', id).executeTakeFirst(), 'payslip');
+    found(await payslipsFor(ctx, viewer).selectAll().where('id', '=', id).executeTakeFirst(), say.gone());
+
+/** A payslip that the viewer has the right over, recalled or not. */
+export async function managedPayslip(ctx, viewer, id) {
+    const managed = ctx.db.selectFrom('payslips').selectAll().where(payslipManagedBy(viewer));
+    return found(await managed.where('id', '=', id).executeTakeFirst(), say.gone());
+}
+
+/** The file whose opens are a payslip's history. Those who manage it keep that after a recall. */
+export async function lastFileOf(ctx, viewer, id) {
+    const known = ctx.db
+        .selectFrom('payslips')
+        .select('fileId')
+        .where((eb) => eb.or([payslipVisibleTo(ctx, viewer)(eb), payslipManagedBy(viewer)(eb)]));
+    return found(await known.where('id', '=', id).executeTakeFirst(), say.gone()).fileId;
+}
+
+export async function titlesOf(ctx, ids) {
+    const payslips = ctx.db.selectFrom('payslips').select(['id', 'year', 'month', 'label']);
+    return (await payslips.where('id', 'in', ids).execute()).map((row) => ({ id: row.id, title: titleOf(row) }));
+}
 
 /** One person's payslips, newest month first, with the total of the known amounts for each year. */
 export async function listPayslips(ctx, viewer, { employeeId = viewer.id, ...page }) {

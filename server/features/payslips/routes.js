@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import { idField, pageFields } from '../../../rules/fields.js';
 import { yearField } from '../../../rules/payslipInputs.js';
-import { isStaff } from '../../../rules/roles.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { archiveRoutes } from '../../core/files/index.js';
 import { opensRoute } from '../../core/opens/index.js';
-import { listPayslips, openersOf, payslipById, payslipFilesOf } from './queries.js';
-import { anyPayslip, recallPayslip } from './recall.js';
+import { noteAmountsRead } from './opening.js';
+import { lastFileOf, listPayslips, openersOf, payslipById, payslipFilesOf } from './queries.js';
+import { recallPayslip } from './recall.js';
 import { payslipSchema, payslipView, recallSchema, yearSchema } from './views.js';
+import { say } from './wording.js';
 
 export const payslipRoutes = [
     {
@@ -17,7 +18,11 @@ export const payslipRoutes = [
         summary: "List the caller's payslips, or for HR an employee's, newest month first",
         query: z.object({ ...pageFields, employeeId: idField.optional() }),
         response: pageOf(payslipSchema, { years: z.array(yearSchema) }),
-        handler: (ctx, { viewer, query }) => listPayslips(ctx, viewer, query),
+        async handler(ctx, { viewer, query }) {
+            const page = await listPayslips(ctx, viewer, query);
+            await noteAmountsRead(ctx, viewer, query.employeeId ?? viewer.id, page.years);
+            return page;
+        },
     },
     {
         method: 'GET',
@@ -25,12 +30,16 @@ export const payslipRoutes = [
         access: 'member',
         summary: 'Read a payslip',
         response: payslipSchema,
-        handler: async (ctx, { viewer, params }) => payslipView(await payslipById(ctx, viewer, params.id)),
+        async handler(ctx, { viewer, params }) {
+            const payslip = payslipView(await payslipById(ctx, viewer, params.id));
+            await noteAmountsRead(ctx, viewer, payslip.employeeId, [payslip]);
+            return payslip;
+        },
     },
     {
         method: 'POST',
         url: '/payslips/:id/recall',
-        access: 'staff',
+        access: 'payslips',
         summary: 'Take back a payslip, and learn who had opened it',
         response: recallSchema,
         async handler(ctx, { viewer, params }) {
@@ -41,10 +50,7 @@ export const payslipRoutes = [
     opensRoute({
         url: '/payslips/:id/opens',
         summary: 'List who opened a payslip; for HR, also after a recall',
-        async scope(ctx, viewer, id) {
-            await (isStaff(viewer) ? anyPayslip : payslipById)(ctx, viewer, id);
-            return { subjectIds: [id] };
-        },
+        scope: async (ctx, viewer, id) => ({ fileIds: [await lastFileOf(ctx, viewer, id)] }),
     }),
     ...archiveRoutes({
         url: '/payslip-archives',
@@ -53,7 +59,7 @@ export const payslipRoutes = [
             "Get a 5-minute link to a year of the caller's payslips, or for HR an employee's, as one ZIP",
         query: z.object({ year: z.coerce.number().pipe(yearField), employeeId: idField.optional() }),
         gather: async (ctx, viewer, { year, employeeId = viewer.id }) => ({
-            name: `Payslips ${year}`,
+            name: say.archive({ year: String(year) }),
             entries: await payslipFilesOf(ctx, viewer, employeeId, year),
         }),
     }),

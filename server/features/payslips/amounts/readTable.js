@@ -1,9 +1,10 @@
-import { ROSTER_COLUMNS } from '../../../rules/rosterColumns.js';
-import { ownUpload } from '../../core/files/index.js';
-import { invalid } from '../../platform/errors.js';
-import { readTable } from '../../platform/tables/index.js';
+import { ROSTER_COLUMNS } from '../../../../rules/rosterColumns.js';
+import { ownUpload } from '../../../core/files/index.js';
+import { invalid } from '../../../platform/errors.js';
+import { readTable } from '../../../platform/tables/index.js';
+import { say } from './wording.js';
 
-const worker = new URL('./amountSheet.worker.js', import.meta.url);
+const worker = new URL('./table.worker.js', import.meta.url);
 
 const AMOUNT_COLUMNS = {
     employeeNumber: ROSTER_COLUMNS.employeeNumber,
@@ -24,9 +25,9 @@ export async function readAmounts(ctx, viewer, fileId, { rosterPath, currency })
         await ownUpload(ctx, viewer, fileId, ['import']),
         AMOUNT_COLUMNS,
     );
-    if (!headers.netAmount) throw invalid('The amounts file needs a column titled "Net amount".');
-    if (!rows.some(({ cells }) => cells.netAmount)) throw invalid('The amounts file has no amounts in it.');
+    if (!headers.netAmount) throw invalid(say.noAmountColumn());
+    if (!rows.some(({ cells }) => cells.netAmount)) throw invalid(say.noAmounts());
     if (!headers.employeeNumber && !headers.fullName)
-        throw invalid('The amounts file needs a column titled "Employee number".');
+        throw invalid(say.noNumberColumn());
     return ctx.workers.run(worker, 'matchAmounts', { rows, rosterPath, currency });
 }

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { slipPdf } from '../../demo/payroll.js';
-import { makePdf } from '../../demo/pdf.js';
-import { payrollCompany } from '../../testing/payroll.js';
-import { suiteHub } from '../../testing/suite.js';
-import { makeWorkbook } from '../../testing/workbook.js';
+import { slipPdf } from '../../../demo/payroll.js';
+import { makePdf } from '../../../demo/pdf.js';
+import { payrollCompany } from '../../../testing/payroll.js';
+import { suiteHub } from '../../../testing/suite.js';
+import { makeWorkbook } from '../../../testing/workbook.js';
 
 const hub = await suiteHub();
 const { hr, sofia, kwame, omar, send, decide, payslipsOf } = await payrollCompany(hub);

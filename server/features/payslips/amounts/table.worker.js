@@ -1,6 +1,7 @@
-import { decimalsOf, parseAmount } from '../../../rules/money.js';
-import { wordsOf } from '../../../rules/text.js';
-import { rosterAt } from '../../core/batches/index.js';
+import { decimalsOf, parseAmount } from '../../../../rules/money.js';
+import { wordsOf } from '../../../../rules/text.js';
+import { rosterAt } from '../../../core/batches/onThread.js';
+import { say } from './wording.js';
 
 const TOTAL_ROW = /^(?:(?:grand |sub ?)?tota[al]l?[es]?|sum(?:me)?|gesamt\w*)\b/i;
 
@@ -26,13 +27,13 @@ function readRow({ cells, numbers, fault }, roster, currency, mark) {
     if (people.length === 0 && (!label || TOTAL_ROW.test(label))) return {};
     if (fault) return { problem: fault };
     if (people.length !== 1)
-        return { problem: `"${label}" fits ${people.length > 1 ? 'more than one' : 'no'} employee.` };
+        return { problem: (people.length > 1 ? say.fitsSeveral : say.fitsNoOne)({ label }) };
     if (/^[a-z]{3}$/i.test(cells.currency ?? '') && cells.currency.toUpperCase() !== currency)
-        return { problem: `The amount is in ${cells.currency}, not in ${currency}.` };
+        return { problem: say.otherCurrency({ given: cells.currency, currency }) };
     const { minor, problem } = Number.isFinite(numbers.netAmount)
         ? parseAmount(numbers.netAmount.toFixed(decimalsOf(currency)), currency, '.')
         : parseAmount(cells.netAmount, currency, mark);
-    return { person: people[0], minor, problem };
+    return { person: people[0], label, minor, problem };
 }
 
 /** A table's rows as `amounts`, a map from employee id to minor units, and `problems` of `{ row, message }`. */
@@ -42,9 +43,9 @@ export function matchAmounts({ rows, rosterPath, currency }) {
     const mark = markOf(filled, currency);
     const [amounts, doubtful, problems] = [new Map(), new Set(), []];
     for (const row of filled) {
-        const { person, minor, problem } = readRow(row, roster, currency, mark);
+        const { person, label, minor, problem } = readRow(row, roster, currency, mark);
         const differs = amounts.has(person?.id) && amounts.get(person.id) !== minor;
-        const message = problem ?? (differs && `${person.fullName} has another amount in an earlier row.`);
+        const message = problem ?? (differs && say.differs({ label }));
         if (message) problems.push({ row: row.row, message });
         if (person && message) doubtful.add(person.id);
         else if (person) amounts.set(person.id, minor);
