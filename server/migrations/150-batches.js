@@ -1,7 +1,17 @@
 import { sql } from 'kysely';
 
 const ENTRY_COLUMNS = [
-    ...['batchId', 'position', 'companyId', 'state', 'name', 'fileId', 'sha256', 'employeeId', 'suggestedEmployeeId'],
+    ...[
+        'batchId',
+        'position',
+        'companyId',
+        'state',
+        'name',
+        'fileId',
+        'sha256',
+        'employeeId',
+        'suggestedEmployeeId',
+    ],
     ...['year', 'month', 'checked', 'netMinor', 'suggestedMinor', 'choice', 'replacesFileId', 'label'],
 ];
 const PHRASE = { sqlite: sql`json_object`, postgres: sql`jsonb_build_object` };
@@ -17,14 +27,19 @@ async function moveBatches({ db, column, index }) {
     const batches = await db.selectFrom('batches').selectAll().execute();
     for (const { id, state, uploaderId, currency, amountProblems } of batches) {
         const problems = amountProblems.map(({ row, message }) => ({ row, message: verbatim(message) }));
-        const details = JSON.stringify({ currency, period: null, amountProblems: state === 'recalled' ? [] : problems });
+        const details = JSON.stringify({
+            currency,
+            period: null,
+            amountProblems: state === 'recalled' ? [] : problems,
+        });
         await db
             .updateTable('batches')
             .set({ type: 'payslipBatch', details, senderId: state === 'draft' ? null : uploaderId })
             .where('id', '=', id)
             .execute();
     }
-    for (const name of ['currency', 'amountProblems']) await db.schema.alterTable('batches').dropColumn(name).execute();
+    for (const name of ['currency', 'amountProblems'])
+        await db.schema.alterTable('batches').dropColumn(name).execute();
     await db.schema.dropIndex('payslipBatches_companyId_seq').execute();
     await index('batches', ['companyId', 'type', 'seq']);
 }
@@ -75,14 +90,25 @@ async function moveEntries({ db, dialect, table, index }) {
         .select(['payslipId', 'payslips.fileId as sentFileId', 'uploadedAt'])
         .select([
             sql`case when entry.state = 'saved' then "viewedAt" end`.as('viewedAt'),
-            sql`case when reason is not null then ${object}('code', 'text.verbatim', 'params', ${object}('text', reason)) end`.as('reason'),
+            sql`case when reason is not null then ${object}('code', 'text.verbatim', 'params', ${object}('text', reason)) end`.as(
+                'reason',
+            ),
             sql`case when entry.state = 'held' then 'batch.cause.unrecorded' end`.as('cause'),
             // The release did not note decisions. These are sure to be ones.
             sql`choice is not null or entry.state in ('discarded', 'replaced')`.as('isDecided'),
         ]);
     await db
         .insertInto('batchEntries')
-        .columns([...ENTRY_COLUMNS, 'subjectId', 'sentFileId', 'sentAt', 'viewedAt', 'reason', 'cause', 'isDecided'])
+        .columns([
+            ...ENTRY_COLUMNS,
+            'subjectId',
+            'sentFileId',
+            'sentAt',
+            'viewedAt',
+            'reason',
+            'cause',
+            'isDecided',
+        ])
         .expression(entries)
         .execute();
     await db.schema.dropTable('payslipEntries').execute();
@@ -91,7 +117,10 @@ async function moveEntries({ db, dialect, table, index }) {
     await index('batchEntries', ['batchId', 'employeeId', 'state']);
     await index('batchEntries', ['fileId']);
     await index('batchEntries', ['replacesFileId'], { where: sql`"replacesFileId" is not null` });
-    await index('batchEntries', ['companyId', 'sha256'], { name: 'batchEntries_unsent', where: sql`"subjectId" is null` });
+    await index('batchEntries', ['companyId', 'sha256'], {
+        name: 'batchEntries_unsent',
+        where: sql`"subjectId" is null`,
+    });
 }
 
 /** The release kept no id for a replaced file. It is the one that was opened before the next batch sent another. */
@@ -119,7 +148,11 @@ async function forgetRecalledAmounts(db) {
 /** A recall that the release left half done ends access now, and a job does the rest. */
 async function finishRecalls(db) {
     const withFiles = db.selectFrom('batchEntries').select('batchId').where('fileId', 'is not', null);
-    const batches = db.selectFrom('batches').selectAll().where('state', '=', 'recalled').where('id', 'in', withFiles);
+    const batches = db
+        .selectFrom('batches')
+        .selectAll()
+        .where('state', '=', 'recalled')
+        .where('id', 'in', withFiles);
     for (const { id, companyId, createdAt } of await batches.execute()) {
         await db
             .updateTable('payslips')
@@ -127,7 +160,11 @@ async function finishRecalls(db) {
             .where('batchId', '=', id)
             .where('recalledAt', 'is', null)
             .execute();
-        const job = { name: 'payslipBatch.close', payload: JSON.stringify({ id, companyId }), runAt: createdAt };
+        const job = {
+            name: 'payslipBatch.close',
+            payload: JSON.stringify({ id, companyId }),
+            runAt: createdAt,
+        };
         await db
             .insertInto('jobs')
             .values({ ...job, key: `batch.close:${id}`, attempts: 0 })

@@ -2,15 +2,25 @@ import * as z from 'zod';
 import { idField, instantField, lineField } from '../../../rules/fields.js';
 import { hasWholePeriod, labelField, passwordField, periodFields } from '../../../rules/payslipInputs.js';
 import { BATCH_LIMITS } from '../../../rules/payslips.js';
+import { faults } from '../../../rules/wording.js';
 
-const brief = z.boolean().default(false).describe('Answers with the counts alone, and null for the five lists.');
+const say = faults('batchField', {
+    noFiles: 'Choose at least one file.',
+    noDecisions: 'Send at least one decision.',
+    action: 'The action is one of replace, keepBoth, assign or discard.',
+});
+
+const brief = z
+    .boolean()
+    .default(false)
+    .describe('Answers with the counts alone, and null for the five lists.');
 const publishAt = instantField.nullish();
 
 export const newBatchSchema = ({ inputFields }) =>
     z
         .object({
             id: idField.optional(),
-            fileIds: z.array(idField).min(1, 'Choose at least one file.'),
+            fileIds: z.array(idField).min(1, say.noFiles()),
             ...inputFields,
             password: passwordField,
             refused: z
@@ -29,7 +39,7 @@ const decisionSchema = z
     .object({
         fileId: idField,
         action: z.enum(['replace', 'keepBoth', 'assign', 'discard'], {
-            error: 'The action is one of replace, keepBoth, assign or discard.',
+            error: say.action(),
         }),
         employeeId: idField.nullish(),
         replacesFileId: idField.nullish(),
@@ -39,7 +49,7 @@ const decisionSchema = z
     .refine(...hasWholePeriod);
 
 export const decisionsSchema = z.object({
-    decisions: z.array(decisionSchema).min(1, 'Send at least one decision.').max(BATCH_LIMITS.payslips),
+    decisions: z.array(decisionSchema).min(1, say.noDecisions()).max(BATCH_LIMITS.payslips),
     brief,
 });
 

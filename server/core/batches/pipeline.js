@@ -31,7 +31,7 @@ import { batchRoutes } from './routes.js';
  * Withdrawal
  * - `endAccess(tx, batch)`: in one statement, hides all that the batch has sent.
  * - `withdraw(tx, actor, entries)`: takes sent entries back. Where one has `earlier`, that returns in its place; if as
- *   another subject, `withdraw` sets `earlier.subjectId`.
+ *   another subject, `withdraw` sets `earlier.subjectId`, and if not at all, it clears `earlier`.
  * - `forget?(tx, batch)`: drops what the kind keeps for a batch that is recalled or deleted.
  * Replies
  * - `views`: `{ batchFields, batch(batch), entryFields, entry(entry, batch), figureFields?, figures?(fn), groups? }`.

@@ -40,12 +40,17 @@ function mainPeriodOf(entries, { year: chosenYear = null, month: chosenMonth = n
 
 /** A file for someone outside the uploader's scope is no one's, as far as they can tell. */
 async function hideOutsiders(ctx, viewer, kind, entries) {
-    const peopleOf = ({ employeeId, suggestedEmployeeId }) => [employeeId, suggestedEmployeeId].filter(Boolean);
+    const peopleOf = ({ employeeId, suggestedEmployeeId }) =>
+        [employeeId, suggestedEmployeeId].filter(Boolean);
     const hidden = { state: 'unmatched', reason: reasons.outsideScope(), cause: null, checked: false };
     for await (const some of inSteps(isLimited(viewer, kind) ? entries : [])) {
         const inside = await idsInScope(ctx, viewer, kind, some.flatMap(peopleOf));
         for (const entry of some.filter((one) => peopleOf(one).some((id) => !inside.has(id))))
-            Object.assign(entry, hidden, { employeeId: null, suggestedEmployeeId: null, suggestedMinor: null });
+            Object.assign(entry, hidden, {
+                employeeId: null,
+                suggestedEmployeeId: null,
+                suggestedMinor: null,
+            });
     }
 }
 
@@ -84,7 +89,8 @@ async function save(ctx, viewer, batch, { input, entries, keep }, onProgress) {
         await updateBatch(tx, open, { isComplete: true });
         await eraseSources(tx, open);
         if (batch.state === 'published') await auditBatch(tx, sender, 'published', open);
-        else if (!input.draft && open.state === 'draft') await startSending(tx, sender, open, input.publishAt);
+        else if (!input.draft && open.state === 'draft')
+            await startSending(tx, sender, open, input.publishAt);
         batchChanged(tx, open);
     });
 }
@@ -98,7 +104,9 @@ function checkAndSave(ctx, viewer, identity, input, uploads) {
         const checked = await checkUploads(ctx, [...uploads, ...input.refused], job, (share) =>
             report(share * CHECKING_SHARE),
         );
-        checked.forEach((entry, position) => Object.assign(entry, { batchId: id, companyId, position, label: null }));
+        checked.forEach((entry, position) =>
+            Object.assign(entry, { batchId: id, companyId, position, label: null }),
+        );
         await hideOutsiders(ctx, viewer, kind, checked);
         const entries = complete?.(checked) ?? checked;
         const isAtOnce = !input.draft && !input.publishAt;
@@ -130,7 +138,8 @@ async function receive(ctx, viewer, identity, input) {
         return resultOf(ctx, viewer, identity, input);
 
     const uploads = await uploadsOf(ctx, viewer, kind, input.fileIds);
-    const table = uploads && input.amountsFileId ? await uploadsOf(ctx, viewer, kind, [input.amountsFileId]) : [];
+    const table =
+        uploads && input.amountsFileId ? await uploadsOf(ctx, viewer, kind, [input.amountsFileId]) : [];
     if (uploads && table) return checkAndSave(ctx, viewer, identity, input, uploads);
 
     // The same call with no id, after its sources were erased, has the same result.
@@ -152,7 +161,14 @@ const turns = new Map();
  */
 export function receiveBatch(ctx, viewer, kind, { id = randomUUID(), ...input }) {
     const inputHash = hash('sha256', json([input.fileIds, ...kind.identityOf(input)]));
-    const identity = { kind, id, type: kind.type, companyId: viewer.companyId, uploaderId: viewer.id, inputHash };
+    const identity = {
+        kind,
+        id,
+        type: kind.type,
+        companyId: viewer.companyId,
+        uploaderId: viewer.id,
+        inputHash,
+    };
     const run = () => receive(ctx, viewer, identity, { ...input, id });
     const turn = (turns.get(inputHash) ?? Promise.resolve()).then(run, run);
     turns.set(inputHash, turn);

@@ -10,7 +10,14 @@ import { deleteDraft, recallBatch } from './publish/recall.js';
 import { checkPublishAt, publishBatch, unscheduleBatch } from './publish/sending.js';
 import { receiveBatch } from './receive.js';
 import { changeMonth, resolveBatch } from './review/decisions.js';
-import { batchSummary, listBatches, listEntries, listMissing, resultOf, visibleEntriesOf } from './review/queries.js';
+import {
+    batchSummary,
+    listBatches,
+    listEntries,
+    listMissing,
+    resultOf,
+    visibleEntriesOf,
+} from './review/queries.js';
 import { schemasOf } from './review/views.js';
 import { batchById } from './store.js';
 
@@ -108,7 +115,10 @@ export function batchRoutes(kind) {
             response: schemas.result,
             act: publishBatch,
         }),
-        actionRoute(kind, 'unschedule', { summary: 'Make a scheduled batch a draft again', act: unscheduleBatch }),
+        actionRoute(kind, 'unschedule', {
+            summary: 'Make a scheduled batch a draft again',
+            act: unscheduleBatch,
+        }),
         actionRoute(kind, 'recall', { summary: `Take back every ${item} of a batch`, act: recallBatch }),
         {
             method: 'DELETE',

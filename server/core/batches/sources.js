@@ -30,7 +30,11 @@ export async function uploadsOf(ctx, viewer, kind, fileIds) {
 export async function eraseSources(tx, batch) {
     const sources = tx.db.selectFrom('batchSources').select('fileIds').where('batchId', '=', batch.id);
     for (const ids of inChunks((await sources.executeTakeFirst())?.fileIds ?? [])) {
-        const files = await tx.db.selectFrom('files').select(['id', 'subjectId']).where('id', 'in', ids).execute();
+        const files = await tx.db
+            .selectFrom('files')
+            .select(['id', 'subjectId'])
+            .where('id', 'in', ids)
+            .execute();
         await deleteFiles(
             tx,
             files.filter(({ subjectId }) => !subjectId).map(({ id }) => id),

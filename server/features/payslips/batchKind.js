@@ -47,9 +47,14 @@ const views = {
         payslipId: text,
         netAmount: text,
         suggestedAmount: text.describe('The net pay that the PDF prints.'),
-        tableAmount: text.describe("The table's amount, while it waits because it differs from one of those two."),
+        tableAmount: text.describe(
+            "The table's amount, while it waits because it differs from one of those two.",
+        ),
     },
-    entry: ({ subjectId = null, netMinor = null, suggestedMinor = null, tableMinor = null }, { details }) => ({
+    entry: (
+        { subjectId = null, netMinor = null, suggestedMinor = null, tableMinor = null },
+        { details },
+    ) => ({
         payslipId: subjectId,
         netAmount: toDecimal(netMinor, details.currency),
         suggestedAmount: toDecimal(suggestedMinor, details.currency),
@@ -60,7 +65,10 @@ const views = {
         const lacking = eb('state', 'in', OWNED).and('netMinor', 'is', null);
         return [
             eb.fn.countAll().filterWhere(lacking).as('noAmountCount'),
-            eb.fn.count('suggestedMinor').filterWhere(lacking.and('tableMinor', 'is', null)).as('suggestionCount'),
+            eb.fn
+                .count('suggestedMinor')
+                .filterWhere(lacking.and('tableMinor', 'is', null))
+                .as('suggestionCount'),
             eb.fn.countAll().filterWhere(isWaiting(eb)).as('waitingAmountCount'),
         ];
     },

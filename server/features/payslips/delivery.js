@@ -46,7 +46,9 @@ async function addPayslips(tx, entries, titleFor) {
         body: lookUp('payslip', entry.subjectId, 'title'),
     });
     await notifyEach(tx, entries.map(noticeOf));
-    payslips.forEach((payslip, at) => payslipChanged(tx, entries[at].replaces ? 'updated' : 'created', payslip));
+    payslips.forEach((payslip, at) =>
+        payslipChanged(tx, entries[at].replaces ? 'updated' : 'created', payslip),
+    );
 }
 
 /** A correction takes over its payslip's id. The earlier file goes back to its batch, where only HR can read it. */
@@ -107,7 +109,11 @@ export const hidePayslipsOf = (tx, batch) => markRecalled(tx, 'batchId', [batch.
 
 async function currenciesOf(tx, entries) {
     const ids = [...new Set(entries.map(({ batchId }) => batchId))];
-    const batches = await tx.db.selectFrom('batches').select(['id', 'details']).where('id', 'in', ids).execute();
+    const batches = await tx.db
+        .selectFrom('batches')
+        .select(['id', 'details'])
+        .where('id', 'in', ids)
+        .execute();
     return new Map(batches.map(({ id, details }) => [id, details.currency]));
 }
 

@@ -30,7 +30,11 @@ export async function notePayslipOpened(ctx, viewer, file, via = 'link') {
     const row = await livePayslips(ctx).selectAll().where('id', '=', file.subjectId).executeTakeFirst();
     const { id, employeeId, viewedAt } = found(row, say.fileGone());
     if (employeeId === viewer.id && !viewedAt) await markViewed(ctx, viewer, { id, fileId: file.id });
-    const summary = say.opened({ via, title: lookUp('payslip', id, 'title'), owner: lookUp('person', employeeId) });
+    const summary = say.opened({
+        via,
+        title: lookUp('payslip', id, 'title'),
+        owner: lookUp('person', employeeId),
+    });
     await recordOpen(ctx, viewer, { subjectType: 'payslip', subjectId: id, fileId: file.id, via, summary });
 }
 
@@ -38,5 +42,7 @@ export async function notePayslipOpened(ctx, viewer, file, via = 'link') {
 export async function noteAmountsRead(ctx, viewer, employeeId, shown) {
     if (employeeId === viewer.id || shown.every(({ netAmount }) => netAmount === null)) return;
     const summary = say.amountsRead({ owner: lookUp('person', employeeId) });
-    await ctx.transaction((tx) => audit(tx, viewer, { action: 'netPay.opened', subjectId: employeeId, summary }));
+    await ctx.transaction((tx) =>
+        audit(tx, viewer, { action: 'netPay.opened', subjectId: employeeId, summary }),
+    );
 }

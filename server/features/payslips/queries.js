@@ -54,7 +54,10 @@ export async function lastFileOf(ctx, viewer, id) {
 
 export async function titlesOf(ctx, ids) {
     const payslips = ctx.db.selectFrom('payslips').select(['id', 'year', 'month', 'label']);
-    return (await payslips.where('id', 'in', ids).execute()).map((row) => ({ id: row.id, title: titleOf(row) }));
+    return (await payslips.where('id', 'in', ids).execute()).map((row) => ({
+        id: row.id,
+        title: titleOf(row),
+    }));
 }
 
 /** One person's payslips, newest month first, with the total of the known amounts for each year. */

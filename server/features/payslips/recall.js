@@ -1,6 +1,12 @@
 import { lookUp } from '../../../rules/wording.js';
 import { audit } from '../../core/audit/index.js';
-import { batchChanged, batchTransaction, entriesWithFiles, recallEntries, storedBatch } from '../../core/batches/index.js';
+import {
+    batchChanged,
+    batchTransaction,
+    entriesWithFiles,
+    recallEntries,
+    storedBatch,
+} from '../../core/batches/index.js';
 import { payslipBatches } from './batchKind.js';
 import { managedPayslip } from './queries.js';
 import { say } from './wording.js';

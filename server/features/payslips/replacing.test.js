@@ -131,3 +131,30 @@ test('the audit log has who overruled the guard or changed a sent amount, and no
         ],
     );
 });
+
+test('recalling a wrong correction brings back what it replaced, with its own amount and opens', async () => {
+    const { hr, sofia, payslipsOf, sendHers, decideFirst, held } = await withApril();
+    const [{ id: firstId }] = (await hr.get('/payslip-batches')).items;
+    await hr.post(`/payslip-batches/${firstId}/amounts`, { acceptSuggestions: true });
+    const [original] = await payslipsOf(sofia);
+    await download(sofia, original.fileId);
+    const correct = async (net) => decideFirst(await sendHers([net]), { action: 'replace' });
+    const [second, third, fourth] = [await correct('2.00'), await correct('3.00'), await correct('4.00')];
+    await assert.rejects(download(sofia, original.fileId), { status: 404 });
+    const opensIn = async (url) => (await hr.get(`${url}/opens`)).items.length;
+    assert.deepEqual(
+        [await opensIn(`/payslip-batches/${firstId}`), await opensIn(`/payslip-batches/${second.id}`)],
+        [1, 0],
+    );
+
+    for (let tries = 0; tries < 2; tries++) await hr.post(`/payslips/${fourth.saved[0].payslipId}/recall`);
+    assert.deepEqual(await held(), [['Regular', '3.00']]);
+    await hr.post(`/payslip-batches/${second.id}/recall`);
+    await hr.post(`/payslip-batches/${third.id}/recall`);
+    const [back, ...others] = await payslipsOf(sofia);
+    assert.deepEqual([back.fileId, back.netAmount, others], [original.fileId, '1.00', []]);
+    assert.equal(await opensIn(`/payslips/${back.id}`), 1);
+    const { counts } = await hr.get(`/payslip-batches/${firstId}`);
+    assert.deepEqual([counts.saved, counts.viewed, counts.replaced], [1, 1, 0]);
+    assert.deepEqual(await download(sofia, back.fileId), await slipPdf(sofia, '1.00'));
+});

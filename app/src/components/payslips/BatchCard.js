@@ -1,4 +1,4 @@
-import { UNDECIDED } from '../../../../rules/payslips';
+import { UNDECIDED } from '../../../../rules/batches';
 import { counted, numberLabel } from '../../../../rules/text';
 import { momentLabel } from '../../utils/dates';
 import Stack from '../common/Stack';

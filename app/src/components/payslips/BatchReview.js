@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ENTRY_GROUPS, UNDECIDED } from '../../../../rules/payslips';
+import { ENTRY_GROUPS, UNDECIDED } from '../../../../rules/batches';
 import { useSearch } from '../../hooks/useSearch';
 import { usePayslipBatchGroupInfiniteQuery } from '../../services/payslipBatches.service';
 import ActionButton from '../common/ActionButton';

@@ -1,4 +1,4 @@
-import { UNDECIDED } from '../../../../rules/payslips';
+import { UNDECIDED } from '../../../../rules/batches';
 import { counted } from '../../../../rules/text';
 import ActionButton from '../../components/common/ActionButton';
 import RoundButton from '../../components/common/RoundButton';

@@ -10,7 +10,9 @@ export async function noteViewed(ctx, viewer, fileId) {
             ({ state, employeeId, viewedAt }) => state === 'saved' && employeeId === viewer.id && !viewedAt,
         );
     if ((await unviewed(ctx)).length === 0) return;
-    await batchTransaction(ctx, viewer, async (tx) => changeEntries(tx, await unviewed(tx), { viewedAt: tx.now() }));
+    await batchTransaction(ctx, viewer, async (tx) =>
+        changeEntries(tx, await unviewed(tx), { viewedAt: tx.now() }),
+    );
 }
 
 /** These files have been erased, and not through their batches. */

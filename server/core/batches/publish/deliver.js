@@ -49,7 +49,10 @@ export async function saveAndDeliver(tx, sender, batch, before, entries) {
     // An upload stays until the batch is complete, so that an interrupted call can be made again.
     await deleteFiles(tx, fileIdsOf(spent.filter(({ isUpload }) => !isUpload)));
     for (const entry of spent)
-        Object.assign(entry, entry.state === 'unchanged' ? { fileId: null } : { ...ERASED, reason: entry.reason });
+        Object.assign(
+            entry,
+            entry.state === 'unchanged' ? { fileId: null } : { ...ERASED, reason: entry.reason },
+        );
     await saveEntries(tx, [...before, ...ousted], all);
     return all;
 }

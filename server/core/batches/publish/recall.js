@@ -7,7 +7,14 @@ import { entryVisibleTo, isLimited } from '../access.js';
 import { ERASED, UNSENT, changeEntries, entriesOf, fileIdsOf, saveEntries } from '../entries.js';
 import { batchChanged } from '../events.js';
 import { eraseSources } from '../sources.js';
-import { WRITES_A_STEP, auditBatch, batchById, batchTransaction, storedBatch, updateBatch } from '../store.js';
+import {
+    WRITES_A_STEP,
+    auditBatch,
+    batchById,
+    batchTransaction,
+    storedBatch,
+    updateBatch,
+} from '../store.js';
 import { say } from '../wording.js';
 import { cancelSending } from './sending.js';
 
@@ -30,7 +37,10 @@ async function earlierOf(tx, entries) {
         .execute();
     return new Map(
         kept
-            .filter(({ batchId, state, batchState }) => !batchId || (state === 'replaced' && batchState === 'published'))
+            .filter(
+                ({ batchId, state, batchState }) =>
+                    !batchId || (state === 'replaced' && batchState === 'published'),
+            )
             .map((entry) => [entry.keptId, { ...entry, fileId: entry.keptId }]),
     );
 }
@@ -38,13 +48,10 @@ async function earlierOf(tx, entries) {
 /** Takes sent entries back and erases their files. What they had replaced returns. */
 export async function recallEntries(tx, actor, kind, entries) {
     const earlier = await earlierOf(tx, entries);
-    await kind.withdraw(
-        tx,
-        actor,
-        entries.map((entry) => ({ ...entry, earlier: earlier.get(entry.replacesFileId) })),
-    );
+    const recalled = entries.map((entry) => ({ ...entry, earlier: earlier.get(entry.replacesFileId) }));
+    await kind.withdraw(tx, actor, recalled);
     await erase(tx, entries, { state: 'recalled' });
-    const returned = [...earlier.values()].filter(({ batchId }) => batchId);
+    const returned = recalled.map((entry) => entry.earlier).filter((entry) => entry?.batchId);
     await saveEntries(
         tx,
         returned,
@@ -68,7 +75,11 @@ async function eraseReplaced(tx, entries) {
 // In this order, so that no file of the batch returns in place of another.
 const CLOSING = [
     [['replaced'], (tx, batch, entries) => eraseReplaced(tx, entries)],
-    [['saved'], (tx, { kind, companyId, senderId }, entries) => recallEntries(tx, { id: senderId, companyId }, kind, entries)],
+    [
+        ['saved'],
+        (tx, { kind, companyId, senderId }, entries) =>
+            recallEntries(tx, { id: senderId, companyId }, kind, entries),
+    ],
     [UNSENT, (tx, batch, entries) => erase(tx, entries, { state: 'discarded' })],
 ];
 
@@ -86,7 +97,10 @@ async function closeSome(tx, ref) {
     const batch = await storedBatch(tx, ref);
     if (!['recalled', 'deleted'].includes(batch?.state)) return false;
     for (const [states, close] of CLOSING) {
-        const some = entriesOf(tx, batch).selectAll().where('state', 'in', states).where('fileId', 'is not', null);
+        const some = entriesOf(tx, batch)
+            .selectAll()
+            .where('state', 'in', states)
+            .where('fileId', 'is not', null);
         const entries = await some.limit(WRITES_A_STEP).execute();
         if (entries.length === 0) continue;
         await close(tx, batch, entries);

@@ -25,7 +25,8 @@ export async function recognise(ctx, { kind }, entries) {
         const file = byId.get(entry.fileId);
         const isFree = file && (!file.subjectType || (file.subjectType === kind.type && isUnsent(file)));
         if (!entry.fileId || isFree) return entry;
-        if (file?.state !== 'saved') return { ...entry, state: 'unmatched', reason: reasons.removed(), fileId: null };
+        if (file?.state !== 'saved')
+            return { ...entry, state: 'unmatched', reason: reasons.removed(), fileId: null };
         const { name, employeeId, year, month, checked } = file;
         return { ...asUnchanged(kind, entry, file), name, employeeId, year, month, checked, fileId: null };
     });

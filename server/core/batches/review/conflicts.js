@@ -14,7 +14,11 @@ async function rivalsOf(ctx, batch, entries) {
     const keys = batch.kind.isMonthly ? ['employeeId', 'year', 'month'] : ['employeeId'];
     const valuesOf = (key) => [...new Set(entries.map((entry) => entry[key]))];
     const sameSlots = (eb) => eb.and(keys.map((key) => eb(key, 'in', valuesOf(key))));
-    const sent = await ctx.db.selectFrom(batch.kind.sentLike(ctx, batch)).selectAll().where(sameSlots).execute();
+    const sent = await ctx.db
+        .selectFrom(batch.kind.sentLike(ctx, batch))
+        .selectAll()
+        .where(sameSlots)
+        .execute();
     const others = await entriesOf(ctx, batch).selectAll().where(sameSlots).execute();
     for (const other of others)
         if (other.state === 'ready' && !positions.has(other.position)) rivals.get(slotOf(other))?.push(other);
@@ -45,9 +49,12 @@ const inConflict = (entry, reason, params) => ({
 
 function replacing(entry, rivals) {
     const replaces = meantBy(entry, rivals);
-    if (!replaces) return inConflict(entry, entry.replacesFileId ? reasons.rivalChanged : reasons.severalSent);
+    if (!replaces)
+        return inConflict(entry, entry.replacesFileId ? reasons.rivalChanged : reasons.severalSent);
     // In place of another file of the draft, it does whatever that file was to do.
-    const { choice, replacesFileId } = replaces.isSent ? { ...entry, replacesFileId: replaces.fileId } : replaces;
+    const { choice, replacesFileId } = replaces.isSent
+        ? { ...entry, replacesFileId: replaces.fileId }
+        : replaces;
     return { ...entry, replaces, choice, replacesFileId, label: entry.label ?? replaces.label };
 }
 

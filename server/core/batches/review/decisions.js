@@ -32,7 +32,9 @@ async function withEntries(ctx, viewer, batch, decisions) {
         )
         .where(entryVisibleTo(viewer, batch.kind))
         .execute();
-    const byFile = new Map(entries.filter(({ batchId }) => batchId === batch.id).map((one) => [one.fileId, one]));
+    const byFile = new Map(
+        entries.filter(({ batchId }) => batchId === batch.id).map((one) => [one.fileId, one]),
+    );
     return decisions.map((decision) => {
         const entry = byFile.get(decision.fileId);
         return { decision, entry, place: entry && placeOf(batch, entry, decision) };
@@ -63,7 +65,9 @@ function isOpen({ kind }, { decision, entry, place }) {
 
 async function openDecisions(ctx, viewer, batch, decisions) {
     const open = (await withEntries(ctx, viewer, batch, decisions)).filter((one) => isOpen(batch, one));
-    const ownerIds = open.filter(({ decision }) => decision.action === 'assign').map(({ place }) => place.employeeId);
+    const ownerIds = open
+        .filter(({ decision }) => decision.action === 'assign')
+        .map(({ place }) => place.employeeId);
     const known = await idsInScope(ctx, viewer, batch.kind, ownerIds);
     if (ownerIds.some((id) => !known.has(id))) throw notFound(say.personGone());
     return open;
@@ -178,7 +182,11 @@ export async function changeMonth(ctx, viewer, ref, period) {
     for await (const page of pagesOf(elsewhere(ctx).select('position'), BY_POSITION, WRITES_A_STEP)) {
         await batchStep(ctx, viewer, ref, async (tx, sender, batch) => {
             const positions = page.map(({ position }) => position);
-            const entries = await elsewhere(tx).selectAll().where('position', 'in', positions).orderBy('position').execute();
+            const entries = await elsewhere(tx)
+                .selectAll()
+                .where('position', 'in', positions)
+                .orderBy('position')
+                .execute();
             await saveChanged(tx, sender, batch, entries, entries.map(moved));
         });
     }

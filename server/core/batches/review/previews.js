@@ -11,5 +11,7 @@ export const notePreview =
         const entry = ctx.db.selectFrom('batchEntries').where('fileId', '=', id);
         if (!(await hasAny(entry.where(entryVisibleTo(viewer, kind))))) throw notFound(say.fileGone());
         const summary = lines.opened({ item: kind.item, name });
-        await ctx.transaction((tx) => audit(tx, viewer, { action: `${kind.type}.opened`, subjectId, summary }));
+        await ctx.transaction((tx) =>
+            audit(tx, viewer, { action: `${kind.type}.opened`, subjectId, summary }),
+        );
     };

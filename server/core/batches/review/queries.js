@@ -26,12 +26,18 @@ async function shownBatch(ctx, viewer, batch) {
         .groupBy('state')
         .execute();
     const counts = Object.fromEntries(states.map(({ state, count }) => [state, count]));
-    return batchView({ ...batch, counts: { ...counts, viewed: states.find(({ state }) => state === 'saved')?.viewed } });
+    return batchView({
+        ...batch,
+        counts: { ...counts, viewed: states.find(({ state }) => state === 'saved')?.viewed },
+    });
 }
 
 export async function listBatches(ctx, viewer, kind, page) {
     const rows = await paginate(batchesFor(ctx, viewer, kind), page, { by: { 'batches.seq': 'number' } });
-    return { ...rows, items: await Promise.all(rows.items.map((row) => shownBatch(ctx, viewer, { ...row, kind }))) };
+    return {
+        ...rows,
+        items: await Promise.all(rows.items.map((row) => shownBatch(ctx, viewer, { ...row, kind }))),
+    };
 }
 
 /** The figure for the HR Console: files that nothing will send until someone acts. */
@@ -53,7 +59,9 @@ const isAbsent = (query) => (eb) => eb(query.select(eb.lit(1).as('one')).limit(1
 /** The viewer's current employees with no file in the batch, and nothing in its slot from elsewhere. */
 function missingFrom(ctx, viewer, batch) {
     const { companyId, kind, year, month } = batch;
-    const own = entriesOf(ctx, batch).whereRef('employeeId', '=', 'employees.id').where('state', 'in', SERVED);
+    const own = entriesOf(ctx, batch)
+        .whereRef('employeeId', '=', 'employees.id')
+        .where('state', 'in', SERVED);
     const sent = ctx.db
         .selectFrom(kind.sentLike(ctx, batch))
         .whereRef('sent.employeeId', '=', 'employees.id')
@@ -80,7 +88,11 @@ const namedEntriesOf = (ctx, viewer, batch) =>
         .leftJoin('employees', 'employees.id', 'batchEntries.employeeId')
         .leftJoin('employees as suggested', 'suggested.id', 'suggestedEmployeeId')
         .selectAll('batchEntries')
-        .select(['employees.fullName as employeeName', 'employees.employeeNumber', 'employees.status as employeeStatus'])
+        .select([
+            'employees.fullName as employeeName',
+            'employees.employeeNumber',
+            'employees.status as employeeStatus',
+        ])
         .select(['suggested.fullName as suggestedName', 'suggested.employeeNumber as suggestedNumber']);
 
 async function shownEntries(ctx, batch, entries) {
@@ -98,7 +110,9 @@ export async function listEntries(ctx, viewer, ref, { group, cause, q, ...page }
     const entries = namedEntriesOf(ctx, viewer, batch)
         .where(batch.kind.views.groups?.[group] ?? ((eb) => eb('state', 'in', ENTRY_GROUPS[group])))
         .$if(Boolean(cause), (all) => all.where('cause', '=', cause))
-        .where((eb) => eb.and(wordsOf(q ?? '').map((one) => ctx.dialect.contains('employees.searchText', one))));
+        .where((eb) =>
+            eb.and(wordsOf(q ?? '').map((one) => ctx.dialect.contains('employees.searchText', one))),
+        );
     const rows = await paginate(entries, page, { by: BY_POSITION, direction: 'asc' });
     return { ...rows, items: await shownEntries(ctx, batch, rows.items) };
 }
@@ -115,7 +129,10 @@ export async function batchSummary(ctx, viewer, ref) {
     const entries = visibleEntriesOf(ctx, viewer, batch);
     const figures = await entries
         .select(({ fn, eb }) => [
-            fn.countAll().filterWhere(eb('state', 'in', OWNED).and('checked', '=', false)).as('uncheckedCount'),
+            fn
+                .countAll()
+                .filterWhere(eb('state', 'in', OWNED).and('checked', '=', false))
+                .as('uncheckedCount'),
             ...(batch.kind.views.figures?.(eb) ?? []),
         ])
         .executeTakeFirstOrThrow();
@@ -127,7 +144,9 @@ export async function batchSummary(ctx, viewer, ref) {
         ...(await shownBatch(ctx, viewer, batch)),
         ...figures,
         causes: await causesOf(entries),
-        deactivatedCount: await countOf(entries.where('employeeId', 'in', leavers).where('state', 'in', ['ready', 'saved'])),
+        deactivatedCount: await countOf(
+            entries.where('employeeId', 'in', leavers).where('state', 'in', ['ready', 'saved']),
+        ),
         missingCount: await countOf(missingFrom(ctx, viewer, batch)),
     };
 }

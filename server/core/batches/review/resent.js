@@ -46,7 +46,8 @@ function withDecision(entry, old, { kind, details }, oldBatch) {
     const inherited = { ...entry, ...kind.asResent?.(entry, old) };
     if (!old.isDecided) return inherited;
     for (const field of DECIDED_FIELDS) inherited[field] = old[field];
-    const isNewMonth = entry.year && periodOf(details.period ?? {}) !== periodOf(oldBatch.details.period ?? {});
+    const isNewMonth =
+        entry.year && periodOf(details.period ?? {}) !== periodOf(oldBatch.details.period ?? {});
     if (!isNewMonth) Object.assign(inherited, { year: old.year, month: old.month });
     // Its rivals are looked for again.
     if (old.state === 'conflict') return { ...inherited, state: 'ready', reason: null };
@@ -70,7 +71,11 @@ export async function takeOverResent(tx, sender, batch, entries) {
     for (const id of new Set(stale.map(({ batchId }) => batchId))) {
         const old = await storedBatch(tx, { kind: batch.kind, id });
         const positions = stale.filter(({ batchId }) => batchId === id).map(({ position }) => position);
-        await tx.db.deleteFrom('batchEntries').where('batchId', '=', id).where('position', 'in', positions).execute();
+        await tx.db
+            .deleteFrom('batchEntries')
+            .where('batchId', '=', id)
+            .where('position', 'in', positions)
+            .execute();
         // Files that could not be used are listed again by the new batch.
         const rest = entriesOf(tx, old).where('sha256', 'is not', null);
         if (old.isComplete && !(await hasAny(rest))) await dropBatch(tx, old);

@@ -24,7 +24,9 @@ const entryFields = {
     choice: text,
     rivals: z
         .array(z.object({ fileId: z.string(), label: text, name: text }))
-        .describe('What a conflict could replace: what was sent, and with a `name` other files of the draft.'),
+        .describe(
+            'What a conflict could replace: what was sent, and with a `name` other files of the draft.',
+        ),
     reason: text,
     cause: text,
     heldPage: number,

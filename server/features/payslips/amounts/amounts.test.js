@@ -38,7 +38,11 @@ test('amounts are read from a table as payroll exports it', async () => {
         const result = await tryTable(bytes);
         assert.deepEqual([amountsIn(result), result.amountProblems], [['1234.50', '987.00'], []]);
     }
-    assert.deepEqual(amountsIn(await tryTable('No;Net\n123;1.234\n124;987,50')), ['1234.00', '987.50']);
+    const { saved } = await tryTable('No;Net\n123;1.234\n124;987,50');
+    assert.deepEqual(
+        saved.map(({ tableAmount }) => tableAmount),
+        ['1234.00', '987.50'],
+    );
 });
 
 test('a doubtful amount is left out, with its row and cause', async () => {
@@ -83,8 +87,55 @@ test("a PDF's amount is only a suggestion until HR accepts it, types another or 
     assert.deepEqual(await saved(sofia, kwame), ['1234.50', '0.00']);
     await set({
         amountsFileId: await table('No,Net\n123,11\n125,33'),
+        acceptTable: true,
         amounts: [{ fileId, netAmount: null }],
     });
     await decide(batch, { fileId: batch.unmatched[0].fileId, action: 'assign', employeeId: omar.id });
     assert.deepEqual(await saved(sofia, kwame, omar), ['11.00', null, '33.00']);
+});
+
+const amountsOf = ({ netAmount, tableAmount, suggestedAmount }) => [netAmount, tableAmount, suggestedAmount];
+const sendWithTable = async (pdfs, month, rows, more) =>
+    send(pdfs, { year: 2023, month, amountsFileId: await table(`No,Net\n${rows}`), ...more });
+
+test('an amount that differs from the printed one waits, showing both, and the payslip goes', async () => {
+    const batch = await sendWithTable(files, 1, '123,1234.50\n124,978.00');
+    assert.deepEqual(batch.saved.map(amountsOf), [
+        ['1234.50', null, '1234.50'],
+        [null, '978.00', '987.00'],
+    ]);
+    const url = `/payslip-batches/${batch.id}`;
+    const { fileId, payslipId } = batch.saved[1];
+    assert.equal((await hr.post(`${url}/amounts`, { acceptSuggestions: true })).waitingAmountCount, 1);
+    assert.equal((await kwame.get(`/payslips/${payslipId}`)).netAmount, null);
+    assert.equal((await hr.get(`${url}/entries?group=amounts`)).items[0].fileId, fileId);
+    const settled = await hr.post(`${url}/amounts`, { amounts: [{ fileId, netAmount: '987.00' }] });
+    assert.equal(settled.waitingAmountCount, 0);
+    assert.equal((await kwame.get(`/payslips/${payslipId}`)).netAmount, '987.00');
+});
+
+test('the same PDFs with a corrected table offer its amounts', async () => {
+    const plain = { '000123.pdf': await makePdf(['Employee: Sofia Almeida']) };
+    const first = await sendWithTable(plain, 2, '123,10');
+    const again = await sendWithTable(plain, 2, '123,12');
+    assert.deepEqual([again.saved[0].state, ...amountsOf(again.saved[0])], ['unchanged', '10.00', '12.00', null]);
+    const netAmount = async () => (await sofia.get(`/payslips/${first.saved[0].payslipId}`)).netAmount;
+    assert.equal(await netAmount(), '10.00');
+    await hr.post(`/payslip-batches/${again.id}/amounts`, { acceptTable: true });
+    assert.equal(await netAmount(), '12.00');
+    assert.equal((await hr.get(`/payslip-batches/${first.id}/entries?group=saved`)).items[0].netAmount, '12.00');
+});
+
+test("the table's amount stays its person's through a replacement, an assignment and a put-back", async () => {
+    const hers = (note) => makePdf(['Employee: Sofia Almeida', note]);
+    const pdfs = { '123.pdf': hers('First'), '123 v2.pdf': hers('Second') };
+    const draft = await sendWithTable(pdfs, 3, '123,10\n124,20', { draft: true });
+    const [{ fileId }] = draft.conflicts;
+    const amountAfter = async (decision) => amountsIn(await decide(draft, { fileId, ...decision }));
+    const to = ({ id }) => ({ action: 'assign', employeeId: id });
+    assert.deepEqual(await amountAfter({ action: 'replace' }), ['10.00']);
+    assert.deepEqual(await amountAfter(to(kwame)), []);
+    assert.deepEqual(await amountAfter(to(kwame)), ['20.00']);
+    assert.deepEqual(await amountAfter(to(sofia)), []);
+    assert.deepEqual(await amountAfter(to(sofia)), ['10.00']);
 });

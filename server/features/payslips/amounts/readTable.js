@@ -27,7 +27,6 @@ export async function readAmounts(ctx, viewer, fileId, { rosterPath, currency })
     );
     if (!headers.netAmount) throw invalid(say.noAmountColumn());
     if (!rows.some(({ cells }) => cells.netAmount)) throw invalid(say.noAmounts());
-    if (!headers.employeeNumber && !headers.fullName)
-        throw invalid(say.noNumberColumn());
+    if (!headers.employeeNumber && !headers.fullName) throw invalid(say.noNumberColumn());
     return ctx.workers.run(worker, 'matchAmounts', { rows, rosterPath, currency });
 }

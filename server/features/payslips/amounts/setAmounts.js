@@ -19,7 +19,7 @@ import {
 import { deleteFiles } from '../../../core/files/index.js';
 import { inSteps, pagesOf } from '../../../platform/database/steps.js';
 import { invalid } from '../../../platform/errors.js';
-import { readAmounts } from './amountSheet.js';
+import { readAmounts } from './readTable.js';
 import { dropTableRows, keepProblems, keepTable, saveAmounts, shareOut } from './sharing.js';
 import { payslipBatches } from '../batchKind.js';
 import { say } from '../wording.js';
@@ -41,7 +41,9 @@ const amendable = (ctx, viewer, batch) =>
     entriesOf(ctx, batch)
         .selectAll()
         .where(entryVisibleTo(viewer, batch.kind))
-        .where((eb) => eb('state', '=', 'unchanged').or(eb('fileId', 'is not', null).and('state', '!=', 'replaced')));
+        .where((eb) =>
+            eb('state', '=', 'unchanged').or(eb('fileId', 'is not', null).and('state', '!=', 'replaced')),
+        );
 
 function typedAmount({ fileId, netAmount }, known, currency) {
     if (!known.has(fileId)) throw invalid(say.notInBatch());
@@ -68,7 +70,9 @@ function chosenFor(entry, typed, { acceptSuggestions, acceptTable }) {
     const { state, netMinor, suggestedMinor, tableMinor } = entry;
     if (typed.has(fileOf(entry))) return typed.get(fileOf(entry));
     if (tableMinor !== null) return acceptTable ? tableMinor : undefined;
-    return acceptSuggestions && OWNED.includes(state) && netMinor === null ? (suggestedMinor ?? undefined) : undefined;
+    return acceptSuggestions && OWNED.includes(state) && netMinor === null
+        ? (suggestedMinor ?? undefined)
+        : undefined;
 }
 
 /** An entry that has changed hands since it was read keeps what it has. */
@@ -77,9 +81,13 @@ async function saveChanges(tx, sender, batch, changes) {
     const current = await amendable(tx, sender, batch)
         .where('position', 'in', [...byPosition.keys()])
         .execute();
-    const before = current.filter(({ position, employeeId }) => byPosition.get(position).employeeId === employeeId);
+    const before = current.filter(
+        ({ position, employeeId }) => byPosition.get(position).employeeId === employeeId,
+    );
     // The table must not undo a choice at the next decision.
-    const chosenIds = changes.filter(({ isChosen, employeeId }) => isChosen && employeeId).map((one) => one.employeeId);
+    const chosenIds = changes
+        .filter(({ isChosen, employeeId }) => isChosen && employeeId)
+        .map((one) => one.employeeId);
     if (chosenIds.length > 0) await dropTableRows(tx, batch, chosenIds);
     const amended = (entry) => {
         const { netMinor, tableMinor } = byPosition.get(entry.position);

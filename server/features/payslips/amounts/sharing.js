@@ -24,17 +24,21 @@ export function withTableAmount(entry, minor) {
     const { state, netMinor = null, suggestedMinor = null } = entry;
     if (minor === null || minor === netMinor) return { ...entry, netMinor, tableMinor: null };
     const waits = state === 'unchanged' || (suggestedMinor !== null && suggestedMinor !== minor);
-    return waits ? { ...entry, netMinor, tableMinor: minor } : { ...entry, netMinor: minor, tableMinor: null };
+    return waits
+        ? { ...entry, netMinor, tableMinor: minor }
+        : { ...entry, netMinor: minor, tableMinor: null };
 }
 
 /** Gives a table's amounts to the entries that are surely someone's, and their only one. */
 export function shareOut({ amounts, problems }, entries) {
-    const isOwned = ({ state, employeeId }) => [...OWNED, 'unchanged'].includes(state) && amounts.has(employeeId);
+    const isOwned = ({ state, employeeId }) =>
+        [...OWNED, 'unchanged'].includes(state) && amounts.has(employeeId);
     const [firsts, several] = [new Map(), new Map()];
     for (const entry of entries.filter(isOwned)) {
         const first = firsts.get(entry.employeeId) ?? entry;
         firsts.set(entry.employeeId, first);
-        if (first.sha256 !== entry.sha256) several.set(entry.employeeId, { first: first.name, second: entry.name });
+        if (first.sha256 !== entry.sha256)
+            several.set(entry.employeeId, { first: first.name, second: entry.name });
     }
     const unclear = [...several.values()].map((names) => ({ row: null, message: say.sharedAmount(names) }));
     return {
@@ -80,7 +84,9 @@ export async function forgetTable(tx, batch) {
 /** Sets the amounts of the payslips that these entries are, or repeat, and of the entries that sent those. */
 async function amendPayslips(tx, entries) {
     const amounts = new Map(entries.map(({ sentFileId, netMinor }) => [sentFileId, netMinor]));
-    const senders = (await entriesWithFiles(tx, [...amounts.keys()])).filter(({ state }) => state === 'saved');
+    const senders = (await entriesWithFiles(tx, [...amounts.keys()])).filter(
+        ({ state }) => state === 'saved',
+    );
     if (senders.length === 0) return;
     const amended = senders.map((entry) => ({ ...entry, netMinor: amounts.get(entry.fileId) }));
     await saveEntries(tx, senders, amended);
