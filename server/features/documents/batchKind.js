@@ -38,7 +38,9 @@ async function documentsOf(tx, entries) {
 
 /** A replacement is the document's next version. */
 async function deliver(tx, sender, { details }, entries) {
-    const [fresh, replacing] = [false, true].map((is) => entries.filter(({ replaces }) => Boolean(replaces) === is));
+    const [fresh, replacing] = [false, true].map((is) =>
+        entries.filter(({ replaces }) => Boolean(replaces) === is),
+    );
     const items = fresh.map(({ subjectId: id, employeeId, fileId }) => ({ id, employeeId, fileId }));
     if (items.length > 0) await giveDocuments(tx, sender, details, items);
     const documents = await documentsOf(tx, replacing);

@@ -71,7 +71,7 @@ export async function replaceFile(
     tx,
     sender,
     before,
-    { fileId, note, expiresOn, reconfirm = true, ackDueDay },
+    { fileId, note, expiresOn, reconfirm = true, requiresAck, ackDueDay },
 ) {
     const next = {
         fileId,
@@ -85,6 +85,7 @@ export async function replaceFile(
     await documentWords.remove(tx, before.seq);
     return save(tx, sender, before, next, {
         askAgain: reconfirm,
+        requiresAck,
         ackDueDay,
     });
 }

@@ -1,12 +1,18 @@
+import { batchesOf } from '../../core/batches/index.js';
 import { namesIn } from '../../platform/lookups.js';
 import { documentVisibleTo, versionVisibleTo } from './access.js';
+import { documentBatches } from './batchKind.js';
 import { countExpiring, noticeExpiry } from './expiry.js';
 import { noteOpening } from './opening.js';
+import { routes as documentRoutes } from './routes.js';
 import { indexText, indexTexts } from './search.js';
 
-export { routes } from './routes.js';
+const batches = batchesOf(documentBatches);
+
+export const routes = [...documentRoutes, ...batches.routes];
 
 export const subjects = {
+    ...batches.subjects,
     document: { table: 'documents', visibleTo: documentVisibleTo },
     documentVersion: { table: 'documentVersions', visibleTo: versionVisibleTo, onFileLink: noteOpening },
 };
@@ -14,9 +20,13 @@ export const subjects = {
 export const lookups = { document: namesIn('documents', 'title') };
 
 export const jobs = {
+    ...batches.jobs,
     'documents.index': indexText,
     'documents.indexMany': indexTexts,
     'documents.expiry': noticeExpiry,
 };
 
-export const figures = { expiringDocuments: { access: 'documents', count: countExpiring } };
+export const figures = {
+    ...batches.figures,
+    expiringDocuments: { access: 'documents', count: countExpiring },
+};

@@ -1,4 +1,5 @@
 import { found } from '../../platform/errors.js';
+import { noteViewed } from '../../core/batches/index.js';
 import { recordSeen } from '../../core/confirmations/index.js';
 import { recordOpen } from '../../core/opens/index.js';
 import { heldBy } from './access.js';
@@ -24,4 +25,5 @@ export const noteOpening = (ctx, viewer, file, via = 'link') =>
             summary,
         });
         if (document.isAddressed) await recordSeen(tx, viewer, [document]);
+        if (document.employeeId === viewer.id) await noteViewed(tx, viewer, file.id);
     });

@@ -1,5 +1,6 @@
 import { inChunks } from '../../platform/database/rows.js';
 import { audit } from '../../core/audit/index.js';
+import { noteErased } from '../../core/batches/index.js';
 import { deleteSubject, recallSubjects } from '../../core/confirmations/index.js';
 import { deleteFiles } from '../../core/files/index.js';
 import { forgetOpens } from '../../core/opens/index.js';
@@ -42,6 +43,7 @@ export const recallDocument = (ctx, viewer, id) =>
         if (!document.recalledAt) {
             await tx.db.updateTable('documents').set({ recalledAt: tx.now() }).where('id', '=', id).execute();
             await withdrawDocuments(tx, [document], viewersOf);
+            await noteErased(tx, viewer, await fileIdsOf(tx, [id]));
             const summary = say.recalled({ document: describe(document) });
             await audit(tx, viewer, { action: 'document.recalled', subjectId: id, summary });
         }
@@ -54,6 +56,7 @@ export const deleteDocument = (ctx, viewer, id) =>
         await lockDocument(tx, id);
         const document = await managedDocument(tx, viewer, id);
         const kept = await deleteSubject(tx, id);
+        await noteErased(tx, viewer, await fileIdsOf(tx, [id]));
         await deleteFiles(
             tx,
             (await fileIdsOf(tx, [id])).filter((fileId) => !kept.includes(fileId)),

@@ -15,7 +15,7 @@ export async function noteViewed(ctx, viewer, fileId) {
     );
 }
 
-/** These files have been erased, and not through their batches. */
+/** These files have been erased or withdrawn, and not through their batches. */
 export const noteErased = (ctx, actor, fileIds) =>
     batchTransaction(ctx, actor, async (tx) =>
         changeEntries(tx, await entriesWithFiles(tx, fileIds), ({ state }) => ({

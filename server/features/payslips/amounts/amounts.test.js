@@ -118,12 +118,18 @@ test('the same PDFs with a corrected table offer its amounts', async () => {
     const plain = { '000123.pdf': await makePdf(['Employee: Sofia Almeida']) };
     const first = await sendWithTable(plain, 2, '123,10');
     const again = await sendWithTable(plain, 2, '123,12');
-    assert.deepEqual([again.saved[0].state, ...amountsOf(again.saved[0])], ['unchanged', '10.00', '12.00', null]);
+    assert.deepEqual(
+        [again.saved[0].state, ...amountsOf(again.saved[0])],
+        ['unchanged', '10.00', '12.00', null],
+    );
     const netAmount = async () => (await sofia.get(`/payslips/${first.saved[0].payslipId}`)).netAmount;
     assert.equal(await netAmount(), '10.00');
     await hr.post(`/payslip-batches/${again.id}/amounts`, { acceptTable: true });
     assert.equal(await netAmount(), '12.00');
-    assert.equal((await hr.get(`/payslip-batches/${first.id}/entries?group=saved`)).items[0].netAmount, '12.00');
+    assert.equal(
+        (await hr.get(`/payslip-batches/${first.id}/entries?group=saved`)).items[0].netAmount,
+        '12.00',
+    );
 });
 
 test("the table's amount stays its person's through a replacement, an assignment and a put-back", async () => {
