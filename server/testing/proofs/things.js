@@ -70,9 +70,22 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
     };
 
     async function batch(fields, number) {
-        const fileId = keep(await payslipFile(hr, number), PRIVATE);
+        const fileId = keep(await payslipFile(hr, number), ownerOr('payslips'));
         return kept(STAFF, {
             ...(await hr.post('/payslip-batches', { fileIds: [fileId], ...fields })),
+            fileId,
+        });
+    }
+
+    async function documentBatch(fields, number = owner.employeeNumber) {
+        const bytes = await makePdf([`Employee no.: ${number}`, unique()]);
+        const fileId = keep(
+            await uploadAs(hr, 'document', { name: `${number}.pdf`, bytes }),
+            ownerOr('documents'),
+        );
+        const details = { title: words(ownerOr('documents')), category: 'other', ...fields };
+        return kept(STAFF, {
+            ...(await hr.post('/document-batches', { fileIds: [fileId], ...details })),
             fileId,
         });
     }
@@ -133,19 +146,26 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
         async conflictingBatch() {
             const { year, month, fileId: rivalFileId } = await batch();
             const second = { name: `${owner.employeeNumber}.pdf` };
-            const fileId = keep(await uploadAs(hr, 'document', second), PRIVATE);
+            const fileId = keep(await uploadAs(hr, 'document', second), ownerOr('payslips'));
             const made = await hr.post('/payslip-batches', { fileIds: [fileId], year, month });
             return kept(STAFF, { ...made, fileId, rivalFileId });
+        },
+        documentBatch: () => documentBatch(),
+        draftDocumentBatch: () => documentBatch({ draft: true }),
+        unmatchedDocumentBatch: () => documentBatch({}, '777'),
+        async conflictingDocumentBatch() {
+            const { title, fileId: rivalFileId } = await documentBatch();
+            return { ...(await documentBatch({ title })), rivalFileId };
         },
         async payslip() {
             const { fileId } = await batch();
             const { items } = await owner.get('/payslips?limit=100');
             return kept(
-                PRIVATE,
+                ownerOr('payslips'),
                 items.find((item) => item.fileId === fileId),
             );
         },
-        payslipFile: async () => ({ id: (await batch()).fileId, seenBy: PRIVATE }),
+        payslipFile: async () => ({ id: (await batch()).fileId, seenBy: ownerOr('payslips') }),
         async request() {
             const seenBy = ownerOr('requests');
             const fileId = await file(owner, 'attachment', seenBy);
