@@ -16,6 +16,7 @@ async function createTables({ db, table, index }) {
             priority: 'integer',
             queuedAt: 'key',
             dueAt: 'key null',
+            sentAt: 'key null',
             attempts: 'integer',
             failure: 'key null',
             reply: 'text null',
@@ -23,7 +24,7 @@ async function createTables({ db, table, index }) {
         { primaryKey: ['subjectId', 'employeeId'] },
     );
     await index('letters', ['priority', 'dueAt'], { where: sql`"dueAt" is not null` });
-    await index('letters', ['employeeId', 'round']);
+    await index('letters', ['employeeId', 'round'], { where: sql`"sentAt" is null` });
     await index('letters', ['queuedAt']);
     await table('mailServer', {
         id: 'integer primary',

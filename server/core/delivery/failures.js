@@ -17,6 +17,7 @@ const ofFailedLetter = (eb, column) =>
         .selectFrom('letters')
         .select(column.as('value'))
         .whereRef('letters.employeeId', '=', 'employees.id')
+        .where('letters.sentAt', 'is', null)
         .where(failureOfLetter, 'is not', null)
         .orderBy('letters.round', 'desc')
         .limit(sql.lit(1));

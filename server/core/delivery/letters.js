@@ -6,12 +6,12 @@ import { inChunks, json } from '../../platform/database/rows.js';
  * queued it declares `letters: { KIND: (ctx, { letter, person, company }) => { subject, paragraphs, path? } }`, in
  * phrases, or answers null for one that is no longer owed. `path` is the place in the app that it links to.
  *
- * It waits while it has a `dueAt`. Afterwards its row stays for a while, with its `failure` if it had one.
+ * It waits while it has a `dueAt`. Afterwards its row stays for a while, with a `sentAt` or a `failure`.
  */
 
 const PRIORITIES = ['urgent', 'normal', 'bulk'];
 const KEPT_MS = 30 * DAY;
-const UNTRIED = { attempts: 0, failure: null, reply: null };
+const UNTRIED = { attempts: 0, failure: null, reply: null, sentAt: null };
 
 // A job for later has a key of its own, so that it never replaces one that a new letter has just asked for.
 export const wakeMail = (tx, runAt) =>
@@ -86,7 +86,8 @@ export async function retryLetters(tx, which) {
     if (!tx.mail) return;
     await tx.db
         .updateTable('letters')
-        .set({ ...UNTRIED, dueAt: tx.now() })
+        .set({ attempts: 0, dueAt: tx.now() })
+        .where('sentAt', 'is', null)
         .where('failure', 'is not', null)
         .where(which)
         .execute();

@@ -67,6 +67,7 @@ async function record(tx, { letter, isDropped, failure, reply }) {
         await tx.db
             .updateTable('letters')
             .set({ dueAt: tx.now() })
+            .where('sentAt', 'is', null)
             .where((eb) => eb.and({ employeeId: letter.employeeId, failure: 'address' }))
             .execute();
     // Even when the server is at fault the letter steps back, in case it is what the server chokes on.
@@ -74,7 +75,7 @@ async function record(tx, { letter, isDropped, failure, reply }) {
     const dueAt = failure && failure !== 'address' ? later(tx.now(), retryMs) : null;
     return tx.db
         .updateTable('letters')
-        .set({ dueAt, failure, reply, attempts: letter.attempts + 1 })
+        .set({ dueAt, sentAt: failure ? null : tx.now(), failure, reply, attempts: letter.attempts + 1 })
         .where(isLetter(letter))
         .execute();
 }
