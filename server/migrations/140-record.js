@@ -48,7 +48,7 @@ async function createTables({ table, index }) {
     );
     await index('recordLines', ['subjectId', 'number']);
     await index('recordLines', ['subjectId', 'version', 'contentHash']);
-    await index('recordLines', ['employeeId', 'number']);
+    await index('recordLines', ['employeeId', 'subjectId']);
     await table('recordHeads', { companyId: 'key primary', number: 'integer', hash: 'key' });
 }
 

@@ -1,5 +1,6 @@
 import { ANY_SCOPE, can } from '../permissions/index.js';
 import { keptVersionVisibleTo } from './access.js';
+import { noteOpening } from './certificates.js';
 import { writeToAudience } from './letters.js';
 import { lookUpSubjects, welcomeNewcomers } from './notices.js';
 import { remindWhenDue } from './reminders.js';
@@ -8,7 +9,7 @@ import { MANAGING_PERMISSIONS } from './subjectTypes.js';
 export { letters } from './letters.js';
 export { routes } from './routes.js';
 
-export const subjects = { confirmedVersion: { table: 'subjectVersions', visibleTo: keptVersionVisibleTo } };
+export const subjects = { confirmedVersion: { table: 'subjectVersions', visibleTo: keptVersionVisibleTo, onFileLink: noteOpening } };
 
 export const lookups = { subject: lookUpSubjects };
 

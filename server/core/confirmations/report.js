@@ -18,6 +18,7 @@ import {
     standingIn,
     thoseApart,
 } from './standings.js';
+import { keptFilesOf } from './versions.js';
 
 const sumOf = (tallies, standings) =>
     tallies.reduce(
@@ -77,6 +78,7 @@ export async function readReach(ctx, viewer, subject) {
         departments: await breakDown(ctx, subject, 'department', tallies),
         sites: await breakDown(ctx, subject, 'site', tallies),
         groups: await breakDown(ctx, subject, 'group', await talliesOf(ctx, subject, members, ['groupId'])),
+        keptFiles: await keptFilesOf(ctx, subject),
         reminders: await recentReminders(ctx, subject),
     };
 }

@@ -5,6 +5,7 @@ import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { downloadRoutes } from '../files/index.js';
 import { managedSubject, personFor } from './access.js';
 import { listMustReads } from './attention.js';
+import { personCertificate, sendCertificate, subjectCertificate } from './certificates.js';
 import { describeExport, exportReach } from './export.js';
 import { linesOfPerson, linesOfSubject, pageOfLines } from './lines.js';
 import { acknowledge, recordSeen } from './receipts.js';
@@ -73,6 +74,13 @@ export const routes = [
                 ownLineView,
             ),
     },
+    ...downloadRoutes({
+        url: '/people/:id/certificate',
+        access: 'member',
+        summary: 'Get a link to a PDF of all that a person has confirmed',
+        describe: async (ctx, { viewer, params }) => personCertificate(await personFor(ctx, viewer, params.id)),
+        send: sendCertificate,
+    }),
 ];
 
 /** The routes that confirm one type of subject and report its reach, below a prefix such as `/posts`. */
@@ -140,6 +148,13 @@ export function reachRoutes(subjectType, prefix) {
             summary: `Get a link to a ${subjectType}'s audience as CSV, with where each person stands`,
             describe: async (ctx, call) => describeExport(await subjectOf(ctx, call)),
             send: exportReach,
+        }),
+        ...downloadRoutes({
+            url: `${prefix}/:id/certificate`,
+            access,
+            summary: `Get a link to a PDF of a ${subjectType}'s confirmed versions, and who confirmed each`,
+            describe: async (ctx, call) => subjectCertificate(await subjectOf(ctx, call)),
+            send: sendCertificate,
         }),
         forManagers({
             method: 'POST',

@@ -117,6 +117,17 @@ export async function discardFiles(tx, subjectId, fileIds) {
     }
 }
 
+/** The files that readers no longer have, and that the record keeps. */
+export const keptFilesOf = (ctx, { subjectId }) =>
+    ctx.db
+        .selectFrom('subjectVersions')
+        .innerJoin('files', 'files.subjectId', 'subjectVersions.id')
+        .select(['files.id as fileId', 'name', 'mime', 'version'])
+        .where('subjectVersions.subjectId', '=', subjectId)
+        .where(isConfirmed)
+        .orderBy('version')
+        .execute();
+
 /** Drops the versions that no one confirmed, but for those that the `where` argument `isOpen` spares. */
 export async function dropUnconfirmed(tx, subjectIds, isOpen = (eb) => eb.lit(false)) {
     for (const chunk of inChunks(subjectIds)) {

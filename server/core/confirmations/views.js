@@ -54,6 +54,7 @@ export const reachSchema = tallySchema.extend({
     departments: breakdownSchema,
     sites: breakdownSchema,
     groups: breakdownSchema,
+    keptFiles: z.array(z.object({ fileId: z.string(), name: z.string(), mime: z.string(), version: z.int() })),
     reminders: z.array(reminderSchema),
 });
 

@@ -27,6 +27,41 @@ export const say = phrases('confirmation', {
     exported: 'Exported the reach of “{title}”',
 });
 
+export const printed = phrases('certificate', {
+    title: 'Certificate of confirmations',
+    fileName: 'Confirmations - {name}',
+    company: 'Company',
+    subject: '{subjectType, select, post {Announcement} other {Document}}',
+    person: 'Person',
+    number: 'Number',
+    state: 'State',
+    states: '{state, select, paused {Hidden from its readers} deleted {Deleted, and kept for the record} recalled {Recalled: its files are erased} other {Published}}',
+    issued: 'Issued',
+    issuedBy: '{time} by {name}',
+    timeZone: 'Times are in',
+    latestLine: 'Latest line',
+    latestHash: 'Latest hash',
+    footer: 'Line {number} of the record: {hash}',
+    explanation:
+        'Each confirmation is a numbered line of the company’s record, chained by hash to the line before it. The command “hr-hub verify --hash” with the latest hash shows that none has been changed or removed since.',
+    limited: 'This lists only the people whom the issuer is responsible for.',
+    none: 'Nothing has been confirmed.',
+    version: 'Version',
+    versionHeading: 'Version {version}: {count, plural, one {# confirmation} other {# confirmations}}',
+    versionTitle: 'Title',
+    file: 'File',
+    erasedFile: 'Erased',
+    fileHash: 'File’s SHA-256',
+    contentHash: 'Content hash',
+    name: 'Name',
+    confirmed: 'Confirmed',
+    line: 'Line',
+    remark: 'Remark',
+    carried: 'Made before the record began',
+    downloaded: 'Downloaded the certificate of confirmations of {name}',
+    opened: 'Opened a file that is kept for the record of “{title}”',
+});
+
 export const standingNamed = phrases('standing', STANDING_LABELS);
 
 export const column = phrases('reachColumn', {

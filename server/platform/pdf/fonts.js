@@ -8,12 +8,13 @@ const NOTO_FAMILIES = ['devanagari', 'bengali', 'tamil', 'thai', 'sc', 'kr'];
 
 /** A font file that is opened on first use. `mayHave(codePoint)` saves opening it in vain. */
 function face(path, { mayHave = () => true, isVariable = false } = {}) {
-    const opened = {};
-    function open(isBold) {
-        const font = (opened.file ??= openSync(require.resolve(path)));
-        return isVariable ? (opened[isBold] ??= font.getVariation({ wght: isBold ? 700 : 400 })) : font;
+    let font;
+    function open() {
+        if (font) return font;
+        const file = openSync(require.resolve(path));
+        return (font = isVariable ? file.getVariation({ wght: 400 }) : file);
     }
-    return { open, has: (point) => mayHave(point) && open(false).hasGlyphForCodePoint(point) };
+    return { open, has: (point) => mayHave(point) && open().hasGlyphForCodePoint(point) };
 }
 
 /** A Noto family comes in slices, each with its ranges written as in CSS. */
@@ -38,10 +39,10 @@ const [PLAIN, BOLD] = ['DejaVuSans', 'DejaVuSans-Bold'].map((name) => face(`deja
 
 export const usualFont = (isBold) => (isBold ? BOLD : PLAIN).open();
 
-/** The first font that has all of a character with its marks, or failing that its letter. */
+/** The first font that has all of a character with its marks, or failing that its letter. Only DejaVu has a bold. */
 export function fontFor(grapheme, isBold) {
     const points = [...grapheme.replace(/\p{Default_Ignorable_Code_Point}/gu, '')].map((one) => one.codePointAt(0));
     const faces = [isBold ? BOLD : PLAIN, ...fallbacks];
     const best = faces.find(({ has }) => points.every(has)) ?? faces.find(({ has }) => has(points[0]));
-    return (best ?? faces[0]).open(isBold);
+    return (best ?? faces[0]).open();
 }

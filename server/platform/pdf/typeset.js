@@ -40,6 +40,12 @@ function inSeenOrder(runs) {
 const widthOf = (runs) => runs.reduce((sum, run) => sum + run.width, 0);
 
 function wrapParagraph(doc, text, { width, size, isBold }) {
+    // Most cells of a long table are one short run.
+    if (PLAIN_LATIN.test(text)) {
+        const font = usualFont(isBold);
+        const run = { text, font, width: doc.font(font, size).widthOfString(text) };
+        if (run.width <= width) return [{ runs: [run], width: run.width }];
+    }
     const { levels, paragraphs } = bidi.getEmbeddingLevels(text);
     const measured = (start, part) =>
         runsOf(part, levels.subarray(start, start + part.length), isBold).map((run) => ({

@@ -18,28 +18,39 @@ const STYLES = {
     footer: { size: 7, color: FAINT },
 };
 
-/** Writes down the pages of a document, starting a new one where the next thing does not fit. */
-function penOn(doc) {
-    const width = doc.page.width - 2 * MARGIN;
-    const bottom = doc.page.height - MARGIN;
+const [PAGE_WIDTH, PAGE_HEIGHT] = [595.28, 841.89];
+const WIDTH = PAGE_WIDTH - 2 * MARGIN;
+const BOTTOM = PAGE_HEIGHT - MARGIN;
+
+function drawLine(doc, { runs }, x, top, { size, color = INK }) {
+    doc.fillColor(color);
+    for (const run of runs) {
+        doc.font(run.font, size).text(run.text, x, top + size, { lineBreak: false, baseline: 'alphabetic' });
+        x += run.width;
+    }
+}
+
+function drawFooter(doc, ...texts) {
+    const [[left], [right]] = texts.map((text) => typeset(doc, text, { ...STYLES.footer, width: WIDTH }));
+    drawLine(doc, left, MARGIN, BOTTOM + 2 * GAP, STYLES.footer);
+    drawLine(doc, right, MARGIN + WIDTH - right.width, BOTTOM + 2 * GAP, STYLES.footer);
+}
+
+/** Lays blocks out as pages, each a list of things to draw. Drawing waits until the pages can be counted. */
+function paginate(doc, blocks) {
+    const pages = [[]];
     let y = MARGIN;
 
-    function drawLine({ runs }, x, top, { size, color = INK }) {
-        for (const run of runs) {
-            doc.font(run.font, size).fillColor(color);
-            doc.text(run.text, x, top + size, { lineBreak: false, baseline: 'alphabetic' });
-            x += run.width;
-        }
-    }
+    const place = (...line) => pages.at(-1).push(() => drawLine(doc, ...line));
 
     function newPage() {
-        doc.addPage();
+        pages.push([]);
         y = MARGIN;
     }
 
     /** Starts a page unless this one has `height` left, and says whether it did. */
     function makeRoom(height) {
-        const isFull = y > MARGIN && y + height > bottom;
+        const isFull = y > MARGIN && y + height > BOTTOM;
         if (isFull) newPage();
         return isFull;
     }
@@ -47,28 +58,28 @@ function penOn(doc) {
     function paragraph(text, style) {
         if (y > MARGIN) y += style.before;
         if (style.isBold) makeRoom(style.size * 6);
-        for (const line of typeset(doc, text, { ...style, width })) {
+        for (const line of typeset(doc, text, { ...style, width: WIDTH })) {
             makeRoom(style.size * LINE_HEIGHT);
-            drawLine(line, MARGIN + (line.isRightToLeft ? width - line.width : 0), y, style);
+            place(line, MARGIN + (line.isRightToLeft ? WIDTH - line.width : 0), y, style);
             y += style.size * LINE_HEIGHT;
         }
     }
 
     /** Cells are `{ text, share, style }`. `onNewPage` draws what goes above a row that starts a page. */
     function row(cells, onNewPage) {
-        const set = cells.map(({ text, share, style }) => typeset(doc, text, { ...style, width: share * width - GAP }));
+        const set = cells.map(({ text, share, style }) => typeset(doc, text, { ...style, width: share * WIDTH - GAP }));
         const step = STYLES.cell.size * LINE_HEIGHT;
         const height = Math.max(...set.map((lines) => lines.length)) * step;
         if (makeRoom(height + GAP)) onNewPage?.();
         let x = MARGIN;
         cells.forEach(({ share, style }, at) => {
-            set[at].forEach((line, index) => drawLine(line, x, y + 2 + index * step, style));
-            x += share * width;
+            set[at].forEach((line, index) => place(line, x, y + 2 + index * step, style));
+            x += share * WIDTH;
         });
         y += height + 3;
     }
 
-    const rule = () => doc.moveTo(MARGIN, y).lineTo(MARGIN + width, y).lineWidth(0.4).stroke(RULE);
+    const rule = (at = y) => pages.at(-1).push(() => doc.moveTo(MARGIN, at).lineTo(MARGIN + WIDTH, at).lineWidth(0.4).stroke(RULE));
 
     function table({ columns, rows }) {
         const cellsOf = (texts, style) => columns.map(({ share }, at) => ({ text: texts[at], share, style }));
@@ -94,26 +105,22 @@ function penOn(doc) {
             ]);
     }
 
-    function footer(text, number) {
-        const [[left], [right]] = [text, number].map((one) => typeset(doc, one, { ...STYLES.footer, width }));
-        drawLine(left, MARGIN, bottom + 2 * GAP, STYLES.footer);
-        drawLine(right, MARGIN + width - right.width, bottom + 2 * GAP, STYLES.footer);
-    }
-
-    const paragraphs = ['title', 'heading', 'text', 'note'].map((kind) => [kind, (text) => paragraph(text, STYLES[kind])]);
-    return { blocks: { ...Object.fromEntries(paragraphs), facts, table, newPage }, footer };
+    const others = { facts, table, newPage };
+    for (const [kind, content] of blocks.flatMap(Object.entries))
+        if (others[kind]) others[kind](content);
+        else paragraph(content, STYLES[kind]);
+    return pages;
 }
 
-export async function write({ title, footer = '', createdAt, blocks }) {
+export function write({ title, footer = '', createdAt, blocks }) {
     const info = { Title: title, Creator: 'HR Hub', CreationDate: new Date(createdAt) };
-    const doc = new PDFDocument({ size: 'A4', margin: 0, font: null, bufferPages: true, info });
-    const pen = penOn(doc);
-    for (const block of blocks) for (const [kind, content] of Object.entries(block)) pen.blocks[kind](content);
-    const { count } = doc.bufferedPageRange();
-    for (let page = 0; page < count; page++) {
-        doc.switchToPage(page);
-        pen.footer(footer, `${page + 1} / ${count}`);
-    }
+    const doc = new PDFDocument({ font: null, autoFirstPage: false, info });
+    const pages = paginate(doc, blocks);
+    pages.forEach((page, index) => {
+        doc.addPage({ size: [PAGE_WIDTH, PAGE_HEIGHT], margin: 0 });
+        page.forEach((draw) => draw());
+        drawFooter(doc, footer, `${index + 1} / ${pages.length}`);
+    });
     doc.end();
     return buffer(doc);
 }

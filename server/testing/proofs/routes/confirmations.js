@@ -8,6 +8,7 @@ const reachRows = (url, kind, permission) => ({
     [`GET ${url}/reach/people`]: [holding(permission), kind],
     [`GET ${url}/reach/export`]: [holding(permission), kind],
     [`GET ${url}/confirmations`]: [holding(permission), kind],
+    [`GET ${url}/certificate`]: [holding(permission), kind],
     [`POST ${url}/remind`]: [holding(permission), kind, ownDepartment],
 });
 
@@ -17,5 +18,6 @@ export const rows = {
     ...reachRows('/posts/:id', 'announcement', 'announce'),
     ...reachRows('/documents/:id', 'policy', 'documents'),
     'GET /people/:id/attention': personRow,
+    'GET /people/:id/certificate': personRow,
     'GET /people/:id/confirmations': personRow,
 };

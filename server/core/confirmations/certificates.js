@@ -1,0 +1,80 @@
+import { excerpt } from '../../../rules/text.js';
+import { lookUp } from '../../../rules/wording.js';
+import { hasAny } from '../../platform/database/rows.js';
+import { pagesOf } from '../../platform/database/steps.js';
+import { writePdf } from '../../platform/pdf/writer.js';
+import { word } from '../../platform/wording.js';
+import { audit } from '../audit/index.js';
+import { companyOf, personById } from '../people/index.js';
+import { WHOLE_COMPANY, can } from '../permissions/index.js';
+import { personBlocks, recordBlocks, subjectBlocks } from './certificatePages.js';
+import { clockIn } from './clock.js';
+import { BY_NUMBER, linesOfPerson, linesOfSubject } from './lines.js';
+import { headOf } from './record.js';
+import { SUBJECT_TYPES } from './subjectTypes.js';
+import { confirmedVersionsOf } from './versions.js';
+import { printed } from './wording.js';
+
+/** The PDF of a query's lines, as far as the record's head. `blocksOf(lines, time)` gives `{ facts, body }`. */
+async function certify(ctx, viewer, query, blocksOf) {
+    const [company, issuer, head] = await Promise.all([
+        companyOf(ctx, viewer),
+        personById(ctx, viewer, viewer.id),
+        headOf(ctx, viewer),
+    ]);
+    const lines = [];
+    for await (const page of pagesOf(query.where('recordLines.number', '<=', head.number), BY_NUMBER))
+        lines.push(...page);
+    const time = clockIn(company.timeZone, 'medium');
+    const { facts, body } = await blocksOf(lines, time);
+    return writePdf(ctx, {
+        title: word(printed.title()),
+        footer: head.number > 0 ? word(printed.footer(head)) : '',
+        blocks: [...recordBlocks({ company, issuer, head, facts, issuedAt: time(ctx.now()) }), ...body],
+    });
+}
+
+const pdfNamed = (name) => ({
+    name: `${word(printed.fileName({ name: excerpt(name, 60) }))}.pdf`,
+    mime: 'application/pdf',
+});
+
+export const subjectCertificate = (subject) => ({
+    ...pdfNamed(subject.title),
+    about: lookUp('subject', subject.subjectId),
+    make: (ctx, viewer) =>
+        certify(ctx, viewer, linesOfSubject(ctx, viewer, subject), async (lines, time) => {
+            const isLimited = !can(viewer, SUBJECT_TYPES[subject.subjectType].permission, WHOLE_COMPANY);
+            const versions = await confirmedVersionsOf(ctx, [subject.subjectId]);
+            return subjectBlocks(subject, versions, lines, { time, isLimited });
+        }),
+});
+
+export const personCertificate = (person) => ({
+    ...pdfNamed(person.fullName),
+    about: lookUp('person', person.id),
+    make: (ctx, viewer) =>
+        certify(ctx, viewer, linesOfPerson(ctx, viewer, person), (lines, time) => personBlocks(person, lines, time)),
+});
+
+export async function sendCertificate(ctx, { viewer }, { about, make }) {
+    const body = await make(ctx, viewer);
+    const summary = printed.downloaded({ name: about });
+    await ctx.transaction((tx) => audit(tx, viewer, { action: 'record.certified', subjectId: about.id, summary }));
+    return { body, size: body.length };
+}
+
+/** For a person's ZIP: their certificate, if they have confirmed anything that the viewer may know of. */
+export async function recordEntries(ctx, viewer, person) {
+    const { name, make } = personCertificate(person);
+    return (await hasAny(linesOfPerson(ctx, viewer, person))) ? [{ name, make: () => make(ctx, viewer) }] : [];
+}
+
+/** Runs whenever someone is handed a file that only the record keeps. */
+export const noteOpening = (ctx, viewer, file) =>
+    ctx.transaction(async (tx) => {
+        const versions = tx.db.selectFrom('subjectVersions').select('subjectId');
+        const { subjectId } = await versions.where('id', '=', file.subjectId).executeTakeFirstOrThrow();
+        const summary = printed.opened({ title: lookUp('subject', subjectId) });
+        await audit(tx, viewer, { action: 'record.opened', subjectId, summary });
+    });
