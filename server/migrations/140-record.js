@@ -184,5 +184,9 @@ export async function up(tools) {
         name: 'trackedSubjects_mustRead',
         where: sql`"requiresAck" = true and state = 'live'`,
     });
+    await index('trackedSubjects', ['companyId', 'seq'], {
+        name: 'trackedSubjects_deleted',
+        where: sql`state = 'deleted'`,
+    });
     await coarsenPresence(tools);
 }

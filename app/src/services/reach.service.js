@@ -12,8 +12,13 @@ const SEEN_BATCH_MS = 500;
 export const reachUrl = ({ subjectType, id }, part) =>
     `/${encodeURIComponent(subjectType)}s/${encodeURIComponent(id)}/${part}`;
 
+export const personUrl = (id, part) => `/people/${encodeURIComponent(id)}/${part}`;
+
 export const {
     useAttentionInfiniteQuery,
+    useConfirmedByInfiniteQuery,
+    useDeletedMustReadsInfiniteQuery,
+    useOwedByInfiniteQuery,
     useReachQuery,
     useReadersInfiniteQuery,
     useRemindMutation,
@@ -27,6 +32,15 @@ export const {
         });
     return {
         attention: readPages({ query: () => ({ url: '/attention' }), topics: ['attention'] }),
+        owedBy: readPages({
+            query: (id) => ({ url: personUrl(id, 'attention') }),
+            topics: ['attention', 'record'],
+        }),
+        confirmedBy: readPages({
+            query: (id) => ({ url: personUrl(id, 'confirmations') }),
+            topics: ['record'],
+        }),
+        deletedMustReads: readPages({ query: () => ({ url: '/deleted-must-reads' }), topics }),
         reach: read({ query: (subject) => reachUrl(subject, 'reach'), topics }),
         readers: readPages({
             query: ({ filter, ...subject }) => ({ url: reachUrl(subject, 'reach/people'), params: filter }),
@@ -67,7 +81,8 @@ keepDetailsOf(
         subjectType === 'post' && { endpointName: 'post', id, version },
 );
 refetchOn('attention.changed', ['attention']);
-refetchOn('reach.updated', ['reach']);
+refetchOn('reach.updated', ['reach', 'record']);
+refetchOn('receipt.updated', ['record']);
 patchOn('attention.added', placeMustRead);
 patchOn('receipt.updated', ({ subjectId, acknowledgedVersion }) =>
     dropMustReads((item) => item.subjectId === subjectId && acknowledgedVersion >= item.ackVersion),

@@ -18,7 +18,7 @@ const byType = (test) => (eb) =>
     );
 
 /** Who reads a subject's reach and record, even once it is deleted: whoever has the right over all its readers. */
-const managedBy = (viewer) => (eb) =>
+export const managedBy = (viewer) => (eb) =>
     eb.and([
         eb('trackedSubjects.companyId', '=', viewer.companyId),
         byType((permission) =>

@@ -47,7 +47,9 @@ const tableOf = (lines, time) => ({
         line.employeeNumber,
         time(line.confirmedAt),
         String(line.number),
-        [line.status === 'deactivated' && word(standingNamed.left()), remarkOn(line)].filter(Boolean).join('\n'),
+        [line.status === 'deactivated' && word(standingNamed.left()), remarkOn(line)]
+            .filter(Boolean)
+            .join('\n'),
     ]),
 });
 
@@ -55,7 +57,9 @@ const orNothing = (blocks) => (blocks.length > 0 ? blocks : [{ text: print('none
 
 export function subjectBlocks(subject, versions, lines, { time, isLimited }) {
     const sections = versions.flatMap((content) => {
-        const own = lines.filter((line) => line.version === content.version && line.contentHash === content.contentHash);
+        const own = lines.filter(
+            (line) => line.version === content.version && line.contentHash === content.contentHash,
+        );
         if (own.length === 0) return [];
         return [
             { heading: print('versionHeading', { version: content.version, count: own.length }) },

@@ -54,20 +54,26 @@ export const personCertificate = (person) => ({
     ...pdfNamed(person.fullName),
     about: lookUp('person', person.id),
     make: (ctx, viewer) =>
-        certify(ctx, viewer, linesOfPerson(ctx, viewer, person), (lines, time) => personBlocks(person, lines, time)),
+        certify(ctx, viewer, linesOfPerson(ctx, viewer, person), (lines, time) =>
+            personBlocks(person, lines, time),
+        ),
 });
 
 export async function sendCertificate(ctx, { viewer }, { about, make }) {
     const body = await make(ctx, viewer);
     const summary = printed.downloaded({ name: about });
-    await ctx.transaction((tx) => audit(tx, viewer, { action: 'record.certified', subjectId: about.id, summary }));
+    await ctx.transaction((tx) =>
+        audit(tx, viewer, { action: 'record.exported', subjectId: about.id, summary }),
+    );
     return { body, size: body.length };
 }
 
 /** For a person's ZIP: their certificate, if they have confirmed anything that the viewer may know of. */
 export async function recordEntries(ctx, viewer, person) {
     const { name, make } = personCertificate(person);
-    return (await hasAny(linesOfPerson(ctx, viewer, person))) ? [{ name, make: () => make(ctx, viewer) }] : [];
+    return (await hasAny(linesOfPerson(ctx, viewer, person)))
+        ? [{ name, make: () => make(ctx, viewer) }]
+        : [];
 }
 
 /** Runs whenever someone is handed a file that only the record keeps. */

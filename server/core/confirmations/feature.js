@@ -9,7 +9,9 @@ import { MANAGING_PERMISSIONS } from './subjectTypes.js';
 export { letters } from './letters.js';
 export { routes } from './routes.js';
 
-export const subjects = { confirmedVersion: { table: 'subjectVersions', visibleTo: keptVersionVisibleTo, onFileLink: noteOpening } };
+export const subjects = {
+    confirmedVersion: { table: 'subjectVersions', visibleTo: keptVersionVisibleTo, onFileLink: noteOpening },
+};
 
 export const lookups = { subject: lookUpSubjects };
 

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { inScope } from '../permissions/index.js';
-import { shownOf } from './access.js';
+import { managedBy, shownOf } from './access.js';
 import { SUBJECT_TYPES } from './subjectTypes.js';
 
 /* The record as people read it: each line with the names and the version that it stands for. */
@@ -37,3 +38,15 @@ export const linesOfPerson = (ctx, viewer, person) =>
 /** A page of either, the newest first. */
 export const pageOfLines = async (lines, page, view = (line) => line) =>
     mapPage(await paginate(lines, page, { by: BY_NUMBER, direction: 'desc' }), view);
+
+/** A page of what was deleted after someone had confirmed it, and so is found nowhere else. */
+export const listDeleted = (ctx, viewer, page) =>
+    paginate(
+        ctx.db
+            .selectFrom('trackedSubjects')
+            .selectAll()
+            .where('state', '=', sql.lit('deleted'))
+            .where(managedBy(viewer)),
+        page,
+        { by: { seq: 'number' }, direction: 'desc' },
+    );

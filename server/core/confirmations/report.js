@@ -2,12 +2,13 @@ import { dayIn } from '../../../rules/days.js';
 import { REASONS } from '../../../rules/reach.js';
 import { wordsOf } from '../../../rules/text.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
-import { countAll, countOf } from '../../platform/database/rows.js';
+import { countAll, countOf, hasAny } from '../../platform/database/rows.js';
 import { pagesOf } from '../../platform/database/steps.js';
 import { mailFailure, mailIsFailing } from '../delivery/index.js';
 import { lastDayOnlineBefore } from '../live/index.js';
 import { pushDevices } from '../notices/index.js';
 import { colleagueOf, unitNames, withColleague } from '../people/index.js';
+import { linesOfSubject } from './lines.js';
 import { recentReminders } from './reminders.js';
 import {
     audienceWithReceipts,
@@ -78,6 +79,7 @@ export async function readReach(ctx, viewer, subject) {
         departments: await breakDown(ctx, subject, 'department', tallies),
         sites: await breakDown(ctx, subject, 'site', tallies),
         groups: await breakDown(ctx, subject, 'group', await talliesOf(ctx, subject, members, ['groupId'])),
+        hasRecord: await hasAny(linesOfSubject(ctx, viewer, subject)),
         keptFiles: await keptFilesOf(ctx, subject),
         reminders: await recentReminders(ctx, subject),
     };

@@ -7,12 +7,12 @@ import { managedSubject, personFor } from './access.js';
 import { listMustReads } from './attention.js';
 import { personCertificate, sendCertificate, subjectCertificate } from './certificates.js';
 import { describeExport, exportReach } from './export.js';
-import { linesOfPerson, linesOfSubject, pageOfLines } from './lines.js';
+import { linesOfPerson, linesOfSubject, listDeleted, pageOfLines } from './lines.js';
 import { acknowledge, recordSeen } from './receipts.js';
 import { remind, setAutoRemind } from './reminders.js';
 import { listReaders, readReach } from './report.js';
 import { forReport } from './standings.js';
-import { SUBJECT_TYPES } from './subjectTypes.js';
+import { MANAGING_PERMISSIONS, SUBJECT_TYPES } from './subjectTypes.js';
 import {
     lineSchema,
     mustReadSchema,
@@ -52,6 +52,15 @@ export const routes = [
     },
     {
         method: 'GET',
+        url: '/deleted-must-reads',
+        access: MANAGING_PERMISSIONS,
+        summary: 'List the deleted announcements and documents whose confirmed versions the record keeps',
+        query: z.object(pageFields),
+        response: pageOf(mustReadSchema),
+        handler: (ctx, { viewer, query }) => listDeleted(ctx, viewer, query),
+    },
+    {
+        method: 'GET',
         url: '/people/:id/attention',
         access: 'member',
         summary: 'List what a person has yet to confirm, soonest due first',
@@ -78,7 +87,8 @@ export const routes = [
         url: '/people/:id/certificate',
         access: 'member',
         summary: 'Get a link to a PDF of all that a person has confirmed',
-        describe: async (ctx, { viewer, params }) => personCertificate(await personFor(ctx, viewer, params.id)),
+        describe: async (ctx, { viewer, params }) =>
+            personCertificate(await personFor(ctx, viewer, params.id)),
         send: sendCertificate,
     }),
 ];

@@ -57,7 +57,8 @@ async function verifyCompany(ctx, companyId, soughtHash) {
             if (number !== last.number + 1) return broken(last.number + 1, 'has been removed');
             if (hash !== lineHashOf(last.hash, line) || (number === head.number && hash !== head.hash))
                 return broken(number, 'has been altered');
-            if (!(await hasItsVersion(line))) return broken(number, 'names a version that has been altered or removed');
+            if (!(await hasItsVersion(line)))
+                return broken(number, 'names a version that has been altered or removed');
             if (hash === soughtHash) soughtNumber = number;
             last = line;
         }
@@ -67,7 +68,10 @@ async function verifyCompany(ctx, companyId, soughtHash) {
     if (last.number > later.number) return broken(later.number + 1, 'was not added by HR Hub');
     const stray = await unrecorded(ctx, companyId);
     if (stray)
-        return broken(last.number + 1, `is missing: ${stray.employeeId} has confirmed ${stray.subjectId} without one`);
+        return broken(
+            last.number + 1,
+            `is missing: ${stray.employeeId} has confirmed ${stray.subjectId} without one`,
+        );
     return { number: last.number, hash: last.hash, soughtNumber };
 }
 
@@ -77,7 +81,11 @@ async function verifyCompany(ctx, companyId, soughtHash) {
  */
 export async function verifyRecords(ctx, soughtHash) {
     const results = [];
-    for (const { id, name } of await ctx.db.selectFrom('companies').select(['id', 'name']).orderBy('name').execute())
+    for (const { id, name } of await ctx.db
+        .selectFrom('companies')
+        .select(['id', 'name'])
+        .orderBy('name')
+        .execute())
         results.push({ name, ...(await verifyCompany(ctx, id, soughtHash)) });
     return results;
 }

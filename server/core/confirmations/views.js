@@ -50,11 +50,14 @@ export const reachSchema = tallySchema.extend({
     version: z.int(),
     timeZone: z.string(),
     apart: z.int(),
+    hasRecord: z.boolean(),
     mailFailures: z.int(),
     departments: breakdownSchema,
     sites: breakdownSchema,
     groups: breakdownSchema,
-    keptFiles: z.array(z.object({ fileId: z.string(), name: z.string(), mime: z.string(), version: z.int() })),
+    keptFiles: z.array(
+        z.object({ fileId: z.string(), name: z.string(), mime: z.string(), version: z.int() }),
+    ),
     reminders: z.array(reminderSchema),
 });
 

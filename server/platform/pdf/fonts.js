@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync } from 'fontkit';
 
 const require = createRequire(import.meta.url);
+const { openSync } = require('fontkit');
 
 const NOTO_FAMILIES = ['devanagari', 'bengali', 'tamil', 'thai', 'sc', 'kr'];
 
@@ -22,11 +22,16 @@ function notoSlices(family) {
     const name = `noto-sans-${family}`;
     const slices = JSON.parse(readFileSync(require.resolve(`@fontsource-variable/${name}/unicode.json`)));
     return Object.entries(slices).map(([slice, list]) => {
-        const ranges = list.split(',').map((range) => range.match(/(?<=[+-])\w+/g).map((hex) => parseInt(hex, 16)));
-        return face(`@fontsource-variable/${name}/files/${name}-${slice.replace(/[[\]]/g, '')}-wght-normal.woff2`, {
-            mayHave: (point) => ranges.some(([first, last = first]) => point >= first && point <= last),
-            isVariable: true,
-        });
+        const ranges = list
+            .split(',')
+            .map((range) => range.match(/(?<=[+-])\w+/g).map((hex) => parseInt(hex, 16)));
+        return face(
+            `@fontsource-variable/${name}/files/${name}-${slice.replace(/[[\]]/g, '')}-wght-normal.woff2`,
+            {
+                mayHave: (point) => ranges.some(([first, last = first]) => point >= first && point <= last),
+                isVariable: true,
+            },
+        );
     });
 }
 
@@ -35,13 +40,17 @@ const fallbacks = [
     ...NOTO_FAMILIES.flatMap(notoSlices),
     face('@fontsource/unifontex/files/unifontex-latin-400-normal.woff'),
 ];
-const [PLAIN, BOLD] = ['DejaVuSans', 'DejaVuSans-Bold'].map((name) => face(`dejavu-fonts-ttf/ttf/${name}.ttf`));
+const [PLAIN, BOLD] = ['DejaVuSans', 'DejaVuSans-Bold'].map((name) =>
+    face(`dejavu-fonts-ttf/ttf/${name}.ttf`),
+);
 
 export const usualFont = (isBold) => (isBold ? BOLD : PLAIN).open();
 
 /** The first font that has all of a character with its marks, or failing that its letter. Only DejaVu has a bold. */
 export function fontFor(grapheme, isBold) {
-    const points = [...grapheme.replace(/\p{Default_Ignorable_Code_Point}/gu, '')].map((one) => one.codePointAt(0));
+    const points = [...grapheme.replace(/\p{Default_Ignorable_Code_Point}/gu, '')].map((one) =>
+        one.codePointAt(0),
+    );
     const faces = [isBold ? BOLD : PLAIN, ...fallbacks];
     const best = faces.find(({ has }) => points.every(has)) ?? faces.find(({ has }) => has(points[0]));
     return (best ?? faces[0]).open();

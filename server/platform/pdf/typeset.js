@@ -21,7 +21,13 @@ function runsOf(text, levels, isBold) {
         const last = runs.at(-1);
         // The shaper takes a run's direction from its script, so digits and punctuation are placed one by one.
         if (isLetter && last?.isLetter && last.font === font && last.level === level) last.text += segment;
-        else runs.push({ text: (level % 2 && bidi.getMirroredCharacter(segment)) || segment, level, font, isLetter });
+        else
+            runs.push({
+                text: (level % 2 && bidi.getMirroredCharacter(segment)) || segment,
+                level,
+                font,
+                isLetter,
+            });
     }
     return runs;
 }

@@ -67,7 +67,9 @@ function paginate(doc, blocks) {
 
     /** Cells are `{ text, share, style }`. `onNewPage` draws what goes above a row that starts a page. */
     function row(cells, onNewPage) {
-        const set = cells.map(({ text, share, style }) => typeset(doc, text, { ...style, width: share * WIDTH - GAP }));
+        const set = cells.map(({ text, share, style }) =>
+            typeset(doc, text, { ...style, width: share * WIDTH - GAP }),
+        );
         const step = STYLES.cell.size * LINE_HEIGHT;
         const height = Math.max(...set.map((lines) => lines.length)) * step;
         if (makeRoom(height + GAP)) onNewPage?.();
@@ -79,12 +81,24 @@ function paginate(doc, blocks) {
         y += height + 3;
     }
 
-    const rule = (at = y) => pages.at(-1).push(() => doc.moveTo(MARGIN, at).lineTo(MARGIN + WIDTH, at).lineWidth(0.4).stroke(RULE));
+    const rule = (at = y) =>
+        pages.at(-1).push(() =>
+            doc
+                .moveTo(MARGIN, at)
+                .lineTo(MARGIN + WIDTH, at)
+                .lineWidth(0.4)
+                .stroke(RULE),
+        );
 
     function table({ columns, rows }) {
         const cellsOf = (texts, style) => columns.map(({ share }, at) => ({ text: texts[at], share, style }));
         const head = () => {
-            row(cellsOf(columns.map(({ title }) => title), STYLES.head));
+            row(
+                cellsOf(
+                    columns.map(({ title }) => title),
+                    STYLES.head,
+                ),
+            );
             rule();
         };
         y += GAP;

@@ -13,13 +13,13 @@ import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
 import Tag from '../ui/Tag';
 import DueTag from './DueTag';
+import { SUBJECT_LOOKS } from './looks';
 
 const SHOWN_FOLDED = 3;
-const LOOKS = { post: { icon: 'bullhorn', tone: 'primary' }, document: { icon: 'file-alt', tone: 'info' } };
 
 const MustReadRow = ({ item, isPending }) => (
     <Touchable onPress={() => openSubject(item)} style={styles.row}>
-        <IconTile size={36} {...LOOKS[item.subjectType]} />
+        <IconTile size={36} {...SUBJECT_LOOKS[item.subjectType]} />
         <Stack fill gap="xs">
             <Text variant="strong" numberOfLines={2}>
                 {item.title}

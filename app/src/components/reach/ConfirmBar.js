@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { isAddressedTo, needsConfirming } from '../../../../rules/reach';
+import { needsConfirming } from '../../../../rules/reach';
 import { useQueued } from '../../hooks/useQueued';
 import { useSession } from '../../hooks/useSession';
 import { confirmationSlot, queueConfirmation } from '../../services/reach.service';
@@ -14,11 +14,16 @@ import DueTag from './DueTag';
 /** The one tap that confirms a must-read, and what became of it. */
 function ConfirmBar({ subjectType, subject }) {
     const dispatch = useDispatch();
-    const { employee } = useSession();
+    const { timeZone } = useSession().employee.company;
     const queued = useQueued('confirmation').find(({ slot }) => slot === confirmationSlot(subject.id));
-    if (!subject.requiresAck || !isAddressedTo(subject, employee)) return null;
+    if (!subject.requiresAck || subject.isAddressed === false) return null;
     if (!needsConfirming(subject))
-        return <Strip tone="success" text={`You confirmed this on ${momentLabel(subject.acknowledgedAt)}`} />;
+        return (
+            <Strip
+                tone="success"
+                text={`You confirmed this on ${momentLabel(subject.acknowledgedAt, timeZone)}`}
+            />
+        );
     if (queued && !queued.error && queued.body.version >= subject.ackVersion)
         return <Strip tone="warning" icon="clock" text="Pending: your confirmation is on its way." />;
 

@@ -4,7 +4,7 @@ import { useReachQuery } from '../../services/reach.service';
 
 const POLL_MS = 15_000;
 
-/** Query options for a live report. Receipts arrive as events; people coming online or moving are found by polling. */
+/** Query options for a live report. Receipts arrive as events; people joining or moving are found by polling. */
 export const useLiveOptions = () => ({
     pollingInterval: useIsFocused() ? POLL_MS : 0,
     refetchOnMountOrArgChange: true,

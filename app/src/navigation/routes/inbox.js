@@ -1,5 +1,4 @@
 import '../../services/inbox.service';
-import '../../services/reach.service';
 import { defineScreens } from '../routeTable';
 
 defineScreens({
@@ -14,15 +13,5 @@ defineScreens({
             icon: 'bell',
         },
         load: () => import('../../screens/employee/NoticeSettingsScreen'),
-    },
-    Reach: {
-        path: 'console/reach/:subjectType/:id',
-        access: 'staff',
-        load: () => import('../../screens/admin/ReachScreen'),
-    },
-    Readers: {
-        path: 'console/reach/:subjectType/:id/people',
-        access: 'staff',
-        load: () => import('../../screens/admin/ReadersScreen'),
     },
 });

@@ -5,13 +5,23 @@ import { useFileRights } from '../../components/documents/useFileRights';
 import PersonRow from '../../components/people/PersonRow';
 import Card from '../../components/ui/Card';
 import Loaded from '../../components/ui/Loaded';
+import MenuRow from '../../components/ui/MenuRow';
 import Screen from '../../components/ui/Screen';
 import { usePersonQuery } from '../../services/people.service';
 import { space } from '../../theme/tokens';
 
-const Owner = ({ person }) => (
+const Owner = ({ person, onOpenRecord }) => (
     <Card flush>
         <PersonRow person={person} />
+        {onOpenRecord && (
+            <MenuRow
+                icon="check-double"
+                tone="success"
+                title="Confirmations"
+                hint="What they have confirmed, and what they owe"
+                onPress={onOpenRecord}
+            />
+        )}
         <ArchiveButton
             small
             title="Download their files as a ZIP"
@@ -29,6 +39,8 @@ function EmployeeFileScreen({ navigation, route }) {
         label: 'Upload a document',
         onPress: () => navigation.navigate('UploadDocument', { employeeId: id }),
     };
+    const onOpenRecord =
+        rights.includes('documents') && (() => navigation.navigate('PersonConfirmations', { id }));
     return (
         <Screen title="Employee file" add={add}>
             <Loaded query={usePersonQuery(id)}>
@@ -37,7 +49,7 @@ function EmployeeFileScreen({ navigation, route }) {
                         employeeId={id}
                         parts={rights}
                         firstSegment="documents"
-                        header={<Owner person={person} />}
+                        header={<Owner person={person} onOpenRecord={onOpenRecord} />}
                     />
                 )}
             </Loaded>

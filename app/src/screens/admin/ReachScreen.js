@@ -1,11 +1,14 @@
+import { peopleCount } from '../../../../rules/reach';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
 import ArchiveButton from '../../components/documents/ArchiveButton';
 import DueTag from '../../components/reach/DueTag';
-import { DepartmentGroup, MissingGroup, doneOf, percentOf } from '../../components/reach/ReachGroups';
+import { Breakdown, MissingGroup, doneOf, percentOf } from '../../components/reach/ReachGroups';
 import ReachSummary from '../../components/reach/ReachSummary';
-import RemindButton from '../../components/reach/RemindButton';
+import RecordGroup from '../../components/reach/RecordGroup';
+import RemindButton, { canRemind } from '../../components/reach/RemindButton';
 import ReminderLog from '../../components/reach/ReminderLog';
+import { STATE_LABELS } from '../../components/reach/looks';
 import { useLiveReach } from '../../components/reach/useLiveReach';
 import Card from '../../components/ui/Card';
 import Loaded from '../../components/ui/Loaded';
@@ -27,15 +30,15 @@ function Overview({ reach, onOpen }) {
         <>
             <Card>
                 <Stack gap="xs">
-                    <Text variant="title">{title}</Text>
+                    <Text variant="title">{title || 'Recalled document'}</Text>
                     <Text variant="caption" color="secondary">
                         {ackVersion > 1 ? `Counting from version ${ackVersion}, published ` : 'Published '}
-                        {momentLabel(askedAt)}
+                        {momentLabel(askedAt, reach.timeZone)}
                     </Text>
                 </Stack>
                 {(requiresAck || !isLive) && (
                     <Stack row wrap gap="sm">
-                        {!isLive && <Tag label="Withdrawn" icon="ban" />}
+                        {!isLive && <Tag label={STATE_LABELS[reach.state]} icon="ban" />}
                         {requiresAck && <Tag label="Must read" tone="primary" icon="check-double" />}
                         {requiresAck && isLive && missingOf(reach) > 0 && <DueTag day={ackDueDay} />}
                     </Stack>
@@ -70,9 +73,7 @@ function ReachScreen({ navigation, route: { params } }) {
     const query = useLiveReach(params);
     const onOpen = (filter) => navigation.navigate('Readers', { subjectType, id, ...filter });
     const latest = query.currentData;
-    const footer = latest?.isLive && missingOf(latest) > 0 && (
-        <RemindButton reach={latest} count={missingOf(latest)} />
-    );
+    const footer = latest && canRemind(latest, latest) && <RemindButton reach={latest} />;
     return (
         <Screen title="Reach" footer={footer}>
             <Page onRefresh={query.refetch}>
@@ -80,14 +81,23 @@ function ReachScreen({ navigation, route: { params } }) {
                     {(reach) => (
                         <>
                             <Overview reach={reach} onOpen={onOpen} />
-                            {missingOf(reach) > 0 && <MissingGroup reach={reach} onOpen={onOpen} />}
+                            {reach.isLive && reach.mailFailures > 0 && (
+                                <Strip
+                                    tone="warning"
+                                    text={`E-mail has not reached ${peopleCount(reach.mailFailures)} of those missing. Their rows say why.`}
+                                />
+                            )}
+                            {reach.isLive && missingOf(reach) > 0 && (
+                                <MissingGroup reach={reach} onOpen={onOpen} />
+                            )}
                             {missingOf(reach) === 0 && reach.audience > 0 && (
                                 <Strip
                                     tone="success"
                                     text={`Everyone has ${reach.requiresAck ? 'confirmed' : 'seen'} it.`}
                                 />
                             )}
-                            {reach.audience > 0 && <DepartmentGroup reach={reach} onOpen={onOpen} />}
+                            <Breakdown reach={reach} onOpen={onOpen} />
+                            <RecordGroup reach={reach} onOpen={onOpen} />
                             <ReminderLog reach={reach} />
                             <ArchiveButton
                                 icon="file-csv"

@@ -1,12 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { NO_UNIT, REASONS, STANDING_LABELS, peopleCount } from '../../../../rules/reach';
 import { numberLabel } from '../../../../rules/text';
 import PickerBox from '../../components/common/PickerBox';
 import SearchBox from '../../components/common/SearchBox';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
-import { doneOf } from '../../components/reach/ReachGroups';
-import RemindButton from '../../components/reach/RemindButton';
-import { STANDING_LOOKS } from '../../components/reach/standingLooks';
+import { BREAKDOWNS, doneOf } from '../../components/reach/ReachGroups';
+import RemindButton, { canRemind } from '../../components/reach/RemindButton';
+import { STANDING_LOOKS } from '../../components/reach/looks';
 import { useLiveOptions, useLiveReach } from '../../components/reach/useLiveReach';
 import Avatar from '../../components/ui/Avatar';
 import Card from '../../components/ui/Card';
@@ -16,8 +17,10 @@ import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import Tag from '../../components/ui/Tag';
 import { useSearch } from '../../hooks/useSearch';
+import { useSession } from '../../hooks/useSession';
 import { useReadersInfiniteQuery } from '../../services/reach.service';
-import { agoLabel, dayLabel, momentLabel } from '../../utils/dates';
+import { dayLabel, momentLabel } from '../../utils/dates';
+import { mailFailureText } from '../../utils/mailFailures';
 
 const EMPTY = {
     icon: 'users',
@@ -25,30 +28,39 @@ const EMPTY = {
     hint: 'Choose another group above, or search for another name.',
 };
 
-function detailOf({ standing, seenAt, acknowledgedAt, acknowledgedVersion, onlineAt, pushDevices }) {
-    if (standing === 'confirmed') return `Version ${acknowledgedVersion}, ${momentLabel(acknowledgedAt)}`;
+function detailOf(reader, timeZone) {
+    const { standing, seenDay, acknowledgedAt, acknowledgedVersion, onlineDay, pushDevices } = reader;
+    if (['confirmed', 'moved', 'left'].includes(standing))
+        return `Version ${acknowledgedVersion}, ${momentLabel(acknowledgedAt, timeZone)}`;
     if (acknowledgedVersion) return `Confirmed only version ${acknowledgedVersion}`;
-    if (standing === 'seen' || standing === 'not_confirmed') return `First seen ${dayLabel(seenAt)}`;
-    if (standing === 'not_online') return onlineAt && `Last online: ${agoLabel(onlineAt)}`;
+    if (seenDay) return `First seen ${dayLabel(seenDay)}`;
+    if (standing === 'not_online') return onlineDay && `Last online ${dayLabel(onlineDay)}`;
     return standing === 'not_seen' && pushDevices === 0 && 'Notifications are off';
 }
 
-function renderReader({ item }) {
-    const { short, tone } = STANDING_LOOKS[item.standing];
-    const who = [item.employeeNumber, item.departmentName].filter(Boolean).join(' · ');
+function Reader({ reader }) {
+    const navigation = useNavigation();
+    const { timeZone } = useSession().employee.company;
+    const { id, fullName, employeeNumber, departmentName, standing, mailFailure } = reader;
+    const { short, tone } = STANDING_LOOKS[standing];
+    const who = [employeeNumber, departmentName].filter(Boolean).join(' · ');
+    const failure = REASONS.includes(standing) && mailFailure && mailFailureText(mailFailure);
     return (
         <Card flush>
             <MenuRow
-                leading={<Avatar person={item} />}
-                title={item.fullName}
-                hint={[who, detailOf(item)].filter(Boolean).join('\n')}
+                leading={<Avatar person={reader} />}
+                title={fullName}
+                hint={[who, detailOf(reader, timeZone), failure].filter(Boolean).join('\n')}
                 trailing={<Tag label={short} tone={tone} />}
+                onPress={() => navigation.navigate('PersonConfirmations', { id })}
             />
         </Card>
     );
 }
 
-/** The groups that HR can list, with how many of the company's or one department's `counts` are in each. */
+const renderReader = ({ item }) => <Reader reader={item} />;
+
+/** The groups that HR can list, with how many of a report's or one unit's `counts` are in each. */
 function groupsOf(counts, requiresAck) {
     const done = doneOf(counts, requiresAck);
     const reasons = REASONS.filter((reason) => requiresAck || reason !== 'not_confirmed');
@@ -61,6 +73,9 @@ function groupsOf(counts, requiresAck) {
         groupOf('done', done, requiresAck ? 'confirmed' : 'seen'),
         { value: 'missing', count: counts.audience - done, icon: 'search', title: 'Missing, for any reason' },
         ...reasons.map((reason) => groupOf(reason, counts.missing[reason])),
+        ...(counts.apart > 0
+            ? [{ ...groupOf('apart', counts.apart, 'left'), title: 'Confirmed, then left or moved' }]
+            : []),
     ];
 }
 
@@ -75,16 +90,22 @@ function GroupPicker({ groups, chosen, onChange }) {
 }
 
 function ReadersScreen({ navigation, route: { params } }) {
-    const { subjectType, id, departmentId, standing = 'missing' } = params;
-    const filter = { departmentId, standing: standing === 'all' ? undefined : standing };
+    const { subjectType, id, standing = 'missing' } = params;
+    const breakdown = BREAKDOWNS.find((one) => params[one.filter]);
+    const unitId = params[breakdown?.filter];
+    const filter = {
+        ...(breakdown && { [breakdown.filter]: unitId }),
+        standing: standing === 'all' ? undefined : standing,
+    };
     const { q, box } = useSearch();
     const reach = useLiveReach(params).currentData;
     const readers = useReadersInfiniteQuery({ subjectType, id, filter: { ...filter, q } }, useLiveOptions());
-    const department = reach?.departments.find((one) => (one.id ?? NO_UNIT) === departmentId);
-    const counts = departmentId ? department : reach;
+    const unit = reach?.[breakdown?.list]?.find((one) => (one.id ?? NO_UNIT) === unitId);
+    const counts = breakdown ? unit : reach;
     const groups = counts ? groupsOf(counts, reach.requiresAck) : [];
     const group = groups.find(({ value }) => value === standing);
-    const canRemind = reach?.isLive && !q && group?.count > 0 && !['done', 'all'].includes(standing);
+    const isRemindable =
+        counts && !q && ['missing', ...REASONS].includes(standing) && canRemind(reach, counts, standing);
 
     const header = counts && (
         <Stack>
@@ -99,8 +120,8 @@ function ReadersScreen({ navigation, route: { params } }) {
     );
     return (
         <Screen
-            title={department ? (department.name ?? 'No department') : 'Audience'}
-            footer={canRemind && <RemindButton reach={reach} count={group.count} among={filter} />}
+            title={unit ? (unit.name ?? breakdown.none) : 'Audience'}
+            footer={isRemindable && <RemindButton reach={reach} counts={counts} among={filter} />}
         >
             <PagedList query={readers} header={header} renderItem={renderReader} empty={EMPTY} />
         </Screen>

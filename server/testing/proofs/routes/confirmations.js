@@ -1,4 +1,4 @@
-import { ownDepartment } from '../inputs.js';
+import { anyHolding, ownDepartment } from '../inputs.js';
 import { PRIVATE, holding } from '../things.js';
 
 const reachRows = (url, kind, permission) => ({
@@ -17,6 +17,7 @@ const personRow = [['owner', ...holding('announce'), 'documentsIn'], 'owner'];
 export const rows = {
     ...reachRows('/posts/:id', 'announcement', 'announce'),
     ...reachRows('/documents/:id', 'policy', 'documents'),
+    'GET /deleted-must-reads': [anyHolding('announce', 'documents')],
     'GET /people/:id/attention': personRow,
     'GET /people/:id/certificate': personRow,
     'GET /people/:id/confirmations': personRow,

@@ -10,15 +10,25 @@ export const STANDING_LOOKS = {
         icon: 'plane',
         tone: 'warning',
         short: 'Not online',
-        advice: 'E-mail or their manager may reach them',
+        advice: 'Not up to last midnight. Their manager may reach them',
     },
     not_seen: {
         icon: 'eye-slash',
         tone: 'violet',
         short: 'Not seen',
-        advice: 'They have used the app since it went out',
+        advice: 'A reminder in the app may be enough',
     },
     not_confirmed: { icon: 'eye', tone: 'info', short: 'Not confirmed', advice: 'It was on their screen' },
     seen: { icon: 'check', tone: 'success', short: 'Seen' },
     confirmed: { icon: 'check', tone: 'success', short: 'Confirmed' },
+    moved: { icon: 'exchange-alt', tone: 'cyan', short: 'Moved' },
+    left: { icon: 'door-open', tone: 'cyan', short: 'Left' },
+};
+
+/** What became of a subject that is no longer out. */
+export const STATE_LABELS = { paused: 'Hidden', deleted: 'Deleted', recalled: 'Recalled' };
+
+export const SUBJECT_LOOKS = {
+    post: { icon: 'bullhorn', tone: 'primary' },
+    document: { icon: 'file-alt', tone: 'info' },
 };

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { peopleCount } from '../../../../rules/reach';
+import { reachUrl } from '../../services/reach.service';
+import { space } from '../../theme/tokens';
+import ArchiveButton from '../documents/ArchiveButton';
+import MenuRow from '../ui/MenuRow';
+import TitledGroup from '../ui/TitledGroup';
+
+/** What outlasts the audience: those who confirmed and are gone, the files kept for them, and the certificate. */
+function RecordGroup({ reach, onOpen }) {
+    const navigation = useNavigation();
+    const { subjectType, subjectId: id, apart, keptFiles, hasRecord } = reach;
+    if (!hasRecord) return null;
+    return (
+        <TitledGroup flush title="The record" icon="stamp" tone="success">
+            {apart > 0 && (
+                <MenuRow
+                    icon="door-open"
+                    tone="cyan"
+                    title="Confirmed, then left or moved"
+                    hint={`${peopleCount(apart)}, not counted above`}
+                    onPress={() => onOpen({ standing: 'apart' })}
+                />
+            )}
+            {keptFiles.map(({ fileId, name, version }) => (
+                <MenuRow
+                    key={fileId}
+                    icon="file"
+                    tone="info"
+                    title={name}
+                    hint={`Kept from version ${version}`}
+                    onPress={() => navigation.navigate('File', { fileId, title: name })}
+                />
+            ))}
+            <ArchiveButton
+                small
+                icon="file-pdf"
+                title="Download the certificate"
+                url={reachUrl({ subjectType, id }, 'certificate')}
+                style={styles.button}
+            />
+        </TitledGroup>
+    );
+}
+
+const styles = StyleSheet.create({ button: { margin: space.md } });
+
+export default RecordGroup;

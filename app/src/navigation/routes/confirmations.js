@@ -1,0 +1,42 @@
+import '../../services/reach.service';
+import { defineScreens } from '../routeTable';
+
+const access = ['announce', 'documents'];
+const loadConfirmations = () => import('../../screens/employee/ConfirmationsScreen');
+
+defineScreens({
+    Confirmations: {
+        path: 'confirmations',
+        menu: {
+            group: 'account',
+            order: 0,
+            title: 'My confirmations',
+            hint: 'What you have confirmed, and when',
+            icon: 'check-double',
+        },
+        load: loadConfirmations,
+    },
+    PersonConfirmations: { path: 'console/confirmations/:id', access, load: loadConfirmations },
+    Reach: {
+        path: 'console/reach/:subjectType/:id',
+        access,
+        load: () => import('../../screens/admin/ReachScreen'),
+    },
+    Readers: {
+        path: 'console/reach/:subjectType/:id/people',
+        access,
+        load: () => import('../../screens/admin/ReadersScreen'),
+    },
+    DeletedMustReads: {
+        path: 'console/deleted-must-reads',
+        access,
+        menu: {
+            group: 'communication',
+            order: 9,
+            title: 'Deleted must-reads',
+            hint: 'Kept for the record, with who confirmed',
+            icon: 'archive',
+        },
+        load: () => import('../../screens/admin/DeletedMustReadsScreen'),
+    },
+});
