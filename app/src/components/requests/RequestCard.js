@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
+import { useAgo } from '../../hooks/useAgo';
 import { isAbout, newestPageOf } from '../../services/inbox.service';
-import { agoLabel } from '../../utils/dates';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';
@@ -19,6 +19,7 @@ function RequestCard({ request, withPeople }) {
     const hasNews = useSelector((state) =>
         newestPageOf(state)?.items.some((notice) => !notice.readAt && isAbout(notice, id)),
     );
+    const ago = useAgo(updatedAt);
     const holder = assignee ? `With ${assignee.fullName}` : 'Unassigned';
     return (
         <Card edge={standingLook(request).tone} onPress={() => navigation.navigate('Request', { id })}>
@@ -37,7 +38,7 @@ function RequestCard({ request, withPeople }) {
                 <Stack fill gap="xs">
                     {startDate && <Text color="label">{datesLabel(request)}</Text>}
                     <Text variant="caption" color="secondary">
-                        {`Last update: ${agoLabel(updatedAt)}${withPeople ? ` · ${holder}` : ''}`}
+                        {`Last update: ${ago}${withPeople ? ` · ${holder}` : ''}`}
                     </Text>
                 </Stack>
                 {hasNews && <Tag label="Unread" tone="error" icon="bell" />}
