@@ -164,8 +164,12 @@ test('a must-read that has left the first page of the feed opens offline, though
     const { id } = await admin.post('/posts', drill);
     for (let count = 0; count < 21; count++) await admin.post('/posts', { text: 'Chatter' });
     const ana = await visit(person);
-    await ana.page.waitForResponse((reply) => reply.url().endsWith(`/posts/${id}`));
-    await ana.page.waitForTimeout(600);
+    await ana.page.waitForFunction(
+        (path) => performance.getEntriesByType('resource').some(({ name }) => name.endsWith(path)),
+        `/posts/${id}`,
+    );
+    // What was fetched is saved a moment later.
+    await ana.page.waitForTimeout(1000);
     await ana.goOffline();
     await ana.page.reload();
     await ana.press(/^Fire drill/);
