@@ -9,6 +9,14 @@ import { statementNameOf } from './prepared.js';
 const DEADLOCK = '40P01';
 const MOST_TRIES = 4;
 
+// Not startup parameters, which PgBouncer refuses.
+const SESSION_SETTINGS = [
+    // A machine that vanishes in the middle of a transaction must not keep its locks.
+    "set idle_in_transaction_session_timeout = '30s'",
+    // Compiling a query to machine code takes longer than any of ours runs.
+    'set jit = off',
+].join('; ');
+
 const { INT8, NUMERIC } = pg.types.builtins;
 const types = {
     getTypeParser: (oid, format) =>
@@ -95,10 +103,7 @@ export async function openPostgres(url, log) {
         ...connection,
         Client: PreparingClient,
         types,
-        // A machine that vanishes in the middle of a transaction must not keep its locks.
-        idle_in_transaction_session_timeout: 30_000,
-        // Compiling a query to machine code takes longer than any of ours runs.
-        options: '-c jit=off',
+        onConnect: (client) => client.query(SESSION_SETTINGS),
     });
     pool.on('error', (error) => log.warn({ err: error }, 'an idle database connection dropped'));
     // A connection that drops while in use fails its query; without a listener it would also end the process.
