@@ -1,4 +1,5 @@
-import { hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, createSecretKey, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 
 export const randomToken = () => randomBytes(32).toString('base64url');
 
@@ -10,7 +11,7 @@ export const sameSecret = (given, expected) =>
 
 /** The installation's signing key: made on first start, and shared by all processes on the database. */
 export async function loadKeys({ transaction }) {
-    const { value: key } = await transaction(async (db) => {
+    const secret = await transaction(async (db) => {
         await db
             .insertInto('secrets')
             .values({ name: 'signing', value: randomToken() })
@@ -22,14 +23,15 @@ export async function loadKeys({ transaction }) {
             .where('name', '=', 'signing')
             .executeTakeFirstOrThrow();
     });
-    /**
-     * A signature made for one purpose is worthless for another. SHA-512/256 has no length extension, so
-     * hashing after a fixed-length key is a sound MAC; it costs a fraction of an HMAC, and a
-     * feed page signs dozens.
-     */
-    const sign = (purpose, text) => hash('sha512-256', `${key}${purpose}\n${text}`, 'base64url');
+    const key = createSecretKey(secret.value, 'utf8');
+    /** A signature made for one purpose is worthless for another. */
+    const sign = (purpose, text) =>
+        createHmac('sha256', key).update(`${purpose}\n${text}`).digest('base64url');
+    const remembered = new LRUCache({ max: 20_000, memoMethod: (claim) => sign(...claim.split('\n')) });
     return {
         sign,
+        /** `sign`, for one line of text that comes again and again. */
+        signOften: (purpose, text) => remembered.memo(`${purpose}\n${text}`),
         /** A token that carries `value` (which has no dot) until `expiresMs`. */
         seal(purpose, value, expiresMs) {
             const claim = `${value}.${expiresMs}`;

@@ -6,11 +6,14 @@ import { queueLetters } from '../delivery/index.js';
 // No 0, 1, I or O, which look alike.
 const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 
-/** A code is derived from its nonce, so it can be shown or mailed later though only its hash is stored. */
-export const codeOf = (ctx, nonce) =>
-    [...Buffer.from(ctx.keys.sign('invite', nonce), 'base64url').subarray(0, INVITE_CODE_LENGTH)]
-        .map((byte) => ALPHABET[byte % ALPHABET.length])
+/** A nonce is a code, masked by the signature of its salt. So it can be shown or mailed later, but only with the key. */
+export function codeOf(ctx, nonce) {
+    const bytes = Buffer.from(nonce, 'base64url');
+    const mask = Buffer.from(ctx.keys.sign('invite', bytes.toString('hex', INVITE_CODE_LENGTH)), 'base64url');
+    return [...bytes.subarray(0, INVITE_CODE_LENGTH)]
+        .map((byte, at) => ALPHABET[(byte ^ mask[at]) % ALPHABET.length])
         .join('');
+}
 
 const letterFor = (id, { companyId, origin, priority }) => ({
     companyId,

@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
+import { createHmac } from 'node:crypto';
 import { cp, readFile, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { moveToPostgres } from '../../backup/move.js';
+import { codeOf, openInvites } from '../../core/people/index.js';
+import { digest } from '../../platform/keys.js';
+import { openDatabase, withDatabase } from '../../platform/storage.js';
 import { version } from '../../version.js';
 import { contentsOf, emptyPlace, quietly, settingsOf } from '../contents.js';
 import { startHub } from '../hub.js';
@@ -39,3 +43,40 @@ for (const release of releases) {
         }
     });
 }
+
+test('an invite code and a sign-in from 0.1.0 work on, though the key that its backups hold does not', async (t) => {
+    const { madeAt } = JSON.parse(await readFile(join(here, '0.1.0/expected.json')));
+    const flags = await emptyPlace(null);
+    await cp(join(here, '0.1.0/data'), flags.data, { recursive: true });
+    const [{ value: oldKey }, invite, session] = await withDatabase(openDatabase(flags), ({ transaction }) =>
+        transaction(async (db) => {
+            const first = (table) => db.selectFrom(table).selectAll().executeTakeFirstOrThrow();
+            const { id } = await db
+                .selectFrom('sessions')
+                .select('id')
+                .where('ended', '=', false)
+                .executeTakeFirst();
+            await db
+                .updateTable('sessions')
+                .set({ refreshHash: digest('kept') })
+                .where('id', '=', id)
+                .execute();
+            await db.updateTable('invites').set({ expiresAt: '2100-01-01T00:00:00.000Z' }).execute();
+            return [await first('secrets'), await first('invites'), { id }];
+        }),
+    );
+    const hub = await startHub(flags, { clock: () => Date.parse(madeAt) });
+    t.after(hub.close);
+
+    const { nonce } = await openInvites(hub.ctx)
+        .select('nonce')
+        .where('employeeId', '=', invite.employeeId)
+        .executeTakeFirst();
+    const code = codeOf(hub.ctx, nonce);
+    assert.equal(digest(code), invite.codeHash);
+    await hub.anonymous.post('/auth/redeem', { code, password: 'a new password' });
+    await hub.anonymous.post('/auth/refresh', { refreshToken: 'kept' });
+    const claim = `${session.id}.${Date.parse(madeAt) + 60_000}`;
+    const forged = createHmac('sha256', oldKey).update(`access\n${claim}`).digest('base64url');
+    await assert.rejects(hub.withToken(`${claim}.${forged}`).get('/me'), { status: 401 });
+});
