@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -7,10 +7,12 @@ import { pipeline } from 'node:stream/promises';
 import tar from 'tar-stream';
 import { SetupError } from '../platform/settings.js';
 import { sync, syncFolder } from '../platform/store/folder.js';
+import { readPlain } from './encryption.js';
 
 /*
  * A backup is a plain tar file: ABOUT, DATABASE, `files/<key>` for each stored file, and last CHECKSUM, the
- * SHA-256 of the names and contents before it. Tar, because it streams in constant memory at any size.
+ * SHA-256 of the names and contents before it. Tar, because it streams in constant memory at any size. The
+ * whole may be encrypted with age.
  */
 export const ABOUT = 'hr-hub-backup.json';
 export const DATABASE = 'hr-hub.sqlite';
@@ -54,13 +56,13 @@ async function packAll(pack, entries) {
 }
 
 /** Writes `entries` of `{ name, size, chunks }`. The file takes its name only once it is whole and on disk. */
-export async function writeArchive(file, entries) {
+export async function writeArchive(file, entries, encryption) {
     const partial = `${file}.partial`;
     const pack = tar.pack();
     try {
         await Promise.all([
             packAll(pack, entries),
-            pipeline(pack, createWriteStream(partial, { mode: 0o600 })),
+            pipeline(pack, ...encryption, createWriteStream(partial, { mode: 0o600 })),
         ]);
         await sync(partial);
         await rename(partial, file);
@@ -72,15 +74,13 @@ export async function writeArchive(file, entries) {
 }
 
 /** Calls `take(name, chunks)`, which must read the chunks, for each entry. Throws at the end unless all are sound. */
-export async function readArchive(file, take) {
+export async function readArchive({ file, identity }, take) {
     const damaged = () => new SetupError(`${file} is damaged, cut short or not an HR Hub backup.`);
     const hash = createHash('sha256');
     const extract = tar.extract();
     let count = 0;
     let checksum;
-    createReadStream(file, { highWaterMark: 1024 * 1024 })
-        .on('error', (error) => extract.destroy(error))
-        .pipe(extract);
+    (await readPlain(file, identity)).on('error', (error) => extract.destroy(error)).pipe(extract);
     try {
         for await (const entry of extract) {
             const { name, size } = entry.header;
@@ -91,7 +91,7 @@ export async function readArchive(file, take) {
             else throw damaged();
         }
     } catch (error) {
-        // The tar reader's errors have no code; those of the disk and the store have one.
+        // The errors of tar and age have no code; those of the disk and the store have one.
         throw error.code || error instanceof SetupError ? error : damaged();
     }
     if (checksum !== hash.digest('hex')) throw damaged();

@@ -1,22 +1,25 @@
 import { createReadStream, existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { text } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import { copyDatabase, holdsTables } from '../platform/database/copy.js';
 import { migrationsCovering, migrationsDone } from '../platform/database/migrate.js';
 import { openSqlite } from '../platform/database/sqlite.js';
 import { holdJobs } from '../platform/jobHolds.js';
 import { SetupError } from '../platform/settings.js';
-import { openDatabase, openFiles, sqlitePathOf, withDatabase } from '../platform/storage.js';
+import { openDatabase, sqlitePathOf, withDatabase } from '../platform/storage.js';
 import { version } from '../version.js';
 import { ABOUT, DATABASE, entryNameOf, writeArchive } from './archive.js';
-import { countStored, fileCounter, storedFiles } from './storedFiles.js';
+import { encryptionFor, isEncrypted, startsWith } from './encryption.js';
+import { countStored, fileCounter, openFilesToCopy, storedFiles } from './storedFiles.js';
 
 async function refuseToOverwrite(file) {
-    const start = existsSync(file) ? await text(createReadStream(file, { end: ABOUT.length - 1 })) : '';
-    if (start !== '' && start !== ABOUT)
+    if (!existsSync(file) || (await stat(file)).size === 0) return;
+    if (!(await startsWith(file, ABOUT)) && !(await isEncrypted(file)))
         throw new SetupError(`${file} exists and is not an earlier backup. Choose another name.`);
 }
+
+// The key would let a backup's holder sign in to the live server, and an invite code is short enough to find from its hash.
+const LEFT_OUT = ['secrets', 'invites', 'attempts', 'jobHolds'];
 
 /** Writes one moment of the database as a SQLite file, whichever kind it is. */
 async function takeSnapshot(database, path) {
@@ -24,14 +27,14 @@ async function takeSnapshot(database, path) {
     else await withDatabase(openSqlite(path), (copy) => copyDatabase(database, copy, () => {}));
     await withDatabase(openSqlite(path), ({ transaction }) =>
         transaction(async (db) => {
-            await db.deleteFrom('jobHolds').execute();
+            for (const table of LEFT_OUT) await db.deleteFrom(table).execute();
             // The running server goes on to name these keys, and a restored one may share its bucket.
             await db.deleteFrom('jobs').where('name', '=', 'files.eraseUnnamed').execute();
         }),
     );
 }
 
-async function archive(file, snapshotPath, store, report) {
+async function archive(file, snapshotPath, { store, encryption, report }) {
     const lost = [];
     async function* entries(snapshot) {
         const files = await countStored(snapshot);
@@ -52,7 +55,9 @@ async function archive(file, snapshotPath, store, report) {
             counted();
         }
     }
-    await withDatabase(openSqlite(snapshotPath), (snapshot) => writeArchive(file, entries(snapshot)));
+    await withDatabase(openSqlite(snapshotPath), (snapshot) =>
+        writeArchive(file, entries(snapshot), encryption),
+    );
     if (lost.length === 0) return;
     throw new SetupError(
         `${file} was written, but lacks ${lost.length} files that are missing from the store, such as ${lost[0]}. Check --data and HR_HUB_S3_*.`,
@@ -63,12 +68,13 @@ async function archive(file, snapshotPath, store, report) {
  * Copies the database and its files while servers run. The database is not migrated, so a newer program
  * can back up an older installation. Files that are deleted meanwhile keep their bytes until it is done.
  */
-export async function backUp(settings, file, { log, report }) {
+export async function backUp(settings, file, { log, report, recipients = [] }) {
+    const encryption = encryptionFor(recipients);
     const nothingThere = () =>
         new SetupError('There is no installation here. Check --data and HR_HUB_DATABASE_URL.');
     if (!settings.databaseUrl && !existsSync(sqlitePathOf(settings))) throw nothingThere();
     await refuseToOverwrite(file);
-    const { store, scratch } = await openFiles(settings);
+    const { store, scratch } = await openFilesToCopy(settings);
     await withDatabase(openDatabase(settings, log), async (database) => {
         if (!(await holdsTables(database))) throw nothingThere();
         await migrationsCovering(await migrationsDone(database.db));
@@ -78,7 +84,7 @@ export async function backUp(settings, file, { log, report }) {
                 report('Copying the database');
                 await takeSnapshot(database, snapshotPath);
                 await report('Copying the files');
-                await archive(file, snapshotPath, store, report);
+                await archive(file, snapshotPath, { store, encryption, report });
             }),
         );
     });

@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { cp, readFile, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
+import { generateIdentity, identityToRecipient } from 'age-encryption';
 import { DAY } from '../../rules/days.js';
+import { SAMPLE_PASSWORD } from '../demo/client.js';
 import { makePdf } from '../demo/pdf.js';
 import { deleteFiles } from '../core/files/index.js';
-import { contentsOf, emptyPlace, quietly, settingsOf } from '../testing/contents.js';
+import { contentsOf, emptyPlace, quietly, settingsOf, withoutWaysIn } from '../testing/contents.js';
 import { startHub } from '../testing/hub.js';
 import { runCli } from '../testing/process.js';
 import { download } from '../testing/remote.js';
@@ -16,7 +18,7 @@ import { restore } from './restore.js';
 const hub = await suiteHub();
 const { data, databaseUrl } = hub.ctx.settings;
 const live = { data, databaseUrl };
-const { admin } = await hub.company();
+const { admin, invite } = await hub.company();
 const pdf = await makePdf(['Contract']);
 const shelf = (await emptyPlace(null)).data;
 const storedPath = (folder, key) => join(folder, 'files', key.slice(0, 2), key);
@@ -44,7 +46,7 @@ test('the commands copy a running server whole, with progress, for its owner alo
     const backup = await runCli(['backup', '--data', data, file], live);
     assert.match(backup.stderr, /Files: 1 of 1/);
     assert.equal((await runCli(['restore', '--data', target.data, file], target)).code, 0);
-    const [copy, original] = [await contentsOf(target), await contentsOf(live)];
+    const [copy, original] = [await contentsOf(target), withoutWaysIn(await contentsOf(live))];
     // The running server notes in the background who is online.
     assert.deepEqual(copy, { ...original, tables: { ...original.tables, presence: copy.tables.presence } });
     const written = (await readdir(target.data, { recursive: true })).map((name) => join(target.data, name));
@@ -61,7 +63,10 @@ test('a file that is deleted during a backup is in it, and is erased afterwards'
     const target = await emptyPlace();
     await restore(settingsOf(target), await backupNamed('busy.tar', { ...quietly, report }), quietly);
     const restored = await startHub(target);
-    assert.deepEqual(await download(restored.withToken(admin.token()), id).finally(restored.close), pdf);
+    const { accessToken } = await restored.anonymous.post('/auth/refresh', {
+        refreshToken: admin.refreshToken,
+    });
+    assert.deepEqual(await download(restored.withToken(accessToken), id).finally(restored.close), pdf);
     await hub.settle();
     await assert.rejects(stat(path), { code: 'ENOENT' });
 });
@@ -77,6 +82,47 @@ test('a restored server erases nothing that was stored after its backup', async 
     const restored = await startHub(target);
     await restored.travel(2 * DAY).finally(restored.close);
     assert.deepEqual(await readFile(shared), pdf);
+});
+
+test('a backup gives no way into the live server', async () => {
+    await invite();
+    const file = await backupNamed('stolen.tar');
+    const bytes = await readFile(file);
+    const { value: key } = await hub.ctx.db.selectFrom('secrets').selectAll().executeTakeFirst();
+    const { nonce, codeHash } = await hub.ctx.db.selectFrom('invites').selectAll().executeTakeFirst();
+    for (const secret of [key, nonce, codeHash, admin.refreshToken])
+        assert.equal(bytes.includes(secret), false);
+
+    const target = await emptyPlace();
+    await restore(settingsOf(target), file, quietly);
+    const copy = await startHub(target);
+    const login = { email: admin.email, password: SAMPLE_PASSWORD };
+    const { accessToken } = await copy.anonymous.post('/auth/login', login).finally(copy.close);
+    assert.equal(hub.ctx.keys.unseal('access', accessToken), null);
+});
+
+test('an encrypted backup opens with any one of its keys, and with no other', async () => {
+    const keys = await Promise.all([1, 2, 3].map(() => generateIdentity()));
+    const [, second, stranger] = keys.map((key, at) => join(shelf, `key${at}.txt`));
+    for (const [at, key] of keys.entries())
+        await writeFile(join(shelf, `key${at}.txt`), `# a key\r\n${key}\r\n`);
+    const recipients = await Promise.all(keys.slice(0, 2).map(identityToRecipient));
+    const file = await backupNamed('secret.age', { ...quietly, recipients });
+    const flags = recipients.flatMap((recipient) => ['--recipient', recipient]);
+    assert.equal((await runCli(['backup', ...flags, file], live)).code, 0);
+    const bytes = await readFile(file);
+    assert.equal(bytes.includes(admin.email), false);
+
+    const target = await emptyPlace();
+    const attempt = (identity, from = file) => restore(settingsOf(target), from, { ...quietly, identity });
+    await assert.rejects(attempt(), /--identity FILE/);
+    await assert.rejects(attempt(stranger), /not encrypted to a key in/);
+    await assert.rejects(attempt(file), /not a key file/);
+    await writeFile(join(shelf, 'cut.age'), bytes.subarray(0, -1));
+    await assert.rejects(attempt(second, join(shelf, 'cut.age')), /is damaged/);
+    await assert.rejects(backupNamed('typo.age', { ...quietly, recipients: ['age1typo'] }), /--recipient/);
+    assert.equal((await runCli(['restore', '--identity', second, file], target)).code, 0);
+    assert.deepEqual((await contentsOf(target)).files, (await contentsOf(live)).files);
 });
 
 test('restore refuses a damaged backup before it writes, and a place that holds data', async () => {

@@ -3,12 +3,15 @@ import { rename } from 'node:fs/promises';
 import { copyDatabase } from '../platform/database/copy.js';
 import { isSqliteInUse, openSqlite } from '../platform/database/sqlite.js';
 import { SetupError } from '../platform/settings.js';
-import { openDatabase, openFiles, sqlitePathOf, withDatabase } from '../platform/storage.js';
+import { openDatabase, sqlitePathOf, withDatabase } from '../platform/storage.js';
 import { refuseUsedDatabase } from './restore.js';
-import { countStored, fileCounter, storedFiles } from './storedFiles.js';
+import { countStored, fileCounter, openFilesToCopy, storedFiles } from './storedFiles.js';
 
 async function copyFilesToS3(settings, source, report) {
-    const [folder, bucket] = [await openFiles({ data: settings.data }), await openFiles(settings)];
+    const [folder, bucket] = [
+        await openFilesToCopy({ data: settings.data }),
+        await openFilesToCopy(settings),
+    ];
     const counted = fileCounter(await countStored(source), report);
     for await (const { key } of storedFiles(source)) {
         // An installation on SQLite may have kept its files in the bucket all along.

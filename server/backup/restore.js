@@ -6,10 +6,10 @@ import { copyDatabase, holdsTables } from '../platform/database/copy.js';
 import { migrationsCovering, migrationsDone } from '../platform/database/migrate.js';
 import { openSqlite } from '../platform/database/sqlite.js';
 import { SetupError } from '../platform/settings.js';
-import { openDatabase, openFiles, sqlitePathOf, withDatabase } from '../platform/storage.js';
+import { openDatabase, sqlitePathOf, withDatabase } from '../platform/storage.js';
 import { sync, syncFolder } from '../platform/store/folder.js';
 import { DATABASE, keyOfEntry, readArchive } from './archive.js';
-import { fileCounter } from './storedFiles.js';
+import { fileCounter, openFilesToCopy } from './storedFiles.js';
 
 // What a refused restore leaves, and what a new disk comes with.
 const NOT_DATA = ['scratch', 'lost+found'];
@@ -30,9 +30,9 @@ async function refuseUsedPlace(settings, log) {
 }
 
 /** Reads the whole backup, keeping its database alone. Returns how many files it has. */
-async function verify(file, snapshotPath) {
+async function verify(backup, snapshotPath) {
     let files = 0;
-    await readArchive(file, (name, chunks) => {
+    await readArchive(backup, (name, chunks) => {
         if (keyOfEntry(name)) files++;
         return name === DATABASE ? save(chunks, snapshotPath) : skip(chunks);
     });
@@ -42,8 +42,8 @@ async function verify(file, snapshotPath) {
     return files;
 }
 
-const restoreFiles = (file, { store, scratch }, counted) =>
-    readArchive(file, (name, chunks) => {
+const restoreFiles = (backup, { store, scratch }, counted) =>
+    readArchive(backup, (name, chunks) => {
         if (!keyOfEntry(name)) return skip(chunks);
         return scratch.use(async (newPath) => {
             const path = newPath();
@@ -65,13 +65,14 @@ async function restoreDatabase(settings, snapshotPath, log) {
 }
 
 /** Restores a backup into either kind of database and store. The database comes last, so it never lacks a file. */
-export async function restore(settings, file, { log, report }) {
+export async function restore(settings, file, { log, report, identity }) {
+    const backup = { file, identity };
     await refuseUsedPlace(settings, log);
-    const files = await openFiles(settings);
+    const files = await openFilesToCopy(settings);
     await files.scratch.use(async (newPath) => {
         const snapshotPath = newPath();
         report('Verifying the backup');
-        await restoreFiles(file, files, fileCounter(await verify(file, snapshotPath), report));
+        await restoreFiles(backup, files, fileCounter(await verify(backup, snapshotPath), report));
         report('Restoring the database');
         await restoreDatabase(settings, snapshotPath, log);
     });

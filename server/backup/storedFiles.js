@@ -1,4 +1,9 @@
+import { MINUTE } from '../../rules/days.js';
 import { countOf } from '../platform/database/rows.js';
+import { openFiles } from '../platform/storage.js';
+
+/** Nobody waits on a copy of every file, and starting it again is dear, so it outlasts a restart of the store. */
+export const openFilesToCopy = (settings) => openFiles(settings, { patienceMs: 3 * MINUTE });
 
 /** Returns a function to call after each file. It reports about once a second, and after the last. */
 export function fileCounter(total, report) {

@@ -65,3 +65,9 @@ export async function contentsOf(flags) {
         return { tables, files: await digestsOf(db, store) };
     });
 }
+
+/** What a backup keeps of those contents. */
+export const withoutWaysIn = ({ tables, files }) => ({
+    tables: { ...tables, secrets: [], invites: [], attempts: [] },
+    files,
+});
