@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { saveRefreshToken, tokenHeaders } from '../platform/credentials';
+import { storage } from '../platform/storage';
 
 const client = axios.create({ timeout: 20_000, headers: tokenHeaders });
 
@@ -33,7 +34,7 @@ export const serverAddress = () => client.defaults.baseURL;
 export const setSignIn = (signIn) => (current = signIn);
 
 async function renewTokens(signIn) {
-    const { employee, accessToken, refreshToken } = await callPublic('/auth/refresh', {
+    const { employee, accessToken, refreshToken } = await callForTokens('/auth/refresh', {
         refreshToken: signIn.refreshToken,
     });
     // Another tab may have signed in as someone else, and tabs share the cookie.
@@ -87,6 +88,15 @@ export const callerNow = (accountId = current?.accountId) =>
     callAs.bind(null, current?.accountId === accountId ? current : null);
 
 export const callPublic = async (url, data, options) => (await client.post(url, data, options)).data;
+
+/** Signs in or renews. The device names itself, so that strangers' wrong passwords do not lock it out. */
+export async function callForTokens(url, data) {
+    const key = `device:${serverAddress()}`;
+    const deviceId = await storage.read(key).catch(() => null);
+    const reply = await callPublic(url, { ...data, deviceId });
+    if (reply.deviceId && !deviceId) await storage.write(key, reply.deviceId).catch(() => {});
+    return reply;
+}
 
 /** Whether an HR Hub answers at an address. */
 export const isHubAt = (address) =>

@@ -5,7 +5,7 @@ import { forgetHandedOut } from '../platform/saveAndShare';
 import { storage } from '../platform/storage';
 import { tellOtherTabs } from '../platform/tabs';
 import { api } from '../services/endpoints';
-import { callPublic, isHubAt, setServer, setSignIn } from '../services/http.service';
+import { callForTokens, isHubAt, setServer, setSignIn } from '../services/http.service';
 import { forgetKeptQueries, restoreKeptQueries, stopKeeping } from './keptQueries';
 import { forgetOutbox, restoreOutbox } from './outbox';
 import { dropStrayToken, inPlaceOfOwed, oweSignOut, settleSignOut } from './owedSignOut';
@@ -116,7 +116,7 @@ export const adoptTokens = (reply) => async (dispatch, getState) => {
 
 /** Signs in through `/auth/login`, `/auth/redeem` or `/auth/setup`. */
 export const enterThrough = (url, body) => async (dispatch) =>
-    dispatch(adoptTokens(await inPlaceOfOwed(() => callPublic(url, body))));
+    dispatch(adoptTokens(await inPlaceOfOwed(() => callForTokens(url, body))));
 
 /** The device forgets the sign-in at once, and the server is told now or at the next connection. */
 export const signOut = () => async (dispatch, getState) => {

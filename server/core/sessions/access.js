@@ -1,7 +1,8 @@
 import { PERMISSIONS } from '../../../rules/permissions.js';
 import { forbidden } from '../../platform/errors.js';
 import { ANY_SCOPE, can } from '../permissions/index.js';
-import { signedOut, viewerOfToken } from './viewer.js';
+import { signedOut, viewerOfSession, viewerOfToken } from './viewer.js';
+import { say } from './wording.js';
 
 const CALLERS = {
     member: ({ role }) => role !== 'kiosk',
@@ -17,10 +18,16 @@ const CALLERS = {
 export const isAdmitted = (viewer, access) =>
     [access].flat().some((name) => (CALLERS[name] ? CALLERS[name](viewer) : can(viewer, name, ANY_SCOPE)));
 
-export const wrongRole = () => forbidden('Your role does not allow this.');
+export const wrongRole = () => forbidden(say.wrongRole());
 
 /** The address at which the caller reaches this server. */
 export const originOf = (ctx, request) => ctx.settings.publicUrl ?? `${request.protocol}://${request.host}`;
+
+function seat(ctx, request, access, viewer) {
+    if (!isAdmitted(viewer, access)) throw wrongRole();
+    viewer.origin = originOf(ctx, request);
+    request.viewer = viewer;
+}
 
 /** The hook that sets `request.viewer`, or refuses. */
 export function admit(ctx, access) {
@@ -29,9 +36,10 @@ export function admit(ctx, access) {
     return async (request) => {
         const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
         if (!token) throw signedOut();
-        const viewer = await viewerOfToken(ctx, token);
-        if (!isAdmitted(viewer, access)) throw wrongRole();
-        viewer.origin = originOf(ctx, request);
-        request.viewer = viewer;
+        seat(ctx, request, access, await viewerOfToken(ctx, token));
     };
 }
+
+/** The hook that looks again once a body has arrived, since its sender can take as long as they like. */
+export const admitAgain = (ctx, access) => async (request) =>
+    request.body && seat(ctx, request, access, await viewerOfSession(ctx, request.viewer.sessionId));

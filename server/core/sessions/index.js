@@ -1,5 +1,6 @@
-export { admit, isAdmitted, originOf, wrongRole } from './access.js';
-export { clearCookie, handOver, presentedRefreshToken, tokensSchema } from './cookie.js';
+export { admit, admitAgain, isAdmitted, originOf, wrongRole } from './access.js';
+export { clearCookie, handOver, presented, tokensSchema } from './cookie.js';
+export { isKnownDevice, noteDevice } from './devices.js';
 export {
     accessTokenOf,
     endSessionHolding,

@@ -1,9 +1,10 @@
 import { prepared } from '../../platform/database/prepared.js';
 import { forbidden, unauthenticated } from '../../platform/errors.js';
 import { groupIdsOf, joinedGroupIds } from '../audiences/index.js';
+import { say } from './wording.js';
 
-export const deactivated = () => forbidden('Access removed, contact HR', 'deactivated');
-export const signedOut = () => unauthenticated('Sign in to continue.');
+export const deactivated = () => forbidden(say.deactivated(), 'deactivated');
+export const signedOut = () => unauthenticated(say.signedOut());
 
 const sessionRows = prepared(({ db }, $) =>
     db
@@ -40,7 +41,6 @@ export async function viewerOfSession(ctx, sessionId) {
 export async function viewerOfToken(ctx, accessToken) {
     const token = ctx.keys.unseal('access', accessToken);
     if (!token) throw signedOut();
-    if (token.expiresMs <= ctx.nowMs())
-        throw unauthenticated('Your sign-in needs renewing.', 'token_expired');
+    if (token.expiresMs <= ctx.nowMs()) throw unauthenticated(say.expired(), 'token_expired');
     return viewerOfSession(ctx, token.value);
 }

@@ -10,6 +10,9 @@ const hub = await suiteHub();
 const company = await hub.company();
 const { anonymous } = hub;
 const refresh = (refreshToken) => anonymous.post('/auth/refresh', { refreshToken });
+const cookiesOf = ({ headers }) => headers['set-cookie'].map((set) => set.split(';')[0]).join('; ');
+const statusOf = async (...call) => (await anonymous.send('POST', ...call)).status;
+const times = (count, call) => Promise.all(Array.from({ length: count }, call));
 
 test('an invite code works once, whatever its case and spaces, and makes the person active', async () => {
     const { id, inviteCode, status } = await company.invite();
@@ -48,6 +51,57 @@ test('only failures count toward the limit, and it lifts', async () => {
     assert.equal(await attempt({ email: colleague.email, password }), 200);
     await hub.travel(16 * MINUTE);
     assert.equal(await attempt({ email, password }), 200);
+});
+
+test('a device that someone has used stays open to them while strangers guess, and a reset lifts the lock', async () => {
+    const [{ id, email }, stranger] = [await company.hire(), await company.hire()];
+    const mode = { 'x-token-mode': 'cookie' };
+    const cookie = cookiesOf(await anonymous.send('POST', '/auth/login', { email, password }, mode));
+    const { deviceId, refreshToken } = await anonymous.post('/auth/login', { email, password });
+    await anonymous.post('/auth/logout', { refreshToken });
+    const theirs = await anonymous.post('/auth/login', { email: stranger.email, password });
+    await times(10, () => statusOf('/auth/login', { email, password: 'guess', deviceId: theirs.deviceId }));
+
+    assert.equal(await statusOf('/auth/login', { email, password }), 429);
+    assert.equal(await statusOf('/auth/login', { email, password }, { ...mode, cookie }), 200);
+    assert.equal(await statusOf('/auth/login', { email, password, deviceId }), 200);
+    await times(10, () => statusOf('/auth/login', { email, password: 'guess', deviceId }));
+    assert.equal(await statusOf('/auth/login', { email, password, deviceId }), 429);
+
+    const { inviteCode: code } = await company.admin.post(`/people/${id}/code`);
+    await anonymous.post('/auth/redeem', { code, password });
+    assert.equal(await statusOf('/auth/login', { email, password }), 200);
+});
+
+test('past 1,000 wrong passwords from an address, each account there still has three tries', async () => {
+    const [careful, careless] = [await company.hire(), await company.hire()];
+    await hub.travel(16 * MINUTE);
+    await statusOf('/auth/login', { email: 'earlier@example.com', password });
+    await hub.ctx.transaction(({ db }) => db.updateTable('attempts').set({ failures: 1000 }).execute());
+    const guess = ({ email }) => statusOf('/auth/login', { email, password: 'guess' });
+    assert.equal(await guess(careful), 401);
+    assert.equal(await statusOf('/auth/login', { email: careful.email, password }), 200);
+    assert.deepEqual((await times(4, () => guess(careless))).sort(), [401, 401, 401, 429]);
+    await hub.travel(DAY);
+});
+
+test('mistyped codes are forgiven as people join, and guessing stops at 300 at a time and 1,000 a day', async () => {
+    const guesses = async (count) =>
+        (await times(count, () => statusOf('/auth/redeem', { code: '22222222', password }))).filter(
+            (status) => status === 401,
+        ).length;
+    assert.equal(await guesses(299), 299);
+    for (let joiner = 0; joiner < 3; joiner++) {
+        await company.hire();
+        assert.equal(await guesses(2), 2);
+    }
+    const allowed = [await guesses(5)];
+    for (const count of [301, 301, 101, 1]) {
+        await hub.travel(16 * MINUTE);
+        allowed.push(await guesses(count));
+    }
+    assert.deepEqual(allowed, [1, 300, 300, 100, 0]);
+    await hub.travel(DAY);
 });
 
 test('a lost reply or parallel refreshes sign no one out; a token ends once its successor is used', async () => {
@@ -106,8 +160,8 @@ test('in cookie mode the refresh token is only ever an HttpOnly cookie', async (
     const mode = { 'x-token-mode': 'cookie' };
     const login = await anonymous.send('POST', '/auth/login', { email, password }, mode);
     assert.equal(login.body.refreshToken, null);
-    assert.match(login.headers['set-cookie'], /HttpOnly; SameSite=Strict/);
-    const cookie = login.headers['set-cookie'].split(';')[0];
+    for (const set of login.headers['set-cookie']) assert.match(set, /HttpOnly; SameSite=Strict/);
+    const cookie = cookiesOf(login);
     const renewed = await anonymous.send('POST', '/auth/refresh', {}, { ...mode, cookie });
     assert.deepEqual([renewed.status, renewed.body.refreshToken], [200, null]);
     assert.equal((await anonymous.send('POST', '/auth/refresh', {}, { cookie })).status, 401);

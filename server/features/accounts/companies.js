@@ -5,6 +5,7 @@ import { sameSecret } from '../../platform/keys.js';
 import { addPerson } from '../../core/people/index.js';
 import { hashPassword } from './passwords.js';
 import { acceptInvite } from './signIn.js';
+import { say } from './wording.js';
 
 const MOOD_MIN_GROUP = 5;
 export const FIRST_ADMIN_NUMBER = 'ADMIN';
@@ -40,8 +41,7 @@ export const setupToken = async (ctx) =>
 
 async function checkSetupToken(ctx, token) {
     const expected = await setupToken(ctx);
-    if (!expected || !sameSecret(token, expected))
-        throw forbidden('This set-up link is wrong or was already used.');
+    if (!expected || !sameSecret(token, expected)) throw forbidden(say.wrongSetupLink());
 }
 
 export async function setUpFirstCompany(ctx, { token, password, ...company }) {

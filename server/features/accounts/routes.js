@@ -7,8 +7,9 @@ import {
     clearCookie,
     endSessionHolding,
     handOver,
+    noteDevice,
     originOf,
-    presentedRefreshToken,
+    presented,
     renewSession,
     tokensSchema,
 } from '../../core/sessions/index.js';
@@ -16,7 +17,8 @@ import { setUpFirstCompany } from './companies.js';
 import { meSchema, readMe } from './me.js';
 import { changePassword, redeemInvite, signIn } from './signIn.js';
 
-const refreshSchema = z.object({ refreshToken: z.string().max(200).nullish() });
+const tokenField = z.string().max(200).nullish();
+const refreshSchema = z.object({ refreshToken: tokenField });
 
 /** A public route that answers with tokens and the employee, who is null for a kiosk. */
 const entrance = (url, summary, body, enter) => ({
@@ -24,10 +26,12 @@ const entrance = (url, summary, body, enter) => ({
     url,
     access: 'public',
     summary,
-    body,
+    body: body.safeExtend({ deviceId: tokenField }),
     response: tokensSchema.extend({ employee: meSchema.nullable() }),
     handler: async (ctx, call) => {
-        const { viewer, ...tokens } = await enter(ctx, call);
+        const caller = { address: call.request.ip, deviceId: presented(call, 'deviceId') };
+        const { viewer, ...tokens } = await enter(ctx, call, caller);
+        tokens.deviceId = await noteDevice(ctx, viewer.sessionId, caller.deviceId);
         const employee =
             viewer.role === 'kiosk'
                 ? null
@@ -40,17 +44,12 @@ export const routes = [
     entrance('/auth/setup', 'Set up the first company and its admin', setupSchema, (ctx, { body }) =>
         setUpFirstCompany(ctx, body),
     ),
-    entrance('/auth/login', 'Sign in', signInSchema, (ctx, { body, request }) =>
-        signIn(ctx, body, request.ip),
-    ),
-    entrance(
-        '/auth/redeem',
-        'Choose a password with an invite code',
-        redeemSchema,
-        (ctx, { body, request }) => redeemInvite(ctx, body, request.ip),
+    entrance('/auth/login', 'Sign in', signInSchema, (ctx, { body }, caller) => signIn(ctx, body, caller)),
+    entrance('/auth/redeem', 'Choose a password with an invite code', redeemSchema, (ctx, { body }, caller) =>
+        redeemInvite(ctx, body, caller),
     ),
     entrance('/auth/refresh', 'Renew both tokens', refreshSchema, (ctx, call) =>
-        renewSession(ctx, presentedRefreshToken(call)),
+        renewSession(ctx, presented(call, 'refreshToken')),
     ),
     {
         method: 'POST',
@@ -60,7 +59,7 @@ export const routes = [
         body: refreshSchema,
         response: NO_CONTENT,
         handler: async (ctx, call) => {
-            await ctx.transaction((tx) => endSessionHolding(tx, presentedRefreshToken(call)));
+            await ctx.transaction((tx) => endSessionHolding(tx, presented(call, 'refreshToken')));
             clearCookie(ctx, call);
         },
     },

@@ -8,11 +8,12 @@ import {
     startSession,
     viewerOfSession,
 } from '../../core/sessions/index.js';
+import { codeLimits, passwordLimits } from './limits.js';
 import { hashPassword, isPassword } from './passwords.js';
+import { say } from './wording.js';
 
-const wrongPassword = () => unauthenticated('Wrong e-mail or password.', 'wrong_credentials');
-const wrongCode = () =>
-    unauthenticated('This code is wrong, used or expired. Ask HR for a new one.', 'wrong_code');
+const wrongPassword = () => unauthenticated(say.wrongPassword(), 'wrong_credentials');
+const wrongCode = () => unauthenticated(say.wrongCode(), 'wrong_code');
 
 async function enter(tx, { id, companyId }) {
     const tokens = await startSession(tx, { companyId, employeeId: id });
@@ -20,13 +21,10 @@ async function enter(tx, { id, companyId }) {
 }
 
 /** One address may have an account in several companies; the password decides, and a current account comes first. */
-async function accountFor(ctx, email, password) {
-    const accounts = await ctx.db
-        .selectFrom('employees')
-        .selectAll()
-        .where('email', '=', email)
-        .orderBy('status')
-        .execute();
+const accountsOf = (ctx, email) =>
+    ctx.db.selectFrom('employees').selectAll().where('email', '=', email).orderBy('status').execute();
+
+async function accountWith(accounts, password) {
     for (const account of accounts.length > 0 ? accounts : [{}]) {
         if (await isPassword(account.passwordHash, password)) return account;
     }
@@ -43,9 +41,10 @@ async function replacePassword(tx, { id, passwordHash: checked }, passwordHash) 
     return numUpdatedRows > 0n;
 }
 
-export async function signIn(ctx, { email, password }, address) {
-    const limits = { [`login ${address} ${email}`]: 10, [`login ${email}`]: 100, [`login ${address}`]: 1000 };
-    const account = await limitFailures(ctx, limits, () => accountFor(ctx, email, password));
+export async function signIn(ctx, { email, password }, caller) {
+    const accounts = await accountsOf(ctx, email);
+    const limits = await passwordLimits(ctx, email, accounts, caller);
+    const account = await limitFailures(ctx, limits, () => accountWith(accounts, password));
     if (!account) throw wrongPassword();
     return ctx.transaction(async (tx) => {
         // Writing the row waits for a reset or deactivation under way, so no sign-in slips past one.
@@ -78,9 +77,8 @@ export async function acceptInvite(tx, code, passwordHash) {
     return enter(tx, account);
 }
 
-export async function redeemInvite(ctx, { code, password }, address) {
-    if (!(await limitFailures(ctx, { [`redeem ${address}`]: 50 }, () => findInvite(ctx, code))))
-        throw wrongCode();
+export async function redeemInvite(ctx, { code, password }, caller) {
+    if (!(await limitFailures(ctx, codeLimits(caller), () => findInvite(ctx, code)))) throw wrongCode();
     const passwordHash = await hashPassword(password);
     return ctx.transaction((tx) => acceptInvite(tx, code, passwordHash));
 }
@@ -88,7 +86,7 @@ export async function redeemInvite(ctx, { code, password }, address) {
 /** Ends the person's other sign-ins, and any code that could undo the change. */
 export async function changePassword(ctx, viewer, { currentPassword, newPassword }) {
     // A 401 would tell the client that its sign-in has ended.
-    const refusal = forbidden('That is not your current password.', 'wrong_password');
+    const refusal = forbidden(say.notCurrentPassword(), 'wrong_password');
     const account = await personById(ctx, viewer, viewer.id);
     const check = () => isPassword(account.passwordHash, currentPassword);
     if (!(await limitFailures(ctx, { [`password ${viewer.id}`]: 10 }, check))) throw refusal;
