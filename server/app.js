@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { MINUTE } from '../rules/days.js';
-import { admit } from './core/sessions/index.js';
+import { admit, admitAgain } from './core/sessions/index.js';
 import { openHub } from './open.js';
 import { tooFast } from './platform/errors.js';
 import { registerBrowserApp } from './platform/http/browserApp.js';
@@ -24,7 +24,7 @@ function keepPrivate(request, reply, done) {
 
 /** Assembles the application. `app.ctx` is what its actions work with; closing the app closes that too. */
 export async function buildApp(settings, options) {
-    const ctx = await openHub(settings, options);
+    const ctx = await openHub(settings, { ...options, isServer: true });
     const app = Fastify({
         loggerInstance: ctx.log,
         logController: new LogController({ disableRequestLogging: true }),
@@ -46,7 +46,11 @@ export async function buildApp(settings, options) {
         keyGenerator: ({ viewer }) => viewer.id,
         errorResponseBuilder: () => tooFast(say.tooManyCalls()),
     });
-    const guards = (access) => (access === 'public' ? [] : [admit(ctx, access), limitCalls]);
+    const guards = ({ access, method }) =>
+        access !== 'public' && {
+            onRequest: [admit(ctx, access), limitCalls],
+            preHandler: method === 'GET' ? [] : [admitAgain(ctx, access)],
+        };
     for (const route of ctx.registry.routes) mountRoute(app, ctx, route, guards);
     for (const attach of ctx.registry.attachments) attach(app, ctx);
     registerBrowserApp(app);

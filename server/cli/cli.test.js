@@ -50,7 +50,7 @@ test('a server is set up while it runs, logs nothing private, and finishes its c
     for (const name of await readdir(flags.data, { recursive: true }))
         assert.equal((await stat(join(flags.data, name))).mode & 0o077, 0, name);
 
-    const busy = await runCli(['serve', '--port', new URL(server.url).port], flags);
+    const busy = await runCli(['serve', '--memory', '--port', new URL(server.url).port]);
     assert.match(busy.stderr, /EADDRINUSE.*Choose another --host or --port/);
 
     const slow = request(`${server.url}/posts`, {

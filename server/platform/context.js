@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { migrate } from './database/migrate.js';
+import { diskOf } from './disk.js';
 import { deleteJob, insertJob, jobRunner } from './jobs.js';
 import { loadKeys } from './keys.js';
 import { openMail } from './mail.js';
@@ -32,20 +33,23 @@ function transactionContext(ctx, db, outcome) {
 
 /**
  * Opens everything that actions work with. `ctx.db` only reads; writes go through `ctx.transaction`.
- * On SQLite transactions run one at a time, so they wait for nothing but the database. On PostgreSQL one
- * that loses a deadlock runs again.
+ * On SQLite transactions run one at a time, so they wait for nothing but the database. One that loses a
+ * deadlock on PostgreSQL, or finds the disk full, runs again.
  */
-export async function openContext({ settings, log, clock, registry }) {
+export async function openContext({ settings, log, clock, isServer, registry }) {
     const data = settings.memory ? await mkdtemp(join(tmpdir(), 'hr-hub-')) : settings.data;
     const files = await openFiles({ ...settings, data });
-    const database = await openDatabase(settings, log);
+    const database = await openDatabase(settings, log, { isServer });
     await migrate(database).catch(async (error) => {
         await database.close();
         throw error;
     });
+    const disk = diskOf(data);
+    const transact = (work) => disk.withReserve(() => database.transaction(work));
 
     const ctx = {
         ...files,
+        disk,
         settings,
         log,
         registry,
@@ -59,7 +63,7 @@ export async function openContext({ settings, log, clock, registry }) {
         nowMs: clock,
         now: () => new Date(clock()).toISOString(),
         async transaction(work) {
-            const { value, tell, hasJobs } = await database.transaction(async (db) => {
+            const { value, tell, hasJobs } = await transact(async (db) => {
                 const outcome = { messages: [], hasJobs: false };
                 outcome.value = await work(transactionContext(ctx, db, outcome));
                 if (outcome.messages.length > 0) outcome.tell = await ctx.bus.stage(db, outcome.messages);

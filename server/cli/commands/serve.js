@@ -1,4 +1,5 @@
 import { Option } from 'commander';
+import { MINUTE } from '../../../rules/days.js';
 import { SetupError, readSettings, settingsWarnings } from '../../platform/settings.js';
 import { dataOption } from '../options.js';
 import { closeOnSignals } from '../shutdown.js';
@@ -14,6 +15,13 @@ async function listen(app, { host, port }) {
     }
 }
 
+async function keepReserve({ disk, log }) {
+    const fill = () =>
+        disk.fillReserve().catch((error) => log.warn({ err: error }, 'no disk space was set aside'));
+    await fill();
+    setInterval(fill, MINUTE).unref();
+}
+
 async function serve(flags) {
     const settings = readSettings({ ...flags, memory: flags.memory || flags.demo });
     const [{ buildApp }, { setupToken }] = await Promise.all([
@@ -24,6 +32,7 @@ async function serve(flags) {
     const app = demo ? demo.app : await buildApp(settings);
     const address = await listen(app, settings);
     closeOnSignals(app);
+    if (!settings.memory && !settings.databaseUrl) await keepReserve(app.ctx);
     for (const warning of settingsWarnings(settings)) app.log.warn(warning);
 
     const home = `${settings.publicUrl ?? address}/app/`;

@@ -1,10 +1,17 @@
-import { isStaff } from '../../../rules/roles.js';
 import { canSeeSubject } from '../../platform/subjects.js';
+import { ANY_SCOPE, can } from '../permissions/index.js';
 import { fileById } from './queries.js';
+
+const RIGHTS_TO_UPLOAD = {
+    document: ['announce', 'documents', 'payslips'],
+    import: ['documents', 'payslips', 'people'],
+};
+
+export const needsRight = (purpose) => purpose in RIGHTS_TO_UPLOAD;
 
 export function mayUpload(viewer, purpose) {
     if (viewer.role === 'kiosk') return purpose === 'photo';
-    return isStaff(viewer) || !['document', 'import'].includes(purpose);
+    return !needsRight(purpose) || RIGHTS_TO_UPLOAD[purpose].some((right) => can(viewer, right, ANY_SCOPE));
 }
 
 /** The file, if the viewer may read it: their own unclaimed upload, or one whose subject they may see. */

@@ -3,6 +3,7 @@ import { found, notFound } from '../../platform/errors.js';
 import { wordAll } from '../../platform/wording.js';
 import { audit } from '../audit/index.js';
 import { downloadRoutes } from './downloads.js';
+import { checkStillReadable, whileReadable } from './whileReadable.js';
 import { say } from './wording.js';
 import { zipOf } from './zip.js';
 
@@ -23,7 +24,10 @@ async function sendZip(ctx, { viewer }, described) {
         const summary = say.zipped({ name: described.phrase, count: entries.length });
         await audit(tx, viewer, { action: 'archive.exported', summary });
     });
-    return zipOf(ctx, entries);
+    return zipOf(entries, async ({ id, variants }) => {
+        await checkStillReadable(ctx, viewer, id);
+        return whileReadable(ctx, viewer, id, await ctx.store.read(variants.full.key));
+    });
 }
 
 /**

@@ -1,8 +1,11 @@
 import { stat } from 'node:fs/promises';
+import { MEGABYTE } from '../../../rules/files.js';
 import { PHOTO_MAX_SIDE } from '../../../rules/media.js';
-import { invalid } from '../../platform/errors.js';
+import { invalid, tooLarge } from '../../platform/errors.js';
 import { expectPdfs, readPdfTextAt } from '../../platform/pdf/index.js';
+import { THREADS_MEGABYTES } from '../../platform/workers.js';
 import { pathOf } from './spool.js';
+import { say } from './wording.js';
 
 const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);
 const withExtension = (name, extension) => name.replace(/(\.\w{2,5})?$/, extension);
@@ -12,7 +15,17 @@ async function image(ctx, { name, purpose, ...upload }, newPath) {
     const path = await pathOf(upload, newPath);
     const paths = { full: newPath(), thumb: newPath() };
     const sides = { full: PHOTO_MAX_SIDE, thumb: purpose === 'photo' ? 288 : 800 };
-    const facts = await ctx.workers.run(worker('image'), 'convertImage', { path, paths, sides });
+    const { megabytes, isHeic } = await ctx.workers.run(worker('image'), 'measureImage', {
+        path,
+        size: upload.size,
+    });
+    if (megabytes > THREADS_MEGABYTES) throw tooLarge(say.tooHeavyPhoto());
+    const facts = await ctx.workers.run(
+        worker('image'),
+        'convertImage',
+        { path, isHeic, paths, sides },
+        { megabytes },
+    );
     const sources = { full: await sourceAt(paths.full), thumb: await sourceAt(paths.thumb) };
     return { sources, facts, mime: 'image/jpeg', name: withExtension(name, '.jpg') };
 }
@@ -20,10 +33,12 @@ async function image(ctx, { name, purpose, ...upload }, newPath) {
 async function video(ctx, { name, ...upload }, newPath) {
     const path = await pathOf(upload, newPath);
     const paths = { full: newPath() };
-    const { mime, extension, ...facts } = await ctx.workers.run(worker('video'), 'convertVideo', {
-        path,
-        paths,
-    });
+    const { mime, extension, ...facts } = await ctx.workers.run(
+        worker('video'),
+        'convertVideo',
+        { path, paths },
+        { megabytes: 60 + upload.size / MEGABYTE },
+    );
     return {
         sources: { full: await sourceAt(paths.full) },
         facts,
@@ -38,7 +53,7 @@ async function pdf(ctx, upload, newPath) {
     if (upload.purpose === 'document') expectPdfs(ctx);
     if (upload.tail.includes('%%EOF')) return;
     const { state } = await readPdfTextAt(ctx, await pathOf(upload, newPath), { mostPages: 1 });
-    if (state === 'damaged') throw invalid('This PDF is cut short or damaged. Export it again.');
+    if (state === 'damaged') throw invalid(say.damagedPdf());
 }
 
 const CONVERTERS = { image, video, pdf };

@@ -6,10 +6,11 @@ import { test } from 'node:test';
 import { DAY, MINUTE } from '../../../rules/days.js';
 import { MAX_UPLOAD_BYTES, MEGABYTE, MOST_FILES_A_CALL } from '../../../rules/files.js';
 import { makePdf } from '../../demo/pdf.js';
+import { unavailable } from '../../platform/http/errorReplies.js';
 import { suiteHub } from '../../testing/suite.js';
 
 const hub = await suiteHub();
-const { admin, hire } = await hub.company();
+const { admin, hire, grant } = await hub.company();
 const pdf = await makePdf(['Contract']);
 const linkTo = async (file) => (await admin.get(`/files/${file.id}/link`)).url;
 
@@ -74,12 +75,17 @@ test('an upload can be repeated, and is swept if nothing claims it', async () =>
     assert.equal(await storedCount(), 0);
 });
 
-test('uploads in a run keep their bytes, and bytes that no row names go within a day, however long the pause', async () => {
+test('uploads in a run keep their bytes, and bytes that no row names go within a day, however long the pause', async (t) => {
     const before = await storedCount();
     const ids = Array.from({ length: 70 }, () => randomUUID());
     await Promise.all(ids.map((id) => admin.upload('document', 'a.pdf', pdf, id)));
     await hub.travel(2 * DAY);
     await admin.upload('document', 'a.pdf', pdf, ids[0]);
+    assert.equal(await storedCount(), before + 70);
+    const { put } = hub.ctx.store;
+    const crash = (...files) => put(...files).then(() => Promise.reject(unavailable()));
+    t.mock.method(hub.ctx.store, 'put', crash, { times: 1 });
+    await assert.rejects(admin.upload('document', 'a.pdf', pdf), { status: 503 });
     assert.equal(await storedCount(), before + 71);
     await hub.travel(DAY);
     assert.equal(await storedCount(), before + 70);
@@ -155,4 +161,47 @@ test('a shared call that is empty, too long or cut short saves nothing', async (
         assert.equal(reply.status, 400, `cut at ${length}`);
     }
     assert.equal(await storedCount(), before);
+});
+
+test('each person has a quota for a day and in all, which refused bytes do not get past', async () => {
+    const [person, colleague] = [await hire(), await hire()];
+    const upload = (who) => who.upload('attachment', 'a.txt', 'words');
+    const { id } = await upload(person);
+    const weigh = (megabytes) =>
+        hub.ctx.transaction(({ db }) =>
+            db
+                .updateTable('files')
+                .set({ quotaBytes: megabytes * MEGABYTE })
+                .where('id', '=', id)
+                .execute(),
+        );
+    await weigh(500);
+    const before = await storedCount();
+    await assert.rejects(upload(person), {
+        status: 413,
+        code: 'quota_reached',
+        message: /500 MB in 24 hours/,
+    });
+    assert.equal(await storedCount(), before);
+    await upload(colleague);
+    await hub.travel(DAY + MINUTE);
+    await upload(person);
+    await weigh(5000);
+    await assert.rejects(upload(person), { code: 'quota_reached', message: /5,000 MB/ });
+});
+
+test('PDFs and imports need a right that uses them', async () => {
+    const statuses = {};
+    for (const permission of ['announce', 'documents', 'payslips', 'requests']) {
+        const holder = await hire();
+        await grant(holder, { permission });
+        const uploads = [holder.upload('document', 'a.pdf', pdf), holder.upload('import', 'a.csv', 'a,b')];
+        statuses[permission] = (await Promise.allSettled(uploads)).map(({ reason }) => reason?.status ?? 201);
+    }
+    assert.deepEqual(statuses, {
+        announce: [201, 403],
+        documents: [201, 201],
+        payslips: [201, 201],
+        requests: [403, 403],
+    });
 });

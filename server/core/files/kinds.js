@@ -1,5 +1,6 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { invalid, wrongType } from '../../platform/errors.js';
+import { say } from './wording.js';
 
 const PDF = 'application/pdf';
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -25,14 +26,11 @@ const KIND_OF_MIME = {
 };
 
 const ACCEPTED = {
-    media: { kinds: ['image', 'video'], as: 'a photo, or an MP4 or MOV video' },
-    photo: { kinds: ['image'], as: 'a photo' },
-    document: { kinds: ['pdf'], as: 'a PDF' },
-    attachment: {
-        kinds: ['pdf', 'image', 'sheet', 'word', 'text'],
-        as: 'a PDF, photo, spreadsheet, Word or text file',
-    },
-    import: { kinds: ['text', 'sheet', 'zip'], as: 'a CSV, XLSX or ZIP file' },
+    media: ['image', 'video'],
+    photo: ['image'],
+    document: ['pdf'],
+    attachment: ['pdf', 'image', 'sheet', 'word', 'text'],
+    import: ['text', 'sheet', 'zip'],
 };
 
 async function mimeOf(head) {
@@ -48,9 +46,9 @@ async function mimeOf(head) {
 
 /** The `{ kind, mime }` of a file by its first bytes, if the purpose takes it. */
 export async function identify(head, purpose) {
-    if (head.length === 0) throw invalid('This file is empty.');
+    if (head.length === 0) throw invalid(say.empty());
     const mime = await mimeOf(head).catch(() => null);
     const kind = KIND_OF_MIME[mime];
-    if (!ACCEPTED[purpose].kinds.includes(kind)) throw wrongType(`This file is not ${ACCEPTED[purpose].as}.`);
+    if (!ACCEPTED[purpose].includes(kind)) throw wrongType(say.wrongKind({ purpose }));
     return { kind, mime };
 }

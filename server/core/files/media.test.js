@@ -80,3 +80,45 @@ test('links to several files come in one call, without those that are not the ca
     );
     assert.equal((await fetch(items[0].url)).headers.get('content-type'), 'image/jpeg');
 });
+
+test("a thumbnail's link opens no other file, and not the whole photo", async () => {
+    const photo = await makePhoto({ width: 40, height: 30 });
+    const [one, other] = [
+        await admin.upload('media', 'a.jpg', photo),
+        await admin.upload('media', 'b.jpg', photo),
+    ];
+    const { url } = await admin.get(`/files/${one.id}/link?variant=thumb`);
+    const tried = [
+        url,
+        url.replace(one.id, other.id),
+        url.replace('thumb.jpg', 'full.jpg'),
+        url.replace(/\.\d(?=\d{12})/, '.9'),
+    ];
+    assert.deepEqual(
+        await Promise.all(tried.map(async (link) => (await fetch(link)).status)),
+        [200, 404, 404, 404],
+    );
+});
+
+/** A JPEG whose header claims a size. `frame` is the marker of its kind of coding. */
+async function claiming(image, frame, width, height) {
+    const bytes = await image.toBuffer();
+    const at = bytes.indexOf(Buffer.from([0xff, frame]));
+    bytes.writeUInt16BE(height, at + 5);
+    bytes.writeUInt16BE(width, at + 7);
+    return bytes;
+}
+
+test('a photo is admitted by what it decodes to, and refused if that alone is too much', async (t) => {
+    const small = () => sharp({ create: { width: 64, height: 64, channels: 3, background: 'red' } });
+    const progressive = { progressive: true, chromaSubsampling: '4:4:4' };
+    const run = t.mock.method(hub.ctx.workers, 'run');
+    async function megabytesFor(image, frame) {
+        await admin.upload('media', 'a.jpg', await claiming(image, frame, 3000, 2000)).catch(() => {});
+        return run.mock.calls.at(-1).arguments[3].megabytes;
+    }
+    assert.equal(await megabytesFor(small().jpeg(), 0xc0), 40);
+    assert.equal(await megabytesFor(small().jpeg(progressive), 0xc2), 40 + 35);
+    const cmyk = await claiming(small().toColourspace('cmyk').jpeg(progressive), 0xc2, 12_000, 9000);
+    await assert.rejects(admin.upload('media', 'a.jpg', cmyk), { status: 413, message: /in its format/ });
+});

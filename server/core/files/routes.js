@@ -6,6 +6,8 @@ import { BYTES } from '../../platform/http/schemas.js';
 import { sendStored } from '../../platform/http/sendStored.js';
 import { followLink, issueLink } from './links.js';
 import { receiveUpload, receiveUploads, uploadFields } from './receive.js';
+import { whileReadable } from './whileReadable.js';
+import { say } from './wording.js';
 
 const variantField = z.enum(['full', 'thumb']).default('full');
 
@@ -42,7 +44,7 @@ export const routes = [
     {
         method: 'POST',
         url: '/files/many',
-        access: 'staff',
+        access: ['announce', 'documents', 'payslips'],
         summary: `Upload up to ${MOST_FILES_A_CALL} files, repeating the fields for each`,
         form: uploadForm,
         status: 201,
@@ -61,7 +63,7 @@ export const routes = [
         query: z.object({ variant: variantField }),
         response: linkSchema,
         handler: async (ctx, { viewer, params, query }) =>
-            found(await issueLink(ctx, viewer, params.id, query.variant), 'file'),
+            found(await issueLink(ctx, viewer, params.id, query.variant), say.gone()),
     },
     {
         method: 'POST',
@@ -84,6 +86,9 @@ export const routes = [
         summary: 'Read a file through its signed link',
         params: { token: z.string(), variant: z.string() },
         response: BYTES,
-        handler: async (ctx, call) => sendStored(ctx, call, await followLink(ctx, call.params)),
+        async handler(ctx, call) {
+            const { viewer, ...file } = await followLink(ctx, call.params);
+            return whileReadable(ctx, viewer, call.params.id, await sendStored(ctx, call, file));
+        },
     },
 ];

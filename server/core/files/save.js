@@ -2,7 +2,9 @@ import { safeFileName } from '../../../rules/files.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { prepared } from '../../platform/database/prepared.js';
 import { inChunks, json } from '../../platform/database/rows.js';
+import { Refusal } from '../../platform/errors.js';
 import { fileById } from './queries.js';
+import { quotaBytesOf } from './quota.js';
 import { keepKeys, takeKeys } from './storeKeys.js';
 
 const PUTS_AT_ONCE = 25;
@@ -21,6 +23,10 @@ const rowOf = (ctx, viewer, { purpose, name, mime, sha256, facts, sources }, nex
     variants: Object.fromEntries(
         Object.entries(sources).map(([variant, { size }]) => [variant, { key: nextKey(), size }]),
     ),
+    quotaBytes: quotaBytesOf(
+        purpose,
+        Object.values(sources).reduce((sum, { size }) => sum + size, 0),
+    ),
     subjectType: null,
     subjectId: null,
     createdAt: ctx.now(),
@@ -36,6 +42,7 @@ const COLUMNS = [
     'sha256',
     'facts',
     'variants',
+    'quotaBytes',
     'createdAt',
 ];
 
@@ -61,22 +68,34 @@ async function nameOnce(tx, viewer, id, row) {
 
 /**
  * Makes checked uploads' bytes durable, and only then names them. Returns their rows in order. Each belongs to
- * its uploader until a subject claims it.
+ * its uploader until a subject claims it. `lastCheck(tx, rows)` can still refuse them all.
  */
-export async function saveUploads(ctx, viewer, files) {
+export async function saveUploads(ctx, viewer, files, lastCheck) {
     if (files.length === 0) return [];
     const sources = files.flatMap((file) => Object.values(file.sources));
     const keys = await takeKeys(ctx, sources.length);
     const puts = keys.map((key, at) => [key, sources[at]]);
     for (const some of inChunks(puts, PUTS_AT_ONCE)) await ctx.store.put(...some);
-    return ctx.transaction(async (tx) => {
+    const nameAll = async (tx) => {
         const [unused, rows] = [keys.values(), []];
         for (const file of files) {
             const row = rowOf(tx, viewer, file, () => unused.next().value);
             rows.push(await nameOnce(tx, viewer, file.id, row));
         }
+        await lastCheck?.(tx, rows);
         return rows;
+    };
+    // Bytes that no row names would be erased in a day, but until then they would be outside any quota.
+    const eraseAllBut = async (rows) => {
+        const named = new Set(rows.flatMap(({ variants }) => keysOf(variants)));
+        for (const key of keys) if (!named.has(key)) await ctx.store.remove(key);
+    };
+    const rows = await ctx.transaction(nameAll).catch(async (error) => {
+        if (error instanceof Refusal) await eraseAllBut([]);
+        throw error;
     });
+    await eraseAllBut(rows);
+    return rows;
 }
 
 /** Stores scratch PDFs of `{ name, path, size, sha256 }` as the viewer's uploads. Returns their rows in order. */

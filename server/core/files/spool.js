@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { appendFile } from 'node:fs/promises';
-import { MAX_UPLOAD_BYTES, tooLargeMessage } from '../../../rules/files.js';
+import { MAX_UPLOAD_BYTES, MEGABYTE } from '../../../rules/files.js';
 import { tooLarge } from '../../platform/errors.js';
+import { say } from './wording.js';
 
 const HEAD_BYTES = 64 * 1024;
 const TAIL_BYTES = 4096;
@@ -24,17 +25,19 @@ async function* blocksOf(chunks) {
 }
 
 /**
- * Reads an upload, within its purpose's limit. Resolves to its `size`, `sha256`, `head` and `tail`, with the
+ * Reads an upload, within its purpose's limit and the disk's room. Resolves to its `size`, `sha256`, `head` and `tail`, with the
  * `bytes` of a small one or else the `path` that it was streamed to.
  */
-export async function spool(source, newPath, purpose) {
+export async function spool(ctx, source, newPath, purpose) {
     const hash = createHash('sha256');
     let size = 0;
     let head, bytes, path;
     let tail = Buffer.alloc(0);
     for await (const block of blocksOf(source)) {
         size += block.length;
-        if (size > MAX_UPLOAD_BYTES[purpose]) throw tooLarge(tooLargeMessage(purpose));
+        if (size > MAX_UPLOAD_BYTES[purpose])
+            throw tooLarge(say.tooLarge({ most: MAX_UPLOAD_BYTES[purpose] / MEGABYTE }));
+        await ctx.disk.checkRoom('upload');
         hash.update(block);
         head ??= block.subarray(0, HEAD_BYTES);
         tail = Buffer.concat([tail, block.subarray(-TAIL_BYTES)]).subarray(-TAIL_BYTES);

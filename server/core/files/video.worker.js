@@ -9,15 +9,15 @@ import {
     Output,
     QTFF,
 } from 'mediabunny';
-import { mediaFault } from '../../../rules/media.js';
+import { VIDEO_MAX_SECONDS, mediaFault } from '../../../rules/media.js';
 import { Refusal, invalid, tooLarge, wrongType } from '../../platform/errors.js';
+import { say } from './wording.js';
 
 async function remux(input, path) {
     const track = await input.getPrimaryVideoTrack();
-    if (!track) throw wrongType('This file has no video in it.');
+    if (!track) throw wrongType(say.noVideo());
     const durationSec = await input.computeDuration();
-    const fault = mediaFault({ durationSec });
-    if (fault) throw tooLarge(fault);
+    if (mediaFault({ durationSec })) throw tooLarge(say.longVideo({ most: VIDEO_MAX_SECONDS }));
 
     const format = (await input.getFormat()) === QTFF ? new MovOutputFormat() : new Mp4OutputFormat();
     const output = new Output({ format, target: new FilePathTarget(path) });
@@ -31,7 +31,7 @@ async function remux(input, path) {
     });
     if (conversion.discardedTracks.some(({ reason }) => reason !== 'discarded_by_user')) {
         await output.cancel();
-        throw wrongType('This video cannot be played on phones. Save it as an MP4 with H.264 and AAC.');
+        throw wrongType(say.unplayable());
     }
     await conversion.execute();
     const [width, height] = [await track.getDisplayWidth(), await track.getDisplayHeight()];
@@ -50,9 +50,7 @@ export async function convertVideo({ path, paths }) {
     try {
         return await remux(input, paths.full);
     } catch (error) {
-        throw error instanceof Refusal || error.syscall
-            ? error
-            : invalid('This video is damaged and cannot be read.');
+        throw error instanceof Refusal || error.syscall ? error : invalid(say.damagedVideo());
     } finally {
         input.dispose();
     }

@@ -20,8 +20,8 @@ export function pathsOf(entries) {
     });
 }
 
-/** Streams stored files as a ZIP, reading one at a time. Entries are `{ file, name, folder? }`. */
-export async function zipOf(ctx, entries) {
+/** Streams stored files as a ZIP, with `read(file)` for one at a time. Entries are `{ file, name, folder? }`. */
+export async function zipOf(entries, read) {
     const { ZipFile } = await import('yazl');
     const zip = new ZipFile();
     const output = zip.outputStream;
@@ -36,7 +36,7 @@ export async function zipOf(ctx, entries) {
             // PDFs are compressed already, and a stored entry has a size that is known beforehand.
             const options = { compress: false, size: variants.full.size, mtime: new Date(createdAt) };
             zip.addReadStreamLazy(path, options, (deliver) =>
-                ctx.store.read(variants.full.key).then((stream) => {
+                read(entries[index].file).then((stream) => {
                     reading = stream.on('error', fail);
                     return output.destroyed ? stream.destroy() : deliver(null, stream);
                 }, deliver),

@@ -30,5 +30,5 @@ test('a file that cannot be read fails the ZIP, in place of leaving it short', a
                 },
             }),
     ];
-    for (const read of reads) await assert.rejects(buffer((await zipOf({ store: { read } }, entries)).body));
+    for (const read of reads) await assert.rejects(buffer((await zipOf(entries, read)).body));
 });

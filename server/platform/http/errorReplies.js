@@ -1,9 +1,9 @@
 import { verbatim } from '../../../rules/wording.js';
+import { isDiskFull } from '../disk.js';
 import { Refusal, conflict, notFound } from '../errors.js';
 import { say } from './wording.js';
 
 const DISCARD_MS = 60_000;
-const FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/;
 const AWAY =
     /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E\w+UNREACH|STORE_UNAVAILABLE|SQLITE_BUSY|57P0.|08...|53300)$/;
 // The PostgreSQL driver's own errors have no code.
@@ -21,7 +21,7 @@ function refusalFor(ctx, error) {
             verbatim({ text: error.message }),
             error.statusCode === 413 ? 'too_large' : 'invalid',
         );
-    if (FULL.test(error.code)) return new Refusal(507, say.diskFull(), 'disk_full');
+    if (isDiskFull(error)) return new Refusal(507, say.diskFull(), 'disk_full');
     if (AWAY.test(error.code) || DROPPED.test(error.message)) return unavailable();
     return new Refusal(500, say.serverFault(), 'server_error');
 }

@@ -24,7 +24,7 @@ function refuseUnread({ method, query, body, form }, request) {
 /**
  * Mounts one declared route:
  * `{ method, url, access, summary, params?, query?, body?, bodyLimit?, response, status?, handler }`.
- * `guards(access)` gives the hooks that decide who may call. The handler gets
+ * `guards(route)` gives the hooks that decide who may call. The handler gets
  * `(ctx, { viewer, params, query, body, request, reply })` and returns the response.
  */
 export function mountRoute(app, ctx, route, guards) {
@@ -39,7 +39,7 @@ export function mountRoute(app, ctx, route, guards) {
         url,
         bodyLimit,
         config: { route },
-        onRequest: guards(access),
+        ...guards(route),
         async handler(request, reply) {
             refuseUnread(route, request);
             const result = await handler(ctx, {
