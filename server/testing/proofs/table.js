@@ -1,6 +1,6 @@
 import { loadFolder } from '../../platform/loadFolder.js';
-import { ANY_MEMBER, ANY_STAFF } from './inputs.js';
-import { PRIVATE } from './things.js';
+import { ANY_MEMBER, ANY_STAFF, anyHolding } from './inputs.js';
+import { ownerOr } from './things.js';
 
 const areas = await loadFolder(new URL('./routes/', import.meta.url));
 
@@ -16,8 +16,8 @@ export const ROUTES = Object.assign({}, ...[...areas.values()].map(({ rows }) =>
 /** Who may subscribe to each live channel, and the kind of thing that its `id` names. */
 export const CHANNELS = {
     feed: [ANY_MEMBER],
-    'post:id': [PRIVATE, 'announcement'],
+    'post:id': [ownerOr('announce'), 'announcement'],
     requests: [ANY_MEMBER],
     climate: [ANY_STAFF],
-    reach: [ANY_STAFF],
+    reach: [anyHolding('announce', 'documents')],
 };
