@@ -7,6 +7,7 @@ import { newInstallation, startHub } from '../../testing/hub.js';
 import { makePhoto } from '../../testing/media.js';
 import { announce, noticesOf, texts, twoDepartments, uploadPdf } from '../../testing/posts.js';
 import { suiteHub } from '../../testing/suite.js';
+import { rareWord, tracesOf } from '../../testing/traces.js';
 
 const hub = await suiteHub();
 const ahead = (ms) => later(hub.ctx.now(), ms);
@@ -197,4 +198,86 @@ test('editing an ordinary announcement asks nothing, and making it a must-read a
     );
     await assert.rejects(sam.post(`${url}/acknowledge`, { version: 1 }), { status: 409 });
     assert.ok((await sam.post(`${url}/acknowledge`, { version: 2 })).acknowledgedAt);
+});
+
+test('the revision counts edits alone, and an edit made from an earlier one is refused', async () => {
+    const { admin, sam } = await twoDepartments(hub);
+    const { id, revision } = await announce(admin, 'Wrong', { pinned: true });
+    const url = `/posts/${id}`;
+    await sam.put(`${url}/reaction`, { kind: 'like' });
+    await sam.post(`${url}/comments`, { text: 'Hm' });
+    await admin.put('/pins', { ids: [id] });
+    assert.equal((await admin.patch(url, { text: 'Wrong', requiresAck: false })).revision, revision);
+    assert.equal((await admin.patch(url, { revision, text: 'Right' })).revision, revision + 1);
+    await assert.rejects(admin.patch(url, { revision, text: 'Wrong' }), {
+        status: 409,
+        code: 'edited_since',
+    });
+    assert.equal((await admin.patch(url, { requiresAck: true })).revision, revision + 2);
+    assert.deepEqual(await pinsOf(sam), ['Right']);
+});
+
+test('a draft needs no text until it goes out', async () => {
+    const { admin } = await hub.company();
+    const url = `/posts/${(await announce(admin, undefined, { title: 'Later', draft: true })).id}`;
+    for (const going of [{ draft: false }, { draft: false, publishAt: ahead(HOUR) }])
+        await assert.rejects(admin.patch(url, going), { status: 400, message: 'The text is required.' });
+    await admin.patch(url, { draft: false, text: 'Now' });
+    await assert.rejects(admin.patch(url, { text: ' ' }), { status: 400 });
+});
+
+test('scheduling, publishing, editing and deleting are in the audit log, and work on a draft is not', async () => {
+    const { admin, sales } = await twoDepartments(hub);
+    const url = `/posts/${(await announce(admin, 'Text', { title: 'Drill', draft: true })).id}`;
+    const changes = [
+        { text: 'Soon' },
+        { draft: false, publishAt: ahead(HOUR) },
+        { draft: true },
+        { draft: false },
+    ];
+    for (const change of changes) await admin.patch(url, change);
+    await hub.travel(HOUR);
+    for (const change of [{ pinned: true }, { audienceDeptIds: [sales.id] }]) await admin.patch(url, change);
+    const log = async () =>
+        (await admin.get('/audit')).items
+            .filter(({ action }) => action.startsWith('announcement.'))
+            .map(({ summary }) => summary);
+    assert.deepEqual((await log()).reverse(), [
+        'Scheduled an announcement: Drill',
+        'Moved a scheduled announcement to the drafts: Drill',
+        'Scheduled an announcement: Drill',
+        'Published an announcement: Drill',
+        'Edited an announcement: Drill',
+        'Edited an announcement and changed its audience: Drill',
+    ]);
+    await admin.delete(url);
+    assert.equal((await log())[0], 'Deleted an announcement by Ada Admin');
+});
+
+test('what is deleted leaves no word anywhere, but for a version that someone confirmed', async () => {
+    const { admin, sam, lea } = await twoDepartments(hub);
+    const words = Array.from({ length: 8 }, rareWord);
+    const [title, first, second, file, comment, reason, plain, lone] = words;
+    const fileIds = [await uploadPdf(admin, `${file}.pdf`)];
+    const { id } = await announce(admin, first, { title, fileIds, requiresAck: true });
+    const post = await sam.post('/posts', { text: plain });
+    const kept = await sam.post('/posts', { text: 'Stays' });
+    const comments = [
+        await sam.post(`/posts/${id}/comments`, { text: comment }),
+        await lea.post(`/posts/${kept.id}/comments`, { text: lone }),
+    ];
+    for (const { id: commentId } of comments) await admin.post('/reports', { commentId, reason });
+    for (const postId of [id, post.id]) await lea.post('/reports', { postId, reason });
+    await admin.patch(`/posts/${id}`, { text: second });
+    const agreed = rareWord();
+    const rules = await announce(admin, agreed, { requiresAck: true });
+    await sam.post(`/posts/${rules.id}/acknowledge`, { version: 1 });
+    await hub.settle();
+
+    await Promise.all([id, rules.id].map((each) => admin.delete(`/posts/${each}`)));
+    await sam.delete(`/posts/${post.id}`);
+    await lea.delete(`/comments/${comments[1].id}`);
+    assert.deepEqual(await tracesOf(hub, ...words), []);
+    await assert.rejects(sam.get(`/posts/${rules.id}`), { status: 404 });
+    assert.match(JSON.stringify(await admin.get(`/people/${sam.id}/confirmations`)), new RegExp(agreed));
 });

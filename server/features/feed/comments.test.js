@@ -62,3 +62,36 @@ test('HR can turn comments off and on, and a draft takes none', async () => {
     const draft = await announce(admin, 'Soon', { draft: true });
     await assert.rejects(admin.post(`/posts/${draft.id}/comments`, { text: 'Hi' }), { status: 409 });
 });
+
+test('a burst of comments and reactions reaches each reader gathered, and the one who acts at once', async () => {
+    const { admin, sales, sam, lea } = await twoDepartments(hub);
+    const open = await lea.post('/posts', { text: 'For all' });
+    const closed = await announce(admin, 'For Sales', { audienceDeptIds: [sales.id] });
+    const [insider, outsider, actor] = [
+        await hub.listen(sam, 'feed', `post:${closed.id}`),
+        await hub.listen(lea, 'feed'),
+        await hub.listen(admin, 'feed'),
+    ];
+    const say = (text) => admin.post(`/posts/${closed.id}/comments`, { text });
+    await Promise.all(Array.from({ length: 30 }, (_, at) => say(`Comment ${at}`)));
+    await admin.delete(`/comments/${(await say('Oops')).id}`);
+    for (const { id } of [open, closed]) await admin.put(`/posts/${id}/reaction`, { kind: 'like' });
+    assert.equal((await actor.events()).filter(({ type }) => type === 'post.reacted').length, 2);
+
+    const counts = new Map();
+    while (!counts.get(closed.id)?.reactionCount)
+        (await insider.next('post.counts')).data.items.forEach((item) => counts.set(item.id, item));
+    assert.deepEqual([counts.get(closed.id).commentCount, counts.get(open.id).reactionCount], [30, 1]);
+    const thread = new Map();
+    const take = ({ type, data }) =>
+        type.startsWith('comment') && (data.items ?? [data]).forEach((one) => thread.set(one.id, one));
+    while (![...thread.values()].some(({ state }) => state === 'removed')) {
+        await insider.next('comments.changed');
+        (await insider.events()).forEach(take);
+    }
+    assert.equal([...thread.values()].filter(({ state }) => state === 'visible').length, 30);
+    const types = (await insider.events()).map(({ type }) => type);
+    assert.ok(types.length < 25 && !types.includes('post.updated'), String(types));
+    await outsider.next('post.counts');
+    assert.ok(!JSON.stringify(await outsider.events()).includes(closed.id));
+});

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { makeVideo } from '../../testing/media.js';
 import { announce, texts, twoDepartments, uploadPdf, uploadPhoto } from '../../testing/posts.js';
 import { suiteHub } from '../../testing/suite.js';
+import { postWords } from './search.js';
 
 const hub = await suiteHub();
 
@@ -164,4 +165,15 @@ test('each person has one reaction, and counts stay right when many arrive at on
         'Lea Roth: support',
     ]);
     await assert.rejects(react(sam, 'angry'), { status: 400 });
+});
+
+test('posts that were indexed before hyphens were joined are found once the job has run', async () => {
+    const { admin } = await hub.company();
+    const { seq } = await admin.post('/posts', { text: 'The Wi-Fi is down' });
+    const search = async () => texts((await admin.get('/posts?q=wifi')).items);
+    await hub.ctx.transaction((tx) => postWords.replace(tx, seq, 'the wi fi is down'));
+    assert.deepEqual(await search(), []);
+    await hub.ctx.transaction((tx) => tx.enqueue('posts.indexAgain'));
+    await hub.settle();
+    assert.deepEqual(await search(), ['The Wi-Fi is down']);
 });

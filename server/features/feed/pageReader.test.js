@@ -52,3 +52,16 @@ test('each reader gets their own links and marks, and no text passes for a link'
     const statusOf = async ({ media: [{ thumbUrl }] }) => (await fetch(thumbUrl, { method: 'HEAD' })).status;
     assert.deepEqual([await statusOf(theirs), await statusOf(ours)], [401, 200]);
 });
+
+test('a reaction or a comment changes the counts, and leaves what is remembered of the post', async () => {
+    const { admin } = await hub.company();
+    const { id } = await admin.post('/posts', { text: 'As remembered' });
+    await top(admin);
+    await hub.ctx.transaction(({ db }) =>
+        db.updateTable('posts').set({ text: 'Read anew' }).where('id', '=', id).execute(),
+    );
+    await admin.put(`/posts/${id}/reaction`, { kind: 'like' });
+    await admin.post(`/posts/${id}/comments`, { text: 'Hi' });
+    const { text, reactionCount, commentCount } = await top(admin);
+    assert.deepEqual([text, reactionCount, commentCount], ['As remembered', 1, 1]);
+});

@@ -125,3 +125,62 @@ test("only the company's own HR moderates, and only what has gone out", async ()
     const draft = await announce(admin, 'Soon', { draft: true });
     await assert.rejects(admin.post(`/posts/${draft.id}/restore`), { status: 409 });
 });
+
+test('reports on a must-read alert HR and hide nothing', async () => {
+    const { admin, sam, reporters } = await crowd();
+    const { id: postId } = await announce(admin, 'Rules', { requiresAck: true });
+    const alerts = [];
+    for (const person of reporters) {
+        await report(person, { postId });
+        await hub.settle();
+        alerts.push(...(await titles(admin)));
+    }
+    assert.deepEqual(alerts, [
+        'A must-read was reported',
+        'A must-read was reported',
+        'A must-read has 3 reports',
+    ]);
+    assert.deepEqual(texts((await sam.get('/posts')).items), ['Rules']);
+});
+
+test("a hidden announcement stays in HR's list, and comes back with its notices, for newcomers too", async () => {
+    const { admin, sales, legal, sam, lea, hire } = await twoDepartments(hub);
+    const { id } = await announce(admin, 'News', { title: 'Menu', audienceDeptIds: [sales.id] });
+    const url = `/posts/${id}`;
+    await sam.post(`${url}/comments`, { text: 'Good' });
+    await admin.post(`${url}/hide`);
+    await admin.patch(url, { audienceDeptIds: [sales.id, legal.id] });
+    await hub.settle();
+    assert.deepEqual([await titles(sam), await titles(lea)], [[], []]);
+    assert.equal((await admin.get('/announcements')).items[0].state, 'hidden');
+
+    await admin.post(`${url}/restore`);
+    const late = await hire();
+    await admin.patch(url, { audienceEmployeeIds: [late.id] });
+    await hub.settle();
+    assert.deepEqual(await Promise.all([sam, lea, late].map(titles)), [['Menu'], ['Menu'], ['Menu']]);
+    assert.ok((await titles(admin)).includes('Sam Reis commented on your post'));
+});
+
+test('HR sees a post as it was reported, and can delete it once it is hidden', async () => {
+    const { admin, sam, lea } = await twoDepartments(hub);
+    const { id: postId } = await sam.post('/posts', { text: 'Idiots', fileIds: [await uploadPhoto(sam)] });
+    const url = `/posts/${postId}`;
+    const caseOf = async (status = 'open') => (await admin.get(`/moderation?status=${status}`)).items[0];
+    await report(lea, { postId });
+    assert.equal((await caseOf()).reports[0].asReported, null);
+    await sam.patch(url, { text: 'Good morning', fileIds: [] });
+    const { text, reports } = await caseOf();
+    assert.deepEqual(
+        [text, reports[0].asReported],
+        ['Good morning', { title: null, text: 'Idiots', removedFileCount: 1 }],
+    );
+
+    await assert.rejects(admin.delete(url), { status: 403 });
+    await admin.post(`${url}/hide`);
+    await assert.rejects(admin.patch(url, { text: 'Sorry' }), { status: 403 });
+    assert.deepEqual((await caseOf('hidden')).can, { decide: true, delete: true });
+    await admin.delete(url);
+    assert.deepEqual([await caseOf('hidden'), await titles(sam)], [undefined, []]);
+    assert.equal((await admin.get('/audit')).items[0].summary, 'Deleted a hidden post by Sam Reis');
+});
