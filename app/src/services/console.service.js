@@ -1,5 +1,6 @@
 import { defineEndpoints } from './endpoints';
 
-export const { useConsoleFiguresQuery } = defineEndpoints(({ read }) => ({
+export const { useConsoleFiguresQuery, useHealthQuery } = defineEndpoints(({ read }) => ({
     consoleFigures: read({ query: () => '/console', topics: ['console'] }),
+    health: read({ query: () => '/health', topics: ['console'] }),
 }));

@@ -4,11 +4,11 @@ import { prepared } from '../../platform/database/prepared.js';
 import { inChunks } from '../../platform/database/rows.js';
 import { invalid } from '../../platform/errors.js';
 import { keysOf } from './save.js';
+import { say } from './wording.js';
 
 const UNCLAIMED_MS = 7 * DAY;
 
-const unavailable = () =>
-    invalid('A file is missing, already in use or of the wrong kind. Upload it again.', 'file_unavailable');
+const unavailable = () => invalid(say.unclaimable(), 'file_unavailable');
 
 const ownUploads = (viewer, ids, purposes) => (eb) =>
     eb.and([eb('id', 'in', ids), eb('uploaderId', '=', viewer.id), eb('purpose', 'in', purposes)]);

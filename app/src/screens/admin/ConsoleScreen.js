@@ -1,5 +1,6 @@
 import ActionButton from '../../components/common/ActionButton';
 import Stack from '../../components/common/Stack';
+import DiskWarning from '../../components/console/DiskWarning';
 import DueCard from '../../components/console/DueCard';
 import Greeting from '../../components/console/Greeting';
 import MenuRow from '../../components/ui/MenuRow';
@@ -47,6 +48,7 @@ function ConsoleScreen({ navigation }) {
         <Screen title="HR Console">
             <Page onRefresh={refetch}>
                 <Greeting />
+                {permissions.includes('administer') && <DiskWarning />}
                 {error && (
                     <Strip
                         tone="error"
