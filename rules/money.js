@@ -34,6 +34,19 @@ const WRITTEN = new RegExp(
 // Thousands, or India's lakhs and crores, with one kind of separator.
 const WHOLE = /^(?:\d+|[1-9]\d{0,2}([.,'’\s])(?:\d{2}\1)*(?:\d{3}\1)*\d{3})$/;
 
+// The currencies that write each sign. Any other sign is none of these three's.
+const SIGNS = {
+    '€': /^EUR$/,
+    '£': /^(?:GB|EG|FK|GI|LB|SH|SS|SY)P$/,
+    $: /D$|^(?:ARS|BRL|CLP|COP|CUP|CVE|DOP|MOP|MXN|NIO|TOP|UYU|WST)$/,
+};
+
+function isForeign(unit, currency) {
+    if (/^[A-Z]{3}$/.test(unit)) return unit !== currency;
+    const writers = SIGNS[unit.at(-1)];
+    return writers ? !writers.test(currency) : ['EUR', 'GBP', 'USD'].includes(currency);
+}
+
 // Only the full-width forms: a footnote's ² must not become a digit.
 const narrowed = (text) => text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
 
@@ -57,7 +70,7 @@ export function parseAmount(text, currency, knownMark) {
     const [, opening, before, sign, digits, after, closing] = WRITTEN.exec(narrowed(text).trim()) ?? [];
     const problem = (what) => ({ problem: `"${text.trim().slice(0, 40)}" ${what}.` });
     if (!digits) return problem('is not an amount');
-    if ([before, after].some((unit) => /^[A-Z]{3}$/.test(unit) && unit !== currency))
+    if ([before, after].some((unit) => unit && isForeign(unit, currency)))
         return problem(`is not in ${currency}`);
 
     // In a currency of thousandths, 950.500 is the usual way to write an amount.

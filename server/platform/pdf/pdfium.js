@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { init } from '@embedpdf/pdfium';
+import { graphicsReader } from './graphics.js';
 
 /* PDFium, compiled to WebAssembly. Its C functions answer through pointers into its memory. */
 
@@ -11,13 +12,16 @@ const SPACE = 32;
 const BREAKS = new Set([0xa0, 0x3000, 0xfffe]);
 // A share of the letter height that is less than any space.
 const TOUCHING = 0.08;
+const GARBLED_SHARE = 0.2;
+
+const isPrivateUse = (code) => code >= 0xe000 && code <= 0xf8ff;
 
 function touch(one, other) {
     const gap = Math.max(other.x - one.x - one.width, one.x - other.x - other.width);
     return Math.max(Math.abs(one.y - other.y), gap) < TOUCHING * one.size;
 }
 
-export async function startPdfium() {
+async function startPdfium() {
     const wasmBinary = readFileSync(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'));
     const library = await init({ wasmBinary });
     library.PDFiumExt_Init();
@@ -95,12 +99,9 @@ export async function startPdfium() {
     }
 
     /** A page's `words`, and those of them that lie `within` its edges. */
-    function readPage(document, index) {
-        const page = loadFlat(document, index);
-        if (!page) return { words: [], within: [] };
+    function wordsOf(page) {
         const words = drawnWords(page);
         api.FPDF_GetPageBoundingBox(page, out);
-        api.FPDF_ClosePage(page);
         const { left, top, right, bottom } = boxOut();
         const within = words.filter(
             ({ origin: { x, y } }) => x >= left && x <= right && y >= bottom && y <= top,
@@ -108,17 +109,65 @@ export async function startPdfium() {
         return { words, within };
     }
 
-    /** Calls `use(pageCount, readPage)` on a PDF that opens. Otherwise returns `{ isLocked }`. */
-    return function open(bytes, password, use) {
+    /** Whether many of its letters are drawn with no word of which letters they are. */
+    function isGarbled(page) {
+        const textPage = api.FPDFText_LoadPage(page);
+        const count = api.FPDFText_CountChars(textPage);
+        let unknown = 0;
+        for (let at = 0; at < count; at++) {
+            const code = api.FPDFText_GetUnicode(textPage, at);
+            if (api.FPDFText_HasUnicodeMapError(textPage, at) === 1 || isPrivateUse(code)) unknown++;
+        }
+        api.FPDFText_ClosePage(textPage);
+        return unknown > count * GARBLED_SHARE;
+    }
+
+    const { graphicsOf, render } = graphicsReader(memory, out);
+
+    function readerOf(document) {
+        const onPage =
+            (read) =>
+            (index, ...options) => {
+                const page = loadFlat(document, index);
+                if (!page) throw new Error('A page cannot be loaded.');
+                const result = read(page, ...options);
+                api.FPDF_ClosePage(page);
+                return result;
+            };
+        return {
+            pageCount: api.FPDF_GetPageCount(document),
+            wordsOn: onPage(wordsOf),
+            isGarbled: onPage(isGarbled),
+            graphicsOn: onPage(graphicsOf),
+            render: onPage(render),
+        };
+    }
+
+    return async function open(bytes, password, use) {
         const pointer = api.malloc(bytes.length);
         memory.HEAPU8.set(bytes, pointer);
         const load = (attempt) => library.FPDF_LoadMemDocument(pointer, bytes.length, attempt);
         const document = load('') || (password ? load(password) : 0);
         const result = document
-            ? use(api.FPDF_GetPageCount(document), (index) => readPage(document, index))
+            ? await use(readerOf(document))
             : { isLocked: api.FPDF_GetLastError() === WRONG_PASSWORD };
         if (document) api.FPDF_CloseDocument(document);
         api.free(pointer);
         return result;
     };
+}
+
+let pdfium;
+
+export const started = () => (pdfium ??= startPdfium());
+
+/** On a thread: what `use(pdf)` makes of a PDF that opens. Otherwise `{ isLocked }`, or `{}` for a damaged one. */
+export async function withPdf({ path, password }, use) {
+    const bytes = readFileSync(path);
+    const open = await started();
+    return open(bytes, password, use).catch(() => {
+        // Its memory cannot be trusted after a crash.
+        pdfium = null;
+        return {};
+    });
 }

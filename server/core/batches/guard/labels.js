@@ -1,9 +1,9 @@
 // How payslips label things, in English, Portuguese, Spanish, French, German, Italian and Dutch, as `plainLabel` writes it.
 
-const anyOf = (...lists) => `(?:${lists.join(', ').replaceAll(', ', '|')})`;
-const word = (pattern) => new RegExp(`(?:^| )${pattern}(?: |$)`);
+export const anyOf = (...lists) => `(?:${lists.join(', ').replaceAll(', ', '|')})`;
+export const word = (pattern) => new RegExp(`(?:^| )${pattern}(?: |$)`);
 const whole = (pattern) => new RegExp(`^${pattern}(?: :)?$`);
-const ending = (pattern) => new RegExp(`(?:^| )${pattern}(?: :)?$`);
+export const ending = (pattern) => new RegExp(`(?:^| )${pattern}(?: :)?$`);
 
 const EMPLOYEE = anyOf(
     'employee s, employee, emp, staff, personnel, worker, funcionario, colaborador, trabalhador, empleado(?: a)?',
@@ -26,17 +26,18 @@ export const NUMBER_LABEL = ending(
 export const PAYEE_LABEL = ending(
     anyOf(
         `${EMPLOYEE}, ${EMPLOYEE} ${NAME}, ${NAME}${OF} ${EMPLOYEE}, ${PAYSLIP} for, ${PAYSLIP} of, paid to`,
+        'to the order of, to the account of',
     ),
 );
 
 export const BARE_PAYEE_LABEL = whole(anyOf(`${EMPLOYEE}, badge, ${PAYSLIP} for`));
-export const BARE_NAME_LABEL = whole(NAME);
+export const BARE_NAME_LABEL = whole(anyOf(NAME, 'dear'));
 export const BARE_NUMBER_LABEL = whole(anyOf('no, nr, number, id'));
 
 /** What follows these may look like an employee's number, and is not one. */
 export const CODE_LABEL = word(
     anyOf(
-        'cost cent(?:re|er), department, dept, company, account, centro de cust[oe], centro de coste, kostenstelle',
+        'cost cent(?:re|er), tax, vat, iban, department, dept, company, account, centro de cust[oe], centro de coste, kostenstelle',
     ),
 );
 
@@ -84,21 +85,66 @@ export const NAMED_AFTER = whole(
     ),
 );
 
+/** The label of what reaches the bank. It closes a payslip's figures. */
 export const NET_PAY_LABEL = ending(
     anyOf(
-        'net pay, net salary, net amount, net payment, net payable, net wages?, total net, take home(?: pay)?, ^net',
-        'liquido a receber, liquido a pagar, liquido a percibir, valor liquido, total liquido, salario liquido, neto a pagar',
-        'net a payer, net paye, auszahlungsbetrag, nettolohn, nettoverdienst, netto a pagare, netto in busta',
-        'netto del mese, nettoloon, totaal netto',
+        'net pay(?: for the \\w+)?, netpay, net salary, net amount, net payment, net payable(?: amount)?, net amount payable(?: to \\w+)?, net wages?',
+        'total net, take home(?: pay)?, ^net, ^netto, liquido a receber, liquido a pagar, liquido a percibir',
+        'valor liquido, total liquido, salario liquido, neto a pagar, net a payer, net a virer, net paye, net verse',
+        'auszahlungsbetrag, netto ?lohn, netto ?verdienst, netto a pagare, netto(?: in)? busta, netto del mese',
+        'netto ?loon, totaal netto',
     ),
 );
-export const TO_DATE = word(anyOf('ytd, to date, cumulative, cumul, acumulado, annual, previous'));
 
-/** A page about the whole run, which is no one's payslip. */
-export const RUN_TOTALS = word(
+const PAY = anyOf(
+    'pay, paid, payments?, salary, salaries, wages?, earnings, gross, net, bonus, overtime, allowances?, deductions?',
+    'tax, amount, totals?, basic, salario, sueldo, vencimento, liquido, neto, bruto, importe, valor, salaire, brut, montant',
+    'lohn, gehalt, brutto, netto, betrag, stipendio, retribuzione, lordo, importo, loon, salaris, bedrag',
+);
+
+/** Beside one of these, a number with no decimals is an amount. */
+export const PAY_WORD = word(PAY);
+
+/** Words of a form, a firm or an address, which tell "Holiday Balance" from a person's name. */
+export const FORM_WORD = word(
     anyOf(
-        `${anyOf('payroll, company, department, run, batch')} ${anyOf('summary, totals?, register, journal')}`,
-        'all employees, all staff, grand totals?, total payroll, headcount, total geral, total general, gesamtsumme',
+        PAY,
+        EMPLOYEE,
+        JOB,
+        OTHER_PARTY,
+        'payslip, slip, payroll, statement, advice, details?, information, description, summary, notes?, notice, date',
+        'period, year, month, week, hours?, rate, time, holiday, leave, balance, pension, insurance, security, benefits?',
+        'contributions?, bank, banco, account, number, code, name, address, company, services?, resources, fund, scheme',
+        'plan, private, confidential, terms, conditions, and, of, to, the, this, your, for, continued, page, current',
+    ),
+);
+
+/** A heading that goes on with one person's payslip. */
+export const SECTION = new RegExp(
+    `^${anyOf(
+        '(?:your |other |employer |tax )?(?:year to date|ytd|earnings|deductions|benefits|contributions|payments)',
+        '(?:your |annual )?(?:leave|holidays?|vacation|absences?|time off), pension, cumulative, totals to date',
+        'this employment, (?:important )?(?:notes?|messages?), (?:payment|bank) details, timesheet, hours worked',
+        'acumulados?, descontos, deducciones, ferias, vacaciones, cumuls?, conges, jahreswerte, jahressummen, urlaub',
+        'progressivi, ferie, cumulatieven, verlof, observacoes, observaciones, hinweise',
+    )}(?: |$)`,
+);
+
+/** A line about many people, which no one's payslip has. */
+export const WHOLE_RUN = word(
+    anyOf(
+        `${anyOf('payroll, company, department, run, batch')} ${anyOf('totals?, register, journal')}`,
+        `${anyOf('all, total, number of, no of')} ${anyOf('employees, staff, payslips')}, employees paid, ^employees`,
+        `by ${anyOf('cost cent(?:re|er)s?, departments?, sites?, employee')}, total payroll, headcount`,
+        `${anyOf('company, department, run, batch')} summary, ${anyOf('bank, payment, transfer')} list`,
+        'total empresa, totale azienda, lohnjournal, journal de paie',
+    ),
+);
+
+/** These may head one person's totals too. */
+export const TOTALS = word(
+    anyOf(
+        'summary, report, grand totals?, resumo, resumen, recapitulatif, riepilogo, total geral, total general, gesamtsumme',
     ),
 );
 
@@ -106,5 +152,10 @@ export const PAGE_NUMBER = word(
     `${anyOf('page, pagina, pag, seite, blatt')} (?:: )?(\\d+)(?: ${anyOf('of, de, von, sur, di, van')})?(?: (\\d+))?`,
 );
 export const CONTINUED = word(
-    anyOf('continued, continuation, cont d, continuacao, continuacion, suite de, fortsetzung'),
+    anyOf(
+        'continued, continuation, cont d, brought forward, continuacao, continuacion, suite de, fortsetzung, vervolg',
+    ),
+);
+export const GOES_ON = word(
+    anyOf('continue[ds] (?:on|overleaf), see (?:overleaf|next page), carried forward'),
 );

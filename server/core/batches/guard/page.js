@@ -1,9 +1,13 @@
+import { respell } from './respell.js';
+import { paysSeveral, standsAlone } from './crowding.js';
+import { FIGURE, showsPay } from './figures.js';
+import { looksLikeName, namesStandingIn } from './unknownNames.js';
 import { mentionsOn } from './mentions.js';
-import { netPaysOn } from './netPay.js';
 import { textOfCells, wordsOf } from '../../../../rules/text.js';
 
 // The share of their words that two payslips from one program have in common, in any language.
 const SAME_FORM = 0.6;
+const PROSE_WORDS = 8;
 
 const peopleIn = (mentions) => new Set(mentions.flatMap(({ people }) => people));
 const isKnown = ({ people }) => people.length > 0;
@@ -50,46 +54,88 @@ function tellingNumbers({ numbers, names }) {
     );
 }
 
-/**
- * Whom a page of cells is about, with its `text` and `netPays`.
- * - `payees`: one list for each person that it seems to pay, which has several people where they are namesakes.
- * - `isSure`: whether a label (`isLabelled`) or their number says so, as against a name that just stands there.
- * - `isLoose`: whether it only has a name that could be a stranger's too.
- * - `mentioned`: everyone on it, but for managers and contacts; `numbered`: those with a labelled number.
- * - `strangeNumbers`, `strangeNames`: what it labels as the payee's, though no employee has it.
- */
-export function readPage(cells, roster) {
-    const own = ownMentions(mentionsOn(cells, roster));
-    const telling = tellingNumbers(own);
+/** Of names with no label, those after the last figure are signatures, and those in a sentence are spoken of. */
+function foremost(mentions, lastFigure) {
+    const standing = mentions.filter(({ cell }) => wordsOf(cell.text).length < PROSE_WORDS);
+    const above = standing.filter(({ line }) => lastFigure < 0 || line <= lastFigure);
+    return above.length > 0 ? { payees: above } : { payees: mentions, isAside: true };
+}
+
+/** The strongest kind of evidence that the page has decides whom it pays. */
+function payeesAmong(own, telling, lines) {
     const numbers = narrowed(withRole(own.numbers, 'payee').filter(isKnown), own.names);
     const names = narrowed(own.names.filter(isKnown), telling);
     const clearNames = names.filter(({ isLoose }) => !isLoose);
-
     const hasNumber = nearTo(
         telling.filter(({ isExact }) => isExact),
         [0],
     );
     const payeeNames = clearNames.filter((name) => name.role === 'payee' || hasNumber(name));
     const isNamedAlready = payeeNames.length > 0 || numbers.some(({ isBacked }) => isBacked);
-    // The strongest kind of evidence that the page has decides.
     const sure = [
         [...numbers, ...payeeNames, ...(isNamedAlready ? [] : withRole(clearNames, 'named'))],
         withRole(names, 'payee', 'named'),
         names.filter(({ isBacked }) => isBacked),
     ].find((mentions) => mentions.length > 0);
-    const payees = sure ?? [...names, ...own.numbers.filter(({ isAlone }) => isAlone)];
+    if (sure) return { payees: sure, numbers, isSure: true };
+    const plain = [...names, ...own.numbers.filter(({ isAlone }) => isAlone)];
+    return {
+        numbers,
+        isSure: false,
+        ...foremost(
+            plain,
+            lines.findLastIndex((line) => FIGURE.test(line)),
+        ),
+    };
+}
+
+/** A name with no label that is no employee's. One with a title, or an employee's first name, is surely a person's. */
+const unknownNamesOn = (lines, { names }, roster) =>
+    namesStandingIn(lines)
+        .filter(({ line, text }) => !names.some((name) => name.line === line && text.includes(name.text)))
+        .map((name) => ({ ...name, isPerson: name.hasTitle || roster.isFirstName(wordsOf(name.text)[0]) }));
+
+/**
+ * A read page: what a page of cells says about whose it is. `scan` is what OCR made of it, if anything.
+ * - `text`, `showsPay`, `isUnreadable`, and `isCrowded` where it has the pay of several people.
+ * - `payees`: one list for each person that it seems to pay, which has several people where they are namesakes.
+ * - `isSure`: whether a label (`isLabelled`) or their number says so, as against a name that just stands there.
+ * - `isAside`: whether they only stand at its foot or in a sentence; `standsAlone`: with no words before them.
+ * - `isLoose`: whether it only has a name that could be a stranger's too.
+ * - `mentioned`: everyone on it, but for managers and contacts; `named` and `numbered`: those with their name, or a
+ *   labelled number, on it.
+ * - `strangeNumbers`, `strangeNames`: what it labels as the payee's, though no employee has it.
+ * - `unknownNames`: what could be other people's names.
+ */
+export function readPage(cells, roster, scan) {
+    if (scan) respell(cells, roster);
+    const text = textOfCells(cells);
+    const lines = text.split('\n');
+    const all = mentionsOn(cells, roster);
+    const own = ownMentions(all);
+    const telling = tellingNumbers(own);
+    const { payees, numbers, isSure, isAside = false } = payeesAmong(own, telling, lines);
+    const hasClearName = own.names.some((name) => isKnown(name) && !name.isLoose);
+    // Beside a labelled employee, "Name" may be a pay item's, and "Paid to" a bank's.
+    const isRival = ({ role, text: name }) => !(hasClearName && isSure) || (role === 'payee' && looksLikeName(name));
     const strangers = (mentions) => mentions.filter((one) => !isKnown(one)).map((one) => one.text);
     return {
-        text: textOfCells(cells),
-        netPays: netPaysOn(cells),
+        text,
+        showsPay: showsPay(text),
+        isUnreadable: scan?.isUnreadable ?? false,
+        isCrowded: paysSeveral(own, lines),
         payees: groupsOf(payees),
-        isSure: Boolean(sure),
+        isSure,
+        isAside,
+        standsAlone: payees.some(standsAlone),
         isLabelled: payees.some(({ role }) => role !== 'plain'),
         isLoose: payees.every(({ isLoose }) => isLoose),
         mentioned: peopleIn([...own.names, ...telling]),
+        named: peopleIn(own.names),
         numbered: peopleIn(numbers),
-        strangeNumbers: strangers(own.numbers).map((number) => `no. ${number}`),
-        strangeNames: strangers(clearNames.length > 0 ? withRole(own.names, 'payee') : own.names),
+        strangeNumbers: strangers(own.numbers),
+        strangeNames: strangers(own.names.filter(isRival)),
+        unknownNames: unknownNamesOn(lines, all, roster),
     };
 }
 
@@ -100,7 +146,3 @@ export function haveSameForm(...pages) {
     const [one, other] = pages.map(({ text }) => new Set(wordsOf(text.replace(/\d/g, ' '))));
     return [...one].filter((word) => other.has(word)).length >= SAME_FORM * Math.max(one.size, other.size);
 }
-
-/** Whether a name on a page could be another spelling of this person's, as Bob Smith is of Robert Smith. */
-export const resembles = (text, { fullName }) =>
-    wordsOf(text).some((word) => word.length > 2 && wordsOf(fullName).includes(word));

@@ -1,4 +1,5 @@
 import { foldText, wordsOf } from '../../../../rules/text.js';
+import { say } from './wording.js';
 
 const MOST_NAME_WORDS = 12;
 const NOBODY = [];
@@ -13,10 +14,11 @@ function add(map, key, person) {
     else map.set(key, [person]);
 }
 
-/** "Sofia Almeida (000103)". */
-export const personLabel = ({ fullName, employeeNumber }) => `${fullName} (${employeeNumber})`;
+/** "Sofia Almeida (000103)", unless they are outside the sender's scope. */
+export const personLabel = ({ fullName, employeeNumber, isOutside }) =>
+    isOutside ? say.someoneElse() : `${fullName} (${employeeNumber})`;
 
-/** Finds people of `{ id, employeeNumber, fullName }` by number. Each answer lists everyone who fits. */
+/** Finds people by number. Each answer lists everyone who fits. */
 function numberIndex(people) {
     const [exact, loose] = [new Map(), new Map()];
     const [prefixes, suffixes] = [new Set(), new Set()];
@@ -76,6 +78,7 @@ function nameIndex(people) {
     );
     const whole = new Map();
     const vocabulary = new Set();
+    const firstNames = new Set(names.map(({ words }) => words[0]));
     let pairs;
     for (const { person, words } of names) {
         words.forEach((word) => vocabulary.add(word));
@@ -107,10 +110,12 @@ function nameIndex(people) {
             }
             return found;
         },
+        isFirstName: (word) => firstNames.has(word),
         isNameWord: (word) => vocabulary.has(word),
         /** Whose name two folded words could be part of, as `k mensah` and `ines maria` are. */
         partlyNamed: (pair) => (pairs ??= pairIndex(names)).get(inAnyOrder(pair)) ?? NOBODY,
     };
 }
 
-export const indexRoster = (people) => ({ ...numberIndex(people), ...nameIndex(people) });
+/** A roster finds people of `{ id, employeeNumber, fullName, status, isOutside }` by number and by name. */
+export const indexRoster = (people) => ({ people, ...numberIndex(people), ...nameIndex(people) });

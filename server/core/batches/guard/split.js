@@ -1,105 +1,108 @@
-import { plainLabel } from './cells.js';
-import { CONTINUED, PAGE_NUMBER, RUN_TOTALS } from './labels.js';
-import { haveSameForm, resembles, strangersOn } from './page.js';
+import { continuesUnnamed, isAboutRun, looksLikeNext, outline, saysItFollows } from './continuation.js';
+import { strangerBeside } from './ownership.js';
+import { haveSameForm, strangersOn } from './page.js';
 import { personLabel } from './roster.js';
+import { holding } from './wording.js';
 
-const NO_ONE = 'No employee is identified here.';
 // A payslip and its duplicate. A name on more first pages than that is the accountant's.
 const MOST_FIRST_PAGES = 2;
+const MOST_LISTED = 3;
 
-function describe(page, pageCount) {
-    const lines = page.text
-        .split(/[\n\t]/)
-        .map(plainLabel)
-        .filter(Boolean);
-    const [, number, total] = lines.map((line) => PAGE_NUMBER.exec(line)).find(Boolean) ?? [];
-    return {
-        ...page,
-        isBlank: page.text === '',
-        heading: lines[0]?.replace(/\d+/g, ''),
-        hasNetPay: page.netPays.length > 0,
-        isTotals: lines.some((line) => RUN_TOTALS.test(line)),
-        saysContinued: lines.some((line) => CONTINUED.test(line) && !/ (?:on|overleaf)/.test(line)),
-        // Numbers that run through the whole file say nothing of where a payslip starts.
-        ownNumber: Number(total) === pageCount ? NaN : Number(number),
-    };
+const listed = (people) => ({
+    names: people.slice(0, MOST_LISTED).map(personLabel),
+    more: Math.max(0, people.length - MOST_LISTED),
+});
+
+function holdOnNameless(page) {
+    const [text] = strangersOn(page);
+    if (page.isUnreadable) return holding.unreadable({ page: 0 });
+    if (page.isCrowded) return holding.crowded({ page: 0 });
+    if (text) return holding.noEmployee({ text });
+    return isAboutRun(page) ? holding.summary({ page: 0 }) : holding.noOne();
 }
 
-const saysItFollows = (page, part) => page.saysContinued || page.ownNumber === part.pages.length + 1;
-
-const repeats = (page, { first, hasNetPay }) =>
-    (page.hasNetPay && hasNetPay) || page.heading === first.heading || haveSameForm(page, first);
-
-const looksLikeNext = (page, part) =>
-    page.ownNumber === 1 || (!saysItFollows(page, part) && repeats(page, part));
-
-const listed = (groups) =>
-    groups.slice(0, 3).map(personLabel).join(', ') + (groups.length > 3 ? ' and others' : '');
-
-/** The `person` whom a first page is for, and the `reason` why HR must look, if any. */
-function ownerOf(page, isTrusted) {
+/** The `person` whom a first page is for, and the `hold` for which HR must look, if any. */
+function ownerOf(page, { isTrusted, hasOwnNumbers }) {
     const [people = [], ...more] = page.payees;
     const [person] = people;
-    const [stranger] = strangersOn(page);
-    if (page.isBlank) return { reason: 'There is no text here to say whose it is.' };
-    if (!person) return { reason: stranger ? `"${stranger}" fits no employee.` : NO_ONE };
-    if (more.length > 0) return { reason: `Several people are on one page: ${listed(page.payees.flat())}.` };
-    if (people.length > 1) return { reason: `It could be any of ${listed(people)}.` };
+    if (!person || page.isUnreadable || isAboutRun(page)) return { hold: holdOnNameless(page) };
+    if (more.length > 0) return { hold: holding.several(listed(page.payees.flat())) };
+    if (page.isCrowded) return { hold: holding.crowded({ page: 0 }) };
+    if (people.length > 1) return { hold: holding.namesakes(listed(people)) };
 
-    const [doubt] = [
-        ...page.strangeNames.filter((name) => !resembles(name, person)),
-        ...(page.numbered.has(person) ? [] : page.strangeNumbers),
-    ];
-    if (doubt) return { person, reason: `It identifies ${personLabel(person)}, but also says "${doubt}".` };
-    return {
-        person,
-        reason: isTrusted ? null : `It mentions ${personLabel(person)}, but may not be theirs.`,
-    };
+    const owner = personLabel(person);
+    const isNumberSettled = hasOwnNumbers || page.numbered.has(person);
+    const text = strangerBeside(person, page) ?? (isNumberSettled ? null : page.strangeNumbers[0]);
+    if (text) return { person, hold: holding.alsoStranger({ page: 0, owner, text }) };
+    return { person, hold: isTrusted ? null : holding.onlyMentioned({ owner }) };
 }
 
-function continues(page, part) {
-    const isNew = (text) => !strangersOn(part.first).includes(text);
-    if (page.isBlank || page.payees.length > 1 || strangersOn(page).some(isNew)) return false;
-    if (page.payees.length === 0) return !page.isTotals && !part.first.isBlank && !looksLikeNext(page, part);
-    const [people] = page.payees;
-    if (part.people.length === 0 || !part.people.every((one) => people.includes(one))) return false;
+function continues(page, { run, people: owners }) {
+    const [first] = run;
+    const [people = []] = page.payees;
+    const isOwners = owners.length > 0 && owners.every((one) => people.includes(one));
+    if (people.length === 0 || (!isOwners && page.isAside && !page.showsPay))
+        return continuesUnnamed(page, run);
+    if (!isOwners || page.payees.length > 1 || page.isCrowded || page.isUnreadable || isAboutRun(page))
+        return false;
+    const isNew = (text) => text && !first.text.includes(text);
+    if (strangersOn(page).some(isNew) || isNew(strangerBeside(owners[0], page))) return false;
     // A namesake's name, or a loose one, continues a payslip only where the page does not start another.
-    if (people.length > 1) return saysItFollows(page, part);
-    if (page.isLoose || part.first.isLoose) return !looksLikeNext(page, part);
+    if (people.length > 1) return saysItFollows(page, run);
+    if (page.isLoose || first.isLoose) return !looksLikeNext(page, run);
     // The same form without their label or number is a stranger's payslip, which they may have signed.
-    return page.isSure || !part.first.isSure || saysItFollows(page, part) || !haveSameForm(page, part.first);
+    return page.isSure || !first.isSure || saysItFollows(page, run) || !haveSameForm(page, first);
+}
+
+const looksLikeOwn = ({ showsPay, isAside, hasTotals, unknownNames }) =>
+    showsPay && !isAside && !hasTotals && !unknownNames.some(({ isPerson }) => isPerson);
+
+/** Whether payroll numbers people in its own way, so that a number which no employee has is no cause for doubt. */
+function numbersInOwnWay(pages) {
+    const named = pages.filter(
+        ({ named: people, strangeNumbers }) => people.size > 0 && strangeNumbers.length > 0,
+    );
+    const owners = new Set(named.map(({ payees }) => payees[0]?.[0]));
+    const isEachOnce = owners.size === new Set(named.map(({ strangeNumbers }) => strangeNumbers[0])).size;
+    return owners.size > 1 && isEachOnce && pages.every(({ numbered }) => numbered.size === 0);
 }
 
 /**
- * Divides a combined PDF's read pages into parts of `{ pages, people, person, reason }`, with pages counted from 0.
- * `people` are those whom it may be for.
- * A part with a `reason` waits for HR, and its `person`, if any, is only a suggestion.
+ * Divides a combined PDF's read pages into parts of `{ pages, people, person, hold }`, with pages counted from 0.
+ * `people` are those whom it may be for. A part with a `hold` waits for HR, and its `person`, if any, is only a
+ * suggestion.
  */
 export function splitPages(readPages) {
-    const pages = readPages.map((page) => describe(page, readPages.length));
+    const pages = outline(readPages);
     const hasLabels = pages.some(({ isSure }) => isSure);
     const parts = [];
     const firstPages = new Map();
     for (const [index, page] of pages.entries()) {
         let part = parts.at(-1);
-        const looksFirst = !page.isLabelled && (!part?.people.length || looksLikeNext(page, part));
+        const looksFirst = !page.isLabelled && (!part?.people.length || looksLikeNext(page, part.run));
         const people = page.payees.flat();
         if (looksFirst) people.forEach((one) => firstPages.set(one, (firstPages.get(one) ?? 0) + 1));
         if (!part || !continues(page, part)) {
-            const isClear = page.isSure || (looksFirst && !hasLabels && !page.isTotals);
-            parts.push((part = { first: page, pages: [], people, isTrusted: isClear && !page.isLoose }));
+            const isLikeOthers = looksFirst || parts.slice(-3).some(({ run }) => haveSameForm(page, run[0]));
+            const isClear = page.isSure || (!hasLabels && isLikeOthers);
+            parts.push((part = { run: [], pages: [], people, isClear }));
         }
         part.pages.push(index);
-        part.hasNetPay ||= page.hasNetPay;
+        part.run.push(page);
     }
-    const isEverywhere = (person) => firstPages.get(person) > MOST_FIRST_PAGES;
-    return parts.map(({ first, pages: indexes, people, isTrusted }) => {
-        const { person = null, reason } = ownerOf(first, isTrusted);
-        const isBystander = !first.isLabelled && isEverywhere(person);
+    const hasOwnNumbers = numbersInOwnWay(pages);
+    const partCounts = new Map();
+    for (const { people } of parts) people.forEach((one) => partCounts.set(one, (partCounts.get(one) ?? 0) + 1));
+    return parts.map(({ run: [first], pages: indexes, people, isClear }) => {
+        // A file may mix layouts. Whoever signs a summary has a payslip of their own too.
+        const isOnlyPayslip = looksLikeOwn(first) && partCounts.get(people[0]) === 1;
+        const isTrusted = (isClear || isOnlyPayslip) && !first.isLoose;
+        const { person = null, hold } = ownerOf(first, { isTrusted, hasOwnNumbers });
+        const isBystander = !first.isLabelled && firstPages.get(person) > MOST_FIRST_PAGES;
         return {
             pages: indexes,
             people,
-            ...(isBystander ? { person: null, reason: NO_ONE } : { person, reason }),
+            ...(isBystander ? { person: null, hold: holding.noOne() } : { person, hold }),
         };
     });
 }

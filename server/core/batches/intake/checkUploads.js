@@ -1,24 +1,31 @@
-import { MINUTE, SECOND } from '../../../../rules/days.js';
+import { MINUTE } from '../../../../rules/days.js';
 import { MEGABYTE } from '../../../../rules/files.js';
 import { inChunks } from '../../../platform/database/rows.js';
+import { megabytesFor, scanPages } from '../../../platform/pdf/index.js';
+import { inLanes } from '../../../platform/threads/lanes.js';
 import { checkLimits } from './limits.js';
+import { say } from './wording.js';
+// The threads answer in these phrases too.
+import '../guard/wording.js';
 
 const worker = (name) => new URL(`./${name}.worker.js`, import.meta.url);
 
 const FILES_A_TASK = 25;
-// Few enough that a photo for the feed does not wait behind a whole payroll.
-const TASKS_AT_ONCE = 4;
+// Reading a picture takes about as long as reading this many files of text.
+const SCAN_WEIGHT = 200;
 
 const bytesOf = (files) => files.reduce((sum, { size = 0 }) => sum + size, 0);
 const allowing = (files) => ({
-    timeLimitMs: Math.min(20 * MINUTE, 30 * SECOND * (1 + bytesOf(files) / MEGABYTE)),
+    timeLimitMs: Math.min(20 * MINUTE, MINUTE * (1 + bytesOf(files) / MEGABYTE)),
+    // Splitting holds the file twice more.
+    megabytes: megabytesFor(2 * Math.max(...files.map(({ size = 0 }) => size))),
 });
 
 async function unpackAll(ctx, uploads, { folder }) {
     const files = [];
     for (const { key, kind, ...upload } of uploads) {
         if (kind === 'pdf') files.push({ key, ...upload });
-        else if (kind !== 'zip') files.push({ reason: 'This file is not a PDF.', ...upload });
+        else if (kind !== 'zip') files.push({ reason: say.notPdf(), ...upload });
         else {
             const used = { payslips: files.length, inflatedBytes: bytesOf(files) };
             const unpack = (path) =>
@@ -48,59 +55,75 @@ async function examineGroup(ctx, files, job) {
         );
     } catch (error) {
         if (error.code !== 'too_complex') throw error;
-        if (files.length === 1) return [[{ reason: error.message, isUnusable: true }]];
+        if (files.length === 1) return [[{ reason: error.phrase, isUnusable: true }]];
         const verdicts = [];
         for (const file of files) verdicts.push(...(await examineGroup(ctx, [file], job)));
         return verdicts;
     }
 }
 
+/** The verdicts on a file whose `unread` pages need OCR first. */
+const examineScanned = (ctx, file, unread, job, onRead) =>
+    withPaths(ctx, [file], async ([{ path, size, name, folderName }]) => {
+        const scans = await scanPages(ctx, { path, size, password: job.password }, unread, {
+            priority: 'low',
+            onRead,
+        });
+        const [verdicts] = await examineGroup(ctx, [{ path, size, name, folderName, scans }], job);
+        return verdicts;
+    });
+
+/** Each file's verdicts. Text comes first: it is quick, and tells how many pictures there are to read. */
+async function examineAll(ctx, files, job, onProgress) {
+    const outcomes = new Map();
+    let [done, total, shown] = [0, files.length, 0];
+    const advance = (work) => onProgress((shown = Math.max(shown, (done += work) / total)));
+    await inLanes(inChunks(files, FILES_A_TASK), async (group) => {
+        for (const [at, outcome] of (await examineGroup(ctx, group, job)).entries()) {
+            outcomes.set(group[at], outcome);
+            total += SCAN_WEIGHT * (outcome.unread?.length ?? 0);
+        }
+        await advance(group.length);
+    });
+    checkLimits({ scannedPages: (total - files.length) / SCAN_WEIGHT });
+    const scanned = [...outcomes].filter(([, { unread }]) => unread);
+    await inLanes(scanned, async ([file, { unread }]) => {
+        outcomes.set(
+            file,
+            await examineScanned(ctx, file, unread, job, (count) => advance(count * SCAN_WEIGHT)),
+        );
+    });
+    return outcomes;
+}
+
+const UNMATCHED = {
+    ...{ state: 'unmatched', cause: null, heldPage: null, checked: false },
+    ...{ employeeId: null, suggestedEmployeeId: null, fileId: null, sha256: null },
+};
+
 /** A verdict with a `path` is on a part of the file. An unusable file is listed and not kept. */
-function entryOf(file, verdict) {
-    const source = verdict.isUnusable ? { name: file.name } : verdict.path ? verdict : file;
-    return {
-        name: source.name,
-        fileId: source.fileId ?? null,
-        path: source.path,
-        size: source.size,
-        sha256: source.sha256 ?? null,
-        state: verdict.state ?? 'unmatched',
-        reason: verdict.reason,
-        employeeId: verdict.employeeId ?? null,
-        suggestedEmployeeId: verdict.suggestedEmployeeId ?? null,
-        year: verdict.year ?? null,
-        month: verdict.month ?? null,
-        checked: verdict.checked ?? false,
-        suggestedMinor: verdict.suggestedMinor ?? null,
-        netMinor: null,
-        label: null,
-    };
+function entryOf({ name, fileId = null, path, size, sha256 = null }, { isUnusable, ...verdict }) {
+    const source = isUnusable || verdict.path ? { name } : { name, fileId, path, size, sha256 };
+    return { ...UNMATCHED, ...source, ...verdict };
 }
 
 /**
- * Unpacks, splits and checks uploads, and writes nothing but scratch files. Resolves to one entry for each
- * payslip, in order. One that is not a stored file yet has a `path`. `job` is the workplace with the batch's
- * `period`, `password` and `currency`.
+ * Unpacks, splits and checks uploads, and writes nothing but scratch files. Resolves to one entry for each file or
+ * part, in order: its verdict, with `{ name, fileId, size, sha256 }`. One that is not a stored file yet has a `path`.
+ * `job` is the scratch folder with the batch's `password` and `reading`, `{ readerUrl, ... }`: a module whose
+ * `kindFor(reading)` says how to read them. Without one, they are personal documents.
  */
-export async function checkUploads(ctx, uploads, { reading, ...options }, onProgress) {
-    const job = { ...options, ...reading };
+export async function checkUploads(ctx, uploads, job, onProgress) {
     const files = await unpackAll(ctx, uploads, job);
-    const readable = files.filter(({ reason }) => !reason);
-    const groups = inChunks(readable, FILES_A_TASK);
-    const verdicts = new Map();
-    async function work() {
-        for (const group of groups) {
-            (await examineGroup(ctx, group, job)).forEach((each, at) => verdicts.set(group[at], each));
-            await onProgress(verdicts.size / readable.length);
-        }
-    }
-    // Every task must have ended before a refusal removes the scratch folder.
-    const outcomes = await Promise.allSettled(Array.from({ length: TASKS_AT_ONCE }, work));
-    for (const { reason } of outcomes) if (reason) throw reason;
-
+    const verdicts = await examineAll(
+        ctx,
+        files.filter(({ reason }) => !reason),
+        job,
+        onProgress,
+    );
     const entries = files.flatMap((file) =>
         (verdicts.get(file) ?? [{ reason: file.reason, isUnusable: true }]).map((one) => entryOf(file, one)),
     );
-    checkLimits({ payslips: entries.length });
+    checkLimits({ payslips: entries.length, splitBytes: bytesOf(entries) });
     return entries;
 }

@@ -1,7 +1,7 @@
 import { hintsAt, monthOfWord, periodsIn } from '../guard/dates.js';
 import { personLabel } from '../guard/roster.js';
-import { periodLabel } from '../../../../rules/payslips.js';
 import { wordsOf } from '../../../../rules/text.js';
+import { say } from './wording.js';
 
 /*
  * A name is a list of tokens that matter (numbers and month words) among words that do not. A reading takes
@@ -12,11 +12,10 @@ import { wordsOf } from '../../../../rules/text.js';
 const COPY_SUFFIX = /(?:\s*\(\d{1,2}\)|[ _-]+(?:copy|kopie|c[oó]pia|copie)(?: \d{1,2})?)+$/i;
 const VERSION = /^(?:v|rev|run|q|p|part|page)\d{1,2}$/;
 const GLUED = /^(?:payslips?|payroll|salary|slip|recibo|nomina|employee|emp|id|no|nr)$/;
+// `2024`, and a tax year such as `2024-25`.
+const YEARS = /^20\d\d(?: (?:20)?\d\d)?$/;
 const MOST_NUMBER_PARTS = 4;
 const MOST_TOKENS = 12;
-
-export const NO_NUMBER = 'The name has no employee number.';
-export const NO_PERIOD = 'The name has no month, and none was chosen.';
 
 const hasDigit = (word) => /\d/.test(word);
 
@@ -89,14 +88,13 @@ function periodsBesideCode(cut, roster) {
     );
 }
 
-/** The readings of the plainest kind that the name has. A reading's `period` is null if none applies. */
-function readingsOf(tokens, roster, chosen) {
-    const cuts = tokens.length > MOST_TOKENS ? [] : [...cutsOf(tokens, roster)];
+/** The readings of the plainest kind that the name has. A reading's `period` is null where the rest only `hints` at one. */
+function readingsOf(cuts, roster, hints) {
     const kinds = [
         (cut) => (cut.before.length > 0 && cut.after.length > 0 ? [] : periodsIn(restOf(cut))),
         (cut) => periodsIn(restOf(cut)),
         (cut) => [...periodsBeforeCounter(cut, roster), ...periodsBesideCode(cut, roster)],
-        (cut) => (restOf(cut).length === 0 || (chosen && hintsAt(restOf(cut), chosen)) ? [chosen] : []),
+        (cut) => (restOf(cut).length === 0 || hints(restOf(cut)) ? [null] : []),
     ];
     for (const periodsOf of kinds) {
         const readings = cuts.flatMap((cut) => periodsOf(cut).map((period) => ({ ...cut, period })));
@@ -115,44 +113,68 @@ function preferDocumented(readings) {
 const agreeOn = (readings, valueOf) => new Set(readings.map(valueOf)).size === 1;
 
 function ownerOf(readings, names) {
-    if (readings.length === 0) return { reason: 'The name has numbers or months that cannot be told apart.' };
+    if (readings.length === 0) return { reason: say.unclearName() };
     const [{ number, people }] = readings;
-    if (!agreeOn(readings, (reading) => reading.number))
-        return { reason: 'More than one number in the name could be the employee number.' };
-    if (!number) return { reason: NO_NUMBER };
-    if (people.length === 0) return { reason: `No employee has the number ${number.toUpperCase()}.` };
+    if (!agreeOn(readings, (reading) => reading.number)) return { reason: say.severalNumbers() };
+    if (!number) return { reason: say.noNumber() };
+    if (people.length === 0) return { reason: say.unknownNumber({ number: number.toUpperCase() }) };
     if (people.length > 1)
-        return { reason: `The number ${number} fits ${people.slice(0, 3).map(personLabel).join(' and ')}.` };
+        return { reason: say.sharedNumber({ number, names: people.slice(0, 3).map(personLabel) }) };
     const [person] = people;
-    if (names.length > 0 && !names.some((name) => name.people.includes(person))) {
-        const [named] = names[0].people;
-        return { reason: `The name has the number of ${person.fullName} but says ${named.fullName}.` };
-    }
-    return { person };
+    if (names.length === 0 || names.some((name) => name.people.includes(person))) return { person };
+    return {
+        reason: say.numberAgainstName({
+            numbered: personLabel(person),
+            named: personLabel(names[0].people[0]),
+        }),
+    };
 }
 
-function periodOf(readings) {
-    if (!agreeOn(readings, ({ period }) => `${period?.year}-${period?.month}`))
-        return { reason: 'The date in the name could be more than one month.' };
-    return readings[0].period ? { period: readings[0].period } : { reason: NO_PERIOD };
-}
+const isDay = (tokens) => tokens.length === 3 || /^\d{8}$/.test(tokens[0]);
+
+/** The months that readings give, and whether they give them as a whole day, which may be that of the export. */
+const datesOf = (readings) => ({
+    periods: [
+        ...new Map(
+            readings.flatMap(({ period }) => (period ? [[`${period.year} ${period.month}`, period]] : [])),
+        ).values(),
+    ],
+    isDay: readings.some((reading) => isDay(restOf(reading))),
+});
 
 /**
- * Whose payslip a file is, and for which month, by its name alone: `{ person, period, reason }`. Each of the
- * first two is null where the name does not settle it, and `reason` then says why. The `chosen` period
- * applies to a name that has none.
+ * Whose a file is by its name alone: `{ person, reason, periods, isDay, isYear, candidates }`. With no `person`,
+ * `reason` says why, and `candidates` has `{ person, periods, isDay }` for each one whom the file's text may settle
+ * on. `isYear` says that the person's number could be a year.
+ *
+ * `chosen` is the month that HR chose. Where the batch `hasNoMonth`, a name may have a year alone, or other numbers.
  */
-export function matchName(name, roster, chosen = null) {
+export function matchName(name, roster, { chosen, hasNoMonth } = {}) {
     const { tokens, names } = tokensOf(name, roster);
-    const readings = preferDocumented(readingsOf(tokens, roster, chosen));
-    return { person: null, period: null, reason: null, ...periodOf(readings), ...ownerOf(readings, names) };
+    const cuts = tokens.length > MOST_TOKENS ? [] : [...cutsOf(tokens, roster)];
+    const hints = (rest) => (hasNoMonth ? YEARS.test(rest.join(' ')) : chosen && hintsAt(rest, chosen));
+    const readings = preferDocumented(readingsOf(cuts, roster, hints));
+    const possible = hasNoMonth ? cuts : readings;
+    const candidates = [...new Set(possible.flatMap(({ people }) => people))].map((person) => ({
+        person,
+        ...datesOf(possible.filter(({ people }) => people.includes(person))),
+    }));
+    return {
+        person: null,
+        reason: null,
+        ...datesOf(readings),
+        ...ownerOf(readings, names),
+        isYear: YEARS.test(readings[0]?.number),
+        candidates:
+            names.length > 0
+                ? candidates.filter(({ person }) => names[0].people.includes(person))
+                : candidates,
+    };
 }
 
-/** The same for a file in a ZIP, which may have a folder for each month, or one named after the day of its export. */
-export function matchPath({ name, folderName }, roster, chosen) {
-    const ofFolder = folderName ? matchName(folderName, roster).period : null;
-    const named = matchName(name, roster, chosen ?? ofFolder);
-    if (!chosen || !ofFolder || named.reason) return named;
-    const [one, other] = [matchName(name, roster, ofFolder).period ?? chosen, named.period].map(periodLabel);
-    return one === other ? named : { ...named, reason: `Its folder says ${one}, but ${other} was chosen.` };
+/** The same for a file in a ZIP, with `ofFolder`: the month that its folder's name gives, if any. */
+export function matchPath({ name, folderName }, roster, options) {
+    const { periods = [] } = folderName ? matchName(folderName, roster) : {};
+    const ofFolder = periods.length === 1 ? periods[0] : null;
+    return { ...matchName(name, roster, { ...options, chosen: options.chosen ?? ofFolder }), ofFolder };
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { settleMonth } from '../../../features/payslips/reading/month.js';
+import { word } from '../../../platform/wording.js';
 import { matchName } from './fileNames.js';
 import { indexRoster } from '../guard/roster.js';
 import { MONTH_NAMES } from '../../../../rules/payslips.js';
@@ -9,8 +11,15 @@ const rosterOf = (numbers, names = {}) =>
     indexRoster(numbers.map((id) => ({ id, employeeNumber: id, fullName: names[id] ?? 'Unnamed' })));
 
 function outcome(name, roster, chosen) {
-    const { person, period, reason } = matchName(name, roster, chosen);
-    return reason ?? `${person.id} ${period.year}-${period.month}`;
+    const { person, period, reason } = match(name, roster, chosen);
+    return reason ? word(reason) : `${person.id} ${period.year}-${period.month}`;
+}
+
+/** What a name says of a payslip that prints no month. */
+function match(name, roster, chosen) {
+    const named = matchName(name, roster, { chosen });
+    const { period, reason, hold } = settleMonth([], named, chosen);
+    return { person: named.person, period, reason: named.reason ?? reason ?? hold?.reason };
 }
 
 const roster = rosterOf(
@@ -59,7 +68,7 @@ test('anything ambiguous comes with its cause', () => {
         '000123_001234_2025_04.pdf': /cannot be told apart/,
         '000123_03_04_2025.pdf': /more than one month/,
         '2024_04_2025.pdf': /More than one number/,
-        '000123_Kwame_Mensah_2025_04.pdf': /number of April Jones but says Kwame Mensah/,
+        '000123_Kwame_Mensah_2025_04.pdf': /number of April Jones .* but says Kwame Mensah/,
         'payroll_2025_04.pdf': /no employee number/,
         [`${'1_'.repeat(90)}.pdf`]: /cannot be told apart/,
     };
@@ -89,16 +98,16 @@ const period = fc.record({
 });
 
 const spellingsOf = ({ year, month }) => {
-    const [two, word] = [padded(month, 2), MONTH_NAMES[month - 1]];
+    const [two, name] = [padded(month, 2), MONTH_NAMES[month - 1]];
     return [
-        ...[two, month, word, word.slice(0, 3)].flatMap((one) => [
+        ...[two, month, name, name.slice(0, 3)].flatMap((one) => [
             [year, one],
             [one, year],
         ]),
         ...[
             [year + two],
             [two + year],
-            [word + year],
+            [name + year],
             [year, two, 28],
             [28, two, year],
             [`${year}${two}28`],
@@ -132,7 +141,7 @@ test('no generated name resolves to the wrong employee or month', () => {
         // With its zeros dropped, a number may be exactly someone else's: then it is their name.
         const written = how.dropsZeros && !all.includes(bare(owner)) ? bare(owner) : owner;
         const chosen = spellingsOf(when)[how.spelling].length > 0 ? other : when;
-        const result = matchName(nameOf(written, when, how), rosterOf(all), chosen);
+        const result = match(nameOf(written, when, how), rosterOf(all), chosen);
         if (result.reason) return;
         matched++;
         assert.deepEqual([result.person.id, { ...result.period }], [owner, { ...when }]);
@@ -146,7 +155,7 @@ test("a stranger's file never resolves to an employee", () => {
         fc.pre(staff.every((one) => bare(one) !== bare(stranger)) && /\d{3}/.test(stranger));
         // Letters that none of the company's numbers has are just another word.
         fc.pre(!stranger.startsWith('HR-') || staff.some((one) => one.startsWith('HR-')));
-        assert.equal(matchName(nameOf(stranger, when, how), rosterOf(staff), when).person, null);
+        assert.equal(match(nameOf(stranger, when, how), rosterOf(staff), when).person, null);
     });
     fc.assert(property, SETTINGS);
 });

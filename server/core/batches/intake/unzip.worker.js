@@ -4,14 +4,15 @@ import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { crc32, inflateRawSync } from 'node:zlib';
 import yauzl from 'yauzl';
-import { MAX_UPLOAD_BYTES, safeFileName, tooLargeMessage } from '../../../../rules/files.js';
+import { MAX_UPLOAD_BYTES, safeFileName, MEGABYTE } from '../../../../rules/files.js';
 import { Refusal } from '../../../platform/errors.js';
 import { checkLimits } from './limits.js';
 import { writeScratchFile } from './scratchFile.js';
+import { say } from './wording.js';
 
 // Folders, and what macOS and Windows leave in them.
 const CLUTTER = /(?:^|\/)(?:__MACOSX\/|\._|\.DS_Store$|Thumbs\.db$|desktop\.ini$)|\/$/i;
-const MOST_ENTRIES_A_PAYSLIP = 4;
+const MOST_ENTRIES_A_PDF = 4;
 const UTF8_FLAG = 0x800;
 const DEFLATED = 8;
 
@@ -33,7 +34,7 @@ const pathOf = ({ generalPurposeBitFlag: flags, fileNameRaw: raw, extraFields })
     yauzl.getFileNameLowLevel(isUtf8(raw) ? flags | UTF8_FLAG : flags, raw, extraFields, false);
 
 async function listEntries(zip) {
-    checkLimits({ payslips: zip.entryCount / MOST_ENTRIES_A_PAYSLIP });
+    checkLimits({ payslips: zip.entryCount / MOST_ENTRIES_A_PDF });
     const entries = [];
     zip.on('entry', (entry) => CLUTTER.test(pathOf(entry)) || entries.push(entry));
     await once(zip, 'end');
@@ -51,17 +52,18 @@ async function bytesOf(zip, entry) {
 }
 
 async function unpackEntry(zip, entry, folder) {
-    if (entry.isEncrypted()) return { reason: 'The ZIP has a password. Unpack it, and send the PDFs.' };
-    if (entry.uncompressedSize > MAX_UPLOAD_BYTES.document) return { reason: tooLargeMessage('document') };
+    if (entry.isEncrypted()) return { reason: say.zipLocked() };
+    if (entry.uncompressedSize > MAX_UPLOAD_BYTES.document)
+        return { reason: say.largeInZip({ most: MAX_UPLOAD_BYTES.document / MEGABYTE }) };
     const bytes = await bytesOf(zip, entry).catch(() => null);
-    if (!bytes) return { reason: 'This file is damaged inside the ZIP, or packed in an unusual way.' };
+    if (!bytes) return { reason: say.damagedInZip() };
     const isPdf = !bytes.subarray(0, 2).includes('PK') && bytes.subarray(0, 1029).includes('%PDF-');
-    return isPdf ? writeScratchFile(folder, bytes) : { reason: 'This file is not a PDF.' };
+    return isPdf ? writeScratchFile(folder, bytes) : { reason: say.notPdf() };
 }
 
 /**
  * Unpacks a ZIP into `folder`, once its directory shows that it fits beside what the batch has `used`. Each
- * file is `{ name, folderName }` with `{ path, size, sha256 }`, or with the `reason` why it is no payslip.
+ * file is `{ name, folderName }` with `{ path, size, sha256 }`, or with the `reason` why it is of no use.
  */
 export async function unpack({ path, name, folder, used }) {
     const descriptor = openSync(path);
@@ -85,10 +87,10 @@ export async function unpack({ path, name, folder, used }) {
             const place = { name: safeFileName(fileName), folderName: folders.slice(0, 2).join(' ') };
             files.push({ ...place, ...(await unpackEntry(zip, entry, folder)) });
         }
-        return files.length > 0 ? files : [{ name, reason: 'This ZIP is empty.' }];
+        return files.length > 0 ? files : [{ name, reason: say.zipEmpty() }];
     } catch (error) {
         if (error instanceof Refusal || error.syscall) throw error;
-        return [{ name, reason: 'This ZIP is damaged and cannot be opened.' }];
+        return [{ name, reason: say.zipDamaged() }];
     } finally {
         closeSync(descriptor);
     }

@@ -1,3 +1,6 @@
+// The threads answer in these phrases.
+import './wording.js';
+
 const readerUrl = new URL('./reader.js', import.meta.url).href;
 
 /** What `checkUploads` needs to read files as payslips. `period` is the month that HR chose, if any. */
