@@ -98,34 +98,39 @@ async function save(ctx, viewer, batch, { input, entries, keep }, onProgress) {
 function checkAndSave(ctx, viewer, identity, input, uploads) {
     const { kind, id, companyId } = identity;
     const report = progressReporter(ctx, identity);
-    return withScratchFolder(ctx, viewer, async (scratch) => {
-        const { details, reading, complete, keep } = await kind.prepare(ctx, viewer, input, scratch);
-        const job = { ...scratch, reading, password: input.password };
-        const checked = await checkUploads(ctx, [...uploads, ...input.refused], job, (share) =>
-            report(share * CHECKING_SHARE),
-        );
-        checked.forEach((entry, position) =>
-            Object.assign(entry, { batchId: id, companyId, position, label: null }),
-        );
-        await hideOutsiders(ctx, viewer, kind, checked);
-        const entries = complete?.(checked) ?? checked;
-        const isAtOnce = !input.draft && !input.publishAt;
-        const batch = {
-            ...identity,
-            ...mainPeriodOf(entries, input),
-            details,
-            state: isAtOnce ? 'published' : 'draft',
-            senderId: isAtOnce ? viewer.id : null,
-            publishAt: input.publishAt ?? null,
-            isComplete: false,
-            createdAt: ctx.now(),
-        };
-        if (input.dryRun) return tryOut(ctx, viewer, batch, entries);
-        await save(ctx, viewer, batch, { input, entries, keep }, (share) =>
-            report(CHECKING_SHARE + share * (1 - CHECKING_SHARE)),
-        );
-        return resultOf(ctx, viewer, batch, input);
-    });
+    return withScratchFolder(
+        ctx,
+        viewer,
+        async (scratch) => {
+            const { details, reading, complete, keep } = await kind.prepare(ctx, viewer, input, scratch);
+            const job = { ...scratch, reading, password: input.password };
+            const checked = await checkUploads(ctx, [...uploads, ...input.refused], job, (share) =>
+                report(share * CHECKING_SHARE),
+            );
+            checked.forEach((entry, position) =>
+                Object.assign(entry, { batchId: id, companyId, position, label: null }),
+            );
+            await hideOutsiders(ctx, viewer, kind, checked);
+            const entries = complete?.(checked) ?? checked;
+            const isAtOnce = !input.draft && !input.publishAt;
+            const batch = {
+                ...identity,
+                ...mainPeriodOf(entries, input),
+                details,
+                state: isAtOnce ? 'published' : 'draft',
+                senderId: isAtOnce ? viewer.id : null,
+                publishAt: input.publishAt ?? null,
+                isComplete: false,
+                createdAt: ctx.now(),
+            };
+            if (input.dryRun) return tryOut(ctx, viewer, batch, entries);
+            await save(ctx, viewer, batch, { input, entries, keep }, (share) =>
+                report(CHECKING_SHARE + share * (1 - CHECKING_SHARE)),
+            );
+            return resultOf(ctx, viewer, batch, input);
+        },
+        kind.permission,
+    );
 }
 
 async function receive(ctx, viewer, identity, input) {

@@ -155,7 +155,7 @@ test('a scan or a locked file is saved as not checked, and a password lets it be
         blind.saved.map(({ checked }) => checked),
         [false, false],
     );
-    assert.match(blind.unmatched[0].reason, /It is a scan/);
+    assert.match(blind.unmatched[0].reason, /no text to say whose/);
     const batch = await send(
         { ...files, '000123_2025_05.pdf': lockPdf(slipPdf(sofia), '') },
         { ...APRIL, password: 'secret' },
@@ -244,7 +244,7 @@ test('a batch past a limit is refused with the cause, and nothing is saved', asy
     const fileIds = Array.from({ length: 10_001 }, () => randomUUID());
     await assert.rejects(hr.post('/payslip-batches', { fileIds }), {
         status: 413,
-        message: /at most 10,000 payslips/,
+        message: /at most 10,000 files/,
     });
     await assert.rejects(send({ '000123.pdf': hers }, { year: 2025 }), { status: 400 });
     assert.deepEqual((await hr.get('/payslip-batches')).items, []);

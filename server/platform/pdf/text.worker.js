@@ -16,20 +16,18 @@ const AS_TEXT = {
 
 export const getReady = async () => void (await started());
 
-/** Of the pages that their text does not settle, those that may say more in a picture. */
-function pagesToScan(pdf, unsettled) {
-    const pages = unsettled.map((page) =>
-        page.wordCount > 0 ? { ...page, ...pdf.graphicsOn(page.index) } : page,
+/** Whether a page that its text does not settle may say more in a picture. */
+function mayHideText(pdf, { index, wordCount, tells }) {
+    if (wordCount === 0) return true;
+    const { pictureShare, pictureHash, shapes } = pdf.graphicsOn(index);
+    const isOnPage = (other) =>
+        other >= 0 && other < pdf.pageCount && pdf.graphicsOn(other).pictureHash === pictureHash;
+    const isLetterhead = () => tells && [index - 1, index + 1].some(isOnPage);
+    return (
+        (pictureShare >= LARGE_PICTURE && !isLetterhead()) ||
+        (wordCount < FEW_WORDS && shapes >= MANY_SHAPES) ||
+        pdf.isGarbled(index)
     );
-    const uses = new Map();
-    for (const { pictureHash } of pages) uses.set(pictureHash, (uses.get(pictureHash) ?? 0) + 1);
-    const isOnLetterhead = ({ tells, pictureHash }) => tells && uses.get(pictureHash) > 1;
-    const mayHideText = (page) =>
-        page.wordCount === 0 ||
-        (page.pictureShare >= LARGE_PICTURE && !isOnLetterhead(page)) ||
-        (page.wordCount < FEW_WORDS && page.shapes >= MANY_SHAPES) ||
-        pdf.isGarbled(page.index);
-    return pages.filter(mayHideText).map(({ index }) => index);
 }
 
 /** A page's own words, with those of its scan below them. */
@@ -39,7 +37,7 @@ function together(words, scan) {
 }
 
 function readPages(pdf, { mostPages = Infinity, scans }, { read, settles, tells }) {
-    const [pages, uncropped, unsettled] = [[], [], []];
+    const [pages, uncropped, unread] = [[], [], []];
     let state = 'scanned';
     for (let index = 0; index < Math.min(pdf.pageCount, mostPages); index++) {
         const { words, within } = pdf.wordsOn(index);
@@ -48,19 +46,19 @@ function readPages(pdf, { mostPages = Infinity, scans }, { read, settles, tells 
         const page = readWords(within);
         const wordCount = within.length;
         if (wordCount > 0 || scan?.words.length > 0) state = 'text';
-        if (!scans && !settles(page, wordCount))
-            unsettled.push({ index, wordCount, tells: wordCount >= MANY_WORDS || tells(page) });
+        const own = { index, wordCount, tells: wordCount >= MANY_WORDS || tells(page) };
+        if (!scans && !settles(page, wordCount) && mayHideText(pdf, own)) unread.push(index);
         pages.push(page);
         uncropped.push(words.length > wordCount ? readWords(words) : page);
     }
     const { pageCount } = pdf;
-    return pageCount > 0 ? { state, pageCount, pages, uncropped, unread: pagesToScan(pdf, unsettled) } : {};
+    return pageCount > 0 ? { state, pageCount, pages, uncropped, unread } : {};
 }
 
 /**
  * See `readPdfTextAt`. Code that already runs on a thread calls this directly, and may bring its own `reader`:
  * `read(cells, scan)` makes a page, `settles(page, wordCount)` says that its pictures need no reading, and
- * `tells(page)` that it has enough text for a picture that other pages have too to be a letterhead.
+ * `tells(page)` that it has enough text for a picture that the next page has too to be a letterhead.
  */
 export async function pageTexts(source, reader = AS_TEXT) {
     const { isLocked, ...text } = await withPdf(source, (pdf) => readPages(pdf, source, reader));

@@ -57,7 +57,8 @@ export function outline(readPages) {
     const pages = readPages.map(outlineOf);
     const sequels = usualSequels(pages);
     // Numbers that run through everyone's pages say nothing of where a payslip starts.
-    const isShared = new Set(pages.flatMap(({ payees, isAside }) => (isAside ? [] : (payees[0]?.[0] ?? [])))).size > 1;
+    const isShared =
+        new Set(pages.flatMap(({ payees, isAside }) => (isAside ? [] : (payees[0]?.[0] ?? [])))).size > 1;
     const runsThrough =
         isShared &&
         pages.every(({ number, countsFile }) => !number || countsFile) &&
@@ -93,10 +94,7 @@ const headsSection = (page, [first]) =>
 function runsOver(page, run) {
     const before = printed(run).at(-1);
     const [firstLine] = page.text.split('\n');
-    const isOpenTable =
-        before.showsPay &&
-        !run.some(({ hasNetPay }) => hasNetPay) &&
-        !page.hasTotals;
+    const isOpenTable = before.showsPay && !run.some(({ hasNetPay }) => hasNetPay) && !page.hasTotals;
     if (isOpenTable && (page.hasNetPay || FIGURE.test(firstLine))) return true;
     if (/\p{Ll},?$/u.test(before.text) && /^\p{Ll}+ \p{L}/u.test(firstLine)) return true;
     const [clauses, earlier] = [page, before].map(

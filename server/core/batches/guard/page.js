@@ -117,11 +117,13 @@ export function readPage(cells, roster, scan) {
     const { payees, numbers, isSure, isAside = false } = payeesAmong(own, telling, lines);
     const hasClearName = own.names.some((name) => isKnown(name) && !name.isLoose);
     // Beside a labelled employee, "Name" may be a pay item's, and "Paid to" a bank's.
-    const isRival = ({ role, text: name }) => !(hasClearName && isSure) || (role === 'payee' && looksLikeName(name));
+    const isRival = ({ role, text: name }) =>
+        !(hasClearName && isSure) || (role === 'payee' && looksLikeName(name));
     const strangers = (mentions) => mentions.filter((one) => !isKnown(one)).map((one) => one.text);
     return {
         text,
-        showsPay: showsPay(text),
+        // What could not be read may be pay.
+        showsPay: showsPay(text) || Boolean(scan?.isPartial),
         isUnreadable: scan?.isUnreadable ?? false,
         isCrowded: paysSeveral(own, lines),
         payees: groupsOf(payees),

@@ -54,8 +54,8 @@ function continues(page, { run, people: owners }) {
     return page.isSure || !first.isSure || saysItFollows(page, run) || !haveSameForm(page, first);
 }
 
-const looksLikeOwn = ({ showsPay, isAside, hasTotals, unknownNames }) =>
-    showsPay && !isAside && !hasTotals && !unknownNames.some(({ isPerson }) => isPerson);
+const looksLikeOwn = ({ showsPay, isAside, hasTotals, standsAlone, unknownNames }) =>
+    showsPay && !isAside && !hasTotals && !unknownNames.some(({ isPerson }) => isPerson || !standsAlone);
 
 /** Whether payroll numbers people in its own way, so that a number which no employee has is no cause for doubt. */
 function numbersInOwnWay(pages) {
@@ -91,14 +91,22 @@ export function splitPages(readPages) {
         part.run.push(page);
     }
     const hasOwnNumbers = numbersInOwnWay(pages);
+    const signers = new Set(
+        pages.flatMap(({ named, payees }) =>
+            [...named].filter((one) => payees.length > 1 || !payees[0]?.includes(one)),
+        ),
+    );
     const partCounts = new Map();
-    for (const { people } of parts) people.forEach((one) => partCounts.set(one, (partCounts.get(one) ?? 0) + 1));
+    for (const { people } of parts)
+        people.forEach((one) => partCounts.set(one, (partCounts.get(one) ?? 0) + 1));
     return parts.map(({ run: [first], pages: indexes, people, isClear }) => {
         // A file may mix layouts. Whoever signs a summary has a payslip of their own too.
         const isOnlyPayslip = looksLikeOwn(first) && partCounts.get(people[0]) === 1;
         const isTrusted = (isClear || isOnlyPayslip) && !first.isLoose;
         const { person = null, hold } = ownerOf(first, { isTrusted, hasOwnNumbers });
-        const isBystander = !first.isLabelled && firstPages.get(person) > MOST_FIRST_PAGES;
+        const isBystander =
+            (!first.isLabelled && firstPages.get(person) > MOST_FIRST_PAGES) ||
+            (!first.isSure && !first.standsAlone && signers.has(person));
         return {
             pages: indexes,
             people,

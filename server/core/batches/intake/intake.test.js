@@ -107,7 +107,7 @@ test('numbers alone tell pages apart, and text settles a name with two numbers',
     assert.equal((await outcomeOf('8_2025_12.pdf', makePdf(['Payslip']), {})).unmatched.length, 1);
 });
 
-test('a scan is read, whichever way up, and waits if it cannot be', async () => {
+test('a scan is read, whichever way up, and waits if only its heading can be', async () => {
     const page = (lines) => makePdf(['Monthly payslip', ...lines, 'Thank you for your work']);
     const batch = await sendBatch(
         hr,
@@ -123,7 +123,7 @@ test('a scan is read, whichever way up, and waits if it cannot be', async () => 
         [['102.pdf', true]],
     );
     assert.match(batch.held[0].reason, /belongs to Bo Tarn/);
-    assert.match(batch.held[1].reason, /cannot be read/);
+    assert.match(batch.held[1].reason, /does not name Di Wren/);
 });
 
 test("a scanned document is stopped under a colleague's name, and found by its words", async () => {

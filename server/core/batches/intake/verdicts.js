@@ -7,7 +7,7 @@ import { say } from './wording.js';
 /*
  * A verdict says what becomes of one file, or one part of a combined PDF:
  * - `state`: `ready`, `held`, or `unmatched` where there is no one to hold it for.
- * - `reason` and `cause`: phrases on why it waits. Files that wait for the same thing have the same `cause`.
+ * - `reason`: a phrase on why it waits. Files that are held for the same thing have the same `cause`, a phrase's code.
  * - `heldPage`: the page for HR to look at, counted from 1.
  * - `employeeId`, `suggestedEmployeeId`, and `checked` where its text shows it to be theirs.
  * The batch's kind adds fields of its own.
@@ -28,7 +28,7 @@ function verdictOn(pages, named, finding, kind) {
         ...fields,
         state: unmatched ? 'unmatched' : hold ? 'held' : 'ready',
         reason: unmatched ?? (hold ? hold.reason : null),
-        cause: hold ? hold.cause : (finding.cause ?? null),
+        cause: hold ? hold.cause.code : null,
         heldPage: hold ? (hold.heldPage ?? 1) : null,
         employeeId: (!unmatched && person?.id) || null,
         suggestedEmployeeId: (unmatched ? person : suggested)?.id ?? null,

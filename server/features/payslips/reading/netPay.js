@@ -6,16 +6,13 @@ const TO_DATE = word(anyOf('ytd, to date, cumulative, cumul, acumulado, annual, 
 const UNIT = String.raw`[A-Z]{3} ?|[A-Z]?\p{Sc} ?`;
 const DIGITS = String.raw`\d(?:[.,'’]?\d|\s(?=\d{3}(?!\d)))*`;
 const UNSIGNED = String.raw`(?:${UNIT})?[-−]?${DIGITS}(?: ?(?:[A-Z]{3}\b|\p{Sc}))?`;
-// A row of dashes that leads up to an amount, or away from it, is no minus.
-const AMOUNT = new RegExp(
-    String.raw`\(${UNSIGNED}\)|(?:(?<!-)[-−](?=\D))?(?<!--)${UNSIGNED}(?:[-−](?![-\d]))?`,
-    'u',
-);
+const AMOUNT = new RegExp(String.raw`\(${UNSIGNED}\)|[-−]?${UNSIGNED}(?:[-−](?!\d))?`, 'u');
 const WITH_DECIMALS = /[.,]\d\d(?!\d)/;
 const CENTS = /^\s?\d\d(?![\d.,/])/;
 
 function netPayIn(cell, next) {
-    const amount = AMOUNT.exec(cell.text);
+    // A row of dashes that leads up to an amount, or away from it, is no minus.
+    const amount = AMOUNT.exec(cell.text.replace(/-{2,}/g, (dashes) => ' '.repeat(dashes.length)));
     const found = amount ? labelsAt(cell, amount.index) : [];
     const label = found.find(({ text }) => isNetLabel(text));
     if (!label) return [];
