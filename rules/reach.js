@@ -46,10 +46,6 @@ export const receiptUnder = (
     acknowledgedVersion,
 });
 
-/** Whether a person is in a subject's audience. HR can read more than is addressed to them. */
-export const isAddressedTo = ({ employeeId, audienceDeptIds }, person) =>
-    employeeId ? employeeId === person.id : !audienceDeptIds || audienceDeptIds.includes(person.departmentId);
-
 /** When to remind by itself: the morning before the due day, else that morning, and never right after asking. */
 export const reminderInstant = (timeZone, dueDay, now) =>
     [shiftDay(dueDay, -1), dueDay]

@@ -74,7 +74,7 @@ export async function saveSubjects(tx, list, terms = {}) {
         await tellAudience(tx, subject, change.before);
         if (change.before) await tellManagers(tx, subject);
     }
-    if (!terms.isQuiet) await giveNotices(tx, changes, terms.actorId);
+    await giveNotices(tx, changes, terms.actorId);
     return rows.map(({ requiresAck, ackVersion, ackDueDay }) => ({ requiresAck, ackVersion, ackDueDay }));
 }
 

@@ -1,4 +1,5 @@
 import { WebSocketServer } from 'ws';
+import { HOUR } from '../../../rules/days.js';
 import { converse } from './conversation.js';
 import { watchHeartbeats } from './heartbeats.js';
 import { presenceBook } from './presence.js';
@@ -17,6 +18,7 @@ export function attach(app, ctx) {
     const presence = presenceBook(ctx);
     const board = switchboard(presence);
     const heartbeat = watchHeartbeats(server);
+    const rollCall = setInterval(board.noteAll, HOUR).unref();
     const dropAll = () => server.clients.forEach((socket) => socket.close(SERVICE_RESTART));
 
     // The HTTP server's errors are repeated here; `listen` reports them.
@@ -30,7 +32,7 @@ export function attach(app, ctx) {
         done();
     });
     app.addHook('preClose', async () => {
-        clearInterval(heartbeat);
+        [heartbeat, rollCall].forEach(clearInterval);
         dropAll();
         server.close();
         await presence.close();

@@ -5,7 +5,7 @@ import { inChunks } from '../../platform/database/rows.js';
 /*
  * Presence answers one question: on which day was this person last online? It is kept by the day, and told only of
  * days that have ended, so that no one can be seen to come online: that would name who had just logged a mood.
- * A person is noted when they call, connect or leave. Notes are saved together, a little later.
+ * A person is noted when they call, connect or leave, and hourly while connected. Notes are saved together, later.
  */
 
 const SAVE_DELAY_MS = 2000;

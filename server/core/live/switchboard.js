@@ -62,7 +62,6 @@ export function switchboard(presence) {
             eachAddressed(event, ({ socket }) => sendTo(socket, bytes));
         },
         gathered: gatherer(eachAddressed, ({ socket }, bytes) => sendTo(socket, bytes)),
-        roll: (roll) => eachAddressed(roll, ({ viewer }) => presence.note(viewer.id, roll.atMs)),
         access({ ids }) {
             accessChanges++;
             named(ids).forEach((client) => client.recheck());
@@ -74,6 +73,8 @@ export function switchboard(presence) {
         hear: (message) => handlers[message.kind]?.(message),
         /** A number that moves whenever anyone's access changes. */
         accessChanges: () => accessChanges,
+        /** Notes everyone who is connected as online, however quiet they have been. */
+        noteAll: () => topicsByClient.forEach((topics, { viewer }) => presence.note(viewer.id)),
         add(client) {
             const { companyId, id, sessionId } = client.viewer;
             presence.note(id);
