@@ -92,6 +92,54 @@ test('each missing person has a reason, and only they are reminded', async () =>
     assert.equal(received[1][0].title, 'Reminder: Safety');
 });
 
+test('nothing that HR reads moves when someone comes online and logs a mood', async () => {
+    const { admin, announce, seller } = await salesCompany({ timeZone: 'Asia/Tokyo' });
+    const person = await seller();
+    await person.get('/me');
+    const lastDay = dayIn('Asia/Tokyo', hub.ctx.now());
+    await hub.travel(DAY);
+    const post = await announce();
+    const read = () =>
+        Promise.all(['reach', 'reach/people'].map((part) => admin.get(`/posts/${post.id}/${part}`)));
+    await hub.travel(DAY);
+    const before = await read();
+    const listener = await hub.listen(admin, 'reach');
+    await hub.listen(person);
+    await person.put('/mood', { score: 1, anonymous: true });
+    assert.deepEqual([await read(), await listener.events()], [before, []]);
+    assert.deepEqual([before[1].items[0].standing, before[1].items[0].onlineDay], ['not_online', lastDay]);
+
+    await hub.travel(DAY);
+    assert.equal((await read())[1].items[0].standing, 'not_seen');
+    await see(person, post);
+    assert.doesNotMatch(JSON.stringify((await read())[1]), /T\d\d:\d\d/);
+});
+
+test('reach breaks down by site and group, worst first, and does not count the author as missing', async () => {
+    const { admin, hire, site, group } = await hub.company();
+    const [north, south] = [await site('North'), await site('South')];
+    const [aid, night] = [await group('First aid'), await group('Night')];
+    const done = await hire({ siteId: north.id, groupIds: [aid.id, night.id] });
+    const late = await hire({ siteId: south.id, groupIds: [night.id] });
+    const post = await admin.post('/posts', { text: 'All', isAnnouncement: true, requiresAck: true });
+    await see(admin, post);
+    await confirm(done, post);
+    assert.deepEqual([await countsOf(admin, post), await waiting(admin)], [[2, 1, 1], []]);
+
+    const { sites, groups } = await admin.get(`/posts/${post.id}/reach`);
+    const shares = (units) => units.map((one) => `${one.name} ${one.acknowledged}/${one.audience}`);
+    assert.deepEqual(
+        [...shares(sites), ...shares(groups)],
+        ['South 0/1', 'North 1/1', 'Night 1/2', 'First aid 1/1'],
+    );
+    const listed = async (query) =>
+        (await admin.get(`/posts/${post.id}/reach/people?${query}`)).items.map(({ id }) => id);
+    assert.deepEqual(await listed(`groupId=${night.id}&standing=missing`), [late.id]);
+    assert.deepEqual([await listed(`siteId=${north.id}`), await listed('groupId=none')], [[done.id], []]);
+    assert.equal((await admin.post(`/posts/${post.id}/remind`, { groupId: aid.id })).reminded, 0);
+    assert.equal((await admin.post(`/posts/${post.id}/remind`, { siteId: south.id })).reminded, 1);
+});
+
 test('a confirmation belongs to a version', async () => {
     const { admin, announce, seller } = await salesCompany();
     const [early, late] = [await seller(), await seller()];
