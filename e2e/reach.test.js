@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { dayIn, shiftDay } from '../rules/days.js';
+import { HOUR, dayIn, later, shiftDay } from '../rules/days.js';
 import { makePdf } from '../server/demo/pdf.js';
+import { readPdfTextAt } from '../server/platform/pdf/index.js';
 import { DESK } from './support/browser.js';
 import { recordNotifications } from './support/notifications.js';
 import { browserSuite } from './support/suite.js';
@@ -34,8 +35,8 @@ test('HR follows a must-read live, reminds those missing and exports the list', 
     const hr = await visit(null, { viewport: DESK });
     await hr.signIn(admin, undefined, `console/reach/post/${id}`);
     await reason(hr, 'Never signed in', 1);
-    await reason(hr, 'Not online since it was published', 1);
-    await reason(hr, 'Online but has not seen it', 1);
+    await reason(hr, 'Has not seen it', 2);
+    await hr.role('button', 'Remind 2 people').waitFor();
 
     await reader.tab('Feed');
     await attention(reader).getByText('Due tomorrow').waitFor();
@@ -67,6 +68,50 @@ test('HR follows a must-read live, reminds those missing and exports the list', 
     assert.match(
         await readFile(await download.path(), 'utf8'),
         /Ian Vito.*Never signed in.*Sam Reis.*"Confirmed"/s,
+    );
+});
+
+test("a leaver's confirmation of an earlier version is on the certificate, even after deleting", async () => {
+    const { admin, hire } = await hub.company({ timeZone: 'Asia/Tokyo' });
+    const [leaver, stayer] = [await hire({ fullName: 'Νίκος Παππάς' }), await hire({ fullName: 'Sam Reis' })];
+    const { id } = await admin.post('/posts', {
+        isAnnouncement: true,
+        requiresAck: true,
+        title: 'Safety',
+        text: 'Wear a helmet.',
+    });
+    const reader = await visit(leaver);
+    await reader.press('I have read this');
+    await reader.sees('You confirmed this');
+    await reader.tab('Profile');
+    await reader.press(/^My confirmations/);
+    const [{ confirmedAt }] = (await admin.get(`/posts/${id}/confirmations`)).items;
+    const inTokyo = later(confirmedAt, 9 * HOUR).slice(11, 16);
+    await reader.sees(new RegExp(`Version 1, .*, ${inTokyo}`));
+
+    await admin.patch(`/posts/${id}`, { text: 'Wear boots too.' });
+    await stayer.post(`/posts/${id}/acknowledge`, { version: 2 });
+    await admin.post(`/people/${leaver.id}/deactivate`);
+    const hr = await visit(null, { viewport: DESK });
+    await hr.signIn(admin, undefined, `console/reach/post/${id}`);
+    await hr.sees('1 of 1 seen · 1 confirmed');
+    await hr.press(/^Confirmed, then left or moved/);
+    await hr.sees(new RegExp(`Version 1, .*, ${inTokyo}`));
+    await hr.press(/Νίκος Παππάς/);
+    await hr.sees('Changed since');
+
+    await admin.delete(`/posts/${id}`);
+    await hr.go('console/deleted-must-reads');
+    await hr.press(/^Safety/);
+    const [download] = await Promise.all([
+        hr.page.waitForEvent('download'),
+        hr.press('Download the certificate'),
+    ]);
+    assert.equal(download.suggestedFilename(), 'Confirmations - Safety.pdf');
+    const { pages } = await readPdfTextAt(hub.ctx, await download.path());
+    assert.match(
+        pages.join(' ').replace(/\s+/g, ' '),
+        new RegExp(`Wear a helmet.*Νίκος Παππάς .* ${inTokyo}:.*Left the company.*Wear boots too.*Sam Reis`),
     );
 });
 

@@ -1,6 +1,5 @@
 export { recordEntries } from './certificates.js';
 export { reachCounts } from './counts.js';
-export { stopReach, trackReach } from './oldCalls.js';
 export { recordSeen, withReceipt } from './receipts.js';
 export { reachRoutes } from './routes.js';
 export { withTerms } from './subjects.js';

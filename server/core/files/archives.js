@@ -17,9 +17,16 @@ async function withFiles(ctx, { companyId }, entries) {
 }
 
 async function sendZip(ctx, { viewer }, described) {
-    const entries = await withFiles(ctx, viewer, described.entries);
+    const stored = await withFiles(
+        ctx,
+        viewer,
+        described.entries.filter(({ fileId }) => fileId),
+    );
+    const entries = [...stored];
+    for (const entry of described.entries.filter(({ make }) => make))
+        entries.push({ ...entry, bytes: await entry.make() });
     await ctx.transaction(async (tx) => {
-        for (const { file } of entries)
+        for (const { file } of stored)
             await ctx.registry.subjects[file.subjectType].onFileLink?.(tx, viewer, file, 'archive');
         const summary = say.zipped({ name: described.phrase, count: entries.length });
         await audit(tx, viewer, { action: 'archive.exported', summary });
@@ -34,6 +41,7 @@ async function sendZip(ctx, { viewer }, described) {
  * The `downloadRoutes` of stored files as one ZIP. `gather(ctx, viewer, query)` refuses, or resolves to
  * `{ name, entries: [{ fileId, name, folder? }] }` with files that the viewer may read, and a phrase for
  * the ZIP's `name`. When the link is used, each file's subject learns of it through `onFileLink(tx, viewer, file, 'archive')`.
+ * An entry that is not stored has `make()`, which resolves to its bytes, in place of `fileId`.
  */
 export const archiveRoutes = ({ gather, ...route }) =>
     downloadRoutes({

@@ -20,7 +20,7 @@ export function pathsOf(entries) {
     });
 }
 
-/** Streams stored files as a ZIP, with `read(file)` for one at a time. Entries are `{ file, name, folder? }`. */
+/** Streams stored files as a ZIP, with `read(file)` for one at a time. Entries are `{ file or bytes, name, folder? }`. */
 export async function zipOf(entries, read) {
     const { ZipFile } = await import('yazl');
     const zip = new ZipFile();
@@ -32,11 +32,13 @@ export async function zipOf(entries, read) {
 
     const size = await new Promise((resolve) => {
         pathsOf(entries).forEach((path, index) => {
-            const { variants, createdAt } = entries[index].file;
+            const { file, bytes } = entries[index];
+            if (bytes) return zip.addBuffer(bytes, path, { compress: false });
+            const { variants, createdAt } = file;
             // PDFs are compressed already, and a stored entry has a size that is known beforehand.
             const options = { compress: false, size: variants.full.size, mtime: new Date(createdAt) };
             zip.addReadStreamLazy(path, options, (deliver) =>
-                read(entries[index].file).then((stream) => {
+                read(file).then((stream) => {
                     reading = stream.on('error', fail);
                     return output.destroyed ? stream.destroy() : deliver(null, stream);
                 }, deliver),

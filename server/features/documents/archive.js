@@ -2,6 +2,7 @@ import { documentFileName, FILE_RIGHTS } from '../../../rules/documents.js';
 import { lookUp } from '../../../rules/wording.js';
 import { notFound } from '../../platform/errors.js';
 import { payslipFilesOf } from '../payslips/index.js';
+import { recordEntries } from '../../core/confirmations/index.js';
 import { personById } from '../../core/people/index.js';
 import { can, placeOf } from '../../core/permissions/index.js';
 import { documentVisibleTo } from './access.js';
@@ -11,12 +12,12 @@ import { say } from './wording.js';
 const FOLDERS = { contract: 'Contracts', policy: 'Policies', certificate: 'Certificates', other: 'Other' };
 
 /**
- * What a leaver takes along: their own documents and payslips. Shared documents stay with the company.
+ * What a leaver takes along: their own documents, payslips and confirmations. Shared documents stay with the company.
  * Someone else gets the part that their rights over that person open.
  */
 export async function gatherEmployeeFile(ctx, viewer, { employeeId = viewer.id }) {
-    const place = placeOf(await personById(ctx, viewer, employeeId));
-    const hasRight = FILE_RIGHTS.some((permission) => can(viewer, permission, place));
+    const person = await personById(ctx, viewer, employeeId);
+    const hasRight = FILE_RIGHTS.some((permission) => can(viewer, permission, placeOf(person)));
     if (employeeId !== viewer.id && !hasRight) throw notFound(say.noPerson());
     const documents = await documentsOf(ctx, documentVisibleTo(ctx, viewer))
         .select(['fileId', 'title', 'category'])
@@ -33,6 +34,7 @@ export async function gatherEmployeeFile(ctx, viewer, { employeeId = viewer.id }
                 folder: FOLDERS[document.category],
             })),
             ...payslips.map((payslip) => ({ ...payslip, folder: 'Payslips' })),
+            ...(await recordEntries(ctx, viewer, person)),
         ],
     };
 }

@@ -1,8 +1,8 @@
 import { anyHolding, ownDepartment } from '../inputs.js';
-import { PRIVATE, holding } from '../things.js';
+import { holding, ownerOr } from '../things.js';
 
 const reachRows = (url, kind, permission) => ({
-    [`POST ${url}/acknowledge`]: [PRIVATE, kind, { version: 1 }],
+    [`POST ${url}/acknowledge`]: [ownerOr(permission), kind, { version: 1 }],
     [`GET ${url}/reach`]: [holding(permission), kind],
     [`PATCH ${url}/reach`]: [holding(permission), kind, { autoRemind: false }],
     [`GET ${url}/reach/people`]: [holding(permission), kind],
