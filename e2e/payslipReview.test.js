@@ -106,7 +106,7 @@ test('HR keeps a run of bonuses, then corrects a month in which some people have
     await hr.sees('Conflicts · 1');
     await onCard(hr, '000123_2025_04.pdf', 'Replace');
     await hr.press(/^April 2025 · Bonus/);
-    await hr.sees('The earlier file for April 2025 · Bonus is deleted');
+    await hr.sees('The new file takes the place of April 2025 · Bonus.');
     await hr.press('Replace');
     await publish(hr, 2);
 

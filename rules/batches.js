@@ -1,3 +1,7 @@
+import * as z from 'zod';
+import { DOCUMENT_TITLE_MAX, categoryField } from './documents.js';
+import { lineField } from './fields.js';
+
 /** The states of a batch that has sent nothing yet. */
 export const UNPUBLISHED = ['draft', 'scheduled'];
 
@@ -11,4 +15,11 @@ export const ENTRY_GROUPS = {
     conflicts: ['conflict'],
     held: ['held'],
     closed: ['discarded', 'replaced', 'recalled'],
+};
+
+/** What all the documents of a batch share. */
+export const documentBatchFields = {
+    title: lineField('The title', DOCUMENT_TITLE_MAX),
+    category: categoryField,
+    requiresAck: z.boolean().default(false),
 };

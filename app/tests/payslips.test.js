@@ -23,7 +23,7 @@ test('HR publishes payslips from a phone; one opened is read offline until it is
     await hr.press('Check and review');
     await hr.press(/^Publish 2 payslips/);
     await hr.press('Publish');
-    await hr.sees('Payslips published');
+    await hr.sees('2 payslips published');
 
     const phone = createPhone();
     let app = await launchAs(phone, person);

@@ -22,7 +22,7 @@ export const onCard = (hr, name, button) =>
     hr.role('group', name).getByRole('button', { name: button, exact: true }).click();
 
 export async function publish(hr, count) {
-    await hr.press(new RegExp(`^Publish ${count} payslip`));
+    await hr.press(new RegExp(`^Publish ${count} `));
     await hr.press('Publish');
-    await hr.sees('Payslips published');
+    await hr.sees(new RegExp(`^${count} \\w+ published$`));
 }

@@ -11,7 +11,7 @@ export const { usePayslipsInfiniteQuery, usePayslipQuery, useRecallPayslipMutati
         payslip: read({ query: (id) => `/payslips/${id}`, topics: (id) => ['payslips', `payslip:${id}`] }),
         recallPayslip: write({
             query: (id) => ({ method: 'POST', url: `/payslips/${id}/recall` }),
-            topics: ['payslips', 'payslipBatches'],
+            topics: ['payslips', 'batches'],
         }),
     }),
 );
@@ -27,5 +27,3 @@ keepOffline('payslips', (employeeId) => employeeId);
 
 for (const change of ['created', 'updated', 'viewed', 'removed'])
     refetchOn(`payslip.${change}`, ({ id, employeeId }) => [`payslipsOf:${employeeId}`, `payslip:${id}`]);
-refetchOn('payslip.viewed', ['payslipBatches']);
-refetchOn('payslipBatch.updated', ['payslipBatches', 'payslips', 'console']);

@@ -1,6 +1,5 @@
 import * as z from 'zod';
-import { DOCUMENT_TITLE_MAX, categoryField } from '../../../rules/documents.js';
-import { lineField } from '../../../rules/fields.js';
+import { documentBatchFields } from '../../../rules/batches.js';
 import { entriesOf } from '../../core/batches/index.js';
 import { replaceFile } from './editing.js';
 import { giveDocuments } from './giving.js';
@@ -85,11 +84,7 @@ export const documentBatches = {
     permission: 'documents',
     url: '/document-batches',
 
-    inputFields: {
-        title: lineField('The title', DOCUMENT_TITLE_MAX),
-        category: categoryField,
-        requiresAck: z.boolean().default(false),
-    },
+    inputFields: documentBatchFields,
     identityOf: (input) => [termsOf(input)],
     prepare: (ctx, viewer, input) => ({ details: termsOf(input) }),
 

@@ -34,8 +34,14 @@ export const openersOf = (ctx, { fileId }) =>
 
 const payslipsFor = (ctx, viewer) => ctx.db.selectFrom('payslips').where(payslipVisibleTo(ctx, viewer));
 
+const withRights = (viewer) => (payslips) =>
+    payslips.selectAll('payslips').select((eb) => payslipManagedBy(viewer)(eb).as('isManaged'));
+
 export const payslipById = async (ctx, viewer, id) =>
-    found(await payslipsFor(ctx, viewer).selectAll().where('id', '=', id).executeTakeFirst(), say.gone());
+    found(
+        await payslipsFor(ctx, viewer).$call(withRights(viewer)).where('id', '=', id).executeTakeFirst(),
+        say.gone(),
+    );
 
 /** A payslip that the viewer has the right over, recalled or not. */
 export async function managedPayslip(ctx, viewer, id) {
@@ -70,7 +76,7 @@ export async function listPayslips(ctx, viewer, { employeeId = viewer.id, ...pag
         .orderBy('year', 'desc')
         .execute();
     return {
-        ...mapPage(await paginate(theirs.selectAll('payslips'), page, { by: NEWEST_FIRST }), payslipView),
+        ...mapPage(await paginate(theirs.$call(withRights(viewer)), page, { by: NEWEST_FIRST }), payslipView),
         years: years.map(withNetAmount),
     };
 }

@@ -16,6 +16,7 @@ export const payslipSchema = z.object({
     checked: z.boolean(),
     viewedAt: nullableText,
     uploadedAt: z.string(),
+    can: z.object({ recall: z.boolean() }),
 });
 
 export const yearSchema = z.object({
@@ -35,4 +36,8 @@ export const recallSchema = payslipSchema
 
 export const withNetAmount = (row) => ({ ...row, netAmount: toDecimal(row.netMinor, row.currency) });
 
-export const payslipView = (row) => ({ ...withNetAmount(row), filePath: `/files/${row.fileId}/link` });
+export const payslipView = (row) => ({
+    ...withNetAmount(row),
+    filePath: `/files/${row.fileId}/link`,
+    can: { recall: Boolean(row.isManaged) },
+});

@@ -12,6 +12,7 @@ const DUE = {
     openRequests: (count) => `${counted(count, 'request')} to pick up`,
     openReports: (count) => `${counted(count, 'reported item')} to review`,
     payslipsToReview: (count) => `${counted(count, 'payslip')} to review`,
+    documentsToReview: (count) => `${counted(count, 'document')} to review`,
     expiringDocuments: (count) => `${counted(count, 'document')} to renew`,
     mailFailures: (count) => `E-mail does not reach ${counted(count, 'person', 'people')}`,
 };

@@ -28,7 +28,7 @@ const NoPreview = (slate) => (
     </Page>
 );
 
-function OpenCopy({ copy, onReadable }) {
+function OpenCopy({ copy, startPage, onReadable }) {
     const viewer = useRef();
     const [place, setPlace] = useState(null);
     const [{ stage, password }, setState] = useState({ stage: 'showing' });
@@ -41,6 +41,10 @@ function OpenCopy({ copy, onReadable }) {
     useEffect(() => {
         if (isReadable) tellReadable();
     }, [isReadable]);
+    const hasPages = Boolean(place);
+    useEffect(() => {
+        if (hasPages && startPage > 1) viewer.current.goTo(startPage);
+    }, [hasPages, startPage]);
 
     function content() {
         if (stage === 'failed') return <NoPreview tone="warning" title="This file cannot be displayed" />;
@@ -77,7 +81,7 @@ function OpenCopy({ copy, onReadable }) {
     );
 }
 
-function FetchedFile({ fileId, name, keep, onOpen, onReadable }) {
+function FetchedFile({ fileId, name, keep, startPage, onOpen, onReadable }) {
     const { copy, progress, error, retry } = useOpenFile(fileId, { keep });
     const tellOpened = useEffectEvent(() => onOpen?.());
     useEffect(preparePdfView, []);
@@ -90,6 +94,7 @@ function FetchedFile({ fileId, name, keep, onOpen, onReadable }) {
         <OpenCopy
             key={copy.uri}
             copy={{ ...copy, fileId, name: safeFileName(name ?? copy.name) }}
+            startPage={startPage}
             onReadable={onReadable}
         />
     );

@@ -1,6 +1,4 @@
 import { counted } from '../../../../rules/text';
-import { useChangePayslipBatchMutation } from '../../services/payslipBatches.service';
-import { report } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
 import Text from '../common/Text';
 import { ask } from '../ui/dialogs';
@@ -15,11 +13,8 @@ const showProblems = (problems) =>
         )),
     );
 
-/** What HR should know of the matched payslips before they go: amounts and files that could not be checked. */
-function AmountNotes({ batch: { id, amountProblems, suggestionCount, uncheckedCount } }) {
-    const [change, { isLoading }] = useChangePayslipBatchMutation();
-    const accept = () =>
-        report(change({ id, action: 'amounts', acceptSuggestions: true }), 'Amounts accepted');
+/** The amounts that a batch's PDFs offer, and those of its table that could not be read. */
+function AmountNotes({ batch: { amountProblems, suggestionCount }, amounts }) {
     return (
         <>
             {suggestionCount > 0 && (
@@ -31,8 +26,8 @@ function AmountNotes({ batch: { id, amountProblems, suggestionCount, uncheckedCo
                             small
                             title="Accept"
                             label="Accept the amounts"
-                            busy={isLoading}
-                            onPress={accept}
+                            busy={amounts.isBusy}
+                            onPress={amounts.acceptSuggestions}
                         />
                     }
                 />
@@ -49,13 +44,6 @@ function AmountNotes({ batch: { id, amountProblems, suggestionCount, uncheckedCo
                             onPress={() => showProblems(amountProblems)}
                         />
                     }
-                />
-            )}
-            {uncheckedCount > 0 && (
-                <Strip
-                    tone="warning"
-                    icon="eye-slash"
-                    text={`${counted(uncheckedCount, 'file is', 'files are')} not checked: scanned, locked, or with no text that says whose it is.`}
                 />
             )}
         </>

@@ -24,7 +24,9 @@ function PayslipList({ header, employeeId }) {
     const [isHidden, toggle] = useHiddenAmounts();
     const pages = query.currentData?.pages ?? [];
     const payslips = pages.flatMap(({ items }) => items);
-    const latest = payslips.find(({ netAmount }) => netAmount !== null);
+    // A bonus or an advance has a label, and is not what someone means by their net pay.
+    const priced = payslips.filter(({ netAmount }) => netAmount !== null);
+    const latest = priced.find(({ label }) => !label) ?? priced[0];
 
     const renderItem = ({ item }) =>
         item.heading ? (

@@ -11,7 +11,7 @@ export function useRecallPayslip() {
         const agreed = await confirm({
             title: `Recall the ${payslipTitle(payslip)} payslip?`,
             message:
-                'It leaves the employee’s app and its links stop working. A copy that they saved stays with them.',
+                'It leaves the employee’s app and its links stop working. If it was a correction, the earlier one comes back. A copy that they saved stays with them.',
             action: 'Recall',
             danger: true,
         });

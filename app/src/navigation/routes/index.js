@@ -8,6 +8,7 @@ import './inbox';
 import './kiosk';
 import './mail';
 import './mood';
+import './batches';
 import './payslips';
 import './people';
 import './requests';

@@ -1,6 +1,5 @@
 import { useSelector } from 'react-redux';
 import { payslipTitle } from '../../../../rules/payslips';
-import { isStaff } from '../../../../rules/roles';
 import RoundButton from '../../components/common/RoundButton';
 import { showOpens } from '../../components/documents/OpensList';
 import PdfPane from '../../components/documents/PdfPane';
@@ -42,7 +41,7 @@ function PayslipReaderScreen({ navigation, route }) {
                         title: `Payslip for ${title}`,
                     }),
             },
-            isStaff(employee) && {
+            payslip.can?.recall && {
                 title: 'Recall',
                 hint: 'Take it back from the employee',
                 icon: 'undo',

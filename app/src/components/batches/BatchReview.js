@@ -1,21 +1,22 @@
 import { useState } from 'react';
-import { ENTRY_GROUPS, UNDECIDED } from '../../../../rules/batches';
+import { ENTRY_GROUPS, UNDECIDED, UNPUBLISHED } from '../../../../rules/batches';
 import { useSearch } from '../../hooks/useSearch';
-import { usePayslipBatchGroupInfiniteQuery } from '../../services/payslipBatches.service';
-import ActionButton from '../common/ActionButton';
+import { batchUrl, useBatchGroupInfiniteQuery } from '../../services/batches.service';
 import SearchBox from '../common/SearchBox';
-import Stack from '../common/Stack';
+import { useAmountActions } from '../payslips/useAmountActions';
+import WaitingAmountCard from '../payslips/WaitingAmountCard';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import MenuRow from '../ui/MenuRow';
 import PagedList from '../ui/PagedList';
 import Pills from '../ui/Pills';
 import Tag from '../ui/Tag';
-import AmountNotes from './AmountNotes';
 import BatchCard from './BatchCard';
+import GroupTools from './GroupTools';
 import { countIn } from './looks';
 import SettledCard from './SettledCard';
-import { hasSuggestion, useEntryActions } from './useEntryActions';
+import { useBatchKind } from './useBatchKind';
+import { useEntryActions } from './useEntryActions';
 import WaitingCard from './WaitingCard';
 
 const SEARCH_FROM = 10;
@@ -25,16 +26,17 @@ const GROUPS = [
     { value: 'held', label: 'Held' },
     { value: 'conflicts', label: 'Conflicts' },
     { value: 'unmatched', label: 'Unmatched' },
+    { value: 'amounts', label: 'Amounts', figure: 'waitingAmountCount' },
     { value: 'saved', label: 'Saved', draftLabel: 'Ready' },
-    { value: 'missing', label: 'Got none' },
+    { value: 'missing', label: 'Got none', figure: 'missingCount' },
     { value: 'closed', label: 'Closed' },
 ];
 
 const groupsOf = (batch) =>
-    GROUPS.map(({ value, label, draftLabel = label }) => ({
+    GROUPS.map(({ value, label, draftLabel = label, figure }) => ({
         value,
-        label: batch.state === 'draft' ? draftLabel : label,
-        count: value === 'missing' ? batch.missingCount : countIn(batch, ENTRY_GROUPS[value]),
+        label: UNPUBLISHED.includes(batch.state) ? draftLabel : label,
+        count: figure ? batch[figure] : countIn(batch, ENTRY_GROUPS[value]),
     })).filter(({ value, count }) =>
         batch.state === 'recalled' ? value === 'closed' : count > 0 || value === 'saved',
     );
@@ -50,42 +52,41 @@ const MissingCard = ({ person: { employeeId, name, employeeNumber, status } }) =
     </Card>
 );
 
-function ForAll({ group, entries, actions }) {
-    const button = (title, onPress) => <ActionButton small kind="tinted" title={title} onPress={onPress} />;
-    if (group === 'conflicts' && entries.length > 1) {
-        return (
-            <Stack row wrap gap="sm">
-                {button('Replace all', actions.replaceAll)}
-                {button('Keep both for all', actions.keepAll)}
-            </Stack>
-        );
-    }
-    const canAssign = ['held', 'unmatched'].includes(group) && entries.filter(hasSuggestion).length > 1;
-    return canAssign && button('Assign all by their text', () => actions.acceptAllOwners(group));
-}
-
 /** A batch's files, one group at a time. When a group is used up, the next one shows. */
 function BatchReview({ batch }) {
+    const kind = useBatchKind();
     const actions = useEntryActions(batch);
+    const amounts = useAmountActions(batch);
     const { q, box } = useSearch();
     const [chosen, setChosen] = useState();
     const groups = groupsOf(batch);
     const { value: group, count } = groups.find(({ value }) => value === chosen) ?? groups[0];
     const canSearch = group === 'saved' && count > SEARCH_FROM;
-    const query = usePayslipBatchGroupInfiniteQuery({ id: batch.id, group, q: canSearch ? q : undefined });
+    const query = useBatchGroupInfiniteQuery({
+        url: batchUrl(kind, batch),
+        group,
+        q: canSearch ? q : undefined,
+    });
 
     function renderItem({ item }) {
         if (group === 'missing') return <MissingCard person={item} />;
+        if (group === 'amounts')
+            return <WaitingAmountCard entry={item} currency={batch.currency} amounts={amounts} />;
         if (UNDECIDED.includes(item.state)) return <WaitingCard entry={item} actions={actions} />;
-        return <SettledCard entry={item} currency={batch.currency} actions={actions} />;
+        return <SettledCard entry={item} currency={batch.currency} actions={actions} amounts={amounts} />;
     }
     const header = (
         <>
             <BatchCard batch={batch} />
             {groups.length > 1 && <Pills label="Files" options={groups} value={group} onChange={setChosen} />}
-            {group === 'saved' && <AmountNotes batch={batch} />}
+            <GroupTools
+                batch={batch}
+                group={group}
+                entries={query.currentData?.pages[0].items ?? []}
+                actions={actions}
+                amounts={amounts}
+            />
             {canSearch && <SearchBox label="Search by name or number" {...box} />}
-            <ForAll group={group} entries={query.currentData?.pages[0].items ?? []} actions={actions} />
         </>
     );
     return (
@@ -94,7 +95,7 @@ function BatchReview({ batch }) {
             header={header}
             renderItem={renderItem}
             keyExtractor={({ position, employeeId }) => String(position ?? employeeId)}
-            empty={{ icon: 'file-invoice-dollar', title: q ? 'No one matches' : 'No payslips here' }}
+            empty={{ icon: kind.icon, title: q ? 'No one matches' : kind.words.none }}
         />
     );
 }

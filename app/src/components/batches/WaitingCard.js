@@ -9,12 +9,13 @@ import IconTile from '../ui/IconTile';
 import { ENTRY_LOOKS } from './looks';
 
 /** `[title, action, tone]` for each thing that HR can decide about an entry. */
-function choicesFor({ state, employeeName, suggestedName }, actions) {
+function choicesFor({ state, year, employeeName, suggestedName }, actions) {
     if (state === 'conflict')
         return [
             ['Replace', actions.replace],
             ['Keep both', actions.keepBoth],
-        ];
+            year && ['Another month', actions.changeMonth, 'neutral'],
+        ].filter(Boolean);
     return [
         suggestedName && [`Assign to ${suggestedName}`, actions.assignAsSuggested],
         suggestedName

@@ -1,5 +1,6 @@
 import { UNDECIDED } from '../../../../rules/batches';
 import { counted, numberLabel } from '../../../../rules/text';
+import { useSession } from '../../hooks/useSession';
 import { momentLabel } from '../../utils/dates';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -8,13 +9,16 @@ import IconTile from '../ui/IconTile';
 import ProgressBar from '../ui/ProgressBar';
 import Tag from '../ui/Tag';
 import { BATCH_LOOKS, batchTitle, countIn } from './looks';
+import { useBatchKind } from './useBatchKind';
 
 /** Where a batch stands: who sent it, how many have viewed theirs, and what is left to do. */
 function BatchCard({ batch, onPress }) {
-    const { state, isComplete, uploaderName, createdAt, counts } = batch;
+    const { item } = useBatchKind();
+    const { timeZone } = useSession().employee.company;
+    const { state, isComplete, uploaderName, createdAt, publishAt, counts } = batch;
     const look = BATCH_LOOKS[state];
     const undecided = countIn(batch, UNDECIDED);
-    const viewed = `${numberLabel(counts.viewed)} of ${counted(counts.saved, 'payslip')} viewed`;
+    const viewed = `${numberLabel(counts.viewed)} of ${counted(counts.saved, item)} viewed`;
     return (
         <Card edge={look.tone} onPress={onPress}>
             <Stack row>
@@ -33,7 +37,15 @@ function BatchCard({ batch, onPress }) {
                 </Stack>
             )}
             <Stack row wrap gap="sm">
-                <Tag {...look} />
+                {state === 'scheduled' ? (
+                    <Tag
+                        tone={look.tone}
+                        icon="clock"
+                        label={`Goes out ${momentLabel(publishAt, timeZone)}`}
+                    />
+                ) : (
+                    <Tag {...look} />
+                )}
                 {!isComplete && state !== 'recalled' && <Tag tone="error" label="Not all files arrived" />}
                 {counts.ready > 0 && <Tag tone="primary" label={`${numberLabel(counts.ready)} ready`} />}
                 {undecided > 0 && <Tag tone="error" label={`${numberLabel(undecided)} not saved`} />}

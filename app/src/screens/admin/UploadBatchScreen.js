@@ -8,50 +8,37 @@ import { BATCH_LIMITS, limitMessage } from '../../../../rules/payslips';
 import { counted, numberLabel } from '../../../../rules/text';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
-import FormFiles from '../../components/form/FormFiles';
 import FormScreen from '../../components/form/FormScreen';
 import FormText from '../../components/form/FormText';
-import FormMonth from '../../components/payslips/FormMonth';
-import FormPayslipFiles, { totalBytes } from '../../components/payslips/FormPayslipFiles';
+import FormBatchFiles, { totalBytes } from '../../components/batches/FormBatchFiles';
+import { useBatchKind } from '../../components/batches/useBatchKind';
+import { documentBatchForm } from '../../components/documents/documentBatchForm';
+import { payslipBatchForm } from '../../components/payslips/payslipBatchForm';
 import Card from '../../components/ui/Card';
 import ProgressBar from '../../components/ui/ProgressBar';
 import Strip from '../../components/ui/Strip';
 import { refetch } from '../../services/endpoints';
 import { isPassing } from '../../services/http.service';
-import { sendDraft } from '../../services/payslipBatches.service';
+import { sendDraft } from '../../services/batches.service';
 
-const schema = z.object({
+const sharedFields = {
     files: z
         .array(z.any())
         .min(1, 'Choose at least one file.')
         .max(BATCH_LIMITS.payslips, limitMessage('payslips'))
         .refine((files) => totalBytes(files) <= BATCH_LIMITS.bytes, limitMessage('bytes')),
-    period: z.any(),
-    amountFiles: z.array(z.any()),
     password: passwordField,
-});
+};
 
-const FIRST_VALUES = { files: [], period: null, amountFiles: [] };
+const FORMS = { payslip: payslipBatchForm, document: documentBatchForm };
 
-const Fields = () => (
+const Fields = ({ Details }) => (
     <>
         <Card>
-            <FormPayslipFiles name="files" />
-            <FormMonth
-                name="period"
-                label="Month"
-                none="As the file names say"
-                hint="It applies to files whose name has no month."
-            />
+            <FormBatchFiles name="files" />
         </Card>
         <Card>
-            <FormFiles
-                name="amountFiles"
-                label="Net amounts (optional)"
-                hint="A CSV or XLSX file with a column of employee numbers and one of net amounts."
-                action="Choose a table"
-                kinds={['table']}
-            />
+            <Details />
             <FormText
                 name="password"
                 label="PDF password (optional)"
@@ -68,7 +55,7 @@ function Progress({ progress: { step, done, share }, total }) {
     const [title, text] =
         step === 'uploading'
             ? ['Uploading', `${numberLabel(done)} of ${counted(total, 'file')}`]
-            : ['Checking', 'Finding out whose each payslip is'];
+            : ['Checking', 'Finding out whose each page is'];
     return (
         <Card>
             <Text variant="title">{title}</Text>
@@ -81,7 +68,9 @@ function Progress({ progress: { step, done, share }, total }) {
     );
 }
 
-function UploadPayslipsScreen({ navigation }) {
+function UploadBatchScreen({ navigation }) {
+    const kind = useBatchKind();
+    const { Details, fields, firstValues, toRequest } = FORMS[kind.item];
     const dispatch = useDispatch();
     const [progress, setProgress] = useState(null);
     const [isInterrupted, setInterrupted] = useState(false);
@@ -89,36 +78,37 @@ function UploadPayslipsScreen({ navigation }) {
     const attempt = useRef({});
     useEffect(() => () => attempt.current.stop?.abort(), []);
 
-    async function send({ files, period, amountFiles: [amountsFile], password }, values) {
+    async function send(input, values) {
         // The same form sent again is the same batch, which the server goes on with.
         const id = attempt.current.values === values ? attempt.current.id : newId();
         const stop = new AbortController();
         attempt.current = { id, values, stop };
         try {
             await sendDraft(
-                { id, files, amountsFile, password, ...period },
+                kind,
+                { id, ...toRequest(input) },
                 { outcomes, signal: stop.signal, onProgress: setProgress },
             );
         } catch (error) {
             setInterrupted(isPassing(error));
             throw error;
         }
-        dispatch(refetch(['payslipBatches', 'console']));
-        return () => navigation.replace('PayslipBatch', { id });
+        dispatch(refetch(['batches', 'console']));
+        return () => navigation.replace(kind.screens.batch, { id });
     }
     return (
         <FormScreen
-            title="Upload payslips"
+            title={kind.words.upload}
             submit={isInterrupted ? 'Tap to retry' : 'Check and review'}
-            schema={schema}
-            initialValues={FIRST_VALUES}
+            schema={z.object({ ...sharedFields, ...fields })}
+            initialValues={{ files: [], ...firstValues }}
             onSubmit={send}
         >
             {({ values, submitting }) => (
                 <>
                     {/* Hidden and not removed: a field that is mounted again loses its value. */}
                     <Stack gap="lg" style={submitting && styles.hidden}>
-                        <Fields />
+                        <Fields Details={Details} />
                     </Stack>
                     {submitting && progress && <Progress progress={progress} total={values.files.length} />}
                 </>
@@ -129,4 +119,4 @@ function UploadPayslipsScreen({ navigation }) {
 
 const styles = StyleSheet.create({ hidden: { display: 'none' } });
 
-export default UploadPayslipsScreen;
+export default UploadBatchScreen;

@@ -16,9 +16,10 @@ import { useFormField } from '../form/useFormField';
 import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
 import MenuRow from '../ui/MenuRow';
+import { useBatchKind } from './useBatchKind';
 
 const MOST_LISTED = 4;
-const LIMITS = `Up to ${counted(BATCH_LIMITS.payslips, 'payslip')} and ${BATCH_LIMITS.bytes / MEGABYTE} MB in one batch.`;
+const LIMITS = `Up to ${counted(BATCH_LIMITS.payslips, 'file')} and ${BATCH_LIMITS.bytes / MEGABYTE} MB in one batch.`;
 
 export const totalBytes = (files) => files.reduce((sum, { size }) => sum + (size ?? 0), 0);
 
@@ -51,19 +52,20 @@ function ChosenFiles({ files, onChange }) {
 }
 
 /** The files of a batch: picked, or in a browser dropped anywhere on the page. */
-function FormPayslipFiles({ name }) {
+function FormBatchFiles({ name }) {
+    const { words } = useBatchKind();
     const { value: files, onChange, error } = useFormField(name);
     const add = (arriving) => arriving.then((more) => onChange([...files, ...more]), toastError);
     const isOver = useFileDrop(add);
     return (
-        <Labelled label="Payslips" hint={LIMITS} error={error}>
+        <Labelled label={words.files} hint={LIMITS} error={error}>
             <Stack center gap="sm" style={[styles.target, isOver && styles.over]}>
                 <IconTile round icon="cloud-upload-alt" size={52} />
                 <Text variant="subtitle" center>
-                    {isOver === null ? 'Add this month’s payslips' : 'Drop files or a folder here'}
+                    {isOver === null ? words.add : 'Drop files or a folder here'}
                 </Text>
                 <Text color="onTint" center>
-                    PDFs named like 000123_2025_04.pdf, a ZIP of them, or one PDF with everyone in it.
+                    {words.naming}
                 </Text>
                 <ActionButton
                     small
@@ -94,4 +96,4 @@ const styles = StyleSheet.create({
     over: { borderColor: tones.primary.ink, backgroundColor: tones.primary.tint },
 });
 
-export default FormPayslipFiles;
+export default FormBatchFiles;

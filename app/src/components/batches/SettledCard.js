@@ -8,7 +8,8 @@ import Card from '../ui/Card';
 import { offer } from '../ui/dialogs';
 import Tag from '../ui/Tag';
 import { ENTRY_LOOKS } from './looks';
-import { useRecallPayslip } from './useRecallPayslip';
+import { useBatchKind } from './useBatchKind';
+import { useRecallPayslip } from '../payslips/useRecallPayslip';
 
 function Amount({ entry: { netAmount, suggestedAmount }, currency }) {
     if (netAmount !== null) return <Text variant="subtitle">{moneyLabel(netAmount, currency)}</Text>;
@@ -19,29 +20,46 @@ function Amount({ entry: { netAmount, suggestedAmount }, currency }) {
     );
 }
 
+function lookOf({ state, viewedAt, employeeStatus }) {
+    if (state === 'saved' && viewedAt) return ENTRY_LOOKS.viewed;
+    const isForLeaver = ['ready', 'saved'].includes(state) && employeeStatus === 'deactivated';
+    return ENTRY_LOOKS[isForLeaver ? 'leaver' : state];
+}
+
 /** A file that needs no decision: ready, sent or closed. Pressing it offers what can still be done. */
-function SettledCard({ entry, currency, actions }) {
+function SettledCard({ entry, currency, actions, amounts }) {
+    const { isMonthly } = useBatchKind();
     const recall = useRecallPayslip();
-    const { state, name, employeeName, fileId, payslipId, year, viewedAt, choice, checked, reason } = entry;
+    const { state, name, employeeName, fileId, payslipId, year, choice, checked, reason } = entry;
     const [isReady, isSent] = [state === 'ready', state === 'saved'];
+    const isLive = isReady || isSent;
+    const look = lookOf(entry);
     const act = (action) => () => action(entry);
     const offers = [
-        isReady && { title: 'Preview', icon: 'file-pdf', run: act(actions.preview) },
+        (isReady || (fileId && state === 'replaced')) && {
+            title: 'Preview',
+            icon: 'file-pdf',
+            run: act(actions.preview),
+        },
         isSent && { title: 'Open', icon: 'file-pdf', run: act(actions.open) },
-        fileId && { title: 'Set the net amount', icon: 'coins', run: act(actions.typeAmount) },
+        isMonthly && isLive && { title: 'Set the net amount', icon: 'coins', run: act(amounts.type) },
+        isMonthly &&
+            isReady && { title: 'Change the month', icon: 'calendar-alt', run: act(actions.changeMonth) },
         isReady && { title: 'Assign to someone else', icon: 'user-edit', run: act(actions.assignToAnother) },
-        payslipId && {
-            title: 'Who opened this',
-            icon: 'eye',
-            run: () => showOpens(`/payslips/${payslipId}/opens`),
-        },
+        payslipId &&
+            state !== 'replaced' && {
+                title: 'Who opened this',
+                icon: 'eye',
+                run: () => showOpens(`/payslips/${payslipId}/opens`),
+            },
         isReady && { title: 'Discard', icon: 'trash-alt', tone: 'error', run: act(actions.discard) },
-        isSent && {
-            title: 'Recall',
-            icon: 'undo',
-            tone: 'error',
-            run: () => recall({ ...entry, id: payslipId }),
-        },
+        isSent &&
+            payslipId && {
+                title: 'Recall',
+                icon: 'undo',
+                tone: 'error',
+                run: () => recall({ ...entry, id: payslipId }),
+            },
     ].filter(Boolean);
     const title = employeeName ?? name;
     return (
@@ -56,10 +74,10 @@ function SettledCard({ entry, currency, actions }) {
                     </Text>
                 </Stack>
                 <Stack gap="xs" style={styles.end}>
-                    {fileId && <Amount entry={entry} currency={currency} />}
-                    {!isReady && <Tag {...ENTRY_LOOKS[isSent && viewedAt ? 'viewed' : state]} />}
+                    {isMonthly && isLive && <Amount entry={entry} currency={currency} />}
+                    {look && <Tag {...look} />}
                     {isReady && choice === 'replace' && <Tag tone="violet" label="Replaces one" />}
-                    {fileId && !checked && <Tag tone="warning" icon="eye-slash" label="Not checked" />}
+                    {isLive && !checked && <Tag tone="warning" icon="eye-slash" label="Not checked" />}
                 </Stack>
             </Stack>
         </Card>

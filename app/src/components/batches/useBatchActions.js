@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { UNDECIDED, UNPUBLISHED } from '../../../../rules/batches';
+import { periodLabel } from '../../../../rules/payslips';
+import { counted } from '../../../../rules/text';
+import { useSession } from '../../hooks/useSession';
+import { batchUrl, useChangeBatchMutation, useDeleteBatchMutation } from '../../services/batches.service';
+import { momentLabel } from '../../utils/dates';
+import { report, toastError, toastSuccess } from '../../utils/toast';
+import { showOpens } from '../documents/OpensList';
+import { chooseMonth } from '../payslips/chooseMonth';
+import { useAmountActions } from '../payslips/useAmountActions';
+import { confirm, offer } from '../ui/dialogs';
+import { askWhenToPublish } from './askWhenToPublish';
+import { countIn } from './looks';
+import { useBatchKind } from './useBatchKind';
+
+/** What HR can do with a batch as a whole. Nothing may be called until `batch` has loaded. */
+export function useBatchActions(id, batch) {
+    const kind = useBatchKind();
+    const navigation = useNavigation();
+    const { timeZone } = useSession().employee.company;
+    const [change, { isLoading }] = useChangeBatchMutation();
+    const [deleteDraft] = useDeleteBatchMutation();
+    const amounts = useAmountActions(batch);
+    const url = batchUrl(kind, { id });
+    const showOpeners = (title) => showOpens(`${url}/opens`, title);
+
+    /** Files can turn out to be conflicts, or sent already, at the moment of publishing. */
+    function tellOutcome({ state, publishAt, counts }) {
+        if (state === 'scheduled') return toastSuccess(`Scheduled for ${momentLabel(publishAt, timeZone)}`);
+        const sent = counts.saved - batch.counts.saved;
+        if (sent <= 0) return toastError(new Error('Nothing went out. The review says why.'));
+        const held = batch.counts.ready - sent;
+        const published = `${counted(sent, kind.item)} published`;
+        return toastSuccess(held > 0 ? `${published}. ${counted(held, 'file')} did not go out.` : published);
+    }
+
+    async function publish() {
+        const when = await askWhenToPublish(kind, batch, timeZone);
+        if (when)
+            await change({ url, action: 'publish', ...when })
+                .unwrap()
+                .then(tellOutcome, toastError);
+    }
+
+    async function changeMonth() {
+        const period = await chooseMonth('Month of the unsent files', { current: batch });
+        if (period)
+            await report(change({ url, action: 'month', ...period }), `Moved to ${periodLabel(period)}`);
+    }
+
+    async function recall() {
+        const agreed = await confirm({
+            title: `Recall ${counted(batch.counts.saved, kind.item)}?`,
+            message:
+                'They leave the employees’ apps and their links stop working. Whatever they replaced comes back. Copies that people saved stay with them.',
+            action: 'Recall',
+            danger: true,
+        });
+        if (agreed && (await report(change({ url, action: 'recall' }), 'Batch recalled')))
+            await showOpeners('Who had opened them');
+    }
+
+    async function remove() {
+        const question = { title: 'Delete this batch?', message: 'No one has received anything from it.' };
+        const agreed = await confirm({ ...question, action: 'Delete', danger: true });
+        if (agreed && (await report(deleteDraft(url), 'Batch deleted'))) navigation.goBack();
+    }
+
+    function showMore() {
+        const isUnpublished = UNPUBLISHED.includes(batch.state);
+        const isOpenPayroll = kind.isMonthly && batch.state !== 'recalled';
+        return offer('This batch', [
+            isOpenPayroll && {
+                title: 'Add net amounts',
+                hint: 'From a CSV or XLSX file',
+                icon: 'coins',
+                run: amounts.addTable,
+            },
+            isOpenPayroll &&
+                countIn(batch, ['ready', ...UNDECIDED]) > 0 && {
+                    title: 'Change the month',
+                    hint: 'Of every file that has not been sent',
+                    icon: 'calendar-alt',
+                    run: changeMonth,
+                },
+            batch.state === 'scheduled' && {
+                title: 'Cancel the schedule',
+                hint: 'It stays here, unpublished',
+                icon: 'calendar-times',
+                run: () => report(change({ url, action: 'unschedule' }), 'Schedule cancelled'),
+            },
+            !isUnpublished && {
+                title: 'Who opened these',
+                icon: 'eye',
+                run: () => showOpeners('Who opened these'),
+            },
+            isUnpublished && { title: 'Delete the batch', icon: 'trash-alt', tone: 'error', run: remove },
+            batch.state === 'published' && {
+                title: 'Recall the batch',
+                icon: 'undo',
+                tone: 'error',
+                run: recall,
+            },
+        ]);
+    }
+
+    return { isBusy: isLoading, publish, showMore };
+}

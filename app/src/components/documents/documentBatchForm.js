@@ -1,0 +1,22 @@
+import { documentBatchFields } from '../../../../rules/batches';
+import FormSwitch from '../form/FormSwitch';
+import { NameFields } from './DocumentFields';
+
+const Details = () => (
+    <>
+        <NameFields />
+        <FormSwitch
+            name="requiresAck"
+            label="Ask for confirmation"
+            hint="Each person confirms that they have read theirs."
+        />
+    </>
+);
+
+/** What the upload form asks of a batch of personal documents, besides its files. */
+export const documentBatchForm = {
+    Details,
+    fields: documentBatchFields,
+    firstValues: { requiresAck: false },
+    toRequest: (input) => input,
+};

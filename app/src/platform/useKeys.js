@@ -1,0 +1,2 @@
+/** Single keys are shortcuts only in a browser. There, this is true. */
+export const useKeys = () => false;
