@@ -3,7 +3,7 @@ import { UNDECIDED } from '../../../../rules/batches';
 import { instantIn } from '../../../../rules/days';
 import { counted } from '../../../../rules/text';
 import Text from '../common/Text';
-import FormMoment from '../feed/compose/FormMoment';
+import FormMoment from '../form/FormMoment';
 import SchemaForm from '../form/SchemaForm';
 import SubmitButton from '../form/SubmitButton';
 import { ask } from '../ui/dialogs';

@@ -1,5 +1,5 @@
 import { ANY_MEMBER, anyHolding } from '../inputs.js';
-import { PRIVATE } from '../things.js';
+import { ownerOr } from '../things.js';
 
 export const rows = {
     'POST /files': [[...ANY_MEMBER, 'kiosk'], null, ({ photoForm }) => photoForm()],
@@ -8,6 +8,6 @@ export const rows = {
         null,
         ({ photoForm }) => photoForm(),
     ],
-    'GET /files/:id/link': [PRIVATE, 'payslipFile'],
+    'GET /files/:id/link': [ownerOr('payslips'), 'payslipFile'],
     'POST /files/links': [ANY_MEMBER, 'request', ({ it }) => ({ files: [{ fileId: it.fileId }] })],
 };

@@ -14,7 +14,7 @@ import AttachmentRow from '../AttachmentRow';
 import Byline from '../Byline';
 import PostTags from '../PostTags';
 import PostWords from '../PostWords';
-import FormMoment from './FormMoment';
+import FormMoment from '../../form/FormMoment';
 
 const Preview = ({ author, values: { kept, media, pdfs, ...values } }) => (
     <Card edge="primary">

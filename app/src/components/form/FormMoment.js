@@ -1,10 +1,10 @@
-import { dayIn, shiftDay } from '../../../../../rules/days';
-import { useSession } from '../../../hooks/useSession';
-import CalendarInput from '../../../platform/CalendarInput';
-import Labelled from '../../common/Labelled';
-import Stack from '../../common/Stack';
-import { useFormField } from '../../form/useFormField';
-import Pills from '../../ui/Pills';
+import { dayIn, shiftDay } from '../../../../rules/days';
+import { useSession } from '../../hooks/useSession';
+import CalendarInput from '../../platform/CalendarInput';
+import Labelled from '../common/Labelled';
+import Stack from '../common/Stack';
+import { useFormField } from './useFormField';
+import Pills from '../ui/Pills';
 
 /** An optional `{ day, time }` on the company's clocks. `choices` name having none and having one. */
 function FormMoment({ name, label, choices, daysAhead }) {
