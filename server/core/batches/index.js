@@ -10,4 +10,4 @@ export { noteErased, noteViewed } from './publish/afterSending.js';
 export { recallEntries } from './publish/recall.js';
 export { actionRoute } from './routes.js';
 export { WRITES_A_STEP, batchStep, batchTransaction, openBatch, storedBatch, updateBatch } from './store.js';
-export { periodOf } from './wording.js';
+export { monthOf } from './wording.js';

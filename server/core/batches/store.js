@@ -2,7 +2,7 @@ import { conflict, forbidden, found } from '../../platform/errors.js';
 import { audit } from '../audit/index.js';
 import { ANY_SCOPE, can, inScope } from '../permissions/index.js';
 import { batchVisibleTo, isLimited } from './access.js';
-import { lines, periodOf, say } from './wording.js';
+import { lines, monthOf, say } from './wording.js';
 
 /*
  * A batch is a row of `batches` with its `kind`. Its `state` is `draft`, `scheduled` (for `publishAt`), `published`,
@@ -83,5 +83,5 @@ export const auditBatch = (tx, actor, action, batch) =>
     audit(tx, actor, {
         action: `${batch.kind.type}.${action}`,
         subjectId: batch.id,
-        summary: lines[action]({ item: batch.kind.item, period: periodOf(batch) }),
+        summary: lines[action]({ item: batch.kind.item, period: monthOf(batch) }),
     });

@@ -28,11 +28,11 @@ export const reasons = phrases('batch.reason', {
     repeat: 'The same file as {name}.',
     rivalChanged: 'What it was to replace has changed since. Choose which one it replaces.',
     severalSent:
-        '{period, select, none {They have several documents with this title.} other {There are several payslips for {period, date, month}.}} Choose which one it replaces.',
+        '{period, select, none {They have several documents with this title.} other {There are several payslips for {period}.}} Choose which one it replaces.',
     oneSent:
-        '{period, select, none {They already have a document with this title.} other {There is already a payslip for {period, date, month}.}}',
+        '{period, select, none {They already have a document with this title.} other {There is already a payslip for {period}.}}',
     oneInBatch:
-        '{period, select, none {This batch has another file for them: {name}.} other {This batch has another file for {period, date, month}: {name}.}}',
+        '{period, select, none {This batch has another file for them: {name}.} other {This batch has another file for {period}: {name}.}}',
 });
 
 /** What the files that are held for one cause have in common. */
@@ -43,7 +43,7 @@ export const causes = phrases('batch.cause', {
 });
 
 const ofBatch = (verb) =>
-    `{item, select, document {${verb} a batch of documents} other {{period, select, none {${verb} a batch of payslips} other {${verb} a batch of payslips for {period, date, month}}}}}`;
+    `{item, select, document {${verb} a batch of documents} other {{period, select, none {${verb} a batch of payslips} other {${verb} a batch of payslips for {period}}}}}`;
 
 export const lines = phrases('batch.audit', {
     published: ofBatch('Published'),
@@ -54,5 +54,10 @@ export const lines = phrases('batch.audit', {
     opened: '{item, select, document {Opened {name} in a document batch} other {Opened {name} in a payslip batch}}',
 });
 
-/** The month of a batch, an entry or a payslip, as the parameter of a phrase. */
-export const periodOf = ({ year, month }) => (year ? `${year}-${String(month).padStart(2, '0')}` : 'none');
+const { month } = phrases('batch', { month: '{period, date, month}' });
+
+/** The month of a batch, an entry or a payslip as `YYYY-MM`, or `none`. */
+export const periodOf = ({ year, month: number }) => (year ? `${year}-${String(number).padStart(2, '0')}` : 'none');
+
+/** The same, as the `period` of a phrase. */
+export const monthOf = (dated) => (dated.year ? month({ period: periodOf(dated) }) : 'none');

@@ -1,11 +1,10 @@
 import { phrases } from '../../../rules/wording.js';
-import { periodOf } from '../../core/batches/index.js';
+import { monthOf } from '../../core/batches/index.js';
 
 export const say = phrases('payslip', {
     gone: 'This payslip is not available.',
     fileGone: 'This file is not available.',
-    month: '{period, date, month}',
-    labelled: '{period, date, month} · {label}',
+    labelled: '{period} · {label}',
     arrived: 'New payslip',
     corrected: 'Corrected payslip',
     restored: 'Your earlier payslip is back',
@@ -16,7 +15,7 @@ export const say = phrases('payslip', {
     amountsRead: 'Read the net pay of {owner}',
     recalled: 'Recalled the {title} payslip of {owner}',
     amended:
-        '{period, select, none {Changed net amounts in a batch of payslips} other {Changed net amounts in a batch of payslips for {period, date, month}}}',
+        '{period, select, none {Changed net amounts in a batch of payslips} other {Changed net amounts in a batch of payslips for {period}}}',
     archive: 'Payslips {year}',
     notInBatch: 'That file is not in this batch.',
     sharedAmount: 'One amount cannot be for both {first} and {second}. Type theirs.',
@@ -25,4 +24,4 @@ export const say = phrases('payslip', {
 
 /** "April 2025", or "April 2025 · Bonus" for a month's second payslip. */
 export const titleOf = ({ label, ...payslip }) =>
-    label ? say.labelled({ period: periodOf(payslip), label }) : say.month({ period: periodOf(payslip) });
+    label ? say.labelled({ period: monthOf(payslip), label }) : monthOf(payslip);

@@ -1,6 +1,6 @@
 import { UNPUBLISHED } from '../../../../rules/batches.js';
 import { NO_REASON, UNCHOSEN, entriesOf } from '../entries.js';
-import { periodOf, reasons } from '../wording.js';
+import { monthOf, periodOf, reasons } from '../wording.js';
 
 /* An entry's rivals are what else has its slot: things that were sent (`isSent`), and the batch's ready entries. */
 
@@ -44,7 +44,7 @@ const inConflict = (entry, reason, params) => ({
     ...entry,
     ...UNCHOSEN,
     state: 'conflict',
-    reason: reason({ period: periodOf(entry), ...params }),
+    reason: reason({ period: monthOf(entry), ...params }),
 });
 
 function replacing(entry, rivals) {

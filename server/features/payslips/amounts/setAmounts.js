@@ -13,7 +13,7 @@ import {
     entriesOf,
     entryVisibleTo,
     openBatch,
-    periodOf,
+    monthOf,
     withScratchFolder,
 } from '../../../core/batches/index.js';
 import { deleteFiles } from '../../../core/files/index.js';
@@ -114,7 +114,7 @@ async function setAmounts(ctx, viewer, ref, { amountsFileId, amounts, ...accepte
     for await (const some of inSteps(changes, WRITES_A_STEP)) {
         isAudited = await batchStep(ctx, viewer, ref, async (tx, sender, open) => {
             if (!(await saveChanges(tx, sender, open, some)) || isAudited) return isAudited;
-            const summary = say.amended({ period: periodOf(batch) });
+            const summary = say.amended({ period: monthOf(batch) });
             await audit(tx, sender, { action: 'payslipBatch.amended', subjectId: batch.id, summary });
             return true;
         });
