@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idField, instantField, lineField } from '../../../rules/fields.js';
 import { hasWholePeriod, labelField, passwordField, periodFields } from '../../../rules/payslipInputs.js';
-import { BATCH_LIMITS } from '../../../rules/payslips.js';
+import { BATCH_LIMITS } from '../../../rules/batches.js';
 import { faults } from '../../../rules/wording.js';
 
 const say = faults('batchField', {
@@ -25,7 +25,7 @@ export const newBatchSchema = ({ inputFields }) =>
             password: passwordField,
             refused: z
                 .array(z.object({ name: lineField('The name', 400), reason: lineField('The reason', 400) }))
-                .max(BATCH_LIMITS.payslips)
+                .max(BATCH_LIMITS.files)
                 .default([])
                 .describe('Files that could not be uploaded, for the batch to list.'),
             dryRun: z.boolean().default(false),
@@ -49,7 +49,7 @@ const decisionSchema = z
     .refine(...hasWholePeriod);
 
 export const decisionsSchema = z.object({
-    decisions: z.array(decisionSchema).min(1, say.noDecisions()).max(BATCH_LIMITS.payslips),
+    decisions: z.array(decisionSchema).min(1, say.noDecisions()).max(BATCH_LIMITS.files),
     brief,
 });
 

@@ -10,7 +10,7 @@ import { checkLimits } from './intake/limits.js';
  * batch, or have been sent, by now.
  */
 export async function uploadsOf(ctx, viewer, kind, fileIds) {
-    checkLimits({ payslips: fileIds.length });
+    checkLimits({ files: fileIds.length });
     const uploads = [];
     for await (const ids of inSteps([...new Set(fileIds)])) {
         const files = await ctx.db.selectFrom('files').selectAll().where('id', 'in', ids).execute();

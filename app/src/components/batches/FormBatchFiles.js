@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { MEGABYTE } from '../../../../rules/files';
-import { BATCH_LIMITS } from '../../../../rules/payslips';
+import { BATCH_LIMITS } from '../../../../rules/batches';
 import { counted } from '../../../../rules/text';
 import { pickFiles } from '../../platform/pickFiles';
 import { useFileDrop } from '../../platform/useFileDrop';
@@ -19,7 +19,7 @@ import MenuRow from '../ui/MenuRow';
 import { useBatchKind } from './useBatchKind';
 
 const MOST_LISTED = 4;
-const LIMITS = `Up to ${counted(BATCH_LIMITS.payslips, 'file')} and ${BATCH_LIMITS.bytes / MEGABYTE} MB in one batch.`;
+const LIMITS = `Up to ${counted(BATCH_LIMITS.files, 'file')} and ${BATCH_LIMITS.bytes / MEGABYTE} MB in one batch.`;
 
 export const totalBytes = (files) => files.reduce((sum, { size }) => sum + (size ?? 0), 0);
 

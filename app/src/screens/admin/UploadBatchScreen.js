@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { v4 as newId } from 'uuid';
 import * as z from 'zod';
 import { passwordField } from '../../../../rules/payslipInputs';
-import { BATCH_LIMITS, limitMessage } from '../../../../rules/payslips';
+import { BATCH_LIMITS } from '../../../../rules/batches';
 import { counted, numberLabel } from '../../../../rules/text';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
@@ -21,12 +21,14 @@ import { refetch } from '../../services/endpoints';
 import { isPassing } from '../../services/http.service';
 import { sendDraft } from '../../services/batches.service';
 
+const TOO_MUCH = 'This is more than one batch can hold. Send the files in several batches.';
+
 const sharedFields = {
     files: z
         .array(z.any())
         .min(1, 'Choose at least one file.')
-        .max(BATCH_LIMITS.payslips, limitMessage('payslips'))
-        .refine((files) => totalBytes(files) <= BATCH_LIMITS.bytes, limitMessage('bytes')),
+        .max(BATCH_LIMITS.files, TOO_MUCH)
+        .refine((files) => totalBytes(files) <= BATCH_LIMITS.bytes, TOO_MUCH),
     password: passwordField,
 };
 

@@ -27,7 +27,7 @@ async function unpackAll(ctx, uploads, { folder }) {
         if (kind === 'pdf') files.push({ key, ...upload });
         else if (kind !== 'zip') files.push({ reason: say.notPdf(), ...upload });
         else {
-            const used = { payslips: files.length, inflatedBytes: bytesOf(files) };
+            const used = { files: files.length, inflatedBytes: bytesOf(files) };
             const unpack = (path) =>
                 ctx.workers.run(
                     worker('unzip'),
@@ -124,6 +124,6 @@ export async function checkUploads(ctx, uploads, job, onProgress) {
     const entries = files.flatMap((file) =>
         (verdicts.get(file) ?? [{ reason: file.reason, isUnusable: true }]).map((one) => entryOf(file, one)),
     );
-    checkLimits({ payslips: entries.length, splitBytes: bytesOf(entries) });
+    checkLimits({ files: entries.length, splitBytes: bytesOf(entries) });
     return entries;
 }

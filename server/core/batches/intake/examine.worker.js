@@ -41,7 +41,7 @@ function isCombined(parts, { reason }) {
 }
 
 async function examineCombined(file, text, parts, named, job, kind) {
-    checkLimits({ payslips: parts.length });
+    checkLimits({ files: parts.length });
     const { cutParts } = await import('./cutParts.js');
     const { files, fault } = await cutParts({ ...job, ...file, parts, text });
     if (fault) return [{ reason: fault, isUnusable: true }];

@@ -1,10 +1,12 @@
 import { MEGABYTE } from '../../../../rules/files.js';
-import { BATCH_LIMITS } from '../../../../rules/payslips.js';
+import { BATCH_LIMITS } from '../../../../rules/batches.js';
 import { tooLarge } from '../../../platform/errors.js';
 import { pastLimit } from './wording.js';
 
 export const LIMITS = {
     ...BATCH_LIMITS,
+    inflatedBytes: 1024 * MEGABYTE,
+    combinedPages: 30_000,
     // Each part carries its own copy of the letterhead and the fonts.
     splitBytes: 10_240 * MEGABYTE,
     scannedPages: 10_000,

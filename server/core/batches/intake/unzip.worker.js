@@ -34,7 +34,7 @@ const pathOf = ({ generalPurposeBitFlag: flags, fileNameRaw: raw, extraFields })
     yauzl.getFileNameLowLevel(isUtf8(raw) ? flags | UTF8_FLAG : flags, raw, extraFields, false);
 
 async function listEntries(zip) {
-    checkLimits({ payslips: zip.entryCount / MOST_ENTRIES_A_PDF });
+    checkLimits({ files: zip.entryCount / MOST_ENTRIES_A_PDF });
     const entries = [];
     zip.on('entry', (entry) => CLUTTER.test(pathOf(entry)) || entries.push(entry));
     await once(zip, 'end');
@@ -75,7 +75,7 @@ export async function unpack({ path, name, folder, used }) {
         );
         const entries = await listEntries(zip);
         checkLimits({
-            payslips: used.payslips + entries.length,
+            files: used.files + entries.length,
             inflatedBytes: entries.reduce(
                 (sum, entry) => sum + Math.max(entry.uncompressedSize, entry.compressedSize),
                 used.inflatedBytes,

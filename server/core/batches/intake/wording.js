@@ -28,7 +28,7 @@ export const say = phrases('intake', {
 });
 
 export const pastLimit = phrases('intake.limit', {
-    payslips: 'A batch can hold at most {most, number} files. Send them in several batches.',
+    files: 'A batch can hold at most {most, number} files. Send them in several batches.',
     bytes: 'A batch can be at most {most, number} MB. Send the files in several batches.',
     inflatedBytes: 'These files unpack to more than the limit of {most, number} MB.',
     splitBytes: 'Split by person, these files come to more than the limit of {most, number} MB.',

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idField } from '../../../../rules/fields.js';
 import { parseAmount } from '../../../../rules/money.js';
-import { BATCH_LIMITS } from '../../../../rules/payslips.js';
+import { BATCH_LIMITS } from '../../../../rules/batches.js';
 import { audit } from '../../../core/audit/index.js';
 import {
     BY_POSITION,
@@ -30,7 +30,7 @@ const amountsSchema = z.object({
     acceptTable: z.boolean().default(false).describe("Takes the table's amounts that wait."),
     amounts: z
         .array(z.object({ fileId: idField, netAmount: z.string().max(60).nullable() }))
-        .max(BATCH_LIMITS.payslips)
+        .max(BATCH_LIMITS.files)
         .default([]),
 });
 
@@ -53,8 +53,11 @@ function typedAmount({ fileId, netAmount }, known, currency) {
 }
 
 async function applyTable(ctx, viewer, batch, fileId, entries) {
-    const table = await withScratchFolder(ctx, viewer, (scratch) =>
-        readAmounts(ctx, viewer, fileId, { ...scratch, currency: batch.details.currency }),
+    const table = await withScratchFolder(
+        ctx,
+        viewer,
+        (scratch) => readAmounts(ctx, viewer, fileId, { ...scratch, currency: batch.details.currency }),
+        'payslips',
     );
     const shared = shareOut(table, entries);
     await batchStep(ctx, viewer, batch, async (tx, sender, open) => {

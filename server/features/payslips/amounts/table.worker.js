@@ -23,7 +23,7 @@ function markOf(rows, currency) {
 
 function readRow({ cells, numbers, fault }, roster, currency, mark) {
     const label = [cells.employeeNumber, cells.fullName].filter(Boolean).join(' ').slice(0, 80);
-    const people = peopleOf(cells, roster);
+    const people = peopleOf(cells, roster).filter(({ isOutside }) => !isOutside);
     if (people.length === 0 && (!label || TOTAL_ROW.test(label))) return {};
     if (fault) return { problem: fault };
     if (people.length !== 1)
