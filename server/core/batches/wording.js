@@ -57,7 +57,8 @@ export const lines = phrases('batch.audit', {
 const { month } = phrases('batch', { month: '{period, date, month}' });
 
 /** The month of a batch, an entry or a payslip as `YYYY-MM`, or `none`. */
-export const periodOf = ({ year, month: number }) => (year ? `${year}-${String(number).padStart(2, '0')}` : 'none');
+export const periodOf = ({ year, month: number }) =>
+    year ? `${year}-${String(number).padStart(2, '0')}` : 'none';
 
 /** The same, as the `period` of a phrase. */
 export const monthOf = (dated) => (dated.year ? month({ period: periodOf(dated) }) : 'none');
