@@ -34,17 +34,18 @@ async function addStaff({ hr }, count) {
         'staff.csv',
         ['Employee number,Name,E-mail', ...rows].join('\n'),
     );
-    return (await hr.post('/people/import', { fileId: id })).created.map(({ id: personId }, at) => ({
-        ...staff[at],
-        id: personId,
-    }));
+    await hr.post('/people/import', { fileId: id });
+    return staff;
 }
 
 test('HR sends 900 tax statements from one PDF, and settles the held pages with keys', async () => {
     const company = await payrollCompany(hub);
     const staff = await addStaff(company, HEADCOUNT - 1);
     const leavers = staff.slice(0, 4);
-    for (const { id } of leavers) await company.hr.post(`/people/${id}/deactivate`);
+    for (const { employeeNumber } of leavers) {
+        const [{ id }] = (await company.hr.get(`/people?q=${employeeNumber}`)).items;
+        await company.hr.post(`/people/${id}/deactivate`);
+    }
     const [hr, sofia] = await Promise.all([visit(company.hr, { viewport: DESK }), visit(company.sofia)]);
 
     await hr.tab('HR Console');

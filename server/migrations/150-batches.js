@@ -74,6 +74,7 @@ async function moveEntries({ db, dialect, table, index }) {
             netMinor: 'bigint null',
             suggestedMinor: 'bigint null',
             tableMinor: 'bigint null',
+            printedPeriod: 'json null',
         },
         { primaryKey: ['batchId', 'position'] },
     );

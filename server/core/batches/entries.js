@@ -1,4 +1,5 @@
 import { UNDECIDED } from '../../../rules/batches.js';
+import { lookUp } from '../../../rules/wording.js';
 import { json } from '../../platform/database/rows.js';
 
 /*
@@ -23,6 +24,7 @@ const CHANGING = [
     ...['state', 'name', 'fileId', 'sha256', 'employeeId', 'suggestedEmployeeId', 'year', 'month', 'label'],
     ...['reason', 'cause', 'heldPage', 'checked', 'isDecided', 'choice', 'replacesFileId'],
     ...['subjectId', 'sentFileId', 'sentAt', 'viewedAt', 'netMinor', 'suggestedMinor', 'tableMinor'],
+    'printedPeriod',
 ];
 const COLUMNS = [...KEY, 'companyId', ...CHANGING];
 
@@ -40,6 +42,7 @@ export const ERASED = {
     netMinor: null,
     suggestedMinor: null,
     tableMinor: null,
+    printedPeriod: null,
 };
 
 export const BY_POSITION = { 'batchEntries.position': 'number' };
@@ -52,6 +55,21 @@ export const entriesWithFiles = async (ctx, fileIds) =>
     fileIds.length === 0
         ? []
         : ctx.db.selectFrom('batchEntries').selectAll().where('fileId', 'in', fileIds).execute();
+
+/** An entry's file name in a stored phrase, which keeps nothing of a deleted batch. */
+export const nameOf = ({ batchId, position }) => lookUp('batchEntry', `${batchId} ${position}`);
+
+export async function entryNames(ctx, ids) {
+    const keys = ids.map((id) => id.split(' '));
+    const entries = await ctx.db
+        .selectFrom('batchEntries')
+        .select([...KEY, 'name'])
+        .where((eb) =>
+            eb.or(keys.map(([batchId, position]) => eb.and({ batchId, position: Number(position) }))),
+        )
+        .execute();
+    return entries.map((entry) => ({ id: nameOf(entry).id, name: entry.name }));
+}
 
 export const fileIdsOf = (entries) => entries.map(({ fileId }) => fileId).filter(Boolean);
 
@@ -78,6 +96,7 @@ export async function recount(tx, removed, added = []) {
 const rowOf = (entry) => ({
     ...Object.fromEntries(COLUMNS.map((key) => [key, entry[key] ?? null])),
     reason: json(entry.reason) ?? null,
+    printedPeriod: json(entry.printedPeriod) ?? null,
     isDecided: Boolean(entry.isDecided),
 });
 

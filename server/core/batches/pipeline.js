@@ -24,6 +24,7 @@ import { batchRoutes } from './routes.js';
  *   `batchId`, `employeeId`, `year`, `month`, `label`, `fileId` and `sha256`.
  * - `asUnchanged?(entry, sent)`, `asResent?(entry, earlier)`, `asReassigned?(entry)`: the kind's own fields of an entry
  *   whose bytes its owner has, that waited in an earlier batch, or that changes hands.
+ * - `asMoved(entry)`, if it is monthly: an entry as it stands in the month that it has been moved to.
  * - `afterDecisions?(tx, batch, employeeIds)`.
  * Delivery
  * - `deliver(tx, sender, batch, entries)`: gives each entry to its owner as its `subjectId`. One that has `replaces`

@@ -109,6 +109,29 @@ test("sending a draft's files again keeps HR's decisions, and the review can cha
     assert.equal((await payslipsOf(sofia))[0].month, 5);
 });
 
+test("a batch's new month releases the files that print it, and holds those that print another", async () => {
+    const { hr, sofia, kwame, send } = await payrollCompany(hub);
+    const printing = (person, month) => slipPdf(person, '1.00', `Pay period: ${month} 2025`);
+    const files = { '123.pdf': printing(sofia, 'January'), '124.pdf': printing(kwame, 'April') };
+    const draft = await send(files, { ...APRIL, draft: true });
+    assert.deepEqual(namesIn(draft), { saved: ['124.pdf'], held: ['123.pdf'] });
+    await hr.post(urlOf(draft, '/month'), { year: 2025, month: 1 });
+    const published = await hr.post(urlOf(draft, '/publish'));
+    assert.deepEqual(namesIn(published), { saved: ['123.pdf'], held: ['124.pdf'] });
+    assert.equal(published.held[0].reason, 'It prints April 2025, but would be sent as January 2025.');
+});
+
+test('a deleted draft leaves neither its title nor the names of its files', async () => {
+    const { hr, sofia } = await payrollCompany(hub);
+    const [title, name] = [rareWord(), rareWord()];
+    const fileIds = await uploadAll(hr, { [`123 ${name}.pdf`]: slipPdf(sofia) });
+    const { id } = await hr.post('/document-batches', { fileIds, title, category: 'other', draft: true });
+    await download(hr, fileIds[0]);
+    assert.match((await hr.get('/audit?topic=opens')).items[0].summary, new RegExp(name));
+    await hr.delete(`/document-batches/${id}`);
+    assert.deepEqual(await tracesOf(hub, title, name), []);
+});
+
 test('a scheduled batch goes out at its time, with an e-mail that has no amount', async () => {
     const { hr, sofia, kwame, send, payslipsOf } = await payrollCompany(hub);
     const publishAt = later(hub.ctx.now(), MINUTE);

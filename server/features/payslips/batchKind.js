@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
 import { toDecimal } from '../../../rules/money.js';
 import { periodFields } from '../../../rules/payslipInputs.js';
-import { OWNED } from '../../core/batches/index.js';
+import { NO_REASON, OWNED, periodOf } from '../../core/batches/index.js';
 import { companyOf } from '../../core/people/index.js';
 import { word } from '../../platform/wording.js';
 import { readAmounts } from './amounts/readTable.js';
@@ -10,6 +10,7 @@ import { fillFromTable, forgetTable, keepTable, shareOut, withTableAmount } from
 import { deliverPayslips, hidePayslipsOf, withdrawPayslips } from './delivery.js';
 import { livePayslips } from './queries.js';
 import { payslipReading } from './reading/index.js';
+import { holding } from './reading/wording.js';
 
 const text = z.string().nullable();
 
@@ -32,6 +33,17 @@ async function prepare(ctx, viewer, { year, month, amountsFileId }, scratch) {
     };
 }
 
+const MONTH_CAUSES = Object.values(holding).map((hold) => hold().cause.code);
+
+/** In another month, a file waits if it prints a different one, and no longer waits for the month that it had. */
+function asMoved(entry) {
+    if (entry.state !== 'ready' && !MONTH_CAUSES.includes(entry.cause)) return entry;
+    const [printed, given] = [periodOf(entry.printedPeriod ?? entry), periodOf(entry)];
+    if (printed === given) return { ...entry, ...NO_REASON, state: 'ready' };
+    const { reason, cause } = holding.printed({ printed, given });
+    return { ...entry, state: 'held', reason, cause: cause.code };
+}
+
 const isWaiting = (eb) => eb('tableMinor', 'is not', null).and('state', 'in', [...OWNED, 'unchanged']);
 
 const views = {
@@ -45,6 +57,7 @@ const views = {
     }),
     entryFields: {
         payslipId: text,
+        printedPeriod: z.object({ year: z.int(), month: z.int() }).nullable(),
         netAmount: text,
         suggestedAmount: text.describe('The net pay that the PDF prints.'),
         tableAmount: text.describe(
@@ -52,10 +65,11 @@ const views = {
         ),
     },
     entry: (
-        { subjectId = null, netMinor = null, suggestedMinor = null, tableMinor = null },
+        { subjectId = null, printedPeriod = null, netMinor = null, suggestedMinor = null, tableMinor = null },
         { details },
     ) => ({
         payslipId: subjectId,
+        printedPeriod,
         netAmount: toDecimal(netMinor, details.currency),
         suggestedAmount: toDecimal(suggestedMinor, details.currency),
         tableAmount: toDecimal(tableMinor, details.currency),
@@ -103,6 +117,7 @@ export const payslipBatches = {
             : {},
     // An amount belongs to the person, and does not follow the file.
     asReassigned: () => ({ netMinor: null, tableMinor: null }),
+    asMoved,
     afterDecisions: fillFromTable,
 
     deliver: deliverPayslips,

@@ -1,3 +1,4 @@
+import { periodLabel } from '../../../../rules/payslips';
 import { counted, numberLabel } from '../../../../rules/text';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useKeys } from '../../platform/useKeys';
@@ -37,8 +38,11 @@ function HeldPanel({ batch, entry, isShown, waitingCount, actions, decide, onNex
     const person = recipientOf(entry);
     const yes = isShown && person ? () => decide(actions.sayYes) : undefined;
     const no = isShown ? () => decide(actions.sayNo) : undefined;
+    const printed = person && entry.printedPeriod && periodLabel(entry.printedPeriod);
+    const printsAnother = Boolean(printed) && (!entry.year || printed !== periodLabel(entry));
+    const asPrinted = yes && printsAnother ? () => decide(actions.sayYesAsPrinted) : undefined;
     const another = () => decide(actions.assignToAnother);
-    const hasKeys = useKeys({ y: yes, n: no, s: another, arrowright: onNext }) && isWide;
+    const hasKeys = useKeys({ y: yes, m: asPrinted, n: no, s: another, arrowright: onNext }) && isWide;
 
     const { cause, title, count = 0 } = batch.causes.find((one) => one.cause === entry.cause) ?? {};
     const forGroup = [
@@ -79,6 +83,11 @@ function HeldPanel({ batch, entry, isShown, waitingCount, actions, decide, onNex
             </Text>
             <Recipient person={person} what={slotTitle(batch, entry)} size={isWide ? 56 : 40} />
             <Strip tone="warning" text={entry.reason} />
+            {printsAnother && (
+                <Stack row={!isWide}>
+                    {answer(`Yes, as ${printed}`, 'M', asPrinted, { tone: 'success' })}
+                </Stack>
+            )}
             <Stack row={!isWide} gap="sm">
                 {person && answer('Yes', 'Y', yes, { kind: 'filled', tone: 'success' })}
                 {answer(isWide ? 'No, discard it' : 'Discard', 'N', no, { tone: 'error' })}

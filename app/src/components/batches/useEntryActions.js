@@ -167,8 +167,9 @@ export function useEntryActions(batch) {
         acceptAllOwners: (group) => forAll({ group }, acceptOwners),
         releaseAll: (cause) => forAll({ group: 'held', cause }, release),
         discardAll: (cause) => forAll({ group: 'held', cause }, discard),
-        /** These two are for a page that HR is looking at, and ask nothing that they need not. */
+        /** These three are for a page that HR is looking at, and ask nothing that they need not. */
         sayYes: (entry) => (hasMonth(entry) ? send([assignment(entry)]) : assign(entry, recipientOf(entry))),
+        sayYesAsPrinted: (entry) => send([{ ...assignment(entry), ...entry.printedPeriod }]),
         sayNo: (entry) => decide([entry], { action: 'discard' }),
         preview: ({ fileId, name }) => show(fileId, name),
         showRival: (entry) =>

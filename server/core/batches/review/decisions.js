@@ -3,7 +3,7 @@ import { inSteps, pagesOf } from '../../../platform/database/steps.js';
 import { conflict, invalid, notFound } from '../../../platform/errors.js';
 import { audit } from '../../audit/index.js';
 import { entryVisibleTo } from '../access.js';
-import { BY_POSITION, NO_REASON, UNCHOSEN, UNSENT, entriesOf, isUnsent } from '../entries.js';
+import { BY_POSITION, NO_REASON, UNCHOSEN, UNSENT, entriesOf, isUnsent, nameOf } from '../entries.js';
 import { batchChanged } from '../events.js';
 import { saveAndDeliver } from '../publish/deliver.js';
 import { WRITES_A_STEP, batchStep, idsInScope, openBatch, updateBatch } from '../store.js';
@@ -112,7 +112,7 @@ const auditRelease = (tx, sender, batch, { entry, place }) =>
     audit(tx, sender, {
         action: `${batch.type}.released`,
         subjectId: batch.id,
-        summary: lines.released({ name: entry.name, owner: lookUp('person', place.employeeId) }),
+        summary: lines.released({ name: nameOf(entry), owner: lookUp('person', place.employeeId) }),
     });
 
 const peopleOf = ({ entry, place }) => [entry?.employeeId, place?.employeeId].filter(Boolean);
@@ -172,12 +172,13 @@ export async function changeMonth(ctx, viewer, ref, period) {
             .where('fileId', 'is not', null)
             .where(entryVisibleTo(viewer, ref.kind))
             .where((eb) => eb.or([eb('year', 'is', null), eb.not(eb.and(period))]));
-    const moved = (entry) => ({
-        ...entry,
-        ...period,
-        ...UNCHOSEN,
-        ...(entry.state === 'conflict' && { ...NO_REASON, state: 'ready' }),
-    });
+    const moved = (entry) =>
+        ref.kind.asMoved({
+            ...entry,
+            ...period,
+            ...UNCHOSEN,
+            ...(entry.state === 'conflict' && { ...NO_REASON, state: 'ready' }),
+        });
     await batchStep(ctx, viewer, ref, (tx, sender, batch) => updateBatch(tx, batch, period));
     for await (const page of pagesOf(elsewhere(ctx).select('position'), BY_POSITION, WRITES_A_STEP)) {
         await batchStep(ctx, viewer, ref, async (tx, sender, batch) => {

@@ -43,7 +43,8 @@ async function earlierTries(tx, sender, batch, entries) {
 
 /** A month that HR has chosen anew counts for more than one that they had set on the file. */
 function withDecision(entry, old, { kind, details }, oldBatch) {
-    const inherited = { ...entry, ...kind.asResent?.(entry, old) };
+    const keepsOwner = old.isDecided || old.employeeId === entry.employeeId;
+    const inherited = { ...entry, ...(keepsOwner && kind.asResent?.(entry, old)) };
     if (!old.isDecided) return inherited;
     for (const field of DECIDED_FIELDS) inherited[field] = old[field];
     const isNewMonth =

@@ -1,0 +1,3 @@
+import { entryNames } from './entries.js';
+
+export const lookups = { batchEntry: entryNames };
