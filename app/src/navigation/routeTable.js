@@ -1,12 +1,9 @@
 import { lazy } from 'react';
-import { isStaff } from '../../../rules/roles';
 
 const ADMITS = {
     guest: ({ status }) => status === 'guest',
     kiosk: ({ status }) => status === 'kiosk',
     member: ({ status }) => status === 'member',
-    staff: ({ employee }) => Boolean(employee) && isStaff(employee),
-    admin: ({ employee }) => employee?.role === 'admin',
 };
 
 const isAdmitted = (session, access) =>

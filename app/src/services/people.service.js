@@ -1,15 +1,10 @@
 import { MINUTE } from '../../../rules/days';
 import { refetchOn } from '../store/liveEvents';
-import { defineEndpoints, plainError } from './endpoints';
+import { defineEndpoints } from './endpoints';
 import { call } from './http.service';
 
 const ROSTER_TIMEOUT_MS = 5 * MINUTE;
-const topics = ['people', 'units', 'departments', 'console', 'me'];
-
-async function allDepartments(cursor) {
-    const { items, nextCursor } = await call({ url: '/departments', params: { cursor } });
-    return nextCursor ? [...items, ...(await allDepartments(nextCursor))] : items;
-}
+const topics = ['people', 'units', 'console', 'me'];
 
 const personAction =
     (action) =>
@@ -20,7 +15,6 @@ const importRequest = (data) => ({ method: 'POST', url: '/people/import', data, 
 export const {
     usePeopleInfiniteQuery,
     usePersonQuery,
-    useDepartmentsQuery,
     useInvitePersonMutation,
     useChangePersonMutation,
     useDeactivatePersonMutation,
@@ -34,14 +28,6 @@ export const {
 } = defineEndpoints(({ read, readPages, write }) => ({
     people: readPages({ query: (params) => ({ url: '/people', params }), topics: ['people'] }),
     person: read({ query: (id) => `/people/${id}`, topics: ['people'] }),
-    departments: read({
-        queryFn: () =>
-            allDepartments().then(
-                (data) => ({ data }),
-                (error) => ({ error: plainError(error) }),
-            ),
-        topics: ['departments'],
-    }),
     invitePerson: write({ query: (data) => ({ method: 'POST', url: '/people', data }), topics }),
     changePerson: write({
         query: ({ id, ...data }) => ({ method: 'PATCH', url: `/people/${id}`, data }),

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import { EVERYONE } from '../../../rules/audiences.js';
+import { WHOLE_COMPANY } from '../permissions/index.js';
 import { setTimeout as sleep } from 'node:timers/promises';
 import WebSocket, { WebSocketServer } from 'ws';
 import * as z from 'zod';
@@ -19,7 +21,7 @@ const noteSchema = z.object({ text: z.string() });
 const note = (tx, { companyId }, text, address) =>
     emit(tx, {
         companyId,
-        to: { everyone: true },
+        to: { audience: EVERYONE },
         type: 'note',
         schema: noteSchema,
         data: { text },
@@ -125,10 +127,10 @@ test('an event reaches exactly those it names, once, and only after a commit', a
     const people = [admin, await hire({ departmentId: sales.id }), await hire(), (await hub.company()).admin];
     const listeners = await Promise.all(people.map((person) => hub.listen(person)));
     const employeeIds = people.slice(1).map(({ id }) => id);
-    await broadcast(admin, 'staff', { to: { staff: true } });
+    await broadcast(admin, 'staff', { to: { permission: 'moderate', over: WHOLE_COMPANY } });
     await broadcast(admin, 'named', { to: { employeeIds } });
-    await broadcast(admin, 'both', { to: { deptIds: [sales.id], employeeIds } });
-    await broadcast(admin, 'others', { except: { deptIds: [sales.id] } });
+    await broadcast(admin, 'both', { to: { audience: { ...EVERYONE, deptIds: [sales.id] }, employeeIds } });
+    await broadcast(admin, 'others', { except: { audience: { ...EVERYONE, deptIds: [sales.id] } } });
     await broadcast(admin, 'unsubscribed', { channel: 'feed', to: { employeeIds } });
     const failing = hub.ctx.transaction(async (tx) => {
         note(tx, admin, 'undone');
@@ -156,7 +158,7 @@ test('events that come with a move are judged by where the person has moved to',
             .execute();
         for (const { id, name } of [sales, legal]) {
             accessChanged(tx, [mover.id]);
-            note(tx, admin, name, { to: { deptIds: [id] } });
+            note(tx, admin, name, { to: { audience: { ...EVERYONE, deptIds: [id] } } });
         }
     });
     await listener.next('resync');

@@ -1,5 +1,4 @@
 import { addressTest } from '../audiences/index.js';
-import { fromOldAddress } from '../people/index.js';
 import { gatherer } from './gathering.js';
 
 const MOST_UNREAD_BYTES = 1024 * 1024;
@@ -44,8 +43,7 @@ export function switchboard(presence) {
     function eachAddressed({ companyId, channel, to, except }, visit) {
         const topic = topicOf(companyId, channel);
         const listeners = on(topic);
-        to = fromOldAddress(to);
-        const [isReached, isExcepted] = [to, fromOldAddress(except ?? {})].map(addressTest);
+        const [isReached, isExcepted] = [to, except ?? {}].map(addressTest);
         const isAddressed = ({ viewer }) => isReached(viewer) && !isExcepted(viewer);
         const isBroadcast = Boolean(to.audience || to.permission);
         for (const client of isBroadcast ? listeners : named(to.employeeIds ?? [])) {

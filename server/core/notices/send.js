@@ -3,7 +3,6 @@ import { inChunks, json } from '../../platform/database/rows.js';
 import { asPhrase } from '../../platform/wording.js';
 import { addresseesOf } from '../audiences/index.js';
 import { queuePush, wordNotices } from '../delivery/index.js';
-import { fromOldAddress } from '../people/index.js';
 import { inboxChanged } from './inbox.js';
 
 // Each person's copy lands on another page of the index, so a larger step would keep feed reads waiting.
@@ -116,7 +115,7 @@ export async function rewordNotices(tx, { companyId, subjectId, kind, to }, rewo
 }
 
 const recipientsOf = async (ctx, { companyId, to, exceptId }) =>
-    (await addresseesOf(ctx, companyId, fromOldAddress(to))).filter((id) => id !== exceptId);
+    (await addresseesOf(ctx, companyId, to)).filter((id) => id !== exceptId);
 
 export async function deliverNotice(ctx, { seq, ...address }) {
     for (const employeeIds of inChunks(await recipientsOf(ctx, address), RECIPIENTS_A_STEP)) {

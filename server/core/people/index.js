@@ -1,12 +1,4 @@
 export { addPerson, newPersonRow, savePerson } from './actions.js';
-export {
-    audienceIncludes,
-    audienceOf,
-    checkDepartments,
-    fromOldAddress,
-    isAmong,
-    peopleAmong,
-} from './audiences.js';
 export { newCodeForAdmin } from './codes.js';
 export { peopleMoved, tellOfMany, tellOfRoster } from './events.js';
 export { codeOf, endInvite, findInvite, issueInvites, openInvites, spendInvite } from './invites.js';

@@ -7,8 +7,6 @@ import { say } from './wording.js';
 const CALLERS = {
     member: ({ role }) => role !== 'kiosk',
     kiosk: ({ role }) => role === 'kiosk',
-    staff: ({ role }) => role === 'hr' || role === 'admin',
-    admin: ({ role }) => role === 'admin',
 };
 
 /**

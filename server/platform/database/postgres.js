@@ -41,7 +41,6 @@ const dialect = {
             await sql`select nextval('counter') as seq from generate_series(1, ${count})`.execute(db);
         return rows.map(({ seq }) => seq);
     },
-    jsonHas: (column, id) => sql`${sql.ref(column)} ? ${id}`,
     contains: (column, text) => sql`strpos(${sql.ref(column)}, ${text}) > 0`,
     ...postgresWords,
     isDuplicate: (error) => error.code === '23505',

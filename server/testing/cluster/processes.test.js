@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { after, test } from 'node:test';
+import { EVERYONE } from '../../../rules/audiences.js';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { sql } from 'kysely';
@@ -64,7 +65,7 @@ test("thousands of events of one transaction, some past NOTIFY's limit, arrive w
             tx.publish({
                 kind: 'event',
                 companyId,
-                to: { everyone: true },
+                to: { audience: EVERYONE },
                 frame: JSON.stringify({ type: 'test', data }),
             });
     });
