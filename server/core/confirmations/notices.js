@@ -7,16 +7,18 @@ import { liveMustReads } from './attention.js';
 import { addressOf, differsForReaders } from './events.js';
 import { letterAbout } from './letters.js';
 import { idsOf, thoseWhoOwe, unaskedAuthorOf } from './standings.js';
-import { lockSubject } from './subjects.js';
+import { subjectOf } from './subjects.js';
 import { SUBJECT_TYPES } from './subjectTypes.js';
 import { isLastOfItsNumber } from './versions.js';
 import { requestOf, say } from './wording.js';
+
+const PEOPLE_A_STEP = 2000;
 
 /** What notices and audit lines say of subjects. It is looked up when they are read, so they follow every edit. */
 export async function lookUpSubjects(ctx, ids) {
     const rows = await ctx.db
         .selectFrom('trackedSubjects')
-        .innerJoin('subjectVersions', (join) =>
+        .leftJoin('subjectVersions', (join) =>
             join
                 .onRef('subjectVersions.subjectId', '=', 'trackedSubjects.subjectId')
                 .onRef('subjectVersions.version', '=', 'trackedSubjects.version'),
@@ -28,7 +30,7 @@ export async function lookUpSubjects(ctx, ids) {
         .execute();
     return rows.map(({ subjectId, title, ownTitle, text, ...terms }) => ({
         id: subjectId,
-        name: title,
+        name: title || null,
         headline: ownTitle ?? say.untitled(),
         excerpt: excerpt(text ?? ''),
         requiresAck: terms.requiresAck,
@@ -118,15 +120,15 @@ export async function giveNotices(tx, changes, actorId) {
 
 /** The listener for people who have joined or moved: each gets the notices of what they have yet to confirm. */
 export async function welcomeNewcomers(ctx, { companyId, employeeIds }) {
-    const shared = liveMustReads(ctx, { companyId }).select('subjectId').where('employeeId', 'is', null);
-    for (const { subjectId } of await shared.orderBy('seq').execute())
-        await ctx.transaction(async (tx) => {
-            const subject = await lockSubject(tx, subjectId);
-            if (!subject?.isLive || !subject.requiresAck) return;
-            for (const ids of inChunks(employeeIds, 5000)) {
-                const owing = await idsOf(thoseWhoOwe(tx, subject).where('employees.id', 'in', ids));
-                if (owing.length > 0)
-                    await extendNotice(tx, { ...about(subject), to: { employeeIds: owing } });
-            }
-        });
+    const shared = liveMustReads(ctx, { companyId }).selectAll().where('employeeId', 'is', null);
+    for (const row of await shared.orderBy('seq').execute()) {
+        const subject = await subjectOf(ctx, row);
+        for (const ids of inChunks(employeeIds, PEOPLE_A_STEP)) {
+            const to = {
+                employeeIds: await idsOf(thoseWhoOwe(ctx, subject).where('employees.id', 'in', ids)),
+            };
+            if (to.employeeIds.length > 0)
+                await ctx.transaction((tx) => extendNotice(tx, { ...about(subject), to }));
+        }
+    }
 }
