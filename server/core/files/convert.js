@@ -3,7 +3,7 @@ import { MEGABYTE } from '../../../rules/files.js';
 import { PHOTO_MAX_SIDE } from '../../../rules/media.js';
 import { invalid, tooLarge } from '../../platform/errors.js';
 import { expectPdfs, readPdfTextAt } from '../../platform/pdf/index.js';
-import { THREADS_MEGABYTES } from '../../platform/workers.js';
+import { WORKERS_MEGABYTES } from '../../platform/workers.js';
 import { pathOf } from './spool.js';
 import { say } from './wording.js';
 
@@ -19,7 +19,7 @@ async function image(ctx, { name, purpose, ...upload }, newPath) {
         path,
         size: upload.size,
     });
-    if (megabytes > THREADS_MEGABYTES) throw tooLarge(say.tooHeavyPhoto());
+    if (megabytes > WORKERS_MEGABYTES) throw tooLarge(say.tooHeavyPhoto());
     const facts = await ctx.workers.run(
         worker('image'),
         'convertImage',

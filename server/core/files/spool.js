@@ -47,7 +47,7 @@ export async function spool(ctx, source, newPath, purpose) {
     return { size, head, tail, bytes, path, sha256: hash.digest('hex') };
 }
 
-/** A path for a thread to read a spooled upload from. */
+/** A path for a worker to read a spooled upload from. */
 export async function pathOf({ path, bytes }, newPath) {
     if (!path) await append((path = newPath()), bytes);
     return path;

@@ -4,7 +4,8 @@ import { WHOLE_COMPANY } from '../../core/permissions/index.js';
 import { say } from './wording.js';
 
 // What people need on a full disk: to get in, to read, to take access away and to make room.
-const ESSENTIAL = /^(GET |HEAD |DELETE |POST \/auth\/|POST \/files\/links$)|\/(deactivate|recall|hide)$/;
+const ESSENTIAL =
+    /^(GET |HEAD |DELETE |POST \/auth\/|POST \/files\/links$)|\/(acknowledge|deactivate|recall|hide)$/;
 
 /** Keeps the last of the disk for the essential calls. */
 export function keepRoom(app, ctx) {

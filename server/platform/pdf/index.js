@@ -1,7 +1,7 @@
 import { SECOND } from '../../../rules/days.js';
 import { MEGABYTE } from '../../../rules/files.js';
 import { inChunks } from '../database/rows.js';
-import { inLanes } from '../threads/lanes.js';
+import { inLanes } from '../workers/lanes.js';
 
 const textWorker = new URL('./text.worker.js', import.meta.url);
 const ocrWorker = new URL('./ocr.worker.js', import.meta.url);

@@ -2,7 +2,7 @@ import { MINUTE } from '../../../../rules/days.js';
 import { MEGABYTE } from '../../../../rules/files.js';
 import { inChunks } from '../../../platform/database/rows.js';
 import { megabytesFor, scanPages } from '../../../platform/pdf/index.js';
-import { inLanes } from '../../../platform/threads/lanes.js';
+import { inLanes } from '../../../platform/workers/lanes.js';
 import { checkLimits } from './limits.js';
 import { say } from './wording.js';
 // The threads answer in these phrases too.
