@@ -52,7 +52,10 @@ async function pdf(ctx, upload, newPath) {
     // Its text is read as soon as it becomes a document or a payslip.
     if (upload.purpose === 'document') expectPdfs(ctx);
     if (upload.tail.includes('%%EOF')) return;
-    const { state } = await readPdfTextAt(ctx, await pathOf(upload, newPath), { mostPages: 1 });
+    const { state } = await readPdfTextAt(ctx, await pathOf(upload, newPath), {
+        mostPages: 1,
+        size: upload.size,
+    });
     if (state === 'damaged') throw invalid(say.damagedPdf());
 }
 

@@ -1,6 +1,8 @@
 import { getPriority, setPriority } from 'node:os';
 import { Refusal } from '../errors.js';
 
+const LARGE_MEGABYTES = 80;
+
 // Calls come before file work.
 setPriority(Math.min(19, getPriority() + 5));
 
@@ -20,4 +22,9 @@ async function outcomeOf({ url, name, input }) {
     }
 }
 
-process.on('message', async (task) => process.send(await outcomeOf(task)));
+process.on('message', async (task) => {
+    const outcome = await outcomeOf(task);
+    // Or the next task's buffers would come on top of these.
+    if (task.megabytes > LARGE_MEGABYTES) globalThis.gc();
+    process.send(outcome);
+});

@@ -12,7 +12,7 @@ const HEAP_MEGABYTES = 640;
  */
 export function startWorker() {
     const child = fork(ENTRY, {
-        execArgv: [`--max-old-space-size=${HEAP_MEGABYTES}`],
+        execArgv: ['--expose-gc', `--max-old-space-size=${HEAP_MEGABYTES}`],
         serialization: 'advanced',
         stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });
@@ -44,9 +44,9 @@ export function startWorker() {
 
     return {
         isAlive: () => isAlive && !child.killed,
-        run: ({ url, name, input, timeLimitMs }) =>
+        run: ({ url, name, input, megabytes, timeLimitMs }) =>
             new Promise((resolve, reject) => {
-                child.send({ url, name, input });
+                child.send({ url, name, input, megabytes });
                 current = { resolve, reject, timeLimitMs };
             }),
         stop() {
