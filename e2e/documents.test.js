@@ -26,7 +26,7 @@ test('a policy goes to a department, is confirmed, replaced, confirmed again and
         await hr.sees(fault);
     await hr.attach('Choose a PDF', pdfFile('notes.pdf', Buffer.from('Not a PDF')));
     await hr.fill({ Title: 'Travel rules' });
-    for (const choice of ['Policy', 'A group', 'Chosen people', 'Ask for confirmation'])
+    for (const choice of ['Policy', 'Several people', 'Chosen people', 'Ask for confirmation'])
         await hr.choose(choice);
     await hr.press(/^Departments/);
     await hr.choose(/^Sales/);

@@ -57,7 +57,7 @@ export const scenes = {
             await hr.sees('This PDF is locked');
         },
     },
-    'document-upload': { as: 'helena', path: 'console/upload', open: (hr) => hr.choose('A group') },
+    'document-upload': { as: 'helena', path: 'console/upload', open: (hr) => hr.choose('Several people') },
     'document-wrong-file': {
         as: 'helena',
         async open(hr, { people: { sofia, kwame } }) {

@@ -61,7 +61,7 @@ export const abilitiesOver = ({ isAddressed, isManaged, employeeId, recalledAt }
     edit: isManaged && !recalledAt,
     // An owner sees every access to their own file, but no reader sees which colleagues read a shared one.
     seeAllOpens: isManaged || Boolean(employeeId),
-    askHr: isAddressed && !recalledAt,
+    askHr: isAddressed && !recalledAt && (Boolean(employeeId) || !isManaged),
 });
 
 /** The address of those who hold a document. */

@@ -24,7 +24,7 @@ function TopBar({ title, actions }) {
     return (
         <Stack row gap="sm" style={[styles.bar, { paddingTop: top + space.sm }]}>
             <View style={styles.end}>
-                {isRoot && !hasRail && <Logo size={36} />}
+                {isRoot && <View style={styles.slot}>{!hasRail && <Logo size={36} />}</View>}
                 {!isRoot && <RoundButton icon="arrow-left" label="Back" onPress={navigation.goBack} />}
             </View>
             <Text variant="title" role="heading" aria-level={1} numberOfLines={1} center style={styles.title}>
@@ -32,7 +32,7 @@ function TopBar({ title, actions }) {
             </Text>
             <View style={[styles.end, styles.actions]}>
                 {actions}
-                {isTab && <Bell />}
+                {isTab ? <Bell /> : !actions && <View style={styles.slot} />}
             </View>
         </Stack>
     );
@@ -51,11 +51,11 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         flexShrink: 0,
         flexBasis: 'auto',
-        minWidth: sizes.touch,
         minHeight: sizes.touch,
         flexDirection: 'row',
         alignItems: 'center',
     },
+    slot: { width: sizes.touch },
     actions: { justifyContent: 'flex-end', gap: space.sm },
     title: { flexShrink: 1 },
 });

@@ -22,11 +22,11 @@ import { toastSuccess } from '../../utils/toast';
 
 const RECIPIENTS = [
     { value: false, label: 'One employee', icon: 'user' },
-    { value: true, label: 'A group', icon: 'users' },
+    { value: true, label: 'Several people', icon: 'users' },
 ];
 
 const SHARED_CONTRACT = {
-    title: 'Share a contract with a group?',
+    title: 'Share a contract with several people?',
     message: 'A contract is usually for one person. Everyone in this audience will be able to read it.',
     action: 'Share it',
     cancel: 'Go back',
