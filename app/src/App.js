@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogHost } from './components/ui/dialogs';
@@ -9,8 +8,7 @@ import ToastHost from './components/ui/ToastHost';
 import RootNavigator from './navigation/RootNavigator';
 import { startLifecycle } from './store/lifecycle';
 import { createStore } from './store/store';
-import { paperTheme } from './theme/libraryThemes';
-import { colors } from './theme/tokens';
+import ThemeProvider from './theme/ThemeProvider';
 
 function App() {
     const [store] = useState(createStore);
@@ -18,19 +16,18 @@ function App() {
     return (
         <GestureHandlerRootView style={styles.root}>
             <SafeAreaProvider>
-                <PaperProvider theme={paperTheme}>
+                <ThemeProvider>
                     <Provider store={store}>
-                        <StatusBar barStyle="dark-content" />
                         <RootNavigator />
                         <DialogHost />
                         <ToastHost />
                     </Provider>
-                </PaperProvider>
+                </ThemeProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>
     );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden', backgroundColor: colors.page } });
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });
 
 export default App;

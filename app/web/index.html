@@ -3,7 +3,9 @@
     <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-        <meta name="theme-color" content="#4F46E5" />
+        <meta name="color-scheme" content="light dark" />
+        <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
+        <meta name="theme-color" content="#181E2C" media="(prefers-color-scheme: dark)" />
         <link rel="icon" href="/icon.svg" />
         <title>HR Hub</title>
     </head>

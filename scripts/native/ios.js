@@ -21,7 +21,7 @@ function infoClaims({ read, libraries }) {
             .filter((key) => GRANTS.test(key))
             .map((key) => [key in needed, `${key} is declared, and nothing needs it.`]),
         [!Object.values(exceptions).some(Boolean), 'A release may allow cleartext.'],
-        [info.UIUserInterfaceStyle === 'Light', 'System controls may turn dark.'],
+        [!info.UIUserInterfaceStyle, 'The app would not follow the device into the dark theme.'],
         [
             info.CFBundleURLTypes?.some(({ CFBundleURLSchemes }) => CFBundleURLSchemes.includes('hrhub')),
             'hrhub:// links do not reach the app.',

@@ -49,7 +49,7 @@ const IOS_FAULTS = [
         edit(INFO, '<dict>', '$&<key>NSContactsUsageDescription</key><string>x</string>'),
     ],
     [/cleartext/, edit(INFO, /(NSAllowsArbitraryLoads<\/key>\s*)<false/, '$1<true')],
-    [/dark/, edit(INFO, key('UIUserInterfaceStyle'), '')],
+    [/dark/, edit(INFO, '<dict>', '<dict><key>UIUserInterfaceStyle</key><string>Light</string>')],
     [/links/, edit(INFO, '<string>hrhub</string>', '')],
     [/absent.rb, which does not exist/, edit(PODFILE, 'setup.rb', 'absent.rb')],
     [/lacks the CONTACTS handler/, using('PERMISSIONS.IOS.CONTACTS;')],

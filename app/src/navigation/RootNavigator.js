@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import Logo from '../components/ui/Logo';
 import { useRailWidth } from '../hooks/useRailWidth';
 import { useSession } from '../hooks/useSession';
-import { navigationTheme } from '../theme/libraryThemes';
+import { navigationThemeOf } from '../theme/libraryThemes';
+import { useTheme } from '../theme/themed';
 import { linkingFor, takeWantedState } from './linking';
 import { screensFor } from './routeTable';
 import './routes';
@@ -24,6 +25,8 @@ function RootNavigator() {
     const isMember = session.status === 'member';
     const hasRail = useRailWidth() > 0;
     const linking = useMemo(() => linkingFor(session.status), [session.status]);
+    const theme = useTheme();
+    const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
     usePreload(session);
     useEffect(() => {
         const wanted = isMember && takeWantedState();

@@ -1,15 +1,16 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Stack from '../components/common/Stack';
 import Text from '../components/common/Text';
 import Logo from '../components/ui/Logo';
 import { useSession } from '../hooks/useSession';
-import { colors, sizes, space } from '../theme/tokens';
+import { themed } from '../theme/themed';
+import { sizes, space } from '../theme/tokens';
 import TabButtons from './TabButtons';
 
 /** The tabs on a wide screen. It stands beside the whole stack, so it stays on every screen. */
 function SideRail({ state, navigation }) {
+    const styles = useStyles();
     const { employee } = useSession();
     const { top } = useSafeAreaInsets();
     const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Feed';
@@ -31,7 +32,7 @@ function SideRail({ state, navigation }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     rail: {
         width: sizes.rail,
         paddingHorizontal: space.md,
@@ -42,6 +43,6 @@ const styles = StyleSheet.create({
     company: { paddingLeft: space.xs },
     name: { flex: 1 },
     tabs: { gap: space.xs },
-});
+}));
 
 export default SideRail;

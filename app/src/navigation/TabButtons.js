@@ -1,14 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import CountBadge from '../components/common/CountBadge';
 import Icon from '../components/common/Icon';
 import Text from '../components/common/Text';
 import Touchable from '../components/common/Touchable';
 import { useSession } from '../hooks/useSession';
 import { useUnreadCount } from '../hooks/useUnreadCount';
-import { radius, sizes, space, tones } from '../theme/tokens';
+import { themed } from '../theme/themed';
+import { radius, sizes, space } from '../theme/tokens';
 import { tabsFor } from './routeTable';
 
 function TabItem({ tab: { title, icon, subjects }, isCurrent, inRail, onPress }) {
+    const styles = useStyles();
     const count = useUnreadCount(subjects ?? []);
     const color = isCurrent ? 'primary' : 'onTint';
     return (
@@ -51,7 +53,7 @@ const TabButtons = ({ current, inRail, onOpen, style }) => (
     </View>
 );
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ tones }) => ({
     barTab: {
         flexGrow: 1,
         flexShrink: 1,
@@ -73,6 +75,6 @@ const styles = StyleSheet.create({
     pill: { width: sizes.touch, height: 30, borderRadius: radius.round },
     current: { backgroundColor: tones.primary.tint },
     count: { position: 'absolute', top: 2, left: '50%', marginLeft: 7 },
-});
+}));
 
 export default TabButtons;

@@ -1,21 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
 import { useSession } from '../hooks/useSession';
-import { colors } from '../theme/tokens';
+import { themed } from '../theme/themed';
 import { tabsFor } from './routeTable';
 import { inBoundary } from './ScreenBoundary';
 import TabButtons from './TabButtons';
 
 const Tabs = createBottomTabNavigator();
 
-const bottomBar = ({ state, navigation, insets }) => (
-    <TabButtons
-        current={state.routeNames[state.index]}
-        onOpen={navigation.navigate}
-        style={[styles.bar, { paddingBottom: insets.bottom }]}
-    />
-);
+function BottomBar({ state, navigation, insets }) {
+    const styles = useStyles();
+    return (
+        <TabButtons
+            current={state.routeNames[state.index]}
+            onOpen={navigation.navigate}
+            style={[styles.bar, { paddingBottom: insets.bottom }]}
+        />
+    );
+}
 
 function TabsNavigator() {
     const isWide = useIsWide();
@@ -24,7 +26,7 @@ function TabsNavigator() {
             backBehavior="fullHistory"
             screenOptions={{ headerShown: false }}
             screenLayout={inBoundary}
-            tabBar={isWide ? () => null : bottomBar}
+            tabBar={(props) => !isWide && <BottomBar {...props} />}
         >
             {tabsFor(useSession()).map(({ name, component, tab }) => (
                 <Tabs.Screen key={name} name={name} component={component} options={{ title: tab.title }} />
@@ -33,13 +35,13 @@ function TabsNavigator() {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     bar: {
         flexDirection: 'row',
         borderTopWidth: 1,
         borderTopColor: colors.border,
         backgroundColor: colors.card,
     },
-});
+}));
 
 export default TabsNavigator;

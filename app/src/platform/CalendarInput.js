@@ -56,7 +56,7 @@ function CalendarInput({ label, mode = 'date', value, onChange, invalid }) {
                         mode={mode}
                         value={marked}
                         display={display}
-                        themeVariant="light"
+
                         onValueChange={(event, date) => setMarked(date)}
                         style={styles.picker}
                     />

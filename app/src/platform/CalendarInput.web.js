@@ -1,16 +1,25 @@
-import { colors, radius, space, tones } from '../theme/tokens';
+import { useTheme } from '../theme/themed';
+import { radius, space } from '../theme/tokens';
 
-const CalendarInput = ({ label, mode = 'date', value, onChange, invalid }) => (
-    <input
-        type={mode}
-        aria-label={label}
-        aria-invalid={invalid}
-        max={mode === 'date' ? '9999-12-31' : undefined}
-        value={value ?? ''}
-        onChange={(event) => onChange(event.target.value || null)}
-        style={{ ...style, borderColor: invalid ? tones.error.ink : colors.outline }}
-    />
-);
+function CalendarInput({ label, mode = 'date', value, onChange, invalid }) {
+    const { colors, tones } = useTheme();
+    return (
+        <input
+            type={mode}
+            aria-label={label}
+            aria-invalid={invalid}
+            max={mode === 'date' ? '9999-12-31' : undefined}
+            value={value ?? ''}
+            onChange={(event) => onChange(event.target.value || null)}
+            style={{
+                ...style,
+                background: colors.field,
+                color: colors.text,
+                borderColor: invalid ? tones.error.ink : colors.outline,
+            }}
+        />
+    );
+}
 
 const style = {
     boxSizing: 'border-box',
@@ -20,8 +29,6 @@ const style = {
     borderWidth: 1,
     borderStyle: 'solid',
     borderRadius: radius.field,
-    background: colors.field,
-    color: colors.text,
     font: '16px system-ui, sans-serif',
 };
 

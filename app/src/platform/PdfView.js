@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 import Pdf from 'react-native-pdf';
-import { colors } from '../theme/tokens';
+import { themed } from '../theme/themed';
 
 const FIT_WIDTH = 0;
 const MOST_ZOOM = 5;
@@ -16,6 +16,7 @@ export const preparePdfView = () => {};
  * when `password` is missing or wrong. Its `ref` has `zoomBy(factor)` and `goTo(page)`.
  */
 function PdfView({ ref, copy, password = '', onPage, onLocked, onError }) {
+    const styles = useStyles();
     const pdf = useRef();
     // The viewer redraws at its `page` whenever a prop changes, so what it shows is fed back only with a zoom.
     const shown = useRef({ page: 1, scale: 1 });
@@ -57,6 +58,6 @@ function PdfView({ ref, copy, password = '', onPage, onLocked, onError }) {
     );
 }
 
-const styles = StyleSheet.create({ pages: { flex: 1, backgroundColor: colors.border } });
+const useStyles = themed(({ colors }) => ({ pages: { flex: 1, backgroundColor: colors.border } }));
 
 export default PdfView;

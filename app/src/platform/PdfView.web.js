@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
-import { colors } from '../theme/tokens';
+import { useTheme } from '../theme/themed';
 
 const loadEngine = () => import('./PdfView.engine.web');
 
@@ -7,6 +7,7 @@ const loadEngine = () => import('./PdfView.engine.web');
 export const preparePdfView = () => void loadEngine().catch(() => {});
 
 function PdfView({ ref, copy: { blob }, password, onPage, onLocked, onError }) {
+    const { colors } = useTheme();
     const container = useRef();
     const shown = useRef();
     const tellPage = useEffectEvent(onPage);
@@ -31,7 +32,13 @@ function PdfView({ ref, copy: { blob }, password, onPage, onLocked, onError }) {
 
     return (
         <div style={styles.frame}>
-            <div ref={container} role="document" aria-label="PDF pages" tabIndex={0} style={styles.pages}>
+            <div
+                ref={container}
+                role="document"
+                aria-label="PDF pages"
+                tabIndex={0}
+                style={{ ...styles.pages, background: colors.border }}
+            >
                 <div className="pdfViewer" />
             </div>
         </div>
@@ -46,7 +53,6 @@ const styles = {
         overflowX: 'auto',
         overflowY: 'scroll',
         touchAction: 'pan-x pan-y',
-        background: colors.border,
     },
 };
 

@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from 'react-native-notify-kit';
-import { tones } from '../theme/tokens';
+import { THEMES } from '../theme/palettes';
 
 let onTap = null;
 let waitingTap = null;
@@ -39,7 +39,7 @@ export async function showNotification({ id, kind, subjectType, subjectId, title
         android: {
             channelId,
             smallIcon: 'ic_notification',
-            color: tones.primary.ink,
+            color: THEMES.light.tones.primary.fill,
             pressAction: { id: 'default' },
         },
         ios: { threadId: kind, sound: 'default' },

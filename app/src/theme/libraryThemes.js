@@ -1,14 +1,15 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme, configureFonts } from 'react-native-paper';
-import { colors, tones } from './tokens';
+import { MD3DarkTheme, MD3LightTheme, configureFonts } from 'react-native-paper';
 
-export const paperTheme = {
-    ...MD3LightTheme,
+const paperBase = (isDark) => (isDark ? MD3DarkTheme : MD3LightTheme);
+
+export const paperThemeOf = ({ isDark, colors, tones }) => ({
+    ...paperBase(isDark),
     fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
     colors: {
-        ...MD3LightTheme.colors,
+        ...paperBase(isDark).colors,
         primary: tones.primary.ink,
-        onPrimary: colors.onFill,
+        onPrimary: colors.card,
         error: tones.error.ink,
         background: colors.page,
         surface: colors.card,
@@ -16,16 +17,17 @@ export const paperTheme = {
         onSurfaceVariant: colors.secondary,
         outline: colors.outline,
     },
-};
+});
 
-export const navigationTheme = {
+export const navigationThemeOf = ({ isDark, colors, tones }) => ({
     ...DefaultTheme,
+    dark: isDark,
     colors: {
         primary: tones.primary.ink,
         background: colors.page,
         card: colors.card,
         text: colors.text,
         border: colors.border,
-        notification: tones.error.ink,
+        notification: tones.error.fill,
     },
-};
+});

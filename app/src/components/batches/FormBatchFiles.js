@@ -1,10 +1,10 @@
-import { StyleSheet } from 'react-native';
 import { MEGABYTE } from '../../../../rules/files';
 import { BATCH_LIMITS } from '../../../../rules/batches';
 import { counted } from '../../../../rules/text';
 import { pickFiles } from '../../platform/pickFiles';
 import { useFileDrop } from '../../platform/useFileDrop';
-import { colors, radius, space, tones } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import { sizeLabel } from '../../utils/sizes';
 import { toastError } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
@@ -53,6 +53,7 @@ function ChosenFiles({ files, onChange }) {
 
 /** The files of a batch: picked, or in a browser dropped anywhere on the page. */
 function FormBatchFiles({ name }) {
+    const styles = useStyles();
     const { words } = useBatchKind();
     const { value: files, onChange, error } = useFormField(name);
     const add = (arriving) => arriving.then((more) => onChange([...files, ...more]), toastError);
@@ -84,7 +85,7 @@ function FormBatchFiles({ name }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors, tones }) => ({
     target: {
         padding: space.lg,
         borderWidth: 1,
@@ -94,6 +95,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.field,
     },
     over: { borderColor: tones.primary.ink, backgroundColor: tones.primary.tint },
-});
+}));
 
 export default FormBatchFiles;

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
-import { colorOf, radius, sizes, tones, typeScale } from '../../theme/tokens';
+import { useTheme } from '../../theme/themed';
+import { radius, sizes, typeScale } from '../../theme/tokens';
 import Icon from './Icon';
 
 /** `kind` is `filled`, `tinted` or `plain`. While `busy` it spins and ignores presses. */
@@ -16,7 +17,8 @@ function ActionButton({
     style,
     ...props
 }) {
-    const { ink, tint } = tones[tone];
+    const { colorOf, tones } = useTheme();
+    const { fill, tint } = tones[tone];
     const color = kind === 'filled' ? 'onFill' : tone;
     const lead = () =>
         busy ? (
@@ -28,7 +30,7 @@ function ActionButton({
         <Button
             mode={kind === 'plain' ? 'text' : 'contained'}
             accessibilityLabel={label}
-            buttonColor={{ filled: ink, tinted: tint }[kind]}
+            buttonColor={{ filled: fill, tinted: tint }[kind]}
             textColor={colorOf(color)}
             icon={busy || icon ? lead : undefined}
             compact={kind === 'plain'}

@@ -1,14 +1,14 @@
 import { tokenize } from 'linkifyjs';
 import { useMemo } from 'react';
-import { Linking, StyleSheet, Text as Span } from 'react-native';
-import { tones } from '../../theme/tokens';
+import { Linking, Text as Span } from 'react-native';
+import { themed } from '../../theme/themed';
 import { toastError } from '../../utils/toast';
 import Text from './Text';
 
 // Anything else, such as `file:`, stays text.
 const OPENABLE = /^(https?|mailto):/i;
 
-function partOf(token, index) {
+function partOf(token, index, style) {
     const address = token.isLink ? token.toHref('https') : '';
     if (!OPENABLE.test(address)) return token.toString();
     const open = () =>
@@ -16,7 +16,7 @@ function partOf(token, index) {
             toastError(new Error('Nothing on this device opens that link.')),
         );
     return (
-        <Span key={index} role="link" onPress={open} style={styles.link}>
+        <Span key={index} role="link" onPress={open} style={style}>
             {token.toString()}
         </Span>
     );
@@ -24,10 +24,16 @@ function partOf(token, index) {
 
 /** Text whose web and e-mail addresses can be tapped. Takes Text's props. */
 function LinkedText({ children, ...props }) {
-    const parts = useMemo(() => tokenize(children).map(partOf), [children]);
+    const { link } = useStyles();
+    const parts = useMemo(
+        () => tokenize(children).map((token, at) => partOf(token, at, link)),
+        [children, link],
+    );
     return <Text {...props}>{parts}</Text>;
 }
 
-const styles = StyleSheet.create({ link: { color: tones.primary.ink, textDecorationLine: 'underline' } });
+const useStyles = themed(({ tones }) => ({
+    link: { color: tones.primary.ink, textDecorationLine: 'underline' },
+}));
 
 export default LinkedText;

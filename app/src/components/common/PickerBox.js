@@ -1,24 +1,27 @@
-import { StyleSheet } from 'react-native';
-import { colors, radius, space, tones } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /** Looks like a text field, and opens a picker. */
-const PickerBox = ({ label, text, placeholder, icon = 'chevron-down', invalid, ...props }) => (
-    <Touchable
-        label={`${label}: ${text || placeholder}`}
-        style={[styles.box, invalid && styles.invalid]}
-        {...props}
-    >
-        <Text variant="prose" color={text ? 'text' : 'secondary'} style={styles.text}>
-            {text || placeholder}
-        </Text>
-        <Icon name={icon} size={14} color="secondary" />
-    </Touchable>
-);
+function PickerBox({ label, text, placeholder, icon = 'chevron-down', invalid, ...props }) {
+    const styles = useStyles();
+    return (
+        <Touchable
+            label={`${label}: ${text || placeholder}`}
+            style={[styles.box, invalid && styles.invalid]}
+            {...props}
+        >
+            <Text variant="prose" color={text ? 'text' : 'secondary'} style={styles.text}>
+                {text || placeholder}
+            </Text>
+            <Icon name={icon} size={14} color="secondary" />
+        </Touchable>
+    );
+}
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors, tones }) => ({
     box: {
         minHeight: 48,
         flexDirection: 'row',
@@ -33,6 +36,6 @@ const styles = StyleSheet.create({
     },
     invalid: { borderColor: tones.error.ink },
     text: { flex: 1 },
-});
+}));
 
 export default PickerBox;

@@ -1,18 +1,21 @@
-import { StyleSheet } from 'react-native';
-import { colors, radius, sizes } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, sizes } from '../../theme/tokens';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** An icon on a pale disc, or `bare`. `label` is its name. */
-const RoundButton = ({ icon, color = 'label', count, bare, style, ...props }) => (
-    <Touchable style={[styles.disc, !bare && styles.pale, style]} {...props}>
-        <Icon name={icon} size={17} color={color} />
-        <CountBadge count={count} style={styles.count} />
-    </Touchable>
-);
+function RoundButton({ icon, color = 'label', count, bare, style, ...props }) {
+    const styles = useStyles();
+    return (
+        <Touchable style={[styles.disc, !bare && styles.pale, style]} {...props}>
+            <Icon name={icon} size={17} color={color} />
+            <CountBadge count={count} style={styles.count} />
+        </Touchable>
+    );
+}
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     disc: {
         width: sizes.touch,
         height: sizes.touch,
@@ -22,6 +25,6 @@ const styles = StyleSheet.create({
     },
     pale: { backgroundColor: colors.divider },
     count: { position: 'absolute', top: -2, right: -4 },
-});
+}));
 
 export default RoundButton;

@@ -1,38 +1,43 @@
-import { StyleSheet, TextInput } from 'react-native';
-import { colors, radius, sizes, space, typeScale } from '../../theme/tokens';
+import { TextInput } from 'react-native';
+import { themed, useTheme } from '../../theme/themed';
+import { radius, sizes, space, typeScale } from '../../theme/tokens';
 import Icon from './Icon';
 import RoundButton from './RoundButton';
 import Stack from './Stack';
 
-const SearchBox = ({ label, value, onChangeText, style, ...props }) => (
-    <Stack row gap="none" style={style}>
-        <TextInput
-            aria-label={label}
-            placeholder={label}
-            placeholderTextColor={colors.secondary}
-            value={value}
-            onChangeText={onChangeText}
-            maxLength={200}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
-            style={styles.input}
-            {...props}
-        />
-        <Icon name="search" size={14} color="secondary" style={styles.icon} />
-        {Boolean(value) && (
-            <RoundButton
-                bare
-                icon="times"
-                label="Clear search"
-                onPress={() => onChangeText('')}
-                style={styles.clear}
+function SearchBox({ label, value, onChangeText, style, ...props }) {
+    const { colors } = useTheme();
+    const styles = useStyles();
+    return (
+        <Stack row gap="none" style={style}>
+            <TextInput
+                aria-label={label}
+                placeholder={label}
+                placeholderTextColor={colors.secondary}
+                value={value}
+                onChangeText={onChangeText}
+                maxLength={200}
+                autoCapitalize="none"
+                autoCorrect={false}
+                enterKeyHint="search"
+                style={styles.input}
+                {...props}
             />
-        )}
-    </Stack>
-);
+            <Icon name="search" size={14} color="secondary" style={styles.icon} />
+            {Boolean(value) && (
+                <RoundButton
+                    bare
+                    icon="times"
+                    label="Clear search"
+                    onPress={() => onChangeText('')}
+                    style={styles.clear}
+                />
+            )}
+        </Stack>
+    );
+}
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     input: {
         flex: 1,
         minWidth: 0,
@@ -47,6 +52,6 @@ const styles = StyleSheet.create({
     },
     icon: { position: 'absolute', left: space.lg },
     clear: { position: 'absolute', right: 0 },
-});
+}));
 
 export default SearchBox;

@@ -1,10 +1,19 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { space, tones } from '../../theme/tokens';
+import { useTheme } from '../../theme/themed';
+import { space } from '../../theme/tokens';
 
 // In a browser Paper's spinner renders on every frame, which keeps React from finishing a screen that is loading.
-const Spinner = () => (
-    <ActivityIndicator aria-label="Loading" size="large" color={tones.primary.ink} style={styles.spinner} />
-);
+function Spinner() {
+    const { tones } = useTheme();
+    return (
+        <ActivityIndicator
+            aria-label="Loading"
+            size="large"
+            color={tones.primary.ink}
+            style={styles.spinner}
+        />
+    );
+}
 
 const styles = StyleSheet.create({ spinner: { padding: space.xxl } });
 

@@ -1,13 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { colors, radius, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import Labelled from './Labelled';
 import RoundButton from './RoundButton';
 import Text from './Text';
 
 /** `limit` shows a used/limit counter; `secret` hides the text behind an eye toggle. */
 function TextField({ label, error, hint, limit, secret, multiline, value, style, ...props }) {
+    const styles = useStyles();
     const [isShown, setShown] = useState(false);
     const counter = limit && (
         <Text variant="caption" color={value.length > limit ? 'error' : 'secondary'}>
@@ -47,13 +49,13 @@ function TextField({ label, error, hint, limit, secret, multiline, value, style,
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     input: { backgroundColor: colors.field },
     line: { height: 48 },
     lines: { minHeight: 128, paddingTop: space.md, paddingBottom: space.md, textAlignVertical: 'top' },
     outline: { borderRadius: radius.field },
     beforeEye: { paddingRight: 48 },
     eye: { position: 'absolute', top: 2, right: 2 },
-});
+}));
 
 export default TextField;

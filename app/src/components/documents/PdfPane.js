@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { safeFileName } from '../../../../rules/files';
 import { useOpenFile } from '../../hooks/useOpenFile';
 import PdfView, { preparePdfView } from '../../platform/PdfView';
-import { colors, radius, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import BlankSlate from '../ui/BlankSlate';
@@ -13,14 +14,17 @@ import ProgressBar from '../ui/ProgressBar';
 import PasswordPrompt from './PasswordPrompt';
 import ViewerBar from './ViewerBar';
 
-const Opening = ({ progress }) => (
-    <View style={styles.opening}>
-        <Stack center style={styles.progress}>
-            <ProgressBar label="Loading" value={progress} />
-            <Text color="secondary">Opening…</Text>
-        </Stack>
-    </View>
-);
+function Opening({ progress }) {
+    const styles = useStyles();
+    return (
+        <View style={styles.opening}>
+            <Stack center style={styles.progress}>
+                <ProgressBar label="Loading" value={progress} />
+                <Text color="secondary">Opening…</Text>
+            </Stack>
+        </View>
+    );
+}
 
 const NoPreview = (slate) => (
     <Page>
@@ -29,6 +33,7 @@ const NoPreview = (slate) => (
 );
 
 function OpenCopy({ copy, startPage, onReadable }) {
+    const styles = useStyles();
     const viewer = useRef();
     const [place, setPlace] = useState(null);
     const [{ stage, password }, setState] = useState({ stage: 'showing' });
@@ -107,7 +112,7 @@ function FetchedFile({ fileId, name, keep, startPage, onOpen, onReadable }) {
  */
 const PdfPane = (props) => <FetchedFile key={props.fileId} {...props} />;
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     content: { flex: 1 },
     // It leaves the pages uncovered, so a phone's viewer that draws but never reports can still be read.
     opening: {
@@ -121,6 +126,6 @@ const styles = StyleSheet.create({
     },
     progress: { width: 200 },
     picture: { flex: 1, backgroundColor: colors.stage },
-});
+}));
 
 export default PdfPane;

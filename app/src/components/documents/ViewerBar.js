@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import * as z from 'zod';
 import { canShare, shareCopy } from '../../platform/saveAndShare';
 import { linkTo } from '../../services/files.service';
-import { colors, column, radius, sizes, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { column, radius, sizes, space } from '../../theme/tokens';
 import { report } from '../../utils/toast';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
@@ -37,6 +38,7 @@ function askForPage(pageCount) {
 }
 
 function PageControls({ place: { page, pageCount }, viewer }) {
+    const styles = useStyles();
     async function choosePage() {
         const chosen = await askForPage(pageCount);
         if (chosen) viewer.current?.goTo(chosen);
@@ -70,31 +72,34 @@ async function handOver(action, copy) {
 }
 
 /** Below a file: its page and zoom once it shows, and Download and Share whether it shows or not. */
-const ViewerBar = ({ copy, place, viewer }) => (
-    <View style={styles.bar}>
-        <Stack row gap="xs" style={column}>
-            {place && <PageControls place={place} viewer={viewer} />}
-            <Stack row gap="sm" style={styles.end}>
-                {canShare(copy) && (
+function ViewerBar({ copy, place, viewer }) {
+    const styles = useStyles();
+    return (
+        <View style={styles.bar}>
+            <Stack row gap="xs" style={column}>
+                {place && <PageControls place={place} viewer={viewer} />}
+                <Stack row gap="sm" style={styles.end}>
+                    {canShare(copy) && (
+                        <RoundButton
+                            icon="share-alt"
+                            color="primary"
+                            label="Share"
+                            onPress={() => report(handOver(shareCopy, copy))}
+                        />
+                    )}
                     <RoundButton
-                        icon="share-alt"
+                        icon="download"
                         color="primary"
-                        label="Share"
-                        onPress={() => report(handOver(shareCopy, copy))}
+                        label="Download"
+                        onPress={() => report(handOver(saveAndTell, copy))}
                     />
-                )}
-                <RoundButton
-                    icon="download"
-                    color="primary"
-                    label="Download"
-                    onPress={() => report(handOver(saveAndTell, copy))}
-                />
+                </Stack>
             </Stack>
-        </Stack>
-    </View>
-);
+        </View>
+    );
+}
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     bar: {
         paddingHorizontal: space.lg,
         paddingVertical: space.sm,
@@ -111,6 +116,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.divider,
     },
     end: { marginLeft: 'auto' },
-});
+}));
 
 export default ViewerBar;

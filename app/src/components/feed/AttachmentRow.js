@@ -1,21 +1,24 @@
-import { StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import { sizeLabel } from '../../utils/sizes';
 import MenuRow from '../ui/MenuRow';
 
 /** A PDF of an announcement. Takes MenuRow's props. */
-const AttachmentRow = ({ file: { name, size }, ...props }) => (
-    <MenuRow
-        icon="file-pdf"
-        tone="error"
-        title={name}
-        hint={size ? `PDF · ${sizeLabel(size)}` : 'PDF'}
-        style={styles.row}
-        {...props}
-    />
-);
+function AttachmentRow({ file: { name, size }, ...props }) {
+    const styles = useStyles();
+    return (
+        <MenuRow
+            icon="file-pdf"
+            tone="error"
+            title={name}
+            hint={size ? `PDF · ${sizeLabel(size)}` : 'PDF'}
+            style={styles.row}
+            {...props}
+        />
+    );
+}
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -26,6 +29,6 @@ const styles = StyleSheet.create({
         borderColor: colors.border,
         borderRadius: radius.button,
     },
-});
+}));
 
 export default AttachmentRow;

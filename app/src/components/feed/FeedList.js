@@ -1,9 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { heldItems } from '../../../../rules/feedCache';
 import { useQueued } from '../../hooks/useQueued';
 import { useFeedInfiniteQuery } from '../../services/feed.service';
-import { radius, shadow, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import ActionButton from '../common/ActionButton';
 import { useSeenList } from '../reach/useSeen';
 import PagedList from '../ui/PagedList';
@@ -32,6 +33,7 @@ function pinRows(pins, isOpen, setOpen) {
 
 /** Unsent posts, pins, then the rest. `view` is `{ filter?, q? }`, or undefined for the whole feed. */
 function FeedList({ view, ...props }) {
+    const styles = useStyles();
     const feed = useFeedInfiniteQuery(view);
     const queued = useQueued('post');
     const [arePinsOpen, setPinsOpen] = useState(false);
@@ -77,9 +79,9 @@ function FeedList({ view, ...props }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ shadow }) => ({
     pillAnchor: { position: 'absolute', top: space.md, alignSelf: 'center' },
     pill: { borderRadius: radius.round, ...shadow.raised },
-});
+}));
 
 export default FeedList;

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { REACTION_KINDS } from '../../../../rules/posts';
 import { counted } from '../../../../rules/text';
-import { colors, radius, sizes, space, tones } from '../../theme/tokens';
+import { themed, useTheme } from '../../theme/themed';
+import { radius, sizes, space } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -9,19 +9,24 @@ import Touchable from '../common/Touchable';
 import { REACTION_LOOKS } from './reactionLooks';
 import { useReaction } from './useReaction';
 
-const Counter = ({ icon, text, tone, ...props }) => (
-    <Touchable style={[styles.counter, tone && { backgroundColor: tones[tone].tint }]} {...props}>
-        <Icon name={icon} color={tone ?? 'secondary'} />
-        {Boolean(text) && (
-            <Text variant="strong" color={tone ?? 'secondary'}>
-                {text}
-            </Text>
-        )}
-    </Touchable>
-);
+function Counter({ icon, text, tone, ...props }) {
+    const { tones } = useTheme();
+    const styles = useStyles();
+    return (
+        <Touchable style={[styles.counter, tone && { backgroundColor: tones[tone].tint }]} {...props}>
+            <Icon name={icon} color={tone ?? 'secondary'} />
+            {Boolean(text) && (
+                <Text variant="strong" color={tone ?? 'secondary'}>
+                    {text}
+                </Text>
+            )}
+        </Touchable>
+    );
+}
 
 /** The three reactions with their counts, and the way to the comments. */
 function ReactionBar({ post, onComments }) {
+    const styles = useStyles();
     const { mine, countOf, toggle } = useReaction(post);
     const { commentCount, commentsEnabled } = post;
     const comments = commentCount > 0 ? counted(commentCount, 'comment') : 'Comment';
@@ -50,7 +55,7 @@ function ReactionBar({ post, onComments }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     bar: {
         marginHorizontal: -space.sm,
         marginBottom: -space.sm,
@@ -68,6 +73,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.md,
         borderRadius: radius.round,
     },
-});
+}));
 
 export default ReactionBar;

@@ -1,14 +1,15 @@
 import { diffWords } from 'diff';
 import { useMemo } from 'react';
-import { StyleSheet, Text as Span } from 'react-native';
+import { Text as Span } from 'react-native';
 import { useConfirmedVersionQuery } from '../../services/announcements.service';
-import { tones } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Loaded from '../ui/Loaded';
 import Tag from '../ui/Tag';
 
 function Words({ before, after, ...props }) {
+    const styles = useStyles();
     const parts = useMemo(() => diffWords(before ?? '', after ?? ''), [before, after]);
     return (
         <Text {...props}>
@@ -65,9 +66,9 @@ const marked = ({ ink, tint }, textDecorationLine) => ({
     textDecorationLine,
 });
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ tones }) => ({
     added: marked(tones.success, 'underline'),
     removed: marked(tones.error, 'line-through'),
-});
+}));
 
 export default WhatChanged;

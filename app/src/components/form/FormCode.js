@@ -1,12 +1,14 @@
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
-import { colors, radius, space, tones, typeScale } from '../../theme/tokens';
+import { themed, useTheme } from '../../theme/themed';
+import { radius, space, typeScale } from '../../theme/tokens';
 import Labelled from '../common/Labelled';
 import { useFormField } from './useFormField';
 
 /** A code with one box a character. `clean` tidies what is typed or pasted; other props go to OtpInput. */
 function FormCode({ name, label, hint, length, clean = String, ...props }) {
+    const { tones } = useTheme();
+    const styles = useStyles();
     const { onChange, error } = useFormField(name);
     const boxes = useRef();
     // Left to itself, OtpInput drops a pasted code that has spaces in it.
@@ -35,7 +37,7 @@ function FormCode({ name, label, hint, length, clean = String, ...props }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     boxes: { gap: space.xs },
     box: {
         flex: 1,
@@ -46,6 +48,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.field,
     },
     character: { ...typeScale.title, color: colors.text, textTransform: 'uppercase' },
-});
+}));
 
 export default FormCode;

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
 import { useForm, useFormState } from 'react-final-form';
-import { StyleSheet, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { v4 as newId } from 'uuid';
-import { colors, radius, sizes, space, tones, typeScale } from '../../theme/tokens';
+import { themed, useTheme } from '../../theme/themed';
+import { radius, sizes, space, typeScale } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Strip from '../ui/Strip';
@@ -13,6 +14,8 @@ import { useFormField } from './useFormField';
 import { useFormFiles } from './useFormFiles';
 
 function Fields({ label, sendLabel, attachments }) {
+    const { colors } = useTheme();
+    const styles = useStyles();
     const form = useForm();
     const { value, onChange } = useFormField('text');
     const { submitting, submitError, errors } = useFormState();
@@ -82,7 +85,7 @@ function MessageBox({ schema, onSend, ...fields }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors, tones }) => ({
     row: { alignItems: 'flex-end' },
     input: {
         ...typeScale.prose,
@@ -97,7 +100,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.field,
         color: colors.text,
     },
-    send: { backgroundColor: tones.primary.ink },
-});
+    send: { backgroundColor: tones.primary.fill },
+}));
 
 export default MessageBox;

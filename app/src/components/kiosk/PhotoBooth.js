@@ -3,7 +3,8 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CENTRED_CROP } from '../../../../rules/photos';
 import { Viewfinder, discardShot } from '../../platform/frontCamera';
 import { saveKioskPhoto } from '../../services/kiosk.service';
-import { colors, radius, sizes, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, sizes, space } from '../../theme/tokens';
 import { toastError, toastSuccess } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
@@ -15,6 +16,7 @@ import Strip from '../ui/Strip';
 const AROUND_PICTURE = 400;
 
 function Capture({ side, onShot, onCameraLost }) {
+    const styles = useStyles();
     const camera = useRef(null);
     const [isReady, setReady] = useState(false);
     async function capture() {
@@ -38,6 +40,7 @@ function Capture({ side, onShot, onCameraLost }) {
 }
 
 function Review({ person, shot, side, onRetake, onSaved }) {
+    const styles = useStyles();
     const [crop, setCrop] = useState(CENTRED_CROP);
     const [{ isSaving, error }, setSave] = useState({});
     const saving = useRef(null);
@@ -78,6 +81,7 @@ function Review({ person, shot, side, onRetake, onSaved }) {
 
 /** Takes, crops and saves one person's photo. */
 function PhotoBooth({ person, onDone, onCameraLost }) {
+    const styles = useStyles();
     const [shot, setShot] = useState(null);
     const { width, height } = useWindowDimensions();
     const side = Math.min(sizes.narrowColumn, width - 2 * space.lg, Math.max(200, height - AROUND_PICTURE));
@@ -107,7 +111,7 @@ function PhotoBooth({ person, onDone, onCameraLost }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     booth: { width: '100%', maxWidth: sizes.narrowColumn, alignSelf: 'center' },
     finder: {
         alignSelf: 'center',
@@ -116,6 +120,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.stage,
     },
     half: { flex: 1 },
-});
+}));
 
 export default PhotoBooth;

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { previewUri } from '../../platform/localFiles';
-import { colors, radius } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Touchable from '../common/Touchable';
@@ -9,6 +10,7 @@ import VideoPoster from './VideoPoster';
 
 /** The icon stays where this device cannot show the photo, as most browsers cannot a HEIC. */
 function LocalPhoto({ file }) {
+    const styles = useStyles();
     const [uri, setUri] = useState();
     useEffect(() => void previewUri(file).then(setUri, () => {}), [file]);
     return (
@@ -20,33 +22,37 @@ function LocalPhoto({ file }) {
 }
 
 /** Photos and videos that are still on the device. With `onRemove`, each has a button that removes it. */
-const LocalMedia = ({ files, onRemove }) =>
-    files.length > 0 && (
-        <Stack row wrap gap="sm">
-            {files.map((file) => (
-                <View key={file.id} style={styles.tile}>
-                    {file.kind === 'video' ? (
-                        <VideoPoster durationSec={file.durationSec} />
-                    ) : (
-                        <LocalPhoto file={file} />
-                    )}
-                    {onRemove && (
-                        <Touchable
-                            label={`Remove ${file.name}`}
-                            onPress={() => onRemove(file)}
-                            style={styles.remove}
-                        >
-                            <View style={styles.cross}>
-                                <Icon name="times" size={12} color="onFill" />
-                            </View>
-                        </Touchable>
-                    )}
-                </View>
-            ))}
-        </Stack>
+function LocalMedia({ files, onRemove }) {
+    const styles = useStyles();
+    return (
+        files.length > 0 && (
+            <Stack row wrap gap="sm">
+                {files.map((file) => (
+                    <View key={file.id} style={styles.tile}>
+                        {file.kind === 'video' ? (
+                            <VideoPoster durationSec={file.durationSec} />
+                        ) : (
+                            <LocalPhoto file={file} />
+                        )}
+                        {onRemove && (
+                            <Touchable
+                                label={`Remove ${file.name}`}
+                                onPress={() => onRemove(file)}
+                                style={styles.remove}
+                            >
+                                <View style={styles.cross}>
+                                    <Icon name="times" size={12} color="onFill" />
+                                </View>
+                            </Touchable>
+                        )}
+                    </View>
+                ))}
+            </Stack>
+        )
     );
+}
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     tile: {
         width: 100,
         height: 100,
@@ -72,6 +78,6 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         backgroundColor: colors.scrim,
     },
-});
+}));
 
 export default LocalMedia;

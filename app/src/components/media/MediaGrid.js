@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius } from '../../theme/tokens';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import Picture from '../ui/Picture';
@@ -28,6 +29,7 @@ function shapeOf([{ width, height }, ...others]) {
 
 /** A post's photos and videos. Each opens the full-screen viewer. */
 function MediaGrid({ items }) {
+    const styles = useStyles();
     const [opened, setOpened] = useState(null);
     if (items.length === 0) return null;
 
@@ -64,12 +66,12 @@ function MediaGrid({ items }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     grid: { width: '100%', maxHeight: 440, gap: 3, borderRadius: radius.button, overflow: 'hidden' },
     row: { flex: 1, flexDirection: 'row', gap: 3 },
     cell: { flex: 1, backgroundColor: colors.border },
     picture: { flex: 1 },
     more: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
-});
+}));
 
 export default MediaGrid;

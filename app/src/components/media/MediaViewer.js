@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -25,6 +26,7 @@ function useSwipe(onSwipe) {
 
 /** Shows one item at a time, full screen. Only this plays a video, so one plays at a time. */
 function MediaViewer({ items, first, onClose }) {
+    const styles = useStyles();
     const [wanted, setWanted] = useState(first);
     const { top, bottom, left, right } = useSafeAreaInsets();
     const index = Math.min(wanted, items.length - 1);
@@ -77,12 +79,12 @@ function MediaViewer({ items, first, onClose }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     stage: { flex: 1, backgroundColor: colors.stage },
     bar: { padding: space.md, justifyContent: 'center' },
     top: { justifyContent: 'flex-end' },
     item: { flex: 1, justifyContent: 'center' },
     button: { backgroundColor: colors.veil },
-});
+}));
 
 export default MediaViewer;

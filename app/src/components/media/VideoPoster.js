@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme/tokens';
+import { View } from 'react-native';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
 
@@ -7,20 +8,23 @@ const clockOf = (seconds) =>
     `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 
 /** Stands for a video until it is played. */
-const VideoPoster = ({ durationSec }) => (
-    <View style={styles.poster}>
-        <View style={styles.play}>
-            <Icon name="play" color="onFill" />
+function VideoPoster({ durationSec }) {
+    const styles = useStyles();
+    return (
+        <View style={styles.poster}>
+            <View style={styles.play}>
+                <Icon name="play" color="onFill" />
+            </View>
+            {durationSec > 0 && (
+                <Text variant="caption" color="onFill" style={styles.length}>
+                    {clockOf(durationSec)}
+                </Text>
+            )}
         </View>
-        {durationSec > 0 && (
-            <Text variant="caption" color="onFill" style={styles.length}>
-                {clockOf(durationSec)}
-            </Text>
-        )}
-    </View>
-);
+    );
+}
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     poster: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.stage },
     play: {
         width: 44,
@@ -32,6 +36,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.veil,
     },
     length: { position: 'absolute', left: space.sm, bottom: space.xs },
-});
+}));
 
 export default VideoPoster;

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { colors, radius, space, tones } from '../../theme/tokens';
+import { themed, useTheme } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Labelled from '../common/Labelled';
 import Stack from '../common/Stack';
@@ -9,6 +9,8 @@ import { useFormField } from '../form/useFormField';
 import { SCORES, faceOf } from './faces';
 
 function Face({ score, isChosen, onPress }) {
+    const { tones } = useTheme();
+    const styles = useStyles();
     const { label, icon, tone } = faceOf(score);
     const { ink, tint } = tones[tone];
     return (
@@ -51,7 +53,7 @@ function FormFaces({ name, label }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     face: {
         flex: 1,
         alignItems: 'center',
@@ -61,6 +63,6 @@ const styles = StyleSheet.create({
         borderColor: colors.card,
         borderRadius: radius.button,
     },
-});
+}));
 
 export default FormFaces;

@@ -3,13 +3,13 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
-import { colors, tones, typeScale } from '../../theme/tokens';
+import { useTheme } from '../../theme/themed';
+import { typeScale } from '../../theme/tokens';
 import Text from '../common/Text';
 
 const HEIGHT = 170;
-const DOTS = { radius: 3.5, fill: tones.primary.ink, strokeWidth: 0 };
 
-const THEME = {
+const chartThemeOf = ({ colors, tones }) => ({
     background: colors.card,
     plotBackground: colors.card,
     grid: colors.border,
@@ -18,10 +18,11 @@ const THEME = {
     mutedText: colors.secondary,
     series: [tones.primary.accent],
     typography: { axisLabelSize: typeScale.caption.fontSize },
-};
+});
 
 /** Scores by day, as `{ day, value }`. The line breaks where a value is null; with none, `empty` shows. */
 function MoodLine({ title, points, empty }) {
+    const theme = useTheme();
     const [width, setWidth] = useState(0);
     const data = points.map(({ day, value }) => ({ label: format(parseISO(day), 'd MMM'), value }));
     const known = data.filter(({ value }) => value !== null);
@@ -39,10 +40,10 @@ function MoodLine({ title, points, empty }) {
                     yKey="value"
                     width={width}
                     height={HEIGHT}
-                    theme={THEME}
+                    theme={chartThemeOf(theme)}
                     yDomain={[1, 5]}
                     connectNulls={false}
-                    dots={DOTS}
+                    dots={{ radius: 3.5, fill: theme.tones.primary.ink, strokeWidth: 0 }}
                     showHorizontalGridLines
                     labelStrategy="skip"
                     labelMinGap={24}

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, tones } from '../../theme/tokens';
+import { View } from 'react-native';
+import { themed } from '../../theme/themed';
+import { radius } from '../../theme/tokens';
 import { useAgo } from '../../hooks/useAgo';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -9,6 +10,7 @@ import IconTile from '../ui/IconTile';
 import { lookOfKind } from './kindLooks';
 
 function NoticeCard({ notice, onOpen }) {
+    const styles = useStyles();
     const { kind, title, body, readAt, createdAt } = notice;
     const { icon, tone, name } = lookOfKind(kind);
     const age = useAgo(createdAt);
@@ -48,10 +50,10 @@ function NoticeCard({ notice, onOpen }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ tones }) => ({
     row: { alignItems: 'flex-start' },
     kind: { flex: 1, fontWeight: '700' },
-    dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: tones.primary.ink },
-});
+    dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: tones.primary.fill },
+}));
 
 export default memo(NoticeCard);

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { payslipTitle } from '../../../../rules/payslips';
-import { colors, radius, shadow, space, tones } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -9,6 +10,7 @@ import { amountText } from './amountText';
 
 /** The latest net amount. Tapping it hides or shows every amount in the list. */
 function NetPayCard({ payslip, isHidden, onToggle }) {
+    const styles = useStyles();
     return (
         <Touchable onPress={onToggle} style={styles.card}>
             <Stack fill gap="xs">
@@ -27,14 +29,14 @@ function NetPayCard({ payslip, isHidden, onToggle }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors, shadow, tones }) => ({
     card: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.md,
         padding: space.xl,
         borderRadius: radius.card,
-        backgroundColor: tones.primary.ink,
+        backgroundColor: tones.primary.fill,
         ...shadow.card,
     },
     eye: {
@@ -45,6 +47,6 @@ const styles = StyleSheet.create({
         borderRadius: radius.round,
         backgroundColor: colors.veil,
     },
-});
+}));
 
 export default NetPayCard;

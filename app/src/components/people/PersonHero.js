@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ROLE_LOOKS } from '../../config/labels';
-import { colors, radius, shadow, space, tones } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';
@@ -9,48 +10,54 @@ import IconTile from '../ui/IconTile';
 
 const OVERLAP = 44;
 
-const Fact = ({ icon, tone, label, value }) => (
-    <Card style={styles.fact}>
-        <IconTile icon={icon} tone={tone} size={36} style={styles.factIcon} />
-        <Text variant="strong" center>
-            {value}
-        </Text>
-        <Text variant="caption" color="secondary">
-            {label}
-        </Text>
-    </Card>
-);
+function Fact({ icon, tone, label, value }) {
+    const styles = useStyles();
+    return (
+        <Card style={styles.fact}>
+            <IconTile icon={icon} tone={tone} size={36} style={styles.factIcon} />
+            <Text variant="strong" center>
+                {value}
+            </Text>
+            <Text variant="caption" color="secondary">
+                {label}
+            </Text>
+        </Card>
+    );
+}
 
 /** The top of a `Page` about one person. `photoAction` sits on the photo's corner; children go under the name. */
-const PersonHero = ({ person, photoAction, children }) => (
-    <View>
-        <Stack center gap="xs" style={styles.hero}>
-            <View style={styles.portrait}>
-                <Avatar person={person} size={104} style={styles.avatar} />
-                <View style={styles.photoAction}>{photoAction}</View>
-            </View>
-            <Text variant="headline" color="onFill" center>
-                {person.fullName}
-            </Text>
-            <Text color="onFill" center selectable>
-                {person.email}
-            </Text>
-            {Boolean(person.siteName) && (
-                <Text color="onFill" center>
-                    {person.siteName}
+function PersonHero({ person, photoAction, children }) {
+    const styles = useStyles();
+    return (
+        <View>
+            <Stack center gap="xs" style={styles.hero}>
+                <View style={styles.portrait}>
+                    <Avatar person={person} size={104} style={styles.avatar} />
+                    <View style={styles.photoAction}>{photoAction}</View>
+                </View>
+                <Text variant="headline" color="onFill" center>
+                    {person.fullName}
                 </Text>
-            )}
-            {children}
-        </Stack>
-        <Stack row gap="sm" style={styles.facts}>
-            <Fact icon="sitemap" tone="cyan" label="Department" value={person.departmentName ?? 'None'} />
-            <Fact icon="user-tag" tone="violet" label="Role" value={ROLE_LOOKS[person.role].label} />
-            <Fact icon="id-badge" tone="success" label="Number" value={person.employeeNumber} />
-        </Stack>
-    </View>
-);
+                <Text color="onFill" center selectable>
+                    {person.email}
+                </Text>
+                {Boolean(person.siteName) && (
+                    <Text color="onFill" center>
+                        {person.siteName}
+                    </Text>
+                )}
+                {children}
+            </Stack>
+            <Stack row gap="sm" style={styles.facts}>
+                <Fact icon="sitemap" tone="cyan" label="Department" value={person.departmentName ?? 'None'} />
+                <Fact icon="user-tag" tone="violet" label="Role" value={ROLE_LOOKS[person.role].label} />
+                <Fact icon="id-badge" tone="success" label="Number" value={person.employeeNumber} />
+            </Stack>
+        </View>
+    );
+}
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors, shadow, tones }) => ({
     hero: {
         marginTop: -space.lg,
         marginHorizontal: -space.lg,
@@ -58,7 +65,7 @@ const styles = StyleSheet.create({
         paddingBottom: OVERLAP + space.lg,
         borderBottomLeftRadius: radius.sheet,
         borderBottomRightRadius: radius.sheet,
-        backgroundColor: tones.primary.ink,
+        backgroundColor: tones.primary.fill,
     },
     // Android takes no touch outside a parent, so the frame leaves room for the button.
     portrait: { paddingHorizontal: space.lg, paddingBottom: space.sm },
@@ -67,6 +74,6 @@ const styles = StyleSheet.create({
     facts: { marginTop: -OVERLAP, alignItems: 'stretch' },
     fact: { flex: 1, alignItems: 'center', gap: 0, paddingHorizontal: space.xs, paddingVertical: space.md },
     factIcon: { marginBottom: space.xs },
-});
+}));
 
 export default PersonHero;

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { CENTRED_CROP } from '../../../../rules/photos';
 import { canCapture, captureMedia, pickMedia } from '../../platform/pickMedia';
 import { cropOnDevice } from '../../platform/systemCrop';
 import { linkTo, uploadFile } from '../../services/files.service';
 import { useSetMyPhotoMutation } from '../../services/people.service';
-import { colors, shadow } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
 import { toastError, toastSuccess } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
 import RoundButton from '../common/RoundButton';
@@ -48,6 +47,7 @@ function choosePhoto() {
 
 /** Changes the signed-in person's photo. */
 function PhotoButton() {
+    const styles = useStyles();
     const [setMyPhoto] = useSetMyPhotoMutation();
     const [isBusy, setBusy] = useState(false);
     async function change() {
@@ -76,6 +76,8 @@ function PhotoButton() {
     );
 }
 
-const styles = StyleSheet.create({ button: { backgroundColor: colors.card, ...shadow.raised } });
+const useStyles = themed(({ colors, shadow }) => ({
+    button: { backgroundColor: colors.card, ...shadow.raised },
+}));
 
 export default PhotoButton;

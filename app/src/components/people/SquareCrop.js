@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { MOST_ZOOM, draggedCrop, squareOf, zoomedCrop } from '../../../../rules/photos';
-import { colors, radius } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -17,6 +18,7 @@ function placeIn(frame, size, crop) {
 
 /** A picture that is dragged and zoomed behind a square. `setCrop` is a state setter; the server cuts the square. */
 function SquareCrop({ uri, side, crop, setCrop }) {
+    const styles = useStyles();
     const [size, setSize] = useState(null);
     useEffect(
         () =>
@@ -66,7 +68,7 @@ function SquareCrop({ uri, side, crop, setCrop }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     frame: {
         overflow: 'hidden',
         borderRadius: radius.card,
@@ -75,6 +77,6 @@ const styles = StyleSheet.create({
     },
     picture: { position: 'absolute' },
     ring: { flex: 1, borderRadius: radius.round, borderWidth: 2, borderColor: colors.onFill },
-});
+}));
 
 export default SquareCrop;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { INVITE_DAYS, inviteLink } from '../../../../rules/accounts';
 import { useSession } from '../../hooks/useSession';
 import { copyText } from '../../platform/clipboard';
 import { shareText } from '../../platform/shareText';
-import { radius, space, tones } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -12,6 +12,7 @@ import { ask } from '../ui/dialogs';
 import Strip from '../ui/Strip';
 
 function CodeSheet({ person: { fullName, email, inviteCode } }) {
+    const styles = useStyles();
     const { server, employee } = useSession();
     // A toast would be hidden behind this sheet.
     const [outcome, setOutcome] = useState(null);
@@ -60,14 +61,14 @@ function CodeSheet({ person: { fullName, email, inviteCode } }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ tones }) => ({
     code: {
         letterSpacing: 4,
         padding: space.lg,
         borderRadius: radius.button,
         backgroundColor: tones.primary.tint,
     },
-});
+}));
 
 /** Shows a person's `inviteCode` and its link, to copy or share. */
 export const showCode = (title, person) => ask(title, () => <CodeSheet person={person} />);

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useQueued } from '../../hooks/useQueued';
 import { openSubject } from '../../navigation/subjects';
 import { confirmationSlot, useAttentionInfiniteQuery } from '../../services/reach.service';
-import { colors, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { space } from '../../theme/tokens';
 import ActionButton from '../common/ActionButton';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -17,29 +17,33 @@ import { SUBJECT_LOOKS } from './looks';
 
 const SHOWN_FOLDED = 3;
 
-const MustReadRow = ({ item, isPending }) => (
-    <Touchable onPress={() => openSubject(item)} style={styles.row}>
-        <IconTile size={36} {...SUBJECT_LOOKS[item.subjectType]} />
-        <Stack fill gap="xs">
-            <Text variant="strong" numberOfLines={2}>
-                {item.title}
-            </Text>
-            {(isPending || item.ackDueDay) && (
-                <Stack row>
-                    {isPending ? (
-                        <Tag label="Pending" tone="warning" icon="clock" />
-                    ) : (
-                        <DueTag day={item.ackDueDay} />
-                    )}
-                </Stack>
-            )}
-        </Stack>
-        <Icon name="chevron-right" size={13} color="outline" />
-    </Touchable>
-);
+function MustReadRow({ item, isPending }) {
+    const styles = useStyles();
+    return (
+        <Touchable onPress={() => openSubject(item)} style={styles.row}>
+            <IconTile size={36} {...SUBJECT_LOOKS[item.subjectType]} />
+            <Stack fill gap="xs">
+                <Text variant="strong" numberOfLines={2}>
+                    {item.title}
+                </Text>
+                {(isPending || item.ackDueDay) && (
+                    <Stack row>
+                        {isPending ? (
+                            <Tag label="Pending" tone="warning" icon="clock" />
+                        ) : (
+                            <DueTag day={item.ackDueDay} />
+                        )}
+                    </Stack>
+                )}
+            </Stack>
+            <Icon name="chevron-right" size={13} color="outline" />
+        </Touchable>
+    );
+}
 
 /** What the person has yet to confirm, of one type of subject or of all. With nothing due there is no card. */
 function AttentionCard({ subjectType }) {
+    const styles = useStyles();
     const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = useAttentionInfiniteQuery();
     const pendingSlots = useQueued('confirmation').map(({ slot }) => slot);
     const [isOpen, setIsOpen] = useState(false);
@@ -81,7 +85,7 @@ function AttentionCard({ subjectType }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     heading: { paddingHorizontal: space.lg, paddingVertical: space.md },
     row: {
         flexDirection: 'row',
@@ -92,6 +96,6 @@ const styles = StyleSheet.create({
         borderTopWidth: 1,
         borderTopColor: colors.divider,
     },
-});
+}));
 
 export default AttentionCard;

@@ -1,11 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { numberLabel } from '../../../../rules/text';
-import { colors, radius, tones } from '../../theme/tokens';
+import { themed, useTheme } from '../../theme/themed';
+import { radius } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 
 /** One bar and one line: how much of an audience has seen, and within that confirmed. */
 function ReachSummary({ counts: { audience, seen, acknowledged }, requiresAck }) {
+    const { tones } = useTheme();
+    const styles = useStyles();
     const fill = (count, tone) => [
         styles.fill,
         { width: `${(100 * count) / (audience || 1)}%`, backgroundColor: tones[tone].accent },
@@ -26,9 +29,9 @@ function ReachSummary({ counts: { audience, seen, acknowledged }, requiresAck })
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     track: { height: 8, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.border },
     fill: { position: 'absolute', height: '100%', borderRadius: radius.round },
-});
+}));
 
 export default ReachSummary;

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, tones } from '../../theme/tokens';
+import { View } from 'react-native';
+import { themed } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import { momentLabel } from '../../utils/dates';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -24,6 +25,7 @@ const LOOKS = {
 };
 
 function Entry({ entry, isFromHr, isLast }) {
+    const styles = useStyles();
     const { icon, tone, headline } = LOOKS[entry.kind](entry);
     return (
         <View role="listitem" style={styles.entry}>
@@ -71,7 +73,7 @@ const Timeline = ({ request: { timeline, employeeId } }) => (
     </Stack>
 );
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors, tones }) => ({
     entry: { flexDirection: 'row', gap: space.md },
     line: { flex: 1, width: 2, backgroundColor: colors.border },
     spaced: { paddingBottom: space.md },
@@ -89,6 +91,6 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
     },
     fromHr: { backgroundColor: tones.primary.tint },
-});
+}));
 
 export default Timeline;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, tones } from '../../theme/tokens';
+import { useTheme } from '../../theme/themed';
+import { radius } from '../../theme/tokens';
 import Text from '../common/Text';
 import Picture from './Picture';
 
@@ -14,6 +15,7 @@ function monogram(fullName) {
 
 /** A person's photo, over their initials. */
 function Avatar({ person: { id, fullName, former, photoFileId, photoUrl }, size = 42, style }) {
+    const { tones } = useTheme();
     const tone = former ? 'neutral' : toneOf(id);
     const fontSize = Math.max(12, Math.round(size * 0.36));
     return (

@@ -1,11 +1,12 @@
 import { createContext, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRailWidth } from '../../hooks/useRailWidth';
 import { ON_MODAL_GONE } from '../../platform/modalEvents';
-import { colors, radius, space } from '../../theme/tokens';
+import { themed, useTheme } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -15,6 +16,8 @@ export const UnsavedContext = createContext(null);
 
 /** A sheet on a phone and a centred box on a desk. iOS shows one at a time: open the next from `onHidden`. */
 function Dialog({ visible, title, onClose, onHidden, children }) {
+    const { colors } = useTheme();
+    const styles = useStyles();
     const isWide = useIsWide();
     const paddingLeft = useRailWidth();
     const { top, bottom } = useSafeAreaInsets();
@@ -60,7 +63,7 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     modal: { margin: 0 },
     frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
     centred: { justifyContent: 'center', alignItems: 'center' },
@@ -74,6 +77,6 @@ const styles = StyleSheet.create({
     heading: { padding: space.lg, paddingBottom: space.sm },
     title: { flex: 1 },
     content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },
-});
+}));
 
 export default Dialog;

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, tones } from '../../theme/tokens';
+import { View } from 'react-native';
+import { themed } from '../../theme/themed';
 
 // Two people side by side, who make an H. Each shape is left, top, width and height on a grid of 96.
 const SHAPES = [
@@ -11,6 +11,7 @@ const SHAPES = [
 ];
 
 function Logo({ size = 64 }) {
+    const styles = useStyles();
     const unit = size / 96;
     return (
         <View aria-hidden style={[styles.tile, { width: size, height: size, borderRadius: 22 * unit }]}>
@@ -27,9 +28,9 @@ function Logo({ size = 64 }) {
     );
 }
 
-const styles = StyleSheet.create({
-    tile: { backgroundColor: tones.primary.ink },
+const useStyles = themed(({ colors, tones }) => ({
+    tile: { backgroundColor: tones.primary.fill },
     shape: { position: 'absolute', backgroundColor: colors.onFill },
-});
+}));
 
 export default Logo;

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../theme/tokens';
+import { View } from 'react-native';
+import { themed } from '../../theme/themed';
+import { space } from '../../theme/tokens';
 import CountBadge from '../common/CountBadge';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -9,6 +10,7 @@ import IconTile from './IconTile';
 
 /** A row of a flush card. It starts with `icon` or `leading`, and ends with `trailing` or, if it leads on, a chevron. */
 function MenuRow({ icon, tone, leading, title, hint, count, trailing, children, ...props }) {
+    const styles = useStyles();
     const Frame = props.onPress ? Touchable : View;
     return (
         <Frame style={styles.row} {...props}>
@@ -28,7 +30,7 @@ function MenuRow({ icon, tone, leading, title, hint, count, trailing, children, 
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     row: {
         minHeight: 56,
         flexDirection: 'row',
@@ -39,6 +41,6 @@ const styles = StyleSheet.create({
         borderBottomWidth: 1,
         borderBottomColor: colors.divider,
     },
-});
+}));
 
 export default MenuRow;

@@ -1,12 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { numberLabel } from '../../../../rules/text';
-import { colors, radius, space, tones } from '../../theme/tokens';
+import { themed, useTheme } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import IconTile from './IconTile';
 
 /** A tinted figure. One that is not known shows a dash, never zero. */
 function MetricTile({ icon, tone = 'primary', value, caption, onPress }) {
+    const { tones } = useTheme();
+    const styles = useStyles();
     const Frame = onPress ? Touchable : View;
     return (
         <Frame onPress={onPress} style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
@@ -19,7 +22,7 @@ function MetricTile({ icon, tone = 'primary', value, caption, onPress }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     tile: {
         flex: 1,
         alignSelf: 'stretch',
@@ -29,6 +32,6 @@ const styles = StyleSheet.create({
         borderRadius: radius.card,
     },
     icon: { marginBottom: space.xs, backgroundColor: colors.card },
-});
+}));
 
 export default MetricTile;

@@ -1,15 +1,21 @@
-import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { space, tones } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { space } from '../../theme/tokens';
 import Text from '../common/Text';
 
-const OfflineBanner = () =>
-    useIsOffline() && (
-        <Text variant="caption" color="onTint" center role="status" style={styles.banner}>
-            You are offline. Showing what is saved on this device.
-        </Text>
+function OfflineBanner() {
+    const styles = useStyles();
+    return (
+        useIsOffline() && (
+            <Text variant="caption" color="onTint" center role="status" style={styles.banner}>
+                You are offline. Showing what is saved on this device.
+            </Text>
+        )
     );
+}
 
-const styles = StyleSheet.create({ banner: { padding: space.sm, backgroundColor: tones.neutral.tint } });
+const useStyles = themed(({ tones }) => ({
+    banner: { padding: space.sm, backgroundColor: tones.neutral.tint },
+}));
 
 export default OfflineBanner;

@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { numberLabel } from '../../../../rules/text';
-import { colors, radius, sizes, space, tones } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { radius, sizes, space } from '../../theme/tokens';
 import { toggled } from '../../utils/toggled';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -12,6 +13,7 @@ import Touchable from '../common/Touchable';
  * The pills wrap, or `scroll` sideways, or share the width as `segments`.
  */
 function Pills({ label, options, value, onChange, multiple, scroll, segments }) {
+    const styles = useStyles();
     const isChosen = (option) => (multiple ? value.includes(option) : option === value);
     const pills = (
         <Stack
@@ -63,7 +65,7 @@ function Pills({ label, options, value, onChange, multiple, scroll, segments }) 
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors, tones }) => ({
     pill: {
         minHeight: sizes.touch,
         maxWidth: '100%',
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
         borderRadius: radius.sheet,
         backgroundColor: colors.card,
     },
-    chosen: { borderColor: tones.primary.ink, backgroundColor: tones.primary.ink },
+    chosen: { borderColor: tones.primary.ink, backgroundColor: tones.primary.fill },
     segment: { flex: 1, paddingHorizontal: space.sm },
     // Equal shares would break the longer words.
     tightSegment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
@@ -85,6 +87,6 @@ const styles = StyleSheet.create({
     dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: tones.error.accent },
     dotOnFill: { backgroundColor: colors.onFill },
     strip: { flexGrow: 0 },
-});
+}));
 
 export default Pills;

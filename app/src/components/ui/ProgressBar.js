@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, tones } from '../../theme/tokens';
+import { View } from 'react-native';
+import { themed, useTheme } from '../../theme/themed';
+import { radius } from '../../theme/tokens';
 
 /** `value` runs from 0 to 1. */
 function ProgressBar({ label, value, tone = 'primary' }) {
+    const { tones } = useTheme();
+    const styles = useStyles();
     const percent = Math.round(value * 100);
     return (
         <View
@@ -18,7 +21,7 @@ function ProgressBar({ label, value, tone = 'primary' }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     track: {
         height: 8,
         alignSelf: 'stretch',
@@ -27,6 +30,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.border,
     },
     fill: { height: '100%', borderRadius: radius.round },
-});
+}));
 
 export default ProgressBar;

@@ -1,7 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, radius, shadow, space, tones } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { column, radius, space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
 import OfflineBanner from './OfflineBanner';
 import TopBar from './TopBar';
@@ -11,6 +12,7 @@ import TopBar from './TopBar';
  * `add` is `{ label, onPress }` for the round add button; `footer` stays below what scrolls.
  */
 function Screen({ title, actions, add, footer, children }) {
+    const styles = useStyles();
     const { left, right, bottom } = useSafeAreaInsets();
     const isTab = useNavigationState(({ type }) => type === 'tab');
     return (
@@ -38,7 +40,7 @@ function Screen({ title, actions, add, footer, children }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors, shadow, tones }) => ({
     screen: { flex: 1, backgroundColor: colors.page },
     body: { flex: 1 },
     addAnchor: { position: 'absolute', right: space.lg, bottom: space.lg },
@@ -46,7 +48,7 @@ const styles = StyleSheet.create({
         width: 56,
         height: 56,
         borderRadius: radius.round,
-        backgroundColor: tones.primary.ink,
+        backgroundColor: tones.primary.fill,
         ...shadow.raised,
     },
     footer: {
@@ -57,6 +59,6 @@ const styles = StyleSheet.create({
     },
     footerColumn: { ...column, paddingHorizontal: space.lg },
     belowFooter: { backgroundColor: colors.card },
-});
+}));
 
 export default Screen;

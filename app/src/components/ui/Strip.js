@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { radius, space, tones } from '../../theme/tokens';
+import { useTheme } from '../../theme/themed';
+import { radius, space } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -7,19 +8,22 @@ import Text from '../common/Text';
 const ICONS = { error: 'exclamation-circle', warning: 'exclamation-triangle', success: 'check-circle' };
 
 /** A tinted line of information, or an error. */
-const Strip = ({ tone = 'primary', icon = ICONS[tone] ?? 'info-circle', text, action }) => (
-    <Stack
-        row
-        role={tone === 'error' ? 'alert' : undefined}
-        style={[styles.strip, { backgroundColor: tones[tone].tint }]}
-    >
-        <Icon name={icon} color={tone} />
-        <Text color={tone} style={styles.text}>
-            {text}
-        </Text>
-        {action}
-    </Stack>
-);
+function Strip({ tone = 'primary', icon = ICONS[tone] ?? 'info-circle', text, action }) {
+    const { tones } = useTheme();
+    return (
+        <Stack
+            row
+            role={tone === 'error' ? 'alert' : undefined}
+            style={[styles.strip, { backgroundColor: tones[tone].tint }]}
+        >
+            <Icon name={icon} color={tone} />
+            <Text color={tone} style={styles.text}>
+                {text}
+            </Text>
+            {action}
+        </Stack>
+    );
+}
 
 const styles = StyleSheet.create({
     strip: { padding: space.md, borderRadius: radius.button },

@@ -1,12 +1,13 @@
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useRailWidth } from '../../hooks/useRailWidth';
-import { shadow, sizes, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { sizes, space } from '../../theme/tokens';
 import Text from '../common/Text';
 import Card from './Card';
 
 function ToastCard({ edge, text1, isVisible }) {
+    const styles = useStyles();
     const marginLeft = useRailWidth();
     if (!isVisible) return null;
     return (
@@ -24,6 +25,8 @@ const LOOKS = {
 // The offset keeps the top bar's buttons in reach.
 const ToastHost = () => <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 64 + space.xs} />;
 
-const styles = StyleSheet.create({ toast: { width: '90%', maxWidth: sizes.narrowColumn, ...shadow.raised } });
+const useStyles = themed(({ shadow }) => ({
+    toast: { width: '90%', maxWidth: sizes.narrowColumn, ...shadow.raised },
+}));
 
 export default ToastHost;

@@ -1,10 +1,11 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRailWidth } from '../../hooks/useRailWidth';
 import { useSession } from '../../hooks/useSession';
-import { colors, sizes, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { sizes, space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -13,6 +14,7 @@ import Logo from './Logo';
 
 /** A tab's bar has the logo and the bell; any other screen's has Back. `actions` are more round buttons. */
 function TopBar({ title, actions }) {
+    const styles = useStyles();
     const navigation = useNavigation();
     const isTab = useNavigationState(({ type }) => type === 'tab');
     const isMember = useSession().status === 'member';
@@ -38,7 +40,7 @@ function TopBar({ title, actions }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     bar: {
         paddingBottom: space.sm,
         paddingHorizontal: space.lg,
@@ -58,6 +60,6 @@ const styles = StyleSheet.create({
     slot: { width: sizes.touch },
     actions: { justifyContent: 'flex-end', gap: space.sm },
     title: { flexShrink: 1 },
-});
+}));
 
 export default TopBar;

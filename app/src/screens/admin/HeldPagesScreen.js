@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import HeldPanel from '../../components/batches/HeldPanel';
 import { useBatchKind } from '../../components/batches/useBatchKind';
 import { useEntryActions } from '../../components/batches/useEntryActions';
@@ -12,7 +12,8 @@ import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import { useIsWide } from '../../hooks/useIsWide';
 import { batchUrl, useBatchGroupInfiniteQuery, useBatchQuery } from '../../services/batches.service';
-import { colors, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { space } from '../../theme/tokens';
 
 // A file can be held again, for another person.
 const keyOf = ({ fileId, employeeId, cause }) => `${fileId} ${employeeId} ${cause}`;
@@ -39,6 +40,7 @@ function useTurns({ currentData, hasNextPage, isFetching, isError, fetchNextPage
 }
 
 function HeldPages({ batch, held, onDone }) {
+    const styles = useStyles();
     const isWide = useIsWide();
     const actions = useEntryActions(batch);
     const { entry, next, pass, isOver } = useTurns(held);
@@ -109,14 +111,14 @@ function HeldPagesScreen({ navigation, route }) {
     );
 }
 
-const edge = { flexGrow: 0, borderColor: colors.border, backgroundColor: colors.card };
+const edgeOf = (colors) => ({ flexGrow: 0, borderColor: colors.border, backgroundColor: colors.card });
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     frame: { flex: 1 },
     sideBySide: { flexDirection: 'row' },
-    beside: { ...edge, width: 360, borderLeftWidth: 1 },
-    below: { ...edge, maxHeight: '50%', borderTopWidth: 1 },
+    beside: { ...edgeOf(colors), width: 360, borderLeftWidth: 1 },
+    below: { ...edgeOf(colors), maxHeight: '50%', borderTopWidth: 1 },
     panel: { padding: space.lg, gap: space.md },
-});
+}));
 
 export default HeldPagesScreen;

@@ -2,6 +2,7 @@ import ActionButton from '../../components/common/ActionButton';
 import Text from '../../components/common/Text';
 import PersonHero from '../../components/people/PersonHero';
 import PhotoButton from '../../components/people/PhotoButton';
+import ThemeChoice from '../../components/people/ThemeChoice';
 import MenuRow from '../../components/ui/MenuRow';
 import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
@@ -26,6 +27,7 @@ function AccountScreen() {
                         <MenuRow key={row.title} {...row} />
                     ))}
                 </TitledGroup>
+                <ThemeChoice />
                 <ActionButton
                     kind="tinted"
                     tone="error"

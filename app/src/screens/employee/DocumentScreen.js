@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { documentFileName } from '../../../../rules/documents';
 import { needsConfirming } from '../../../../rules/reach';
@@ -16,15 +16,20 @@ import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
 import { documentOpened } from '../../services/documents.service';
-import { colors, column, space } from '../../theme/tokens';
+import { themed } from '../../theme/themed';
+import { column, space } from '../../theme/tokens';
 
-const Band = ({ children }) => (
-    <View style={styles.band}>
-        <View style={column}>{children}</View>
-    </View>
-);
+function Band({ children }) {
+    const styles = useStyles();
+    return (
+        <View style={styles.band}>
+            <View style={column}>{children}</View>
+        </View>
+    );
+}
 
 function Reader({ document }) {
+    const styles = useStyles();
     const dispatch = useDispatch();
     const isOwn = document.isAddressed;
     const [isOpen, setOpen] = useState(false);
@@ -105,9 +110,9 @@ function DocumentScreen({ navigation, route }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     band: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.card },
     close: { margin: -space.sm },
-});
+}));
 
 export default DocumentScreen;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../../../theme/tokens';
+import { themed } from '../../../theme/themed';
+import { radius } from '../../../theme/tokens';
 import Labelled from '../../common/Labelled';
 import RoundButton from '../../common/RoundButton';
 import { useFormField } from '../../form/useFormField';
@@ -7,11 +8,14 @@ import Card from '../../ui/Card';
 import MenuRow from '../../ui/MenuRow';
 import Picture from '../../ui/Picture';
 
-const Thumbnail = ({ file }) => (
-    <View style={styles.thumbnail}>
-        <Picture fileId={file.fileId} url={file.thumbUrl} style={StyleSheet.absoluteFill} />
-    </View>
-);
+function Thumbnail({ file }) {
+    const styles = useStyles();
+    return (
+        <View style={styles.thumbnail}>
+            <Picture fileId={file.fileId} url={file.thumbUrl} style={StyleSheet.absoluteFill} />
+        </View>
+    );
+}
 
 function lookOf(file, index) {
     if (file.kind === 'image') return { title: `Photo ${index + 1}`, leading: <Thumbnail file={file} /> };
@@ -43,7 +47,7 @@ function KeptFiles({ name }) {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
     thumbnail: {
         width: 42,
         height: 42,
@@ -51,6 +55,6 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         backgroundColor: colors.border,
     },
-});
+}));
 
 export default KeptFiles;

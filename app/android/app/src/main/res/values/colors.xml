@@ -1,4 +1,5 @@
 <resources>
     <color name="brand">#4F46E5</color>
     <color name="page">#F8FAFC</color>
+    <bool name="is_light">true</bool>
 </resources>

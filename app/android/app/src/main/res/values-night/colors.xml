@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#0D111C</color>
+    <bool name="is_light">false</bool>
+</resources>
