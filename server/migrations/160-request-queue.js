@@ -10,6 +10,7 @@ const searchTitleOf = (title) =>
 
 const entriesOf = (eb) => eb.selectFrom('requestEvents').whereRef('requestId', '=', 'requests.id');
 
+const CLOSED = ['done', 'cancelled'];
 const DECISIONS = ['approved', 'rejected'];
 
 const outcome = (eb) =>
@@ -39,8 +40,18 @@ export async function up({ db, column, index }) {
     await db
         .updateTable('requests')
         .set({ waitingOnHr: true })
-        .where('status', 'not in', ['done', 'cancelled'])
+        .where('status', 'not in', CLOSED)
         .where((eb) => eb('status', '=', 'open').or(employeeSpokeLast(eb)))
+        .execute();
+    const outOfHr = db
+        .selectFrom('employees')
+        .select('id')
+        .where((eb) => eb('role', '=', 'employee').or('status', '=', 'deactivated'));
+    await db
+        .updateTable('requests')
+        .set({ assigneeId: null, waitingOnHr: true })
+        .where('status', 'not in', CLOSED)
+        .where('assigneeId', 'in', outOfHr)
         .execute();
     for (const { id, title } of await db.selectFrom('requests').select(['id', 'title']).execute())
         await db

@@ -169,6 +169,22 @@ test("a day's departments and notes can be read after it has ended, seen or not"
     await assert.rejects(admin.get(`/climate?day=${shiftDay(day, 2)}`), { status: 400 });
 });
 
+test('as the count steps, nothing that HR can read about a person moves with it', async () => {
+    const { admin, team } = await office({ A: 3 });
+    const { id } = await admin.post('/posts', { text: 'News', isAnnouncement: true, requiresAck: true });
+    async function aboutPeople() {
+        await hub.settle();
+        const urls = [`/posts/${id}/reach`, `/posts/${id}/reach/people`, '/people', '/audit'];
+        return Promise.all(urls.map((url) => admin.get(url)));
+    }
+    const before = await aboutPeople();
+    for (const person of team.A) {
+        await hub.listen(person, 'feed');
+        await answer([person], 2);
+        assert.deepEqual(await aboutPeople(), before);
+    }
+});
+
 test('only HR sees the climate, and its event is the count alone, sent for no change of an answer', async () => {
     const { admin, team } = await office({ A: 1 });
     const [hr, employee] = [await hub.listen(admin, 'climate'), await hub.listen(team.A[0])];

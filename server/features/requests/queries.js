@@ -61,6 +61,7 @@ async function viewsFor(ctx, viewer, rows) {
         if (!standings.has(employeeId)) standings.set(employeeId, await standingOf(ctx, viewer, row));
         const openLinked = Boolean(subjectType) && (await canSeeSubject(ctx, viewer, subjectType, subjectId));
         row.can = { ...abilitiesOf(standings.get(employeeId), row), openLinked };
+        if (!openLinked) row.subjectId = null;
     }
     return rows.map((row) => requestView(ctx, viewer, row));
 }

@@ -343,7 +343,8 @@ test('a limited right reaches the requests of its own people, and nothing that t
     const { id: fileId } = await employee.upload('attachment', 'note.txt', 'A note');
     const url = await file({ fileIds: [fileId], subjectType: 'document', subjectId: contract.id });
 
-    const { id, can } = await inside.get(url);
+    const { id, can, subjectId } = await inside.get(url);
+    assert.equal(subjectId, null);
     assert.deepEqual(can, { giveStatus: ['in_progress'], assign: true, openLinked: false });
     assert.deepEqual((await employee.get(url)).can, {
         giveStatus: ['cancelled'],
@@ -352,7 +353,7 @@ test('a limited right reaches the requests of its own people, and nothing that t
     });
     await assert.rejects(inside.get(`/files/${pdfId}/link`), { status: 404 });
     await inside.get(`/files/${fileId}/link`);
-    await near.next('request.updated');
+    assert.equal((await near.next('request.updated')).data.subjectId, undefined);
     assert.deepEqual(await noticesOf(inside), ['New request from Sam: Bank letter']);
     const { items } = await inside.get(`/requests/assignees?requestId=${id}`);
     assert.deepEqual(

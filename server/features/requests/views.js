@@ -26,7 +26,6 @@ export const sharedRequestSchema = z.object({
     attachments: z.array(z.string()),
     files: filesSchema,
     subjectType: nullableText,
-    subjectId: nullableText,
     createdAt: z.string(),
     updatedAt: z.string(),
 });
@@ -50,6 +49,7 @@ export const entrySchema = sharedEntrySchema.extend({ author: picturedColleagueS
 
 export const requestSchema = sharedRequestSchema.extend({
     employee: picturedColleagueSchema,
+    subjectId: nullableText,
     timeline: z.array(entrySchema).nullable(),
     can: z.object({
         giveStatus: z.array(z.enum(REQUEST_STATUSES)),

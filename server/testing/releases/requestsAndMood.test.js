@@ -11,8 +11,8 @@ import { startHub } from '../hub.js';
 
 const release = fileURLToPath(new URL('./0.1.0/', import.meta.url));
 
-/** HR has seen the last day's notes; then one writer removed theirs and another signed, as 0.1.0 stored that. */
-function changeShownNotes(path) {
+/** As 0.1.0 would have stored it: a shown note is removed, another signed, and a request left with someone not in HR. */
+function changeData(path) {
     const db = new Database(path);
     const notes = db
         .prepare('select note from climateAnswers where note is not null order by note')
@@ -26,6 +26,7 @@ function changeShownNotes(path) {
     const [removed, signed] = notes;
     db.prepare('update moodEntries set note = null where note = ?').run(removed);
     db.prepare(`update moodEntries set note = 'Hello', anonymous = false where note = ?`).run(signed);
+    db.exec(`update requests set assigneeId = employeeId where title = 'Standing desk'`);
     db.close();
     return notes;
 }
@@ -34,7 +35,7 @@ test("0.1.0's requests gain their outcome and search, and its replaced notes los
     const { madeAt } = JSON.parse(await readFile(join(release, 'expected.json')));
     const flags = await emptyPlace();
     await cp(join(release, 'data'), flags.data, { recursive: true });
-    const notes = changeShownNotes(join(flags.data, 'hr-hub.sqlite'));
+    const notes = changeData(join(flags.data, 'hr-hub.sqlite'));
     if (flags.databaseUrl) await moveToPostgres(settingsOf(flags), quietly);
     const hub = await startHub(flags, { clock: () => Date.parse(madeAt) });
     t.after(hub.close);
@@ -44,6 +45,7 @@ test("0.1.0's requests gain their outcome and search, and its replaced notes los
     const titles = async (query) => (await admin.get(`/requests?${query}`)).items.map(({ title }) => title);
     assert.deepEqual(await titles('outcome=approved'), ['Family visit', 'Employment letter']);
     assert.deepEqual(await titles('q=SKIING'), ['Skiing week']);
+    assert.equal((await admin.get('/requests?q=standing')).items[0].assigneeId, null);
     assert.deepEqual(await titles('waitingOnHr=true'), [
         ...(await titles('status=open')),
         'Overtime for the stock count',

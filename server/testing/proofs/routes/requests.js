@@ -1,10 +1,10 @@
 import { ANY_MEMBER, OWNER, anyHolding, text } from '../inputs.js';
-import { PRIVATE, holding, ownerOr } from '../things.js';
+import { holding, ownerOr } from '../things.js';
 
 export const rows = {
     'GET /requests': [ANY_MEMBER, null, {}, { timelines: true }, { q: 'secret', waitingOnHr: true }],
     'POST /requests': [
-        PRIVATE,
+        ownerOr('documents'),
         'document',
         async ({ it, upload }) => ({
             type: 'other',
