@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { shiftDay } from '../../../rules/days.js';
 import { makePdf } from '../../demo/pdf.js';
 import { bytesAt, EVERYONE, handOut, lockPdf, uploadPdf } from '../../testing/documents.js';
+import { scanOf } from '../../testing/scans.js';
 import { suiteHub } from '../../testing/suite.js';
 import { rareWord, tracesOf } from '../../testing/traces.js';
 import { giveDocuments, withdrawDocuments } from './index.js';
@@ -122,6 +123,13 @@ test("search finds titles and the current file's text, within what the viewer ma
     await hub.settle();
     assert.deepEqual(await titles(ana, 'q=sabbatical'), ['Holidays']);
     for (const gone of ['parental', 'ferias']) assert.deepEqual(await titles(ana, `q=${gone}`), []);
+});
+
+test('a scan is found by its words', async () => {
+    const { admin } = await hub.company();
+    await handOut(admin, { bytes: await scanOf(await makePdf(['Forklift training'])), ...EVERYONE });
+    await hub.settle();
+    assert.deepEqual(await titles(admin, 'q=forklift'), ['Contract']);
 });
 
 test('a new version asks for confirmation again, unless HR says not, and only HR reads the old file', async () => {

@@ -51,10 +51,12 @@ export const sqliteWords = {
             sql` || ' AND ' || `,
             sql` || ' OR ' || `,
         );
+        // The `+` keeps the planner from walking the other table, and running the match once for each row.
+        const rowid = sql`+${sql.table(table)}.rowid`;
         return [
             (query, seqColumn) =>
                 query
-                    .innerJoin(table, `${table}.rowid`, seqColumn)
+                    .innerJoin(table, (join) => join.on(seqColumn, '=', rowid))
                     .where(sql`${sql.table(table)} match ${all}`),
         ];
     },
