@@ -179,5 +179,5 @@ test('HR reviews a dropped ZIP and a combined PDF, after an upload that was cut 
     await hr.sees('Recall the April 2025 payslip?');
     await hr.press('Recall');
     await hr.sees('No one has opened it.');
-    assert.deepEqual(await payslipsOf(sofia), []);
+    assert.deepEqual(await summaryOf(sofia), [[4, null, null]]);
 });
