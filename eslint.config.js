@@ -4,6 +4,7 @@ import importX from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { literalText, messageSyntax } from './scripts/lint/wording.js';
 import { hermesRules, nativeGlobals } from './scripts/native/hermes.js';
 
 const TESTS = ['**/*.test.js', 'server/testing/**', 'app/tests/**'];
@@ -81,6 +82,12 @@ export default [
     {
         files: ['app/src/**', 'app/index.js', 'rules/**'],
         ignores: [...BROWSER_ONLY, ...TESTS],
-        rules: hermesRules,
+        rules: {
+            ...hermesRules,
+            'no-restricted-syntax': [...hermesRules['no-restricted-syntax'], ...messageSyntax],
+        },
     },
+    ...(process.env.LITERALS
+        ? [{ files: ['app/src/**'], ignores: ['app/src/theme/palettes.js', ...TESTS], ...literalText }]
+        : []),
 ];

@@ -1,3 +1,4 @@
+import 'intl-pluralrules';
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';

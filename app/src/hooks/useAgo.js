@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { SECOND } from '../../../rules/days';
-import { agoLabel } from '../utils/dates';
+import { agoLabel } from '../i18n/formats';
 
 const TICK_MS = 20 * SECOND;
 

@@ -9,9 +9,9 @@ const PRELOAD_AFTER_MS = 1500;
  * the rest of the app until someone has signed in, so that nothing competes with a first visit.
  */
 export function usePreload({ status, employee }) {
-    const role = employee?.role;
+    const rights = employee?.permissions?.join(' ');
     useEffect(() => {
-        const session = { status, employee: role && { role } };
+        const session = { status, employee: { permissions: rights?.split(' ') } };
         let isCurrent = true;
         let timer;
         async function preload() {
@@ -27,5 +27,5 @@ export function usePreload({ status, employee }) {
             isCurrent = false;
             clearTimeout(timer);
         };
-    }, [status, role]);
+    }, [status, rights]);
 }

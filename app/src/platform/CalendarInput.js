@@ -6,7 +6,7 @@ import { Platform, StyleSheet } from 'react-native';
 import ActionButton from '../components/common/ActionButton';
 import PickerBox from '../components/common/PickerBox';
 import Dialog from '../components/ui/Dialog';
-import { dayLabel } from '../utils/dates';
+import { dayLabel } from '../i18n/formats';
 
 const MODES = {
     date: { pattern: 'yyyy-MM-dd', read: parseISO, show: dayLabel, icon: 'calendar-alt', display: 'inline' },

@@ -1,7 +1,7 @@
 import { UNDECIDED } from '../../../../rules/batches';
 import { counted, numberLabel } from '../../../../rules/text';
 import { useSession } from '../../hooks/useSession';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Card from '../ui/Card';

@@ -4,7 +4,7 @@ import { periodLabel } from '../../../../rules/payslips';
 import { counted } from '../../../../rules/text';
 import { useSession } from '../../hooks/useSession';
 import { batchUrl, useChangeBatchMutation, useDeleteBatchMutation } from '../../services/batches.service';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 import { report, toastError, toastSuccess } from '../../utils/toast';
 import { showOpens } from '../documents/OpensList';
 import { chooseMonth } from '../payslips/chooseMonth';

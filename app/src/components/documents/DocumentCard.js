@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';

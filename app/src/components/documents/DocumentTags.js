@@ -2,7 +2,7 @@ import { dayIn } from '../../../../rules/days';
 import { daysLeft, EXPIRY_WINDOW_DAYS, expiryLabel } from '../../../../rules/documents';
 import { needsConfirming } from '../../../../rules/reach';
 import { useSession } from '../../hooks/useSession';
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 import Stack from '../common/Stack';
 import Tag from '../ui/Tag';
 

@@ -1,6 +1,6 @@
 import { useSession } from '../../hooks/useSession';
 import { useOpensInfiniteQuery } from '../../services/opens.service';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';

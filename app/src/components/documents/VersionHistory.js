@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDocumentVersionsInfiniteQuery } from '../../services/documents.service';
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
 import Loaded from '../ui/Loaded';
 import MenuRow from '../ui/MenuRow';

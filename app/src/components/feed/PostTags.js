@@ -1,7 +1,7 @@
 import { EVERYONE } from '../../../../rules/audiences';
 import { audienceListsOf } from '../../../../rules/posts';
 import { useSession } from '../../hooks/useSession';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 import { useAudienceLabel } from '../audience/audienceWords';
 import Stack from '../common/Stack';
 import Tag from '../ui/Tag';

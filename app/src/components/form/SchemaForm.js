@@ -4,7 +4,7 @@ import { useContext, useEffect, useRef, useState } from 'react';
 import { Form, useFormState } from 'react-final-form';
 import { phraseOfIssue } from '../../../../rules/wording';
 import { toastError } from '../../utils/toast';
-import { word } from '../../utils/wording';
+import { word } from '../../i18n';
 import { UnsavedContext } from '../ui/Dialog';
 
 /** The first fault of each field. */

@@ -1,4 +1,4 @@
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { periodLabel } from '../../../../rules/payslips';
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';

@@ -3,7 +3,7 @@ import { needsConfirming } from '../../../../rules/reach';
 import { useQueued } from '../../hooks/useQueued';
 import { useSession } from '../../hooks/useSession';
 import { confirmationSlot, queueConfirmation } from '../../services/reach.service';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 import { report } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';

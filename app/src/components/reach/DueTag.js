@@ -1,6 +1,6 @@
 import { dayIn, shiftDay } from '../../../../rules/days';
 import { useSession } from '../../hooks/useSession';
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 import Tag from '../ui/Tag';
 
 function lookOf(day, today) {

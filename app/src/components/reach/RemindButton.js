@@ -1,7 +1,7 @@
 import { v4 as newId } from 'uuid';
 import { REASONS, peopleCount } from '../../../../rules/reach';
 import { useRemindMutation } from '../../services/reach.service';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 import { toastError, toastSuccess } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
 import { confirm } from '../ui/dialogs';

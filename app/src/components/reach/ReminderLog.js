@@ -1,7 +1,7 @@
 import { peopleCount } from '../../../../rules/reach';
 import { useSession } from '../../hooks/useSession';
 import { useSetAutoRemindMutation } from '../../services/reach.service';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 import { report } from '../../utils/toast';
 import Stack from '../common/Stack';
 import SwitchRow from '../common/SwitchRow';

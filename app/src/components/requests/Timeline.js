@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { themed } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { counted } from '../../../../rules/text';
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 
 /** "4 Jan 2027 to 8 Jan 2027 · 5 days". Both ends count, and so do weekends. */
 export function datesLabel({ startDate, endDate }) {

@@ -9,7 +9,7 @@ import Screen from '../../components/ui/Screen';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useSession } from '../../hooks/useSession';
 import { useAuditEntriesInfiniteQuery } from '../../services/audit.service';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 
 const TOPICS = {
     people: { label: 'People', icon: 'user-shield', tone: 'violet' },

@@ -4,7 +4,7 @@ import MenuRow from '../../components/ui/MenuRow';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import { useDeletedMustReadsInfiniteQuery } from '../../services/reach.service';
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 
 const EMPTY = {
     icon: 'archive',

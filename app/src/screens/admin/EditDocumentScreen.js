@@ -8,7 +8,7 @@ import FormScreen from '../../components/form/FormScreen';
 import { useEdit } from '../../components/form/useEdit';
 import Card from '../../components/ui/Card';
 import { useChangeDocumentMutation, useLazyDocumentQuery } from '../../services/documents.service';
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 import { toastSuccess } from '../../utils/toast';
 
 const TITLE = 'Edit document';

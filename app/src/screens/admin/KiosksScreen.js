@@ -5,7 +5,7 @@ import MenuRow from '../../components/ui/MenuRow';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import { useKiosksInfiniteQuery, useRevokeKioskMutation } from '../../services/kiosk.service';
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 import { report } from '../../utils/toast';
 
 function KiosksScreen({ navigation }) {

@@ -18,7 +18,7 @@ import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
 import Tag from '../../components/ui/Tag';
 import { reachUrl } from '../../services/reach.service';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 
 const missingOf = (reach) => reach.audience - doneOf(reach, reach.requiresAck);
 

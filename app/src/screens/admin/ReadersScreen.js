@@ -19,7 +19,7 @@ import Tag from '../../components/ui/Tag';
 import { useSearch } from '../../hooks/useSearch';
 import { useSession } from '../../hooks/useSession';
 import { useReadersInfiniteQuery } from '../../services/reach.service';
-import { dayLabel, momentLabel } from '../../utils/dates';
+import { dayLabel, momentLabel } from '../../i18n/formats';
 import { mailFailureText } from '../../utils/mailFailures';
 
 const EMPTY = {

@@ -6,7 +6,7 @@ import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import { useChannel } from '../../hooks/useChannel';
 import { useSignedNotesInfiniteQuery } from '../../services/mood.service';
-import { dayLabel } from '../../utils/dates';
+import { dayLabel } from '../../i18n/formats';
 
 const EMPTY = {
     icon: 'signature',

@@ -13,7 +13,7 @@ import { useSession } from '../../hooks/useSession';
 import { openSubject } from '../../navigation/subjects';
 import { usePersonQuery } from '../../services/people.service';
 import { personUrl, useConfirmedByInfiniteQuery, useOwedByInfiniteQuery } from '../../services/reach.service';
-import { momentLabel } from '../../utils/dates';
+import { momentLabel } from '../../i18n/formats';
 
 const SEGMENTS = [
     { value: 'confirmed', label: 'Confirmed', icon: 'check-double' },

@@ -20,7 +20,7 @@ import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { useChannel } from '../../hooks/useChannel';
-import { dayLabel, momentLabel } from '../../utils/dates';
+import { dayLabel, momentLabel } from '../../i18n/formats';
 
 function Summary({ document, onOpen }) {
     const { title, category, version, uploadedAt, expiresOn, requiresAck, ackDueDay, recalledAt } = document;

@@ -1,5 +1,5 @@
 import { counted } from '../../../../../rules/text';
-import { dayLabel, momentLabel } from '../../../utils/dates';
+import { dayLabel, momentLabel } from '../../../i18n/formats';
 import { useAudienceLabel } from '../../audience/audienceWords';
 
 const AudienceLabel = ({ audience }) => useAudienceLabel(audience);

@@ -1,6 +1,6 @@
 import { changesBetween } from '../../../../../rules/edits';
 import { isReleased } from '../../../../../rules/posts';
-import { momentLabel } from '../../../utils/dates';
+import { momentLabel } from '../../../i18n/formats';
 import AudienceSummary from '../../audience/AudienceSummary';
 import { confirm } from '../../ui/dialogs';
 import { audienceOf } from './postValues';

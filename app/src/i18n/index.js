@@ -1,0 +1,26 @@
+import { ENGLISH_CATALOGUE, translatorOf } from '../../../rules/translator';
+import { ENGLISH } from '../../../rules/wording';
+
+let catalogue = ENGLISH_CATALOGUE;
+let translate = translatorOf(catalogue);
+
+/** Makes a catalogue the one that `t` and the formats use. What is on screen must then be drawn again. */
+export function speak(next) {
+    catalogue = next;
+    translate = translatorOf(next);
+}
+
+/** The `{ name, locale, direction }` of the reader's language. */
+export const spoken = () => catalogue;
+
+/** An English message, written out where it is used, in the reader's language. Call it when the text is shown. */
+export const t = (message, params) => translate(message, params);
+
+/** A phrase that rules/ declares, in words. All others reach the app already worded by the server. */
+export const word = ({ code, params }) =>
+    translate(
+        ENGLISH[code],
+        Object.fromEntries(
+            Object.entries(params).map(([name, param]) => [name, param?.code ? word(param) : param]),
+        ),
+    );
