@@ -11,7 +11,7 @@ const factsOf = (pairs) => ({
     facts: pairs.filter(([, value]) => value).map(([label, value]) => [word(label), String(value)]),
 });
 
-export const recordBlocks = ({ company, issuer, head, facts, issuedAt }) => [
+export const recordBlocks = ({ company, issuer, head, facts, isWhole, issuedAt }) => [
     { title: print('title') },
     factsOf([
         [printed.company(), company.name],
@@ -22,6 +22,7 @@ export const recordBlocks = ({ company, issuer, head, facts, issuedAt }) => [
         [printed.latestHash(), head.hash],
     ]),
     { note: print('explanation') },
+    ...(isWhole ? [] : [{ note: print('limited') }]),
 ];
 
 const contentBlocks = (facts, { text, files, contentHash }) => [
@@ -55,7 +56,7 @@ const tableOf = (lines, time) => ({
 
 const orNothing = (blocks) => (blocks.length > 0 ? blocks : [{ text: print('none') }]);
 
-export function subjectBlocks(subject, versions, lines, { time, isLimited }) {
+export function subjectBlocks(subject, versions, lines, time) {
     const sections = versions.flatMap((content) => {
         const own = lines.filter(
             (line) => line.version === content.version && line.contentHash === content.contentHash,
@@ -72,7 +73,7 @@ export function subjectBlocks(subject, versions, lines, { time, isLimited }) {
             [printed.subject({ subjectType: subject.subjectType }), subject.title],
             [printed.state(), print('states', { state: subject.state })],
         ],
-        body: [...(isLimited ? [{ note: print('limited') }] : []), ...orNothing(sections)],
+        body: orNothing(sections),
     };
 }
 

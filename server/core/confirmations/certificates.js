@@ -11,12 +11,12 @@ import { personBlocks, recordBlocks, subjectBlocks } from './certificatePages.js
 import { clockIn } from './clock.js';
 import { BY_NUMBER, linesOfPerson, linesOfSubject } from './lines.js';
 import { headOf } from './record.js';
-import { SUBJECT_TYPES } from './subjectTypes.js';
+import { MANAGING_PERMISSIONS, SUBJECT_TYPES } from './subjectTypes.js';
 import { confirmedVersionsOf } from './versions.js';
 import { printed } from './wording.js';
 
 /** The PDF of a query's lines, as far as the record's head. `blocksOf(lines, time)` gives `{ facts, body }`. */
-async function certify(ctx, viewer, query, blocksOf) {
+async function certify(ctx, viewer, { query, isWhole }, blocksOf) {
     const [company, issuer, head] = await Promise.all([
         companyOf(ctx, viewer),
         personById(ctx, viewer, viewer.id),
@@ -30,7 +30,10 @@ async function certify(ctx, viewer, query, blocksOf) {
     return writePdf(ctx, {
         title: word(printed.title()),
         footer: head.number > 0 ? word(printed.footer(head)) : '',
-        blocks: [...recordBlocks({ company, issuer, head, facts, issuedAt: time(ctx.now()) }), ...body],
+        blocks: [
+            ...recordBlocks({ company, issuer, head, facts, isWhole, issuedAt: time(ctx.now()) }),
+            ...body,
+        ],
     });
 }
 
@@ -42,21 +45,29 @@ const pdfNamed = (name) => ({
 export const subjectCertificate = (subject) => ({
     ...pdfNamed(subject.title),
     about: lookUp('subject', subject.subjectId),
-    make: (ctx, viewer) =>
-        certify(ctx, viewer, linesOfSubject(ctx, viewer, subject), async (lines, time) => {
-            const isLimited = !can(viewer, SUBJECT_TYPES[subject.subjectType].permission, WHOLE_COMPANY);
-            const versions = await confirmedVersionsOf(ctx, [subject.subjectId]);
-            return subjectBlocks(subject, versions, lines, { time, isLimited });
-        }),
+    make(ctx, viewer) {
+        const isWhole = can(viewer, SUBJECT_TYPES[subject.subjectType].permission, WHOLE_COMPANY);
+        return certify(
+            ctx,
+            viewer,
+            { query: linesOfSubject(ctx, viewer, subject), isWhole },
+            async (lines, time) =>
+                subjectBlocks(subject, await confirmedVersionsOf(ctx, [subject.subjectId]), lines, time),
+        );
+    },
 });
 
 export const personCertificate = (person) => ({
     ...pdfNamed(person.fullName),
     about: lookUp('person', person.id),
-    make: (ctx, viewer) =>
-        certify(ctx, viewer, linesOfPerson(ctx, viewer, person), (lines, time) =>
+    make(ctx, viewer) {
+        const isWhole =
+            person.id === viewer.id ||
+            MANAGING_PERMISSIONS.every((right) => can(viewer, right, WHOLE_COMPANY));
+        return certify(ctx, viewer, { query: linesOfPerson(ctx, viewer, person), isWhole }, (lines, time) =>
             personBlocks(person, lines, time),
-        ),
+        );
+    },
 });
 
 export async function sendCertificate(ctx, { viewer }, { about, make }) {

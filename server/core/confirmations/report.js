@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { dayIn } from '../../../rules/days.js';
 import { REASONS } from '../../../rules/reach.js';
 import { wordsOf } from '../../../rules/text.js';
@@ -41,7 +42,7 @@ const countsOf = (tallies) => ({
 async function breakDown(ctx, subject, kind, tallies) {
     const units = [...(await unitNames(ctx, subject, kind)), { id: null, name: null }];
     const own = new Map(units.map(({ id }) => [id, []]));
-    tallies.forEach((tally) => own.get(tally[`${kind}Id`])?.push(tally));
+    for (const tally of tallies) if (tally.kind === kind) own.get(tally.unitId)?.push(tally);
     return units
         .filter(({ id }) => own.get(id).length > 0)
         .map((unit) => ({
@@ -55,30 +56,40 @@ async function breakDown(ctx, subject, kind, tallies) {
         );
 }
 
-const talliesOf = (ctx, subject, people, columns) =>
-    people
-        .select([
-            ...columns,
-            standingIn(subject).as('standing'),
-            isReachable(ctx).as('isReachable'),
-            countAll,
-        ])
-        .groupBy([...columns, 'standing', 'isReachable'])
+/** How many people have each standing, in rows for each `unitId` of each `kind`. Standings are worked out once. */
+function talliesOf(ctx, subject) {
+    const people = audienceWithReceipts(ctx, subject)
+        .select(['employees.id', 'employees.departmentId', 'employees.siteId'])
+        .select([standingIn(subject).as('standing'), isReachable(ctx).as('isReachable')]);
+    const by = (kind, rows) =>
+        rows
+            .select([sql.lit(kind).as('kind'), `${kind}Id as unitId`, 'standing', 'isReachable', countAll])
+            .groupBy([`${kind}Id`, 'standing', 'isReachable']);
+    const stood = ctx.db.selectFrom('stood');
+    const withPeople = ctx.db.with(
+        (table) => table('stood').materialized(),
+        () => people,
+    );
+    return by('department', withPeople.selectFrom('stood'))
+        .unionAll(by('site', stood))
+        .unionAll(by('group', stood.leftJoin('groupMembers', 'groupMembers.employeeId', 'stood.id')))
         .execute();
+}
+
+const countMailFailures = (ctx, subject) =>
+    ctx.mail ? countOf(readersOf(ctx, subject, { standing: 'missing' }).where(mailIsFailing)) : 0;
 
 export async function readReach(ctx, viewer, subject) {
-    const audience = audienceWithReceipts(ctx, subject);
-    const members = audience.leftJoin('groupMembers', 'groupMembers.employeeId', 'employees.id');
-    const tallies = await talliesOf(ctx, subject, audience, ['employees.departmentId', 'employees.siteId']);
+    const tallies = await talliesOf(ctx, subject);
     return {
         ...subject,
-        ...countsOf(tallies),
+        ...countsOf(tallies.filter(({ kind }) => kind === 'department')),
         sendsMail: Boolean(ctx.mail),
-        mailFailures: await countOf(readersOf(ctx, subject, { standing: 'missing' }).where(mailIsFailing)),
+        mailFailures: await countMailFailures(ctx, subject),
         apart: await countOf(thoseApart(ctx, viewer, subject)),
         departments: await breakDown(ctx, subject, 'department', tallies),
         sites: await breakDown(ctx, subject, 'site', tallies),
-        groups: await breakDown(ctx, subject, 'group', await talliesOf(ctx, subject, members, ['groupId'])),
+        groups: await breakDown(ctx, subject, 'group', tallies),
         hasRecord: await hasAny(linesOfSubject(ctx, viewer, subject)),
         keptFiles: await keptFilesOf(ctx, subject),
         reminders: await recentReminders(ctx, subject),

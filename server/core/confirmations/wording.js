@@ -44,7 +44,7 @@ export const printed = phrases('certificate', {
     footer: 'Line {number} of the record: {hash}',
     explanation:
         'Each confirmation is a numbered line of the company’s record, chained by hash to the line before it. The command “hr-hub verify --hash” with the latest hash shows that none has been changed or removed since.',
-    limited: 'This lists only the people whom the issuer is responsible for.',
+    limited: 'The issuer’s rights are limited, and this lists only what they may see.',
     none: 'Nothing has been confirmed.',
     version: 'Version',
     versionHeading: 'Version {version}: {count, plural, one {# confirmation} other {# confirmations}}',

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { peopleCount } from '../../../../rules/reach';
 import { reachUrl } from '../../services/reach.service';
 import { space } from '../../theme/tokens';
+import Text from '../common/Text';
 import ArchiveButton from '../documents/ArchiveButton';
 import MenuRow from '../ui/MenuRow';
 import TitledGroup from '../ui/TitledGroup';
@@ -14,6 +15,9 @@ function RecordGroup({ reach, onOpen }) {
     if (!hasRecord) return null;
     return (
         <TitledGroup flush title="The record" icon="stamp" tone="success">
+            <Text variant="caption" color="secondary" style={styles.note}>
+                Every confirmation is kept with the version that was confirmed.
+            </Text>
             {apart > 0 && (
                 <MenuRow
                     icon="door-open"
@@ -44,6 +48,9 @@ function RecordGroup({ reach, onOpen }) {
     );
 }
 
-const styles = StyleSheet.create({ button: { margin: space.md } });
+const styles = StyleSheet.create({
+    note: { marginTop: space.md, marginHorizontal: space.lg },
+    button: { margin: space.md },
+});
 
 export default RecordGroup;

@@ -10,7 +10,7 @@ export const STANDING_LOOKS = {
         icon: 'plane',
         tone: 'warning',
         short: 'Not online',
-        advice: 'Not up to last midnight. Their manager may reach them',
+        advice: 'As of last midnight. Try their manager',
     },
     not_seen: {
         icon: 'eye-slash',
