@@ -1,5 +1,4 @@
 export { checkUploads } from './intake/checkUploads.js';
-export { checkLimits } from './intake/limits.js';
 export { namesAnother } from './intake/namesAnother.js';
 export { withScratchFolder } from './intake/scratchFolder.js';
 export { entryVisibleTo } from './access.js';

@@ -26,10 +26,8 @@ export async function uploadsOf(ctx, viewer, kind, fileIds) {
     return uploads;
 }
 
-/** Erases the sources that did not become an entry's file. A combined PDF holds everyone's pay. */
-export async function eraseSources(tx, batch) {
-    const sources = tx.db.selectFrom('batchSources').select('fileIds').where('batchId', '=', batch.id);
-    for (const ids of inChunks((await sources.executeTakeFirst())?.fileIds ?? [])) {
+export async function deleteUnclaimed(tx, fileIds) {
+    for (const ids of inChunks(fileIds)) {
         const files = await tx.db
             .selectFrom('files')
             .select(['id', 'subjectId'])
@@ -40,8 +38,13 @@ export async function eraseSources(tx, batch) {
             files.filter(({ subjectId }) => !subjectId).map(({ id }) => id),
         );
     }
-    await tx.db.deleteFrom('batchSources').where('batchId', '=', batch.id).execute();
-    await tx.cancelJob(receivingKeyOf(batch));
 }
 
 export const receivingKeyOf = ({ id }) => `batch.receive:${id}`;
+
+/** Erases the sources that did not become an entry's file. A combined PDF holds everyone's pay. */
+export async function eraseSources(tx, batch) {
+    const sources = tx.db.deleteFrom('batchSources').where('batchId', '=', batch.id).returning('fileIds');
+    await deleteUnclaimed(tx, (await sources.executeTakeFirst())?.fileIds ?? []);
+    await tx.cancelJob(receivingKeyOf(batch));
+}

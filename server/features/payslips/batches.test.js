@@ -220,6 +220,11 @@ test('a batch that is interrupted, repeated or sent twice at once makes one pays
     await assert.rejects(hr.post('/payslip-batches', { id, fileIds }), { status: 500 });
     failing.mock.restore();
     assert.equal((await hr.get(`/payslip-batches/${id}`)).counts.saved, WRITES_A_STEP);
+    const unclaimed = hub.ctx.db
+        .selectFrom('files')
+        .where('uploaderId', '=', hr.id)
+        .where('subjectId', 'is', null);
+    assert.equal(await countOf(unclaimed.where('id', 'not in', fileIds)), 0);
 
     const results = await Promise.all([id, id].map(() => hr.post('/payslip-batches', { id, fileIds })));
     assert.deepEqual(await hr.post('/payslip-batches', { id, fileIds }), results[0]);

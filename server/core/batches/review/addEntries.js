@@ -2,6 +2,7 @@ import { inChunks } from '../../../platform/database/rows.js';
 import { deleteFiles, moveFiles, storeFiles } from '../../files/index.js';
 import { entriesOf, fileIdsOf, isUnsent } from '../entries.js';
 import { saveAndDeliver } from '../publish/deliver.js';
+import { deleteUnclaimed } from '../sources.js';
 import { WRITES_A_STEP } from '../store.js';
 import { reasons } from '../wording.js';
 import { asUnchanged } from './conflicts.js';
@@ -48,16 +49,20 @@ async function withStoredFiles(ctx, viewer, entries) {
 export async function* storedInSteps(ctx, viewer, entries) {
     const store = (some) => Promise.allSettled([withStoredFiles(ctx, viewer, some)]);
     const [first, ...rest] = inChunks(entries, FILES_A_STORE);
-    let storing = store(first);
+    let [storing, unused] = [store(first), []];
     try {
         for (const next of [...rest, []]) {
             const [{ value, reason }] = await storing;
             if (reason) throw reason;
-            storing = store(next);
+            [storing, unused] = [store(next), value];
             yield* inChunks(value, WRITES_A_STEP);
+            unused = [];
         }
     } finally {
-        await storing;
+        // Where the batch stops early, the parts that it did not take must not linger as uploads.
+        const [{ value: ahead = [] }] = await storing;
+        const parts = fileIdsOf([...unused, ...ahead].filter(({ isUpload }) => !isUpload));
+        if (parts.length > 0) await ctx.transaction((tx) => deleteUnclaimed(tx, parts));
     }
 }
 
