@@ -8,8 +8,8 @@ import { wordIndex } from './search.js';
 
 const hub = await suiteHub();
 const index = wordIndex('postWords');
-const save = (tx, name, value) => tx.db.insertInto('secrets').values({ name, value }).execute();
-const remove = (tx, name) => tx.db.deleteFrom('secrets').where('name', '=', name).execute();
+const save = (tx, key, text) => tx.enqueue('never run', { text }, { key, runAt: '2999-01-01T00:00:00.000Z' });
+const remove = (tx, key) => tx.cancelJob(key);
 
 test('a deleted row and its search words leave no bytes in a backup or the data folder', async () => {
     const [text, word] = [rareWord(), rareWord()];
