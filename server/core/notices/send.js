@@ -7,6 +7,7 @@ import { inboxChanged } from './inbox.js';
 
 // Each person's copy lands on another page of the index, so a larger step would keep feed reads waiting.
 const RECIPIENTS_A_STEP = 100;
+const RECIPIENTS_A_PUSH = 1000;
 
 const copyOf = ({ seq, subjectType }, employeeId) => ({ employeeId, noticeSeq: seq, subjectType });
 
@@ -117,28 +118,25 @@ export async function rewordNotices(tx, { companyId, subjectId, kind, to }, rewo
 const recipientsOf = async (ctx, { companyId, to, exceptId }) =>
     (await addresseesOf(ctx, companyId, to)).filter((id) => id !== exceptId);
 
+/** Resolves to those of these people who lacked the notice. */
+async function giveCopies(tx, seq, employeeIds) {
+    const notice = await tx.db.selectFrom('notices').selectAll().where('seq', '=', seq).executeTakeFirst();
+    if (!notice) return [];
+    const added = await tx.db
+        .insertInto('notifications')
+        .values(employeeIds.map((employeeId) => copyOf(notice, employeeId)))
+        .onConflict((clash) => clash.doNothing())
+        .returning('employeeId')
+        .execute();
+    return added.map(({ employeeId }) => employeeId);
+}
+
 export async function deliverNotice(ctx, { seq, ...address }) {
-    for (const employeeIds of inChunks(await recipientsOf(ctx, address), RECIPIENTS_A_STEP)) {
-        await ctx.transaction(async (tx) => {
-            const notice = await tx.db
-                .selectFrom('notices')
-                .selectAll()
-                .where('seq', '=', seq)
-                .executeTakeFirst();
-            if (!notice) return;
-            const added = await tx.db
-                .insertInto('notifications')
-                .values(employeeIds.map((employeeId) => copyOf(notice, employeeId)))
-                .onConflict((clash) => clash.doNothing())
-                .returning('employeeId')
-                .execute();
-            if (added.length > 0)
-                await queuePush(
-                    tx,
-                    [seq],
-                    added.map(({ employeeId }) => employeeId),
-                );
-        });
+    for (const group of inChunks(await recipientsOf(ctx, address), RECIPIENTS_A_PUSH)) {
+        const added = [];
+        for (const employeeIds of inChunks(group, RECIPIENTS_A_STEP))
+            added.push(...(await ctx.transaction((tx) => giveCopies(tx, seq, employeeIds))));
+        if (added.length > 0) await ctx.transaction((tx) => queuePush(tx, [seq], added));
     }
 }
 
