@@ -4,5 +4,5 @@ import { dayField } from './fields.js';
 /** What HR asks of the readers of an announcement or a document. On a change, an absent field stays as it is. */
 export const termsFields = {
     requiresAck: z.boolean().optional(),
-    ackDueDay: dayField.refine((day) => day < '3000', 'That date is out of range.').nullish(),
+    ackDueDay: dayField.nullish(),
 };

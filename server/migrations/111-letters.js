@@ -104,6 +104,7 @@ async function carryNotices({ db }) {
                 : db.deleteFrom('jobs');
         await change.where('key', '=', key).execute();
     }
+    await db.schema.alterTable('notices').dropColumn('revision').execute();
 }
 
 export async function up(tools) {

@@ -24,11 +24,10 @@ export const wrongType = refusal(415, 'wrong_type');
 export const tooFast = refusal(429, 'too_fast');
 
 /** Absent, or not the caller's to see: the two must look alike. */
-export const notFound = (thing) =>
-    new Refusal(404, thing.code ? thing : `This ${thing} is not available.`, 'not_found');
+export const notFound = refusal(404, 'not_found');
 
-/** The row, or a 404 that names the thing. */
-export const found = (row, thing) => {
-    if (!row) throw notFound(thing);
+/** The row, or a 404 with this phrase. */
+export const found = (row, phrase) => {
+    if (!row) throw notFound(phrase);
     return row;
 };

@@ -1,6 +1,6 @@
 import { setupI18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
-import { ENGLISH, verbatim } from '../../rules/wording.js';
+import { ENGLISH } from '../../rules/wording.js';
 import { lookUpAll } from './lookups.js';
 
 const LOCALE = 'en-GB';
@@ -16,12 +16,16 @@ function spell(param) {
     return param?.code ? word(param) : param;
 }
 
+// Lingui decodes \u and \x escapes in what it returns, parameters included.
+const escaped = (value) => (typeof value === 'string' ? value.replaceAll('\\', '\\u005c') : value);
+
 /** A phrase without lookups, in words. */
-export function word(phrase) {
-    if (typeof phrase === 'string') return phrase;
-    const { code, params } = phrase;
+export function word({ code, params }) {
+    if (!ENGLISH[code]) throw new Error(`${code} is not a declared phrase: see rules/wording.js.`);
     if (!i18n.messages[code]) i18n.load(LOCALE, { [code]: compileMessage(ENGLISH[code]) });
-    const values = Object.fromEntries(Object.entries(params).map(([name, param]) => [name, spell(param)]));
+    const values = Object.fromEntries(
+        Object.entries(params).map(([name, param]) => [name, escaped(spell(param))]),
+    );
     return i18n._(code, values, { formats });
 }
 
@@ -40,5 +44,8 @@ export async function wordFields(ctx, rows, fields) {
     }));
 }
 
-/** What is stored for a phrase or a lookup. */
-export const asPhrase = (phrase) => (typeof phrase === 'string' ? verbatim({ text: phrase }) : phrase);
+/** A phrase or a lookup, for a JSON column. */
+export function storedPhrase(phrase) {
+    if (!phrase.code && !phrase.field) throw new Error('Only a phrase can be stored: see rules/wording.js.');
+    return JSON.stringify(phrase);
+}

@@ -1,6 +1,6 @@
 import { auditTopicOf } from '../../../rules/audit.js';
-import { inChunks, json } from '../../platform/database/rows.js';
-import { asPhrase } from '../../platform/wording.js';
+import { inChunks } from '../../platform/database/rows.js';
+import { storedPhrase } from '../../platform/wording.js';
 
 // The lookup that names an actor. One without an id is the server itself, or its operator.
 const typeOf = ({ id, role }) => (id ? ({ kiosk: 'kiosk' }[role] ?? 'person') : null);
@@ -22,7 +22,7 @@ export async function auditEach(tx, actor, lines) {
             action,
             topic: auditTopicOf(action),
             subjectId,
-            summary: json(asPhrase(summary)),
+            summary: storedPhrase(summary),
             createdAt: tx.now(),
         }));
         await tx.db.insertInto('auditEntries').values(rows).execute();

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idField, pageFields, searchField } from '../../../rules/fields.js';
+import { asFault } from '../../../rules/wording.js';
 import { MOST_SEEN_A_CALL, NO_UNIT, REASONS } from '../../../rules/reach.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { downloadRoutes } from '../files/index.js';
@@ -23,8 +24,9 @@ import {
     receiptSchema,
     reminderSchema,
 } from './views.js';
+import { say } from './wording.js';
 
-const versionField = z.int32({ error: 'Say which version was read.' }).min(1);
+const versionField = z.int32({ error: asFault(say.whichVersion()) }).min(1);
 const unitField = z.union([idField, z.literal(NO_UNIT)]).optional();
 const unitFields = { departmentId: unitField, siteId: unitField, groupId: unitField };
 const sightingSchema = z.object({ id: idField, version: versionField.optional() });

@@ -7,6 +7,7 @@ export const say = phrases('confirmation', {
     dueWithoutAsking: 'Only a must-read can have a due date.',
     duePast: 'The due date cannot be in the past, or before this goes out.',
     notAsked: 'This does not need confirming.',
+    whichVersion: 'Say which version was read.',
     noVersion: 'That version does not exist.',
     outdated: 'This has changed. Read the new version and confirm again.',
     withdrawn: 'This has been withdrawn, so no one can be reminded of it.',

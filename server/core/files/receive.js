@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
 import { FILE_PURPOSES, MOST_FILES_A_CALL } from '../../../rules/files.js';
+import { asFault } from '../../../rules/wording.js';
 import { Refusal, invalid, tooLarge, wrongType } from '../../platform/errors.js';
 import { parseInput } from '../../platform/http/schemas.js';
 import { unknownField } from '../../platform/http/unknownFields.js';
@@ -17,7 +18,7 @@ import { say } from './wording.js';
 export const uploadFields = z.object({
     id: idField.optional(),
     purpose: z.enum(FILE_PURPOSES, {
-        error: `Send "purpose" before the file, as one of ${FILE_PURPOSES.join(', ')}.`,
+        error: asFault(say.noPurpose({ purposes: FILE_PURPOSES.join(', ') })),
     }),
     name: z.string().optional(),
 });

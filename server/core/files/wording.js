@@ -27,4 +27,5 @@ export const say = phrases('file', {
     linkExpired: 'This link has expired. Open or download the file again.',
     nothingToZip: 'There are no files to download.',
     zipped: 'Downloaded {name}.zip ({count, plural, one {# file} other {# files}})',
+    noPurpose: 'Send "purpose" before the file, as one of {purposes}.',
 });

@@ -1,9 +1,19 @@
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
+import { phrases } from '../../../rules/wording.js';
 import { Refusal, invalid, notFound, tooFast, unauthenticated } from '../../platform/errors.js';
 import { parseInput } from '../../platform/http/schemas.js';
 import { viewerOfSession, viewerOfToken, wrongRole } from '../sessions/index.js';
 import { dropIfStalled, sendTo } from './switchboard.js';
+
+const say = phrases('live', {
+    notUnderstood: 'That message is not understood.',
+    signIn: 'Sign in to continue.',
+    tooManyMessages: 'Too many messages.',
+    signedIn: 'This socket is already signed in.',
+    noChannel: 'This channel is not available.',
+    tooManyChannels: 'Too many channels.',
+});
 
 const AUTH_WAIT_MS = 10_000;
 const MOST_CHANNELS = 100;
@@ -19,7 +29,7 @@ function readMessage(bytes) {
     try {
         return parseInput(messageSchema, JSON.parse(bytes));
     } catch {
-        throw invalid('That message is not understood.');
+        throw invalid(say.notUnderstood());
     }
 }
 
@@ -38,7 +48,7 @@ export function converse(ctx, board, socket) {
     const say = (message) => sendTo(socket, JSON.stringify(message));
     const channels = new Set();
     const client = { socket, viewer: null, held: null, recheck };
-    const authTimer = setTimeout(() => hangUp(unauthenticated('Sign in to continue.')), AUTH_WAIT_MS);
+    const authTimer = setTimeout(() => hangUp(unauthenticated(say.signIn())), AUTH_WAIT_MS);
     let turn = Promise.resolve();
     let waiting = 0;
 
@@ -52,7 +62,7 @@ export function converse(ctx, board, socket) {
 
     /** Runs the socket's work in order. */
     function inTurn(work) {
-        if (++waiting > MOST_WAITING_MESSAGES) return hangUp(tooFast('Too many messages.'));
+        if (++waiting > MOST_WAITING_MESSAGES) return hangUp(tooFast(say.tooManyMessages()));
         turn = turn
             .then(() => socket.readyState === socket.OPEN && work())
             .catch(hangUp)
@@ -82,7 +92,7 @@ export function converse(ctx, board, socket) {
         async auth({ token }) {
             // From here on any wait is ours, as when everyone reconnects at once.
             clearTimeout(authTimer);
-            if (client.viewer) throw invalid('This socket is already signed in.');
+            if (client.viewer) throw invalid(say.signedIn());
             const accessChanges = board.accessChanges();
             const viewer = await viewerOfToken(ctx, token);
             if (viewer.role === 'kiosk') throw wrongRole();
@@ -96,7 +106,9 @@ export function converse(ctx, board, socket) {
         async subscribe({ channel }) {
             const hasRoom = channels.has(channel) || channels.size < MOST_CHANNELS;
             if (!hasRoom || !(await mayListen(ctx, client.viewer, channel))) {
-                const { message, code } = hasRoom ? notFound('channel') : tooFast('Too many channels.');
+                const { message, code } = hasRoom
+                    ? notFound(say.noChannel())
+                    : tooFast(say.tooManyChannels());
                 say({ type: 'error', channel, message, code });
                 return;
             }
@@ -110,7 +122,7 @@ export function converse(ctx, board, socket) {
     socket.on('message', (bytes) =>
         inTurn(() => {
             const message = readMessage(bytes);
-            if (!client.viewer && message.type !== 'auth') throw unauthenticated('Sign in to continue.');
+            if (!client.viewer && message.type !== 'auth') throw unauthenticated(say.signIn());
             return handlers[message.type](message);
         }),
     );

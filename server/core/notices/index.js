@@ -1,3 +1,3 @@
 export { inboxChanged, markRead } from './inbox.js';
 export { pushDevices } from './devices.js';
-export { extendNotice, notify, notifyEach, reviseNotice, rewordNotices, withdrawNotices } from './send.js';
+export { extendNotice, notify, notifyEach, withdrawNotices } from './send.js';

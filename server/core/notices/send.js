@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { inChunks, json } from '../../platform/database/rows.js';
-import { asPhrase } from '../../platform/wording.js';
+import { inChunks } from '../../platform/database/rows.js';
+import { storedPhrase } from '../../platform/wording.js';
 import { addresseesOf } from '../audiences/index.js';
-import { queuePush, wordNotices } from '../delivery/index.js';
+import { queuePush } from '../delivery/index.js';
 import { inboxChanged } from './inbox.js';
 
 // Each person's copy lands on another page of the index, so a larger step would keep feed reads waiting.
@@ -22,16 +22,12 @@ async function insertNotices(tx, contents) {
             subjectType,
             subjectId,
             parentId,
-            title: asPhrase(title),
-            body: body ? asPhrase(body) : null,
-            revision: 1,
+            title: storedPhrase(title),
+            body: body ? storedPhrase(body) : null,
             createdAt: tx.now(),
         }),
     );
-    await tx.db
-        .insertInto('notices')
-        .values(notices.map((notice) => ({ ...notice, title: json(notice.title), body: json(notice.body) })))
-        .execute();
+    await tx.db.insertInto('notices').values(notices).execute();
     return notices;
 }
 
@@ -72,47 +68,6 @@ export async function extendNotice(tx, { companyId, subjectId, kind, ...address 
     if (!notice) return;
     inboxChanged(tx, companyId, address.to);
     await queueDelivery(tx, notice, address);
-}
-
-/** After an edit, rewords a subject's latest notice of this `kind`, and gives it to those of `to` who lack it. */
-export async function reviseNotice(tx, { companyId, subjectId, kind, title, body = '', ...address }) {
-    const notice = await tx.db
-        .selectFrom('notices')
-        .selectAll()
-        .where((eb) => eb.and({ companyId, subjectId, kind }))
-        .orderBy('seq', 'desc')
-        .executeTakeFirst();
-    if (!notice) return;
-    const revised = await tx.db
-        .updateTable('notices')
-        .set((eb) => ({
-            title: json(asPhrase(title)),
-            body: json(asPhrase(body)),
-            revision: eb('revision', '+', 1),
-        }))
-        .where('seq', '=', notice.seq)
-        .returningAll()
-        .executeTakeFirstOrThrow();
-    inboxChanged(tx, companyId, address.to);
-    await queueDelivery(tx, revised, address);
-}
-
-/** Rewords all of a subject's notices of this `kind` with `reword(notice)`, and gives them to no one new. */
-export async function rewordNotices(tx, { companyId, subjectId, kind, to }, reword) {
-    const notices = await tx.db
-        .selectFrom('notices')
-        .selectAll()
-        .where((eb) => eb.and({ companyId, subjectId, kind }))
-        .execute();
-    for (const notice of await wordNotices(tx, notices)) {
-        const { title, body } = { ...notice, ...reword(notice) };
-        await tx.db
-            .updateTable('notices')
-            .set({ title: json(asPhrase(title)), body: json(asPhrase(body)) })
-            .where('seq', '=', notice.seq)
-            .execute();
-    }
-    if (notices.length > 0) inboxChanged(tx, companyId, to);
 }
 
 const recipientsOf = async (ctx, { companyId, to, exceptId }) =>

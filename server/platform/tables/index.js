@@ -13,7 +13,7 @@ const worker = new URL('./table.worker.js', import.meta.url);
  * - `headers`: the title of each column that was found, by key. The caller says which it cannot do without.
  * - `rows`: `{ row, cells, numbers, fault }` for each row under the header that is not empty. `row` is its
  *   number as a spreadsheet shows it, and `cells` its trimmed text by key. `numbers` repeats those cells
- *   that a workbook holds as numbers. `fault` is a message where the cells cannot be trusted, or null.
+ *   that a workbook holds as numbers. `fault` is a phrase where the cells cannot be trusted, or null.
  */
 export async function readTable(ctx, { facts: { kind }, variants: { full } }, columns) {
     if (!['text', 'sheet'].includes(kind)) throw wrongType(say.notATable());

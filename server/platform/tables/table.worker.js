@@ -3,7 +3,6 @@ import { findHeader, onePlaceEach } from './header.js';
 import { say } from './wording.js';
 
 const MOST_ROWS = 100_000;
-const SPILLED = 'This row has more cells than the header. Put a value that has the separator in quotes.';
 
 const READERS = {
     text: async (path) => (await import('./delimited.js')).readDelimited(path, MOST_ROWS),
@@ -41,7 +40,7 @@ export async function readRows({ path, kind, columns }) {
             Number,
             places.filter(([, place]) => typeof row[place] === 'number'),
         ),
-        fault: header.sheet.isDelimited && widthOf(row) > titles.length ? SPILLED : null,
+        fault: header.sheet.isDelimited && widthOf(row) > titles.length ? say.spilled() : null,
     });
     return {
         headers: byKey(titles, String),

@@ -6,6 +6,7 @@ export const say = phrases('table', {
     twoSheets:
         'The sheets "{first}" and "{second}" both have such a table. Save the one you mean as its own file.',
     twoColumns: 'Two columns have the title "{title}". Remove or rename one of them.',
+    spilled: 'This row has more cells than the header. Put a value that has the separator in quotes.',
     notATable: 'This file is not a CSV or XLSX table.',
     tooLarge: 'A table can be at most {megabytes} MB.',
     tooLong: 'A table can have at most {rows, number} rows.',

@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { readFileSync, readdirSync } from 'node:fs';
+import { test } from 'node:test';
+import { compileMessageOrThrow } from '@lingui/message-utils/compileMessage';
+import { lineField } from '../../rules/fields.js';
+import { ENGLISH, phraseOfIssue, phrases, verbatim } from '../../rules/wording.js';
+import { loadRegistry } from '../registry.js';
+import { storedPhrase, word } from './wording.js';
+
+const root = new URL('../../', import.meta.url);
+
+/** Imports the files of a folder that declare phrases, including those that only a thread loads. */
+async function declareIn(folder) {
+    for (const name of readdirSync(new URL(folder, root), { recursive: true })) {
+        const file = new URL(folder + name, root);
+        if (/(?<!\.test)\.js$/.test(name) && /= (phrases|faults)\(/.test(readFileSync(file, 'utf8')))
+            await import(file);
+    }
+}
+
+await declareIn('rules/');
+const sharedWithApp = Object.entries(ENGLISH);
+await declareIn('server/');
+await loadRegistry();
+
+test('every declared phrase compiles, and no apostrophe hides a parameter', () => {
+    assert.ok(Object.keys(ENGLISH).length > 300);
+    for (const [code, message] of Object.entries(ENGLISH)) {
+        const tokens = compileMessageOrThrow(message);
+        assert.doesNotMatch(JSON.stringify(tokens), /\{\w+[,}]/, code);
+    }
+});
+
+test('the phrases of rules/ keep to what the app can word', () => {
+    for (const [code, message] of sharedWithApp)
+        assert.doesNotMatch(message.replace(/\{\w+(, number)?\}/g, ''), /[{}]/, code);
+});
+
+test('every code that a migration stores is declared', () => {
+    const folder = new URL('server/migrations/', root);
+    const codes = readdirSync(folder).flatMap((name) =>
+        [...readFileSync(new URL(name, folder), 'utf8').matchAll(/(?:phrase\(|code: )'(\w+\.\w+)'/g)].map(
+            ([, code]) => code,
+        ),
+    );
+    assert.ok(codes.length > 0);
+    assert.deepEqual(
+        codes.filter((code) => !ENGLISH[code]),
+        [],
+    );
+});
+
+test('what a person wrote stays as it is, and a plain sentence is refused', () => {
+    const text = " It's {name} # <b> \\u0041 \\x41 '{'\n";
+    const { quoted } = phrases('test', { quoted: '“{text}”' });
+    assert.deepEqual([word(verbatim({ text })), word(quoted({ text }))], [text, `“${text}”`]);
+    for (const use of [word, storedPhrase]) assert.throws(() => use('A sentence.'), /phrase/);
+});
+
+test('a fault of a field is a whole sentence under a code of its own', () => {
+    const phrase = phraseOfIssue(lineField('The motto', 1000).safeParse('x'.repeat(1001)).error.issues[0]);
+    assert.deepEqual(
+        [phrase.code, word(phrase)],
+        ['field.motto.tooLong', 'The motto can be at most 1,000 characters.'],
+    );
+});
