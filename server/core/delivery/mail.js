@@ -51,12 +51,14 @@ async function send(ctx, letter) {
         return { letter, isDropped: !message, failure: null, reply: null };
     } catch (error) {
         const failure = failureOf(error);
-        const { employeeId, kind } = letter;
-        ctx.log.warn(
-            { employeeId, kind, failure, code: error.responseCode ?? error.code },
-            'an e-mail failed',
-        );
-        return { letter, failure, reply: (error.response ?? error.message).slice(0, 300) };
+        // An error with no SMTP command is a fault of ours, and its detail is for the log alone.
+        const detail = error.command ? { code: error.responseCode ?? error.code } : { err: error };
+        ctx.log.warn({ employeeId: letter.employeeId, failure, ...detail }, 'an e-mail failed');
+        return {
+            letter,
+            failure,
+            reply: error.command ? (error.response ?? error.message).slice(0, 300) : null,
+        };
     }
 }
 
