@@ -1,3 +1,5 @@
+import { phrases } from './wording.js';
+
 export const MEGABYTE = 1024 * 1024;
 
 /** The largest upload for each purpose. */
@@ -16,8 +18,13 @@ export const LINK_SECONDS = 300;
 // File systems allow 255 bytes, and a copy needs room for its suffix.
 const MAX_NAME_BYTES = 200;
 
-export const tooLargeMessage = (purpose, name = 'This file') =>
-    `${name} is larger than the limit of ${MAX_UPLOAD_BYTES[purpose] / MEGABYTE} MB.`;
+const say = phrases('upload', {
+    tooLarge: 'This file is larger than the limit of {most} MB.',
+    namedTooLarge: '{name} is larger than the limit of {most} MB.',
+});
+
+export const tooLargeFault = (purpose, name) =>
+    (name ? say.namedTooLarge : say.tooLarge)({ name, most: MAX_UPLOAD_BYTES[purpose] / MEGABYTE });
 
 const utf8Length = (text) => encodeURIComponent(text).replace(/%../g, '.').length;
 

@@ -1,4 +1,9 @@
-import { MAX_UPLOAD_BYTES, tooLargeMessage } from './files.js';
+import { MAX_UPLOAD_BYTES, tooLargeFault } from './files.js';
+import { phrases } from './wording.js';
+
+const say = phrases('media', {
+    tooLong: 'Videos can be at most {most} seconds long.',
+});
 
 export const MEDIA_MAX = 10;
 export const VIDEO_MAX_SECONDS = 60;
@@ -6,11 +11,10 @@ export const PHOTO_MAX_SIDE = 2048;
 export const PHOTO_MAX_MEGAPIXELS = 110;
 
 /**
- * Why a photo or video cannot be posted, or null. A camera told to stop at 60 s runs a few frames over,
+ * Why a photo or video cannot be posted, as a phrase, or null. A camera told to stop at 60 s runs a few frames over,
  * so only whole seconds count.
  */
 export function mediaFault({ size, durationSec }) {
-    if (Math.floor(durationSec) > VIDEO_MAX_SECONDS)
-        return `Videos can be at most ${VIDEO_MAX_SECONDS} seconds long.`;
-    return size > MAX_UPLOAD_BYTES.media ? tooLargeMessage('media') : null;
+    if (Math.floor(durationSec) > VIDEO_MAX_SECONDS) return say.tooLong({ most: VIDEO_MAX_SECONDS });
+    return size > MAX_UPLOAD_BYTES.media ? tooLargeFault('media') : null;
 }

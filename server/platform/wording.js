@@ -4,9 +4,9 @@ import { ENGLISH } from '../../rules/wording.js';
 import { lookUpAll } from './lookups.js';
 
 const LOCALE = 'en-GB';
-const formats = {
-    day: { dateStyle: 'long', timeZone: 'UTC' },
-    month: { month: 'long', year: 'numeric', timeZone: 'UTC' },
+const DATE_FORMATS = {
+    day: new Intl.DateTimeFormat(LOCALE, { dateStyle: 'long', timeZone: 'UTC' }),
+    month: new Intl.DateTimeFormat(LOCALE, { month: 'long', year: 'numeric', timeZone: 'UTC' }),
 };
 const lists = new Intl.ListFormat(LOCALE);
 const i18n = setupI18n({ locale: LOCALE, messages: { [LOCALE]: {} } });
@@ -19,14 +19,22 @@ function spell(param) {
 // Lingui decodes \u and \x escapes in what it returns, parameters included.
 const escaped = (value) => (typeof value === 'string' ? value.replaceAll('\\', '\\u005c') : value);
 
+// Lingui formats the dates of every branch of a `select`, taken or not, and throws on a value such as `none`.
+const DATE = /\{(\w+), date, (day|month)\}/g;
+const spellDate = (value, style) =>
+    /^\d{4}-\d\d/.test(value) ? DATE_FORMATS[style].format(new Date(value)) : value;
+
 /** A phrase without lookups, in words. */
 export function word({ code, params }) {
-    if (!ENGLISH[code]) throw new Error(`${code} is not a declared phrase: see rules/wording.js.`);
-    if (!i18n.messages[code]) i18n.load(LOCALE, { [code]: compileMessage(ENGLISH[code]) });
+    const message = ENGLISH[code];
+    if (!message) throw new Error(`${code} is not a declared phrase: see rules/wording.js.`);
+    if (!i18n.messages[code]) i18n.load(LOCALE, { [code]: compileMessage(message.replace(DATE, '{$1_$2}')) });
     const values = Object.fromEntries(
         Object.entries(params).map(([name, param]) => [name, escaped(spell(param))]),
     );
-    return i18n._(code, values, { formats });
+    for (const [, name, style] of message.matchAll(DATE))
+        values[`${name}_${style}`] = spellDate(values[name], style);
+    return i18n._(code, values);
 }
 
 /** Phrases in words, with what they look up. */

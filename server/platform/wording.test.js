@@ -35,6 +35,22 @@ test('every declared phrase compiles, and no apostrophe hides a parameter', () =
     }
 });
 
+test('a phrase can be worded whatever its parameters have become', () => {
+    for (const [code, message] of Object.entries(ENGLISH)) {
+        const params = Object.fromEntries(
+            [...message.matchAll(/\{(\w+)[,}]/g)].map(([, name]) => [name, 'none']),
+        );
+        assert.notEqual(word({ code, params }), '', code);
+    }
+    const { paid } = phrases('test', {
+        paid: '{when, select, none {Unpaid} other {{when, date, month}, {when, date, day}}}',
+    });
+    assert.deepEqual(
+        [word(paid({ when: 'none' })), word(paid({ when: '2025-04-09' }))],
+        ['Unpaid', 'April 2025, 9 April 2025'],
+    );
+});
+
 test('the phrases of rules/ keep to what the app can word', () => {
     for (const [code, message] of sharedWithApp)
         assert.doesNotMatch(message.replace(/\{\w+(, number)?\}/g, ''), /[{}]/, code);

@@ -1,8 +1,9 @@
-import { MAX_UPLOAD_BYTES, tooLargeMessage } from '../../../rules/files';
+import { MAX_UPLOAD_BYTES, tooLargeFault } from '../../../rules/files';
 import { fetchCopy } from '../platform/downloads';
 import { formPart } from '../platform/localFiles';
 import { backoffMs, pause } from '../utils/timing';
 import { call, callerNow, failure, isPassing, unreachable } from './http.service';
+import { word } from '../utils/wording';
 
 const UPLOAD_RETRIES = 3;
 // On Android a timeout covers the whole call, however well it is going.
@@ -12,7 +13,7 @@ async function formOf(uploads) {
     const form = new FormData();
     for (const { file, purpose } of uploads) {
         if (file.size > MAX_UPLOAD_BYTES[purpose])
-            throw failure(413, tooLargeMessage(purpose, file.name), 'too_large');
+            throw failure(413, word(tooLargeFault(purpose, file.name)), 'too_large');
         const part = await formPart(file);
         if (!part)
             throw failure(400, `${file.name} is no longer on this device. Attach it again.`, 'file_gone');

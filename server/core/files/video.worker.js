@@ -9,7 +9,7 @@ import {
     Output,
     QTFF,
 } from 'mediabunny';
-import { VIDEO_MAX_SECONDS, mediaFault } from '../../../rules/media.js';
+import { mediaFault } from '../../../rules/media.js';
 import { Refusal, invalid, tooLarge, wrongType } from '../../platform/errors.js';
 import { say } from './wording.js';
 
@@ -17,7 +17,8 @@ async function remux(input, path) {
     const track = await input.getPrimaryVideoTrack();
     if (!track) throw wrongType(say.noVideo());
     const durationSec = await input.computeDuration();
-    if (mediaFault({ durationSec })) throw tooLarge(say.longVideo({ most: VIDEO_MAX_SECONDS }));
+    const fault = mediaFault({ durationSec });
+    if (fault) throw tooLarge(fault);
 
     const format = (await input.getFormat()) === QTFF ? new MovOutputFormat() : new Mp4OutputFormat();
     const output = new Output({ format, target: new FilePathTarget(path) });

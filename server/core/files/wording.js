@@ -20,7 +20,6 @@ export const say = phrases('file', {
     tooHeavyPhoto: 'This photo is too large to read in its format. Save it smaller, or as an ordinary JPEG.',
     damagedVideo: 'This video is damaged and cannot be read.',
     noVideo: 'This file has no video in it.',
-    longVideo: 'Videos can be at most {most} seconds long.',
     unplayable: 'This video cannot be played on phones. Save it as an MP4 with H.264 and AAC.',
     unclaimable: 'A file is missing, already in use or of the wrong kind. Upload it again.',
     gone: 'This file is not available.',

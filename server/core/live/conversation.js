@@ -45,7 +45,7 @@ async function mayListen(ctx, viewer, channel) {
 
 /** Speaks the `/live` protocol with one socket. */
 export function converse(ctx, board, socket) {
-    const say = (message) => sendTo(socket, JSON.stringify(message));
+    const answer = (message) => sendTo(socket, JSON.stringify(message));
     const channels = new Set();
     const client = { socket, viewer: null, held: null, recheck };
     const authTimer = setTimeout(() => hangUp(unauthenticated(say.signIn())), AUTH_WAIT_MS);
@@ -80,7 +80,7 @@ export function converse(ctx, board, socket) {
                 if (await mayListen(ctx, client.viewer, channel)) board.subscribe(client, channel);
                 else board.unsubscribe(client, channel);
             }
-            say({ type: 'resync' });
+            answer({ type: 'resync' });
             if (client.held !== held) return;
             client.held = null;
             held.forEach((deliver) => deliver());
@@ -88,7 +88,7 @@ export function converse(ctx, board, socket) {
     }
 
     const handlers = {
-        ping: () => say({ type: 'pong' }),
+        ping: () => answer({ type: 'pong' }),
         async auth({ token }) {
             // From here on any wait is ours, as when everyone reconnects at once.
             clearTimeout(authTimer);
@@ -99,7 +99,7 @@ export function converse(ctx, board, socket) {
             if (socket.readyState !== socket.OPEN) return;
             client.viewer = viewer;
             board.add(client);
-            say({ type: 'ready' });
+            answer({ type: 'ready' });
             // A move or a deactivation during the look-up could not find this socket.
             if (board.accessChanges() !== accessChanges) recheck();
         },
@@ -109,12 +109,12 @@ export function converse(ctx, board, socket) {
                 const { message, code } = hasRoom
                     ? notFound(say.noChannel())
                     : tooFast(say.tooManyChannels());
-                say({ type: 'error', channel, message, code });
+                answer({ type: 'error', channel, message, code });
                 return;
             }
             channels.add(channel);
             board.subscribe(client, channel);
-            say({ type: 'subscribed', channel });
+            answer({ type: 'subscribed', channel });
         },
         unsubscribe: ({ channel }) => channels.delete(channel) && board.unsubscribe(client, channel),
     };

@@ -57,7 +57,7 @@ test('the encodings that spreadsheets save give the same text', async () => {
 });
 
 test('what is ambiguous is named', async () => {
-    assert.match((await read('id,amount\n1,1200,50')).rows[0].fault, /more cells/);
+    assert.equal((await read('id,amount\n1,1200,50')).rows[0].fault.code, 'table.spilled');
     await assert.rejects(read('id,name\n1,Al\n2,"Bo\n3,Cy'), { status: 400, message: /^Row 3/ });
     await assert.rejects(read('id,name,Name\n1,Al,Bo'), { message: /Two columns have the title "name"/ });
     await assert.rejects(read(`id\n${'1\n'.repeat(100_000)}`), { status: 413 });

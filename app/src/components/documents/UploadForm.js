@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import * as z from 'zod';
 import { NAMES_ANOTHER } from '../../../../rules/documents';
-import { MAX_UPLOAD_BYTES, tooLargeMessage } from '../../../../rules/files';
+import { MAX_UPLOAD_BYTES, tooLargeFault } from '../../../../rules/files';
 import { uploadFile } from '../../services/files.service';
 import { isPassing } from '../../services/http.service';
 import FormScreen from '../form/FormScreen';
 import { confirm } from '../ui/dialogs';
 import ProgressBar from '../ui/ProgressBar';
+import { word } from '../../utils/wording';
 
 const pickedSchema = z.object({
     files: z
         .array(z.any())
         .min(1, 'Choose a PDF.')
-        .refine(([file]) => !(file?.size > MAX_UPLOAD_BYTES.document), tooLargeMessage('document')),
+        .refine(([file]) => !(file?.size > MAX_UPLOAD_BYTES.document), word(tooLargeFault('document'))),
 });
 
 const nothingSent = () => new Error('Nothing was sent.');

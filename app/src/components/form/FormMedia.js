@@ -9,6 +9,7 @@ import LocalMedia from '../media/LocalMedia';
 import { withPermissionHelp } from '../media/permissionHelp';
 import Strip from '../ui/Strip';
 import { useFormField } from './useFormField';
+import { word } from '../../utils/wording';
 
 /** A list of local photos and videos, up to `most`. One past the limits is refused here, before any upload. */
 function FormMedia({ name, most = MEDIA_MAX }) {
@@ -20,7 +21,8 @@ function FormMedia({ name, most = MEDIA_MAX }) {
         const picked = await withPermissionHelp(picking);
         const allowed = picked.filter((file) => !mediaFault(file));
         const overflow = allowed.length > room && `A post can have at most ${MEDIA_MAX} photos and videos.`;
-        setRefusal(picked.map(mediaFault).find(Boolean) ?? overflow);
+        const fault = picked.map(mediaFault).find(Boolean);
+        setRefusal(fault ? word(fault) : overflow);
         if (allowed.length > 0) onChange([...files, ...allowed.slice(0, room)]);
     }
     const button = (icon, title, start) => (

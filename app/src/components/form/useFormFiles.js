@@ -1,7 +1,8 @@
-import { MAX_UPLOAD_BYTES, tooLargeMessage } from '../../../../rules/files';
+import { MAX_UPLOAD_BYTES, tooLargeFault } from '../../../../rules/files';
 import { pickFiles } from '../../platform/pickFiles';
 import { toastError } from '../../utils/toast';
 import { useFormField } from './useFormField';
+import { word } from '../../utils/wording';
 
 /** A field of up to `most` local files of some `kinds`. With a `purpose`, one too large for it is refused as it is picked. */
 export function useFormFiles(name, { kinds, most = 1, purpose, onPicked } = {}) {
@@ -11,7 +12,9 @@ export function useFormFiles(name, { kinds, most = 1, purpose, onPicked } = {}) 
         const chosen = await pickFiles({ kinds, multiple: most > 1 });
         const tooLarge = chosen.filter(({ size }) => size > MAX_UPLOAD_BYTES[purpose]);
         if (tooLarge.length > 0)
-            toastError({ message: tooLarge.map((file) => tooLargeMessage(purpose, file.name)).join(' ') });
+            toastError({
+                message: tooLarge.map((file) => word(tooLargeFault(purpose, file.name))).join(' '),
+            });
         const picked = chosen.filter((file) => !tooLarge.includes(file));
         if (picked.length === 0) return;
         if (files.length + picked.length > most) throw new Error(`Choose at most ${most} files.`);
