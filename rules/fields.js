@@ -67,14 +67,6 @@ export const instantField = z.iso
     .transform((value) => new Date(value).toISOString())
     .refine(hasLikelyYear, say.unlikelyYear());
 
-/** The departments that something is for. Null is everyone. */
-export const audienceField = z
-    .array(idField)
-    .min(1, 'Choose at least one department, or everyone.')
-    .max(1000)
-    .transform((ids) => [...new Set(ids)])
-    .nullable();
-
 export const searchField = lineField('The search', 200, { min: 0 }).optional();
 
 export const pageFields = {

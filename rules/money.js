@@ -1,3 +1,12 @@
+import { phrases } from './wording.js';
+
+const say = phrases('amount', {
+    notAnAmount: '"{text}" is not an amount.',
+    foreign: '"{text}" is not in {currency}.',
+    notInCurrency: '"{text}" is not an amount in {currency}.',
+    ambiguous: '"{text}" could be thousands or decimals. Write it with no thousands separator.',
+});
+
 // ISO 4217's minor units. They are listed here because stored amounts must not change with a runtime's locale data.
 const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
@@ -68,22 +77,21 @@ function readWith(mark, digits, decimals) {
  */
 export function parseAmount(text, currency, knownMark) {
     const [, opening, before, sign, digits, after, closing] = WRITTEN.exec(narrowed(text).trim()) ?? [];
-    const problem = (what) => ({ problem: `"${text.trim().slice(0, 40)}" ${what}.` });
-    if (!digits) return problem('is not an amount');
-    if ([before, after].some((unit) => unit && isForeign(unit, currency)))
-        return problem(`is not in ${currency}`);
+    const problem = (make) => ({ problem: make({ text: text.trim().slice(0, 40), currency }) });
+    if (!digits) return problem(say.notAnAmount);
+    if ([before, after].some((unit) => unit && isForeign(unit, currency))) return problem(say.foreign);
 
     // In a currency of thousandths, 950.500 is the usual way to write an amount.
     if (decimalsOf(currency) === 3 && digits.includes('.')) knownMark ??= '.';
     const readings = ['.', ',']
         .map((mark) => ({ mark, minor: readWith(mark, digits, decimalsOf(currency)) }))
         .filter(({ minor }) => minor !== null);
-    if (readings.length === 0) return problem(`is not an amount in ${currency}`);
+    if (readings.length === 0) return problem(say.notInCurrency);
     const isClear = readings.length === 1 || readings[0].minor === readings[1].minor;
     const reading = isClear ? readings[0] : readings.find(({ mark }) => mark === knownMark);
     const isBareGroup = /^\d{1,3}[.,]\d{3}$/.test(digits) && decimalsOf(currency) > 0;
     if (!reading || (isBareGroup && reading.mark !== knownMark && !digits.startsWith('0')))
-        return problem('could be thousands or decimals. Write it with no thousands separator');
+        return problem(say.ambiguous);
 
     const isNegative = /[-−(]/.test(opening + sign + closing) && reading.minor > 0;
     return {

@@ -24,13 +24,13 @@ test('amounts are read as people write them', () => {
 });
 
 test('what is not surely an amount is refused with its cause', () => {
-    assert.match(parseAmount('1.234', 'EUR').problem, /thousands or decimals/);
-    assert.match(parseAmount('1.234', 'EUR', '.').problem, /thousands or decimals/);
-    assert.match(parseAmount('950,500', 'KWD').problem, /thousands or decimals/);
-    assert.match(parseAmount('USD 12.00', 'EUR').problem, /not in EUR/);
+    assert.match(parseAmount('1.234', 'EUR').problem.code, /ambiguous/);
+    assert.match(parseAmount('1.234', 'EUR', '.').problem.code, /ambiguous/);
+    assert.match(parseAmount('950,500', 'KWD').problem.code, /ambiguous/);
+    assert.match(parseAmount('USD 12.00', 'EUR').problem.code, /foreign/);
     for (const text of ['', 'n/a', '12.3456', '1,2,3', '1e5', '01.02.2025', '99999999999'])
-        assert.match(parseAmount(text, 'EUR').problem, /not an amount/, text);
-    assert.match(parseAmount('12.50', 'JPY').problem, /not an amount in JPY/);
+        assert.match(parseAmount(text, 'EUR').problem.code, /notAnAmount|notInCurrency/, text);
+    assert.match(parseAmount('12.50', 'JPY').problem.code, /notInCurrency/);
 });
 
 test('each currency shows its own decimals, and an unknown amount stays unknown', () => {
@@ -64,5 +64,5 @@ test('an amount in any usual style is read back exactly, or not at all', () => {
 
 test('full-width digits are digits, and a footnote mark is not', () => {
     assert.equal(parseAmount('１，２３４．５０', 'EUR').minor, 123_450);
-    assert.match(parseAmount('1234²', 'EUR').problem, /not an amount/);
+    assert.match(parseAmount('1234²', 'EUR').problem.code, /notAnAmount|notInCurrency/);
 });

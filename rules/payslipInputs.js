@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { lineField } from './fields.js';
 import { parseAmount, toDecimal } from './money.js';
 import { FIRST_YEAR, LAST_YEAR, PAYSLIP_LABEL_MAX } from './payslips.js';
-import { faults } from './wording.js';
+import { asFault, faults } from './wording.js';
 
 const say = faults('payslipField', {
     year: 'The year is from {first} to {last}.',
@@ -29,6 +29,6 @@ export const passwordField = z.string().max(200, say.longPassword()).nullish();
 export const amountField = (currency) =>
     z.string().transform((text, context) => {
         const { minor = null, problem } = text.trim() ? parseAmount(text, currency, '.') : {};
-        if (problem) context.addIssue(problem);
+        if (problem) context.addIssue(asFault(problem));
         return toDecimal(minor, currency);
     });
