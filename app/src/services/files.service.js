@@ -3,7 +3,7 @@ import { fetchCopy } from '../platform/downloads';
 import { formPart } from '../platform/localFiles';
 import { backoffMs, pause } from '../utils/timing';
 import { call, callerNow, failure, isPassing, unreachable } from './http.service';
-import { word } from '../utils/wording';
+import { word } from '../i18n';
 
 const UPLOAD_RETRIES = 3;
 // On Android a timeout covers the whole call, however well it is going.

@@ -7,7 +7,7 @@ import { isPassing } from '../../services/http.service';
 import FormScreen from '../form/FormScreen';
 import { confirm } from '../ui/dialogs';
 import ProgressBar from '../ui/ProgressBar';
-import { word } from '../../utils/wording';
+import { word } from '../../i18n';
 
 const pickedSchema = z.object({
     files: z

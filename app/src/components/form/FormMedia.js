@@ -9,7 +9,7 @@ import LocalMedia from '../media/LocalMedia';
 import { withPermissionHelp } from '../media/permissionHelp';
 import Strip from '../ui/Strip';
 import { useFormField } from './useFormField';
-import { word } from '../../utils/wording';
+import { word } from '../../i18n';
 
 /** A list of local photos and videos, up to `most`. One past the limits is refused here, before any upload. */
 function FormMedia({ name, most = MEDIA_MAX }) {

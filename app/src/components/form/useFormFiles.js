@@ -2,7 +2,7 @@ import { MAX_UPLOAD_BYTES, tooLargeFault } from '../../../../rules/files';
 import { pickFiles } from '../../platform/pickFiles';
 import { toastError } from '../../utils/toast';
 import { useFormField } from './useFormField';
-import { word } from '../../utils/wording';
+import { word } from '../../i18n';
 
 /** A field of up to `most` local files of some `kinds`. With a `purpose`, one too large for it is refused as it is picked. */
 export function useFormFiles(name, { kinds, most = 1, purpose, onPicked } = {}) {
