@@ -190,3 +190,30 @@ test('reports hide a post live, its author is told, and HR restores it', async (
     await lea.sees('Tickets for sale');
     await sam.sees('HR has reviewed this and restored it.');
 });
+
+test("a comment's notice opens at that comment and reads the post's others, and times grow older", async () => {
+    const { sam, lea } = await twoDepartments(hub);
+    const { id } = await sam.post('/posts', { text: 'Ideas?' });
+    const say = (person, text) => person.post(`/posts/${id}/comments`, { text });
+    for (let count = 0; count < 20; count++) await say(sam, `Before ${count}`);
+    await say(lea, 'A garden');
+    for (let count = 0; count < 32; count++) await say(sam, `After ${count}`);
+    await say(lea, 'A gym');
+    const author = await visit();
+    await author.page.clock.install();
+    await author.signIn(sam);
+    await author.sees('Just now');
+    await author.page.clock.fastForward('02:00');
+    await author.sees('2 min ago');
+
+    await author.press(/^Notifications/);
+    await author.press(/A garden/);
+    const comment = await cardOf(author, 'A garden').elementHandle();
+    await author.page.waitForFunction((card) => {
+        const { top, bottom } = card.getBoundingClientRect();
+        return top > 0 && bottom < innerHeight;
+    }, comment);
+    await author.go('feed');
+    await author.role('button', 'Notifications, 0 unread').waitFor();
+    assert.equal((await sam.get('/notifications')).unreadCount, 0);
+});

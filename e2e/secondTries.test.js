@@ -4,7 +4,7 @@ import { makePdf } from '../server/demo/pdf.js';
 import { handOut } from '../server/testing/documents.js';
 import { twoDepartments } from '../server/testing/posts.js';
 import { pdfFile } from './flows/documents.js';
-import { answer, compose, fromMenu } from './flows/feed.js';
+import { addressTo, answer, compose, fromMenu } from './flows/feed.js';
 import { browserSuite } from './support/suite.js';
 
 const { hub, visit } = await browserSuite();
@@ -27,7 +27,7 @@ test('an announcement that is changed after a lost reply ends as it was last wri
     await answer(hr, 'Publish this announcement?', 'Publish');
     await hr.sees('Cannot reach the server');
     await hr.fill({ Message: 'For Sales alone' });
-    for (const choice of ['Departments', 'Sales']) await hr.choose(choice);
+    await addressTo(hr, 'Departments', 'Sales');
     await hr.press('Publish');
     await answer(hr, 'Publish this announcement?', 'Publish');
     await hr.sees('Published');

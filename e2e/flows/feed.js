@@ -6,12 +6,20 @@ export async function compose(person, fields, choices = []) {
     await person.fill(fields);
 }
 
+/** In an audience's picker, ticks one name of a list such as `Departments`. */
+export async function addressTo(person, list, name) {
+    const chosen = person.role('radio', 'Chosen people');
+    if (await chosen.count()) await chosen.click();
+    await person.press(new RegExp(`^${list}`));
+    await person.choose(new RegExp(`^${name}`));
+}
+
 /** Publishes a pinned announcement to one department. */
 export async function announce(hr, { text, department }) {
-    await compose(hr, { Message: text }, ['Announcement', 'Pin to the top', 'Departments', department]);
+    await compose(hr, { Message: text }, ['Announcement', 'Pin to the top']);
+    await addressTo(hr, 'Departments', department);
     await hr.press('Publish');
-    await hr.sees(`It goes to ${department}`);
-    await hr.press('Publish');
+    await answer(hr, `Everyone in ${department}.`, 'Publish');
 }
 
 /** The card of a post or a comment. */

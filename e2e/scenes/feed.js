@@ -1,3 +1,5 @@
+import { addressTo } from '../flows/feed.js';
+
 const found = async (person, q) => (await person.get(`/posts?q=${q}`)).items[0].id;
 
 const openPost =
@@ -17,7 +19,17 @@ async function writeAnnouncement(hr) {
         'Title (optional)': 'New targets for the quarter',
         Message: 'Your manager will go through them with you this week.',
     });
-    for (const choice of ['Departments', 'Sales', 'Must read', 'Later']) await hr.choose(choice);
+    await addressTo(hr, 'Departments', 'Sales');
+    for (const choice of ['Must read', 'Later']) await hr.choose(choice);
+}
+
+async function clashWithAColleague(helena, { people }) {
+    const [{ id, text }] = (await people.marcus.get('/announcements?state=draft')).items;
+    await helena.go(`posts/${id}/edit`);
+    await helena.fill({ Message: 'Save the date: the last Friday of June, on the roof terrace.' });
+    await people.marcus.patch(`/posts/${id}`, { text: `${text} Partners are welcome.` });
+    await helena.press('Save draft');
+    await helena.sees('Someone else changed this too');
 }
 
 const shelf = (name) => ({ as: 'helena', path: 'console/announcements', open: (hr) => hr.choose(name) });
@@ -46,6 +58,7 @@ export const scenes = {
     compose: { as: 'helena', path: 'compose', open: writeAnnouncement },
     'compose-preview': { as: 'helena', path: 'compose', open: thenPress(writeAnnouncement, 'Preview') },
     'compose-confirm': { as: 'helena', path: 'compose', open: thenPress(writeAnnouncement, 'Schedule') },
+    'compose-clash': { as: 'helena', open: clashWithAColleague },
     announcements: shelf('Published'),
     'announcements-pinned': shelf('Pinned'),
     'announcements-scheduled': shelf('Scheduled'),

@@ -50,14 +50,29 @@ async function remember(ctx, row) {
     return known;
 }
 
-const entryOf = (ctx, viewer, row, { pinOrder, steady, post }) => ({
-    seq: row.seq,
-    pinOrder,
-    toJson() {
-        const own = membersOf(ownFieldsSchema, ownFieldsOf(viewer, row, post));
-        return `{${steady(ctx, viewer)},${membersOf(countsSchema, countsOf(row))},${own}}`;
-    },
-});
+function countsJson(known, row) {
+    if (known.countsStamp !== row.countsStamp)
+        Object.assign(known, {
+            countsStamp: row.countsStamp,
+            counts: membersOf(countsSchema, countsOf(row)),
+        });
+    return known.counts;
+}
+
+/** Returns `(row, known) => entry`. Posts that the viewer has not touched mostly have the same own fields. */
+function entryMaker(ctx, viewer) {
+    const ownJson = (row, { post }) => membersOf(ownFieldsSchema, ownFieldsOf(viewer, row, post));
+    let usual;
+    const isUsual = (row, { post }) => !post.isAnnouncement && !row.myReaction && post.authorId !== viewer.id;
+    return (row, known) => ({
+        seq: row.seq,
+        pinOrder: known.pinOrder,
+        toJson() {
+            const own = isUsual(row, known) ? (usual ??= ownJson(row, known)) : ownJson(row, known);
+            return `{${known.steady(ctx, viewer)},${countsJson(known, row)},${own}}`;
+        },
+    });
+}
 
 /**
  * Reads a page as `{ seq, pinOrder, toJson }`. Most of a read's cost is carrying columns out of the database and
@@ -71,11 +86,11 @@ export function pageReader(build) {
     const whole = reading(inFull);
     return async (ctx, viewer, values) => {
         const memory = memoryOf(ctx);
+        const entryOf = entryMaker(ctx, viewer);
         const glances = await glance(ctx, viewer, values);
         const known = glances.map((row) => recall(memory, row));
-        if (known.every(Boolean)) return glances.map((row, at) => entryOf(ctx, viewer, row, known[at]));
-        const entry = async (row) =>
-            entryOf(ctx, viewer, row, recall(memory, row) ?? (await remember(ctx, row)));
+        if (known.every(Boolean)) return glances.map((row, at) => entryOf(row, known[at]));
+        const entry = async (row) => entryOf(row, recall(memory, row) ?? (await remember(ctx, row)));
         return Promise.all((await whole(ctx, viewer, values)).map(entry));
     };
 }
