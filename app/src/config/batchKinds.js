@@ -1,3 +1,5 @@
+import { t, worded } from '../i18n';
+
 /**
  * What differs between the kinds of batch, which share their screens. `type` starts the names of a kind's live
  * events, `item` is what one file becomes, and `screens` holds the names of its routes.
@@ -17,18 +19,18 @@ export const BATCH_KINDS = {
             held: 'HeldPayslips',
             item: 'Payslip',
         },
-        words: {
-            upload: 'Upload payslips',
-            list: 'Payslip batches',
-            batch: 'Payslip batch',
-            review: 'Review payslips',
-            files: 'Payslips',
-            add: 'Add this month’s payslips',
-            naming: 'PDFs named like 000123_2025_04.pdf, a ZIP of them, or one PDF with everyone in it.',
-            start: 'Upload what payroll exports. You review it before anyone gets a payslip.',
-            whose: 'Whose payslip is it?',
-            none: 'No payslips here',
-        },
+        words: worded(() => ({
+            upload: t('Upload payslips'),
+            list: t('Payslip batches'),
+            batch: t('Payslip batch'),
+            review: t('Review payslips'),
+            files: t('Payslips'),
+            add: t('Add this month’s payslips'),
+            naming: t('PDFs named like 000123_2025_04.pdf, a ZIP of them, or one PDF with everyone in it.'),
+            start: t('Upload what payroll exports. You review it before anyone gets a payslip.'),
+            whose: t('Whose payslip is it?'),
+            none: t('No payslips here'),
+        })),
     },
     document: {
         type: 'documentBatch',
@@ -44,17 +46,21 @@ export const BATCH_KINDS = {
             held: 'HeldDocuments',
             item: 'Document',
         },
-        words: {
-            upload: 'Send to many people',
-            list: 'Document batches',
-            batch: 'Document batch',
-            review: 'Review documents',
-            files: 'Documents',
-            add: 'Add each person’s document',
-            naming: 'PDFs named by employee number, like 000123.pdf, a ZIP of them, or one PDF with everyone in it.',
-            start: 'Send each person their own tax statement, letter or contract. You review it before anyone gets theirs.',
-            whose: 'Whose document is it?',
-            none: 'No documents here',
-        },
+        words: worded(() => ({
+            upload: t('Send to many people'),
+            list: t('Document batches'),
+            batch: t('Document batch'),
+            review: t('Review documents'),
+            files: t('Documents'),
+            add: t('Add each person’s document'),
+            naming: t(
+                'PDFs named by employee number, like 000123.pdf, a ZIP of them, or one PDF with everyone in it.',
+            ),
+            start: t(
+                'Send each person their own tax statement, letter or contract. You review it before anyone gets theirs.',
+            ),
+            whose: t('Whose document is it?'),
+            none: t('No documents here'),
+        })),
     },
 };

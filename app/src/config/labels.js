@@ -1,30 +1,32 @@
-export const ROLE_LOOKS = {
-    employee: { label: 'Employee', tone: 'neutral' },
-    hr: { label: 'HR', tone: 'violet' },
-    admin: { label: 'Admin', tone: 'primary' },
-};
+import { t, worded } from '../i18n';
 
-export const RIGHT_LOOKS = {
+export const ROLE_LOOKS = worded(() => ({
+    employee: { label: t('Employee'), tone: 'neutral' },
+    hr: { label: t('HR'), tone: 'violet' },
+    admin: { label: t('Admin'), tone: 'primary' },
+}));
+
+export const RIGHT_LOOKS = worded(() => ({
     announce: {
-        label: 'Announcements',
-        hint: 'Write them, and see who has read them',
+        label: t('Announcements'),
+        hint: t('Write them, and see who has read them'),
         icon: 'bullhorn',
         tone: 'primary',
     },
     documents: {
-        label: 'Documents',
-        hint: "Hand them out, and read people's files",
+        label: t('Documents'),
+        hint: t("Hand them out, and read people's files"),
         icon: 'folder-open',
         tone: 'info',
     },
     payslips: {
-        label: 'Payslips',
-        hint: "Send them, and read people's pay",
+        label: t('Payslips'),
+        hint: t("Send them, and read people's pay"),
         icon: 'money-check-alt',
         tone: 'success',
     },
-    requests: { label: 'Requests', hint: 'Answer and decide them', icon: 'inbox', tone: 'warning' },
-};
+    requests: { label: t('Requests'), hint: t('Answer and decide them'), icon: 'inbox', tone: 'warning' },
+}));
 
 /** The looks of what a person may do beyond an employee's own affairs: their role, or each of their rights. */
 export const rightsOf = ({ role, grants }) =>
@@ -32,11 +34,11 @@ export const rightsOf = ({ role, grants }) =>
         ? [...new Set(grants.map(({ permission }) => RIGHT_LOOKS[permission]))]
         : [ROLE_LOOKS[role]];
 
-export const PERSON_STATUS_LOOKS = {
-    active: { label: 'Active', tone: 'success' },
-    invited: { label: 'Invited', tone: 'warning' },
-    deactivated: { label: 'Deactivated', tone: 'neutral' },
-};
+export const PERSON_STATUS_LOOKS = worded(() => ({
+    active: { label: t('Active'), tone: 'success' },
+    invited: { label: t('Invited'), tone: 'warning' },
+    deactivated: { label: t('Deactivated'), tone: 'neutral' },
+}));
 
 /** A table of looks as the options of a choice. */
 export const optionsOf = (looks) => Object.entries(looks).map(([value, look]) => ({ value, ...look }));

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { counted } from '../../../rules/text';
 import { confirm } from '../components/ui/dialogs';
+import { t } from '../i18n';
 import { unsentCount } from '../store/outbox';
 import { signOut } from '../store/session';
 
@@ -10,8 +10,8 @@ export function useMayLeave() {
     return async (action) =>
         unsent === 0 ||
         confirm({
-            title: `${counted(unsent, 'item')} not sent yet`,
-            message: 'What has not been sent will be lost.',
+            title: t('{count, plural, one {# item} other {# items}} not sent yet', { count: unsent }),
+            message: t('What has not been sent will be lost.'),
             action,
             danger: true,
         });
@@ -20,5 +20,5 @@ export function useMayLeave() {
 export function useSignOut() {
     const dispatch = useDispatch();
     const mayLeave = useMayLeave();
-    return async () => (await mayLeave('Sign out anyway')) && dispatch(signOut());
+    return async () => (await mayLeave(t('Sign out anyway'))) && dispatch(signOut());
 }

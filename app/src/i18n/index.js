@@ -16,6 +16,14 @@ export const spoken = () => catalogue;
 /** An English message, written out where it is used, in the reader's language. Call it when the text is shown. */
 export const t = (message, params) => translate(message, params);
 
+/** A table of texts that can stand at module level: each entry is read in the language of the moment. */
+export function worded(make) {
+    const tables = new WeakMap();
+    const table = () => tables.get(catalogue) ?? tables.set(catalogue, make()).get(catalogue);
+    const entries = Object.keys(table()).map((key) => [key, { enumerable: true, get: () => table()[key] }]);
+    return Object.defineProperties({}, Object.fromEntries(entries));
+}
+
 /** A phrase that rules/ declares, in words. All others reach the app already worded by the server. */
 export const word = ({ code, params }) =>
     translate(

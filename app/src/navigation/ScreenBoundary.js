@@ -1,9 +1,10 @@
 import { Component, Suspense } from 'react';
 import Spinner from '../components/common/Spinner';
 import Failure from '../components/ui/Failure';
+import { t, worded } from '../i18n';
 import { reloadScreens } from '../platform/appShell';
 
-const FAULT = { message: 'This screen could not be shown. Check your connection.' };
+const FAULT = worded(() => ({ message: t('This screen could not be shown. Check your connection.') }));
 
 /** Shows a spinner while a screen loads, and keeps a fault in one screen from blanking the app. */
 class ScreenBoundary extends Component {

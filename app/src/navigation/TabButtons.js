@@ -5,6 +5,7 @@ import Text from '../components/common/Text';
 import Touchable from '../components/common/Touchable';
 import { useSession } from '../hooks/useSession';
 import { useUnreadCount } from '../hooks/useUnreadCount';
+import { t } from '../i18n';
 import { themed } from '../theme/themed';
 import { radius, sizes, space } from '../theme/tokens';
 import { tabsFor } from './routeTable';
@@ -16,7 +17,7 @@ function TabItem({ tab: { title, icon, subjects }, isCurrent, inRail, onPress })
     return (
         <Touchable
             role="tab"
-            label={count > 0 ? `${title}, ${count} new` : title}
+            label={count > 0 ? t('{title}, {count, number} new', { title: title(), count }) : title()}
             aria-selected={isCurrent}
             onPress={onPress}
             style={inRail ? [styles.railTab, isCurrent && styles.current] : styles.barTab}
@@ -31,7 +32,7 @@ function TabItem({ tab: { title, icon, subjects }, isCurrent, inRail, onPress })
                 maxFontSizeMultiplier={1.15}
                 style={inRail && styles.railTitle}
             >
-                {title}
+                {title()}
             </Text>
             <CountBadge count={count} style={!inRail && styles.count} />
         </Touchable>

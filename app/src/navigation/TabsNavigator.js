@@ -29,7 +29,7 @@ function TabsNavigator() {
             tabBar={(props) => !isWide && <BottomBar {...props} />}
         >
             {tabsFor(useSession()).map(({ name, component, tab }) => (
-                <Tabs.Screen key={name} name={name} component={component} options={{ title: tab.title }} />
+                <Tabs.Screen key={name} name={name} component={component} options={{ title: tab.title() }} />
             ))}
         </Tabs.Navigator>
     );

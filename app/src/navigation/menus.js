@@ -8,8 +8,10 @@ export function useMenu(name) {
     return screensFor(useSession())
         .filter(({ menu }) => menu?.group === name)
         .sort((one, other) => one.menu.order - other.menu.order)
-        .map(({ name: screen, menu: { group, order, ...row } }) => ({
+        .map(({ name: screen, menu: { group, order, title, hint, ...row } }) => ({
             ...row,
+            title: title(),
+            hint: hint(),
             onPress: () => navigation.navigate(screen),
         }));
 }

@@ -18,6 +18,7 @@ export const routeTable = [];
  * - `access` is `member` (the default), `guest`, `kiosk` or a permission, or a list of which any will do.
  * - `tab: { order, title, icon, subjects? }` makes it a tab, whose badge counts notices about those subjects.
  * - `menu: { group, order, title, hint, icon, figure? }` lists it in the HR Console, or with the group `account` in Profile.
+ * - A `title` or `hint` is a function that returns the text.
  * - `subject` is the type of thing that it shows, given `{ id }`; notices about such a thing open it.
  */
 export function defineScreens(screens) {

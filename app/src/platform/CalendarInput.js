@@ -6,6 +6,7 @@ import { Platform, StyleSheet } from 'react-native';
 import ActionButton from '../components/common/ActionButton';
 import PickerBox from '../components/common/PickerBox';
 import Dialog from '../components/ui/Dialog';
+import { t } from '../i18n';
 import { dayLabel } from '../i18n/formats';
 
 const MODES = {
@@ -45,7 +46,7 @@ function CalendarInput({ label, mode = 'date', value, onChange, invalid }) {
                 label={label}
                 icon={icon}
                 text={value && show(value)}
-                placeholder={`Choose a ${mode}`}
+                placeholder={mode === 'time' ? t('Choose a time') : t('Choose a date')}
                 invalid={invalid}
                 onPress={open}
             />
@@ -60,7 +61,7 @@ function CalendarInput({ label, mode = 'date', value, onChange, invalid }) {
                         onValueChange={(event, date) => setMarked(date)}
                         style={styles.picker}
                     />
-                    <ActionButton title="Done" onPress={() => choose(marked)} />
+                    <ActionButton title={t('Done')} onPress={() => choose(marked)} />
                 </Dialog>
             )}
         </>

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Linking } from 'react-native';
 import Pdf from 'react-native-pdf';
+import { t } from '../i18n';
 import { themed } from '../theme/themed';
 
 const FIT_WIDTH = 0;
@@ -47,7 +48,7 @@ function PdfView({ ref, copy, password = '', onPage, onLocked, onError }) {
             page={page}
             scale={scale}
             maxScale={MOST_ZOOM}
-            accessibilityLabel="PDF pages"
+            accessibilityLabel={t('PDF pages')}
             onLoadComplete={onLoadComplete}
             onPageChanged={onPageChanged}
             onScaleChanged={(next) => (shown.current.scale = next)}

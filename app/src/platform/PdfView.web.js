@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { t } from '../i18n';
 import { useTheme } from '../theme/themed';
 
 const loadEngine = () => import('./PdfView.engine.web');
@@ -35,7 +36,7 @@ function PdfView({ ref, copy: { blob }, password, onPage, onLocked, onError }) {
             <div
                 ref={container}
                 role="document"
-                aria-label="PDF pages"
+                aria-label={t('PDF pages')}
                 tabIndex={0}
                 style={{ ...styles.pages, background: colors.border }}
             >

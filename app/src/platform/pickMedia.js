@@ -3,6 +3,7 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, RESULTS, openSettings, request } from 'react-native-permissions';
 import { v4 as newId } from 'uuid';
 import { PHOTO_MAX_SIDE, VIDEO_MAX_SECONDS } from '../../../rules/media';
+import { t } from '../i18n';
 
 // Below quality 1 the picker encodes a photo afresh, which turns a HEIC into a JPEG.
 const OPTIONS = {
@@ -16,14 +17,15 @@ export const canCapture = true;
 
 export const openPermissionSettings = () => openSettings();
 
-const denied = (permission) => Object.assign(new Error(`The ${permission} is not allowed.`), { permission });
-const noCamera = () => new Error('This device has no camera that HR Hub can use.');
+const denied = (permission) =>
+    Object.assign(new Error(t('HR Hub is not allowed to use that.')), { permission });
+const noCamera = () => new Error(t('This device has no camera that HR Hub can use.'));
 
 /** Cancelling and failing both resolve, so the reply says which it was. */
 function filesOf({ assets = [], errorCode }, permission) {
     if (errorCode === 'permission') throw denied(permission);
     if (errorCode === 'camera_unavailable') throw noCamera();
-    if (errorCode) throw new Error('That could not be read. Try another photo or video.');
+    if (errorCode) throw new Error(t('That could not be read. Try another photo or video.'));
     return assets.map(({ uri, fileName, type, fileSize, width, height, duration }) => {
         const kind = type?.startsWith('video') || duration > 0 ? 'video' : 'image';
         return {
@@ -47,7 +49,7 @@ function filesOf({ assets = [], errorCode }, permission) {
 export const pickMedia = async ({ most = 1, videos = false } = {}) =>
     filesOf(
         await launchImageLibrary({ ...OPTIONS, mediaType: videos ? 'mixed' : 'photo', selectionLimit: most }),
-        'photo library',
+        'photos',
     );
 
 /** Takes a `photo` or records a `video`. Resolves like `pickMedia`. */

@@ -4,6 +4,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { v4 as newId } from 'uuid';
+import { t } from '../i18n';
 
 /* A copy is `{ path, name, mime }`: what `fetchCopy` gives, with a name that has been through `safeFileName`. */
 
@@ -23,7 +24,7 @@ async function namedUriOf({ path, name }) {
 async function nameOnOldAndroid(name) {
     const { PERMISSIONS, RESULTS } = PermissionsAndroid;
     if ((await PermissionsAndroid.request(PERMISSIONS.WRITE_EXTERNAL_STORAGE)) !== RESULTS.GRANTED)
-        throw new Error('Allow storage in Settings to save to Downloads, or use Share.');
+        throw new Error(t('Allow storage in Settings to save to Downloads, or use Share.'));
     return name.replace(/(\.\w+)?$/, ` ${format(new Date(), 'yyMMdd-HHmmss')}$1`);
 }
 
@@ -31,14 +32,14 @@ async function saveToDownloads({ path, name, mime }) {
     const shownName = Platform.Version < ANDROID_10 ? await nameOnOldAndroid(name) : name;
     const entry = { name: shownName, parentFolder: '', mimeType: mime };
     await MediaCollection.copyToMediaStore(entry, 'Download', path);
-    return 'Saved to Downloads';
+    return t('Saved to Downloads');
 }
 
 async function saveToFiles(copy) {
     try {
         const [{ error }] = await saveDocuments({ sourceUris: [await namedUriOf(copy)], copy: true });
         if (error) throw new Error(error);
-        return 'Saved to Files';
+        return t('Saved to Files');
     } catch (error) {
         if (error.code === errorCodes.OPERATION_CANCELED) return null;
         throw error;

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import ImageCropPicker from 'react-native-image-crop-picker';
 import { v4 as newId } from 'uuid';
 import { PROFILE_PHOTO_SIDE } from '../../../rules/photos';
+import { t } from '../i18n';
 import { pause } from '../utils/timing';
 
 // On iOS the cropper fails to appear while the picker is still closing.
@@ -16,7 +17,7 @@ export async function cropOnDevice({ uri }) {
             width: PROFILE_PHOTO_SIDE,
             height: PROFILE_PHOTO_SIDE,
             mediaType: 'photo',
-            cropperToolbarTitle: 'Crop your photo',
+            cropperToolbarTitle: t('Crop your photo'),
         });
         // iOS gives a bare path, and Android a file address.
         return { id: newId(), name: 'photo.jpg', mime, size, uri: path.replace(/^\//, 'file:///') };

@@ -6,6 +6,7 @@ import {
     updateCounts,
     updatePost,
 } from '../../../rules/feedCache';
+import { t } from '../i18n';
 import { keepOffline, keepOpened } from '../store/keptQueries';
 import { listenAlways, patchOn, refetchOn } from '../store/liveEvents';
 import { defineOutboxKind, queueWrite } from '../store/outbox';
@@ -105,7 +106,7 @@ const onSent =
     (post, { body: { text }, files }) =>
     (dispatch) => {
         dispatch(showPost(post, 'post.created'));
-        toastSuccess('Published');
+        toastSuccess(t('Published'));
         const fileIds = files.map(({ id }) => id);
         if (post.text === text && String(post.media.map(({ fileId }) => fileId)) === String(fileIds)) return;
         if (post.editedAt) return;

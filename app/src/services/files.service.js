@@ -3,7 +3,7 @@ import { fetchCopy } from '../platform/downloads';
 import { formPart } from '../platform/localFiles';
 import { backoffMs, pause } from '../utils/timing';
 import { call, callerNow, failure, isPassing, unreachable } from './http.service';
-import { word } from '../i18n';
+import { t, word } from '../i18n';
 
 const UPLOAD_RETRIES = 3;
 // On Android a timeout covers the whole call, however well it is going.
@@ -16,7 +16,11 @@ async function formOf(uploads) {
             throw failure(413, word(tooLargeFault(purpose, file.name)), 'too_large');
         const part = await formPart(file);
         if (!part)
-            throw failure(400, `${file.name} is no longer on this device. Attach it again.`, 'file_gone');
+            throw failure(
+                400,
+                t('{name} is no longer on this device. Attach it again.', { name: file.name }),
+                'file_gone',
+            );
         for (const [field, value] of Object.entries({ id: file.id, purpose, name: file.name, file: part }))
             form.append(field, value);
     }

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { t } from '../i18n';
 import { saveRefreshToken, tokenHeaders } from '../platform/credentials';
 import { storage } from '../platform/storage';
 
@@ -10,9 +11,10 @@ let current = null;
 /** What every failed call throws. `status` is 0 when the server was not reached. */
 export const failure = (status, message, code) => Object.assign(new Error(message), { status, code });
 
-export const unreachable = () => failure(0, 'Cannot reach the server. Check your connection.', 'unreachable');
+export const unreachable = () =>
+    failure(0, t('Cannot reach the server. Check your connection.'), 'unreachable');
 
-const signedOut = () => failure(401, 'Sign in to continue.', 'signed_out');
+const signedOut = () => failure(401, t('Sign in to continue.'), 'signed_out');
 
 /** Whether the same call may work later. */
 export const isPassing = ({ status }) => status === 0 || status === 408 || status === 429 || status >= 500;
@@ -62,7 +64,7 @@ export async function accessToken(refused, signIn = current) {
 }
 
 client.interceptors.response.use(undefined, async (raw) => {
-    const error = axios.isCancel(raw) ? failure(499, 'Cancelled.', 'cancelled') : failureOf(raw);
+    const error = axios.isCancel(raw) ? failure(499, t('Cancelled.'), 'cancelled') : failureOf(raw);
     const { signIn, isRetry, headers } = raw.config ?? {};
     if (!signIn) throw error;
     // Even a fresh token can expire on the way, in an app that is suspended. Only a refused renewal ends a sign-in.

@@ -1,3 +1,4 @@
+import { t } from '../i18n';
 import { keepOffline } from '../store/keptQueries';
 import { refetchOn } from '../store/liveEvents';
 import { defineOutboxKind, queueWrite } from '../store/outbox';
@@ -21,7 +22,7 @@ const showSaved =
     (dispatch) => {
         if (!isSameMood(entry, body))
             toastError({
-                message: 'This mood was not saved, because you logged a newer one on another device.',
+                message: t('This mood was not saved, because you logged a newer one on another device.'),
             });
         dispatch(
             patchCached('ownMoods', (page) => {

@@ -1,3 +1,4 @@
+import { t } from '../i18n';
 import { loadRefreshToken, saveRefreshToken } from '../platform/credentials';
 import { forgetFetched } from '../platform/downloads';
 import { fixedServer } from '../platform/host';
@@ -55,7 +56,7 @@ const onRefused =
             leave(
                 code === 'deactivated'
                     ? { notice: message }
-                    : { notice: 'You were signed out. Sign in again.', keepOutbox: true },
+                    : { notice: t('You were signed out. Sign in again.'), keepOutbox: true },
             ),
         );
     };
@@ -90,7 +91,7 @@ export const restoreSession = () => async (dispatch) => {
         // iOS keeps keychain items after an uninstall, so a token counts only beside the record of its sign-in.
         await dispatch(signIn ? resume(signIn) : leave());
     } catch {
-        dispatch(sessionEnded('Your saved sign-in could not be read. Reopen the app, or sign in again.'));
+        dispatch(sessionEnded(t('Your saved sign-in could not be read. Reopen the app, or sign in again.')));
     }
 };
 
@@ -129,7 +130,9 @@ export const signOut = () => async (dispatch, getState) => {
 
 export const chooseServer = (address) => async (dispatch) => {
     if (!(await isHubAt(address)))
-        throw new Error(`No HR Hub answers at ${address}. Check the address and your connection.`);
+        throw new Error(
+            t('No HR Hub answers at {address}. Check the address and your connection.', { address }),
+        );
     await storage.write(SERVER_KEY, address);
     dispatch(adoptServer(address));
 };

@@ -1,4 +1,7 @@
 import { MEGABYTE } from '../../../rules/files';
+import { t } from '../i18n';
 
 export const sizeLabel = (bytes) =>
-    bytes < MEGABYTE ? `${Math.max(1, Math.round(bytes / 1024))} kB` : `${(bytes / MEGABYTE).toFixed(1)} MB`;
+    bytes < MEGABYTE
+        ? t('{size, number} kB', { size: Math.max(1, Math.round(bytes / 1024)) })
+        : t('{size, number} MB', { size: Math.round((10 * bytes) / MEGABYTE) / 10 });

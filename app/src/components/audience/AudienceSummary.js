@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { isEveryone } from '../../../../rules/audiences';
-import { counted, numberLabel } from '../../../../rules/text';
 import { useSearch } from '../../hooks/useSearch';
+import { t } from '../../i18n';
+import { eitherLabel } from '../../i18n/formats';
 import { useAudienceMembersQuery } from '../../services/units.service';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
@@ -12,25 +13,29 @@ import { namesLabel, useAudiencePreview, useAudienceUnits } from './audienceWord
 /** Who an audience's units mean, by which of the three it has. */
 const WHO = {
     '': () => '',
-    sites: ({ sites }) => `Everyone at ${sites}.`,
-    departments: ({ departments }) => `Everyone in ${departments}.`,
-    groups: ({ groups }) => `Everyone in ${groups}.`,
-    'sites departments': ({ sites, departments }) => `Everyone in ${departments} at ${sites}.`,
-    'sites groups': ({ sites, groups }) => `Everyone in ${groups} at ${sites}.`,
-    'departments groups': ({ departments, groups }) => `Everyone in ${departments} who is also in ${groups}.`,
-    'sites departments groups': ({ sites, departments, groups }) =>
-        `Everyone in ${departments} at ${sites} who is also in ${groups}.`,
+    sites: (units) => t('Everyone at {sites}.', units),
+    departments: (units) => t('Everyone in {departments}.', units),
+    groups: (units) => t('Everyone in {groups}.', units),
+    'sites departments': (units) => t('Everyone in {departments} at {sites}.', units),
+    'sites groups': (units) => t('Everyone in {groups} at {sites}.', units),
+    'departments groups': (units) => t('Everyone in {departments} who is also in {groups}.', units),
+    'sites departments groups': (units) =>
+        t('Everyone in {departments} at {sites} who is also in {groups}.', units),
 };
 
 function sentencesOf(audience, units, { count, neverSignedIn, named }) {
     const given = Object.entries(units).filter(([, names]) => names.length > 0);
-    const either = Object.fromEntries(given.map(([kind, names]) => [kind, names.join(' or ')]));
+    const either = Object.fromEntries(given.map(([kind, names]) => [kind, eitherLabel(names)]));
     return [
-        isEveryone(audience) ? 'Everyone in the company.' : WHO[Object.keys(either).join(' ')](either),
-        named.length > 0 && `By name: ${namesLabel(named)}.`,
-        count === 0 ? 'That is no one at present.' : `That is ${counted(count, 'person', 'people')}.`,
+        isEveryone(audience) ? t('Everyone in the company.') : WHO[Object.keys(either).join(' ')](either),
+        named.length > 0 && t('By name: {names}.', { names: namesLabel(named) }),
+        count === 0
+            ? t('That is no one at present.')
+            : t('That is {count, plural, one {# person} other {# people}}.', { count }),
         neverSignedIn > 0 &&
-            `${numberLabel(neverSignedIn)} of them ${neverSignedIn === 1 ? 'has' : 'have'} never signed in.`,
+            t('{count, plural, one {# of them has} other {# of them have}} never signed in.', {
+                count: neverSignedIn,
+            }),
     ];
 }
 
@@ -46,20 +51,20 @@ function AudienceSummary({ audience, permission }) {
     const { currentData: preview, error, isUninitialized } = useAudiencePreview(audience, permission);
     if (isUninitialized) return null;
     if (error) return <Strip tone="warning" text={error.message} />;
-    if (!preview || !units) return <Strip icon="users" tone="neutral" text="Counting…" />;
+    if (!preview || !units) return <Strip icon="users" tone="neutral" text={t('Counting…')} />;
     if (!preview.isAllowed)
         return (
             <Strip
                 tone="error"
-                text="This goes past the sites and departments that you are responsible for."
+                text={t('This goes past the sites and departments that you are responsible for.')}
             />
         );
     const toggle = (
         <ActionButton
             small
             kind="plain"
-            title={isListed ? 'Hide' : 'Names'}
-            label={isListed ? 'Hide their names' : 'Show their names'}
+            title={isListed ? t('Hide') : t('Names')}
+            label={isListed ? t('Hide their names') : t('Show their names')}
             onPress={() => setListed(!isListed)}
         />
     );

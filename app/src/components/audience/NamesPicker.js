@@ -1,13 +1,12 @@
 import { EVERYONE } from '../../../../rules/audiences';
 import { useSearch } from '../../hooks/useSearch';
+import { t } from '../../i18n';
 import { useAudienceMembersQuery } from '../../services/units.service';
 import { toggled } from '../../utils/toggled';
 import ChoiceField, { Choice, ChoiceList } from '../common/ChoiceField';
 import SearchBox from '../common/SearchBox';
 import Loaded from '../ui/Loaded';
 import { namesLabel, useAudiencePreview } from './audienceWords';
-
-const LABEL = 'Named people';
 
 function People({ permission, named, value, onChange }) {
     const { q, box } = useSearch();
@@ -23,13 +22,17 @@ function People({ permission, named, value, onChange }) {
     );
     return (
         <>
-            <SearchBox label="Search by name or number" {...box} />
+            <SearchBox label={t('Search by name or number')} {...box} />
             <Loaded query={useAudienceMembersQuery({ audience: EVERYONE, permission, q })}>
                 {({ items, nextCursor }) => (
                     <ChoiceList
                         multiple
-                        label={LABEL}
-                        note={nextCursor ? 'Type a name to see others.' : !items.length && 'No one matches.'}
+                        label={t('Named people')}
+                        note={
+                            nextCursor
+                                ? t('Type a name to see others.')
+                                : !items.length && t('No one matches.')
+                        }
                     >
                         {!q && named.filter(({ id }) => !items.some((item) => item.id === id)).map(choiceOf)}
                         {items.map(choiceOf)}
@@ -45,7 +48,7 @@ function NamesPicker({ permission, value, onChange }) {
     const { data } = useAudiencePreview({ ...EVERYONE, employeeIds: value }, permission);
     const named = data?.named.filter(({ id }) => value.includes(id)) ?? [];
     return (
-        <ChoiceField label={LABEL} text={namesLabel(named)} placeholder="No one by name">
+        <ChoiceField label={t('Named people')} text={namesLabel(named)} placeholder={t('No one by name')}>
             {() => <People {...{ permission, named, value, onChange }} />}
         </ChoiceField>
     );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { counted, foldText } from '../../../../rules/text';
+import { t } from '../../i18n';
 import { useUnitsQuery } from '../../services/units.service';
 import { toggled } from '../../utils/toggled';
 import ChoiceField, { Choice, ChoiceList } from '../common/ChoiceField';
@@ -16,8 +17,8 @@ function Units({ label, search, units, none, chosen, multiple, onChoose }) {
     const matches = units.filter(({ name }) => foldText(name).includes(foldText(typed.trim())));
     const note =
         matches.length > MOST_SHOWN
-            ? 'Type a name to see others.'
-            : !matches.length && 'None to choose from.';
+            ? t('Type a name to see others.')
+            : !matches.length && t('None to choose from.');
     return (
         <>
             {units.length > MOST_WITHOUT_SEARCH && (

@@ -1,6 +1,7 @@
 import { EVERYONE, audienceSchema, isEveryone } from '../../../../rules/audiences';
-import { counted, numberLabel } from '../../../../rules/text';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
+import { listLabel } from '../../i18n/formats';
 import { useAudiencePreviewQuery } from '../../services/units.service';
 import { useUnitNames } from './useUnitNames';
 
@@ -8,12 +9,9 @@ const MOST_NAMES = 3;
 
 /** Up to a few people by name, and how many more there are. */
 export function namesLabel(people) {
-    const names = people
-        .slice(0, MOST_NAMES)
-        .map(({ fullName }) => fullName)
-        .join(', ');
+    const names = listLabel(people.slice(0, MOST_NAMES).map(({ fullName }) => fullName));
     return people.length > MOST_NAMES
-        ? `${names} and ${numberLabel(people.length - MOST_NAMES)} more`
+        ? t('{names} and {count, number} more', { names, count: people.length - MOST_NAMES })
         : names;
 }
 
@@ -35,11 +33,14 @@ export function useAudienceUnits({ siteIds, deptIds, groupIds }) {
 /** An audience or a grant's scope in a few words, such as "Plant A · Night shift". */
 export function useAudienceLabel(audience) {
     const units = useAudienceUnits(audience ?? EVERYONE);
-    if (!audience || isEveryone(audience)) return 'Everyone';
-    if (!units) return 'Chosen people';
+    if (!audience || isEveryone(audience)) return t('Everyone');
+    if (!units) return t('Chosen people');
     const named =
-        audience.employeeIds && counted(audience.employeeIds.length, 'named person', 'named people');
-    return [...Object.values(units).map((names) => names.join(', ')), named].filter(Boolean).join(' · ');
+        audience.employeeIds &&
+        t('{count, plural, one {# named person} other {# named people}}', {
+            count: audience.employeeIds.length,
+        });
+    return [...Object.values(units).map(listLabel), named].filter(Boolean).join(' · ');
 }
 
 /** The audience that a new form starts with: everyone, or the scope of one whose right is limited. */

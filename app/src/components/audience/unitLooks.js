@@ -1,30 +1,32 @@
+import { t, worded } from '../../i18n';
+
 /** How each kind of unit is shown, and the list that names it in an audience. */
-export const UNIT_LOOKS = {
+export const UNIT_LOOKS = worded(() => ({
     site: {
         list: 'siteIds',
         icon: 'industry',
-        one: 'Site',
-        many: 'Sites',
-        any: 'Any site',
-        search: 'Search sites',
-        removed: 'A removed site',
+        one: t('Site'),
+        many: t('Sites'),
+        any: t('Any site'),
+        search: t('Search sites'),
+        removed: t('A removed site'),
     },
     department: {
         list: 'deptIds',
         icon: 'sitemap',
-        one: 'Department',
-        many: 'Departments',
-        any: 'Any department',
-        search: 'Search departments',
-        removed: 'A removed department',
+        one: t('Department'),
+        many: t('Departments'),
+        any: t('Any department'),
+        search: t('Search departments'),
+        removed: t('A removed department'),
     },
     group: {
         list: 'groupIds',
         icon: 'user-friends',
-        one: 'Group',
-        many: 'Groups',
-        any: 'Any group',
-        search: 'Search groups',
-        removed: 'A removed group',
+        one: t('Group'),
+        many: t('Groups'),
+        any: t('Any group'),
+        search: t('Search groups'),
+        removed: t('A removed group'),
     },
-};
+}));

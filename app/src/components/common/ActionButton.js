@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
+import { t } from '../../i18n';
 import { useTheme } from '../../theme/themed';
 import { radius, sizes, typeScale } from '../../theme/tokens';
 import Icon from './Icon';
@@ -22,7 +23,7 @@ function ActionButton({
     const color = kind === 'filled' ? 'onFill' : tone;
     const lead = () =>
         busy ? (
-            <ActivityIndicator aria-label="Working" color={colorOf(color)} />
+            <ActivityIndicator aria-label={t('Working')} color={colorOf(color)} />
         ) : (
             <Icon name={icon} size={14} color={color} />
         );

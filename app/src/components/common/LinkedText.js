@@ -1,6 +1,7 @@
 import { tokenize } from 'linkifyjs';
 import { useMemo } from 'react';
 import { Linking, Text as Span } from 'react-native';
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { toastError } from '../../utils/toast';
 import Text from './Text';
@@ -13,7 +14,7 @@ function partOf(token, index, style) {
     if (!OPENABLE.test(address)) return token.toString();
     const open = () =>
         Linking.openURL(address).catch(() =>
-            toastError(new Error('Nothing on this device opens that link.')),
+            toastError(new Error(t('Nothing on this device opens that link.'))),
         );
     return (
         <Span key={index} role="link" onPress={open} style={style}>

@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { t } from '../../i18n';
 import { themed, useTheme } from '../../theme/themed';
 import { radius, sizes, space, typeScale } from '../../theme/tokens';
 import Icon from './Icon';
@@ -28,7 +29,7 @@ function SearchBox({ label, value, onChangeText, style, ...props }) {
                 <RoundButton
                     bare
                     icon="times"
-                    label="Clear search"
+                    label={t('Clear search')}
                     onPress={() => onChangeText('')}
                     style={styles.clear}
                 />

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { t } from '../../i18n';
 import { useTheme } from '../../theme/themed';
 import { space } from '../../theme/tokens';
 
@@ -7,7 +8,7 @@ function Spinner() {
     const { tones } = useTheme();
     return (
         <ActivityIndicator
-            aria-label="Loading"
+            aria-label={t('Loading')}
             size="large"
             color={tones.primary.ink}
             style={styles.spinner}

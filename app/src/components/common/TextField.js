@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
 import Labelled from './Labelled';
@@ -39,7 +40,7 @@ function TextField({ label, error, hint, limit, secret, multiline, value, style,
                         bare
                         icon={isShown ? 'eye-slash' : 'eye'}
                         color="secondary"
-                        label={isShown ? 'Hide what is typed' : 'Show what is typed'}
+                        label={isShown ? t('Hide what is typed') : t('Show what is typed')}
                         onPress={() => setShown(!isShown)}
                         style={styles.eye}
                     />

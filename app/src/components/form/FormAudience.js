@@ -1,4 +1,5 @@
 import { EVERYONE, isEveryone } from '../../../../rules/audiences';
+import { t } from '../../i18n';
 import { useFirstAudience } from '../audience/audienceWords';
 import AudienceSummary from '../audience/AudienceSummary';
 import NamesPicker from '../audience/NamesPicker';
@@ -9,9 +10,9 @@ import Stack from '../common/Stack';
 import Pills from '../ui/Pills';
 import { useFormField } from './useFormField';
 
-const SCOPES = [
-    { value: true, label: 'Everyone' },
-    { value: false, label: 'Chosen people' },
+const scopes = () => [
+    { value: true, label: t('Everyone') },
+    { value: false, label: t('Chosen people') },
 ];
 
 // Unticking the last choice must not mean everyone. An empty list is refused, so the form waits.
@@ -25,7 +26,7 @@ function withList(audience, list, ids) {
 }
 
 /** Who receives something, as an audience. `permission` is the right by which it is sent. */
-function FormAudience({ name, permission, label = 'Audience' }) {
+function FormAudience({ name, permission, label = t('Audience') }) {
     const { value = EVERYONE, onChange, error } = useFormField(name);
     const mayReachAll = isEveryone(useFirstAudience(permission));
     const listProps = (list) => ({
@@ -40,7 +41,7 @@ function FormAudience({ name, permission, label = 'Audience' }) {
                     <Pills
                         segments
                         label={label}
-                        options={SCOPES}
+                        options={scopes()}
                         value={isEveryone(value)}
                         onChange={(isAll) =>
                             isAll === isEveryone(value) || onChange(isAll ? EVERYONE : UNFINISHED)

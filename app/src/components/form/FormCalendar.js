@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { t } from '../../i18n';
 import CalendarInput from '../../platform/CalendarInput';
 import Labelled from '../common/Labelled';
 import RoundButton from '../common/RoundButton';
@@ -17,7 +18,7 @@ function FormCalendar({ name, label, hint, optional }) {
                 {Boolean(optional && field.value) && (
                     <RoundButton
                         icon="times"
-                        label={`Clear ${label}`}
+                        label={t('Clear {label}', { label })}
                         onPress={() => field.onChange(null)}
                         style={styles.clear}
                     />

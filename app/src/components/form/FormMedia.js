@@ -9,7 +9,7 @@ import LocalMedia from '../media/LocalMedia';
 import { withPermissionHelp } from '../media/permissionHelp';
 import Strip from '../ui/Strip';
 import { useFormField } from './useFormField';
-import { word } from '../../i18n';
+import { t, word } from '../../i18n';
 
 /** A list of local photos and videos, up to `most`. One past the limits is refused here, before any upload. */
 function FormMedia({ name, most = MEDIA_MAX }) {
@@ -20,7 +20,9 @@ function FormMedia({ name, most = MEDIA_MAX }) {
     async function add(picking) {
         const picked = await withPermissionHelp(picking);
         const allowed = picked.filter((file) => !mediaFault(file));
-        const overflow = allowed.length > room && `A post can have at most ${MEDIA_MAX} photos and videos.`;
+        const overflow =
+            allowed.length > room &&
+            t('A post can have at most {most, number} photos and videos.', { most: MEDIA_MAX });
         const fault = picked.map(mediaFault).find(Boolean);
         setRefusal(fault ? word(fault) : overflow);
         if (allowed.length > 0) onChange([...files, ...allowed.slice(0, room)]);
@@ -34,7 +36,7 @@ function FormMedia({ name, most = MEDIA_MAX }) {
         </Text>
     );
     return (
-        <Labelled label="Photos and videos" counter={counter} error={error}>
+        <Labelled label={t('Photos and videos')} counter={counter} error={error}>
             <LocalMedia
                 files={files}
                 onRemove={(file) => onChange(files.filter((other) => other !== file))}
@@ -42,9 +44,11 @@ function FormMedia({ name, most = MEDIA_MAX }) {
             {Boolean(refusal) && <Strip tone="error" text={refusal} />}
             {room > 0 && (
                 <Stack row wrap gap="sm">
-                    {button('images', 'Add photos or videos', () => pickMedia({ most: room, videos: true }))}
-                    {canCapture && button('camera', 'Take photo', () => captureMedia('photo'))}
-                    {canCapture && button('video', 'Record', () => captureMedia('video'))}
+                    {button('images', t('Add photos or videos'), () =>
+                        pickMedia({ most: room, videos: true }),
+                    )}
+                    {canCapture && button('camera', t('Take photo'), () => captureMedia('photo'))}
+                    {canCapture && button('video', t('Record [a video]'), () => captureMedia('video'))}
                 </Stack>
             )}
         </Labelled>

@@ -1,5 +1,6 @@
 import { dayIn, shiftDay } from '../../../../rules/days';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import CalendarInput from '../../platform/CalendarInput';
 import Labelled from '../common/Labelled';
 import Stack from '../common/Stack';
@@ -23,7 +24,11 @@ function FormMoment({ name, label, choices, daysAhead }) {
         </Stack>
     );
     return (
-        <Labelled label={label} error={error} hint={value && `In the company's time zone, ${timeZone}.`}>
+        <Labelled
+            label={label}
+            error={error}
+            hint={value && t('In the company’s time zone, {timeZone}.', { timeZone })}
+        >
             <Pills
                 segments
                 label={label}

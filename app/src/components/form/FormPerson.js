@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { usePersonQuery } from '../../services/people.service';
 import Labelled from '../common/Labelled';
 import PickerBox from '../common/PickerBox';
@@ -18,7 +19,7 @@ function FormPerson({ name, label, hint, permission }) {
             <PickerBox
                 label={label}
                 text={text}
-                placeholder="Choose a person"
+                placeholder={t('Choose a person')}
                 invalid={Boolean(error)}
                 onPress={choose}
             />

@@ -1,16 +1,21 @@
 import { useForm } from 'react-final-form';
 import { PASSWORD_MIN } from '../../../../rules/accounts';
+import { t, worded } from '../../i18n';
 import TextField from '../common/TextField';
 import { useFormField } from './useFormField';
 
-const KINDS = {
+const KINDS = worded(() => ({
     email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
     password: { secret: true, autoComplete: 'current-password' },
-    newPassword: { secret: true, autoComplete: 'new-password', hint: `At least ${PASSWORD_MIN} characters.` },
+    newPassword: {
+        secret: true,
+        autoComplete: 'new-password',
+        hint: t('At least {count, number} characters.', { count: PASSWORD_MIN }),
+    },
     url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
     name: { autoCapitalize: 'words', autoCorrect: false },
     code: { autoCapitalize: 'none', autoCorrect: false },
-};
+}));
 
 /** `kind` picks the keyboard and autofill. With `submits`, Enter submits the form. */
 function FormText({ name, kind, submits, ...props }) {

@@ -1,24 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm, useFormState } from 'react-final-form';
+import { t, worded } from '../../i18n';
 import { askBeforeClosing } from '../../platform/appShell';
 import { confirm } from '../ui/dialogs';
 
-const UNSAVED = {
-    title: 'Discard your changes?',
-    message: 'What you entered has not been saved.',
-    action: 'Discard',
-    cancel: 'Keep editing',
+const UNSAVED = worded(() => ({
+    title: t('Discard your changes?'),
+    message: t('What you entered has not been saved.'),
+    action: t('Discard'),
+    cancel: t('Keep editing'),
     danger: true,
-};
+}));
 
-const SENDING = {
-    title: 'This is still being sent',
-    message: 'If you leave, it goes on. Should it then fail, what you entered is lost.',
-    action: 'Leave anyway',
-    cancel: 'Wait',
+const SENDING = worded(() => ({
+    title: t('This is still being sent'),
+    message: t('If you leave, it goes on. Should it then fail, what you entered is lost.'),
+    action: t('Leave anyway'),
+    cancel: t('Wait'),
     danger: true,
-};
+}));
 
 function endOfSubmit(form) {
     let stop;

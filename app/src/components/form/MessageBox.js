@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { TextInput } from 'react-native';
 import { v4 as newId } from 'uuid';
+import { t } from '../../i18n';
 import { themed, useTheme } from '../../theme/themed';
 import { radius, sizes, space, typeScale } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
@@ -30,7 +31,7 @@ function Fields({ label, sendLabel, attachments }) {
                 {attachments && (
                     <RoundButton
                         icon="paperclip"
-                        label="Attach files"
+                        label={t('Attach files')}
                         disabled={!hasRoom || submitting}
                         onPress={pick}
                     />

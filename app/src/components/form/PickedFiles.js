@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { sizeLabel } from '../../utils/sizes';
 import RoundButton from '../common/RoundButton';
 import Card from '../ui/Card';
@@ -16,7 +17,7 @@ const PickedFiles = ({ files, onRemove }) =>
                         <RoundButton
                             bare
                             icon="times"
-                            label={`Remove ${file.name}`}
+                            label={t('Remove {name}', { name: file.name })}
                             onPress={() => onRemove(file)}
                         />
                     }

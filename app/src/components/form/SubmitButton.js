@@ -1,4 +1,5 @@
 import { useForm, useFormState } from 'react-final-form';
+import { t } from '../../i18n';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Strip from '../ui/Strip';
@@ -7,7 +8,8 @@ import Strip from '../ui/Strip';
 function SubmitButton(props) {
     const form = useForm();
     const { submitting, submitError, submitFailed, hasValidationErrors, error } = useFormState();
-    const fault = submitFailed && hasValidationErrors ? (error ?? 'Check the marked fields.') : submitError;
+    const fault =
+        submitFailed && hasValidationErrors ? (error ?? t('Check the marked fields.')) : submitError;
     return (
         <Stack>
             {Boolean(fault) && !submitting && <Strip tone="error" text={fault} />}

@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -5,8 +6,8 @@ import Card from '../ui/Card';
 import { ask } from '../ui/dialogs';
 
 function plainly(value) {
-    if (typeof value === 'boolean') return value ? 'On' : 'Off';
-    return value || 'None';
+    if (typeof value === 'boolean') return value ? t('On') : t('Off');
+    return value || t('None');
 }
 
 const Side = ({ whose, edge, children }) => (
@@ -27,10 +28,10 @@ const Clash = ({ label, show = plainly, mine, theirs }) => (
         <Text variant="strong" color="label">
             {label}
         </Text>
-        <Side whose="Theirs, saved" edge="warning">
+        <Side whose={t('Theirs, saved')} edge="warning">
             {show(theirs)}
         </Side>
-        <Side whose="Yours" edge="primary">
+        <Side whose={t('Yours')} edge="primary">
             {show(mine)}
         </Side>
     </Stack>
@@ -38,16 +39,21 @@ const Clash = ({ label, show = plainly, mine, theirs }) => (
 
 /** Shows both sides of each `{ label, show?, mine, theirs }`. Resolves to `mine`, `theirs`, or nothing to go on editing. */
 export const settleClash = (clashes) =>
-    ask('Someone else changed this too', (answer) => (
+    ask(t('Someone else changed this too'), (answer) => (
         <>
             {clashes.map((clash) => (
                 <Clash key={clash.label} {...clash} />
             ))}
-            <Text color="secondary">Your other changes are saved either way.</Text>
+            <Text color="secondary">{t('Your other changes are saved either way.')}</Text>
             <Stack gap="sm">
-                <ActionButton title="Use mine" onPress={() => answer('mine')} />
-                <ActionButton title="Keep theirs" kind="tinted" onPress={() => answer('theirs')} />
-                <ActionButton title="Keep editing" kind="tinted" tone="neutral" onPress={() => answer()} />
+                <ActionButton title={t('Use mine')} onPress={() => answer('mine')} />
+                <ActionButton title={t('Keep theirs')} kind="tinted" onPress={() => answer('theirs')} />
+                <ActionButton
+                    title={t('Keep editing')}
+                    kind="tinted"
+                    tone="neutral"
+                    onPress={() => answer()}
+                />
             </Stack>
         </>
     ));

@@ -2,7 +2,7 @@ import { MAX_UPLOAD_BYTES, tooLargeFault } from '../../../../rules/files';
 import { pickFiles } from '../../platform/pickFiles';
 import { toastError } from '../../utils/toast';
 import { useFormField } from './useFormField';
-import { word } from '../../i18n';
+import { t, word } from '../../i18n';
 
 /** A field of up to `most` local files of some `kinds`. With a `purpose`, one too large for it is refused as it is picked. */
 export function useFormFiles(name, { kinds, most = 1, purpose, onPicked } = {}) {
@@ -17,7 +17,8 @@ export function useFormFiles(name, { kinds, most = 1, purpose, onPicked } = {}) 
             });
         const picked = chosen.filter((file) => !tooLarge.includes(file));
         if (picked.length === 0) return;
-        if (files.length + picked.length > most) throw new Error(`Choose at most ${most} files.`);
+        if (files.length + picked.length > most)
+            throw new Error(t('Choose at most {most, plural, one {# file} other {# files}}.', { most }));
         onChange([...files, ...picked]);
         onPicked?.(picked);
     }

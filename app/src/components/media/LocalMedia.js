@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
 import { previewUri } from '../../platform/localFiles';
 import { themed } from '../../theme/themed';
 import { radius } from '../../theme/tokens';
@@ -36,7 +37,7 @@ function LocalMedia({ files, onRemove }) {
                         )}
                         {onRemove && (
                             <Touchable
-                                label={`Remove ${file.name}`}
+                                label={t('Remove {name}', { name: file.name })}
                                 onPress={() => onRemove(file)}
                                 style={styles.remove}
                             >

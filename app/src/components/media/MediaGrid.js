@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { radius } from '../../theme/tokens';
 import Text from '../common/Text';
@@ -36,7 +37,11 @@ function MediaGrid({ items }) {
     function cell(index) {
         const { fileId, kind, thumbUrl, durationSec } = items[index];
         const more = index === MOST_SHOWN - 1 ? items.length - MOST_SHOWN : 0;
-        const label = `${kind === 'video' ? 'Play video' : 'Open photo'} ${index + 1} of ${items.length}`;
+        const place = { number: index + 1, count: items.length };
+        const label =
+            kind === 'video'
+                ? t('Play video {number} of {count}', place)
+                : t('Open photo {number} of {count}', place);
         return (
             <Touchable key={fileId} label={label} onPress={() => setOpened(index)} style={styles.cell}>
                 {kind === 'video' ? (

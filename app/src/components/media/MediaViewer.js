@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
@@ -42,7 +43,7 @@ function MediaViewer({ items, first, onClose }) {
             transparent
             statusBarTranslucent
             animationType="fade"
-            aria-label="Photos and videos"
+            aria-label={t('Photos and videos')}
             supportedOrientations={['portrait', 'landscape']}
             onRequestClose={onClose}
         >
@@ -53,25 +54,30 @@ function MediaViewer({ items, first, onClose }) {
                 ]}
             >
                 <Stack row style={[styles.bar, styles.top]}>
-                    {button('times', 'Close', onClose)}
+                    {button('times', t('Close'), onClose)}
                 </Stack>
                 {kind === 'video' ? (
                     <View style={styles.item}>
                         <VideoPlayer key={fileId} fileId={fileId} />
                     </View>
                 ) : (
-                    <View role="img" aria-label={`Photo ${index + 1}`} style={styles.item} {...swipe}>
+                    <View
+                        role="img"
+                        aria-label={t('Photo {number}', { number: index + 1 })}
+                        style={styles.item}
+                        {...swipe}
+                    >
                         <Picture {...photo} url={thumbUrl} />
                         <Picture {...photo} variant="full" />
                     </View>
                 )}
                 {items.length > 1 && (
                     <Stack row gap="xl" style={styles.bar}>
-                        {button('chevron-left', 'Previous', () => step(-1))}
+                        {button('chevron-left', t('Previous'), () => step(-1))}
                         <Text color="onFill">
                             {index + 1} of {items.length}
                         </Text>
-                        {button('chevron-right', 'Next', () => step(1))}
+                        {button('chevron-right', t('Next'), () => step(1))}
                     </Stack>
                 )}
             </View>

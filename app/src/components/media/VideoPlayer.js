@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { t } from '../../i18n';
 import VideoView from '../../platform/VideoView';
 import { linkTo } from '../../services/files.service';
 import { space } from '../../theme/tokens';
 import Spinner from '../common/Spinner';
 import Text from '../common/Text';
-
-const UNPLAYABLE = 'This device cannot play this video.';
 
 /** Plays a stored video. Its link is fetched on play, and once more on an error, in case it expired. */
 function VideoPlayer({ fileId }) {
@@ -19,7 +18,7 @@ function VideoPlayer({ fileId }) {
     if (fault || isUnplayable)
         return (
             <Text color="onFill" center role="alert" style={styles.fault}>
-                {fault ?? UNPLAYABLE}
+                {fault ?? t('This device cannot play this video.')}
             </Text>
         );
     return url ? (

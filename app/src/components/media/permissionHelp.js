@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { openPermissionSettings } from '../../platform/pickMedia';
 import { toastError } from '../../utils/toast';
 import { confirm } from '../ui/dialogs';
@@ -14,8 +15,11 @@ export async function withPermissionHelp(picking) {
 }
 
 const questionFor = (permission) => ({
-    title: `Allow the ${permission}`,
-    message: `HR Hub uses the ${permission} only when you add a photo or video. You can allow it in Settings.`,
-    action: 'Settings',
-    cancel: 'Not now',
+    title: t(
+        '{permission, select, camera {Allow the camera} microphone {Allow the microphone} other {Allow the photo library}}',
+        { permission },
+    ),
+    message: t('HR Hub uses it only when you add a photo or video. You can allow it in Settings.'),
+    action: t('Settings'),
+    cancel: t('Not now'),
 });

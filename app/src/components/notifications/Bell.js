@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
+import { t } from '../../i18n';
 import RoundButton from '../common/RoundButton';
 
 function Bell() {
@@ -9,7 +10,7 @@ function Bell() {
         <RoundButton
             icon="bell"
             count={count}
-            label={`Notifications, ${count} unread`}
+            label={t('Notifications, {count, number} unread', { count })}
             onPress={() => navigation.navigate('Inbox')}
         />
     );

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { radius } from '../../theme/tokens';
 import { useAgo } from '../../hooks/useAgo';
@@ -17,7 +18,7 @@ function NoticeCard({ notice, onOpen }) {
     return (
         <Card
             edge={readAt ? 'neutral' : tone}
-            label={[!readAt && 'Unread', name, age, title, body].filter(Boolean).join(', ')}
+            label={[!readAt && t('Unread'), name, age, title, body].filter(Boolean).join(', ')}
             onPress={() => onOpen(notice)}
         >
             <Stack row style={styles.row}>

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { t, worded } from '../../i18n';
 import {
     askNotificationPermission,
     notificationPermission,
@@ -10,19 +11,19 @@ import { report } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
 import Strip from '../ui/Strip';
 
-const NOTES = {
-    granted: { tone: 'success', text: 'This device shows notifications.' },
-    askable: { icon: 'bell-slash', text: 'Notifications are off on this device.' },
+const NOTES = worded(() => ({
+    granted: { tone: 'success', text: t('This device shows notifications.') },
+    askable: { icon: 'bell-slash', text: t('Notifications are off on this device.') },
     blocked: {
         tone: 'warning',
         icon: 'bell-slash',
-        text: 'This browser blocks notifications. Allow them in its site settings. The bell still counts.',
+        text: t('This browser blocks notifications. Allow them in its site settings. The bell still counts.'),
     },
     unsupported: {
         icon: 'bell-slash',
-        text: 'This browser cannot show notifications. The bell still counts.',
+        text: t('This browser cannot show notifications. The bell still counts.'),
     },
-};
+}));
 
 /** Whether the device shows notifications, with a way to turn them on. With `offerOnly` it shows only that offer. */
 function PermissionStrip({ offerOnly }) {
@@ -43,7 +44,12 @@ function PermissionStrip({ offerOnly }) {
 
     if (!permission || (offerOnly && permission !== 'askable')) return null;
     const action = permission === 'askable' && (
-        <ActionButton small title="Turn on" label="Turn on notifications" onPress={() => report(turnOn())} />
+        <ActionButton
+            small
+            title={t('Turn on')}
+            label={t('Turn on notifications')}
+            onPress={() => report(turnOn())}
+        />
     );
     return <Strip {...NOTES[permission]} action={action} />;
 }

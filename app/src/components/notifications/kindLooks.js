@@ -1,56 +1,58 @@
+import { t, worded } from '../../i18n';
+
 /** How each kind of notice looks, and how its setting is worded. */
-const KIND_LOOKS = {
+const KIND_LOOKS = worded(() => ({
     announcement: {
         icon: 'bullhorn',
         tone: 'primary',
-        name: 'Announcement',
-        setting: 'Announcements',
-        hint: 'News and must-reads from HR',
+        name: t('Announcement'),
+        setting: t('Announcements'),
+        hint: t('News and must-reads from HR'),
     },
     reminder: {
         icon: 'clock',
         tone: 'warning',
-        name: 'Reminder',
-        setting: 'Reminders',
-        hint: 'Something you have yet to read or confirm',
+        name: t('Reminder'),
+        setting: t('Reminders'),
+        hint: t('Something you have yet to read or confirm'),
     },
     comment: {
         icon: 'comment',
         tone: 'cyan',
-        name: 'Comment',
-        setting: 'Comments',
-        hint: 'Replies to your posts',
+        name: t('Comment'),
+        setting: t('Comments'),
+        hint: t('Replies to your posts'),
     },
     document: {
         icon: 'file-alt',
         tone: 'info',
-        name: 'Document',
-        setting: 'Documents',
-        hint: 'New, updated and expiring documents',
+        name: t('Document'),
+        setting: t('Documents'),
+        hint: t('New, updated and expiring documents'),
     },
     payslip: {
         icon: 'file-invoice-dollar',
         tone: 'success',
-        name: 'Payslip',
-        setting: 'Payslips',
-        hint: 'A new payslip; the amount is never shown',
+        name: t('Payslip'),
+        setting: t('Payslips'),
+        hint: t('A new payslip; the amount is never shown'),
     },
     request: {
         icon: 'clipboard-list',
         tone: 'violet',
-        name: 'Request',
-        setting: 'Requests',
-        hint: 'Replies and changes of status',
+        name: t('Request'),
+        setting: t('Requests'),
+        hint: t('Replies and changes of status'),
     },
     moderation: {
         icon: 'flag',
         tone: 'error',
-        name: 'Moderation',
-        setting: 'Moderation',
-        hint: 'Reported or hidden posts and comments',
+        name: t('Moderation'),
+        setting: t('Moderation'),
+        hint: t('Reported or hidden posts and comments'),
     },
-};
+}));
 
 /** A newer server may send a kind that this app does not know. */
 export const lookOfKind = (kind) =>
-    KIND_LOOKS[kind] ?? { icon: 'bell', tone: 'neutral', name: 'Notice', setting: 'Other' };
+    KIND_LOOKS[kind] ?? { icon: 'bell', tone: 'neutral', name: t('Notice'), setting: t('Other') };

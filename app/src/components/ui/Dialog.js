@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRailWidth } from '../../hooks/useRailWidth';
+import { t } from '../../i18n';
 import { ON_MODAL_GONE } from '../../platform/modalEvents';
 import { themed, useTheme } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
@@ -48,7 +49,7 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
                         <Text variant="title" role="heading" aria-level={2} style={styles.title}>
                             {title}
                         </Text>
-                        <RoundButton icon="times" label="Close" onPress={onClose} />
+                        <RoundButton icon="times" label={t('Close')} onPress={onClose} />
                     </Stack>
                     <ScrollView
                         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { space } from '../../theme/tokens';
 import Text from '../common/Text';
@@ -8,7 +9,7 @@ function OfflineBanner() {
     return (
         useIsOffline() && (
             <Text variant="caption" color="onTint" center role="status" style={styles.banner}>
-                You are offline. Showing what is saved on this device.
+                {t('You are offline. Showing what is saved on this device.')}
             </Text>
         )
     );

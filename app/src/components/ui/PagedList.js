@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { t } from '../../i18n';
 import { column, space } from '../../theme/tokens';
 import ActionButton from '../common/ActionButton';
 import Spinner from '../common/Spinner';
@@ -19,7 +20,7 @@ function PagedList({ query, items, header, empty, ...props }) {
         query;
     const loaded = useMemo(() => currentData?.pages.flatMap((page) => page.items) ?? [], [currentData]);
     const more = isError && !isFetching && (
-        <ActionButton kind="plain" small title="Load more" onPress={fetchNextPage} />
+        <ActionButton kind="plain" small title={t('Load more')} onPress={fetchNextPage} />
     );
     return (
         <FlatList

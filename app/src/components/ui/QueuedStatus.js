@@ -1,5 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { t } from '../../i18n';
 import { isPassing } from '../../services/http.service';
 import { discardWrite, retryWrite } from '../../store/outbox';
 import ActionButton from '../common/ActionButton';
@@ -20,11 +21,11 @@ function QueuedStatus({ item, onEdit, editsPending = false }) {
     const isOffline = useIsOffline();
     async function discard() {
         const question = {
-            title: 'Discard this?',
+            title: t('Discard this?'),
             message: mayHaveArrived(item)
-                ? 'It may have arrived already. Discarding only stops this device from trying again.'
-                : 'It has not been sent.',
-            action: 'Discard',
+                ? t('It may have arrived already. Discarding only stops this device from trying again.')
+                : t('It has not been sent.'),
+            action: t('Discard'),
             danger: true,
         };
         if (await confirm(question)) dispatch(discardWrite(item));
@@ -40,14 +41,14 @@ function QueuedStatus({ item, onEdit, editsPending = false }) {
             {error && <Strip tone="error" text={error.message} />}
             <Stack row wrap gap="sm">
                 {error ? (
-                    button('Tap to retry', () => dispatch(retryWrite(item)), { kind: 'tinted' })
+                    button(t('Tap to retry'), () => dispatch(retryWrite(item)), { kind: 'tinted' })
                 ) : (
-                    <Tag label="Pending" tone="warning" icon="clock" />
+                    <Tag label={t('Pending')} tone="warning" icon="clock" />
                 )}
-                {isChangeable && onEdit && (error || editsPending) && button('Edit', onEdit)}
-                {isChangeable && button('Discard', discard, { tone: 'error' })}
+                {isChangeable && onEdit && (error || editsPending) && button(t('Edit'), onEdit)}
+                {isChangeable && button(t('Discard'), discard, { tone: 'error' })}
             </Stack>
-            {progress !== undefined && <ProgressBar label="Uploading" value={progress} />}
+            {progress !== undefined && <ProgressBar label={t('Uploading')} value={progress} />}
         </Stack>
     );
 }

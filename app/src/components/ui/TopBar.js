@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRailWidth } from '../../hooks/useRailWidth';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { sizes, space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
@@ -27,7 +28,7 @@ function TopBar({ title, actions }) {
         <Stack row gap="sm" style={[styles.bar, { paddingTop: top + space.sm }]}>
             <View style={styles.end}>
                 {isRoot && <View style={styles.slot}>{!hasRail && <Logo size={36} />}</View>}
-                {!isRoot && <RoundButton icon="arrow-left" label="Back" onPress={navigation.goBack} />}
+                {!isRoot && <RoundButton icon="arrow-left" label={t('Back')} onPress={navigation.goBack} />}
             </View>
             <Text variant="title" role="heading" aria-level={1} numberOfLines={1} center style={styles.title}>
                 {title}

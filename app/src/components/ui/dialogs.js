@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -17,7 +18,7 @@ export const ask = (title, render, until) =>
     new Promise((resolve) => present({ title, render, until, resolve }));
 
 /** Resolves to whether the person agreed. `action` names the button that agrees; `details` go under the message. */
-export const confirm = async ({ title, message, details, action, cancel = 'Cancel', danger, until }) =>
+export const confirm = async ({ title, message, details, action, cancel = t('Cancel'), danger, until }) =>
     Boolean(
         await ask(
             title,

@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { defineScreens } from '../routeTable';
 
 defineScreens({
@@ -7,8 +8,8 @@ defineScreens({
         menu: {
             group: 'company',
             order: 9,
-            title: 'Audit log',
-            hint: 'Who changed, opened or exported what',
+            title: () => t('Audit log'),
+            hint: () => t('Who changed, opened or exported what'),
             icon: 'history',
         },
         load: () => import('../../screens/admin/AuditScreen'),

@@ -1,4 +1,5 @@
 import { BATCH_KINDS } from '../../config/batchKinds';
+import { t } from '../../i18n';
 import '../../services/batches.service';
 import { defineScreens } from '../routeTable';
 
@@ -8,7 +9,7 @@ function screensOf({ type, item, permission: access, screens, words, icon }, pat
         [screens.upload]: {
             path: `${path}/new`,
             access,
-            menu: { group, order: menu.order, title: words.upload, hint: menu.uploadHint, icon },
+            menu: { group, order: menu.order, title: () => words.upload, hint: menu.uploadHint, icon },
             load: () => import('../../screens/admin/UploadBatchScreen'),
         },
         [screens.list]: {
@@ -17,8 +18,8 @@ function screensOf({ type, item, permission: access, screens, words, icon }, pat
             menu: {
                 group,
                 order: menu.order + 0.5,
-                title: words.list,
-                hint: 'Review, views and recall',
+                title: () => words.list,
+                hint: () => t('Review, views and recall'),
                 icon: 'layer-group',
                 figure: `${item}sToReview`,
             },
@@ -41,10 +42,10 @@ function screensOf({ type, item, permission: access, screens, words, icon }, pat
 defineScreens({
     ...screensOf(BATCH_KINDS.payslip, 'console/payslips', {
         order: 0,
-        uploadHint: 'PDFs, a ZIP or one combined PDF',
+        uploadHint: () => t('PDFs, a ZIP or one combined PDF'),
     }),
     ...screensOf(BATCH_KINDS.document, 'console/document-batches', {
         order: 3,
-        uploadHint: 'Each their own tax statement or letter',
+        uploadHint: () => t('Each their own tax statement or letter'),
     }),
 });

@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import '../../services/reach.service';
 import { defineScreens } from '../routeTable';
 
@@ -10,8 +11,8 @@ defineScreens({
         menu: {
             group: 'account',
             order: 0,
-            title: 'My confirmations',
-            hint: 'What you have confirmed, and when',
+            title: () => t('My confirmations'),
+            hint: () => t('What you have confirmed, and when'),
             icon: 'check-double',
         },
         load: loadConfirmations,
@@ -33,8 +34,8 @@ defineScreens({
         menu: {
             group: 'communication',
             order: 9,
-            title: 'Deleted must-reads',
-            hint: 'Kept for the record, with who confirmed',
+            title: () => t('Deleted must-reads'),
+            hint: () => t('Kept for the record, with who confirmed'),
             icon: 'archive',
         },
         load: () => import('../../screens/admin/DeletedMustReadsScreen'),

@@ -1,11 +1,17 @@
 import { FILE_RIGHTS } from '../../../../rules/documents';
+import { t } from '../../i18n';
 import '../../services/documents.service';
 import { defineScreens } from '../routeTable';
 
 defineScreens({
     Documents: {
         path: 'documents',
-        tab: { order: 3, title: 'Documents', icon: 'folder-open', subjects: ['document', 'payslip'] },
+        tab: {
+            order: 3,
+            title: () => t('Documents'),
+            icon: 'folder-open',
+            subjects: ['document', 'payslip'],
+        },
         load: () => import('../../screens/employee/DocumentsScreen'),
     },
     Document: {
@@ -24,8 +30,8 @@ defineScreens({
         menu: {
             group: 'documents',
             order: 2,
-            title: 'Upload a document',
-            hint: 'A contract, policy or certificate',
+            title: () => t('Upload a document'),
+            hint: () => t('A contract, policy or certificate'),
             icon: 'file-upload',
         },
         load: () => import('../../screens/admin/UploadDocumentScreen'),
@@ -36,8 +42,8 @@ defineScreens({
         menu: {
             group: 'documents',
             order: 4,
-            title: 'All documents',
-            hint: 'Versions, confirmations and recall',
+            title: () => t('All documents'),
+            hint: () => t('Versions, confirmations and recall'),
             icon: 'folder-open',
         },
         load: () => import('../../screens/admin/DocumentLibraryScreen'),
@@ -48,8 +54,8 @@ defineScreens({
         menu: {
             group: 'documents',
             order: 5,
-            title: 'Employee files',
-            hint: 'One person’s documents and payslips',
+            title: () => t('Employee files'),
+            hint: () => t('One person’s documents and payslips'),
             icon: 'id-badge',
         },
         load: () => import('../../screens/admin/EmployeeFilesScreen'),
@@ -60,8 +66,8 @@ defineScreens({
         menu: {
             group: 'documents',
             order: 6,
-            title: 'Expiring soon',
-            hint: 'Contracts and certificates to renew',
+            title: () => t('Expiring soon'),
+            hint: () => t('Contracts and certificates to renew'),
             icon: 'hourglass-half',
             figure: 'expiringDocuments',
         },

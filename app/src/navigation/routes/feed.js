@@ -1,4 +1,4 @@
-import { counted } from '../../../../rules/text';
+import { t } from '../../i18n';
 import '../../services/announcements.service';
 import '../../services/comments.service';
 import '../../services/feed.service';
@@ -8,7 +8,7 @@ import { defineScreens } from '../routeTable';
 defineScreens({
     Feed: {
         path: 'feed',
-        tab: { order: 1, title: 'Feed', icon: 'newspaper', subjects: ['post', 'comment'] },
+        tab: { order: 1, title: () => t('Feed'), icon: 'newspaper', subjects: ['post', 'comment'] },
         load: () => import('../../screens/employee/FeedScreen'),
     },
     Compose: { path: 'compose', load: () => import('../../screens/employee/ComposeScreen') },
@@ -31,8 +31,8 @@ defineScreens({
         menu: {
             group: 'communication',
             order: 1,
-            title: 'Announcements',
-            hint: 'Drafts, schedule, pins and reach',
+            title: () => t('Announcements'),
+            hint: () => t('Drafts, schedule, pins and reach'),
             icon: 'bullhorn',
         },
         load: () => import('../../screens/admin/AnnouncementsScreen'),
@@ -43,11 +43,11 @@ defineScreens({
         menu: {
             group: 'communication',
             order: 2,
-            title: 'Moderation',
-            hint: 'Reported posts and comments',
+            title: () => t('Moderation'),
+            hint: () => t('Reported posts and comments'),
             icon: 'flag',
             figure: 'openReports',
-            due: (count) => `${counted(count, 'report')} to review`,
+            due: (count) => t('{count, plural, one {# report} other {# reports}} to review', { count }),
         },
         load: () => import('../../screens/admin/ModerationScreen'),
     },

@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import '../../services/inbox.service';
 import { defineScreens } from '../routeTable';
 
@@ -8,8 +9,8 @@ defineScreens({
         menu: {
             group: 'account',
             order: 1,
-            title: 'Notification settings',
-            hint: 'Choose what alerts you',
+            title: () => t('Notification settings'),
+            hint: () => t('Choose what alerts you'),
             icon: 'bell',
         },
         load: () => import('../../screens/employee/NoticeSettingsScreen'),

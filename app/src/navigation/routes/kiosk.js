@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { defineScreens } from '../routeTable';
 
 defineScreens({
@@ -8,8 +9,8 @@ defineScreens({
         menu: {
             group: 'company',
             order: 3,
-            title: 'Kiosk setup',
-            hint: 'A shared tablet that takes staff photos',
+            title: () => t('Kiosk setup'),
+            hint: () => t('A shared tablet that takes staff photos'),
             icon: 'tablet-alt',
         },
         load: () => import('../../screens/admin/KiosksScreen'),

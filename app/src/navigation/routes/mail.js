@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import '../../services/mail.service';
 import { defineScreens } from '../routeTable';
 
@@ -8,8 +9,8 @@ defineScreens({
         menu: {
             group: 'company',
             order: 8,
-            title: 'E-mail delivery',
-            hint: 'What is waiting, and whom it cannot reach',
+            title: () => t('E-mail delivery'),
+            hint: () => t('What is waiting, and whom it cannot reach'),
             icon: 'envelope',
             figure: 'mailFailures',
         },

@@ -1,10 +1,11 @@
+import { t } from '../../i18n';
 import '../../services/mood.service';
 import { defineScreens } from '../routeTable';
 
 defineScreens({
     Mood: {
         path: 'mood',
-        tab: { order: 4, title: 'Mood', icon: 'smile' },
+        tab: { order: 4, title: () => t('Mood'), icon: 'smile' },
         load: () => import('../../screens/employee/MoodScreen'),
     },
     Climate: {
@@ -13,8 +14,8 @@ defineScreens({
         menu: {
             group: 'care',
             order: 2,
-            title: 'Climate',
-            hint: 'How the company feels, live',
+            title: () => t('Climate'),
+            hint: () => t('How the company feels, live'),
             icon: 'heartbeat',
         },
         load: () => import('../../screens/admin/ClimateScreen'),

@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import '../../services/people.service';
 import { defineScreens } from '../routeTable';
 
@@ -11,7 +12,7 @@ const unitScreen = (path, order, title, hint, icon) => ({
 defineScreens({
     Account: {
         path: 'profile',
-        tab: { order: 5, title: 'Profile', icon: 'user' },
+        tab: { order: 5, title: () => t('Profile'), icon: 'user' },
         load: () => import('../../screens/employee/AccountScreen'),
     },
     ChangePassword: {
@@ -19,8 +20,8 @@ defineScreens({
         menu: {
             group: 'account',
             order: 9,
-            title: 'Change password',
-            hint: 'Signs out your other devices',
+            title: () => t('Change password'),
+            hint: () => t('Signs out your other devices'),
             icon: 'key',
         },
         load: () => import('../../screens/employee/ChangePasswordScreen'),
@@ -28,7 +29,7 @@ defineScreens({
     Console: {
         path: 'console',
         access: 'directory',
-        tab: { order: 6, title: 'HR Console', icon: 'briefcase' },
+        tab: { order: 6, title: () => t('HR Console'), icon: 'briefcase' },
         load: () => import('../../screens/admin/ConsoleScreen'),
     },
     People: {
@@ -37,8 +38,8 @@ defineScreens({
         menu: {
             group: 'company',
             order: 1,
-            title: 'People',
-            hint: 'Invite, import, move and deactivate',
+            title: () => t('People'),
+            hint: () => t('Invite, import, move and deactivate'),
             icon: 'users',
         },
         load: () => import('../../screens/admin/PeopleScreen'),
@@ -68,7 +69,25 @@ defineScreens({
         access: 'people',
         load: () => import('../../screens/admin/PersonScreen'),
     },
-    Sites: unitScreen('sites', 2, 'Sites', 'Plants, shops and offices', 'industry'),
-    Departments: unitScreen('departments', 2, 'Departments', 'Add, rename and remove', 'sitemap'),
-    Groups: unitScreen('groups', 2, 'Groups', 'Shifts, first aiders, managers', 'user-friends'),
+    Sites: unitScreen(
+        'sites',
+        2,
+        () => t('Sites'),
+        () => t('Plants, shops and offices'),
+        'industry',
+    ),
+    Departments: unitScreen(
+        'departments',
+        2,
+        () => t('Departments'),
+        () => t('Add, rename and remove'),
+        'sitemap',
+    ),
+    Groups: unitScreen(
+        'groups',
+        2,
+        () => t('Groups'),
+        () => t('Shifts, first aiders, managers'),
+        'user-friends',
+    ),
 });

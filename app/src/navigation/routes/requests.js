@@ -1,10 +1,11 @@
+import { t } from '../../i18n';
 import '../../services/requests.service';
 import { defineScreens } from '../routeTable';
 
 defineScreens({
     Requests: {
         path: 'requests',
-        tab: { order: 2, title: 'Requests', icon: 'paper-plane', subjects: ['request'] },
+        tab: { order: 2, title: () => t('Requests'), icon: 'paper-plane', subjects: ['request'] },
         load: () => import('../../screens/employee/RequestsScreen'),
     },
     NewRequest: { path: 'requests/new', load: () => import('../../screens/employee/NewRequestScreen') },
@@ -19,8 +20,8 @@ defineScreens({
         menu: {
             group: 'care',
             order: 1,
-            title: 'Request queue',
-            hint: 'Assign, decide and reply',
+            title: () => t('Request queue'),
+            hint: () => t('Assign, decide and reply'),
             icon: 'inbox',
             figure: 'openRequests',
         },

@@ -8,23 +8,24 @@ import PagedList from '../../components/ui/PagedList';
 import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
+import { t, worded } from '../../i18n';
 import { openSubject } from '../../navigation/subjects';
 import { useInboxInfiniteQuery, useMarkReadMutation } from '../../services/inbox.service';
 import { report } from '../../utils/toast';
 
-const VIEWS = {
+const VIEWS = worded(() => ({
     all: {
         empty: {
             icon: 'bell',
-            title: 'No notifications yet',
-            hint: 'Announcements, documents, payslips and replies from HR will show here.',
+            title: t('No notifications yet'),
+            hint: t('Announcements, documents, payslips and replies from HR will show here.'),
         },
     },
     unread: {
         filter: { unread: true },
-        empty: { icon: 'check', tone: 'success', title: 'You are all caught up' },
+        empty: { icon: 'check', tone: 'success', title: t('You are all caught up') },
     },
-};
+}));
 
 function InboxScreen({ navigation }) {
     const [view, setView] = useState('all');
@@ -40,21 +41,21 @@ function InboxScreen({ navigation }) {
     );
 
     const options = [
-        { value: 'all', label: 'All' },
-        { value: 'unread', label: 'Unread', count: unreadCount > 99 ? '99+' : unreadCount || undefined },
+        { value: 'all', label: t('All') },
+        { value: 'unread', label: t('Unread'), count: unreadCount > 99 ? '99+' : unreadCount || undefined },
     ];
     const header = (
         <>
             <PermissionStrip offerOnly />
             <Stack row wrap gap="sm">
                 <Stack fill>
-                    <Pills label="Show" options={options} value={view} onChange={setView} />
+                    <Pills label={t('Show')} options={options} value={view} onChange={setView} />
                 </Stack>
                 {unreadCount > 0 && (
                     <ActionButton
                         small
                         kind="plain"
-                        title="Mark all read"
+                        title={t('Mark all read')}
                         onPress={() => report(markRead({}))}
                     />
                 )}
@@ -64,12 +65,12 @@ function InboxScreen({ navigation }) {
     const settings = (
         <RoundButton
             icon="cog"
-            label="Notification settings"
+            label={t('Notification settings')}
             onPress={() => navigation.navigate('NoticeSettings')}
         />
     );
     return (
-        <Screen title="Notifications" actions={settings}>
+        <Screen title={t('Notifications')} actions={settings}>
             <PagedList
                 query={inbox}
                 header={header}

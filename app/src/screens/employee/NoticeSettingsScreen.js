@@ -9,6 +9,7 @@ import Loaded from '../../components/ui/Loaded';
 import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import TitledGroup from '../../components/ui/TitledGroup';
+import { t } from '../../i18n';
 import { useChangeNoticeSettingsMutation, useNoticeSettingsQuery } from '../../services/inbox.service';
 import { report } from '../../utils/toast';
 
@@ -33,12 +34,12 @@ function KindSwitch({ kind, isOn }) {
 function NoticeSettingsScreen() {
     const query = useNoticeSettingsQuery();
     return (
-        <Screen title="Notification settings">
+        <Screen title={t('Notification settings')}>
             <Page onRefresh={query.refetch}>
                 <PermissionStrip />
                 <Loaded query={query}>
                     {(settings) => (
-                        <TitledGroup title="Notify me about">
+                        <TitledGroup title={t('Notify me about')}>
                             {NOTICE_KINDS.map((kind) => (
                                 <KindSwitch key={kind} kind={kind} isOn={settings[kind]} />
                             ))}
@@ -46,8 +47,9 @@ function NoticeSettingsScreen() {
                     )}
                 </Loaded>
                 <Text variant="caption" color="secondary">
-                    These apply to all your devices. What you turn off still shows under the bell, and HR may
-                    also e-mail you a must-read that you have not seen.
+                    {t(
+                        'These apply to all your devices. What you turn off still shows under the bell, and HR may also e-mail you a must-read that you have not seen.',
+                    )}
                 </Text>
             </Page>
         </Screen>
