@@ -91,13 +91,16 @@ test('lists filter, page and count by category, and mark what the viewer has not
     assert.deepEqual(await titles(admin, `employeeId=${admin.id}`), ['Handbook']);
     assert.deepEqual(await titles(admin, 'kind=personal'), ['Licence', 'Contract']);
     assert.deepEqual(await titles(admin, 'kind=shared'), ['Handbook']);
+    await handOut(admin, { employeeId: admin.id });
+    const asksHr = (await admin.get(`/documents?employeeId=${admin.id}`)).items.map(({ can }) => can.askHr);
+    assert.deepEqual(asksHr, [true, false]);
 
     const marks = async (person) => (await person.get('/documents')).items.map(({ isNew }) => isNew);
     await admin.get(contract.filePath);
     assert.deepEqual(await marks(ana), [true, true]);
     await ana.get(contract.filePath);
     assert.deepEqual(await marks(ana), [true, false]);
-    assert.deepEqual(await marks(admin), [false, true, false]);
+    assert.deepEqual(await marks(admin), [true, false, true, false]);
 });
 
 test("search finds titles and the current file's text, within what the viewer may see", async () => {
