@@ -12,7 +12,9 @@ const CENTS = /^\s?\d\d(?![\d.,/])/;
 
 function netPayIn(cell, next) {
     // A row of dashes that leads up to an amount, or away from it, is no minus.
-    const amount = AMOUNT.exec(cell.text.replace(/-{2,}/g, (dashes) => ' '.repeat(dashes.length)));
+    const amount =
+        /\d/.test(cell.text) &&
+        AMOUNT.exec(cell.text.replace(/-{2,}/g, (dashes) => ' '.repeat(dashes.length)));
     const found = amount ? labelsAt(cell, amount.index) : [];
     const label = found.find(({ text }) => isNetLabel(text));
     if (!label) return [];
