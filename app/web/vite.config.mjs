@@ -12,6 +12,8 @@ const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 // What only a few screens need stays out of the first visit.
 const HEAVY = /pdfjs|PdfView|chart|react-native-svg|MoodLine|SquareCrop/;
 
+const COMPRESSIBLE = /\.(m?js|css|ttf|wasm)$/;
+
 /** React Native code keeps JSX in `.js` files. */
 const jsxInJs = {
     name: 'jsx-in-js',
@@ -44,10 +46,9 @@ export default defineConfig({
         jsxInJs,
         pdfJsData,
         serviceWorker(),
-        compression({
-            include: /\.(m?js|css|ttf|wasm)$/,
-            algorithms: ['gzip', 'brotliCompress'],
-        }),
+        compression({ include: COMPRESSIBLE, algorithms: ['gzip'] }),
+        // Brotli takes ten seconds over pdf.js, which no first visit waits for.
+        compression({ include: COMPRESSIBLE, exclude: /pdf/i, algorithms: ['brotliCompress'] }),
     ],
     define: { global: 'globalThis', __DEV__: 'false' },
     resolve: {
