@@ -1,9 +1,4 @@
-import {
-    audienceAndHolders,
-    audienceInScope,
-    audienceIncludes,
-    loadAudience,
-} from '../../core/audiences/index.js';
+import { audienceAndHolders, audienceInScope, audienceIncludes } from '../../core/audiences/index.js';
 import { personById } from '../../core/people/index.js';
 import { ANY_SCOPE, WHOLE_COMPANY, can, ownerInScope, placeOf } from '../../core/permissions/index.js';
 
@@ -64,11 +59,10 @@ export const abilitiesOver = ({ isAddressed, isManaged, employeeId, recalledAt }
     askHr: isAddressed && !recalledAt && (Boolean(employeeId) || !isManaged),
 });
 
-/** The address of those who hold a document. */
-export const holdersOf = async (ctx, { employeeId, audienceId }) =>
-    employeeId ? { employeeIds: [employeeId] } : { audience: await loadAudience(ctx, audienceId) };
+/** The address of a personal document's owner. */
+export const ownerOf = ({ employeeId }) => ({ employeeIds: [employeeId] });
 
-/** The address of those who hold it or manage it. */
+/** The address of those who hold a document or manage it. */
 export async function viewersOf(ctx, document) {
     if (!document.employeeId) return audienceAndHolders(ctx, document.audienceId, 'documents');
     const owner = await personById(ctx, document, document.employeeId);

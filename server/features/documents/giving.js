@@ -4,7 +4,7 @@ import { inChunks } from '../../platform/database/rows.js';
 import { checkAudience, saveAudience } from '../../core/audiences/index.js';
 import { audit } from '../../core/audit/index.js';
 import { personInScope } from '../../core/people/index.js';
-import { holdersOf, viewersOf } from './access.js';
+import { ownerOf, viewersOf } from './access.js';
 import { tellOf } from './events.js';
 import { planExpiryNotice } from './expiry.js';
 import { readDocument } from './queries.js';
@@ -44,7 +44,7 @@ async function insertDocuments(
  */
 export async function giveDocuments(tx, sender, details, items) {
     const documents = await insertDocuments(tx, sender, details, items);
-    for (const document of documents) tellOf(tx, 'created', document, await holdersOf(tx, document));
+    for (const document of documents) tellOf(tx, 'created', document, ownerOf(document));
     return documents;
 }
 

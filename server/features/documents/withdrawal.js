@@ -4,7 +4,7 @@ import { noteErased } from '../../core/batches/index.js';
 import { deleteSubject, recallSubjects } from '../../core/confirmations/index.js';
 import { deleteFiles } from '../../core/files/index.js';
 import { forgetOpens } from '../../core/opens/index.js';
-import { holdersOf, viewersOf } from './access.js';
+import { ownerOf, viewersOf } from './access.js';
 import { tellGone } from './events.js';
 import { cancelExpiryNotice } from './expiry.js';
 import { documentWords, lockDocument, managedDocument, readDocument } from './queries.js';
@@ -16,7 +16,7 @@ import { describe, namesOf, say } from './wording.js';
  * Of documents that are marked as recalled, erases the files, notes and search words, and takes them out of every
  * inbox and app. The title stays, for the record. The caller writes the audit line.
  */
-export async function withdrawDocuments(tx, documents, addressOf = holdersOf) {
+export async function withdrawDocuments(tx, documents, addressOf = ownerOf) {
     for (const chunk of inChunks(documents)) {
         const ids = chunk.map(({ id }) => id);
         await recallSubjects(tx, ids);
@@ -31,7 +31,7 @@ export async function withdrawDocuments(tx, documents, addressOf = holdersOf) {
     }
     for (const document of documents) {
         if (document.expiryNoticeAt) await cancelExpiryNotice(tx, document);
-        tellGone(tx, document, { to: await addressOf(tx, document) });
+        tellGone(tx, document, { to: await addressOf(document) });
     }
 }
 
@@ -42,7 +42,7 @@ export const recallDocument = (ctx, viewer, id) =>
         const document = await managedDocument(tx, viewer, id);
         if (!document.recalledAt) {
             await tx.db.updateTable('documents').set({ recalledAt: tx.now() }).where('id', '=', id).execute();
-            await withdrawDocuments(tx, [document], viewersOf);
+            await withdrawDocuments(tx, [document], () => viewersOf(tx, document));
             await noteErased(tx, viewer, await fileIdsOf(tx, [id]));
             const summary = say.recalled({ document: describe(document) });
             await audit(tx, viewer, { action: 'document.recalled', subjectId: id, summary });
