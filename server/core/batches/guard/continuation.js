@@ -1,6 +1,6 @@
 import { plainLabel } from './cells.js';
 import { FIGURE, hasNetLabel } from './figures.js';
-import { CONTINUED, GOES_ON, PAGE_NUMBER, SECTION, TOTALS, WHOLE_RUN } from './labels.js';
+import { CONTINUED, GOES_ON, PAGE_NUMBER, SECTION, SO_FAR_SECTION, TOTALS, WHOLE_RUN } from './labels.js';
 import { haveSameForm, strangersOn } from './page.js';
 
 /* Whether a page goes on with the pages before it. A run is the pages of one payslip or letter so far. */
@@ -84,11 +84,12 @@ const isPaidAgain = (page, run) => page.hasNetPay && run.some(({ hasNetPay }) =>
 export const looksLikeNext = (page, run) =>
     page.number === 1 ||
     (!saysItFollows(page, run) &&
-        ((isPaidAgain(page, run) && !headsSection(page, run)) || haveSameForm(page, run[0])));
+        ((isPaidAgain(page, run) && !SO_FAR_SECTION.test(headingOf(page, run))) ||
+            haveSameForm(page, run[0])));
 
 /** Its first line, after the letterhead that the first page has too. */
-const headsSection = (page, [first]) =>
-    SECTION.test(page.headings.find((heading, at) => heading !== first.headings[at]) ?? '');
+const headingOf = (page, [first]) =>
+    page.headings.find((heading, at) => heading !== first.headings[at]) ?? '';
 
 /** A table that has not come to its net pay, a sentence, or numbered clauses, run over the edge of the page. */
 function runsOver(page, run) {
@@ -116,5 +117,8 @@ export function continuesUnnamed(page, run) {
     if (names.some(({ hasAddress, isPerson }) => hasAddress || isPerson || isPaidAgain(page, run)))
         return !page.showsPay && saysItFollows(page, run);
     if (saysItFollows(page, run) || strangersOn(page).length > 0) return true;
-    return names.length === 0 && (page.isUsualSequel || headsSection(page, run) || runsOver(page, run));
+    return (
+        names.length === 0 &&
+        (page.isUsualSequel || SECTION.test(headingOf(page, run)) || runsOver(page, run))
+    );
 }

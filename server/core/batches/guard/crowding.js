@@ -6,6 +6,7 @@ import { looksLikeName, namesStandingIn } from './unknownNames.js';
 /* The ways in which one page has the pay of more than one person, whether or not the roster knows them all. */
 
 const SALARY = /\d{3}[.,]\d\d(?!\d)/;
+const NAME_AND_AMOUNT = /^([^\d\t]+)\s\p{Sc}?\d[\d.,]*[.,]\d\d$/u;
 // One person's pay may go to two accounts.
 const MOST_ACCOUNTS = 2;
 const REPEATED_SHARE = 0.6;
@@ -44,6 +45,18 @@ function headsColumn({ numbers, names }, lines) {
         return PAYEE_LABEL.test(labelOf(heading)) || BARE_NAME_LABEL.test(labelOf(heading));
     }
     return numbers.some(isNumberColumn) || names.some(isNameColumn);
+}
+
+/** An employee's name with just an amount, and another name with one on the next line or the one before. */
+function listsNames({ names }, lines) {
+    const nameOn = (line) => NAME_AND_AMOUNT.exec(lines[line] ?? '')?.[1];
+    const isAnother = (name, own) => Boolean(name) && name !== own && looksLikeName(name);
+    return names.some(
+        ({ text, line, people }) =>
+            people.length > 0 &&
+            nameOn(line) === text &&
+            [line - 1, line + 1].some((one) => isAnother(nameOn(one), text)),
+    );
 }
 
 /** One label with two numbers. */
@@ -91,7 +104,7 @@ function repeatsForm({ names }, lines) {
 export function paysSeveral(mentions, lines) {
     return (
         lines.filter((line) => hasAccount(line) && FIGURE.test(line)).length > MOST_ACCOUNTS ||
-        [listsNumbers, headsColumn, repeatsLabel, headTheirOwnFigures, repeatsForm].some((test) =>
+        [listsNumbers, listsNames, headsColumn, repeatsLabel, headTheirOwnFigures, repeatsForm].some((test) =>
             test(mentions, lines),
         )
     );

@@ -158,6 +158,8 @@ test('a page is not shown to be theirs by a like name, a signature or a share of
         'John Stranger\n123 Mill Lane\nBasic pay\t58000',
         '山田 太郎\n差引支給額\t250,000',
         hers(slip('John Stranger')),
+        hers('Kwame Mensah 800.00', 'Helena Duarte 950.00'),
+        'Sofia Almeida 900.00\nJohn Stranger 800.00',
         hers(slip(null, '999')),
         hers('Kwame Mensah', 'Paid to bank\t800.00'),
         hers('John Stranger', 'Net pay\t800.00'),
@@ -192,6 +194,10 @@ test('a page with no name continues a payslip only on evidence', () => {
     for (const run of [
         [hers(), 'Owed\t120.00'],
         [hers(), 'Page 2 of 2\nJohn Stranger\n1 Mill Lane\nPaid to bank\t750.00'],
+        [hers(), 'Earnings statement for John Stranger\nNet pay\t750.00'],
+        [hers(), 'Pension schedule\nTotal\t4,000.00'],
+        [hers(), 'Payments\nJohn Stranger\t750.00\nEd Fox\t700.00'],
+        [open, 'John Stranger 1 Mill Lane\nNet pay\t750.00'],
         [open, 'Summary\nTotal net\t90,000.00'],
         [open, 'John Stranger\nNet pay\t750.00'],
     ])

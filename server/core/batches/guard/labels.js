@@ -30,7 +30,8 @@ export const PAYEE_LABEL = ending(
     ),
 );
 
-export const BARE_PAYEE_LABEL = whole(anyOf(`${EMPLOYEE}, badge, ${PAYSLIP} for`));
+export const BARE_PAYEE_LABEL = whole(anyOf(`${EMPLOYEE}, badge`));
+export const PAYSLIP_FOR = whole(`${PAYSLIP} for`);
 export const BARE_NAME_LABEL = whole(anyOf(NAME, 'dear'));
 export const BARE_NUMBER_LABEL = whole(anyOf('no, nr, number, id'));
 
@@ -119,16 +120,24 @@ export const FORM_WORD = word(
     ),
 );
 
-/** A heading that goes on with one person's payslip. */
-export const SECTION = new RegExp(
-    `^${anyOf(
-        '(?:your |other |employer |tax )?(?:year to date|ytd|earnings|deductions|benefits|contributions|payments)',
-        '(?:your |annual )?(?:leave|holidays?|vacation|absences?|time off), pension, cumulative, totals to date',
-        'this employment, (?:important )?(?:notes?|messages?), (?:payment|bank) details, timesheet, hours worked',
-        'acumulados?, descontos, deducciones, ferias, vacaciones, cumuls?, conges, jahreswerte, jahressummen, urlaub',
-        'progressivi, ferie, cumulatieven, verlof, observacoes, observaciones, hinweise',
-    )}(?: |$)`,
+const SO_FAR = anyOf(
+    'year to date, ytd, cumulative, totals to date, this employment, acumulados?, cumuls?, jahreswerte',
+    'jahressummen, progressivi, cumulatieven',
 );
+const PART = anyOf(
+    'earnings, deductions, benefits, contributions, leave, holidays?, vacation, absences?, time off, pension, notes?',
+    'messages?, payment details, timesheet, hours worked, descontos, deducciones, ferias, vacaciones, conges, urlaub',
+    'ferie, verlof, observacoes, observaciones, hinweise',
+);
+const heading = (pattern) =>
+    new RegExp(
+        `^(?:${anyOf('your, other, employer, tax, annual, important')} )?${pattern}` +
+            `(?: ${anyOf(PART, SO_FAR, 'and, totals?, balances?, details?, figures, summary, entitlement, days, gross')})*(?: :.*)?$`,
+    );
+
+/** A heading that goes on with one person's payslip. Under one of the year so far, net pay may come again. */
+export const SECTION = heading(anyOf(SO_FAR, PART));
+export const SO_FAR_SECTION = heading(SO_FAR);
 
 /** A line about many people, which no one's payslip has. */
 export const WHOLE_RUN = word(

@@ -1,4 +1,4 @@
-import { labelsAt, plainLabel } from './cells.js';
+import { labelOf, labelsAt, plainLabel } from './cells.js';
 import { FIGURE } from './figures.js';
 import * as labels from './labels.js';
 import { printedNames } from './printedNames.js';
@@ -14,6 +14,8 @@ const SIGN_OFF_LINES = 2;
 const CHUNK = /[^\s:;#|()[\]]+/g;
 const NAME_LIKE = /^\p{Lu}[\p{L}'’.-]*(?:,? \p{L}[\p{L}'’.-]*){1,6}$/u;
 
+const isUnlikeDate = (number) => number.length > 2 && !/^20\d\d$/.test(number);
+
 /**
  * `isExact` says that the number is written as the roster has it, `isMarked` that a quantity would not be
  * written so, and `isAlone` that it needs no name to say whose the page is. Among the figures, a number with no
@@ -25,14 +27,19 @@ function numberAt(cell, index, text, roster, isAmongFigures) {
     // "Employee: 120" may be the employee's share of a contribution.
     const isDistinctive = isExact && DISTINCTIVE.test(text);
     const isPayeeLabel = (label) =>
-        labels.NUMBER_LABEL.test(label) || (isDistinctive && labels.BARE_PAYEE_LABEL.test(label));
+        labels.NUMBER_LABEL.test(label) ||
+        (isDistinctive && labels.BARE_PAYEE_LABEL.test(label)) ||
+        (isExact && isUnlikeDate(text) && labels.PAYSLIP_FOR.test(label));
     const found = labelsAt(cell, index);
     const { role, neighbour } = roleBy(found, cell, isPayeeLabel, labels.BARE_NUMBER_LABEL);
     if (role !== 'payee' && people.length === 0) return null;
     if (role === 'plain' && labels.CODE_LABEL.test(found[0]?.text ?? '')) return null;
 
-    const isMarked = isExact && (role === 'named' || (!isAmongFigures && /^0\d|\p{L}|^\d{6}/u.test(text)));
     const hasNoLabel = text === cell.text && !cell.left && !cell.above?.text.endsWith(':');
+    const standsApart =
+        hasNoLabel && isUnlikeDate(text) && !labels.BARE_PAYEE_LABEL.test(labelOf(cell.above));
+    const isUnlikeQuantity = standsApart || /^0\d|\p{L}|^\d{6}/u.test(text);
+    const isMarked = isExact && (role === 'named' || (!isAmongFigures && isUnlikeQuantity));
     const isAlone = isDistinctive && isMarked && (role === 'named' || hasNoLabel);
     const label = found.find((one) => one.neighbour === neighbour)?.text;
     return { text, people, cell, line: cell.line, role, label, neighbour, isExact, isMarked, isAlone };

@@ -6,6 +6,7 @@ const NAME = new RegExp(
     `^${CAPITALISED},?(?: (?:${CAPITALISED}|d[aeio]s?|van|von|de[lr])){0,3} ${CAPITALISED}$`,
     'u',
 );
+const WITH_STREET = /^([^\d,]+),? (\d+\w? \p{Lu}\p{L}+ \p{Lu}.*)/u;
 const ADDRESS = /^\d+\w?,? \p{L}{2}|\p{L}{3},? \d{1,4}\w?$/u;
 
 /** Whether a text is written as a person's name is. A firm's or a heading may be too. */
@@ -23,9 +24,9 @@ export function looksLikeName(text) {
 export function namesStandingIn(lines) {
     const rows = lines.map((line) => line.split('\t'));
     return rows.flatMap(([first, second], line) => {
-        if (!looksLikeName(first) || /^\W*\d/.test(second ?? '')) return [];
-        const [word] = wordsOf(first);
-        const hasAddress = ADDRESS.test(rows[line + 1]?.[0] ?? '');
-        return [{ text: first, line, hasAddress, hasTitle: TITLE.test(word) }];
+        const [, text = first, street] = WITH_STREET.exec(first) ?? [];
+        if (!looksLikeName(text) || (!street && /^\W*\d/.test(second ?? ''))) return [];
+        const hasAddress = Boolean(street) || ADDRESS.test(rows[line + 1]?.[0] ?? '');
+        return [{ text, line, hasAddress, hasTitle: TITLE.test(wordsOf(text)[0]) }];
     });
 }
