@@ -9,7 +9,7 @@ import { batchVisibleTo, entryVisibleTo, isLimited } from '../access.js';
 import { BY_POSITION, OWNED, entriesOf } from '../entries.js';
 import { batchById, batchesFor } from '../store.js';
 import { withRivals } from './conflicts.js';
-import { batchView, entryView } from './views.js';
+import { asStored, batchView, entryView } from './views.js';
 
 const SERVED = [...OWNED, 'unchanged'];
 const LISTS = ['saved', 'unmatched', 'conflicts', 'held'];
@@ -180,7 +180,7 @@ export async function resultOf(ctx, viewer, ref, { brief }) {
 
 export const dryRunResult = async (ctx, viewer, batch, entries) => ({
     ...batchView({ ...batch, counts: {} }),
-    ...(await listsOf(ctx, viewer, batch, inSteps(entries))),
+    ...(await listsOf(ctx, viewer, batch, inSteps(entries.map(asStored)))),
     id: null,
     state: 'dryRun',
 });
