@@ -15,8 +15,8 @@ import { suiteHub } from '../../testing/suite.js';
 import { rareWord, tracesOf } from '../../testing/traces.js';
 import { verifyRecords } from './index.js';
 
-const flags = await emptyPlace();
-const hub = await suiteHub(flags);
+const hub = await suiteHub();
+const flags = { data: hub.ctx.settings.data, databaseUrl: hub.ctx.settings.databaseUrl };
 
 const mustRead = (hr, text, more) => announce(hr, text, { title: 'Safety', requiresAck: true, ...more });
 const urlOf = (subject) => `/${subject.category ? 'documents' : 'posts'}/${subject.id}`;
