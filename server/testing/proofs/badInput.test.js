@@ -29,24 +29,22 @@ function assertAnswered({ status, body, sent }) {
 
 let samples = 0;
 const sample = (values) => fc.sample(values, { seed: seed * 100_000 + samples++, numRuns: ROUNDS });
-// Later calls are made as the owner, so none may be addressed to them and deactivate them.
-const addressParts = fc.oneof(
-    ids.filter((id) => id !== world.own.owner.id),
-    fc.string({ minLength: 3 }),
-    fc.constant('a.1.b'),
-);
+// Later calls are made as the owner, so none may move or deactivate them.
+const othersIds = ids.filter((id) => id !== world.own.owner.id);
+const addressParts = fc.oneof(othersIds, fc.string({ minLength: 3 }), fc.constant('a.1.b'));
 
 /** Ways to change a valid call: one value at a time, the whole input, and the id in its address. */
 function changesFor(route) {
     const schema = inputSchemaOf(route);
+    const tried = route.access === 'people' ? othersIds : ids;
     const oneValue = [...placesIn(schema)].flatMap(({ path, schema: part }) =>
-        sample(fc.oneof({ arbitrary: valuesFor(part, ids), weight: 3 }, anything)).map(
+        sample(fc.oneof({ arbitrary: valuesFor(part, tried), weight: 3 }, anything)).map(
             (value) => (valid) => ({
                 input: withValue(valid, path, value),
             }),
         ),
     );
-    const wholes = schema.properties ? sample(valuesFor(schema, ids)) : [];
+    const wholes = schema.properties ? sample(valuesFor(schema, tried)) : [];
     const addresses = route.url.includes(':id') ? sample(addressParts) : [];
     return [
         ...oneValue,
