@@ -13,13 +13,15 @@ const say = faults('field', {
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
-/** A field's faults are whole sentences with codes of their own, so that each can be translated as one. */
+/** A field's faults are whole sentences, and a catalogue has them for each label. */
+export const faultMessagesOf = (label) => ({
+    required: `${label} is required.`,
+    tooLong: `${label} can be at most {max, number} characters.`,
+    unstorable: `${label} has a character that cannot be saved.`,
+});
+
 const faultsOf = (label) =>
-    faults(`field.${label.toLowerCase().replace(/^the /, '').replace(/\W+/g, '_')}`, {
-        required: `${label} is required.`,
-        tooLong: `${label} can be at most {max, number} characters.`,
-        unstorable: `${label} has a character that cannot be saved.`,
-    });
+    faults(`field.${label.toLowerCase().replace(/^the /, '').replace(/\W+/g, '_')}`, faultMessagesOf(label));
 
 function bounded(schema, label, min, max) {
     const { required, tooLong, unstorable } = faultsOf(label);

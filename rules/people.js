@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { audienceListFields } from './audiences.js';
 import { emailField, idField, lineField } from './fields.js';
+import { languageField } from './languages.js';
 import { GRANTABLE } from './permissions.js';
 import { ROLES } from './roles.js';
 import { faults } from './wording.js';
@@ -31,6 +32,7 @@ const personFields = {
     fullName: lineField('The full name', 120),
     email: emailField,
     ...placeFields,
+    language: languageField.nullable(),
     groupIds: idsField(MOST_GROUPS),
     role: z.enum(ROLES, { error: say.notARole({ roles: ROLES.join(', ') }) }),
 };
@@ -40,6 +42,7 @@ export const newPersonSchema = z.object({
     id: idField.optional(),
     departmentId: personFields.departmentId.default(null),
     siteId: personFields.siteId.default(null),
+    language: personFields.language.default(null),
     groupIds: personFields.groupIds.default([]),
     role: personFields.role.default('employee'),
 });

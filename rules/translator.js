@@ -2,13 +2,22 @@ import { setupI18n } from '@lingui/core';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 
 /*
- * A catalogue is `{ name, locale, direction, app, server }`. The last two map each English message, in ICU
- * MessageFormat, to its translation. A message that needs telling apart ends in a note, as in `Open [verb]`.
+ * A catalogue is `{ code, name, locale, direction, firstDay, app, server }`. The last two map each English message, in
+ * ICU MessageFormat, to its translation. A message that needs telling apart ends in a note, as in `Open [verb]`.
  */
 
-export const ENGLISH_CATALOGUE = { name: 'English', locale: 'en-GB', direction: 'ltr', app: {}, server: {} };
+export const ENGLISH_CATALOGUE = {
+    code: 'en',
+    name: 'English',
+    locale: 'en-GB',
+    direction: 'ltr',
+    firstDay: 1,
+    app: {},
+    server: {},
+};
 
-const formats = {
+const DATE = /\{\s*(\w+),\s*date,\s*(day|month)\s*\}/g;
+const DATE_STYLES = {
     day: { dateStyle: 'long', timeZone: 'UTC' },
     month: { month: 'long', year: 'numeric', timeZone: 'UTC' },
 };
@@ -22,12 +31,24 @@ const shielded = (value) => (typeof value === 'string' ? value.replaceAll('\\', 
 export function translatorOf({ locale, app, server }) {
     const translations = { ...server, ...app };
     const i18n = setupI18n({ locale, messages: { [locale]: {} } });
+    const datesIn = new Map();
+
+    // Lingui would format the dates of every branch of a `select`, taken or not, and throw on a value such as `none`.
+    function compile(message) {
+        const text = translations[message] || withoutNote(message);
+        i18n.load(locale, { [message]: compileMessage(text.replace(DATE, '{$1_$2}')) });
+        datesIn.set(message, [...text.matchAll(DATE)]);
+    }
+    const spellDate = (value, style) =>
+        /^\d{4}-\d\d/.test(value) ? i18n.date(value, DATE_STYLES[style]) : value;
+
     return (message, params = {}) => {
-        if (!i18n.messages[message])
-            i18n.load(locale, { [message]: compileMessage(translations[message] || withoutNote(message)) });
+        if (!datesIn.has(message)) compile(message);
         const values = Object.fromEntries(
             Object.entries(params).map(([name, value]) => [name, shielded(value)]),
         );
-        return i18n._(message, values, { formats });
+        for (const [, name, style] of datesIn.get(message))
+            values[`${name}_${style}`] = spellDate(values[name], style);
+        return i18n._(message, values);
     };
 }

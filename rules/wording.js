@@ -41,8 +41,7 @@ export const lookUp = (type, id, field = 'name') => ({ type, id, field });
 export const asFault = (phrase) => JSON.stringify(phrase);
 
 /**
- * Declares phrases for zod's checks: each maker returns `asFault` of its phrase. The app words these itself, and
- * knows only `{name}` and `{name, number}`.
+ * Declares phrases for zod's checks: each maker returns `asFault` of its phrase. The app words these itself.
  */
 export const faults = (topic, messages) =>
     Object.fromEntries(
@@ -52,6 +51,21 @@ export const faults = (topic, messages) =>
         ]),
     );
 
-/** The phrase of a zod issue. A message that is not from `faults`, such as zod's own, stays as it is. */
-export const phraseOfIssue = ({ message }) =>
-    message.startsWith('{"code"') ? JSON.parse(message) : verbatim({ text: message });
+const input = phrases('input', {
+    tooSmall: 'The least allowed is {least, number}.',
+    tooBig: 'The most allowed is {most, number}.',
+    notAChoice: 'Choose one of: {choices}.',
+    invalid: 'This is missing or not valid.',
+});
+
+const ZODS = {
+    too_small: ({ minimum }) => input.tooSmall({ least: minimum }),
+    too_big: ({ maximum }) => input.tooBig({ most: maximum }),
+    invalid_value: ({ values }) => input.notAChoice({ choices: values.join(', ') }),
+};
+
+/** Whether an issue has zod's own message, which is English and does not name its field. */
+export const isZods = ({ message }) => !message.startsWith('{"code"');
+
+export const phraseOfIssue = (issue) =>
+    isZods(issue) ? (ZODS[issue.code]?.(issue) ?? input.invalid()) : JSON.parse(issue.message);

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from '@babel/parser';
 import babel from '@babel/traverse';
+import { faultMessagesOf } from '../../rules/fields.js';
 import { filesIn } from './files.js';
 import { root } from './run.js';
 
@@ -11,7 +12,7 @@ function textOf(path) {
     return value;
 }
 
-/** The English of a file's `t(message)` calls, and of what its `phrases` and `faults` declare. */
+/** The English of a file's `t(message)` calls, of what its `phrases` and `faults` declare, and of its fields' faults. */
 function messagesIn(file) {
     const messages = [];
     const tree = parse(readFileSync(join(root, file), 'utf8'), { sourceType: 'module', plugins: ['jsx'] });
@@ -20,6 +21,8 @@ function messagesIn(file) {
             const [first, second] = call.get('arguments');
             const { name } = call.node.callee;
             if (name === 't') messages.push(textOf(first));
+            if (['lineField', 'textField'].includes(name))
+                messages.push(...Object.values(faultMessagesOf(textOf(first))));
             if (['phrases', 'faults'].includes(name) && second.isObjectExpression())
                 messages.push(...second.get('properties').map((property) => textOf(property.get('value'))));
         },

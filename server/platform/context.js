@@ -5,6 +5,7 @@ import { migrate } from './database/migrate.js';
 import { diskOf } from './disk.js';
 import { deleteJob, insertJob, jobRunner } from './jobs.js';
 import { loadKeys } from './keys.js';
+import { openLanguages } from './languages.js';
 import { openMail } from './mail.js';
 import { openDatabase, openFiles } from './storage.js';
 import { workerPool } from './workers.js';
@@ -37,6 +38,7 @@ function transactionContext(ctx, db, outcome) {
  * deadlock on PostgreSQL, or finds the disk full, runs again.
  */
 export async function openContext({ settings, log, clock, isServer, registry }) {
+    const languages = openLanguages(settings);
     const data = settings.memory ? await mkdtemp(join(tmpdir(), 'hr-hub-')) : settings.data;
     const files = await openFiles({ ...settings, data });
     const database = await openDatabase(settings, log, { isServer });
@@ -53,6 +55,7 @@ export async function openContext({ settings, log, clock, isServer, registry }) 
         settings,
         log,
         registry,
+        languages,
         db: database.db,
         dialect: database.dialect,
         erasure: database.erasure,

@@ -1,9 +1,10 @@
+import { IN_ENGLISH } from './languages.js';
 import { word } from './wording.js';
 
 /** A refusal, with a phrase that tells the person who asked why. */
 export class Refusal extends Error {
     constructor(status, phrase, code) {
-        super(word(phrase));
+        super(word(phrase, IN_ENGLISH));
         this.phrase = phrase;
         this.status = status;
         this.code = code;

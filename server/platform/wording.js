@@ -1,50 +1,29 @@
-import { setupI18n } from '@lingui/core';
-import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { ENGLISH } from '../../rules/wording.js';
 import { lookUpAll } from './lookups.js';
 
-const LOCALE = 'en-GB';
-const DATE_FORMATS = {
-    day: new Intl.DateTimeFormat(LOCALE, { dateStyle: 'long', timeZone: 'UTC' }),
-    month: new Intl.DateTimeFormat(LOCALE, { month: 'long', year: 'numeric', timeZone: 'UTC' }),
-};
-const lists = new Intl.ListFormat(LOCALE);
-const i18n = setupI18n({ locale: LOCALE, messages: { [LOCALE]: {} } });
-
-function spell(param) {
-    if (Array.isArray(param)) return lists.format(param.map((item) => String(spell(item))));
-    return param?.code ? word(param) : param;
+function spell(param, language) {
+    if (Array.isArray(param)) return language.listed(param.map((item) => String(spell(item, language))));
+    return param?.code ? word(param, language) : param;
 }
 
-// Lingui decodes \u and \x escapes in what it returns, parameters included.
-const escaped = (value) => (typeof value === 'string' ? value.replaceAll('\\', '\\u005c') : value);
-
-// Lingui formats the dates of every branch of a `select`, taken or not, and throws on a value such as `none`.
-const DATE = /\{(\w+), date, (day|month)\}/g;
-const spellDate = (value, style) =>
-    /^\d{4}-\d\d/.test(value) ? DATE_FORMATS[style].format(new Date(value)) : value;
-
-/** A phrase without lookups, in words. */
-export function word({ code, params }) {
+/** A phrase without lookups, in the words of a language: `viewer.language`, or one from `ctx.languages`. */
+export function word({ code, params }, language) {
     const message = ENGLISH[code];
     if (!message) throw new Error(`${code} is not a declared phrase: see rules/wording.js.`);
-    if (!i18n.messages[code]) i18n.load(LOCALE, { [code]: compileMessage(message.replace(DATE, '{$1_$2}')) });
-    const values = Object.fromEntries(
-        Object.entries(params).map(([name, param]) => [name, escaped(spell(param))]),
-    );
-    for (const [, name, style] of message.matchAll(DATE))
-        values[`${name}_${style}`] = spellDate(values[name], style);
-    return i18n._(code, values);
+    const values = Object.entries(params).map(([name, param]) => [name, spell(param, language)]);
+    return language.translate(message, Object.fromEntries(values));
 }
 
 /** Phrases in words, with what they look up. */
-export const wordAll = async (ctx, list) => (await lookUpAll(ctx, list)).map((one) => spell(one));
+export const wordAll = async (ctx, list, language) =>
+    (await lookUpAll(ctx, list)).map((one) => spell(one, language));
 
 /** These rows, with the phrases in some of their fields put into words. */
-export async function wordFields(ctx, rows, fields) {
+export async function wordFields(ctx, rows, fields, language) {
     const words = await wordAll(
         ctx,
         rows.flatMap((row) => fields.map((field) => row[field])),
+        language,
     );
     return rows.map((row, at) => ({
         ...row,

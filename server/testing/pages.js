@@ -1,4 +1,5 @@
 import { judgeFile } from '../core/batches/guard/ownership.js';
+import { IN_ENGLISH } from '../platform/languages.js';
 import { layOut } from '../platform/pdf/layout.js';
 import { word } from '../platform/wording.js';
 
@@ -17,7 +18,7 @@ export const cellsOf = (page) =>
 /** In words, why the guard would hold these read pages back from `owner`, or null. */
 export function objectionTo(owner, pages, options) {
     const { hold } = judgeFile(owner, pages, options);
-    return hold && word(hold.reason);
+    return hold && word(hold.reason, IN_ENGLISH);
 }
 
 export const confirms = (owner, pages) => judgeFile(owner, pages).isChecked;

@@ -19,7 +19,7 @@ const entrySchema = z.object({
     createdAt: z.string(),
 });
 
-async function listEntries(ctx, { companyId }, { action, topic, ...page }) {
+async function listEntries(ctx, { companyId, language }, { action, topic, ...page }) {
     const entries = ctx.db
         .selectFrom('auditEntries')
         .select(['seq as id', 'action', 'topic', 'actorId', 'actorType', 'subjectId', 'summary', 'createdAt'])
@@ -29,7 +29,7 @@ async function listEntries(ctx, { companyId }, { action, topic, ...page }) {
         ...entry,
         actorName: entry.actorId && lookUp(entry.actorType, entry.actorId),
     }));
-    return { items: await wordFields(ctx, named, ['actorName', 'summary']), nextCursor };
+    return { items: await wordFields(ctx, named, ['actorName', 'summary'], language), nextCursor };
 }
 
 export const lookups = { kiosk: namesIn('kiosks', 'label') };

@@ -1,14 +1,15 @@
-import { word } from '../../platform/wording.js';
 import { titleOf } from './versions.js';
 import { printed, standingNamed } from './wording.js';
 
-/* What a certificate says, as the blocks of platform/pdf/writer.js. */
+/* What a certificate says, as the blocks of platform/pdf/writer.js, with phrases for its own words. */
 
-const print = (name, params) => word(printed[name](params));
+const print = (name, params) => printed[name](params);
 
 /** `[label, value]` pairs as a block, less those with no value. */
 const factsOf = (pairs) => ({
-    facts: pairs.filter(([, value]) => value).map(([label, value]) => [word(label), String(value)]),
+    facts: pairs
+        .filter(([, value]) => value)
+        .map(([label, value]) => [label, value.code ? value : String(value)]),
 });
 
 export const recordBlocks = ({ company, issuer, head, facts, isWhole, issuedAt }) => [
@@ -39,6 +40,14 @@ const contentBlocks = (facts, { text, files, contentHash }) => [
 
 const remarkOn = ({ kind }) => (kind === 'carried' ? print('carried') : '');
 
+function remarksOn(line) {
+    const [first = '', second] = [
+        line.status === 'deactivated' && standingNamed.left(),
+        remarkOn(line),
+    ].filter(Boolean);
+    return second ? print('remarks', { first, second }) : first;
+}
+
 const SHARES = { name: 0.33, number: 0.13, confirmed: 0.23, line: 0.09, remark: 0.22 };
 
 const tableOf = (lines, time) => ({
@@ -48,9 +57,7 @@ const tableOf = (lines, time) => ({
         line.employeeNumber,
         time(line.confirmedAt),
         String(line.number),
-        [line.status === 'deactivated' && word(standingNamed.left()), remarkOn(line)]
-            .filter(Boolean)
-            .join('\n'),
+        remarksOn(line),
     ]),
 });
 

@@ -27,23 +27,27 @@ async function certify(ctx, viewer, { query, isWhole }, blocksOf) {
         lines.push(...page);
     const time = clockIn(company.timeZone, 'medium');
     const { facts, body } = await blocksOf(lines, time);
-    return writePdf(ctx, {
-        title: word(printed.title()),
-        footer: head.number > 0 ? word(printed.footer(head)) : '',
-        blocks: [
-            ...recordBlocks({ company, issuer, head, facts, isWhole, issuedAt: time(ctx.now()) }),
-            ...body,
-        ],
-    });
+    return writePdf(
+        ctx,
+        {
+            title: printed.title(),
+            footer: head.number > 0 ? printed.footer(head) : '',
+            blocks: [
+                ...recordBlocks({ company, issuer, head, facts, isWhole, issuedAt: time(ctx.now()) }),
+                ...body,
+            ],
+        },
+        viewer.language,
+    );
 }
 
-const pdfNamed = (name) => ({
-    name: `${word(printed.fileName({ name: excerpt(name, 60) }))}.pdf`,
+const pdfNamed = (name, language) => ({
+    name: `${word(printed.fileName({ name: excerpt(name, 60) }), language)}.pdf`,
     mime: 'application/pdf',
 });
 
-export const subjectCertificate = (subject) => ({
-    ...pdfNamed(subject.title),
+export const subjectCertificate = (subject, language) => ({
+    ...pdfNamed(subject.title, language),
     about: lookUp('subject', subject.subjectId),
     make(ctx, viewer) {
         const isWhole = can(viewer, SUBJECT_TYPES[subject.subjectType].permission, WHOLE_COMPANY);
@@ -57,8 +61,8 @@ export const subjectCertificate = (subject) => ({
     },
 });
 
-export const personCertificate = (person) => ({
-    ...pdfNamed(person.fullName),
+export const personCertificate = (person, language) => ({
+    ...pdfNamed(person.fullName, language),
     about: lookUp('person', person.id),
     make(ctx, viewer) {
         const isWhole =
@@ -81,7 +85,7 @@ export async function sendCertificate(ctx, { viewer }, { about, make }) {
 
 /** For a person's ZIP: their certificate, if they have confirmed anything that the viewer may know of. */
 export async function recordEntries(ctx, viewer, person) {
-    const { name, make } = personCertificate(person);
+    const { name, make } = personCertificate(person, viewer.language);
     return (await hasAny(linesOfPerson(ctx, viewer, person)))
         ? [{ name, make: () => make(ctx, viewer) }]
         : [];

@@ -90,7 +90,7 @@ export const routes = [
         access: 'member',
         summary: 'Get a link to a PDF of all that a person has confirmed',
         describe: async (ctx, { viewer, params }) =>
-            personCertificate(await personFor(ctx, viewer, params.id)),
+            personCertificate(await personFor(ctx, viewer, params.id), viewer.language),
         send: sendCertificate,
     }),
 ];
@@ -158,14 +158,15 @@ export function reachRoutes(subjectType, prefix) {
             url: `${prefix}/:id/reach/export`,
             access,
             summary: `Get a link to a ${subjectType}'s audience as CSV, with where each person stands`,
-            describe: async (ctx, call) => describeExport(await subjectOf(ctx, call)),
+            describe: async (ctx, call) => describeExport(await subjectOf(ctx, call), call.viewer.language),
             send: exportReach,
         }),
         ...downloadRoutes({
             url: `${prefix}/:id/certificate`,
             access,
             summary: `Get a link to a PDF of a ${subjectType}'s confirmed versions, and who confirmed each`,
-            describe: async (ctx, call) => subjectCertificate(await subjectOf(ctx, call)),
+            describe: async (ctx, call) =>
+                subjectCertificate(await subjectOf(ctx, call), call.viewer.language),
             send: sendCertificate,
         }),
         forManagers({

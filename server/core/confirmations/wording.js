@@ -58,6 +58,7 @@ export const printed = phrases('certificate', {
     confirmed: 'Confirmed',
     line: 'Line',
     remark: 'Remark',
+    remarks: '{first}\n{second}',
     carried: 'Made before the record began',
     downloaded: 'Downloaded the certificate of confirmations of {name}',
     opened: 'Opened a file that is kept for the record of “{title}”',

@@ -22,14 +22,19 @@ export async function compose(ctx, letter) {
     if (!recipient?.email) return null;
     const person = await rowOf(ctx, 'employees', letter.employeeId);
     const company = await rowOf(ctx, 'companies', letter.companyId);
-    const content = await ctx.registry.letters[letter.kind](ctx, { letter, person, company });
+    const language = ctx.languages.of(person, company);
+    const content = await ctx.registry.letters[letter.kind](ctx, { letter, person, company, language });
     if (!content) return null;
-    const [subject, ...paragraphs] = await wordAll(ctx, [
-        content.subject,
-        say.greeting({ name: person.fullName }),
-        ...content.paragraphs,
-        ...(content.path ? directions(ctx, person, content.path) : []),
-    ]);
+    const [subject, ...paragraphs] = await wordAll(
+        ctx,
+        [
+            content.subject,
+            say.greeting({ name: person.fullName }),
+            ...content.paragraphs,
+            ...(content.path ? directions(ctx, person, content.path) : []),
+        ],
+        language,
+    );
     return {
         to: person.email,
         subject,

@@ -49,7 +49,7 @@ export const archiveRoutes = ({ gather, ...route }) =>
         async describe(ctx, { viewer, query }) {
             const { name, entries } = await gather(ctx, viewer, query);
             if (entries.length === 0) throw notFound(say.nothingToZip());
-            const [words] = await wordAll(ctx, [name]);
+            const [words] = await wordAll(ctx, [name], viewer.language);
             return { name: `${words}.zip`, phrase: name, mime: 'application/zip', entries };
         },
         send: sendZip,

@@ -58,7 +58,7 @@ export async function readInbox(ctx, viewer, { unread, limit, cursor }) {
     ]);
     return {
         ...mapPage(
-            toPage(await wordNotices(ctx, rows), limit, ({ seq }) => [seq]),
+            toPage(await wordNotices(ctx, rows, viewer.language), limit, ({ seq }) => [seq]),
             (notice) => ({ ...notice, silent: muted.includes(notice.kind) }),
         ),
         unreadCount: Object.values(unreadBySubject).reduce((sum, count) => sum + count, 0),

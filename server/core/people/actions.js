@@ -3,6 +3,7 @@ import { createOnce } from '../../platform/database/createOnce.js';
 import { hasAny } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
 import { retryLetters } from '../delivery/index.js';
+import { checkLanguage } from '../languages/index.js';
 import { endSessionsOf } from '../sessions/index.js';
 import { firstCodeOf, sendCode } from './codes.js';
 import { peopleMoved, tellOfPerson, tellOfRoster } from './events.js';
@@ -57,6 +58,7 @@ export const addPerson = (ctx, actor, { id, groupIds, ...fields }) =>
         const owner = { companyId: actor.companyId };
         const personId = await createOnce(tx, { table: 'employees', id, owner }, async (newId) => {
             const person = newPersonRow(tx, actor, { ...fields, id: newId });
+            checkLanguage(tx, fields.language);
             await checkPerson(tx, { ...person, groupIds });
             await tx.db.insertInto('employees').values(person).execute();
             await joinGroups(tx, [{ id: newId, groupIds }]);
@@ -101,6 +103,7 @@ export const amendPerson = (ctx, viewer, id, work) =>
 
 export const changePerson = (ctx, viewer, id, changes) =>
     amendPerson(ctx, viewer, id, async (tx, person) => {
+        checkLanguage(tx, changes.language);
         await checkPerson(tx, { ...person, ...changes });
         await savePerson(tx, viewer, person, changes);
     });

@@ -27,6 +27,7 @@ export const employeeSchema = picturedColleagueSchema.extend({
     departmentId: nullableText,
     siteId: nullableText,
     siteName: nullableText,
+    language: nullableText,
     groupIds: z.array(z.string()),
     role: z.enum(ROLES),
     grants: z.array(z.object({ permission: z.string(), siteIds: idsSchema, deptIds: idsSchema })),

@@ -1,6 +1,7 @@
 import { PERMISSIONS } from '../../../rules/permissions.js';
 import { forbidden } from '../../platform/errors.js';
 import { ANY_SCOPE, can } from '../permissions/index.js';
+import { followDevice } from './language.js';
 import { signedOut, viewerOfSession, viewerOfToken } from './viewer.js';
 import { say } from './wording.js';
 
@@ -21,9 +22,10 @@ export const wrongRole = () => forbidden(say.wrongRole());
 /** The address at which the caller reaches this server. */
 export const originOf = (ctx, request) => ctx.settings.publicUrl ?? `${request.protocol}://${request.host}`;
 
-function seat(ctx, request, access, viewer) {
+async function seat(ctx, request, access, viewer) {
     if (!isAdmitted(viewer, access)) throw wrongRole();
     viewer.origin = originOf(ctx, request);
+    await followDevice(ctx, request, viewer);
     request.viewer = viewer;
 }
 
@@ -34,7 +36,7 @@ export function admit(ctx, access) {
     return async (request) => {
         const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
         if (!token) throw signedOut();
-        seat(ctx, request, access, await viewerOfToken(ctx, token));
+        await seat(ctx, request, access, await viewerOfToken(ctx, token));
     };
 }
 

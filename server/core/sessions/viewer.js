@@ -10,14 +10,17 @@ const sessionRows = prepared(({ db }, $) =>
     db
         .selectFrom('sessions')
         .leftJoin('employees', 'employees.id', 'sessions.employeeId')
+        .innerJoin('companies', 'companies.id', 'sessions.companyId')
         .select(['sessions.companyId', 'employeeId', 'kioskId', 'ended', 'status'])
         .select(['role', 'grants', 'departmentId', 'siteId'])
+        .select(['employees.language', 'deviceLanguage', 'companies.language as companyLanguage'])
         .select(joinedGroupIds)
         .where('sessions.id', '=', $.sessionId),
 );
 
 /**
  * A viewer is who a session is right now: `{ id, companyId, sessionId, role, grants, departmentId, siteId, groupIds }`.
+ * It reads `language`, which the codes `chosenLanguage` and `deviceLanguage` decide.
  * A kiosk has its own id and the role `kiosk`. Nothing is cached, so a move, a lost right or a deactivation holds
  * from the next call on.
  */
@@ -35,6 +38,9 @@ export async function viewerOfSession(ctx, sessionId) {
         departmentId,
         siteId,
         groupIds: groupIdsOf(session),
+        language: ctx.languages.of(session, { language: session.companyLanguage }),
+        chosenLanguage: session.language,
+        deviceLanguage: session.deviceLanguage,
     };
 }
 

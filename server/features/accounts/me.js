@@ -11,6 +11,7 @@ export const meSchema = employeeSchema.extend({
         timeZone: z.string(),
         utcOffsets: utcOffsetsSchema,
         currency: z.string(),
+        language: z.string(),
         moodMinGroup: z.int(),
         sendsMail: z.boolean(),
     }),
@@ -21,6 +22,11 @@ export async function readMe(ctx, viewer) {
     return {
         ...(await readPerson(ctx, viewer, viewer.id)),
         permissions: permissionsOf(viewer),
-        company: { ...company, utcOffsets: utcOffsetsOf(company.timeZone), sendsMail: Boolean(ctx.mail) },
+        company: {
+            ...company,
+            language: company.language ?? 'en',
+            utcOffsets: utcOffsetsOf(company.timeZone),
+            sendsMail: Boolean(ctx.mail),
+        },
     };
 }

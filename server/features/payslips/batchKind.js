@@ -51,9 +51,9 @@ const views = {
         currency: z.string(),
         amountProblems: z.array(z.object({ row: z.int().nullable(), message: z.string() })),
     },
-    batch: ({ details: { currency, amountProblems } }) => ({
+    batch: ({ details: { currency, amountProblems } }, language) => ({
         currency,
-        amountProblems: amountProblems.map(({ row, message }) => ({ row, message: word(message) })),
+        amountProblems: amountProblems.map(({ row, message }) => ({ row, message: word(message, language) })),
     }),
     entryFields: {
         payslipId: text,

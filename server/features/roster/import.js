@@ -91,7 +91,7 @@ export async function importRoster(ctx, viewer, { fileId, dryRun, mailInvites })
         })),
         problems: [...steps, ...additions]
             .filter(({ problem }) => problem)
-            .map(({ row, problem }) => ({ row, message: word(problem) })),
+            .map(({ row, problem }) => ({ row, message: word(problem, viewer.language) })),
         unchanged: matched.length - updates.length,
         newDepartments,
         columns: layout.titles,

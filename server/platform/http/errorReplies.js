@@ -1,6 +1,7 @@
 import { verbatim } from '../../../rules/wording.js';
 import { isDiskFull } from '../disk.js';
 import { Refusal, conflict, notFound } from '../errors.js';
+import { word } from '../wording.js';
 import { say } from './wording.js';
 
 const DISCARD_MS = 60_000;
@@ -38,7 +39,10 @@ export function registerErrorReplies(app, ctx) {
         throw notFound(say.noAddress());
     });
     app.setErrorHandler((error, request, reply) => {
-        const { status, message, code } = refusalFor(ctx, error);
+        const { status, phrase, code } = refusalFor(ctx, error);
+        const language =
+            request.viewer?.language ?? ctx.languages.accepted(request) ?? ctx.languages.named('en');
+        const message = word(phrase, language);
         if (status >= 500) request.log.error({ err: error }, 'a request failed');
         if (request.raw.complete === false) discardRest(request.raw);
         return reply.code(status).type('application/json; charset=utf-8').send({ message, code });

@@ -1,6 +1,6 @@
 import compileSerializer from 'fast-json-stringify';
 import * as z from 'zod';
-import { phraseOfIssue } from '../../../rules/wording.js';
+import { isZods, phraseOfIssue } from '../../../rules/wording.js';
 import { invalid } from '../errors.js';
 import { say } from './wording.js';
 
@@ -45,9 +45,9 @@ export function parseInput(schema, input) {
     const [issue] = error.issues;
     const phrase = phraseOfIssue(issue);
     // Our own messages are sentences that name their field; zod's are not.
-    const isOurs = !phrase.params.text || issue.message.endsWith('.');
+
     throw invalid(
-        isOurs || issue.path.length === 0
+        !isZods(issue) || issue.path.length === 0
             ? phrase
             : say.badField({ field: issue.path.join('.'), fault: phrase }),
     );

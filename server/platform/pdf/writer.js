@@ -1,12 +1,22 @@
+import { word } from '../wording.js';
+
 const WORKER = new URL('./writer.worker.js', import.meta.url);
 const TIME_LIMIT_MS = 120_000;
+
+function worded(value, language) {
+    if (Array.isArray(value)) return value.map((item) => worded(item, language));
+    if (value?.constructor !== Object) return value;
+    if (value.code && value.params) return word(value, language);
+    return Object.fromEntries(Object.entries(value).map(([key, part]) => [key, worded(part, language)]));
+}
 
 /**
  * Resolves to the bytes of an A4 PDF, with text in any script. `document` is `{ title, footer?, blocks }`, and a block is
  * `{ title }`, `{ heading }`, `{ text }`, `{ note }`, `{ facts: [[label, value]] }`, `{ newPage: true }` or
  * `{ table: { columns: [{ title, share }], rows: [[text]] } }`, where the shares of the width add up to 1.
+ * Any text can be a phrase, which is worded in `language`.
  */
-export async function writePdf(ctx, document) {
-    const input = { ...document, createdAt: ctx.now() };
+export async function writePdf(ctx, document, language) {
+    const input = { ...worded(document, language), createdAt: ctx.now() };
     return Buffer.from(await ctx.workers.run(WORKER, 'write', input, { timeLimitMs: TIME_LIMIT_MS }));
 }

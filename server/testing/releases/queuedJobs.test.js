@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
 import { moveToPostgres } from '../../backup/move.js';
+import { IN_ENGLISH } from '../../platform/languages.js';
 import { wordAll } from '../../platform/wording.js';
 import { emptyPlace, quietly, settingsOf } from '../contents.js';
 import { startHub } from '../hub.js';
@@ -64,5 +65,5 @@ test('the e-mails and notices that 0.1.0 had queued go out, and its sentences fo
         .select('summary')
         .where('action', '=', 'person.deactivated')
         .execute();
-    assert.deepEqual(await wordAll(hub.ctx, [lines[0].summary]), ['Deactivated Renamed']);
+    assert.deepEqual(await wordAll(hub.ctx, [lines[0].summary], IN_ENGLISH), ['Deactivated Renamed']);
 });

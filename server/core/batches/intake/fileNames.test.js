@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { settleMonth } from '../../../features/payslips/reading/month.js';
+import { IN_ENGLISH } from '../../../platform/languages.js';
 import { word } from '../../../platform/wording.js';
 import { matchName } from './fileNames.js';
 import { indexRoster } from '../guard/roster.js';
@@ -12,7 +13,7 @@ const rosterOf = (numbers, names = {}) =>
 
 function outcome(name, roster, chosen) {
     const { person, period, reason } = match(name, roster, chosen);
-    return reason ? word(reason) : `${person.id} ${period.year}-${period.month}`;
+    return reason ? word(reason, IN_ENGLISH) : `${person.id} ${period.year}-${period.month}`;
 }
 
 /** What a name says of a payslip that prints no month. */

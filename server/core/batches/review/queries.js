@@ -20,16 +20,19 @@ export const visibleEntriesOf = (ctx, viewer, batch) =>
 
 /** The stored counts are of everyone, so for someone whose right is limited they are counted anew. */
 async function shownBatch(ctx, viewer, batch) {
-    if (!isLimited(viewer, batch.kind)) return batchView(batch);
+    if (!isLimited(viewer, batch.kind)) return batchView(batch, viewer.language);
     const states = await visibleEntriesOf(ctx, viewer, batch)
         .select((eb) => ['state', countAll(eb), eb.fn.count('viewedAt').as('viewed')])
         .groupBy('state')
         .execute();
     const counts = Object.fromEntries(states.map(({ state, count }) => [state, count]));
-    return batchView({
-        ...batch,
-        counts: { ...counts, viewed: states.find(({ state }) => state === 'saved')?.viewed },
-    });
+    return batchView(
+        {
+            ...batch,
+            counts: { ...counts, viewed: states.find(({ state }) => state === 'saved')?.viewed },
+        },
+        viewer.language,
+    );
 }
 
 export async function listBatches(ctx, viewer, kind, page) {
@@ -95,11 +98,12 @@ const namedEntriesOf = (ctx, viewer, batch) =>
         ])
         .select(['suggested.fullName as suggestedName', 'suggested.employeeNumber as suggestedNumber']);
 
-async function shownEntries(ctx, batch, entries) {
+async function shownEntries(ctx, viewer, batch, entries) {
     const reasoned = entries.filter(({ reason }) => reason);
     const words = await wordAll(
         ctx,
         reasoned.map(({ reason }) => reason),
+        viewer.language,
     );
     reasoned.forEach((entry, at) => (entry.reason = words[at]));
     return (await withRivals(ctx, batch, entries)).map((entry) => entryView(batch, entry));
@@ -114,13 +118,13 @@ export async function listEntries(ctx, viewer, ref, { group, cause, q, ...page }
             eb.and(wordsOf(q ?? '').map((one) => ctx.dialect.contains('employees.searchText', one))),
         );
     const rows = await paginate(entries, page, { by: BY_POSITION, direction: 'asc' });
-    return { ...rows, items: await shownEntries(ctx, batch, rows.items) };
+    return { ...rows, items: await shownEntries(ctx, viewer, batch, rows.items) };
 }
 
-async function causesOf(entries) {
+async function causesOf(viewer, entries) {
     const held = entries.where('state', '=', 'held').where('cause', 'is not', null);
     const causes = await held.select(['cause', countAll]).groupBy('cause').orderBy('count', 'desc').execute();
-    return causes.map((row) => ({ ...row, title: word({ code: row.cause, params: {} }) }));
+    return causes.map((row) => ({ ...row, title: word({ code: row.cause, params: {} }, viewer.language) }));
 }
 
 /** A batch with the figures that its review shows. */
@@ -143,7 +147,7 @@ export async function batchSummary(ctx, viewer, ref) {
     return {
         ...(await shownBatch(ctx, viewer, batch)),
         ...figures,
-        causes: await causesOf(entries),
+        causes: await causesOf(viewer, entries),
         deactivatedCount: await countOf(
             entries.where('employeeId', 'in', leavers).where('state', 'in', ['ready', 'saved']),
         ),
@@ -155,7 +159,7 @@ async function listsOf(ctx, viewer, batch, entryPages) {
     const lists = { saved: [], unmatched: [], conflicts: [], held: [], missing: [] };
     const served = new Set();
     for await (const entries of entryPages) {
-        for (const entry of await shownEntries(ctx, batch, entries)) {
+        for (const entry of await shownEntries(ctx, viewer, batch, entries)) {
             lists[LISTS.find((name) => ENTRY_GROUPS[name].includes(entry.state))]?.push(entry);
             if (SERVED.includes(entry.state)) served.add(entry.employeeId);
         }
@@ -179,7 +183,7 @@ export async function resultOf(ctx, viewer, ref, { brief }) {
 }
 
 export const dryRunResult = async (ctx, viewer, batch, entries) => ({
-    ...batchView({ ...batch, counts: {} }),
+    ...batchView({ ...batch, counts: {} }, viewer.language),
     ...(await listsOf(ctx, viewer, batch, inSteps(entries.map(asStored)))),
     id: null,
     state: 'dryRun',

@@ -78,9 +78,9 @@ export function schemasOf({ views }) {
     };
 }
 
-export const batchView = (batch) => ({
+export const batchView = (batch, language) => ({
     ...batch,
-    ...batch.kind.views.batch(batch),
+    ...batch.kind.views.batch(batch, language),
     counts: Object.fromEntries(COUNTED.map((name) => [name, batch.counts[name] ?? 0])),
 });
 

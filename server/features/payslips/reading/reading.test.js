@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { matchName } from '../../../core/batches/intake/fileNames.js';
 import { indexRoster } from '../../../core/batches/guard/roster.js';
+import { IN_ENGLISH } from '../../../platform/languages.js';
 import { word } from '../../../platform/wording.js';
 import { cellsOf } from '../../../testing/pages.js';
 import { kindFor } from './reader.js';
@@ -51,7 +52,7 @@ test('net pay is suggested only where the pages print exactly one, and it is bey
 
 function monthOf(...given) {
     const { fields, hold, reason } = settle(...given);
-    return hold || reason ? word(hold?.reason ?? reason) : `${fields.year}-${fields.month}`;
+    return hold || reason ? word(hold?.reason ?? reason, IN_ENGLISH) : `${fields.year}-${fields.month}`;
 }
 
 test('a payslip that prints another month is held, and a pay date is no period', () => {

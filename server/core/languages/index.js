@@ -1,0 +1,1 @@
+export { checkLanguage } from './check.js';

@@ -1,0 +1,8 @@
+import { ANY_MEMBER } from '../inputs.js';
+import { CALLERS } from '../world.js';
+
+export const rows = {
+    'GET /languages': [CALLERS],
+    'GET /languages/:code': [CALLERS, () => ({ code: 'pl' })],
+    'PUT /me/language': [ANY_MEMBER, null, { language: null }],
+};
