@@ -42,14 +42,15 @@ export const causes = phrases('batch.cause', {
     unrecorded: 'Held for other reasons',
 });
 
-const ofBatch = (verb) =>
-    `{item, select, document {${verb} a batch of documents} other {{period, select, none {${verb} a batch of payslips} other {${verb} a batch of payslips for {period}}}}}`;
-
 export const lines = phrases('batch.audit', {
-    published: ofBatch('Published'),
-    scheduled: ofBatch('Scheduled'),
-    unscheduled: ofBatch('Cancelled the schedule of'),
-    recalled: ofBatch('Recalled'),
+    published:
+        '{item, select, document {Published a batch of documents} other {{period, select, none {Published a batch of payslips} other {Published a batch of payslips for {period}}}}}',
+    scheduled:
+        '{item, select, document {Scheduled a batch of documents} other {{period, select, none {Scheduled a batch of payslips} other {Scheduled a batch of payslips for {period}}}}}',
+    unscheduled:
+        '{item, select, document {Cancelled the schedule of a batch of documents} other {{period, select, none {Cancelled the schedule of a batch of payslips} other {Cancelled the schedule of a batch of payslips for {period}}}}}',
+    recalled:
+        '{item, select, document {Recalled a batch of documents} other {{period, select, none {Recalled a batch of payslips} other {Recalled a batch of payslips for {period}}}}}',
     released: 'Assigned the held file {name} to {owner}',
     opened: '{item, select, document {Opened {name} in a document batch} other {Opened {name} in a payslip batch}}',
 });
