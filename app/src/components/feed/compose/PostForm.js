@@ -67,6 +67,8 @@ function PostForm({ post, start = post }) {
     const { timeZone } = employee.company;
     const isOut = Boolean(post) && isReleased(post);
     const audience = useFirstAudience('announce');
+    // `post` follows live events, and what this person changed is told from how it was when they began.
+    const [firstValues] = useState(() => valuesOf(timeZone, post ?? { audience, ...start }));
     const saveEdit = useEdit({
         resource: post,
         inputOf: (saved) => inputOfSaved(timeZone, saved),
@@ -93,7 +95,8 @@ function PostForm({ post, start = post }) {
 
     async function saveNow(input, values) {
         // An error with no message leaves the form as it is, unsaved.
-        if (input.isAnnouncement && !(await confirmSending(timeZone, input, post))) throw new Error('');
+        if (input.isAnnouncement && !(await confirmSending(timeZone, input, post, firstValues)))
+            throw new Error('');
         await upload(values).finally(() => setProgress(null));
         const { state } = await (post ? saveEdit(input, change) : create(input));
         toastSuccess(isOut ? 'Saved' : RESULTS[state]);
@@ -109,7 +112,7 @@ function PostForm({ post, start = post }) {
     return (
         <SchemaForm
             schema={postFormSchema}
-            initialValues={valuesOf(timeZone, post ?? { audience, ...start })}
+            initialValues={firstValues}
             toInput={(values) => inputOf(timeZone, values, post)}
             onSubmit={submit}
         >

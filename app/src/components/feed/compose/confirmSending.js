@@ -3,7 +3,6 @@ import { isReleased } from '../../../../../rules/posts';
 import { momentLabel } from '../../../i18n/formats';
 import AudienceSummary from '../../audience/AudienceSummary';
 import { confirm } from '../../ui/dialogs';
-import { audienceOf } from './postValues';
 
 const confirmUnscheduling = (timeZone, post) =>
     confirm({
@@ -14,11 +13,11 @@ const confirmUnscheduling = (timeZone, post) =>
     });
 
 /** Says what saving an announcement will do, and to whom, and resolves to whether to go on. */
-export async function confirmSending(timeZone, { audience, publishAt, draft }, post) {
+export async function confirmSending(timeZone, { audience, publishAt, draft }, post, firstValues) {
     if (draft) return post?.state !== 'scheduled' || confirmUnscheduling(timeZone, post);
     const summary = <AudienceSummary audience={audience} permission="announce" />;
     if (post && isReleased(post)) {
-        if (Object.keys(changesBetween(audienceOf(post), audience)).length === 0) return true;
+        if (Object.keys(changesBetween(firstValues.audience, audience)).length === 0) return true;
         return confirm({ title: 'Change the audience?', details: summary, action: 'Change audience' });
     }
     return confirm({

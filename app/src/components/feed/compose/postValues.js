@@ -20,7 +20,7 @@ export const postFormSchema = postChangeSchema
     .extend({ audience: audienceSchema.optional(), publishAt: futureField, pinnedUntil: futureField })
     .refine((input) => !lacksText(input), { path: ['text'], error: 'The text is required.' });
 
-export const audienceOf = (post) => ({ ...EVERYONE, ...audienceListsOf(post) });
+const audienceOf = (post) => ({ ...EVERYONE, ...audienceListsOf(post) });
 
 /** In the form, an instant is `{ day, time }` on the company's clocks, or null for none. */
 const momentOf = (timeZone, instant) =>
