@@ -1,20 +1,12 @@
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { ANY_VIEWER, linkStencil } from '../../core/files/index.js';
+import { prepared } from '../../platform/database/prepared.js';
 import { serialize } from '../../platform/http/schemas.js';
 import { inFull, preparedPosts, withAudience } from './queries.js';
 import { countsOf, countsSchema, ownFieldsOf, ownFieldsSchema, postView, steadyPostSchema } from './views.js';
 
 const MOST_REMEMBERED = 1000;
-
-const GLANCED = [
-    'seq',
-    'stamp',
-    'countsStamp',
-    'likeCount',
-    'celebrateCount',
-    'supportCount',
-    'commentCount',
-];
 
 const memories = new WeakMap();
 
@@ -23,74 +15,81 @@ function memoryOf(ctx) {
     return memories.get(ctx);
 }
 
-const withRosterRevision = (posts, $, { db }) =>
+/** Adds a number that grows when a post changes, or anyone's name, department or photo does. */
+const withAge = (posts, $) =>
     posts.select(
-        db
-            .selectFrom('companies')
-            .select('rosterRevision')
-            .where('id', '=', $.companyId)
-            .as('rosterRevision'),
+        sql`posts.stamp + (select "rosterRevision" from companies where id = ${$.companyId})`.as('age'),
     );
 
-/** What was remembered of a post, if neither it nor anyone's name, department or photo has changed since. */
-function recall(memory, { seq, stamp, rosterRevision }) {
+function recall(memory, { seq, age }) {
     const known = memory.get(seq);
-    return known?.stamp === stamp && known.rosterRevision === rosterRevision ? known : undefined;
+    return known?.age === age ? known : undefined;
 }
 
 /** An object's JSON without its braces, to be joined with others. */
 const membersOf = (schema, value) => serialize(schema, value).slice(1, -1);
 
+const countsPart = (row) => ({
+    countsStamp: row.countsStamp,
+    counts: membersOf(countsSchema, countsOf(row)),
+});
+
 async function remember(ctx, row) {
-    const { seq, stamp, rosterRevision, pinOrder, authorId, state, isAnnouncement } = row;
+    const { seq, age, pinOrder, authorId, state, isAnnouncement } = row;
     const view = postView(ctx, ANY_VIEWER, await withAudience(ctx, row));
     const steady = linkStencil(membersOf(steadyPostSchema, view));
-    const known = { stamp, rosterRevision, pinOrder, steady, post: { authorId, state, isAnnouncement } };
+    const known = { age, pinOrder, steady, post: { authorId, state, isAnnouncement }, ...countsPart(row) };
     memoryOf(ctx).set(seq, known);
     return known;
 }
 
-function countsJson(known, row) {
-    if (known.countsStamp !== row.countsStamp)
-        Object.assign(known, {
-            countsStamp: row.countsStamp,
-            counts: membersOf(countsSchema, countsOf(row)),
-        });
-    return known.counts;
+const countsBySeq = prepared(({ db }, $) =>
+    db
+        .selectFrom('posts')
+        .select(['countsStamp', 'likeCount', 'celebrateCount', 'supportCount', 'commentCount'])
+        .where('seq', '=', $.seq),
+);
+
+async function recount(ctx, known, seq) {
+    const [row] = await countsBySeq(ctx, { seq });
+    if (row.countsStamp > known.countsStamp) Object.assign(known, countsPart(row));
 }
 
-/** Returns `(row, known) => entry`. Posts that the viewer has not touched mostly have the same own fields. */
+/** Returns `(row, known) => entry`. Plain posts of others that the viewer has not touched have the same own fields. */
 function entryMaker(ctx, viewer) {
     const ownJson = (row, { post }) => membersOf(ownFieldsSchema, ownFieldsOf(viewer, row, post));
-    let usual;
     const isUsual = (row, { post }) => !post.isAnnouncement && !row.myReaction && post.authorId !== viewer.id;
+    let usual;
     return (row, known) => ({
         seq: row.seq,
         pinOrder: known.pinOrder,
         toJson() {
             const own = isUsual(row, known) ? (usual ??= ownJson(row, known)) : ownJson(row, known);
-            return `{${known.steady(ctx, viewer)},${countsJson(known, row)},${own}}`;
+            return `{${known.steady(ctx, viewer)},${known.counts},${own}}`;
         },
     });
 }
 
 /**
  * Reads a page as `{ seq, pinOrder, toJson }`. Most of a read's cost is carrying columns out of the database and
- * into JSON, and everyone reads the same few posts. So the database always says which posts, with their stamps, their
- * counts and the viewer's own marks; the rest cannot change within a stamp, and is remembered.
+ * into JSON, and everyone reads the same few posts. So the database always says which posts, with their stamps and
+ * the viewer's own marks, and the rest is remembered. Counts are remembered apart, since they change far more often.
  */
 export function pageReader(build) {
-    const reading = (columns) =>
-        preparedPosts((posts, $, ctx) => build(withRosterRevision(columns(posts), $, ctx), $, ctx));
-    const glance = reading((posts) => posts.select(GLANCED.map((name) => `posts.${name}`)));
+    const reading = (columns) => preparedPosts((posts, $, ctx) => build(withAge(columns(posts), $), $, ctx));
+    const glance = reading((posts) => posts.select(['posts.seq', 'posts.countsStamp']));
     const whole = reading(inFull);
     return async (ctx, viewer, values) => {
         const memory = memoryOf(ctx);
+        let rows = await glance(ctx, viewer, values);
+        let known = rows.map((row) => recall(memory, row));
+        if (!known.every(Boolean)) {
+            rows = await whole(ctx, viewer, values);
+            known = await Promise.all(rows.map((row) => recall(memory, row) ?? remember(ctx, row)));
+        }
+        for (const [at, { seq, countsStamp }] of rows.entries())
+            if (countsStamp > known[at].countsStamp) await recount(ctx, known[at], seq);
         const entryOf = entryMaker(ctx, viewer);
-        const glances = await glance(ctx, viewer, values);
-        const known = glances.map((row) => recall(memory, row));
-        if (known.every(Boolean)) return glances.map((row, at) => entryOf(row, known[at]));
-        const entry = async (row) => entryOf(row, recall(memory, row) ?? (await remember(ctx, row)));
-        return Promise.all((await whole(ctx, viewer, values)).map(entry));
+        return rows.map((row, at) => entryOf(row, known[at]));
     };
 }
