@@ -9,7 +9,7 @@ import WebSocket, { WebSocketServer } from 'ws';
 import * as z from 'zod';
 import { HOUR } from '../../../rules/days.js';
 import { accessChanged, emit } from '../../platform/events.js';
-import { POSTGRES_URL, startHub } from '../../testing/hub.js';
+import { POSTGRES_URL, newInstallation, startHub } from '../../testing/hub.js';
 import { openSocket } from '../../testing/listener.js';
 import { eventually } from '../../testing/remote.js';
 import { suiteHub } from '../../testing/suite.js';
@@ -233,14 +233,19 @@ test('someone connected to another process counts as online', { skip: !POSTGRES_
 });
 
 test('a server that stops tells its sockets to come back, and keeps who was online', async (t) => {
-    const second = await secondServer(t);
-    const { admin, hire } = await hub.company();
+    const { flags, remove } = await newInstallation();
+    const first = await startHub(flags);
+    const { admin, hire } = await first.company();
     const person = await hire();
     const { id } = await admin.post('/posts', { isAnnouncement: true, text: 'News' });
-    const listener = await second.listen(person);
-    await second.close();
+    const listener = await first.listen(person);
+    await first.close();
     assert.equal((await listener.closed).code, 1012);
-    assert.equal((await admin.get(`/posts/${id}/reach`)).missing.not_online, 0);
+
+    const next = await startHub(flags);
+    t.after(() => next.close().then(remove));
+    const { missing } = await next.withToken(admin.token()).get(`/posts/${id}/reach`);
+    assert.deepEqual([missing.not_online, missing.not_seen], [0, 1]);
 });
 
 test('a socket that has gone silent is dropped, and one that answers pings is kept', async (t) => {
