@@ -36,14 +36,14 @@ test('an admin previews and imports a roster, hands out its codes, and sees peop
     const [, code] = /"007".*code=(\w+)/.exec(await readFile(await download.path(), 'utf8'));
 
     await desk.press('Back');
-    await desk.press('Filter people');
+    await desk.press('Filter');
     await desk.press(/^Department:/);
     await desk.choose(/^Sales/);
-    await desk.press('Show people');
+    await desk.press('Show results');
     await desk.seesNo(/^ADMIN$/);
-    await desk.role('button', /Al Ek.*Invited/).waitFor();
+    await desk.role('row', /Al Ek.*Invited/).waitFor();
     const al = await joinWith(hub.app, code);
-    await desk.role('button', /Al Ek.*Active/).waitFor();
+    await desk.role('row', /Al Ek.*Active/).waitFor();
     await desk.press('Remove the filter Sales');
     await desk.sees(/^ADMIN$/);
 
@@ -58,7 +58,6 @@ test('an admin moves two people to a shop and gives one a right there, which ope
     for (let number = 1; number <= 12; number++) await company.site(`Shop ${number}`);
     const [ann] = [await company.hire({ fullName: 'Ann Ek' }), await company.invite({ fullName: 'Bo Li' })];
     const [desk, phone] = [await deskAt(company.admin, 'console/people'), await visit(ann)];
-    await desk.press('Select several');
     for (const name of [/Ann Ek/, /Bo Li/]) await desk.choose(name);
     await desk.press('Change 2 people');
     await desk.press(/^Site:/);
@@ -71,7 +70,7 @@ test('an admin moves two people to a shop and gives one a right there, which ope
     await desk.fill({ 'Search sites': '10' });
     await desk.choose(/^Shop 10/);
     await desk.press('Change them');
-    await desk.press(/Ann Ek.*Shop 10/);
+    await desk.role('row', /Ann Ek.*Shop 10/).click();
     await desk.press(/^Rights/);
     await desk.press('Give a right');
     await desk.press(/^Announcements/);

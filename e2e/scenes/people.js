@@ -6,7 +6,7 @@ const people = (open) => ({ as: 'alex', path: 'console/people', open });
 const person = (name, next) =>
     people(async (admin) => {
         await admin.fill({ 'Search people': name });
-        await admin.press(new RegExp(`^${name}`));
+        await admin.page.getByText(new RegExp(`^${name} `)).click();
         await admin.sees('Access');
         await next?.(admin);
     });
@@ -35,7 +35,7 @@ export const scenes = {
     console: { as: 'alex', path: 'console' },
     people: people(),
     'people-filtered': { as: 'alex', path: 'console/people?status=invited' },
-    'people-filters': people((admin) => admin.press('Filter people')),
+    'people-filters': people((admin) => admin.press('Filter')),
     'people-invite': { as: 'alex', path: 'console/people/invite' },
     'people-person': person('Priya'),
     'people-edit': person('Priya', (admin) => admin.press(/^Edit details/)),
@@ -55,9 +55,9 @@ export const scenes = {
     },
     'people-rights': person('Tomasz', (admin) => admin.press(/^Rights/)),
     'people-move': people(async (admin) => {
-        await admin.press('Select several');
-        await admin.choose(/^Amara/);
-        await admin.choose(/^Chloe/);
+        if (admin.page.viewportSize().width < 900) await admin.press('Select several');
+        await admin.choose(/^Select Amara/);
+        await admin.choose(/^Select Chloe/);
         await admin.press('Change 2 people');
         await admin.press(/^Site:/);
     }),

@@ -34,7 +34,7 @@ function listMembers(ctx, viewer, { audience, permission, q, ...page }) {
         .where('status', '!=', 'deactivated')
         .where(inAudience(audience))
         .where(matchingWords(ctx, q));
-    return pageOfPeople(ctx, viewer, people, page);
+    return pageOfPeople(ctx, viewer, people, { ...page, q });
 }
 
 export const audienceRoutes = [

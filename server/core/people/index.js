@@ -5,9 +5,11 @@ export { codeOf, endInvite, findInvite, issueInvites, openInvites, spendInvite }
 export { auditInvites } from './history.js';
 export { setPhoto } from './photos.js';
 export {
+    PEOPLE_SORTS,
     companyOf,
     lockRoster,
     matchingWords,
+    numberFirst,
     pageOfPeople,
     peopleInScope,
     personById,

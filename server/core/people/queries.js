@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { EVERYONE } from '../../../rules/audiences.js';
 import { wordsOf } from '../../../rules/text.js';
-import { mapPage, paginate } from '../../platform/database/paging.js';
+import { mapPage } from '../../platform/database/paging.js';
+import { paginateSorted } from '../../platform/database/sorting.js';
 import { found } from '../../platform/errors.js';
 import { inAudience, joinedGroupIds } from '../audiences/index.js';
 import { mailFailure } from '../delivery/index.js';
@@ -46,12 +48,33 @@ export const personInScope = async (ctx, viewer, permission, id) =>
 export const readPerson = async (ctx, viewer, id) =>
     employeeView(ctx, viewer, await personById(ctx, viewer, id));
 
-/** One page of a query over employees, by name. */
-export async function pageOfPeople(ctx, viewer, people, page) {
-    const by = { 'employees.sortName': 'string', 'employees.id': 'string' };
-    return mapPage(await paginate(people, page, { by, direction: 'asc' }), (row) =>
-        employeeView(ctx, viewer, row),
-    );
+const BY_NAME = { 'employees.sortName': 'string', 'employees.id': 'string' };
+
+/** The sorts of `peopleInScope`. */
+export const PEOPLE_SORTS = {
+    name: BY_NAME,
+    number: { 'employees.employeeNumber': 'string' },
+    email: { 'employees.email': 'string' },
+    department: { 'departments.sortName': 'string null', ...BY_NAME },
+    site: { 'sites.sortName': 'string null', ...BY_NAME },
+    status: { 'employees.status': 'string', ...BY_NAME },
+};
+
+const bare = (number) => sql`ltrim(lower(${number}), '0')`;
+
+/**
+ * A search over `employees` as the queries that `paginateSorted` lists in turn: first whoever has the whole
+ * number that was typed, with or without its leading zeros.
+ */
+export const numberFirst = (people, q) =>
+    q
+        ? ['=', '!='].map((is) => people.where(bare(sql.ref('employees.employeeNumber')), is, bare(q)))
+        : [people];
+
+/** One page of a query over employees that a search `q` may have narrowed, by name unless a `sort` is given. */
+export async function pageOfPeople(ctx, viewer, people, { q, sort = 'name', ...page }) {
+    const rows = await paginateSorted(numberFirst(people, q), { ...page, sort }, PEOPLE_SORTS);
+    return mapPage(rows, (row) => employeeView(ctx, viewer, row));
 }
 
 /** A `where` argument over `employees`: each word of a search is in the name, number or address. */
@@ -60,7 +83,11 @@ export const matchingWords =
     (eb) =>
         eb.and(wordsOf(q).map((word) => ctx.dialect.contains('searchText', word)));
 
-export function listPeople(ctx, viewer, { q, permission, groupId, hasRights, limit, cursor, ...columns }) {
+export function listPeople(
+    ctx,
+    viewer,
+    { q, permission, groupId, hasRights, sort, limit, cursor, ...columns },
+) {
     const people = peopleInScope(ctx, viewer, permission)
         .where((eb) => eb.and(columns))
         .where(matchingWords(ctx, q))
@@ -68,7 +95,7 @@ export function listPeople(ctx, viewer, { q, permission, groupId, hasRights, lim
         .$if(Boolean(hasRights), (all) =>
             all.where((eb) => eb('role', '!=', 'employee').or('grants', 'is not', null)),
         );
-    return pageOfPeople(ctx, viewer, people, { limit, cursor });
+    return pageOfPeople(ctx, viewer, people, { q, sort, limit, cursor });
 }
 
 export const companyOf = (ctx, { companyId }) =>

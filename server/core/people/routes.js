@@ -10,12 +10,13 @@ import {
 } from '../../../rules/people.js';
 import { GRANTABLE } from '../../../rules/permissions.js';
 import { ROLES } from '../../../rules/roles.js';
+import { sortField } from '../../platform/database/sorting.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { addPerson, changePerson, deactivatePerson, reactivatePerson } from './actions.js';
 import { giveNewCode } from './codes.js';
 import { setGrants } from './grants.js';
 import { movePeople } from './moves.js';
-import { listPeople, personInScope } from './queries.js';
+import { PEOPLE_SORTS, listPeople, personInScope } from './queries.js';
 import { employeeSchema, employeeView } from './views.js';
 
 const withCodeSchema = employeeSchema.extend({ inviteCode: z.string().nullable() });
@@ -25,10 +26,11 @@ export const peopleRoutes = [
         method: 'GET',
         url: '/people',
         access: 'directory',
-        summary: "List and search the caller's people, by name",
+        summary: "List, search and sort the caller's people; a number typed in full comes first",
         query: z.object({
             ...pageFields,
             q: searchField,
+            sort: sortField(PEOPLE_SORTS, 'name'),
             departmentId: idField.optional(),
             siteId: idField.optional(),
             groupId: idField.optional(),

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { wordsOf } from '../../../rules/text.js';
 import { paginate } from '../../platform/database/paging.js';
 import { found } from '../../platform/errors.js';
@@ -15,18 +14,6 @@ export const kioskById = async (ctx, viewer, id) =>
 export const listKiosks = (ctx, viewer, page) =>
     paginate(kiosksOf(ctx, viewer).where('active', '=', true), page, { by: { 'kiosks.seq': 'number' } });
 
-const bare = (number) => sql`ltrim(lower(${number}), '0')`;
-
-/** Sorts by name, but puts first the person whose whole number was typed, with or without its leading zeros. */
-const numberFirst = (q) => (eb) =>
-    eb
-        .case()
-        .when(bare(eb.ref('employeeNumber')), '=', bare(q))
-        .then(sql.lit(''))
-        .else(eb.ref('sortName'))
-        .end()
-        .as('sortName');
-
 /** Matches names and numbers alone, and lists no one unasked: anyone may walk up to a kiosk. */
 export function searchPeople(ctx, viewer, { q = '', ...page }) {
     const words = wordsOf(q);
@@ -38,7 +25,6 @@ export function searchPeople(ctx, viewer, { q = '', ...page }) {
         ]);
     const matches = peopleIn(ctx, viewer.companyId)
         .select(['id', 'fullName', 'employeeNumber', 'photoFileId'])
-        .select(numberFirst(q))
         .where((eb) => eb.and(words.map((word) => holds(eb, word))));
-    return pageOfPeople(ctx, viewer, ctx.db.selectFrom(matches.as('employees')).selectAll(), page);
+    return pageOfPeople(ctx, viewer, matches, { ...page, q });
 }

@@ -1,4 +1,5 @@
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import {
     useDeactivatePersonMutation,
     useNewCodeMutation,
@@ -9,32 +10,31 @@ import { confirm, offer } from '../ui/dialogs';
 import MenuRow from '../ui/MenuRow';
 import { showCode } from './showCode';
 
-const HIDES_MOODS = 'Using it also hides their earlier anonymous moods from the account.';
-
 /** Resolves to the options of a new code, or to nothing if the admin thinks better of it. */
 async function askAboutCode({ fullName, email, status }, sendsMail) {
-    const title = `New code for ${fullName}`;
+    const title = t('New code for {name}', { name: fullName });
+    const hidesMoods = t('Using it also hides their earlier anonymous moods from the account.');
     const isReset = status === 'active';
     if (isReset && sendsMail) {
         return offer(title, [
             {
-                title: 'Send it by e-mail only',
+                title: t('Send it by e-mail only'),
                 hint: email,
                 icon: 'envelope',
                 run: () => ({ byMailOnly: true }),
             },
-            { title: 'Show it to me too', hint: HIDES_MOODS, icon: 'eye', run: () => ({}) },
+            { title: t('Show it to me too'), hint: hidesMoods, icon: 'eye', run: () => ({}) },
         ]);
     }
     const message = isReset
-        ? `The code sets a new password and signs them out everywhere. ${HIDES_MOODS}`
-        : 'Their earlier code stops working.';
-    return (await confirm({ title, message, action: 'Create code' })) && {};
+        ? `${t('The code sets a new password and signs them out everywhere.')} ${hidesMoods}`
+        : t('Their earlier code stops working.');
+    return (await confirm({ title, message, action: t('Create code') })) && {};
 }
 
 /** What an admin can do about a person's way in: a new code, deactivating and reactivating. */
 function AccessRows({ person }) {
-    const { id, fullName, status } = person;
+    const { id, fullName: name, status } = person;
     const { sendsMail } = useSession().employee.company;
     const [newCode] = useNewCodeMutation();
     const [deactivatePerson] = useDeactivatePersonMutation();
@@ -47,43 +47,47 @@ function AccessRows({ person }) {
         if (!options) return;
         showOrSay(
             await newCode({ id, ...options }).unwrap(),
-            'New code',
-            `A code is being sent to ${person.email}. This page will say so if it fails.`,
+            t('New code'),
+            t('A code is being sent to {email}. This page will say so if it fails.', { email: person.email }),
         );
     }
     async function deactivate() {
-        const message = 'They are signed out everywhere at once. Their posts stay.';
+        const message = t('They are signed out everywhere at once. Their posts stay.');
         if (
             !(await confirm({
-                title: `Deactivate ${fullName}?`,
+                title: t('Deactivate {name}?', { name }),
                 message,
-                action: 'Deactivate',
+                action: t('Deactivate'),
                 danger: true,
             }))
         )
             return;
         await deactivatePerson({ id }).unwrap();
-        toastSuccess(`${fullName} no longer has access`);
+        toastSuccess(t('{name} no longer has access', { name }));
     }
     async function reactivate() {
-        const message = 'They can sign in again, and see their documents and payslips.';
-        if (!(await confirm({ title: `Reactivate ${fullName}?`, message, action: 'Reactivate' }))) return;
-        showOrSay(await reactivatePerson({ id }).unwrap(), 'Invited again', `${fullName} has access again`);
+        const message = t('They can sign in again, and see their documents and payslips.');
+        if (!(await confirm({ title: t('Reactivate {name}?', { name }), message, action: t('Reactivate') })))
+            return;
+        showOrSay(
+            await reactivatePerson({ id }).unwrap(),
+            t('Invited again'),
+            t('{name} has access again', { name }),
+        );
     }
 
-    const lost = status === 'invited' ? 'invite' : 'password';
     const rows =
         status === 'deactivated'
-            ? [{ title: 'Reactivate', icon: 'user-check', tone: 'success', run: reactivate }]
+            ? [{ title: t('Reactivate'), icon: 'user-check', tone: 'success', run: reactivate }]
             : [
                   {
-                      title: 'New code',
-                      hint: `For a lost ${lost}`,
+                      title: t('New code'),
+                      hint: status === 'invited' ? t('For a lost invite') : t('For a lost password'),
                       icon: 'key',
                       tone: 'warning',
                       run: giveCode,
                   },
-                  { title: 'Deactivate', icon: 'user-slash', tone: 'error', run: deactivate },
+                  { title: t('Deactivate'), icon: 'user-slash', tone: 'error', run: deactivate },
               ];
     return rows.map(({ run, ...row }) => (
         <MenuRow key={row.title} {...row} onPress={() => run().catch(toastError)} />

@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import SearchBox from '../common/SearchBox';
 import Text from '../common/Text';
 import Card from '../ui/Card';
@@ -5,7 +6,7 @@ import Loaded from '../ui/Loaded';
 import PersonRow from './PersonRow';
 
 function FirstPage({ items, nextCursor, onChoose }) {
-    const note = nextCursor ? 'Type a name to see others.' : !items.length && 'No one matches.';
+    const note = nextCursor ? t('Type a name to see others.') : !items.length && t('No one matches.');
     return (
         <>
             <Card flush>
@@ -29,7 +30,7 @@ function FirstPage({ items, nextCursor, onChoose }) {
 /** A search box above the first page of people that a query finds. */
 const PeopleFound = ({ box, query, onChoose }) => (
     <>
-        <SearchBox label="Search by name or number" autoFocus={Boolean(onChoose)} {...box} />
+        <SearchBox label={t('Search by name or number')} autoFocus={Boolean(onChoose)} {...box} />
         <Loaded query={query}>
             {(data) => <FirstPage {...(data.pages?.[0] ?? data)} onChoose={onChoose} />}
         </Loaded>

@@ -1,4 +1,5 @@
 import { ROLE_LOOKS, optionsOf } from '../../config/labels';
+import { t } from '../../i18n';
 import FormChoice from '../form/FormChoice';
 import FormText from '../form/FormText';
 import FormUnit from '../form/FormUnit';
@@ -7,24 +8,24 @@ import Card from '../ui/Card';
 const PersonFields = () => (
     <>
         <Card>
-            <FormText name="fullName" label="Full name" kind="name" />
-            <FormText name="email" label="E-mail" kind="email" autoComplete="off" />
+            <FormText name="fullName" label={t('Full name')} kind="name" />
+            <FormText name="email" label={t('E-mail')} kind="email" autoComplete="off" />
             <FormText
                 name="employeeNumber"
-                label="Employee number"
+                label={t('Employee number')}
                 kind="code"
-                hint="As payroll writes it, with any leading zeros."
+                hint={t('As payroll writes it, with any leading zeros.')}
             />
         </Card>
         <Card>
-            <FormUnit name="siteId" kind="site" none="None" />
-            <FormUnit name="departmentId" kind="department" none="None" />
-            <FormUnit multiple name="groupIds" kind="group" none="None" />
+            <FormUnit name="siteId" kind="site" none={t('None')} />
+            <FormUnit name="departmentId" kind="department" none={t('None')} />
+            <FormUnit multiple name="groupIds" kind="group" none={t('None')} />
             <FormChoice
                 name="role"
-                label="Role"
+                label={t('Role')}
                 options={optionsOf(ROLE_LOOKS)}
-                hint="HR sees every request, document and payslip. Admins also manage people."
+                hint={t('HR sees every request, document and payslip. Admins also manage people.')}
             />
         </Card>
     </>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { ROLE_LOOKS } from '../../config/labels';
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
 import Stack from '../common/Stack';
@@ -49,9 +50,14 @@ function PersonHero({ person, photoAction, children }) {
                 {children}
             </Stack>
             <Stack row gap="sm" style={styles.facts}>
-                <Fact icon="sitemap" tone="cyan" label="Department" value={person.departmentName ?? 'None'} />
-                <Fact icon="user-tag" tone="violet" label="Role" value={ROLE_LOOKS[person.role].label} />
-                <Fact icon="id-badge" tone="success" label="Number" value={person.employeeNumber} />
+                <Fact
+                    icon="sitemap"
+                    tone="cyan"
+                    label={t('Department')}
+                    value={person.departmentName ?? t('None')}
+                />
+                <Fact icon="user-tag" tone="violet" label={t('Role')} value={ROLE_LOOKS[person.role].label} />
+                <Fact icon="id-badge" tone="success" label={t('Number')} value={person.employeeNumber} />
             </Stack>
         </View>
     );
@@ -70,7 +76,7 @@ const useStyles = themed(({ colors, shadow, tones }) => ({
     // Android takes no touch outside a parent, so the frame leaves room for the button.
     portrait: { paddingHorizontal: space.lg, paddingBottom: space.sm },
     avatar: { borderWidth: 4, borderColor: colors.card, ...shadow.raised },
-    photoAction: { position: 'absolute', right: 0, bottom: 0 },
+    photoAction: { position: 'absolute', end: 0, bottom: 0 },
     facts: { marginTop: -OVERLAP, alignItems: 'stretch' },
     fact: { flex: 1, alignItems: 'center', gap: 0, paddingHorizontal: space.xs, paddingVertical: space.md },
     factIcon: { marginBottom: space.xs },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { CENTRED_CROP } from '../../../../rules/photos';
+import { t } from '../../i18n';
 import { canCapture, captureMedia, pickMedia } from '../../platform/pickMedia';
 import { cropOnDevice } from '../../platform/systemCrop';
 import { linkTo, uploadFile } from '../../services/files.service';
@@ -17,7 +18,7 @@ function CropSheet({ uri, onDone }) {
     return (
         <>
             <SquareCrop uri={uri} side={280} crop={crop} setCrop={setCrop} />
-            <ActionButton title="Save photo" onPress={() => onDone(crop)} />
+            <ActionButton title={t('Save photo')} onPress={() => onDone(crop)} />
         </>
     );
 }
@@ -31,7 +32,7 @@ async function prepare(picked) {
     // The server's copy is shown, since most browsers cannot draw a HEIC.
     const { id: fileId } = await uploadFile(picked, 'photo');
     const { url } = await linkTo(fileId);
-    const crop = await ask('Crop your photo', (answer) => <CropSheet uri={url} onDone={answer} />);
+    const crop = await ask(t('Crop your photo'), (answer) => <CropSheet uri={url} onDone={answer} />);
     return crop && { fileId, crop };
 }
 
@@ -39,9 +40,9 @@ function choosePhoto() {
     const pick = () => withPermissionHelp(pickMedia());
     const capture = () => withPermissionHelp(captureMedia('photo', { front: true }));
     if (!canCapture) return pick();
-    return offer('Change photo', [
-        { title: 'Take a photo', icon: 'camera', run: capture },
-        { title: 'Choose a photo', icon: 'image', run: pick },
+    return offer(t('Change photo'), [
+        { title: t('Take a photo'), icon: 'camera', run: capture },
+        { title: t('Choose a photo'), icon: 'image', run: pick },
     ]);
 }
 
@@ -57,13 +58,13 @@ function PhotoButton() {
         const photo = await prepare(picked);
         if (!photo) return;
         await setMyPhoto(photo).unwrap();
-        toastSuccess('Photo changed');
+        toastSuccess(t('Photo changed'));
     }
     return (
         <RoundButton
             icon={isBusy ? 'hourglass-half' : 'camera'}
             color="primary"
-            label="Change photo"
+            label={t('Change photo')}
             aria-busy={isBusy}
             onPress={() =>
                 isBusy ||

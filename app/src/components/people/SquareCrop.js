@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Image, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { MOST_ZOOM, draggedCrop, squareOf, zoomedCrop } from '../../../../rules/photos';
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { radius } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
@@ -42,7 +43,7 @@ function SquareCrop({ uri, side, crop, setCrop }) {
                     collapsable={false}
                     accessible
                     role="img"
-                    aria-label="Photo to crop"
+                    aria-label={t('Photo to crop')}
                     style={[styles.frame, { width: side, height: side }]}
                 >
                     {size && <Image source={{ uri }} style={[styles.picture, placeIn(side, size, crop)]} />}
@@ -52,14 +53,14 @@ function SquareCrop({ uri, side, crop, setCrop }) {
             <Stack row>
                 <RoundButton
                     icon="search-minus"
-                    label="Zoom out"
+                    label={t('Zoom out')}
                     disabled={crop.zoom === 1}
                     onPress={zoom(-ZOOM_STEP)}
                 />
-                <Text color="secondary">Drag to position</Text>
+                <Text color="secondary">{t('Drag to position')}</Text>
                 <RoundButton
                     icon="search-plus"
-                    label="Zoom in"
+                    label={t('Zoom in')}
                     disabled={crop.zoom === MOST_ZOOM}
                     onPress={zoom(ZOOM_STEP)}
                 />

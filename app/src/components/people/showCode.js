@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { INVITE_DAYS, inviteLink } from '../../../../rules/accounts';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { copyText } from '../../platform/clipboard';
 import { shareText } from '../../platform/shareText';
 import { themed } from '../../theme/themed';
@@ -18,15 +19,20 @@ function CodeSheet({ person: { fullName, email, inviteCode } }) {
     const [outcome, setOutcome] = useState(null);
     const link = inviteLink(server, inviteCode);
     const fail = ({ message }) => setOutcome({ tone: 'error', text: message });
-    const copy = (text, what) =>
-        copyText(text).then(() => setOutcome({ tone: 'success', text: `${what} copied` }), fail);
+    const copy = (text) =>
+        copyText(text).then(() => setOutcome({ tone: 'success', text: t('Copied') }), fail);
     const share = () =>
-        shareText(`Your HR Hub code is ${inviteCode}. Choose a password at ${link}`).catch(fail);
+        shareText(
+            t('Your HR Hub code is {code}. Choose a password at {link}', { code: inviteCode, link }),
+        ).catch(fail);
     return (
         <>
             <Text variant="prose" color="label">
-                Give {fullName} this code or its link. It works once, for {INVITE_DAYS} days.
-                {employee?.company.sendsMail && ` It is also being sent to ${email}.`}
+                {t(
+                    'Give {name} this code or its link. It works once, for {days, plural, one {# day} other {# days}}.',
+                    { name: fullName, days: INVITE_DAYS },
+                )}
+                {employee?.company.sendsMail && ` ${t('It is also being sent to {email}.', { email })}`}
             </Text>
             <Text
                 variant="display"
@@ -43,18 +49,18 @@ function CodeSheet({ person: { fullName, email, inviteCode } }) {
             </Text>
             {outcome && <Strip {...outcome} />}
             <Stack gap="sm">
-                {shareText && <ActionButton icon="share-alt" title="Share" onPress={share} />}
+                {shareText && <ActionButton icon="share-alt" title={t('Share')} onPress={share} />}
                 <ActionButton
                     kind={shareText ? 'tinted' : 'filled'}
                     icon="link"
-                    title="Copy link"
-                    onPress={() => copy(link, 'Link')}
+                    title={t('Copy link')}
+                    onPress={() => copy(link)}
                 />
                 <ActionButton
                     kind="tinted"
                     icon="copy"
-                    title="Copy code"
-                    onPress={() => copy(inviteCode, 'Code')}
+                    title={t('Copy code')}
+                    onPress={() => copy(inviteCode)}
                 />
             </Stack>
         </>

@@ -6,16 +6,18 @@ import { confirm } from '../../components/ui/dialogs';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { useChangePersonMutation, usePersonQuery } from '../../services/people.service';
 import { toastSuccess } from '../../utils/toast';
 
-const TITLE = 'Edit details';
-
 const confirmOwnRole = (role) =>
     confirm({
-        title: 'Change your own role?',
-        message: `You become ${role === 'hr' ? 'HR' : 'an employee'} at once, and only another admin can change that back.`,
-        action: 'Change my role',
+        title: t('Change your own role?'),
+        message: t(
+            '{role, select, hr {You become HR at once} other {You become an employee at once}}, and only another admin can change that back.',
+            { role },
+        ),
+        action: t('Change my role'),
         danger: true,
     });
 
@@ -26,13 +28,13 @@ function PersonForm({ person, onSaved }) {
     async function save(fields) {
         if (isMe && fields.role !== person.role && !(await confirmOwnRole(fields.role))) throw new Error('');
         await saveChanges(fields, (changes) => changePerson({ id: person.id, ...changes }).unwrap());
-        toastSuccess('Saved');
+        toastSuccess(t('Saved'));
         return onSaved;
     }
     return (
         <FormScreen
-            title={TITLE}
-            submit="Save changes"
+            title={t('Edit details')}
+            submit={t('Save changes')}
             schema={personChangeSchema}
             initialValues={person}
             onSubmit={save}
@@ -47,7 +49,7 @@ function EditPersonScreen({ navigation, route }) {
     return query.currentData ? (
         <PersonForm person={query.currentData} onSaved={navigation.goBack} />
     ) : (
-        <Screen title={TITLE}>
+        <Screen title={t('Edit details')}>
             <Loaded query={query} />
         </Screen>
     );

@@ -1,91 +1,78 @@
-import { useState } from 'react';
-import { counted } from '../../../../rules/text';
-import ActionButton from '../../components/common/ActionButton';
-import Icon from '../../components/common/Icon';
 import RoundButton from '../../components/common/RoundButton';
-import Stack from '../../components/common/Stack';
+import Text from '../../components/common/Text';
+import DataList from '../../components/list/DataList';
+import { choiceFilter, unitFilter } from '../../components/list/filters';
+import { useList } from '../../components/list/useList';
 import { askMove } from '../../components/people/askMove';
 import CodesButton from '../../components/people/CodesButton';
-import PeopleFilters, { PEOPLE_FILTERS } from '../../components/people/PeopleFilters';
-import PersonRow from '../../components/people/PersonRow';
-import Card from '../../components/ui/Card';
-import PagedList from '../../components/ui/PagedList';
+import { personColumns } from '../../components/people/personColumns';
 import Screen from '../../components/ui/Screen';
-import { useSearch } from '../../hooks/useSearch';
+import { PERSON_STATUS_LOOKS, ROLE_LOOKS, optionsOf, rightsOf } from '../../config/labels';
+import { t } from '../../i18n';
+import { listLabel } from '../../i18n/formats';
 import { useMovePeopleMutation, usePeopleInfiniteQuery } from '../../services/people.service';
 import { toastSuccess } from '../../utils/toast';
-import { toggled } from '../../utils/toggled';
 
-function PeopleScreen({ navigation, route: { params = {} } }) {
-    const { q, box } = useSearch();
-    const filter = Object.fromEntries(PEOPLE_FILTERS.map((name) => [name, params[name]]));
-    const query = usePeopleInfiniteQuery({ ...filter, q }, { refetchOnMountOrArgChange: true });
-    const [selected, setSelected] = useState(null);
+const filters = () => [
+    choiceFilter('status', t('Status'), optionsOf(PERSON_STATUS_LOOKS)),
+    choiceFilter('role', t('Role'), optionsOf(ROLE_LOOKS)),
+    choiceFilter('hasRights', t('Rights'), [{ value: 'true', label: t('Has rights over others') }]),
+    ...['site', 'department', 'group'].map((kind) => unitFilter(kind)),
+];
+
+const columns = () => [
+    ...personColumns(),
+    { title: t('E-mail'), sort: 'email', flex: 2, from: 960, tableOnly: true, text: ({ email }) => email },
+    {
+        title: t('Rights'),
+        from: 800,
+        text: (person) => listLabel(rightsOf(person).map(({ label }) => label)),
+    },
+    {
+        title: t('Status'),
+        sort: 'status',
+        width: 120,
+        render: ({ status }) => (status === 'active' ? <Text color="label">{t('Active')}</Text> : null),
+        tags: ({ status }) => [status !== 'active' && PERSON_STATUS_LOOKS[status]],
+    },
+];
+
+function PeopleScreen({ navigation }) {
+    const list = useList({ sort: 'name', filters: filters() });
+    const query = usePeopleInfiniteQuery(list.params, { refetchOnMountOrArgChange: true });
     const [movePeople] = useMovePeopleMutation();
-    async function move() {
-        if (
-            !(await askMove(selected.length, (changes) => movePeople({ ids: selected, ...changes }).unwrap()))
-        )
-            return;
-        toastSuccess('Saved');
-        setSelected(null);
+    async function move(people) {
+        const ids = people.map(({ id }) => id);
+        const isDone = await askMove(ids.length, (changes) => movePeople({ ids, ...changes }).unwrap());
+        if (isDone) toastSuccess(t('Saved'));
+        return isDone;
     }
-    const header = (
-        <Stack>
-            <PeopleFilters box={box} filter={filter} onChange={navigation.setParams} />
-            <Stack row wrap gap="sm">
-                <ActionButton
-                    small
-                    kind="tinted"
-                    title={selected ? 'Stop selecting' : 'Select several'}
-                    onPress={() => setSelected(selected ? null : [])}
-                />
-                {selected?.length > 0 && (
-                    <ActionButton
-                        small
-                        title={`Change ${counted(selected.length, 'person', 'people')}`}
-                        onPress={move}
-                    />
-                )}
-                {filter.status === 'invited' && <CodesButton small />}
-            </Stack>
-        </Stack>
-    );
-    const selecting = (id) => ({
-        role: 'checkbox',
-        'aria-checked': selected.includes(id),
-        trailing: <Icon name="check-square" size={20} color={selected.includes(id) ? 'primary' : 'border'} />,
-        onPress: () => setSelected(toggled(selected, id)),
-    });
-    const renderPerson = ({ item }) => (
-        <Card flush>
-            <PersonRow
-                person={item}
-                onPress={() => navigation.navigate('Person', { id: item.id })}
-                {...(selected && selecting(item.id))}
-            />
-        </Card>
-    );
+    const actions = ({ length: count }) => [
+        { title: t('{count, plural, one {Change # person} other {Change # people}}', { count }), run: move },
+    ];
     return (
         <Screen
-            title="People"
+            title={t('People')}
             actions={
                 <RoundButton
                     icon="file-import"
-                    label="Import a roster"
+                    label={t('Import a roster')}
                     onPress={() => navigation.navigate('ImportRoster')}
                 />
             }
-            add={{ label: 'Invite someone', onPress: () => navigation.navigate('InvitePerson') }}
+            add={{ label: t('Invite someone'), onPress: () => navigation.navigate('InvitePerson') }}
         >
-            <PagedList
-                query={query}
-                header={header}
-                renderItem={renderPerson}
+            <DataList
+                {...{ list, query, actions }}
+                label={t('People')}
+                search={t('Search people')}
+                columns={columns()}
+                tools={list.filter.status === 'invited' && <CodesButton small />}
+                onOpen={({ id }) => navigation.navigate('Person', { id })}
                 empty={{
                     icon: 'users',
-                    title: 'No one matches',
-                    hint: 'Try a name, number or e-mail address, or remove a filter.',
+                    title: t('No one matches'),
+                    hint: t('Try a name, number or e-mail address, or remove a filter.'),
                 }}
             />
         </Screen>

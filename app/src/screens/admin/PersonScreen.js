@@ -9,6 +9,8 @@ import Strip from '../../components/ui/Strip';
 import Tag from '../../components/ui/Tag';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { PERSON_STATUS_LOOKS, rightsOf } from '../../config/labels';
+import { t } from '../../i18n';
+import { listLabel } from '../../i18n/formats';
 import { usePersonQuery } from '../../services/people.service';
 import { mailFailureText } from '../../utils/mailFailures';
 
@@ -17,7 +19,7 @@ function PersonScreen({ navigation, route }) {
     const query = usePersonQuery(id);
     const open = (screen) => () => navigation.navigate(screen, { id });
     return (
-        <Screen title="Person">
+        <Screen title={t('Person')}>
             <Loaded query={query}>
                 {(person) => (
                     <Page onRefresh={query.refetch}>
@@ -32,19 +34,19 @@ function PersonScreen({ navigation, route }) {
                         <Card flush>
                             <MenuRow
                                 icon="user-edit"
-                                title="Edit details"
-                                hint="Name, e-mail, number, site, department, groups and role"
+                                title={t('Edit details')}
+                                hint={t('Name, e-mail, number, site, department, groups and role')}
                                 onPress={open('EditPerson')}
                             />
                             <MenuRow
                                 icon="folder-open"
                                 tone="info"
-                                title="Documents and payslips"
+                                title={t('Documents and payslips')}
                                 onPress={open('EmployeeFile')}
                             />
                         </Card>
                         <TitledGroup
-                            title="Access"
+                            title={t('Access')}
                             flush
                             action={<Tag {...PERSON_STATUS_LOOKS[person.status]} />}
                         >
@@ -52,11 +54,10 @@ function PersonScreen({ navigation, route }) {
                                 <MenuRow
                                     icon="user-shield"
                                     tone="violet"
-                                    title="Rights"
+                                    title={t('Rights')}
                                     hint={
-                                        rightsOf(person)
-                                            .map(({ label }) => label)
-                                            .join(', ') || 'None over others'
+                                        listLabel(rightsOf(person).map(({ label }) => label)) ||
+                                        t('None over others')
                                     }
                                     onPress={open('Rights')}
                                 />

@@ -11,11 +11,11 @@ import MenuRow from '../../components/ui/MenuRow';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
 import { RIGHT_LOOKS } from '../../config/labels';
+import { t } from '../../i18n';
 import { usePersonQuery, useSetGrantsMutation } from '../../services/people.service';
 import { space } from '../../theme/tokens';
 import { toastSuccess } from '../../utils/toast';
 
-const TITLE = 'Rights';
 const LISTS = { site: 'siteIds', department: 'deptIds' };
 
 function GrantCard({ grant, onChange, onRemove }) {
@@ -25,8 +25,8 @@ function GrantCard({ grant, onChange, onRemove }) {
             small
             kind="plain"
             tone="error"
-            title="Remove"
-            label={`Remove the right: ${label}`}
+            title={t('Remove')}
+            label={t('Remove the right: {label}', { label })}
             onPress={onRemove}
         />
     );
@@ -44,7 +44,7 @@ function GrantCard({ grant, onChange, onRemove }) {
                     />
                 ))}
                 {!grant.siteIds && !grant.deptIds && (
-                    <Strip tone="warning" text="This holds for the whole company." />
+                    <Strip tone="warning" text={t('This holds for the whole company.')} />
                 )}
             </Stack>
         </Card>
@@ -55,7 +55,7 @@ function Grants({ person }) {
     const { value: grants, onChange } = useFormField('grants');
     const add = () =>
         offer(
-            'Give a right',
+            t('Give a right'),
             Object.entries(RIGHT_LOOKS).map(([permission, { label, ...look }]) => ({
                 ...look,
                 title: label,
@@ -69,7 +69,10 @@ function Grants({ person }) {
     return (
         <>
             <Strip
-                text={`${person.fullName} sees only the tools for these rights, and in them only the people of the chosen sites and departments.`}
+                text={t(
+                    '{name} sees only the tools for these rights, and in them only the people of the chosen sites and departments.',
+                    { name: person.fullName },
+                )}
             />
             {grants.map((grant, at) => (
                 <GrantCard
@@ -79,7 +82,7 @@ function Grants({ person }) {
                     onRemove={() => onChange(grants.filter((one) => one !== grant))}
                 />
             ))}
-            <ActionButton kind="tinted" icon="plus" title="Give a right" onPress={add} />
+            <ActionButton kind="tinted" icon="plus" title={t('Give a right')} onPress={add} />
         </>
     );
 }
@@ -90,14 +93,14 @@ function RightsScreen({ navigation, route }) {
     const [setGrants] = useSetGrantsMutation();
     async function save({ grants }) {
         await setGrants({ id, grants }).unwrap();
-        toastSuccess('Saved');
+        toastSuccess(t('Saved'));
         return navigation.goBack;
     }
     const person = query.currentData;
     return person ? (
         <FormScreen
-            title={TITLE}
-            submit="Save rights"
+            title={t('Rights')}
+            submit={t('Save rights')}
             schema={grantsSchema}
             initialValues={{ grants: person.grants }}
             onSubmit={save}
@@ -105,7 +108,7 @@ function RightsScreen({ navigation, route }) {
             <Grants person={person} />
         </FormScreen>
     ) : (
-        <Screen title={TITLE}>
+        <Screen title={t('Rights')}>
             <Loaded query={query} />
         </Screen>
     );

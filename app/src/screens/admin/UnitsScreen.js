@@ -1,6 +1,5 @@
 import { v4 as newId } from 'uuid';
 import { unitSchema } from '../../../../rules/people';
-import { counted } from '../../../../rules/text';
 import { UNIT_LOOKS } from '../../components/audience/unitLooks';
 import FormText from '../../components/form/FormText';
 import SchemaForm from '../../components/form/SchemaForm';
@@ -12,6 +11,7 @@ import Loaded from '../../components/ui/Loaded';
 import MenuRow from '../../components/ui/MenuRow';
 import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
+import { t, worded } from '../../i18n';
 import {
     useAddUnitMutation,
     useRemoveUnitMutation,
@@ -20,50 +20,53 @@ import {
 } from '../../services/units.service';
 import { report } from '../../utils/toast';
 
-const SCREENS = {
+const SCREENS = worded(() => ({
     Departments: {
         kind: 'department',
-        add: 'New department',
-        name: 'Department name',
+        add: t('New department'),
+        name: t('Department name'),
         empty: {
-            title: 'No departments yet',
-            hint: 'Add them to address announcements and documents to a team.',
+            title: t('No departments yet'),
+            hint: t('Add them to address announcements and documents to a team.'),
         },
     },
     Sites: {
         kind: 'site',
-        add: 'New site',
-        name: 'Site name',
+        add: t('New site'),
+        name: t('Site name'),
         empty: {
-            title: 'No sites yet',
-            hint: 'Add your plants, shops or offices to write to one at a time.',
+            title: t('No sites yet'),
+            hint: t('Add your plants, shops or offices to write to one at a time.'),
         },
     },
     Groups: {
         kind: 'group',
-        add: 'New group',
-        name: 'Group name',
+        add: t('New group'),
+        name: t('Group name'),
         empty: {
-            title: 'No groups yet',
-            hint: 'A person can be in several, such as the night shift and first aiders.',
+            title: t('No groups yet'),
+            hint: t('A person can be in several, such as the night shift and first aiders.'),
         },
     },
-};
+}));
 
 const removalOf = (kind, { name, memberCount, formerCount }) => ({
-    title: `Remove ${name}?`,
+    title: t('Remove {name}?', { name }),
     message: [
-        'What was sent to it alone then reaches no one.',
+        t('What was sent to it alone then reaches no one.'),
         memberCount > 0 &&
             (kind === 'group'
-                ? `It has ${counted(memberCount, 'member')}.`
-                : 'Its people must be moved out first.'),
+                ? t('It has {count, plural, one {# member} other {# members}}.', { count: memberCount })
+                : t('Its people must be moved out first.')),
         formerCount > 0 &&
-            `It is also taken off the record of ${counted(formerCount, 'deactivated person', 'deactivated people')}.`,
+            t(
+                'It is also taken off the record of {count, plural, one {# deactivated person} other {# deactivated people}}.',
+                { count: formerCount },
+            ),
     ]
         .filter(Boolean)
         .join(' '),
-    action: 'Remove',
+    action: t('Remove'),
     danger: true,
 });
 
@@ -87,24 +90,28 @@ function UnitsScreen({ navigation, route }) {
                 }
             >
                 <FormText name="name" label={words.name} kind="name" autoFocus submits />
-                <SubmitButton title="Save" />
+                <SubmitButton title={t('Save')} />
             </SchemaForm>
         ));
     const manage = (unit) =>
         offer(unit.name, [
             {
-                title: 'See its people',
+                title: t('See its people'),
                 icon: 'users',
                 run: () => navigation.navigate('People', { [`${kind}Id`]: unit.id }),
             },
-            { title: 'Rename', icon: 'pen', run: () => askName(`Rename ${unit.name}`, unit, rename) },
             {
-                title: 'Remove',
+                title: t('Rename'),
+                icon: 'pen',
+                run: () => askName(t('Rename {name}', { name: unit.name }), unit, rename),
+            },
+            {
+                title: t('Remove'),
                 icon: 'trash',
                 tone: 'error',
                 run: async () =>
                     (await confirm(removalOf(kind, unit))) &&
-                    report(remove({ kind, id: unit.id }), `${unit.name} was removed`),
+                    report(remove({ kind, id: unit.id }), t('{name} was removed', { name: unit.name })),
             },
         ]);
     const rowOf = (unit) => (
@@ -113,7 +120,7 @@ function UnitsScreen({ navigation, route }) {
             icon={icon}
             tone="violet"
             title={unit.name}
-            hint={counted(unit.memberCount, 'person', 'people')}
+            hint={t('{count, plural, one {# person} other {# people}}', { count: unit.memberCount })}
             onPress={() => manage(unit)}
         />
     );
