@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { audienceListFields } from './audiences.js';
-import { emailField, idField, lineField } from './fields.js';
+import { dayField, emailField, idField, lineField } from './fields.js';
 import { languageField } from './languages.js';
 import { GRANTABLE } from './permissions.js';
 import { ROLES } from './roles.js';
@@ -8,13 +8,21 @@ import { faults } from './wording.js';
 
 const say = faults('personField', {
     notARole: 'The role is one of {roles}.',
+    notAPhone: 'Enter a phone number such as +1 555 0100.',
 });
 
-export const PERSON_STATUSES = ['invited', 'active', 'deactivated'];
+/** Those who work here, joined or not. Only they are in audiences and counts. */
+export const CURRENT_STATUSES = ['invited', 'active'];
+/** Someone who has `left` can still fetch their own files. */
+export const FORMER_STATUSES = ['left', 'deactivated'];
+export const PERSON_STATUSES = [...CURRENT_STATUSES, ...FORMER_STATUSES];
 export const MOST_CHANGED_AT_ONCE = 1000;
 
 const MOST_GROUPS = 200;
 const MOST_GRANTS = 40;
+
+/** The form in which employee numbers are compared, so that 123 is 000123 and e7 is E7. */
+export const numberKeyOf = (number) => number.toLowerCase().replace(/^0+(?=.)/, '');
 
 /** A department, a site or a group. */
 export const unitSchema = z.object({ id: idField.optional(), name: lineField('The name', 80) });
@@ -27,10 +35,17 @@ const idsField = (most) =>
 
 const placeFields = { departmentId: idField.nullable(), siteId: idField.nullable() };
 
+// A form's empty field is no value.
+const orNone = (field) =>
+    z.preprocess((value) => (typeof value === 'string' && !value.trim() ? null : value), field.nullable());
+
 const personFields = {
     employeeNumber: lineField('The employee number', 32),
     fullName: lineField('The full name', 120),
-    email: emailField,
+    email: orNone(emailField),
+    phone: orNone(lineField('The phone number', 40).regex(/\p{Nd}/u, say.notAPhone())),
+    leavingDay: orNone(dayField),
+    filesUntilDay: orNone(dayField),
     ...placeFields,
     language: languageField.nullable(),
     groupIds: idsField(MOST_GROUPS),
@@ -40,6 +55,10 @@ const personFields = {
 export const newPersonSchema = z.object({
     ...personFields,
     id: idField.optional(),
+    email: personFields.email.default(null),
+    phone: personFields.phone.default(null),
+    leavingDay: personFields.leavingDay.default(null),
+    filesUntilDay: personFields.filesUntilDay.default(null),
     departmentId: personFields.departmentId.default(null),
     siteId: personFields.siteId.default(null),
     language: personFields.language.default(null),

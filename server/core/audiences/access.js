@@ -4,6 +4,7 @@ import { ANY_SCOPE, WHOLE_COMPANY, can, inScope, scopesOf } from '../permissions
 /*
  * Who is in an audience, once in JavaScript and once in SQL. It is matched against where people are now, so
  * joiners and movers gain and lose access by themselves. A person is `{ id, departmentId, siteId, groupIds }`.
+ * A viewer with the role `leaver` is in none.
  */
 
 /** Returns `(person) => boolean`. */
@@ -72,6 +73,7 @@ export const inAudience = (audience) => (eb) => {
 
 /** A `where` argument: the stored audience whose id is in `column` includes this person. Null there is everyone. */
 export const audienceIncludes = (column, person) => (eb) => {
+    if (person.role === 'leaver') return eb.lit(false);
     const lists = {
         gives: (list) => eb.ref(`audiences.${list}`),
         has: (list, id) =>

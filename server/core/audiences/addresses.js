@@ -1,3 +1,4 @@
+import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { EVERYONE } from '../../../rules/audiences.js';
 import { inChunks } from '../../platform/database/rows.js';
 import { can, holdersOf } from '../permissions/index.js';
@@ -22,7 +23,7 @@ export function addressTest({ audience, employeeIds, permission, over }) {
     const names = new Set(employeeIds);
     return (viewer) =>
         names.has(viewer.id) ||
-        Boolean(isMember?.(viewer)) ||
+        Boolean(viewer.role !== 'leaver' && isMember?.(viewer)) ||
         Boolean(permission && can(viewer, permission, over));
 }
 
@@ -31,7 +32,7 @@ export const peopleIn = (ctx, companyId, audience = EVERYONE) =>
     ctx.db
         .selectFrom('employees')
         .where('employees.companyId', '=', companyId)
-        .where('employees.status', '!=', 'deactivated')
+        .where('employees.status', 'in', CURRENT_STATUSES)
         .where(inAudience(audience));
 
 /** The ids of the current employees whom an address reaches, in order. */

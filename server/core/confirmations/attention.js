@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { FORMER_STATUSES } from '../../../rules/people.js';
 import { NO_DUE_DAY } from '../../../rules/reach.js';
 import { readCursor, toPage } from '../../platform/database/paging.js';
 import { subjectIsVisible } from '../../platform/subjects.js';
@@ -50,7 +51,7 @@ const ownRows = preparedFor((ctx, viewer, $) =>
 /** What waits for a person's confirmation, soonest due first. Someone who has left owes nothing. */
 export async function listMustReads(ctx, viewer, person, { limit, cursor }) {
     const [dueDay, seq] = cursor ? readCursor(cursor, ['string', 'number']) : ['', 0];
-    const from = { dueDay, seq, limit: person.status === 'deactivated' ? 0 : limit + 1 };
+    const from = { dueDay, seq, limit: FORMER_STATUSES.includes(person.status) ? 0 : limit + 1 };
     const rows = await (person.id === viewer.id
         ? ownRows(ctx, viewer, from)
         : owedBy(ctx, person, from)

@@ -1,3 +1,4 @@
+import { FORMER_STATUSES } from '../../../rules/people.js';
 import { titleOf } from './versions.js';
 import { printed, standingNamed } from './wording.js';
 
@@ -42,7 +43,7 @@ const remarkOn = ({ kind }) => (kind === 'carried' ? print('carried') : '');
 
 function remarksOn(line) {
     const [first = '', second] = [
-        line.status === 'deactivated' && standingNamed.left(),
+        FORMER_STATUSES.includes(line.status) && standingNamed.left(),
         remarkOn(line),
     ].filter(Boolean);
     return second ? print('remarks', { first, second }) : first;

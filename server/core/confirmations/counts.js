@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { FORMER_STATUSES } from '../../../rules/people.js';
 import { isEveryone } from '../../../rules/audiences.js';
 import { countOf } from '../../platform/database/rows.js';
 import { peopleIn } from '../audiences/index.js';
@@ -35,7 +36,7 @@ async function countEveryone(ctx, subject, headcount) {
         .selectFrom('employees')
         .select('id')
         .where('companyId', '=', companyId)
-        .where('status', '=', sql.lit('deactivated'));
+        .where('status', 'in', FORMER_STATUSES.map(sql.lit));
     const difference = (name) => sql`whole.${sql.ref(name)} - part.${sql.ref(name)}`.as(name);
     const all = await ctx.db
         .selectFrom([receipts.as('whole'), receipts.where('employeeId', 'in', leavers).as('part')])

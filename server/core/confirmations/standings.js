@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { FORMER_STATUSES } from '../../../rules/people.js';
 import { dayIn } from '../../../rules/days.js';
 import { NO_UNIT, REASONS } from '../../../rules/reach.js';
 import { inAudience, peopleIn } from '../audiences/index.js';
@@ -40,10 +41,10 @@ export const thoseApart = (ctx, viewer, subject) =>
         .selectFrom('employees')
         .$call(withReceipts(subject))
         .where('receipts.acknowledgedVersion', 'is not', null)
-        .where((eb) => eb.or([eb('employees.status', '=', 'deactivated'), outside(subject.audience)(eb)]))
+        .where((eb) => eb.or([eb('employees.status', 'in', FORMER_STATUSES), outside(subject.audience)(eb)]))
         .where(inScope(viewer, SUBJECT_TYPES[subject.subjectType].permission));
 
-export const standingApart = sql`case when employees.status = 'deactivated' then 'left' else 'moved' end`;
+export const standingApart = sql`case when employees.status in ('left', 'deactivated') then 'left' else 'moved' end`;
 
 /** A subject with the company's `timeZone`, `today`, and the `askedDay`: what standings are judged by. */
 export async function asOfToday(ctx, subject) {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
+import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { MAIL_FAILURES } from '../../../rules/mail.js';
 import { paginate } from '../../platform/database/paging.js';
 import { countOf } from '../../platform/database/rows.js';
@@ -32,7 +33,7 @@ const unreached = (ctx, { companyId }) =>
     ctx.db
         .selectFrom('employees')
         .where('companyId', '=', companyId)
-        .where('status', '!=', 'deactivated')
+        .where('status', 'in', CURRENT_STATUSES)
         .where(mailIsFailing);
 
 export const countUnreached = (ctx, viewer) => (ctx.mail ? countOf(unreached(ctx, viewer)) : 0);

@@ -1,43 +1,50 @@
+import { numberKeyOf } from '../../../rules/people.js';
 import { foldText, wordsOf } from '../../../rules/text.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { hasAny } from '../../platform/database/rows.js';
-import { conflict } from '../../platform/errors.js';
+import { conflict, invalid } from '../../platform/errors.js';
 import { retryLetters } from '../delivery/index.js';
 import { checkLanguage } from '../languages/index.js';
-import { endSessionsOf } from '../sessions/index.js';
 import { firstCodeOf, sendCode } from './codes.js';
 import { peopleMoved, tellOfPerson, tellOfRoster } from './events.js';
 import { auditChanges, auditInvites, auditPerson } from './history.js';
 import { endInvite } from './invites.js';
+import { deactivate, followLeavingDays, statusDue } from './leaving.js';
 import { checkPlace, joinGroups, setGroups } from './moves.js';
-import { lockRoster, personById, readPerson } from './queries.js';
+import { lockRoster, personById, readPerson, updatePerson } from './queries.js';
+import { employeeView } from './views.js';
 import { say } from './wording.js';
 
 const searchColumns = ({ fullName, employeeNumber, email }) => ({
     sortName: foldText(fullName),
-    searchText: wordsOf(`${fullName} ${employeeNumber} ${email}`).join(' '),
+    numberKey: numberKeyOf(employeeNumber),
+    searchText: wordsOf(`${fullName} ${employeeNumber} ${email ?? ''}`).join(' '),
 });
 
 const othersIn = (tx, { companyId, id }) =>
     tx.db.selectFrom('employees').where('companyId', '=', companyId).where('id', '!=', id);
 
-const updatePerson = (tx, id, columns) =>
-    tx.db.updateTable('employees').set(columns).where('id', '=', id).execute();
-
-async function checkPerson(tx, person) {
+async function checkPerson(tx, person, before) {
+    const { employeeNumber, email } = person;
     await checkPlace(tx, person, person);
-    for (const [column, isTaken] of Object.entries({
-        employeeNumber: say.numberTaken,
-        email: say.emailTaken,
-    })) {
-        const value = person[column];
-        if (await hasAny(othersIn(tx, person).where(column, '=', value))) throw conflict(isTaken({ value }));
+    // A company may have had both 123 and 000123 from the start, and each keeps theirs.
+    if (employeeNumber !== before?.employeeNumber) {
+        const twins = othersIn(tx, person).where('numberKey', '=', numberKeyOf(employeeNumber));
+        const twin = await twins.select('employeeNumber as value').executeTakeFirst();
+        if (twin) throw conflict(say.numberTaken(twin));
     }
+    if (email && (await hasAny(othersIn(tx, person).where('email', '=', email))))
+        throw conflict(say.emailTaken({ value: email }));
+}
+
+function checkDays({ leavingDay, filesUntilDay }) {
+    if (filesUntilDay && !(leavingDay && leavingDay <= filesUntilDay)) throw invalid(say.filesAfterLeaving());
 }
 
 async function keepAnAdmin(tx, person) {
     if (person.role !== 'admin') return;
-    if (await hasAny(othersIn(tx, person).where('role', '=', 'admin').where('status', '=', 'active'))) return;
+    const staying = othersIn(tx, person).where('status', '=', 'active').where('leavingDay', 'is', null);
+    if (await hasAny(staying.where('role', '=', 'admin'))) return;
     throw conflict(say.lastAdmin(), 'last_admin');
 }
 
@@ -60,10 +67,12 @@ export const addPerson = (ctx, actor, { id, groupIds, ...fields }) =>
             const person = newPersonRow(tx, actor, { ...fields, id: newId });
             checkLanguage(tx, fields.language);
             await checkPerson(tx, { ...person, groupIds });
+            checkDays(person);
             await tx.db.insertInto('employees').values(person).execute();
             await joinGroups(tx, [{ id: newId, groupIds }]);
             await sendCode(tx, actor, newId);
             await auditInvites(tx, actor, [person]);
+            await followLeavingDays(tx, actor, person);
             await peopleMoved(tx, actor, [newId]);
             tellOfRoster(tx, actor);
         });
@@ -83,12 +92,17 @@ async function changeAddress(tx, viewer, { id, status }) {
 export async function savePerson(tx, viewer, before, { groupIds, ...changes }) {
     // Rights that a role has made idle must not wake when it is taken away.
     if (changes.role && changes.role !== before.role) changes.grants = null;
+    if (changes.leavingDay === null) changes.filesUntilDay ??= null;
     const after = { ...before, ...changes };
-    if (after.role !== before.role) await keepAnAdmin(tx, before);
+    checkDays(after);
+    if (after.role !== before.role || (after.leavingDay && !before.leavingDay)) await keepAnAdmin(tx, before);
+    if (after.role !== before.role && (await statusDue(tx, after)) === 'left' && after.role !== 'employee')
+        throw conflict(say.noRightsForLeavers());
     await auditChanges(tx, viewer, [[before, after]]);
     if (after.email !== before.email) await changeAddress(tx, viewer, before);
     await updatePerson(tx, before.id, { ...changes, ...searchColumns(after) });
     if (groupIds) await setGroups(tx, before.id, groupIds);
+    if (before.leavingDay || after.leavingDay) await followLeavingDays(tx, viewer, after);
 }
 
 /** Runs `work(tx, person)` under the roster's lock, and returns the person as they then are. */
@@ -98,13 +112,13 @@ export const amendPerson = (ctx, viewer, id, work) =>
         const before = await personById(tx, viewer, id);
         await work(tx, before);
         await peopleMoved(tx, viewer, [id]);
-        return tellOfPerson(tx, viewer, id, { ...before, former: before.status === 'deactivated' });
+        return tellOfPerson(tx, viewer, id, employeeView(tx, null, before));
     });
 
 export const changePerson = (ctx, viewer, id, changes) =>
     amendPerson(ctx, viewer, id, async (tx, person) => {
         checkLanguage(tx, changes.language);
-        await checkPerson(tx, { ...person, ...changes });
+        await checkPerson(tx, { ...person, ...changes }, person);
         await savePerson(tx, viewer, person, changes);
     });
 
@@ -112,18 +126,21 @@ export const deactivatePerson = (ctx, viewer, id) =>
     amendPerson(ctx, viewer, id, async (tx, person) => {
         if (person.status === 'deactivated') return;
         await keepAnAdmin(tx, person);
-        await updatePerson(tx, id, { status: 'deactivated' });
-        await endSessionsOf(tx, id);
-        await auditPerson(tx, viewer, person, 'deactivated', say.deactivated);
+        await deactivate(tx, viewer, person);
     });
 
-/** Their password works again. Their old sign-ins and codes do not. */
+/** Their password works again. Their old sign-ins and codes do not, and leaving days that have run out go. */
 export async function reactivatePerson(ctx, viewer, id) {
-    const person = await amendPerson(ctx, viewer, id, async (tx, { status, passwordHash }) => {
-        if (status !== 'deactivated') return;
-        await (passwordHash ? endInvite(tx, id) : sendCode(tx, viewer, id));
-        await updatePerson(tx, id, { status: passwordHash ? 'active' : 'invited' });
-        await auditPerson(tx, viewer, { id }, 'reactivated', say.reactivated);
+    const person = await amendPerson(ctx, viewer, id, async (tx, before) => {
+        if (before.status !== 'deactivated') return;
+        await (before.passwordHash ? endInvite(tx, id) : sendCode(tx, viewer, id));
+        const changes = {
+            status: before.passwordHash ? 'active' : 'invited',
+            ...((await statusDue(tx, before)) === 'deactivated' && { leavingDay: null, filesUntilDay: null }),
+        };
+        await updatePerson(tx, id, changes);
+        await auditPerson(tx, viewer, before, 'reactivated', say.reactivated);
+        await followLeavingDays(tx, viewer, { ...before, ...changes });
     });
     return withCode(ctx, person);
 }

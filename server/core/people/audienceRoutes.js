@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { audienceSchema } from '../../../rules/audiences.js';
 import { pageFields, searchField } from '../../../rules/fields.js';
 import { pageOf } from '../../platform/http/schemas.js';
@@ -31,7 +32,7 @@ async function preview(ctx, viewer, { audience, permission }) {
 
 function listMembers(ctx, viewer, { audience, permission, q, ...page }) {
     const people = peopleInScope(ctx, viewer, permission)
-        .where('status', '!=', 'deactivated')
+        .where('status', 'in', CURRENT_STATUSES)
         .where(inAudience(audience))
         .where(matchingWords(ctx, q));
     return pageOfPeople(ctx, viewer, people, { ...page, q });

@@ -25,6 +25,7 @@ export const giveNewCode = (ctx, viewer, id, { byMailOnly }) =>
         await lockRoster(tx, viewer);
         const person = await readPerson(tx, viewer, id);
         if (person.status === 'deactivated') throw conflict(say.reactivateFirst());
+        if (byMailOnly && !person.email) throw invalid(say.noAddress());
         // An admin who changed the address may be the one who reads its mail.
         const seenByAdmin = !byMailOnly || Boolean(person.emailChangedAt);
         const code = await sendCode(tx, viewer, id, { seenByAdmin });

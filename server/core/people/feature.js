@@ -1,13 +1,17 @@
+import { MINUTE } from '../../../rules/days.js';
 import { countOf } from '../../platform/database/rows.js';
 import { namesIn } from '../../platform/lookups.js';
 import { inScope } from '../permissions/index.js';
 import { personVisibleTo } from './access.js';
 import { audienceRoutes } from './audienceRoutes.js';
 import { inviteLetter } from './inviteLetter.js';
+import { seeLeaversOff } from './leaving.js';
 import { peopleRoutes } from './routes.js';
 import { unitRoutes } from './unitRoutes.js';
 
 export const routes = [...peopleRoutes, ...unitRoutes, ...audienceRoutes];
+
+export const jobs = { 'people.leaving': { everyMs: MINUTE, run: seeLeaversOff } };
 
 export const letters = { invite: inviteLetter };
 

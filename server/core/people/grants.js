@@ -18,6 +18,7 @@ export const setGrants = (ctx, viewer, id, { grants: given }) =>
     amendPerson(ctx, viewer, id, async (tx, person) => {
         const grants = given.length > 0 ? given : null;
         if (grants && person.role !== 'employee') throw conflict(say.grantsForEmployees());
+        if (grants && person.status === 'left') throw conflict(say.noRightsForLeavers());
         await checkIds(tx, viewer, unitsIn(given), unitsIn(person.grants ?? []));
         await tx.db
             .updateTable('employees')

@@ -22,6 +22,8 @@ export const auditInvites = (tx, actor, people) =>
 
 const unitOf = (kind) => (id) => (id ? lookUp(kind, id) : say.noUnit());
 
+const dayOf = (day) => (day ? say.day({ day }) : say.noUnit());
+
 function grantOf({ permission, siteIds, deptIds }) {
     const scope = [siteIds && 'sites', deptIds && 'departments'].filter(Boolean).join('_') || 'company';
     const [sites, departments] = [siteIds?.map(unitOf('site')), deptIds?.map(unitOf('department'))];
@@ -32,7 +34,9 @@ function grantOf({ permission, siteIds, deptIds }) {
 const RECORDED = {
     fullName: ['name', say.renamed],
     employeeNumber: ['number', say.numberChanged],
-    email: ['email', say.emailChanged],
+    email: ['email', say.emailChanged, (email) => email ?? say.noUnit()],
+    leavingDay: ['leavingDay', say.leavingDayChanged, dayOf],
+    filesUntilDay: ['filesUntilDay', say.filesDayChanged, dayOf],
     role: ['role', say.roleChanged, (role) => say.role({ role })],
     departmentId: ['department', say.departmentChanged, unitOf('department')],
     siteId: ['site', say.siteChanged, unitOf('site')],
@@ -43,7 +47,7 @@ const RECORDED = {
 export function auditChanges(tx, actor, pairs) {
     const linesOf = ([before, after]) =>
         Object.entries(RECORDED)
-            .filter(([column]) => !isDeepStrictEqual(before[column], after[column]))
+            .filter(([column]) => !isDeepStrictEqual(before[column] ?? null, after[column] ?? null))
             .map(([column, [action, phrase, told = String]]) =>
                 lineAbout(before, action, phrase, { from: told(before[column]), to: told(after[column]) }),
             );

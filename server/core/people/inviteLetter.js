@@ -16,8 +16,9 @@ export async function inviteLetter(ctx, { letter, person, company }) {
     const invite = await openInvites(ctx).selectAll().where('employeeId', '=', person.id).executeTakeFirst();
     if (!invite?.isMailed) return null;
     const [{ origin }, code] = [letter.params, codeOf(ctx, invite.nonce)];
-    const [subject, opening] =
-        person.status === 'invited' ? [say.joinSubject, say.join] : [say.resetSubject, say.reset];
+    const [subject, opening] = person.passwordHash
+        ? [say.resetSubject, say.reset]
+        : [say.joinSubject, say.join];
     return {
         subject: subject({ company: company.name }),
         paragraphs: [

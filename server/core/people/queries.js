@@ -21,6 +21,9 @@ export const lockRoster = (tx, { companyId }) =>
         .where('id', '=', companyId)
         .execute();
 
+export const updatePerson = (tx, id, columns) =>
+    tx.db.updateTable('employees').set(columns).where('id', '=', id).execute();
+
 const employeesOf = (ctx, { companyId }) =>
     ctx.db
         .selectFrom('employees')

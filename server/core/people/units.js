@@ -1,3 +1,4 @@
+import { CURRENT_STATUSES, FORMER_STATUSES } from '../../../rules/people.js';
 import { EVERYONE } from '../../../rules/audiences.js';
 import { foldText } from '../../../rules/text.js';
 import { createOnce } from '../../platform/database/createOnce.js';
@@ -26,7 +27,7 @@ const unitsOf = (ctx, { companyId }, kind) =>
 const unitById = async (ctx, viewer, kind, id) =>
     found(await unitsOf(ctx, viewer, kind).where('id', '=', id).executeTakeFirst(), say.gone({ kind }));
 
-/** Adds to each unit how many current and deactivated members it has. One who has a right counts their own people. */
+/** Adds to each unit how many current and former members it has. One who has a right counts their own people. */
 async function withCounts(ctx, viewer, kind, units, permission = 'directory') {
     if (units.length === 0) return units;
     const { column } = UNITS[kind];
@@ -37,8 +38,8 @@ async function withCounts(ctx, viewer, kind, units, permission = 'directory') {
         )
         .select(({ fn }) => [
             `${column} as id`,
-            fn.countAll().filterWhere('status', '!=', 'deactivated').as('memberCount'),
-            fn.countAll().filterWhere('status', '=', 'deactivated').as('formerCount'),
+            fn.countAll().filterWhere('status', 'in', CURRENT_STATUSES).as('memberCount'),
+            fn.countAll().filterWhere('status', 'in', FORMER_STATUSES).as('formerCount'),
         ])
         .where('employees.companyId', '=', viewer.companyId)
         .where(

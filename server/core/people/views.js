@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { PERSON_STATUSES } from '../../../rules/people.js';
+import { FORMER_STATUSES, PERSON_STATUSES } from '../../../rules/people.js';
 import { ROLES } from '../../../rules/roles.js';
 import { groupIdsOf } from '../audiences/index.js';
 import { mailFailureSchema } from '../delivery/index.js';
@@ -23,7 +23,10 @@ export const picturedColleagueSchema = colleagueSchema.extend({ photoUrl: nullab
 export const employeeSchema = picturedColleagueSchema.extend({
     companyId: z.string(),
     employeeNumber: z.string(),
-    email: z.string(),
+    email: nullableText,
+    phone: nullableText,
+    leavingDay: nullableText,
+    filesUntilDay: nullableText,
     departmentId: nullableText,
     siteId: nullableText,
     siteName: nullableText,
@@ -77,7 +80,7 @@ export function colleagueOf(as) {
             id: row[id],
             fullName: row[fullName],
             departmentName: row[department],
-            former: row[status] === 'deactivated',
+            former: FORMER_STATUSES.includes(row[status]),
             photoFileId: row[photo],
             photoUrl: photoUrlOf(ctx, viewer, row[photo]),
         };
@@ -87,7 +90,7 @@ export const employeeView = (ctx, viewer, row) => ({
     ...row,
     groupIds: groupIdsOf(row),
     grants: row.grants ?? [],
-    former: row.status === 'deactivated',
+    former: FORMER_STATUSES.includes(row.status),
     mailFailure: row.mailFailure ?? null,
     photoPath: row.photoFileId && `/files/${row.photoFileId}/link`,
     photoUrl: photoUrlOf(ctx, viewer, row.photoFileId),

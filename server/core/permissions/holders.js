@@ -1,3 +1,4 @@
+import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { can, rolesWith } from './access.js';
 
 /** The current employees, invited ones included, who hold a right over a target, by name. */
@@ -6,7 +7,7 @@ export async function holdersOf(ctx, companyId, permission, target) {
         .selectFrom('employees')
         .select(['id', 'fullName', 'sortName', 'status', 'role', 'grants'])
         .where('companyId', '=', companyId)
-        .where('status', '!=', 'deactivated');
+        .where('status', 'in', CURRENT_STATUSES);
     const candidates = await people
         .where('role', 'in', rolesWith(permission))
         .unionAll(people.where('grants', 'is not', null).where('role', 'not in', rolesWith(permission)))

@@ -1,4 +1,5 @@
 import { PERMISSIONS } from '../../../rules/permissions.js';
+import { ROLES } from '../../../rules/roles.js';
 import { forbidden } from '../../platform/errors.js';
 import { ANY_SCOPE, can } from '../permissions/index.js';
 import { followDevice } from './language.js';
@@ -6,12 +7,13 @@ import { signedOut, viewerOfSession, viewerOfToken } from './viewer.js';
 import { say } from './wording.js';
 
 const CALLERS = {
-    member: ({ role }) => role !== 'kiosk',
+    member: ({ role }) => ROLES.includes(role),
+    leaver: ({ role }) => role === 'leaver',
     kiosk: ({ role }) => role === 'kiosk',
 };
 
 /**
- * Whether a route's `access` lets a viewer in. It is `member`, `kiosk` or a permission, or a list of these of which
+ * Whether a route's `access` lets a viewer in. It is `member`, `leaver`, `kiosk` or a permission, or a list of these of which
  * any will do; `public` needs no sign-in. A permission lets in a holder of any scope, so the action checks the target.
  */
 export const isAdmitted = (viewer, access) =>

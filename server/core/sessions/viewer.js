@@ -21,7 +21,8 @@ const sessionRows = prepared(({ db }, $) =>
 /**
  * A viewer is who a session is right now: `{ id, companyId, sessionId, role, grants, departmentId, siteId, groupIds }`.
  * It reads `language`, which the codes `chosenLanguage` and `deviceLanguage` decide.
- * A kiosk has its own id and the role `kiosk`. Nothing is cached, so a move, a lost right or a deactivation holds
+ * A kiosk has its own id and the role `kiosk`, and someone who has left has the role `leaver`.
+ * Nothing is cached, so a move, a lost right or a deactivation holds
  * from the next call on.
  */
 export async function viewerOfSession(ctx, sessionId) {
@@ -33,7 +34,7 @@ export async function viewerOfSession(ctx, sessionId) {
         id: employeeId ?? kioskId,
         companyId,
         sessionId,
-        role: role ?? 'kiosk',
+        role: session.status === 'left' ? 'leaver' : (role ?? 'kiosk'),
         grants,
         departmentId,
         siteId,

@@ -61,7 +61,7 @@ export async function acceptInvite(tx, code, passwordHash) {
         .updateTable('employees')
         .set((eb) => ({
             passwordHash,
-            status: 'active',
+            status: eb.case().when('status', '=', 'left').then('left').else('active').end(),
             // An admin who saw the code may be the one redeeming it.
             resetByAdminAt: invite.seenByAdmin
                 ? eb.case().when('passwordHash', 'is not', null).then(tx.now()).end()

@@ -1,3 +1,4 @@
+import { FORMER_STATUSES } from '../../../rules/people.js';
 import { dayIn, instantIn, shiftDay } from '../../../rules/days.js';
 import { daysLeft, EXPIRY_WINDOW_DAYS } from '../../../rules/documents.js';
 import { paginate } from '../../platform/database/paging.js';
@@ -49,7 +50,7 @@ async function sendNotice(tx, document, days) {
             exceptId,
         });
     if (!employeeId) return send(names.title, { permission, over });
-    if ((await personById(tx, document, employeeId)).status === 'deactivated') return undefined;
+    if (FORMER_STATUSES.includes((await personById(tx, document, employeeId)).status)) return undefined;
     await send(names.title, { employeeIds: [employeeId] });
     return send(say.titleAndOwner(names), { permission, over }, employeeId);
 }
@@ -80,7 +81,7 @@ const expiringAround = (ctx, viewer, today) =>
         .where(managedBy(viewer))
         .where('expiresOn', '>=', shiftDay(today, -EXPIRY_WINDOW_DAYS))
         .where('expiresOn', '<=', shiftDay(today, EXPIRY_WINDOW_DAYS))
-        .where(statusOfOwner, 'is distinct from', 'deactivated');
+        .where((eb) => eb('documents.employeeId', 'is', null).or(statusOfOwner, 'not in', FORMER_STATUSES));
 
 export async function listExpiring(ctx, viewer, page) {
     const documents = expiringAround(ctx, viewer, await todayOf(ctx, viewer));

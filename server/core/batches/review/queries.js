@@ -1,3 +1,4 @@
+import { CURRENT_STATUSES } from '../../../../rules/people.js';
 import { ENTRY_GROUPS } from '../../../../rules/batches.js';
 import { wordsOf } from '../../../../rules/text.js';
 import { paginate } from '../../../platform/database/paging.js';
@@ -72,7 +73,7 @@ function missingFrom(ctx, viewer, batch) {
     return ctx.db
         .selectFrom('employees')
         .where('employees.companyId', '=', companyId)
-        .where('status', '!=', 'deactivated')
+        .where('status', 'in', CURRENT_STATUSES)
         .where(inScope(viewer, kind.permission))
         .where(isAbsent(own))
         .where(isAbsent(sent));
