@@ -14,10 +14,12 @@ export function startWorker() {
     const child = fork(ENTRY, {
         execArgv: ['--expose-gc', `--max-old-space-size=${HEAP_MEGABYTES}`],
         serialization: 'advanced',
-        stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+        stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     });
     let current, timer;
     let isAlive = true;
+    let lastWords = '';
+    child.stderr?.on('data', (text) => (lastWords = (lastWords + text).slice(-2000)));
     const ended = new Promise((resolve) =>
         child.on('exit', (code, signal) => resolve(signal)).on('error', resolve),
     );
@@ -27,7 +29,9 @@ export function startWorker() {
         // A signal ends one that is out of time or memory, or that a file has crashed.
         const isOverrun = typeof cause === 'string' && !current?.isAbandoned;
         current?.reject(
-            isOverrun ? invalid(say.tooComplex(), 'too_complex') : new Error('A worker ended.', { cause }),
+            isOverrun
+                ? invalid(say.tooComplex(), 'too_complex')
+                : new Error(`A worker ended. ${lastWords}`, { cause }),
         );
     });
 
