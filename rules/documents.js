@@ -80,11 +80,5 @@ export const newVersionSchema = z.object({
 /** Whole days from `today` to the last day on which a document is valid; negative once it has expired. */
 export const daysLeft = (expiresOn, today) => Math.round((Date.parse(expiresOn) - Date.parse(today)) / DAY);
 
-/** "Expires in 12 days", "Expired yesterday". */
-export function expiryLabel(days) {
-    const near = { '-1': 'Expired yesterday', 0: 'Expires today', 1: 'Expires tomorrow' }[days];
-    return near ?? (days > 0 ? `Expires in ${days} days` : `Expired ${-days} days ago`);
-}
-
 /** The name under which a document is saved, shared and zipped. */
 export const documentFileName = ({ title }) => `${title.replace(/\.pdf$/i, '')}.pdf`;

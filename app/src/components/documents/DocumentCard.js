@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '../../i18n';
 import { dayLabel } from '../../i18n/formats';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -29,7 +30,7 @@ function DocumentCard({ document, asHr, isFoundInText }) {
     const navigation = useNavigation();
     const { id, title, category, version, uploadedAt } = document;
     const { label, icon, tone } = CATEGORY_LOOKS[category];
-    const facts = [label, version > 1 && `Version ${version}`, dayLabel(uploadedAt)];
+    const facts = [label, version > 1 && t('Version {version}', { version }), dayLabel(uploadedAt)];
     return (
         <Card edge={tone} onPress={() => navigation.navigate(asHr ? 'DocumentDetails' : 'Document', { id })}>
             <Stack row>
@@ -42,7 +43,7 @@ function DocumentCard({ document, asHr, isFoundInText }) {
                         {facts.filter(Boolean).join(' · ')}
                     </Text>
                     {asHr && <Holder document={document} />}
-                    {isFoundInText && <Note icon="search" text="Found in its text" />}
+                    {isFoundInText && <Note icon="search" text={t('Found in its text')} />}
                     <DocumentTags document={document} asHr={asHr} />
                 </Stack>
                 <Icon name="chevron-right" size={13} color="outline" />

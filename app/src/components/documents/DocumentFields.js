@@ -4,6 +4,7 @@ import { DOCUMENT_TITLE_MAX } from '../../../../rules/documents';
 import { MAX_UPLOAD_BYTES, MEGABYTE } from '../../../../rules/files';
 import { excerpt } from '../../../../rules/text';
 import { optionsOf } from '../../config/labels';
+import { t } from '../../i18n';
 import { useFileDrop } from '../../platform/useFileDrop';
 import { report } from '../../utils/toast';
 import FormCalendar from '../form/FormCalendar';
@@ -13,23 +14,21 @@ import FormSwitch from '../form/FormSwitch';
 import FormText from '../form/FormText';
 import { CATEGORY_LOOKS } from './categoryLooks';
 
-const LIMIT = `A PDF of up to ${MAX_UPLOAD_BYTES.document / MEGABYTE} MB.`;
-
 /** One PDF: picked, or in a browser dropped anywhere on the page. */
 export function PdfField() {
     const form = useForm();
     async function take(arriving) {
         const files = await arriving;
-        if (files.length !== 1) throw new Error('Drop one PDF at a time.');
+        if (files.length !== 1) throw new Error(t('Drop one PDF at a time.'));
         form.change('files', files);
     }
     const isOver = useFileDrop((arriving) => report(take(arriving)));
     return (
         <FormFiles
             name="files"
-            label="File"
-            hint={LIMIT}
-            action={isOver ? 'Drop it here' : 'Choose a PDF'}
+            label={t('File')}
+            hint={t('A PDF of up to {size, number} MB.', { size: MAX_UPLOAD_BYTES.document / MEGABYTE })}
+            action={isOver ? t('Drop it here') : t('Choose a PDF')}
             kinds={['pdf']}
         />
     );
@@ -53,8 +52,8 @@ export function TitleFromFile() {
 
 export const NameFields = () => (
     <>
-        <FormText name="title" label="Title" limit={DOCUMENT_TITLE_MAX} />
-        <FormChoice name="category" label="Category" options={optionsOf(CATEGORY_LOOKS)} />
+        <FormText name="title" label={t('Title')} limit={DOCUMENT_TITLE_MAX} />
+        <FormChoice name="category" label={t('Category')} options={optionsOf(CATEGORY_LOOKS)} />
     </>
 );
 
@@ -62,22 +61,24 @@ export const ExpiryField = () => (
     <FormCalendar
         optional
         name="expiresOn"
-        label="Expires on"
-        hint="Optional. A notice goes out 30 and 7 days before."
+        label={t('Expires on')}
+        hint={t('Optional. A notice goes out 30 and 7 days before.')}
     />
 );
 
 /** A switch that asks for confirmation, and while it is on the day by which. */
 export function ConfirmationFields({
     name = 'requiresAck',
-    label = 'Ask for confirmation',
-    hint = 'You see who has read it, and can remind the rest.',
+    label = t('Ask for confirmation'),
+    hint = t('You see who has read it, and can remind the rest.'),
 }) {
     const { values } = useFormState({ subscription: { values: true } });
     return (
         <>
             <FormSwitch name={name} label={label} hint={hint} />
-            {values[name] && <FormCalendar optional name="ackDueDay" label="Confirm by" hint="Optional." />}
+            {values[name] && (
+                <FormCalendar optional name="ackDueDay" label={t('Confirm by')} hint={t('Optional.')} />
+            )}
         </>
     );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { wordsOf } from '../../../../rules/text';
 import { useSearch } from '../../hooks/useSearch';
+import { t } from '../../i18n';
 import { useDocumentsInfiniteQuery } from '../../services/documents.service';
 import { isPassing } from '../../services/http.service';
 import SearchBox from '../common/SearchBox';
@@ -10,7 +11,11 @@ import Strip from '../ui/Strip';
 import { CATEGORY_LOOKS } from './categoryLooks';
 import DocumentCard from './DocumentCard';
 
-const NO_MATCH = { icon: 'search', title: 'Nothing matches', hint: 'Try other words, or another category.' };
+const noMatch = () => ({
+    icon: 'search',
+    title: t('Nothing matches'),
+    hint: t('Try other words, or another category.'),
+});
 
 function titleHas({ title }, q = '') {
     const words = wordsOf(title);
@@ -20,7 +25,7 @@ function titleHas({ title }, q = '') {
 const categoryOptions = (counts) => [
     {
         value: undefined,
-        label: 'All',
+        label: t('All'),
         count: counts ? Object.values(counts).reduce((a, b) => a + b) : undefined,
     },
     ...Object.entries(CATEGORY_LOOKS).map(([value, { plural }]) => ({
@@ -53,10 +58,10 @@ function DocumentList({ filter, asHr, header, empty }) {
             header={
                 <>
                     {header}
-                    <SearchBox label="Search titles and text" {...box} />
+                    <SearchBox label={t('Search titles and text')} {...box} />
                     <Pills
                         scroll
-                        label="Category"
+                        label={t('Category')}
                         options={categoryOptions((isCutOff && q ? null : narrowed.data)?.pages[0].counts)}
                         value={category}
                         onChange={setCategory}
@@ -65,12 +70,12 @@ function DocumentList({ filter, asHr, header, empty }) {
                         <Strip
                             tone="neutral"
                             icon="wifi"
-                            text="With no connection, only titles are searched."
+                            text={t('With no connection, only titles are searched.')}
                         />
                     )}
                 </>
             }
-            empty={isNarrowed ? NO_MATCH : empty}
+            empty={isNarrowed ? noMatch() : empty}
         />
     );
 }

@@ -1,13 +1,17 @@
+import { t } from '../../i18n';
 import Strip from '../ui/Strip';
 
 /** What to say in place of "sent". */
-export const filedFor = ({ fullName }) => `Filed. ${fullName} has left and cannot open it.`;
+export const filedFor = ({ fullName }) => t('Filed. {name} has left and cannot open it.', { name: fullName });
 
 const LeaverNote = ({ person }) => (
     <Strip
         tone="warning"
         icon="user-slash"
-        text={`${person.fullName} has left and cannot open this. It is kept in their file, from which you can download it for them.`}
+        text={t(
+            '{name} has left and cannot open this. It is kept in their file, from which you can download it for them.',
+            { name: person.fullName },
+        )}
     />
 );
 

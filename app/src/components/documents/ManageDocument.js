@@ -1,30 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '../../i18n';
 import { useDeleteDocumentMutation, useRecallDocumentMutation } from '../../services/documents.service';
 import { report } from '../../utils/toast';
 import { confirm } from '../ui/dialogs';
 import MenuRow from '../ui/MenuRow';
 import TitledGroup from '../ui/TitledGroup';
 
-const RECALL = {
-    title: 'Recall this document?',
-    message:
+const recallQuestion = () => ({
+    title: t('Recall this document?'),
+    message: t(
         'Its files are erased, its links stop working and apps drop their copies. You keep the list of who had opened it. A copy that someone downloaded stays with them.',
-    action: 'Recall',
+    ),
+    action: t('Recall'),
     danger: true,
-};
+});
 
-const DELETE = {
-    title: 'Delete this document?',
-    message:
+const deleteQuestion = () => ({
+    title: t('Delete this document?'),
+    message: t(
         'It is withdrawn from its readers, and the list of who opened it goes. Any version that someone has confirmed is kept for the record; the others are erased. To erase a wrong file, recall it instead.',
-    action: 'Delete',
+    ),
+    action: t('Delete'),
     danger: true,
-};
+});
 
-const DELETE_RECALLED = {
-    ...DELETE,
-    message: 'The list of who had opened it goes. Its confirmations stay in the record.',
-};
+const deleteRecalledQuestion = () => ({
+    ...deleteQuestion(),
+    message: t('The list of who had opened it goes. Its confirmations stay in the record.'),
+});
 
 /** What HR can do with a document. */
 function ManageDocument({ document: { id, employee, can } }) {
@@ -32,24 +35,24 @@ function ManageDocument({ document: { id, employee, can } }) {
     const [recallDocument] = useRecallDocumentMutation();
     const [deleteDocument] = useDeleteDocumentMutation();
     async function recall() {
-        if (await confirm(RECALL)) await report(recallDocument({ id }), 'Document recalled');
+        if (await confirm(recallQuestion())) await report(recallDocument({ id }), t('Document recalled'));
     }
     async function remove() {
         if (
-            (await confirm(can.edit ? DELETE : DELETE_RECALLED)) &&
-            (await report(deleteDocument({ id }), 'Document deleted'))
+            (await confirm(can.edit ? deleteQuestion() : deleteRecalledQuestion())) &&
+            (await report(deleteDocument({ id }), t('Document deleted')))
         )
             navigation.goBack();
     }
     const leadsTo = (screen, params) => () => navigation.navigate(screen, params);
     return (
-        <TitledGroup flush title="Manage" icon="sliders-h">
+        <TitledGroup flush title={t('Manage')} icon="sliders-h">
             {can.edit && (
                 <>
-                    <MenuRow icon="pen" title="Edit details" onPress={leadsTo('EditDocument', { id })} />
+                    <MenuRow icon="pen" title={t('Edit details')} onPress={leadsTo('EditDocument', { id })} />
                     <MenuRow
                         icon="file-upload"
-                        title="Upload a new version"
+                        title={t('Upload a new version')}
                         onPress={leadsTo('NewDocumentVersion', { id })}
                     />
                 </>
@@ -57,7 +60,7 @@ function ManageDocument({ document: { id, employee, can } }) {
             {employee && (
                 <MenuRow
                     icon="id-badge"
-                    title={`${employee.fullName}’s file`}
+                    title={t('{name}’s file', { name: employee.fullName })}
                     onPress={leadsTo('EmployeeFile', { id: employee.id })}
                 />
             )}
@@ -65,13 +68,13 @@ function ManageDocument({ document: { id, employee, can } }) {
                 <MenuRow
                     icon="undo"
                     tone="warning"
-                    title="Recall"
-                    hint="For a file that was sent by mistake"
+                    title={t('Recall')}
+                    hint={t('For a file that was sent by mistake')}
                     trailing={false}
                     onPress={recall}
                 />
             )}
-            <MenuRow icon="trash-alt" tone="error" title="Delete" trailing={false} onPress={remove} />
+            <MenuRow icon="trash-alt" tone="error" title={t('Delete')} trailing={false} onPress={remove} />
         </TitledGroup>
     );
 }

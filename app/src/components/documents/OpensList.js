@@ -1,4 +1,5 @@
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { useOpensInfiniteQuery } from '../../services/opens.service';
 import { momentLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
@@ -15,9 +16,9 @@ function OpenRow({ open: { opener, openedAt, via } }) {
     return (
         <MenuRow
             leading={<Avatar person={opener} size={36} />}
-            title={opener.id === employee.id ? `${opener.fullName} (you)` : opener.fullName}
+            title={opener.id === employee.id ? t('{name} (you)', { name: opener.fullName }) : opener.fullName}
             hint={[momentLabel(openedAt), opener.departmentName].filter(Boolean).join(' · ')}
-            trailing={via === 'archive' && <Tag icon="file-archive" label="In a ZIP" />}
+            trailing={via === 'archive' && <Tag icon="file-archive" label={t('In a ZIP')} />}
         />
     );
 }
@@ -28,7 +29,7 @@ function OpensList({ url }) {
     const { hasNextPage, isFetchingNextPage, fetchNextPage } = query;
     function renderPages({ pages }) {
         const opens = pages.flatMap(({ items }) => items);
-        if (opens.length === 0) return <Text color="secondary">No one has opened it.</Text>;
+        if (opens.length === 0) return <Text color="secondary">{t('No one has opened it.')}</Text>;
         return (
             <>
                 <Card flush>
@@ -40,7 +41,7 @@ function OpensList({ url }) {
                     <ActionButton
                         kind="plain"
                         small
-                        title="Show earlier"
+                        title={t('Show earlier')}
                         busy={isFetchingNextPage}
                         onPress={fetchNextPage}
                     />
@@ -52,6 +53,6 @@ function OpensList({ url }) {
 }
 
 /** The same list in a sheet. */
-export const showOpens = (url, title = 'Who opened this') => ask(title, () => <OpensList url={url} />);
+export const showOpens = (url, title = t('Who opened this')) => ask(title, () => <OpensList url={url} />);
 
 export default OpensList;

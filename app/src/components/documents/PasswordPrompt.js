@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
+import { t } from '../../i18n';
 import { sizes } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -11,26 +12,33 @@ import IconTile from '../ui/IconTile';
 import Page from '../ui/Page';
 import Strip from '../ui/Strip';
 
-const schema = z.object({ password: z.string().min(1, 'Enter the password.') });
+const passwordSchema = () => z.object({ password: z.string().min(1, t('Enter the password.')) });
 
 const PasswordPrompt = ({ wasWrong, onSubmit }) => (
     <Page style={styles.page}>
         <Card>
             <Stack center gap="sm">
                 <IconTile round icon="lock" size={56} />
-                <Text variant="title">This PDF is locked</Text>
+                <Text variant="title">{t('This PDF is locked')}</Text>
                 <Text color="secondary" center>
-                    Enter the password that came with it. It stays on this device.
+                    {t('Enter the password that came with it. It stays on this device.')}
                 </Text>
             </Stack>
             <SchemaForm
-                schema={schema}
+                schema={passwordSchema()}
                 initialValues={{ password: '' }}
                 onSubmit={({ password }) => onSubmit(password)}
             >
-                <FormText name="password" label="PDF password" secret autoComplete="off" autoFocus submits />
-                {wasWrong && <Strip tone="error" text="That password does not open it." />}
-                <SubmitButton title="Open" />
+                <FormText
+                    name="password"
+                    label={t('PDF password')}
+                    secret
+                    autoComplete="off"
+                    autoFocus
+                    submits
+                />
+                {wasWrong && <Strip tone="error" text={t('That password does not open it.')} />}
+                <SubmitButton title={t('Open [verb]')} />
             </SchemaForm>
         </Card>
     </Page>

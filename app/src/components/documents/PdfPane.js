@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Image, View } from 'react-native';
 import { safeFileName } from '../../../../rules/files';
 import { useOpenFile } from '../../hooks/useOpenFile';
+import { t } from '../../i18n';
 import PdfView, { preparePdfView } from '../../platform/PdfView';
 import { themed } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
@@ -19,8 +20,8 @@ function Opening({ progress }) {
     return (
         <View style={styles.opening}>
             <Stack center style={styles.progress}>
-                <ProgressBar label="Loading" value={progress} />
-                <Text color="secondary">Opening…</Text>
+                <ProgressBar label={t('Loading')} value={progress} />
+                <Text color="secondary">{t('Opening…')}</Text>
             </Stack>
         </View>
     );
@@ -28,7 +29,7 @@ function Opening({ progress }) {
 
 const NoPreview = (slate) => (
     <Page>
-        <BlankSlate icon="file-alt" hint="Download it to open it in another app." {...slate} />
+        <BlankSlate icon="file-alt" hint={t('Download it to open it in another app.')} {...slate} />
     </Page>
 );
 
@@ -52,7 +53,8 @@ function OpenCopy({ copy, startPage, onReadable }) {
     }, [hasPages, startPage]);
 
     function content() {
-        if (stage === 'failed') return <NoPreview tone="warning" title="This file cannot be displayed" />;
+        if (stage === 'failed')
+            return <NoPreview tone="warning" title={t('This file cannot be displayed')} />;
         if (copy.mime.startsWith('image/')) {
             const picture = { source: { uri: copy.uri }, alt: copy.name, 'aria-label': copy.name };
             return (

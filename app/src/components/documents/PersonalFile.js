@@ -1,12 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useSession } from '../../hooks/useSession';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
+import { t } from '../../i18n';
 import PayslipList from '../payslips/PayslipList';
 import Pills from '../ui/Pills';
 import DocumentList from './DocumentList';
-
-const EMPTY = { icon: 'folder-open', title: 'No documents yet' };
-const OWN_HINT = 'Contracts, policies and certificates from HR appear here.';
 
 /** One person's payslips and documents: one's own, or the `parts` of those of `employeeId`. The address keeps the segment. */
 function PersonalFile({ employeeId, parts, header, firstSegment }) {
@@ -19,13 +17,13 @@ function PersonalFile({ employeeId, parts, header, firstSegment }) {
     const segments = [
         {
             value: 'payslips',
-            label: 'Payslips',
+            label: t('Payslips'),
             icon: 'file-invoice-dollar',
             dot: hasNews(useUnreadCount(['payslip'])),
         },
         {
             value: 'documents',
-            label: 'Documents',
+            label: t('Documents'),
             icon: 'folder-open',
             dot: hasNews(useUnreadCount(['document'])),
         },
@@ -36,7 +34,7 @@ function PersonalFile({ employeeId, parts, header, firstSegment }) {
             {!onlyPart && (
                 <Pills
                     segments
-                    label="Show"
+                    label={t('Show')}
                     options={segments}
                     value={segment}
                     onChange={(next) => navigation.setParams({ segment: next })}
@@ -50,7 +48,13 @@ function PersonalFile({ employeeId, parts, header, firstSegment }) {
             header={top}
             filter={{ employeeId: employeeId ?? employee.id }}
             asHr={Boolean(employeeId)}
-            empty={{ ...EMPTY, hint: employeeId ? 'Add one with the round button.' : OWN_HINT }}
+            empty={{
+                icon: 'folder-open',
+                title: t('No documents yet'),
+                hint: employeeId
+                    ? t('Add one with the round button.')
+                    : t('Contracts, policies and certificates from HR appear here.'),
+            }}
         />
     );
 }

@@ -2,21 +2,22 @@ import { useState } from 'react';
 import * as z from 'zod';
 import { NAMES_ANOTHER } from '../../../../rules/documents';
 import { MAX_UPLOAD_BYTES, tooLargeFault } from '../../../../rules/files';
+import { t, word } from '../../i18n';
 import { uploadFile } from '../../services/files.service';
 import { isPassing } from '../../services/http.service';
 import FormScreen from '../form/FormScreen';
 import { confirm } from '../ui/dialogs';
 import ProgressBar from '../ui/ProgressBar';
-import { word } from '../../i18n';
 
-const pickedSchema = z.object({
-    files: z
-        .array(z.any())
-        .min(1, 'Choose a PDF.')
-        .refine(([file]) => !(file?.size > MAX_UPLOAD_BYTES.document), word(tooLargeFault('document'))),
-});
+const pickedFile = () =>
+    z.object({
+        files: z
+            .array(z.any())
+            .min(1, t('Choose a PDF.'))
+            .refine(([file]) => !(file?.size > MAX_UPLOAD_BYTES.document), word(tooLargeFault('document'))),
+    });
 
-const nothingSent = () => new Error('Nothing was sent.');
+const nothingSent = () => new Error(t('Nothing was sent.'));
 
 /** Sends a request, and again if the server doubts its recipient and the person vouches for them. */
 async function sendChecked(send, request) {
@@ -24,7 +25,11 @@ async function sendChecked(send, request) {
         return await send(request);
     } catch (error) {
         if (error.code !== NAMES_ANOTHER) throw error;
-        const question = { title: 'Is this the right file?', action: 'Send it anyway', cancel: 'Go back' };
+        const question = {
+            title: t('Is this the right file?'),
+            action: t('Send it anyway'),
+            cancel: t('Go back'),
+        };
         if (!(await confirm({ ...question, message: error.message, danger: true }))) throw nothingSent();
         return send({ ...request, recipientConfirmed: true });
     }
@@ -61,15 +66,15 @@ function UploadForm({
     return (
         <FormScreen
             {...form}
-            submit={wasCutOff ? 'Tap to retry' : submit}
-            schema={pickedSchema.and(schema)}
+            submit={wasCutOff ? t('Tap to retry') : submit}
+            schema={pickedFile().and(schema)}
             toInput={(values) => toInput({ ...values, fileId: values.files[0]?.id })}
             onSubmit={send}
         >
             {(state) => (
                 <>
                     {typeof children === 'function' ? children(state) : children}
-                    {progress !== null && <ProgressBar label="Uploading" value={progress} />}
+                    {progress !== null && <ProgressBar label={t('Uploading')} value={progress} />}
                 </>
             )}
         </FormScreen>

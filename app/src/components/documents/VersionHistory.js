@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '../../i18n';
 import { useDocumentVersionsInfiniteQuery } from '../../services/documents.service';
 import { dayLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
@@ -13,21 +14,24 @@ function VersionHistory({ document, canOpen }) {
     const query = useDocumentVersionsInfiniteQuery(document.id);
     function renderVersion({ fileId, version, note, uploaderName, uploadedAt }) {
         const isCurrent = version === document.version;
-        const open = () => navigation.navigate('File', { fileId, title: `Version ${version}` });
+        const open = () =>
+            navigation.navigate('File', { fileId, title: t('Version {version}', { version }) });
         return (
             <MenuRow
                 key={version}
-                title={`Version ${version}`}
+                title={t('Version {version}', { version })}
                 hint={[note, `${dayLabel(uploadedAt)} · ${uploaderName}`].filter(Boolean).join('\n')}
                 trailing={
-                    isCurrent && !document.recalledAt ? <Tag label="Current" tone="success" /> : undefined
+                    isCurrent && !document.recalledAt ? (
+                        <Tag label={t('Current')} tone="success" />
+                    ) : undefined
                 }
                 onPress={canOpen && !isCurrent ? open : undefined}
             />
         );
     }
     return (
-        <TitledGroup flush title="Versions" icon="history" tone="violet">
+        <TitledGroup flush title={t('Versions')} icon="history" tone="violet">
             <Loaded query={query}>
                 {({ pages }) => pages.flatMap(({ items }) => items).map(renderVersion)}
             </Loaded>
@@ -35,7 +39,7 @@ function VersionHistory({ document, canOpen }) {
                 <ActionButton
                     kind="plain"
                     small
-                    title="Show earlier"
+                    title={t('Show earlier')}
                     busy={query.isFetchingNextPage}
                     onPress={query.fetchNextPage}
                 />

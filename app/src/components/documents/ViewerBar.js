@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import * as z from 'zod';
+import { t } from '../../i18n';
 import { canShare, shareCopy } from '../../platform/saveAndShare';
 import { linkTo } from '../../services/files.service';
 import { themed } from '../../theme/themed';
@@ -18,21 +19,21 @@ import { saveAndTell } from './saveAndTell';
 const ZOOM_STEP = 1.25;
 
 function askForPage(pageCount) {
-    const error = `Enter a page from 1 to ${pageCount}.`;
+    const error = t('Enter a page from 1 to {pageCount}.', { pageCount });
     const schema = z.object({
         page: z.coerce.number({ error }).int(error).min(1, error).max(pageCount, error),
     });
-    return ask('Go to a page', (answer) => (
+    return ask(t('Go to a page'), (answer) => (
         <SchemaForm schema={schema} onSubmit={({ page }) => answer(page)}>
             <FormText
                 name="page"
-                label="Page"
-                hint={`1 to ${pageCount}`}
+                label={t('Page')}
+                hint={t('1 to {pageCount}', { pageCount })}
                 inputMode="numeric"
                 autoFocus
                 submits
             />
-            <SubmitButton title="Go" />
+            <SubmitButton title={t('Go')} />
         </SchemaForm>
     ));
 }
@@ -47,22 +48,22 @@ function PageControls({ place: { page, pageCount }, viewer }) {
     return (
         <>
             <Touchable
-                label={`Page ${page} of ${pageCount}. Go to a page`}
+                label={t('Page {page} of {pageCount}. Go to a page', { page, pageCount })}
                 onPress={choosePage}
                 style={styles.place}
             >
                 <Text variant="strong" color="label" numberOfLines={1}>
-                    {page} of {pageCount}
+                    {t('{page} of {pageCount}', { page, pageCount })}
                 </Text>
             </Touchable>
-            <RoundButton bare icon="search-minus" label="Zoom out" onPress={zoomBy(1 / ZOOM_STEP)} />
-            <RoundButton bare icon="search-plus" label="Zoom in" onPress={zoomBy(ZOOM_STEP)} />
+            <RoundButton bare icon="search-minus" label={t('Zoom out')} onPress={zoomBy(1 / ZOOM_STEP)} />
+            <RoundButton bare icon="search-plus" label={t('Zoom in')} onPress={zoomBy(ZOOM_STEP)} />
         </>
     );
 }
 
 function explainOffline(error) {
-    throw error.status === 0 ? new Error('Downloading and sharing need a connection.') : error;
+    throw error.status === 0 ? new Error(t('Downloading and sharing need a connection.')) : error;
 }
 
 /** A copy that was opened offline may have been recalled since, so it leaves the app only once the server agrees. */
@@ -83,14 +84,14 @@ function ViewerBar({ copy, place, viewer }) {
                         <RoundButton
                             icon="share-alt"
                             color="primary"
-                            label="Share"
+                            label={t('Share')}
                             onPress={() => report(handOver(shareCopy, copy))}
                         />
                     )}
                     <RoundButton
                         icon="download"
                         color="primary"
-                        label="Download"
+                        label={t('Download')}
                         onPress={() => report(handOver(saveAndTell, copy))}
                     />
                 </Stack>
@@ -115,7 +116,7 @@ const useStyles = themed(({ colors }) => ({
         borderRadius: radius.button,
         backgroundColor: colors.divider,
     },
-    end: { marginLeft: 'auto' },
+    end: { marginStart: 'auto' },
 }));
 
 export default ViewerBar;

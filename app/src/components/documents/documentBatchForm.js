@@ -1,4 +1,5 @@
 import { documentBatchFields } from '../../../../rules/batches';
+import { t } from '../../i18n';
 import FormSwitch from '../form/FormSwitch';
 import { NameFields } from './DocumentFields';
 
@@ -7,8 +8,8 @@ const Details = () => (
         <NameFields />
         <FormSwitch
             name="requiresAck"
-            label="Ask for confirmation"
-            hint="Each person confirms that they have read theirs."
+            label={t('Ask for confirmation')}
+            hint={t('Each person confirms that they have read theirs.')}
         />
     </>
 );

@@ -1,17 +1,18 @@
+import { t } from '../../i18n';
 import { showOpens } from './OpensList';
 
 /** What a reader can do besides reading, as `{ title, hint, icon, run }`. */
 export const readerActions = (navigation, document) =>
     [
         document.can.seeAllOpens && {
-            title: 'Who opened this',
-            hint: 'Every access, with name and time',
+            title: t('Who opened this'),
+            hint: t('Every access, with name and time'),
             icon: 'eye',
             run: () => showOpens(`/documents/${document.id}/opens`),
         },
         document.can.askHr && {
-            title: 'Ask HR about this',
-            hint: 'Start a request',
+            title: t('Ask HR about this'),
+            hint: t('Start a request'),
             icon: 'question-circle',
             run: () =>
                 navigation.navigate('NewRequest', {

@@ -3,26 +3,26 @@ import DocumentList from '../../components/documents/DocumentList';
 import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
 import { optionsOf } from '../../config/labels';
+import { t, worded } from '../../i18n';
 
-const NONE_YET = { title: 'No documents yet', hint: 'Upload one with the round button.' };
-
-const SHELVES = {
-    all: { label: 'All', filter: {} },
-    shared: { label: 'Shared', filter: { kind: 'shared' } },
+const SHELVES = worded(() => ({
+    all: { label: t('All'), filter: {} },
+    shared: { label: t('Shared'), filter: { kind: 'shared' } },
     recalled: {
-        label: 'Recalled',
+        label: t('Recalled'),
         filter: { recalled: true },
-        empty: { title: 'Nothing has been recalled' },
+        empty: { title: t('Nothing has been recalled') },
     },
-};
+}));
 
 function DocumentLibraryScreen({ navigation }) {
     const [shelf, setShelf] = useState('all');
-    const { filter, empty = NONE_YET } = SHELVES[shelf];
+    const { filter, empty = { title: t('No documents yet'), hint: t('Upload one with the round button.') } } =
+        SHELVES[shelf];
     return (
         <Screen
-            title="All documents"
-            add={{ label: 'Upload a document', onPress: () => navigation.navigate('UploadDocument') }}
+            title={t('All documents')}
+            add={{ label: t('Upload a document'), onPress: () => navigation.navigate('UploadDocument') }}
         >
             <DocumentList
                 asHr
@@ -30,7 +30,7 @@ function DocumentLibraryScreen({ navigation }) {
                 header={
                     <Pills
                         segments
-                        label="Show"
+                        label={t('Show')}
                         options={optionsOf(SHELVES)}
                         value={shelf}
                         onChange={setShelf}

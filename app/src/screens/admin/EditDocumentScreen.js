@@ -7,30 +7,29 @@ import FormAudience from '../../components/form/FormAudience';
 import FormScreen from '../../components/form/FormScreen';
 import { useEdit } from '../../components/form/useEdit';
 import Card from '../../components/ui/Card';
+import { t } from '../../i18n';
 import { useChangeDocumentMutation, useLazyDocumentQuery } from '../../services/documents.service';
 import { dayLabel } from '../../i18n/formats';
 import { toastSuccess } from '../../utils/toast';
 
-const TITLE = 'Edit document';
-
-const showDay = (day) => (day ? dayLabel(day) : 'No date');
+const showDay = (day) => (day ? dayLabel(day) : t('No date'));
 
 const AudienceLabel = ({ audience }) => useAudienceLabel(audience);
 
-const FIELDS = {
-    title: { label: 'Title' },
-    category: { label: 'Category', show: (category) => CATEGORY_LOOKS[category].label },
+const editedFields = () => ({
+    title: { label: t('Title') },
+    category: { label: t('Category'), show: (category) => CATEGORY_LOOKS[category].label },
     audience: {
-        label: 'Audience',
+        label: t('Audience'),
         show: (audience) => <AudienceLabel audience={audience} />,
     },
     requiresAck: {
-        label: 'Ask for confirmation',
+        label: t('Ask for confirmation'),
         bearsOn: ['ackDueDay'],
     },
-    ackDueDay: { label: 'Confirm by', show: showDay },
-    expiresOn: { label: 'Expires on', show: showDay },
-};
+    ackDueDay: { label: t('Confirm by'), show: showDay },
+    expiresOn: { label: t('Expires on'), show: showDay },
+});
 
 const inputOf = ({ title, category, audience, requiresAck, ackDueDay, expiresOn }) => ({
     title,
@@ -49,17 +48,17 @@ function EditForm({ document, onSaved }) {
         resource: document,
         inputOf,
         reload: () => fetchDocument(id).unwrap(),
-        fields: FIELDS,
+        fields: editedFields(),
     });
     async function save(input) {
         await saveEdit(input, (changes) => changeDocument({ id, ...changes }).unwrap());
-        toastSuccess('Changes saved');
+        toastSuccess(t('Changes saved'));
         return onSaved;
     }
     return (
         <FormScreen
-            title={TITLE}
-            submit="Save changes"
+            title={t('Edit document')}
+            submit={t('Save changes')}
             schema={documentChangeSchema}
             initialValues={inputOf(document)}
             toInput={inputOf}
@@ -82,7 +81,7 @@ function EditForm({ document, onSaved }) {
 }
 
 const EditDocumentScreen = ({ navigation }) => (
-    <WithDocument title={TITLE}>
+    <WithDocument title={t('Edit document')}>
         {(document) => <EditForm document={document} onSaved={navigation.goBack} />}
     </WithDocument>
 );

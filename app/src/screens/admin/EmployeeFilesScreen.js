@@ -5,9 +5,14 @@ import Card from '../../components/ui/Card';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import { useSearch } from '../../hooks/useSearch';
+import { t } from '../../i18n';
 import { usePeopleInfiniteQuery } from '../../services/people.service';
 
-const EMPTY = { icon: 'search', title: 'No one matches', hint: 'Try part of a name, or an employee number.' };
+const noMatch = () => ({
+    icon: 'search',
+    title: t('No one matches'),
+    hint: t('Try part of a name, or an employee number.'),
+});
 
 function EmployeeFilesScreen({ navigation }) {
     const { q, box } = useSearch();
@@ -19,12 +24,12 @@ function EmployeeFilesScreen({ navigation }) {
         </Card>
     );
     return (
-        <Screen title="Employee files">
+        <Screen title={t('Employee files')}>
             <PagedList
                 query={usePeopleInfiniteQuery({ q, permission })}
-                header={<SearchBox label="Search by name or number" {...box} />}
+                header={<SearchBox label={t('Search by name or number')} {...box} />}
                 renderItem={renderPerson}
-                empty={EMPTY}
+                empty={noMatch()}
             />
         </Screen>
     );

@@ -1,26 +1,31 @@
-import { EXPIRY_WINDOW_DAYS } from '../../../../rules/documents';
 import DocumentCard from '../../components/documents/DocumentCard';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
+import { t } from '../../i18n';
 import { useExpiringDocumentsInfiniteQuery } from '../../services/documents.service';
 
-const SCOPE = `Within ${EXPIRY_WINDOW_DAYS} days of their last day. Renew one with a new version, or change its date.`;
-
-const EMPTY = {
+const noneExpiring = () => ({
     icon: 'calendar-check',
     tone: 'success',
-    title: 'Nothing expires soon',
-    hint: 'Give a document an expiry date, and it shows here in good time.',
-};
+    title: t('Nothing expires soon'),
+    hint: t('Give a document an expiry date, and it shows here in good time.'),
+});
 
 const ExpiringDocumentsScreen = () => (
-    <Screen title="Expiring soon">
+    <Screen title={t('Expiring soon')}>
         <PagedList
             query={useExpiringDocumentsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true })}
-            header={<Strip icon="hourglass-half" text={SCOPE} />}
+            header={
+                <Strip
+                    icon="hourglass-half"
+                    text={t(
+                        'Within 30 days of their last day. Renew one with a new version, or change its date.',
+                    )}
+                />
+            }
             renderItem={({ item }) => <DocumentCard asHr document={item} />}
-            empty={EMPTY}
+            empty={noneExpiring()}
         />
     </Screen>
 );

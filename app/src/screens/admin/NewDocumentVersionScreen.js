@@ -6,10 +6,9 @@ import WithDocument from '../../components/documents/WithDocument';
 import FormText from '../../components/form/FormText';
 import Card from '../../components/ui/Card';
 import Strip from '../../components/ui/Strip';
+import { t } from '../../i18n';
 import { useAddDocumentVersionMutation } from '../../services/documents.service';
 import { toastSuccess } from '../../utils/toast';
-
-const TITLE = 'New version';
 
 /** The expiry date is sent only if it was changed, since a colleague may have changed it meanwhile. */
 const toInput = ({ ackDueDay, expiresOn, openedExpiry, ...values }) => ({
@@ -22,13 +21,13 @@ function NewDocumentVersionScreen({ navigation, route }) {
     const [addVersion] = useAddDocumentVersionMutation();
     async function send(request) {
         const { version, employee } = await addVersion({ id: route.params.id, ...request }).unwrap();
-        toastSuccess(employee?.former ? filedFor(employee) : `Version ${version} sent`);
+        toastSuccess(employee?.former ? filedFor(employee) : t('Version {version} sent', { version }));
         return navigation.goBack;
     }
     const renderForm = ({ title, version, requiresAck, expiresOn }) => (
         <UploadForm
-            title={TITLE}
-            submit="Send new version"
+            title={t('New version')}
+            submit={t('Send new version')}
             schema={newVersionSchema}
             initialValues={{ files: [], reconfirm: true, expiresOn, openedExpiry: expiresOn }}
             toInput={toInput}
@@ -36,14 +35,17 @@ function NewDocumentVersionScreen({ navigation, route }) {
         >
             <Strip
                 icon="history"
-                text={`This replaces version ${version} of ${title}. Only HR can open earlier versions.`}
+                text={t('This replaces version {version} of {title}. Only HR can open earlier versions.', {
+                    version,
+                    title,
+                })}
             />
             <Card>
                 <PdfField />
                 <FormText
                     name="note"
-                    label="What changed"
-                    hint="Optional. Readers see it above the file."
+                    label={t('What changed')}
+                    hint={t('Optional. Readers see it above the file.')}
                     limit={DOCUMENT_NOTE_MAX}
                     multiline
                 />
@@ -52,15 +54,15 @@ function NewDocumentVersionScreen({ navigation, route }) {
                 {requiresAck && (
                     <ConfirmationFields
                         name="reconfirm"
-                        label="Ask to confirm again"
-                        hint="Turn this off for a small fix, and earlier confirmations stand."
+                        label={t('Ask to confirm again')}
+                        hint={t('Turn this off for a small fix, and earlier confirmations stand.')}
                     />
                 )}
                 <ExpiryField />
             </Card>
         </UploadForm>
     );
-    return <WithDocument title={TITLE}>{renderForm}</WithDocument>;
+    return <WithDocument title={t('New version')}>{renderForm}</WithDocument>;
 }
 
 export default NewDocumentVersionScreen;

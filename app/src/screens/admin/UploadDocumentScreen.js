@@ -16,21 +16,22 @@ import FormPerson from '../../components/form/FormPerson';
 import Card from '../../components/ui/Card';
 import { confirm } from '../../components/ui/dialogs';
 import { useNewId } from '../../hooks/useNewId';
+import { t } from '../../i18n';
 import { useGiveDocumentMutation } from '../../services/documents.service';
 import { usePersonQuery } from '../../services/people.service';
 import { toastSuccess } from '../../utils/toast';
 
-const RECIPIENTS = [
-    { value: false, label: 'One employee', icon: 'user' },
-    { value: true, label: 'Several people', icon: 'users' },
+const recipients = () => [
+    { value: false, label: t('One employee'), icon: 'user' },
+    { value: true, label: t('Several people'), icon: 'users' },
 ];
 
-const SHARED_CONTRACT = {
-    title: 'Share a contract with several people?',
-    message: 'A contract is usually for one person. Everyone in this audience will be able to read it.',
-    action: 'Share it',
-    cancel: 'Go back',
-};
+const sharedContractQuestion = () => ({
+    title: t('Share a contract with several people?'),
+    message: t('A contract is usually for one person. Everyone in this audience will be able to read it.'),
+    action: t('Share it'),
+    cancel: t('Go back'),
+});
 
 const toInput = ({ isShared, employeeId, audience, ackDueDay, ...values }) => ({
     ...values,
@@ -38,15 +39,12 @@ const toInput = ({ isShared, employeeId, audience, ackDueDay, ...values }) => ({
     ...(isShared ? { audience } : { employeeId }),
 });
 
-const SENT_EARLIER =
-    'An earlier try went through, without your later changes. Edit or recall it in All documents.';
-
 /** After a lost reply, the server answers with the document that the first try made. */
 const isAsAsked = (document, { id, recipientConfirmed, ...request }) =>
     Object.values(changesBetween(document, request)).every((value) => value === undefined);
 
 const mayProceed = ({ audience, category }) =>
-    !audience || category !== 'contract' || confirm(SHARED_CONTRACT);
+    !audience || category !== 'contract' || confirm(sharedContractQuestion());
 
 function Recipient({ id }) {
     const { currentData: person } = usePersonQuery(id, { skip: !id });
@@ -54,9 +52,9 @@ function Recipient({ id }) {
         <>
             <FormPerson
                 name="employeeId"
-                label="Employee"
+                label={t('Employee')}
                 permission="documents"
-                hint="Only they and HR can open it."
+                hint={t('Only they and HR can open it.')}
             />
             {person?.status === 'deactivated' && <LeaverNote person={person} />}
         </>
@@ -69,14 +67,19 @@ function UploadDocumentScreen({ navigation, route }) {
     const audience = useFirstAudience('documents');
     async function send(request) {
         const document = await giveDocument(request).unwrap();
-        if (!isAsAsked(document, request)) throw new Error(SENT_EARLIER);
-        toastSuccess(document.employee?.former ? filedFor(document.employee) : 'Document sent');
+        if (!isAsAsked(document, request))
+            throw new Error(
+                t(
+                    'An earlier try went through, without your later changes. Edit or recall it in All documents.',
+                ),
+            );
+        toastSuccess(document.employee?.former ? filedFor(document.employee) : t('Document sent'));
         return navigation.goBack;
     }
     return (
         <UploadForm
-            title="Upload a document"
-            submit="Send document"
+            title={t('Upload a document')}
+            submit={t('Send document')}
             schema={newDocumentSchema}
             initialValues={{ id: useNewId(), files: [], isShared: false, employeeId, audience }}
             toInput={toInput}
@@ -91,12 +94,12 @@ function UploadDocumentScreen({ navigation, route }) {
                         <NameFields />
                     </Card>
                     <Card>
-                        <FormChoice segments name="isShared" label="Send to" options={RECIPIENTS} />
+                        <FormChoice segments name="isShared" label={t('Send to')} options={recipients()} />
                         {values.isShared ? (
                             <FormAudience
                                 name="audience"
                                 permission="documents"
-                                label="Audience, later joiners included"
+                                label={t('Audience, later joiners included')}
                             />
                         ) : (
                             <Recipient id={values.employeeId} />

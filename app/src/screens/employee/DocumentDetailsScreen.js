@@ -20,6 +20,7 @@ import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { useChannel } from '../../hooks/useChannel';
+import { t } from '../../i18n';
 import { dayLabel, momentLabel } from '../../i18n/formats';
 
 function Summary({ document, onOpen }) {
@@ -35,15 +36,15 @@ function Summary({ document, onOpen }) {
                 </Stack>
             </Stack>
             {Boolean(document.employee?.former && !recalledAt) && <LeaverNote person={document.employee} />}
-            <FactRow label="For" value={useHolderLabel(document)} />
-            <FactRow label="Category" value={label} />
-            <FactRow label={version > 1 ? 'Updated' : 'Sent'} value={momentLabel(uploadedAt)} />
-            {expiresOn && <FactRow label="Expires" value={dayLabel(expiresOn)} />}
-            {requiresAck && ackDueDay && <FactRow label="Confirm by" value={dayLabel(ackDueDay)} />}
+            <FactRow label={t('For')} value={useHolderLabel(document)} />
+            <FactRow label={t('Category')} value={label} />
+            <FactRow label={version > 1 ? t('Updated') : t('Sent')} value={momentLabel(uploadedAt)} />
+            {expiresOn && <FactRow label={t('Expires')} value={dayLabel(expiresOn)} />}
+            {requiresAck && ackDueDay && <FactRow label={t('Confirm by')} value={dayLabel(ackDueDay)} />}
             {recalledAt ? (
-                <FactRow label="Recalled" value={momentLabel(recalledAt)} />
+                <FactRow label={t('Recalled')} value={momentLabel(recalledAt)} />
             ) : (
-                <ActionButton small icon="file-pdf" title="Open the PDF" onPress={onOpen} />
+                <ActionButton small icon="file-pdf" title={t('Open the PDF')} onPress={onOpen} />
             )}
         </Card>
     );
@@ -52,9 +53,9 @@ function Summary({ document, onOpen }) {
 function Progress({ document: { reach, requiresAck }, onOpen }) {
     useChannel('reach');
     return (
-        <TitledGroup title="Reach" icon="bullseye" tone="success">
+        <TitledGroup title={t('Reach')} icon="bullseye" tone="success">
             <ReachSummary counts={reach} requiresAck={requiresAck} />
-            <ActionButton small kind="tinted" title="Report and reminders" onPress={onOpen} />
+            <ActionButton small kind="tinted" title={t('Report and reminders')} onPress={onOpen} />
         </TitledGroup>
     );
 }
@@ -85,7 +86,7 @@ function DocumentDetailsScreen({ navigation, route }) {
             {document.recalledAt ? (
                 <Stack gap="sm">
                     <Text variant="subtitle" role="heading" aria-level={2}>
-                        Who had opened it
+                        {t('Who had opened it')}
                     </Text>
                     <OpensList url={`/documents/${id}/opens`} />
                 </Stack>
@@ -97,7 +98,7 @@ function DocumentDetailsScreen({ navigation, route }) {
         </Page>
     );
     return (
-        <Screen title="Document details">
+        <Screen title={t('Document details')}>
             <Loaded query={query}>{renderDocument}</Loaded>
         </Screen>
     );

@@ -15,6 +15,7 @@ import { offer } from '../../components/ui/dialogs';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
+import { t } from '../../i18n';
 import { documentOpened } from '../../services/documents.service';
 import { themed } from '../../theme/themed';
 import { column, space } from '../../theme/tokens';
@@ -49,13 +50,16 @@ function Reader({ document }) {
                 <Band>
                     <Strip
                         icon="history"
-                        text={`New in version ${document.version}: ${excerpt(document.note, 200)}`}
+                        text={t('New in version {version}: {note}', {
+                            version: document.version,
+                            note: excerpt(document.note, 200),
+                        })}
                         action={
                             <RoundButton
                                 bare
                                 icon="times"
                                 color="primary"
-                                label="Hide the note"
+                                label={t('Hide the note')}
                                 onPress={() => setNews(false)}
                                 style={styles.close}
                             />
@@ -86,7 +90,7 @@ function DocumentScreen({ navigation, route }) {
     const showDetails = () => navigation.navigate('DocumentDetails', { id });
     const showMore = () =>
         offer(document.title, [
-            { title: 'Details and versions', icon: 'info-circle', run: showDetails },
+            { title: t('Details and versions'), icon: 'info-circle', run: showDetails },
             ...readerActions(navigation, document),
         ]);
     const renderDocument = (shown) =>
@@ -94,16 +98,16 @@ function DocumentScreen({ navigation, route }) {
             <BlankSlate
                 icon="undo"
                 tone="error"
-                title="This document was recalled"
-                action={{ title: 'See its record', onPress: showDetails }}
+                title={t('This document was recalled')}
+                action={{ title: t('See its record'), onPress: showDetails }}
             />
         ) : (
             <Reader key={shown.fileId} document={shown} />
         );
     return (
         <Screen
-            title={document?.title ?? 'Document'}
-            actions={document && <RoundButton icon="ellipsis-h" label="More" onPress={showMore} />}
+            title={document?.title ?? t('Document')}
+            actions={document && <RoundButton icon="ellipsis-h" label={t('More')} onPress={showMore} />}
         >
             <Loaded query={query}>{renderDocument}</Loaded>
         </Screen>

@@ -4,22 +4,24 @@ import ArchiveButton from '../../components/documents/ArchiveButton';
 import PersonalFile from '../../components/documents/PersonalFile';
 import { ask } from '../../components/ui/dialogs';
 import Screen from '../../components/ui/Screen';
+import { t } from '../../i18n';
 
 const offerArchive = () =>
-    ask('Download everything', () => (
+    ask(t('Download everything'), () => (
         <>
             <Text variant="prose" color="label">
-                All your payslips and your own documents, in one ZIP. Documents that are shared with others
-                are not in it.
+                {t(
+                    'All your payslips and your own documents, in one ZIP. Documents that are shared with others are not in it.',
+                )}
             </Text>
-            <ArchiveButton title="Download the ZIP" url="/document-archives" />
+            <ArchiveButton title={t('Download the ZIP')} url="/document-archives" />
         </>
     ));
 
 const DocumentsScreen = () => (
     <Screen
-        title="Documents"
-        actions={<RoundButton icon="download" label="Download everything" onPress={offerArchive} />}
+        title={t('Documents')}
+        actions={<RoundButton icon="download" label={t('Download everything')} onPress={offerArchive} />}
     >
         <PersonalFile firstSegment="payslips" />
     </Screen>
