@@ -7,6 +7,8 @@
         <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
         <meta name="theme-color" content="#181E2C" media="(prefers-color-scheme: dark)" />
         <link rel="icon" href="/icon.svg" />
+        <link rel="apple-touch-icon" href="/icon-touch.png" />
+        <link rel="manifest" href="/manifest.webmanifest" />
         <title>HR Hub</title>
     </head>
     <body>

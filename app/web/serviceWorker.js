@@ -53,3 +53,16 @@ self.addEventListener('fetch', (event) => {
     if (request.mode === 'navigate') event.respondWith(page(request));
     else if (request.url.startsWith(`${self.registration.scope}assets/`)) event.respondWith(asset(request));
 });
+
+/** Brings the app forward, and tells it what the notification was about. */
+async function showSubject(subject) {
+    const [open] = await self.clients.matchAll({ type: 'window' });
+    if (!open) return self.clients.openWindow('/app/notifications');
+    open.postMessage(subject);
+    return open.focus();
+}
+
+self.addEventListener('notificationclick', (event) => {
+    event.notification.close();
+    event.waitUntil(showSubject(event.notification.data));
+});

@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 import sharp from 'sharp';
 import { root } from '../lib/run.js';
 
-// Draws every icon of the phone app from app/web/public/icon.svg, whose first shape is its ground.
+// Draws every icon of the phone app and of a home screen from app/web/public/icon.svg, whose first shape is its ground.
 const tile = readFileSync(join(root, 'app/web/public/icon.svg'), 'utf8');
 const glyph = tile.replace(/<rect [^>]*>/, '');
 const square = tile.replace(/ rx="\d+"/, '');
@@ -22,6 +22,9 @@ const icons = [
         [`${ANDROID}/drawable-${density}/ic_notification.png`, withMargin(glyph, -14), 24 * scale],
         [`${ANDROID}/drawable-${density}/launch_logo.png`, tile, 96 * scale],
     ]),
+    ...[192, 512].map((size) => [`web/public/icon-${size}.png`, tile, size]),
+    ['web/public/icon-maskable.png', square, 512],
+    ['web/public/icon-touch.png', square, 180],
     [`${IOS}/AppIcon.appiconset/icon.png`, square, 1024],
     ...[2, 3].map((scale) => [`${IOS}/LaunchLogo.imageset/logo@${scale}x.png`, tile, 96 * scale]),
 ];

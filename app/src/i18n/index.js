@@ -1,17 +1,29 @@
+import { useSyncExternalStore } from 'react';
 import { ENGLISH_CATALOGUE, translatorOf } from '../../../rules/translator';
 import { ENGLISH } from '../../../rules/wording';
 
 let catalogue = ENGLISH_CATALOGUE;
 let translate = translatorOf(catalogue);
 
-/** Makes a catalogue the one that `t` and the formats use. What is on screen must then be drawn again. */
+const listeners = new Set();
+
+/** Makes a catalogue the one that `t` and the formats use. */
 export function speak(next) {
     catalogue = next;
     translate = translatorOf(next);
+    listeners.forEach((listener) => listener());
 }
 
-/** The `{ name, locale, direction }` of the reader's language. */
+/** The `{ code, name, locale, direction, firstDay }` of the reader's language. */
 export const spoken = () => catalogue;
+
+function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+}
+
+/** The same, and draws the component again when it changes. Screens and whatever uses the theme do so already. */
+export const useSpoken = () => useSyncExternalStore(subscribe, spoken);
 
 /** An English message, written out where it is used, in the reader's language. Call it when the text is shown. */
 export const t = (message, params) => translate(message, params);

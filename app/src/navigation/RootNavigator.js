@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import Logo from '../components/ui/Logo';
 import { useRailWidth } from '../hooks/useRailWidth';
 import { useSession } from '../hooks/useSession';
@@ -17,11 +18,14 @@ import TabsNavigator from './TabsNavigator';
 import { usePreload } from './usePreload';
 
 const Stack = createNativeStackNavigator();
-const DOCUMENT_TITLE = { formatter: (options) => (options?.title ? `${options.title} · HR Hub` : 'HR Hub') };
+const DOCUMENT_TITLE = {
+    formatter: (options) => (options?.title ? [options.title, 'HR Hub'].join(' · ') : 'HR Hub'),
+};
 
 /** Mounts the screens that the session's state admits, and no others. */
 function RootNavigator() {
     const session = useSession();
+    const isSettled = useSelector(({ language }) => language.isSettled);
     const isMember = session.status === 'member';
     const hasRail = useRailWidth() > 0;
     const linking = useMemo(() => linkingFor(session.status), [session.status]);
@@ -32,7 +36,7 @@ function RootNavigator() {
         const wanted = isMember && takeWantedState();
         if (wanted) navigationRef.resetRoot(wanted);
     }, [isMember]);
-    if (session.status === 'starting')
+    if (!isSettled)
         return (
             <View style={styles.splash}>
                 <Logo size={96} />
@@ -51,6 +55,7 @@ function RootNavigator() {
         <NavigationContainer
             ref={navigationRef}
             theme={navigationTheme}
+            direction={theme.isRtl ? 'rtl' : 'ltr'}
             linking={linking}
             documentTitle={DOCUMENT_TITLE}
         >

@@ -75,7 +75,7 @@ const useStyles = themed(({ tones }) => ({
     icon: { width: 24, alignItems: 'center', justifyContent: 'center' },
     pill: { width: sizes.touch, height: 30, borderRadius: radius.round },
     current: { backgroundColor: tones.primary.tint },
-    count: { position: 'absolute', top: 2, left: '50%', marginLeft: 7 },
+    count: { position: 'absolute', top: 2, start: '50%', marginStart: 7 },
 }));
 
 export default TabButtons;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsWide } from '../hooks/useIsWide';
 import { useSession } from '../hooks/useSession';
+import { useSpoken } from '../i18n';
 import { themed } from '../theme/themed';
 import { tabsFor } from './routeTable';
 import { inBoundary } from './ScreenBoundary';
@@ -21,6 +22,7 @@ function BottomBar({ state, navigation, insets }) {
 
 function TabsNavigator() {
     const isWide = useIsWide();
+    useSpoken();
     return (
         <Tabs.Navigator
             backBehavior="fullHistory"

@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { useSpoken } from '../i18n';
 
 const ADMITS = {
     guest: ({ status }) => status === 'guest',
@@ -8,6 +9,15 @@ const ADMITS = {
 
 const isAdmitted = (session, access) =>
     [access].flat().some((name) => ADMITS[name]?.(session) ?? session.employee?.permissions?.includes(name));
+
+/** A screen is loaded when it is first shown, and drawn again in a new language with all that was typed. */
+function screenOf(load) {
+    const Loaded = lazy(load);
+    return function Screen(props) {
+        useSpoken();
+        return <Loaded {...props} />;
+    };
+}
 
 /** Every screen of the app, as the files in routes/ declare them. */
 export const routeTable = [];
@@ -23,7 +33,7 @@ export const routeTable = [];
  */
 export function defineScreens(screens) {
     for (const [name, { access = 'member', ...screen }] of Object.entries(screens)) {
-        routeTable.push({ name, access, component: lazy(screen.load), ...screen });
+        routeTable.push({ name, access, component: screenOf(screen.load), ...screen });
     }
 }
 

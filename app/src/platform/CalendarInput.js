@@ -6,7 +6,7 @@ import { Platform, StyleSheet } from 'react-native';
 import ActionButton from '../components/common/ActionButton';
 import PickerBox from '../components/common/PickerBox';
 import Dialog from '../components/ui/Dialog';
-import { t } from '../i18n';
+import { spoken, t } from '../i18n';
 import { dayLabel } from '../i18n/formats';
 
 const MODES = {
@@ -35,6 +35,9 @@ function CalendarInput({ label, mode = 'date', value, onChange, invalid }) {
             return DateTimePickerAndroid.open({
                 mode,
                 value: start,
+                firstDayOfWeek: spoken().firstDay % 7,
+                positiveButton: { label: t('Done') },
+                negativeButton: { label: t('Cancel') },
                 onValueChange: (event, date) => choose(date),
             });
         setMarked(start);
@@ -57,7 +60,7 @@ function CalendarInput({ label, mode = 'date', value, onChange, invalid }) {
                         mode={mode}
                         value={marked}
                         display={display}
-
+                        locale={spoken().locale}
                         onValueChange={(event, date) => setMarked(date)}
                         style={styles.picker}
                     />

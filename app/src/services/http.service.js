@@ -27,6 +27,8 @@ const failureOf = ({ response }) =>
 
 export const setServer = (address) => (client.defaults.baseURL = address);
 
+export const setLanguage = (code) => (client.defaults.headers.common['Accept-Language'] = code);
+
 export const serverAddress = () => client.defaults.baseURL;
 
 /**
@@ -88,6 +90,8 @@ export const call = (options) => callAs(current, options);
 /** A `call` for work of several steps. It fails once the present sign-in has ended, or if that is another account's. */
 export const callerNow = (accountId = current?.accountId) =>
     callAs.bind(null, current?.accountId === accountId ? current : null);
+
+export const readPublic = async (url) => (await client.get(url)).data;
 
 export const callPublic = async (url, data, options) => (await client.post(url, data, options)).data;
 

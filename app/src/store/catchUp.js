@@ -1,5 +1,6 @@
 import { stopWaking } from '../platform/background';
 import { notifyOfMissed } from '../services/deviceNotices';
+import { settleLanguage } from './language';
 import { flushOutbox, stopRetrying } from './outbox';
 import { restoreSession } from './session';
 import { accountIdOf } from './sessionSlice';
@@ -15,6 +16,7 @@ export const catchUp = () => async (dispatch, getState) => {
 export async function catchUpHeadless() {
     const { dispatch } = createStore();
     await dispatch(restoreSession());
+    await dispatch(settleLanguage());
     await dispatch(catchUp());
     stopRetrying();
 }

@@ -1,14 +1,18 @@
 import { learnTimeZone } from '../../../rules/days';
+import { spoken } from '../i18n';
 import { wakeFor } from '../platform/background';
+import { watchDeviceLanguages } from '../platform/deviceLanguage';
 import { watchForeground } from '../platform/foreground';
 import { watchNetwork } from '../platform/network';
 import { watchOtherTabs } from '../platform/tabs';
 import { accountApi } from '../services/account.service';
 import { refetch } from '../services/endpoints';
+import { setLanguage } from '../services/http.service';
 import { startPush } from '../services/push.service';
 import { catchUp } from './catchUp';
 import { connectionChanged, isOffline } from './connectionSlice';
 import { startKeeping, stopKeeping } from './keptQueries';
+import { adoptChoice, followLanguage, settleLanguage, wantedLanguage } from './language';
 import { standingChannels } from './liveEvents';
 import { flushOutbox, restoreOutbox, stopRetrying } from './outbox';
 import { settleSignOut, stopSettling } from './owedSignOut';
@@ -45,6 +49,7 @@ export function startLifecycle(store) {
     function onAccount(accountId) {
         if (!accountId) return;
         dispatch(accountApi.endpoints.me.initiate());
+        dispatch(adoptChoice());
         startKeeping(store, accountId);
         dispatch(flushOutbox());
         wakeFor(() => dispatch(catchUp()));
@@ -56,6 +61,12 @@ export function startLifecycle(store) {
         if (!getState().connection.isLive) dispatch(refetch());
         dispatch(flushOutbox());
         settleSignOut();
+        if (wantedLanguage(getState()) !== spoken().code) dispatch(followLanguage());
+    }
+
+    function onLanguage(code) {
+        setLanguage(code);
+        if (code !== spoken().code) dispatch(followLanguage());
     }
 
     async function followOtherOutbox() {
@@ -78,6 +89,12 @@ export function startLifecycle(store) {
         watchForeground((isForeground) => dispatch(connectionChanged({ isForeground }))),
         watchOtherTabs('session', () => dispatch(followOtherTab())),
         watchOtherTabs('outbox', followOtherOutbox),
+        watchDeviceLanguages(() => dispatch(followLanguage())),
+        whenChanged((state) => state.language.isSettled && wantedLanguage(state), onLanguage),
+        whenChanged(
+            ({ session }) => session.server,
+            () => getState().language.isSettled && dispatch(settleLanguage()),
+        ),
         whenChanged(accountIdOf, onAccount),
         whenChanged(wantsSocket, reconnect),
         whenChanged(({ connection }) => connection.hasNetwork, reconnect),
@@ -93,6 +110,6 @@ export function startLifecycle(store) {
         ),
         whenChanged(({ session }) => session.employee, onEmployee),
     ];
-    dispatch(restoreSession()).then(() => settleSignOut());
+    dispatch(restoreSession()).then(() => Promise.all([dispatch(settleLanguage()), settleSignOut()]));
     return () => stops.forEach((stop) => stop());
 }

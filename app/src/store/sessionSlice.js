@@ -13,6 +13,8 @@ export const sessionSlice = createSlice({
             employee,
             notice: null,
         }),
+        ownLanguageChosen: ({ employee }, { payload: language }) =>
+            void (employee && (employee.language = language)),
         sessionEnded: ({ server }, { payload: notice = null }) => ({
             status: 'guest',
             server,
@@ -26,6 +28,6 @@ export const sessionSlice = createSlice({
         }),
 });
 
-export const { serverChosen, sessionBegan, sessionEnded } = sessionSlice.actions;
+export const { ownLanguageChosen, serverChosen, sessionBegan, sessionEnded } = sessionSlice.actions;
 
 export const accountIdOf = (state) => state.session.employee?.id;

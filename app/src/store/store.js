@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { api } from '../services/endpoints';
 import { connectionSlice } from './connectionSlice';
 import { keptDetailsMiddleware } from './keptDetails';
+import { languageSlice } from './languageSlice';
 import { liveEventsMiddleware } from './liveEvents';
 import { createLiveSocket } from './liveSocket';
 import { outboxSlice } from './outboxSlice';
@@ -15,6 +16,7 @@ export function createStore() {
         reducer: {
             session: sessionSlice.reducer,
             connection: connectionSlice.reducer,
+            language: languageSlice.reducer,
             outbox: outboxSlice.reducer,
             api: api.reducer,
         },

@@ -1,6 +1,8 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { StatusBar, View, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useSpoken } from '../i18n';
+import { directionProps, matchSystemLanguage } from '../platform/direction';
 import { storage } from '../platform/storage';
 import { matchSystemLook } from '../platform/systemLook';
 import { paperThemeOf } from './libraryThemes';
@@ -35,14 +37,20 @@ function ThemeProvider({ children }) {
     const kept = useKeptChoice();
     const [choice] = kept;
     const ofDevice = useColorScheme();
-    const theme = THEMES[choice] ?? THEMES[ofDevice] ?? THEMES.light;
+    const palette = THEMES[choice] ?? THEMES[ofDevice] ?? THEMES.light;
+    const language = useSpoken();
+    // Each language makes a new theme, so that all that is styled is worded again too.
+    const theme = useMemo(() => ({ ...palette, isRtl: language.direction === 'rtl' }), [palette, language]);
+    useLayoutEffect(() => matchSystemLanguage(language), [language]);
     useEffect(() => matchSystemLook(choice, theme), [choice, theme]);
     return (
         <ChoiceContext value={kept}>
             <ThemeContext value={theme}>
                 <PaperProvider theme={useMemo(() => paperThemeOf(theme), [theme])}>
                     <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-                    <View style={{ flex: 1, backgroundColor: theme.colors.page }}>{children}</View>
+                    <View style={{ flex: 1, backgroundColor: theme.colors.page }}>
+                        <View {...directionProps(language)}>{children}</View>
+                    </View>
                 </PaperProvider>
             </ThemeContext>
         </ChoiceContext>

@@ -4,7 +4,7 @@ import { THEMES } from './palettes';
 
 export const ThemeContext = createContext(THEMES.light);
 
-/** The present theme: `{ isDark, colors, tones, shadow, colorOf }`. */
+/** The present theme: `{ isDark, isRtl, colors, tones, shadow, colorOf }`. */
 export const useTheme = () => useContext(ThemeContext);
 
 /** Makes the hook that gives a component its styles. `stylesOf(theme)` runs once for each theme. */

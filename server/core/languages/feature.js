@@ -20,7 +20,8 @@ const packed = new WeakMap();
 
 function appPartOf(language) {
     if (!packed.has(language)) {
-        const json = JSON.stringify({ ...languageSchema.parse(language), app: language.app });
+        const app = Object.fromEntries(Object.entries(language.app).filter(([, text]) => text));
+        const json = JSON.stringify({ ...languageSchema.parse(language), app });
         packed.set(language, { json, gzip: gzipSync(json), etag: `W/"${digest(json)}"` });
     }
     return packed.get(language);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { counted, foldText } from '../../../../rules/text';
+import { foldText } from '../../../../rules/text';
 import { t } from '../../i18n';
 import { useUnitsQuery } from '../../services/units.service';
 import { toggled } from '../../utils/toggled';
@@ -32,7 +32,7 @@ function Units({ label, search, units, none, chosen, multiple, onChoose }) {
                     <Choice
                         key={id}
                         title={name}
-                        hint={counted(memberCount, 'person', 'people')}
+                        hint={t('{count, plural, one {# person} other {# people}}', { count: memberCount })}
                         multiple={multiple}
                         checked={chosen.includes(id)}
                         onPress={() => onChoose(id)}

@@ -4,6 +4,7 @@ import { themed } from '../../theme/themed';
 import { sizes, space } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
+import LanguageChoice from '../ui/LanguageChoice';
 import Logo from '../ui/Logo';
 import Page from '../ui/Page';
 
@@ -24,6 +25,7 @@ function Entrance({ title, hint, children }) {
                         </Text>
                     </Stack>
                     {children}
+                    <LanguageChoice />
                 </Page>
             </KeyboardAvoidingView>
         </SafeAreaView>

@@ -30,7 +30,11 @@ function LinkedText({ children, ...props }) {
         () => tokenize(children).map((token, at) => partOf(token, at, link)),
         [children, link],
     );
-    return <Text {...props}>{parts}</Text>;
+    return (
+        <Text own {...props}>
+            {parts}
+        </Text>
+    );
 }
 
 const useStyles = themed(({ tones }) => ({

@@ -24,7 +24,7 @@ const useStyles = themed(({ colors }) => ({
         justifyContent: 'center',
     },
     pale: { backgroundColor: colors.divider },
-    count: { position: 'absolute', top: -2, right: -4 },
+    count: { position: 'absolute', top: -2, end: -4 },
 }));
 
 export default RoundButton;

@@ -51,8 +51,8 @@ const useStyles = themed(({ colors }) => ({
         color: colors.text,
         fontSize: typeScale.prose.fontSize,
     },
-    icon: { position: 'absolute', left: space.lg },
-    clear: { position: 'absolute', right: 0 },
+    icon: { position: 'absolute', start: space.lg },
+    clear: { position: 'absolute', end: 0 },
 }));
 
 export default SearchBox;

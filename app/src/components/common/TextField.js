@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { t } from '../../i18n';
-import { themed } from '../../theme/themed';
+import { themed, useTheme } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
 import Labelled from './Labelled';
 import RoundButton from './RoundButton';
@@ -11,6 +11,7 @@ import Text from './Text';
 /** `limit` shows a used/limit counter; `secret` hides the text behind an eye toggle. */
 function TextField({ label, error, hint, limit, secret, multiline, value, style, ...props }) {
     const styles = useStyles();
+    const { isRtl } = useTheme();
     const [isShown, setShown] = useState(false);
     const counter = limit && (
         <Text variant="caption" color={value.length > limit ? 'error' : 'secondary'}>
@@ -31,7 +32,11 @@ function TextField({ label, error, hint, limit, secret, multiline, value, style,
                     secureTextEntry={secret && !isShown}
                     {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
                     style={[styles.input, !multiline && styles.line]}
-                    contentStyle={[multiline && styles.lines, secret && styles.beforeEye]}
+                    contentStyle={[
+                        isRtl && styles.fromRight,
+                        multiline && styles.lines,
+                        secret && styles.beforeEye,
+                    ]}
                     outlineStyle={styles.outline}
                     {...props}
                 />
@@ -54,9 +59,10 @@ const useStyles = themed(({ colors }) => ({
     input: { backgroundColor: colors.field },
     line: { height: 48 },
     lines: { minHeight: 128, paddingTop: space.md, paddingBottom: space.md, textAlignVertical: 'top' },
+    fromRight: { textAlign: 'right' },
     outline: { borderRadius: radius.field },
-    beforeEye: { paddingRight: 48 },
-    eye: { position: 'absolute', top: 2, right: 2 },
+    beforeEye: { paddingEnd: 48 },
+    eye: { position: 'absolute', top: 2, end: 2 },
 }));
 
 export default TextField;

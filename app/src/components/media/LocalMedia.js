@@ -65,7 +65,7 @@ const useStyles = themed(({ colors }) => ({
     remove: {
         position: 'absolute',
         top: 0,
-        right: 0,
+        end: 0,
         width: 44,
         height: 44,
         padding: 4,

@@ -29,13 +29,13 @@ const useStyles = themed(({ colors }) => ({
     play: {
         width: 44,
         height: 44,
-        paddingLeft: 3,
+        paddingStart: 3,
         borderRadius: radius.round,
         alignItems: 'center',
         justifyContent: 'center',
         backgroundColor: colors.veil,
     },
-    length: { position: 'absolute', left: space.sm, bottom: space.xs },
+    length: { position: 'absolute', start: space.sm, bottom: space.xs },
 }));
 
 export default VideoPoster;

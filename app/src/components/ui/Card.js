@@ -8,7 +8,7 @@ function Card({ edge, flush, style, ...props }) {
     const { tones } = useTheme();
     const styles = useStyles();
     const Frame = props.onPress ? Touchable : View;
-    const edgeStyle = edge && { borderLeftWidth: 4, borderLeftColor: tones[edge].accent };
+    const edgeStyle = edge && { borderStartWidth: 4, borderStartColor: tones[edge].accent };
     return <Frame style={[styles.card, flush ? styles.flush : styles.padded, edgeStyle, style]} {...props} />;
 }
 

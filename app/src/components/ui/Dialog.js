@@ -20,7 +20,7 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
     const { colors } = useTheme();
     const styles = useStyles();
     const isWide = useIsWide();
-    const paddingLeft = useRailWidth();
+    const paddingStart = useRailWidth();
     const { top, bottom } = useSafeAreaInsets();
     const [isUnsaved, setUnsaved] = useState(false);
     return (
@@ -42,7 +42,11 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
             {/* The library avoids the keyboard on iOS alone. */}
             <KeyboardAvoidingView
                 behavior="padding"
-                style={[styles.frame, { paddingTop: top + space.xxl, paddingLeft }, isWide && styles.centred]}
+                style={[
+                    styles.frame,
+                    { paddingTop: top + space.xxl, paddingStart },
+                    isWide && styles.centred,
+                ]}
             >
                 <View style={[styles.sheet, { paddingBottom: bottom }, isWide && styles.box]}>
                     <Stack row style={styles.heading}>
@@ -70,8 +74,8 @@ const useStyles = themed(({ colors }) => ({
     centred: { justifyContent: 'center', alignItems: 'center' },
     sheet: {
         maxHeight: '100%',
-        borderTopLeftRadius: radius.sheet,
-        borderTopRightRadius: radius.sheet,
+        borderTopStartRadius: radius.sheet,
+        borderTopEndRadius: radius.sheet,
         backgroundColor: colors.card,
     },
     box: { width: 480, flexShrink: 1, marginBottom: space.xxl, borderRadius: radius.sheet },

@@ -6,12 +6,12 @@ import Text from '../common/Text';
 const FactRow = ({ label, value }) => (
     <Stack row>
         <Text color="secondary">{label}</Text>
-        <Text variant="strong" selectable style={styles.value}>
+        <Text variant="strong" selectable end style={styles.value}>
             {value}
         </Text>
     </Stack>
 );
 
-const styles = StyleSheet.create({ value: { flex: 1, textAlign: 'right' } });
+const styles = StyleSheet.create({ value: { flex: 1 } });
 
 export default FactRow;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { numberLabel } from '../../../../rules/text';
+import { numberLabel } from '../../i18n/formats';
 import { themed, useTheme } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
 import Text from '../common/Text';
@@ -14,7 +14,7 @@ function MetricTile({ icon, tone = 'primary', value, caption, onPress }) {
     return (
         <Frame onPress={onPress} style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
             <IconTile icon={icon} tone={tone} size={36} style={styles.icon} />
-            <Text variant="headline">{numberLabel(value ?? '–')}</Text>
+            <Text variant="headline">{typeof value === 'number' ? numberLabel(value) : (value ?? '–')}</Text>
             <Text variant="caption" color="onTint" center>
                 {caption}
             </Text>

@@ -1,5 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import { numberLabel } from '../../../../rules/text';
+import { numberLabel } from '../../i18n/formats';
 import { themed } from '../../theme/themed';
 import { radius, sizes, space } from '../../theme/tokens';
 import { toggled } from '../../utils/toggled';
@@ -7,6 +7,8 @@ import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
+
+const countLabel = (count) => (typeof count === 'number' ? numberLabel(count) : count);
 
 /**
  * A choice among `options` of `{ value, label, icon?, count?, dot? }`. With `multiple`, `value` is a list.
@@ -43,7 +45,7 @@ function Pills({ label, options, value, onChange, multiple, scroll, segments }) 
                         <Text variant="strong" color={color} style={styles.label}>
                             {option.count === undefined
                                 ? option.label
-                                : `${option.label} · ${numberLabel(option.count)}`}
+                                : `${option.label} · ${countLabel(option.count)}`}
                         </Text>
                         {option.dot && <View style={[styles.dot, chosen && styles.dotOnFill]} />}
                     </Touchable>

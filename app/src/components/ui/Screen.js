@@ -43,7 +43,7 @@ function Screen({ title, actions, add, footer, children }) {
 const useStyles = themed(({ colors, shadow, tones }) => ({
     screen: { flex: 1, backgroundColor: colors.page },
     body: { flex: 1 },
-    addAnchor: { position: 'absolute', right: space.lg, bottom: space.lg },
+    addAnchor: { position: 'absolute', end: space.lg, bottom: space.lg },
     add: {
         width: 56,
         height: 56,

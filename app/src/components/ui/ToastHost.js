@@ -8,10 +8,10 @@ import Card from './Card';
 
 function ToastCard({ edge, text1, isVisible }) {
     const styles = useStyles();
-    const marginLeft = useRailWidth();
+    const marginStart = useRailWidth();
     if (!isVisible) return null;
     return (
-        <Card edge={edge} role="status" style={[styles.toast, { marginLeft }]}>
+        <Card edge={edge} role="status" style={[styles.toast, { marginStart }]}>
             <Text variant="strong">{text1}</Text>
         </Card>
     );

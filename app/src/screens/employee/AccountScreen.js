@@ -3,6 +3,8 @@ import Text from '../../components/common/Text';
 import PersonHero from '../../components/people/PersonHero';
 import PhotoButton from '../../components/people/PhotoButton';
 import ThemeChoice from '../../components/people/ThemeChoice';
+import Card from '../../components/ui/Card';
+import LanguageChoice from '../../components/ui/LanguageChoice';
 import MenuRow from '../../components/ui/MenuRow';
 import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
@@ -27,6 +29,9 @@ function AccountScreen() {
                         <MenuRow key={row.title} {...row} />
                     ))}
                 </TitledGroup>
+                <Card>
+                    <LanguageChoice />
+                </Card>
                 <ThemeChoice />
                 <ActionButton
                     kind="tinted"
