@@ -159,7 +159,7 @@ test("a plant's announcer writes to its night shift, and can find no pay anywher
     await announcer.sees('1 of 1 seen · 1 confirmed');
     const pages = [
         `console/payslips/${batch.id}`,
-        `console/files/${nia.id}`,
+        `console/people/${nia.id}?segment=payslips`,
         `payslips/${payslip.id}`,
         `files/${payslip.fileId}`,
     ];

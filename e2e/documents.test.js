@@ -175,7 +175,7 @@ test("a plant's clerk is stopped from sending the wrong file, and a locked one i
     await hire({ fullName: 'Bo Tarn', siteId });
     await grant(person, { permission: 'documents', siteIds: [siteId] });
     const [clerk, reader] = await Promise.all([visit(person, { viewport: DESK }), visit(ada)]);
-    await clerk.go(`console/files/${ada.id}`);
+    await clerk.go(`console/people/${ada.id}`);
     await clerk.sees('No documents yet');
     await clerk.seesNo('Payslips');
     await clerk.press('Upload a document');

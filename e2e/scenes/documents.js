@@ -85,6 +85,6 @@ export const scenes = {
     'document-people': { as: 'helena', path: 'console/files' },
     'document-employee-file': {
         as: 'helena',
-        open: (hr, { people }) => hr.go(`console/files/${people.sofia.id}`),
+        open: (hr, { people }) => hr.go(`console/people/${people.sofia.id}?segment=documents`),
     },
 };

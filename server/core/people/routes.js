@@ -12,6 +12,7 @@ import { GRANTABLE } from '../../../rules/permissions.js';
 import { ROLES } from '../../../rules/roles.js';
 import { sortField } from '../../platform/database/sorting.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
+import { abilitiesOver } from './abilities.js';
 import { addPerson, changePerson, deactivatePerson, reactivatePerson } from './actions.js';
 import { giveNewCode } from './codes.js';
 import { setGrants } from './grants.js';
@@ -56,10 +57,12 @@ export const peopleRoutes = [
         method: 'GET',
         url: '/people/:id',
         access: 'directory',
-        summary: 'Read a person',
-        response: employeeSchema,
-        handler: async (ctx, { viewer, params }) =>
-            employeeView(ctx, viewer, await personInScope(ctx, viewer, 'directory', params.id)),
+        summary: 'Read a person, and what the caller may do about them',
+        response: employeeSchema.extend({ can: z.record(z.string(), z.boolean()) }),
+        async handler(ctx, { viewer, params }) {
+            const person = await personInScope(ctx, viewer, 'directory', params.id);
+            return { ...employeeView(ctx, viewer, person), can: abilitiesOver(viewer, person) };
+        },
     },
     {
         method: 'PATCH',

@@ -61,7 +61,7 @@ function ManageDocument({ document: { id, employee, can } }) {
                 <MenuRow
                     icon="id-badge"
                     title={t('{name}’s file', { name: employee.fullName })}
-                    onPress={leadsTo('EmployeeFile', { id: employee.id })}
+                    onPress={() => navigation.navigate('Person', { id: employee.id, segment: 'documents' })}
                 />
             )}
             {can.edit && (

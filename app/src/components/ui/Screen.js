@@ -1,30 +1,42 @@
 import { useNavigationState } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../hooks/useIsWide';
 import { themed } from '../../theme/themed';
 import { column, radius, space } from '../../theme/tokens';
+import ActionButton from '../common/ActionButton';
 import RoundButton from '../common/RoundButton';
 import OfflineBanner from './OfflineBanner';
 import TopBar from './TopBar';
 
 /**
  * The frame of a screen: top bar, safe areas and keyboard avoidance. Its child is a `Page` or a `PagedList`.
- * `add` is `{ label, onPress }` for the round add button; `footer` stays below what scrolls.
+ * `add` is `{ label, onPress }` for the add button, which floats on a phone; `footer` stays below what scrolls.
  */
 function Screen({ title, actions, add, footer, children }) {
     const styles = useStyles();
     const { left, right, bottom } = useSafeAreaInsets();
     const isTab = useNavigationState(({ type }) => type === 'tab');
+    const isWide = useIsWide();
+    const allActions =
+        add && isWide ? (
+            <>
+                {actions}
+                <ActionButton small icon="plus" title={add.label} onPress={add.onPress} />
+            </>
+        ) : (
+            actions
+        );
     return (
         <KeyboardAvoidingView
             behavior="padding"
             style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
         >
-            <TopBar title={title} actions={actions} />
+            <TopBar title={title} actions={allActions} />
             <OfflineBanner />
             <View style={styles.body}>
                 {children}
-                {add && (
+                {add && !isWide && (
                     <View style={styles.addAnchor}>
                         <RoundButton icon="plus" color="onFill" style={styles.add} {...add} />
                     </View>

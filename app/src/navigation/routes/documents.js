@@ -73,11 +73,6 @@ defineScreens({
         },
         load: () => import('../../screens/admin/ExpiringDocumentsScreen'),
     },
-    EmployeeFile: {
-        path: 'console/files/:id',
-        access: FILE_RIGHTS,
-        load: () => import('../../screens/admin/EmployeeFileScreen'),
-    },
     EditDocument: {
         path: 'console/documents/:id/edit',
         access: 'documents',

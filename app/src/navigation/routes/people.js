@@ -66,7 +66,7 @@ defineScreens({
     },
     Person: {
         path: 'console/people/:id',
-        access: 'people',
+        access: 'directory',
         load: () => import('../../screens/admin/PersonScreen'),
     },
     Sites: unitScreen(

@@ -20,7 +20,10 @@ function EmployeeFilesScreen({ navigation }) {
     const permission = rights.length === 1 ? rights[0] : undefined;
     const renderPerson = ({ item }) => (
         <Card flush>
-            <PersonRow person={item} onPress={() => navigation.navigate('EmployeeFile', { id: item.id })} />
+            <PersonRow
+                person={item}
+                onPress={() => navigation.navigate('Person', { id: item.id, segment: rights.at(-1) })}
+            />
         </Card>
     );
     return (

@@ -22,7 +22,7 @@ const filters = () => [
 
 const columns = () => [
     ...personColumns(),
-    { title: t('E-mail'), sort: 'email', flex: 2, from: 960, tableOnly: true, text: ({ email }) => email },
+    { title: t('E-mail'), sort: 'email', flex: 2.6, from: 960, tableOnly: true, text: ({ email }) => email },
     {
         title: t('Rights'),
         from: 800,

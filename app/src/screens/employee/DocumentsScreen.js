@@ -23,7 +23,7 @@ const DocumentsScreen = () => (
         title={t('Documents')}
         actions={<RoundButton icon="download" label={t('Download everything')} onPress={offerArchive} />}
     >
-        <PersonalFile firstSegment="payslips" />
+        <PersonalFile />
     </Screen>
 );
 

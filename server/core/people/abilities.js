@@ -1,0 +1,14 @@
+import { can, placeOf } from '../permissions/index.js';
+
+/** What a viewer may do on a person's page. */
+export function abilitiesOver(viewer, person) {
+    const holds = (permission) => can(viewer, permission, placeOf(person));
+    return {
+        edit: holds('people'),
+        grant: holds('administer') && person.role === 'employee',
+        seeDocuments: holds('documents'),
+        seePayslips: holds('payslips'),
+        seeConfirmations: holds('announce') || holds('documents'),
+        seeRequests: holds('requests'),
+    };
+}
