@@ -1,10 +1,10 @@
 import { HOUR, instantIn, later, shiftDay } from './days.js';
-import { counted } from './text.js';
+import { phrases } from './wording.js';
 
 /** Why someone is missing, from furthest to nearest. */
 export const REASONS = ['never_signed_in', 'not_online', 'not_seen', 'not_confirmed'];
 
-export const STANDING_LABELS = {
+export const standingNamed = phrases('standing', {
     never_signed_in: 'Never signed in',
     not_online: 'Not online since it was published',
     not_seen: 'Has not seen it',
@@ -13,22 +13,26 @@ export const STANDING_LABELS = {
     confirmed: 'Confirmed',
     moved: 'No longer in the audience',
     left: 'Left the company',
-};
+});
 
 /** Where a person stands: missing for a reason, done, or apart, having confirmed and gone. */
-export const STANDINGS = Object.keys(STANDING_LABELS);
+export const STANDINGS = Object.keys(standingNamed);
+
+/** The kinds of line in the record that are a person's own confirmation. */
+export const CONFIRMING_KINDS = ['confirmed', 'carried', 'signed'];
 
 /** The `departmentId`, `siteId` or `groupId` that stands for people who have none. */
 export const NO_UNIT = 'none';
 
 export const MOST_SEEN_A_CALL = 100;
 
+/** How many people HR can pick at once, to remind them or to record that they were told. */
+export const MOST_PEOPLE_A_CALL = 1000;
+
 /** Must-reads sort by due day; one with none sorts as this. */
 export const NO_DUE_DAY = '9999-12-31';
 
 const REMINDER_TIME = '09:00';
-
-export const peopleCount = (count) => counted(count, 'person', 'people');
 
 const confirmationCounts = ({ ackVersion }, acknowledgedVersion) => (acknowledgedVersion ?? 0) >= ackVersion;
 

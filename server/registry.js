@@ -15,7 +15,7 @@ function jobsOfListeners(features) {
 
 /**
  * Gathers what the `feature.js` of each folder in `core/` and `features/` declares: `routes`, `jobs`, `listeners`,
- * `subjects`, `lookups`, `letters`, `channels`, `postHooks`, `figures` (the HR Console's counts, each `{ access, count }`) and
+ * `subjects`, `lookups`, `letters`, `channels`, `postHooks`, `confirmHooks`, `figures` (the HR Console's counts, each `{ access, count }`) and
  * `attach(app, ctx)`. Adding a feature is adding a folder.
  */
 export async function loadRegistry() {
@@ -25,6 +25,7 @@ export async function loadRegistry() {
         routes: features.flatMap(({ routes = [] }) => routes),
         attachments: features.flatMap(({ attach = [] }) => attach),
         postHooks: features.flatMap(({ postHooks = [] }) => postHooks),
+        confirmHooks: features.flatMap(({ confirmHooks = [] }) => confirmHooks),
         jobs: { ...merged('jobs'), ...jobsOfListeners(features) },
         subjects: merged('subjects'),
         lookups: merged('lookups'),

@@ -1,6 +1,7 @@
+import { CONFIRMING_KINDS, standingNamed } from '../../../rules/reach.js';
 import { FORMER_STATUSES } from '../../../rules/people.js';
 import { titleOf } from './versions.js';
-import { printed, standingNamed } from './wording.js';
+import { printed } from './wording.js';
 
 /* What a certificate says, as the blocks of platform/pdf/writer.js, with phrases for its own words. */
 
@@ -39,26 +40,28 @@ const contentBlocks = (facts, { text, files, contentHash }) => [
     ...(text ? [{ text }] : []),
 ];
 
-const remarkOn = ({ kind }) => (kind === 'carried' ? print('carried') : '');
+const oneBelowAnother = (remarks) =>
+    remarks
+        .filter(Boolean)
+        .reduce((first, second) => (first ? print('remarks', { first, second }) : second), '');
 
-function remarksOn(line) {
-    const [first = '', second] = [
-        FORMER_STATUSES.includes(line.status) && standingNamed.left(),
-        remarkOn(line),
-    ].filter(Boolean);
-    return second ? print('remarks', { first, second }) : first;
-}
+const isConfirmation = ({ kind }) => CONFIRMING_KINDS.includes(kind);
 
-const SHARES = { name: 0.33, number: 0.13, confirmed: 0.23, line: 0.09, remark: 0.22 };
+const SHARES = { name: 0.27, number: 0.12, time: 0.22, line: 0.08, remark: 0.31 };
+
+const timeTitle = (line) => (isConfirmation(line) ? printed.confirmed() : printed.recorded());
 
 const tableOf = (lines, time) => ({
-    columns: Object.entries(SHARES).map(([name, share]) => ({ title: print(name), share })),
+    columns: Object.entries(SHARES).map(([name, share]) => ({
+        title: name === 'time' ? timeTitle(lines[0]) : print(name),
+        share,
+    })),
     rows: lines.map((line) => [
         line.fullName,
         line.employeeNumber,
         time(line.confirmedAt),
         String(line.number),
-        remarksOn(line),
+        oneBelowAnother([FORMER_STATUSES.includes(line.status) && standingNamed.left(), ...line.remarks]),
     ]),
 });
 
@@ -70,10 +73,17 @@ export function subjectBlocks(subject, versions, lines, time) {
             (line) => line.version === content.version && line.contentHash === content.contentHash,
         );
         if (own.length === 0) return [];
+        const [confirmations, others] = [
+            own.filter(isConfirmation),
+            own.filter((line) => !isConfirmation(line)),
+        ];
         return [
-            { heading: print('versionHeading', { version: content.version, count: own.length }) },
+            { heading: print('versionHeading', { version: content.version, count: confirmations.length }) },
             ...contentBlocks([[printed.versionTitle(), content.title]], content),
-            { table: tableOf(own, time) },
+            ...(confirmations.length > 0 ? [{ table: tableOf(confirmations, time) }] : []),
+            ...(others.length > 0
+                ? [{ heading: printed.otherLines() }, { table: tableOf(others, time) }]
+                : []),
         ];
     });
     return {
@@ -92,9 +102,9 @@ export function personBlocks(person, lines, time) {
             [
                 [printed.subject({ subjectType: line.subjectType }), print('states', { state: line.state })],
                 [printed.version(), line.version],
-                [printed.confirmed(), time(line.confirmedAt)],
+                [timeTitle(line), time(line.confirmedAt)],
                 [printed.line(), line.number],
-                [printed.remark(), remarkOn(line)],
+                [printed.remark(), oneBelowAnother(line.remarks)],
             ],
             line,
         ),

@@ -1,3 +1,4 @@
+import { standingNamed } from '../../../rules/reach.js';
 import { excerpt } from '../../../rules/text.js';
 import { lookUp } from '../../../rules/wording.js';
 import { toCsv } from '../../platform/csv.js';
@@ -5,7 +6,7 @@ import { word } from '../../platform/wording.js';
 import { audit } from '../audit/index.js';
 import { clockIn } from './clock.js';
 import { allReaders } from './report.js';
-import { column, say, standingNamed } from './wording.js';
+import { column, say } from './wording.js';
 
 export const describeExport = (subject, language) => ({
     name: `${word(say.exportName({ title: excerpt(subject.title, 60) }), language)}.csv`,

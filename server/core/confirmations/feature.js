@@ -5,6 +5,7 @@ import { writeToAudience } from './letters.js';
 import { lookUpSubjects, welcomeNewcomers } from './notices.js';
 import { remindWhenDue } from './reminders.js';
 import { MANAGING_PERMISSIONS } from './subjectTypes.js';
+import { printed } from './wording.js';
 
 export { letters } from './letters.js';
 export { routes } from './routes.js';
@@ -12,6 +13,8 @@ export { routes } from './routes.js';
 export const subjects = {
     confirmedVersion: { table: 'subjectVersions', visibleTo: keptVersionVisibleTo, onFileLink: noteOpening },
 };
+
+export const confirmHooks = { remark: ({ kind }) => kind === 'carried' && printed.carried() };
 
 export const lookups = { subject: lookUpSubjects };
 

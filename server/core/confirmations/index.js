@@ -1,8 +1,12 @@
+export { managedSubject } from './access.js';
 export { recordEntries } from './certificates.js';
 export { reachCounts } from './counts.js';
-export { recordSeen, withReceipt } from './receipts.js';
+export { tellManagers } from './events.js';
+export { confirm, lockConfirmable, recordSeen, withReceipt } from './receipts.js';
+export { appendLine } from './record.js';
 export { reachRoutes } from './routes.js';
-export { withTerms } from './subjects.js';
+export { audienceWithReceipts } from './standings.js';
+export { trackedSubject, withTerms } from './subjects.js';
 export { saveSubject, saveSubjects } from './tracking.js';
 export { verifyRecords } from './verify.js';
 export { confirmedVersion, discardFiles } from './versions.js';

@@ -4,9 +4,9 @@ import { conflict, found, invalid } from '../../platform/errors.js';
 import { markRead } from '../notices/index.js';
 import { findReadable } from './access.js';
 import { tellManagers, tellReader } from './events.js';
-import { appendLine } from './record.js';
+import { runHooks } from './hooks.js';
+import { appendLines, factsOf } from './record.js';
 import { lockRecord, subjectOf } from './subjects.js';
-import { versionNumbered } from './versions.js';
 import { say } from './wording.js';
 
 /* A receipt is where one person stands with one subject now. The record has each step that led there. */
@@ -86,31 +86,46 @@ export const recordSeen = (ctx, viewer, sightings) =>
         return receipts;
     });
 
-function checkConfirmable(subject, version) {
+export function checkConfirmable(subject, version) {
     if (!subject.requiresAck || subject.state !== 'live') throw invalid(say.notAsked());
     if (version > subject.version) throw invalid(say.noVersion());
     if (version < subject.ackVersion) throw conflict(say.outdated(), 'version_outdated');
 }
 
-export const acknowledge = (ctx, viewer, subjectType, subjectId, { version }) =>
+/** A subject that the viewer may confirm in this version, held against changes until the transaction ends. */
+export async function lockConfirmable(tx, viewer, { subjectType, subjectId, version }) {
+    await tx.lock(`receipts:${viewer.id}`);
+    await lockRecord(tx, viewer);
+    const subject = await findReadable(tx, viewer, subjectId);
+    found(subject?.subjectType === subjectType, say.gone({ subjectType }));
+    checkConfirmable(subject, version);
+    return subject;
+}
+
+/** Counts the viewer as having confirmed, with a line of `kind` unless they already had. Resolves to `{ receipt, isNew }`. */
+export async function confirm(tx, viewer, subject, { version, kind = 'confirmed', details }) {
+    await readNotices(tx, viewer, [subject]);
+    let isNew = false;
+    const receipt = await amendReceipt(tx, viewer, subject, async (old) => {
+        isNew = version > (old.acknowledgedVersion ?? 0);
+        if (!isNew) return null;
+        const facts = await factsOf(tx, subject, version);
+        await appendLines(tx, [{ ...facts, kind, employeeId: viewer.id, details }]);
+        return {
+            ...seeing(tx, subject, version, old),
+            acknowledgedAt: facts.confirmedAt,
+            acknowledgedVersion: version,
+        };
+    });
+    return { receipt, isNew };
+}
+
+export const acknowledge = (ctx, viewer, subjectType, subjectId, body) =>
     ctx.transaction(async (tx) => {
-        await tx.lock(`receipts:${viewer.id}`);
-        await lockRecord(tx, viewer);
-        const subject = await findReadable(tx, viewer, subjectId);
-        found(subject?.subjectType === subjectType, say.gone({ subjectType }));
-        checkConfirmable(subject, version);
-        await readNotices(tx, viewer, [subject]);
-        return amendReceipt(tx, viewer, subject, async (old) => {
-            if (version <= (old.acknowledgedVersion ?? 0)) return null;
-            const content = await versionNumbered(tx, subjectId, version);
-            if (!content) throw conflict(say.outdated(), 'version_outdated');
-            const [{ companyId, id: employeeId }, { contentHash }, confirmedAt] = [viewer, content, tx.now()];
-            const what = { subjectType, subjectId, version, contentHash };
-            await appendLine(tx, { companyId, kind: 'confirmed', employeeId, ...what, confirmedAt });
-            return {
-                ...seeing(tx, subject, version, old),
-                acknowledgedAt: confirmedAt,
-                acknowledgedVersion: version,
-            };
-        });
+        const { version } = body;
+        const subject = await lockConfirmable(tx, viewer, { subjectType, subjectId, version });
+        const details = await runHooks(tx, 'check', { viewer, subject, body });
+        const { receipt, isNew } = await confirm(tx, viewer, subject, { version, details });
+        await runHooks(tx, 'saved', { viewer, subject, body, isNew });
+        return receipt;
     });

@@ -2,13 +2,15 @@ import { sql } from 'kysely';
 import { dayIn } from '../../../rules/days.js';
 import { REASONS } from '../../../rules/reach.js';
 import { wordsOf } from '../../../rules/text.js';
-import { mapPage, paginate } from '../../platform/database/paging.js';
+import { mapPage } from '../../platform/database/paging.js';
 import { countAll, countOf, hasAny } from '../../platform/database/rows.js';
+import { paginateSorted } from '../../platform/database/sorting.js';
 import { pagesOf } from '../../platform/database/steps.js';
 import { mailFailure, mailIsFailing } from '../delivery/index.js';
 import { lastDayOnlineBefore } from '../live/index.js';
 import { pushDevices } from '../notices/index.js';
-import { colleagueOf, unitNames, withColleague } from '../people/index.js';
+import { colleagueOf, numberFirst, unitNames, withColleague } from '../people/index.js';
+import { runHooks } from './hooks.js';
 import { linesOfSubject } from './lines.js';
 import { recentReminders } from './reminders.js';
 import {
@@ -93,11 +95,19 @@ export async function readReach(ctx, viewer, subject) {
         hasRecord: await hasAny(linesOfSubject(ctx, viewer, subject)),
         keptFiles: await keptFilesOf(ctx, subject),
         reminders: await recentReminders(ctx, subject),
+        ...(await runHooks(ctx, 'report', { viewer, subject })),
     };
 }
 
 const personOf = colleagueOf('person');
 const BY_NAME = { 'employees.sortName': 'string', 'employees.id': 'string' };
+
+export const READER_SORTS = {
+    name: BY_NAME,
+    number: { 'employees.employeeNumber': 'string' },
+    department: { 'personDepartment.sortName': 'string null', ...BY_NAME },
+    site: { 'sites.sortName': 'string null', ...BY_NAME },
+};
 
 const readerRows = (ctx, viewer, subject, filter) =>
     (filter.standing === 'apart'
@@ -105,6 +115,8 @@ const readerRows = (ctx, viewer, subject, filter) =>
         : readersOf(ctx, subject, filter).select(standingIn(subject).as('standing'))
     )
         .$call(withColleague('employees.id', 'person'))
+        .leftJoin('sites', 'sites.id', 'employees.siteId')
+        .select('sites.name as siteName')
         .select(['employees.id as personId', 'employees.employeeNumber', 'employees.email'])
         .select(['seenAt', 'seenVersion', 'acknowledgedAt', 'acknowledgedVersion']);
 
@@ -114,12 +126,13 @@ const readerOf = ({ timeZone, ackVersion }, row) => ({
     seenDay: row.seenVersion >= ackVersion ? dayIn(timeZone, row.seenAt) : null,
 });
 
-/** A page of the audience, or of those apart from it, by name, each with where they stand. */
-export async function listReaders(ctx, viewer, subject, { q = '', limit, cursor, ...filter }) {
+/** A page of the audience, or of those apart from it, each with where they stand. */
+export async function listReaders(ctx, viewer, subject, { q = '', limit, cursor, sort, ...filter }) {
     const readers = readerRows(ctx, viewer, subject, filter)
         .where((eb) => eb.and(wordsOf(q).map((word) => ctx.dialect.contains('employees.searchText', word))))
         .select([lastDayOnlineBefore(subject.today).as('onlineDay'), pushDevices, mailFailure]);
-    return mapPage(await paginate(readers, { limit, cursor }, { by: BY_NAME, direction: 'asc' }), (row) => ({
+    const page = await paginateSorted(numberFirst(readers, q), { limit, cursor, sort }, READER_SORTS);
+    return mapPage(page, (row) => ({
         ...readerOf(subject, row),
         ...personOf(ctx, viewer, row),
     }));
@@ -127,9 +140,7 @@ export async function listReaders(ctx, viewer, subject, { q = '', limit, cursor,
 
 /** The whole audience by name and then those apart from it, some at a time. */
 export async function* allReaders(ctx, viewer, subject) {
-    const siteName = (eb) =>
-        eb.selectFrom('sites').select('name').whereRef('sites.id', '=', 'employees.siteId').as('siteName');
     for (const filter of [{}, { standing: 'apart' }])
-        for await (const rows of pagesOf(readerRows(ctx, viewer, subject, filter).select(siteName), BY_NAME))
+        for await (const rows of pagesOf(readerRows(ctx, viewer, subject, filter), BY_NAME))
             yield rows.map((row) => readerOf(subject, row));
 }

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { idField, pageFields, searchField } from '../../../rules/fields.js';
 import { asFault } from '../../../rules/wording.js';
-import { MOST_SEEN_A_CALL, NO_UNIT, REASONS } from '../../../rules/reach.js';
+import { MOST_PEOPLE_A_CALL, MOST_SEEN_A_CALL, NO_UNIT, REASONS } from '../../../rules/reach.js';
+import { sortField } from '../../platform/database/sorting.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { downloadRoutes } from '../files/index.js';
 import { managedSubject, personFor } from './access.js';
@@ -11,7 +12,7 @@ import { describeExport, exportReach } from './export.js';
 import { linesOfPerson, linesOfSubject, listDeleted, pageOfLines } from './lines.js';
 import { acknowledge, recordSeen } from './receipts.js';
 import { remind, setAutoRemind } from './reminders.js';
-import { listReaders, readReach } from './report.js';
+import { READER_SORTS, listReaders, readReach } from './report.js';
 import { forReport } from './standings.js';
 import { MANAGING_PERMISSIONS, SUBJECT_TYPES } from './subjectTypes.js';
 import {
@@ -29,6 +30,7 @@ import { say } from './wording.js';
 const versionField = z.int32({ error: asFault(say.whichVersion()) }).min(1);
 const unitField = z.union([idField, z.literal(NO_UNIT)]).optional();
 const unitFields = { departmentId: unitField, siteId: unitField, groupId: unitField };
+const peopleField = z.array(idField).min(1).max(MOST_PEOPLE_A_CALL);
 const sightingSchema = z.object({ id: idField, version: versionField.optional() });
 
 export const routes = [
@@ -79,10 +81,8 @@ export const routes = [
         query: z.object(pageFields),
         response: pageOf(ownLineSchema),
         handler: async (ctx, { viewer, params, query }) =>
-            pageOfLines(
-                linesOfPerson(ctx, viewer, await personFor(ctx, viewer, params.id)),
-                query,
-                ownLineView,
+            pageOfLines(linesOfPerson(ctx, viewer, await personFor(ctx, viewer, params.id)), query, (line) =>
+                ownLineView(ctx, viewer, line),
             ),
     },
     ...downloadRoutes({
@@ -95,8 +95,11 @@ export const routes = [
     }),
 ];
 
-/** The routes that confirm one type of subject and report its reach, below a prefix such as `/posts`. */
-export function reachRoutes(subjectType, prefix) {
+/**
+ * The routes that confirm one type of subject and report its reach, below a prefix such as `/posts`.
+ * `confirmFields` and `reachFields` are the zod fields that `confirmHooks` add to the call and to the report.
+ */
+export function reachRoutes(subjectType, prefix, { confirmFields, reachFields = {} } = {}) {
     const access = SUBJECT_TYPES[subjectType].permission;
     const subjectOf = async (ctx, { viewer, params }) =>
         forReport(ctx, await managedSubject(ctx, viewer, subjectType, params.id));
@@ -112,7 +115,7 @@ export function reachRoutes(subjectType, prefix) {
             url: `${prefix}/:id/acknowledge`,
             access: 'member',
             summary: `Confirm having read a version of a ${subjectType}`,
-            body: z.object({ version: versionField }),
+            body: z.object({ version: versionField, ...confirmFields }),
             response: receiptSchema,
             handler: (ctx, { viewer, params, body }) =>
                 acknowledge(ctx, viewer, subjectType, params.id, body),
@@ -121,7 +124,7 @@ export function reachRoutes(subjectType, prefix) {
             method: 'GET',
             url: 'reach',
             summary: `Count who has seen and confirmed a ${subjectType}, and why others have not`,
-            response: reachSchema,
+            response: reachSchema.extend(reachFields),
             handler: (ctx, subject, { viewer }) => readReach(ctx, viewer, subject),
         }),
         forManagers({
@@ -139,6 +142,7 @@ export function reachRoutes(subjectType, prefix) {
             query: z.object({
                 ...pageFields,
                 q: searchField,
+                sort: sortField(READER_SORTS, 'name'),
                 standing: z.enum([...REASONS, 'seen', 'confirmed', 'missing', 'done', 'apart']).optional(),
                 ...unitFields,
             }),
@@ -176,6 +180,7 @@ export function reachRoutes(subjectType, prefix) {
             body: z.object({
                 id: idField.optional(),
                 standing: z.enum([...REASONS, 'missing']).optional(),
+                employeeIds: peopleField.optional(),
                 ...unitFields,
             }),
             response: reminderSchema,

@@ -99,12 +99,13 @@ export const inUnits =
             ].flatMap((test) => (test ? test(eb) : [])),
         );
 
-/** The part of the audience with a `standing` (or `missing`, or `done`) in some units. */
-export const readersOf = (ctx, subject, { standing, ...units } = {}) =>
+/** The part of the audience with a `standing` (or `missing`, or `done`) in some units, or among `employeeIds`. */
+export const readersOf = (ctx, subject, { standing, employeeIds, ...units } = {}) =>
     audienceWithReceipts(ctx, subject)
         .$if(Boolean(standing), (people) =>
             people.where(standingIn(subject), 'in', STANDING_GROUPS[standing] ?? [standing]),
         )
+        .$if(Boolean(employeeIds), (people) => people.where('employees.id', 'in', employeeIds))
         .where(inUnits(units));
 
 /** The part of the audience that has yet to confirm. */

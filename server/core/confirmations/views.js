@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { REASONS, STANDINGS } from '../../../rules/reach.js';
+import { word } from '../../platform/wording.js';
 import { mailFailureSchema } from '../delivery/index.js';
 import { picturedColleagueSchema } from '../people/index.js';
+import { remarksOn } from './hooks.js';
 import { titleOf } from './versions.js';
 
 const nullableText = z.string().nullable();
@@ -66,6 +68,7 @@ export const readerSchema = picturedColleagueSchema.extend({
     acknowledgedAt: nullableText,
     acknowledgedVersion: z.int().nullable(),
     employeeNumber: z.string(),
+    siteName: nullableText,
     standing: z.enum(STANDINGS),
     onlineDay: nullableText,
     pushDevices: z.int(),
@@ -88,10 +91,12 @@ export const ownLineSchema = lineSchema.extend({
     title: z.string(),
     state: z.string(),
     isOutdated: z.boolean(),
+    remarks: z.array(z.string()),
 });
 
-export const ownLineView = (line) => ({
+export const ownLineView = (ctx, viewer, line) => ({
     ...line,
+    remarks: remarksOn(ctx, line).map((remark) => word(remark, viewer.language)),
     title: titleOf(line),
     isOutdated: line.version < line.ackVersion,
 });

@@ -1,4 +1,3 @@
-import { STANDING_LABELS } from '../../../rules/reach.js';
 import { phrases } from '../../../rules/wording.js';
 
 export const say = phrases('confirmation', {
@@ -56,6 +55,8 @@ export const printed = phrases('certificate', {
     contentHash: 'Content hash',
     name: 'Name',
     confirmed: 'Confirmed',
+    recorded: 'Recorded',
+    otherLines: 'Also in the record, and not counted as confirmations',
     line: 'Line',
     remark: 'Remark',
     remarks: '{first}\n{second}',
@@ -63,8 +64,6 @@ export const printed = phrases('certificate', {
     downloaded: 'Downloaded the certificate of confirmations of {name}',
     opened: 'Opened a file that is kept for the record of “{title}”',
 });
-
-export const standingNamed = phrases('standing', STANDING_LABELS);
 
 export const column = phrases('reachColumn', {
     number: 'Employee number',
