@@ -113,12 +113,12 @@ defineOutboxKind('seen', {
 
 export const confirmationSlot = (subjectId) => `confirmation:${subjectId}`;
 
-export const queueConfirmation = (subjectType, { id, version }) =>
+export const queueConfirmation = (subjectType, { id, version }, fields) =>
     queueWrite({
         kind: 'confirmation',
         method: 'POST',
         url: reachUrl({ subjectType, id }, 'acknowledge'),
-        body: { version },
+        body: { version, ...fields },
         slot: confirmationSlot(id),
     });
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useQueued } from '../../hooks/useQueued';
+import { t } from '../../i18n';
 import { openSubject } from '../../navigation/subjects';
 import { confirmationSlot, useAttentionInfiniteQuery } from '../../services/reach.service';
 import { themed } from '../../theme/themed';
@@ -29,7 +30,7 @@ function MustReadRow({ item, isPending }) {
                 {(isPending || item.ackDueDay) && (
                     <Stack row>
                         {isPending ? (
-                            <Tag label="Pending" tone="warning" icon="clock" />
+                            <Tag label={t('Pending')} tone="warning" icon="clock" />
                         ) : (
                             <DueTag day={item.ackDueDay} />
                         )}
@@ -55,15 +56,21 @@ function AttentionCard({ subjectType }) {
     const shown = isOpen ? items : items.slice(0, SHOWN_FOLDED);
     const showMore = () => (shown.length < items.length ? setIsOpen(true) : fetchNextPage());
     return (
-        <Card flush edge="warning" role="region" aria-label="Needs your attention">
+        <Card flush edge="warning" role="region" aria-label={t('Needs your attention')}>
             <Stack row gap="sm" style={styles.heading}>
                 <Icon name="exclamation-circle" color="warning" />
                 <Stack fill>
                     <Text variant="subtitle" role="heading" aria-level={2}>
-                        Needs your attention
+                        {t('Needs your attention')}
                     </Text>
                 </Stack>
-                <Tag tone="warning" label={`${items.length}${hasNextPage ? '+' : ''} to confirm`} />
+                <Tag
+                    tone="warning"
+                    label={t('{count, number}{more, select, true {+} other {}} to confirm', {
+                        count: items.length,
+                        more: Boolean(hasNextPage),
+                    })}
+                />
             </Stack>
             {shown.map((item) => (
                 <MustReadRow
@@ -76,7 +83,7 @@ function AttentionCard({ subjectType }) {
                 <ActionButton
                     small
                     kind="plain"
-                    title="Show more"
+                    title={t('Show more')}
                     busy={isFetchingNextPage}
                     onPress={showMore}
                 />

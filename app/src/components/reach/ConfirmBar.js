@@ -2,6 +2,7 @@ import { useDispatch } from 'react-redux';
 import { needsConfirming } from '../../../../rules/reach';
 import { useQueued } from '../../hooks/useQueued';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { confirmationSlot, queueConfirmation } from '../../services/reach.service';
 import { momentLabel } from '../../i18n/formats';
 import { report } from '../../utils/toast';
@@ -11,8 +12,8 @@ import Text from '../common/Text';
 import Strip from '../ui/Strip';
 import DueTag from './DueTag';
 
-/** The one tap that confirms a must-read, and what became of it. */
-function ConfirmBar({ subjectType, subject }) {
+/** The one tap that confirms a must-read, and what became of it. `fields` go with the call. */
+function ConfirmBar({ subjectType, subject, fields }) {
     const dispatch = useDispatch();
     const { timeZone } = useSession().employee.company;
     const queued = useQueued('confirmation').find(({ slot }) => slot === confirmationSlot(subject.id));
@@ -21,15 +22,17 @@ function ConfirmBar({ subjectType, subject }) {
         return (
             <Strip
                 tone="success"
-                text={`You confirmed this on ${momentLabel(subject.acknowledgedAt, timeZone)}`}
+                text={t('You confirmed this on {time}', {
+                    time: momentLabel(subject.acknowledgedAt, timeZone),
+                })}
             />
         );
     if (queued && !queued.error && queued.body.version >= subject.ackVersion)
-        return <Strip tone="warning" icon="clock" text="Pending: your confirmation is on its way." />;
+        return <Strip tone="warning" icon="clock" text={t('Pending: your confirmation is on its way.')} />;
 
     const request = subject.acknowledgedVersion
-        ? 'This has changed. Please confirm again.'
-        : 'HR asks you to confirm.';
+        ? t('This has changed. Please confirm again.')
+        : t('HR asks you to confirm.');
     return (
         <Stack gap="sm">
             <Stack row wrap gap="sm">
@@ -41,8 +44,8 @@ function ConfirmBar({ subjectType, subject }) {
             <ActionButton
                 small
                 icon="check"
-                title="I have read this"
-                onPress={() => report(dispatch(queueConfirmation(subjectType, subject)))}
+                title={t('I have read this')}
+                onPress={() => report(dispatch(queueConfirmation(subjectType, subject, fields)))}
             />
         </Stack>
     );

@@ -1,12 +1,16 @@
 import { dayIn, shiftDay } from '../../../../rules/days';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { dayLabel } from '../../i18n/formats';
 import Tag from '../ui/Tag';
 
 function lookOf(day, today) {
-    if (day < today) return { tone: 'error', label: `Overdue since ${dayLabel(day)}` };
-    if (day === today) return { tone: 'error', label: 'Due today' };
-    return { tone: 'warning', label: day === shiftDay(today, 1) ? 'Due tomorrow' : `Due ${dayLabel(day)}` };
+    if (day < today) return { tone: 'error', label: t('Overdue since {day}', { day: dayLabel(day) }) };
+    if (day === today) return { tone: 'error', label: t('Due today') };
+    return {
+        tone: 'warning',
+        label: day === shiftDay(today, 1) ? t('Due tomorrow') : t('Due {day}', { day: dayLabel(day) }),
+    };
 }
 
 /** When a confirmation is due, by the company's calendar. */

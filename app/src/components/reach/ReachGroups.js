@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NO_UNIT, REASONS, STANDING_LABELS } from '../../../../rules/reach';
-import { numberLabel } from '../../../../rules/text';
+import { NO_UNIT, REASONS, standingNamed } from '../../../../rules/reach';
+import { t, word } from '../../i18n';
+import { numberLabel } from '../../i18n/formats';
 import { space } from '../../theme/tokens';
 import ActionButton from '../common/ActionButton';
 import Icon from '../common/Icon';
@@ -21,11 +22,12 @@ const Chevron = () => <Icon name="chevron-right" size={13} color="outline" />;
 export const doneOf = (counts, requiresAck) => (requiresAck ? counts.acknowledged : counts.seen);
 
 /** A share in whole percent. It reads 100 only when no one is missing. */
-export const percentOf = (count, audience) => `${Math.floor((100 * count) / (audience || 1))}%`;
+export const percentOf = (count, audience) =>
+    numberLabel(Math.floor((100 * count) / (audience || 1)) / 100, { style: 'percent' });
 
 /** A row for each reason that someone is missing. `onOpen(filter)` lists those people. */
 export const MissingGroup = ({ reach: { missing }, onOpen }) => (
-    <TitledGroup flush title="Who is missing, and why" icon="search" tone="warning">
+    <TitledGroup flush title={t('Who is missing, and why')} icon="search" tone="warning">
         {REASONS.filter((standing) => missing[standing] > 0).map((standing) => {
             const { icon, tone, advice } = STANDING_LOOKS[standing];
             const count = numberLabel(missing[standing]);
@@ -34,7 +36,7 @@ export const MissingGroup = ({ reach: { missing }, onOpen }) => (
                     key={standing}
                     icon={icon}
                     tone={tone}
-                    title={STANDING_LABELS[standing]}
+                    title={word(standingNamed[standing]())}
                     hint={advice}
                     trailing={
                         <>
@@ -50,16 +52,16 @@ export const MissingGroup = ({ reach: { missing }, onOpen }) => (
 );
 
 /** The ways to break an audience down: the list in a report, the filter that picks one of it, and what they are called. */
-export const BREAKDOWNS = [
+export const breakdowns = () => [
     {
         list: 'departments',
         filter: 'departmentId',
-        label: 'Department',
-        title: 'By department',
-        none: 'No department',
+        label: t('Department'),
+        title: t('By department'),
+        none: t('No department'),
     },
-    { list: 'sites', filter: 'siteId', label: 'Site', title: 'By site', none: 'No site' },
-    { list: 'groups', filter: 'groupId', label: 'Group', title: 'By group', none: 'In no group' },
+    { list: 'sites', filter: 'siteId', label: t('Site'), title: t('By site'), none: t('No site') },
+    { list: 'groups', filter: 'groupId', label: t('Group'), title: t('By group'), none: t('In no group') },
 ];
 
 const UnitRow = ({ title, counts, requiresAck, onPress }) => (
@@ -67,7 +69,7 @@ const UnitRow = ({ title, counts, requiresAck, onPress }) => (
         title={title}
         trailing={
             <>
-                <Text variant="strong" style={styles.percent}>
+                <Text end variant="strong" style={styles.percent}>
                     {percentOf(doneOf(counts, requiresAck), counts.audience)}
                 </Text>
                 <Chevron />
@@ -85,7 +87,7 @@ const UnitRow = ({ title, counts, requiresAck, onPress }) => (
 export function Breakdown({ reach, onOpen }) {
     const [chosen, setChosen] = useState();
     const [isOpen, setIsOpen] = useState(false);
-    const offered = BREAKDOWNS.filter(({ list }) => reach[list].some(({ id }) => id));
+    const offered = breakdowns().filter(({ list }) => reach[list].some(({ id }) => id));
     const { list, filter, title, none } = offered.find((one) => one.list === chosen) ?? offered[0] ?? {};
     if (!list) return null;
     const units = isOpen ? reach[list] : reach[list].slice(0, SHOWN_FOLDED);
@@ -94,7 +96,7 @@ export function Breakdown({ reach, onOpen }) {
             {offered.length > 1 && (
                 <View style={styles.choice}>
                     <Pills
-                        label="Break down by"
+                        label={t('Break down by')}
                         options={offered.map((one) => ({ value: one.list, label: one.label }))}
                         value={list}
                         onChange={setChosen}
@@ -114,7 +116,7 @@ export function Breakdown({ reach, onOpen }) {
                 <ActionButton
                     small
                     kind="plain"
-                    title={`Show all ${numberLabel(reach[list].length)}`}
+                    title={t('Show all {count, number}', { count: reach[list].length })}
                     onPress={() => setIsOpen(true)}
                 />
             )}
@@ -124,7 +126,7 @@ export function Breakdown({ reach, onOpen }) {
 
 // Every percentage takes the same room, so that the bars are of one length.
 const styles = StyleSheet.create({
-    percent: { minWidth: 40, textAlign: 'right' },
+    percent: { minWidth: 44 },
     choice: { padding: space.md, paddingBottom: 0 },
     bar: { marginTop: space.xs },
 });

@@ -1,19 +1,30 @@
 import { View } from 'react-native';
-import { numberLabel } from '../../../../rules/text';
+import { t } from '../../i18n';
 import { themed, useTheme } from '../../theme/themed';
 import { radius } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 
+function summaryOf({ audience, seen, acknowledged }, requiresAck) {
+    if (audience === 0) return t('No one is in the audience');
+    return requiresAck
+        ? t('{seen, number} of {audience, number} seen · {acknowledged, number} confirmed', {
+              seen,
+              audience,
+              acknowledged,
+          })
+        : t('{seen, number} of {audience, number} seen', { seen, audience });
+}
+
 /** One bar and one line: how much of an audience has seen, and within that confirmed. */
-function ReachSummary({ counts: { audience, seen, acknowledged }, requiresAck }) {
+function ReachSummary({ counts, requiresAck }) {
+    const { audience, seen, acknowledged } = counts;
     const { tones } = useTheme();
     const styles = useStyles();
     const fill = (count, tone) => [
         styles.fill,
         { width: `${(100 * count) / (audience || 1)}%`, backgroundColor: tones[tone].accent },
     ];
-    const confirmed = requiresAck ? ` · ${numberLabel(acknowledged)} confirmed` : '';
     return (
         <Stack gap="xs">
             <View aria-hidden style={styles.track}>
@@ -21,9 +32,7 @@ function ReachSummary({ counts: { audience, seen, acknowledged }, requiresAck })
                 {requiresAck && <View style={fill(acknowledged, 'success')} />}
             </View>
             <Text variant="caption" color="secondary">
-                {audience === 0
-                    ? 'No one is in the audience'
-                    : `${numberLabel(seen)} of ${numberLabel(audience)} seen${confirmed}`}
+                {summaryOf(counts, requiresAck)}
             </Text>
         </Stack>
     );

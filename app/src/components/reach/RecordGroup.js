@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { peopleCount } from '../../../../rules/reach';
+import { t } from '../../i18n';
 import { reachUrl } from '../../services/reach.service';
 import { space } from '../../theme/tokens';
 import Text from '../common/Text';
@@ -14,16 +14,18 @@ function RecordGroup({ reach, onOpen }) {
     const { subjectType, subjectId: id, apart, keptFiles, hasRecord } = reach;
     if (!hasRecord) return null;
     return (
-        <TitledGroup flush title="The record" icon="stamp" tone="success">
+        <TitledGroup flush title={t('The record')} icon="stamp" tone="success">
             <Text variant="caption" color="secondary" style={styles.note}>
-                Every confirmation is kept with the version that was confirmed.
+                {t('Every confirmation is kept with the version that was confirmed.')}
             </Text>
             {apart > 0 && (
                 <MenuRow
                     icon="door-open"
                     tone="cyan"
-                    title="Confirmed, then left or moved"
-                    hint={`${peopleCount(apart)}, not counted above`}
+                    title={t('Confirmed, then left or moved')}
+                    hint={t('{count, plural, one {# person} other {# people}}, not counted above', {
+                        count: apart,
+                    })}
                     onPress={() => onOpen({ standing: 'apart' })}
                 />
             )}
@@ -33,14 +35,14 @@ function RecordGroup({ reach, onOpen }) {
                     icon="file"
                     tone="info"
                     title={name}
-                    hint={`Kept from version ${version}`}
+                    hint={t('Kept from version {version}', { version })}
                     onPress={() => navigation.navigate('File', { fileId, title: name })}
                 />
             ))}
             <ArchiveButton
                 small
                 icon="file-pdf"
-                title="Download the certificate"
+                title={t('Download the certificate')}
                 url={reachUrl({ subjectType, id }, 'certificate')}
                 style={styles.button}
             />

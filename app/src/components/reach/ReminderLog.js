@@ -1,5 +1,5 @@
-import { peopleCount } from '../../../../rules/reach';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { useSetAutoRemindMutation } from '../../services/reach.service';
 import { momentLabel } from '../../i18n/formats';
 import { report } from '../../utils/toast';
@@ -9,8 +9,9 @@ import Text from '../common/Text';
 import TitledGroup from '../ui/TitledGroup';
 
 function planOf({ autoRemind, remindAt }, timeZone) {
-    if (remindAt) return `Goes to those still missing on ${momentLabel(remindAt, timeZone)}`;
-    return autoRemind ? 'No further reminder falls before the due date' : 'Off';
+    if (remindAt)
+        return t('Goes to those still missing on {time}', { time: momentLabel(remindAt, timeZone) });
+    return autoRemind ? t('No further reminder falls before the due date') : t('Off');
 }
 
 /** The automatic reminder, and the latest reminders sent. */
@@ -21,10 +22,10 @@ function ReminderLog({ reach }) {
     const canPlan = Boolean(isLive && requiresAck && ackDueDay);
     if (!canPlan && reminders.length === 0) return null;
     return (
-        <TitledGroup title="Reminders" icon="bell" tone="violet">
+        <TitledGroup title={t('Reminders')} icon="bell" tone="violet">
             {canPlan && (
                 <SwitchRow
-                    label="Remind before the due date"
+                    label={t('Remind before the due date')}
                     hint={planOf(reach, timeZone)}
                     value={reach.autoRemind}
                     onChange={(autoRemind) =>
@@ -35,7 +36,10 @@ function ReminderLog({ reach }) {
             {reminders.map((reminder) => (
                 <Stack key={reminder.id} gap="none">
                     <Text variant="strong">
-                        {`${reminder.senderName ?? 'HR Hub'} reminded ${peopleCount(reminder.reminded)}`}
+                        {t('{name} reminded {count, plural, one {# person} other {# people}}', {
+                            name: reminder.senderName ?? t('HR Hub'),
+                            count: reminder.reminded,
+                        })}
                     </Text>
                     <Text variant="caption" color="secondary">
                         {momentLabel(reminder.createdAt, timeZone)}

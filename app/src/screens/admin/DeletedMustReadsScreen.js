@@ -3,14 +3,15 @@ import Card from '../../components/ui/Card';
 import MenuRow from '../../components/ui/MenuRow';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
+import { t } from '../../i18n';
 import { useDeletedMustReadsInfiniteQuery } from '../../services/reach.service';
 import { dayLabel } from '../../i18n/formats';
 
-const EMPTY = {
+const empty = () => ({
     icon: 'archive',
-    title: 'Nothing here',
-    hint: 'An announcement or document that is deleted after someone has confirmed it is kept here.',
-};
+    title: t('Nothing here'),
+    hint: t('An announcement or document that is deleted after someone has confirmed it is kept here.'),
+});
 
 function DeletedMustReadsScreen({ navigation }) {
     const query = useDeletedMustReadsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
@@ -19,18 +20,18 @@ function DeletedMustReadsScreen({ navigation }) {
             <MenuRow
                 {...SUBJECT_LOOKS[subjectType]}
                 title={title}
-                hint={`Published ${dayLabel(askedAt)}`}
+                hint={t('Published {time}', { time: dayLabel(askedAt) })}
                 onPress={() => navigation.navigate('Reach', { subjectType, id })}
             />
         </Card>
     );
     return (
-        <Screen title="Deleted must-reads">
+        <Screen title={t('Deleted must-reads')}>
             <PagedList
                 query={query}
                 keyExtractor={({ subjectId }) => subjectId}
                 renderItem={renderItem}
-                empty={EMPTY}
+                empty={empty()}
             />
         </Screen>
     );

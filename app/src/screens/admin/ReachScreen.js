@@ -1,4 +1,3 @@
-import { peopleCount } from '../../../../rules/reach';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
 import ArchiveButton from '../../components/documents/ArchiveButton';
@@ -17,6 +16,7 @@ import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
 import Tag from '../../components/ui/Tag';
+import { t } from '../../i18n';
 import { reachUrl } from '../../services/reach.service';
 import { momentLabel } from '../../i18n/formats';
 
@@ -25,22 +25,30 @@ const missingOf = (reach) => reach.audience - doneOf(reach, reach.requiresAck);
 function Overview({ reach, onOpen }) {
     const { title, askedAt, ackVersion, ackDueDay, requiresAck, isLive, audience, seen, acknowledged } =
         reach;
+    const time = momentLabel(askedAt, reach.timeZone);
+    const isDue = isLive && Boolean(ackDueDay) && missingOf(reach) > 0;
     const share = (count) => percentOf(count, audience);
     return (
         <>
             <Card>
                 <Stack gap="xs">
-                    <Text variant="title">{title || 'Recalled document'}</Text>
+                    <Text variant="title">{title || t('Recalled document')}</Text>
                     <Text variant="caption" color="secondary">
-                        {ackVersion > 1 ? `Counting from version ${ackVersion}, published ` : 'Published '}
-                        {momentLabel(askedAt, reach.timeZone)}
+                        {ackVersion > 1
+                            ? t('Counting from version {version}, published {time}', {
+                                  version: ackVersion,
+                                  time,
+                              })
+                            : t('Published {time}', { time })}
                     </Text>
                 </Stack>
-                {(requiresAck || !isLive) && (
-                    <Stack row wrap gap="sm">
-                        {!isLive && <Tag label={STATE_LABELS[reach.state]} icon="ban" />}
-                        {requiresAck && <Tag label="Must read" tone="primary" icon="check-double" />}
-                        {requiresAck && isLive && missingOf(reach) > 0 && <DueTag day={ackDueDay} />}
+                {(isDue || !isLive) && (
+                    <Stack row>
+                        {isLive ? (
+                            <DueTag day={ackDueDay} />
+                        ) : (
+                            <Tag label={STATE_LABELS[reach.state]} icon="ban" />
+                        )}
                     </Stack>
                 )}
                 <ReachSummary counts={reach} requiresAck={requiresAck} />
@@ -50,16 +58,16 @@ function Overview({ reach, onOpen }) {
                     icon="users"
                     tone="cyan"
                     value={audience}
-                    caption="Audience"
+                    caption={t('Audience')}
                     onPress={() => onOpen({ standing: 'all' })}
                 />
-                <MetricTile icon="eye" value={seen} caption={`Seen · ${share(seen)}`} />
+                <MetricTile icon="eye" value={seen} caption={t('Seen · {share}', { share: share(seen) })} />
                 {requiresAck && (
                     <MetricTile
                         icon="check"
                         tone="success"
                         value={acknowledged}
-                        caption={`Confirmed · ${share(acknowledged)}`}
+                        caption={t('Confirmed · {share}', { share: share(acknowledged) })}
                         onPress={() => onOpen({ standing: 'done' })}
                     />
                 )}
@@ -75,7 +83,7 @@ function ReachScreen({ navigation, route: { params } }) {
     const latest = query.currentData;
     const footer = latest && canRemind(latest, latest) && <RemindButton reach={latest} />;
     return (
-        <Screen title="Reach" footer={footer}>
+        <Screen title={t('Reach')} footer={footer}>
             <Page onRefresh={query.refetch}>
                 <Loaded query={query}>
                     {(reach) => (
@@ -84,7 +92,10 @@ function ReachScreen({ navigation, route: { params } }) {
                             {reach.isLive && reach.mailFailures > 0 && (
                                 <Strip
                                     tone="warning"
-                                    text={`E-mail has not reached ${peopleCount(reach.mailFailures)} of those missing. Their rows say why.`}
+                                    text={t(
+                                        'E-mail has not reached {count, number} of those missing. Their rows say why.',
+                                        { count: reach.mailFailures },
+                                    )}
                                 />
                             )}
                             {reach.isLive && missingOf(reach) > 0 && (
@@ -93,7 +104,11 @@ function ReachScreen({ navigation, route: { params } }) {
                             {missingOf(reach) === 0 && reach.audience > 0 && (
                                 <Strip
                                     tone="success"
-                                    text={`Everyone has ${reach.requiresAck ? 'confirmed' : 'seen'} it.`}
+                                    text={
+                                        reach.requiresAck
+                                            ? t('Everyone has confirmed it.')
+                                            : t('Everyone has seen it.')
+                                    }
                                 />
                             )}
                             <Breakdown reach={reach} onOpen={onOpen} />
@@ -101,7 +116,7 @@ function ReachScreen({ navigation, route: { params } }) {
                             <ReminderLog reach={reach} />
                             <ArchiveButton
                                 icon="file-csv"
-                                title="Export as CSV"
+                                title={t('Export as CSV')}
                                 url={reachUrl(params, 'reach/export')}
                             />
                         </>

@@ -10,37 +10,38 @@ import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
 import Tag from '../../components/ui/Tag';
 import { useSession } from '../../hooks/useSession';
+import { t, worded } from '../../i18n';
 import { openSubject } from '../../navigation/subjects';
 import { usePersonQuery } from '../../services/people.service';
 import { personUrl, useConfirmedByInfiniteQuery, useOwedByInfiniteQuery } from '../../services/reach.service';
 import { momentLabel } from '../../i18n/formats';
 
-const SEGMENTS = [
-    { value: 'confirmed', label: 'Confirmed', icon: 'check-double' },
-    { value: 'owed', label: 'To confirm', icon: 'clock' },
+const segments = () => [
+    { value: 'confirmed', label: t('Confirmed'), icon: 'check-double' },
+    { value: 'owed', label: t('To confirm'), icon: 'clock' },
 ];
 
-const EMPTY = {
+const EMPTY = worded(() => ({
     confirmed: {
         icon: 'check-double',
-        title: 'Nothing confirmed yet',
-        hint: 'Each must-read appears here once it is confirmed.',
+        title: t('Nothing confirmed yet'),
+        hint: t('Each must-read appears here once it is confirmed.'),
     },
-    owed: { icon: 'check', title: 'Nothing to confirm', hint: 'No must-read is waiting.' },
-};
+    owed: { icon: 'check', title: t('Nothing to confirm'), hint: t('No must-read is waiting.') },
+}));
 
 const FRESH = { refetchOnMountOrArgChange: true };
 
 function Line({ line, timeZone }) {
-    const { subjectType, title, version, confirmedAt, kind, state, isOutdated } = line;
-    const remark = STATE_LABELS[state] ?? (isOutdated && 'Changed since');
-    const when = `Version ${version}, ${momentLabel(confirmedAt, timeZone)}`;
+    const { subjectType, title, version, confirmedAt, remarks, state, isOutdated } = line;
+    const remark = STATE_LABELS[state] ?? (isOutdated && t('Changed since'));
+    const when = t('Version {version}, {time}', { version, time: momentLabel(confirmedAt, timeZone) });
     return (
         <Card flush>
             <MenuRow
                 {...SUBJECT_LOOKS[subjectType]}
                 title={title}
-                hint={kind === 'carried' ? `${when}\nMade before the record began` : when}
+                hint={[when, ...remarks].join('\n')}
                 onPress={state === 'live' ? () => openSubject(line) : undefined}
             >
                 {remark && (
@@ -84,8 +85,8 @@ function ConfirmationsScreen({ navigation, route }) {
             {person && <Text variant="title">{person.fullName}</Text>}
             <Pills
                 segments
-                label="Show"
-                options={SEGMENTS}
+                label={t('Show')}
+                options={segments()}
                 value={segment}
                 onChange={(next) => navigation.setParams({ segment: next })}
             />
@@ -93,7 +94,7 @@ function ConfirmationsScreen({ navigation, route }) {
                 <ArchiveButton
                     small
                     icon="file-pdf"
-                    title="Download the certificate"
+                    title={t('Download the certificate')}
                     url={personUrl(id, 'certificate')}
                 />
             )}
@@ -106,7 +107,7 @@ function ConfirmationsScreen({ navigation, route }) {
             <Line line={item} timeZone={employee.company.timeZone} />
         );
     return (
-        <Screen title={isOwn ? 'My confirmations' : 'Confirmations'}>
+        <Screen title={isOwn ? t('My confirmations') : t('Confirmations')}>
             <PagedList
                 query={queries[segment]}
                 header={header}
