@@ -6,7 +6,7 @@ import { serialize } from '../../platform/http/schemas.js';
  * of a kind, with the latest item of each id that is addressed to them.
  */
 
-const BYTES_A_SECOND = 400_000;
+const BYTES_A_SECOND = 300_000;
 const LONGEST_LAG_MS = 20 * SECOND;
 
 /**
