@@ -4,7 +4,7 @@ import importX from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
-import { literalText, messageSyntax } from './scripts/lint/wording.js';
+import { directionSyntax, literalText, messageSyntax, shownTextSyntax } from './scripts/lint/wording.js';
 import { hermesRules, nativeGlobals } from './scripts/native/hermes.js';
 
 const TESTS = ['**/*.test.js', 'server/testing/**', 'app/tests/**'];
@@ -84,7 +84,11 @@ export default [
         ignores: [...BROWSER_ONLY, ...TESTS],
         rules: {
             ...hermesRules,
-            'no-restricted-syntax': [...hermesRules['no-restricted-syntax'], ...messageSyntax],
+            'no-restricted-syntax': [
+                ...hermesRules['no-restricted-syntax'],
+                ...messageSyntax,
+                ...(process.env.LITERALS ? [...shownTextSyntax, ...directionSyntax] : []),
+            ],
         },
     },
     ...(process.env.LITERALS

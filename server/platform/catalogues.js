@@ -33,23 +33,29 @@ const placeholdersOf = (tokens) =>
 
 const namesOf = (placeholders) => [...new Set(placeholders.map(([name]) => name))].sort().join(', ');
 
-const usualForms = new Map();
+const formsByCount = new Map();
 
-/** The plural forms of everyday counts. French has another for millions, for which `other` will do. */
-export function pluralFormsOf(locale) {
-    if (!usualForms.has(locale)) {
+/** The plural forms that everyday counts need, beside `exact` cases such as `=1`. For millions `other` will do. */
+export function pluralFormsOf(locale, exact = {}) {
+    if (!formsByCount.has(locale)) {
         const rules = new Intl.PluralRules(locale);
-        const forms = Array.from({ length: 200 }, (_, count) => rules.select(count));
-        usualForms.set(locale, [...new Set([...forms, 'other'])]);
+        formsByCount.set(
+            locale,
+            Array.from({ length: 200 }, (_, count) => rules.select(count)),
+        );
     }
-    return usualForms.get(locale);
+    return [
+        ...new Set([...formsByCount.get(locale).filter((form, count) => !(count in exact)), 'other']),
+    ].sort();
 }
 
 function faultOfPlaceholder([name, type, format], originals, locale) {
     const alike = originals.filter((one) => one[0] === name && one[1] === type);
     if (type === 'plural' || type === 'select') {
         const needed =
-            type === 'plural' ? pluralFormsOf(locale) : ['other', ...Object.keys(alike[0]?.[2] ?? {})];
+            type === 'plural'
+                ? pluralFormsOf(locale, format)
+                : ['other', ...Object.keys(alike[0]?.[2] ?? {})];
         const missing = needed.filter((form) => !(form in format));
         return missing.length > 0 && `{${name}} lacks ${missing.join(', ')}`;
     }
