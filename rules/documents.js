@@ -24,7 +24,16 @@ export const EXPIRY_WINDOW_DAYS = 30;
 /** The rights that each open a part of an employee's file. */
 export const FILE_RIGHTS = ['payslips', 'documents'];
 
-export const categoryField = z.enum(DOCUMENT_CATEGORIES, { error: say.noCategory() });
+/** One of `DOCUMENT_CATEGORIES`, or the id of one of the company's own. A route passes it to `checkCategory`. */
+export const categoryField = z.union([z.enum(DOCUMENT_CATEGORIES), idField], { error: say.noCategory() });
+
+export const MOST_CATEGORIES = 100;
+export const CATEGORY_NAME_MAX = 40;
+
+export const categorySchema = z.object({
+    id: idField.optional(),
+    name: lineField('The name', CATEGORY_NAME_MAX),
+});
 
 const optionalDay = dayField.refine((day) => day >= '1970' && day < '3000', say.outOfRange()).nullish();
 

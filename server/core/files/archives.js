@@ -16,6 +16,17 @@ async function withFiles(ctx, { companyId }, entries) {
     return entries.map((entry) => ({ ...entry, file: found(byId.get(entry.fileId), say.gone()) }));
 }
 
+async function withFolderNames(ctx, { language }, entries) {
+    const inWords = entries.filter(({ folder }) => folder?.code);
+    const names = await wordAll(
+        ctx,
+        inWords.map(({ folder }) => folder),
+        language,
+    );
+    const nameOf = new Map(inWords.map((entry, at) => [entry, names[at]]));
+    return entries.map((entry) => ({ ...entry, folder: nameOf.get(entry) ?? entry.folder }));
+}
+
 async function sendZip(ctx, { viewer }, described) {
     const stored = await withFiles(
         ctx,
@@ -31,7 +42,7 @@ async function sendZip(ctx, { viewer }, described) {
         const summary = say.zipped({ name: described.phrase, count: entries.length });
         await audit(tx, viewer, { action: 'archive.exported', summary });
     });
-    return zipOf(entries, async ({ id, variants }) => {
+    return zipOf(await withFolderNames(ctx, viewer, entries), async ({ id, variants }) => {
         await checkStillReadable(ctx, viewer, id);
         return whileReadable(ctx, viewer, id, await ctx.store.read(variants.full.key));
     });
@@ -40,7 +51,8 @@ async function sendZip(ctx, { viewer }, described) {
 /**
  * The `downloadRoutes` of stored files as one ZIP. `gather(ctx, viewer, query)` refuses, or resolves to
  * `{ name, entries: [{ fileId, name, folder? }] }` with files that the viewer may read, and a phrase for
- * the ZIP's `name`. When the link is used, each file's subject learns of it through `onFileLink(tx, viewer, file, 'archive')`.
+ * the ZIP's `name`; a `folder` may be a phrase too. When the link is used, each file's subject learns of it through
+ * `onFileLink(tx, viewer, file, 'archive')`.
  * An entry that is not stored has `make()`, which resolves to its bytes, in place of `fileId`.
  */
 export const archiveRoutes = ({ gather, ...route }) =>

@@ -6,10 +6,9 @@ import { recordEntries } from '../../core/confirmations/index.js';
 import { personById } from '../../core/people/index.js';
 import { can, placeOf } from '../../core/permissions/index.js';
 import { documentVisibleTo } from './access.js';
+import { categoryName } from './categories.js';
 import { documentsOf } from './queries.js';
 import { say } from './wording.js';
-
-const FOLDERS = { contract: 'Contracts', policy: 'Policies', certificate: 'Certificates', other: 'Other' };
 
 /**
  * What a leaver takes along: their own documents, payslips and confirmations. Shared documents stay with the company.
@@ -31,9 +30,9 @@ export async function gatherEmployeeFile(ctx, viewer, { employeeId = viewer.id }
             ...documents.map((document) => ({
                 fileId: document.fileId,
                 name: documentFileName(document),
-                folder: FOLDERS[document.category],
+                folder: categoryName(document.category),
             })),
-            ...payslips.map((payslip) => ({ ...payslip, folder: 'Payslips' })),
+            ...payslips.map((payslip) => ({ ...payslip, folder: say.payslipsFolder() })),
             ...(await recordEntries(ctx, viewer, person)),
         ],
     };

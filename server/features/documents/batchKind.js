@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { documentBatchFields } from '../../../rules/batches.js';
 import { entriesOf } from '../../core/batches/index.js';
+import { checkCategory } from './categories.js';
 import { replaceFile } from './editing.js';
 import { giveDocuments } from './giving.js';
 import { withdrawDocuments } from './withdrawal.js';
@@ -86,7 +87,10 @@ export const documentBatches = {
 
     inputFields: documentBatchFields,
     identityOf: (input) => [termsOf(input)],
-    prepare: (ctx, viewer, input) => ({ details: termsOf(input) }),
+    async prepare(ctx, viewer, input) {
+        await checkCategory(ctx, viewer, input.category);
+        return { details: termsOf(input) };
+    },
 
     isMonthly: false,
     sentLike,

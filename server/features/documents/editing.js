@@ -3,6 +3,7 @@ import { conflict, invalid } from '../../platform/errors.js';
 import { checkAudience, loadAudience, saveAudience } from '../../core/audiences/index.js';
 import { audit } from '../../core/audit/index.js';
 import { viewersOf } from './access.js';
+import { checkCategory } from './categories.js';
 import { tellGone, tellOf, withdrawFile } from './events.js';
 import { planExpiryNotice } from './expiry.js';
 import { documentWords, lockDocument, managedDocument, readDocument } from './queries.js';
@@ -53,6 +54,7 @@ export const changeDocument = (ctx, viewer, id, { revision, ...changes }) =>
         checkRevision(before, revision);
         if (Object.keys(changes).length === 0) return;
         const { audience, requiresAck, ackDueDay, ...fields } = changes;
+        await checkCategory(tx, viewer, fields.category);
         if (audience) {
             if (before.employeeId) throw invalid(say.isPersonal());
             await checkAudience(tx, viewer, 'documents', audience, await loadAudience(tx, before.audienceId));

@@ -2,6 +2,7 @@ import { batchesOf } from '../../core/batches/index.js';
 import { namesIn } from '../../platform/lookups.js';
 import { documentVisibleTo, versionVisibleTo } from './access.js';
 import { documentBatches } from './batchKind.js';
+import { categoryRoutes } from './categories.js';
 import { countExpiring, noticeExpiry } from './expiry.js';
 import { noteOpening } from './opening.js';
 import { routes as documentRoutes } from './routes.js';
@@ -9,7 +10,7 @@ import { indexText, indexTexts } from './search.js';
 
 const batches = batchesOf(documentBatches);
 
-export const routes = [...documentRoutes, ...batches.routes];
+export const routes = [...documentRoutes, ...categoryRoutes, ...batches.routes];
 
 export const subjects = {
     ...batches.subjects,
@@ -17,7 +18,10 @@ export const subjects = {
     documentVersion: { table: 'documentVersions', visibleTo: versionVisibleTo, onFileLink: noteOpening },
 };
 
-export const lookups = { document: namesIn('documents', 'title') };
+export const lookups = {
+    document: namesIn('documents', 'title'),
+    documentCategory: namesIn('documentCategories', 'name'),
+};
 
 export const jobs = {
     ...batches.jobs,

@@ -5,6 +5,7 @@ import { checkAudience, saveAudience } from '../../core/audiences/index.js';
 import { audit } from '../../core/audit/index.js';
 import { personInScope } from '../../core/people/index.js';
 import { ownerOf, viewersOf } from './access.js';
+import { checkCategory } from './categories.js';
 import { tellOf } from './events.js';
 import { planExpiryNotice } from './expiry.js';
 import { readDocument } from './queries.js';
@@ -50,6 +51,7 @@ export async function giveDocuments(tx, sender, details, items) {
 
 export async function giveDocument(ctx, viewer, request) {
     const { fileId, employeeId, audience } = request;
+    await checkCategory(ctx, viewer, request.category);
     if (employeeId) await personInScope(ctx, viewer, 'documents', employeeId);
     const isDespiteName = await checkRecipient(ctx, viewer, employeeId, request);
     return ctx.transaction(async (tx) => {

@@ -1,3 +1,4 @@
+export { categoriesOf, categoryName, checkCategory } from './categories.js';
 export { replaceFile } from './editing.js';
 export { giveDocuments } from './giving.js';
 export { withdrawDocuments } from './withdrawal.js';

@@ -7,6 +7,7 @@ import { personInScope, withColleague } from '../../core/people/index.js';
 import { ANY_SCOPE, can } from '../../core/permissions/index.js';
 import { reachCounts, withReceipt, withTerms } from '../../core/confirmations/index.js';
 import { documentVisibleTo, heldBy, managedBy, recordVisibleTo, waysToHold } from './access.js';
+import { categoriesOf } from './categories.js';
 import { documentView, inAnothersFile } from './views.js';
 import { say } from './wording.js';
 
@@ -52,10 +53,10 @@ function inFileOf(ctx, person) {
 }
 
 // With GROUP BY, SQLite would walk the whole company's index of categories.
-const countByCategory = (documents) =>
+const countByCategory = (documents, own) =>
     documents
         .select(({ fn }) =>
-            DOCUMENT_CATEGORIES.map((category) =>
+            [...DOCUMENT_CATEGORIES, ...own.map(({ id }) => id)].map((category) =>
                 fn.countAll().filterWhere('category', '=', category).as(category),
             ),
         )
@@ -96,7 +97,8 @@ export async function listDocuments(ctx, viewer, { employeeId, category, kind, r
     const chosen = matching.$if(Boolean(category), (all) => all.where('documents.category', '=', category));
     return {
         ...(await pageOfDocuments(ctx, viewer, chosen, pageOf, isForHr ? person : undefined)),
-        counts: person && !page.cursor ? await countByCategory(matching) : null,
+        counts:
+            person && !page.cursor ? await countByCategory(matching, await categoriesOf(ctx, viewer)) : null,
     };
 }
 

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { AUDIENCE_LISTS } from '../../../rules/audiences.js';
-import { categoryField, DOCUMENT_CATEGORIES } from '../../../rules/documents.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { loadAudience } from '../../core/audiences/index.js';
 import { colleagueOf, picturedColleagueSchema } from '../../core/people/index.js';
@@ -13,7 +12,7 @@ const nullableText = z.string().nullable();
 export const sharedDocumentSchema = z.object({
     id: z.string(),
     employeeId: nullableText,
-    category: categoryField,
+    category: z.string(),
     title: z.string(),
     fileId: z.string(),
     filePath: z.string(),
@@ -43,7 +42,7 @@ export const documentSchema = sharedDocumentSchema.extend({
     reach: reachCountsSchema.nullable(),
 });
 
-const countsSchema = z.object(Object.fromEntries(DOCUMENT_CATEGORIES.map((category) => [category, z.int()])));
+const countsSchema = z.record(z.string(), z.int());
 
 export const documentPageSchema = pageOf(documentSchema, { counts: countsSchema.nullable() });
 

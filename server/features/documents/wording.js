@@ -8,7 +8,13 @@ export const say = phrases('document', {
     isPersonal: 'A personal document cannot be shared with others.',
     namesColleague: 'Page {page} of this file names {name}, and nothing in it names its recipient.',
     namesAnother: 'This file names another employee, and not its recipient.',
+    noCategory: 'This category is not available.',
+    categoriesAreShared: 'Categories belong to the whole company. Ask HR to change them.',
+    categoryNameTaken: 'There is already a category named {name}.',
+    tooManyCategories: 'A company can have at most {most, number} categories of its own.',
 
+    category:
+        '{category, select, contract {Contracts} policy {Policies} certificate {Certificates} other {Other}}',
     shared: '{version, plural, =1 {the document "{title}"} other {version # of the document "{title}"}}',
     personal:
         '{version, plural, =1 {the document "{title}" of {owner}} other {version # of the document "{title}" of {owner}}}',
@@ -23,6 +29,7 @@ export const say = phrases('document', {
 
     expires: '{days, plural, =0 {Expires today} =1 {Expires tomorrow} other {Expires in # days}}',
     titleAndOwner: '{title} · {owner}',
+    payslipsFolder: 'Payslips',
     zipName: '{owner} - documents and payslips',
 });
 

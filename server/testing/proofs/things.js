@@ -138,6 +138,7 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
                 items.find((item) => JSON.stringify(item).includes(id)),
             );
         },
+        category: async () => kept(MEMBERS, await hr.post('/document-categories', { name: words(MEMBERS) })),
         document: () => document({ employeeId: owner.id }),
         policy: () => document({ audience: { deptIds: department } }),
         batch: () => batch(),

@@ -6,8 +6,8 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
-import { CATEGORY_LOOKS } from './categoryLooks';
 import DocumentTags from './DocumentTags';
+import { useCategories } from './useCategories';
 import { useHolderLabel } from './useHolderLabel';
 
 const Note = ({ icon, text }) => (
@@ -29,7 +29,7 @@ const Holder = ({ document }) => (
 function DocumentCard({ document, asHr, isFoundInText }) {
     const navigation = useNavigation();
     const { id, title, category, version, uploadedAt } = document;
-    const { label, icon, tone } = CATEGORY_LOOKS[category];
+    const { label, icon, tone } = useCategories().of(category);
     const facts = [label, version > 1 && t('Version {version}', { version }), dayLabel(uploadedAt)];
     return (
         <Card edge={tone} onPress={() => navigation.navigate(asHr ? 'DocumentDetails' : 'Document', { id })}>

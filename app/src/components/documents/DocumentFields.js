@@ -3,7 +3,6 @@ import { useForm, useFormState } from 'react-final-form';
 import { DOCUMENT_TITLE_MAX } from '../../../../rules/documents';
 import { MAX_UPLOAD_BYTES, MEGABYTE } from '../../../../rules/files';
 import { excerpt } from '../../../../rules/text';
-import { optionsOf } from '../../config/labels';
 import { t } from '../../i18n';
 import { useFileDrop } from '../../platform/useFileDrop';
 import { report } from '../../utils/toast';
@@ -12,7 +11,7 @@ import FormChoice from '../form/FormChoice';
 import FormFiles from '../form/FormFiles';
 import FormSwitch from '../form/FormSwitch';
 import FormText from '../form/FormText';
-import { CATEGORY_LOOKS } from './categoryLooks';
+import { useCategories } from './useCategories';
 
 /** One PDF: picked, or in a browser dropped anywhere on the page. */
 export function PdfField() {
@@ -50,10 +49,19 @@ export function TitleFromFile() {
     return null;
 }
 
+/** A retired category is offered only to what is already filed under it. */
+export function CategoryField() {
+    const { initialValues } = useFormState({ subscription: { initialValues: true } });
+    const isOffered = ({ value, isRetired }) => !isRetired || value === initialValues?.category;
+    return (
+        <FormChoice name="category" label={t('Category')} options={useCategories().all.filter(isOffered)} />
+    );
+}
+
 export const NameFields = () => (
     <>
         <FormText name="title" label={t('Title')} limit={DOCUMENT_TITLE_MAX} />
-        <FormChoice name="category" label={t('Category')} options={optionsOf(CATEGORY_LOOKS)} />
+        <CategoryField />
     </>
 );
 

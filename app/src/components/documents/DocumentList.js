@@ -8,8 +8,8 @@ import SearchBox from '../common/SearchBox';
 import PagedList from '../ui/PagedList';
 import Pills from '../ui/Pills';
 import Strip from '../ui/Strip';
-import { CATEGORY_LOOKS } from './categoryLooks';
 import DocumentCard from './DocumentCard';
+import { useCategories } from './useCategories';
 
 const noMatch = () => ({
     icon: 'search',
@@ -22,13 +22,13 @@ function titleHas({ title }, q = '') {
     return wordsOf(q).every((asked) => words.some((word) => word.startsWith(asked)));
 }
 
-const categoryOptions = (counts) => [
+const categoryOptions = (categories, counts) => [
     {
         value: undefined,
         label: t('All'),
         count: counts ? Object.values(counts).reduce((a, b) => a + b) : undefined,
     },
-    ...Object.entries(CATEGORY_LOOKS).map(([value, { plural }]) => ({
+    ...categories.map(({ value, plural }) => ({
         value,
         label: plural,
         count: counts?.[value],
@@ -41,6 +41,7 @@ function DocumentList({ filter, asHr, header, empty }) {
     const [category, setCategory] = useState();
     const whole = useDocumentsInfiniteQuery(filter);
     const narrowed = useDocumentsInfiniteQuery({ ...filter, category, q });
+    const categories = useCategories().all;
     const isNarrowed = Boolean(category || q);
 
     const isCutOff = isNarrowed && whole.currentData && narrowed.error && isPassing(narrowed.error);
@@ -62,7 +63,10 @@ function DocumentList({ filter, asHr, header, empty }) {
                     <Pills
                         scroll
                         label={t('Category')}
-                        options={categoryOptions((isCutOff && q ? null : narrowed.data)?.pages[0].counts)}
+                        options={categoryOptions(
+                            categories,
+                            (isCutOff && q ? null : narrowed.data)?.pages[0].counts,
+                        )}
                         value={category}
                         onChange={setCategory}
                     />

@@ -1,5 +1,6 @@
 import { FILE_RIGHTS } from '../../../../rules/documents';
 import { t } from '../../i18n';
+import '../../services/categories.service';
 import '../../services/documents.service';
 import { defineScreens } from '../routeTable';
 
@@ -72,6 +73,18 @@ defineScreens({
             figure: 'expiringDocuments',
         },
         load: () => import('../../screens/admin/ExpiringDocumentsScreen'),
+    },
+    DocumentCategories: {
+        path: 'console/categories',
+        access: 'documents',
+        menu: {
+            group: 'documents',
+            order: 9,
+            title: () => t('Document categories'),
+            hint: () => t('Add your own to the standard four'),
+            icon: 'tags',
+        },
+        load: () => import('../../screens/admin/CategoriesScreen'),
     },
     EditDocument: {
         path: 'console/documents/:id/edit',

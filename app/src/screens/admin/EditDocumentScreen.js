@@ -1,7 +1,7 @@
 import { documentChangeSchema } from '../../../../rules/documents';
 import { useAudienceLabel } from '../../components/audience/audienceWords';
-import { CATEGORY_LOOKS } from '../../components/documents/categoryLooks';
 import { ConfirmationFields, ExpiryField, NameFields } from '../../components/documents/DocumentFields';
+import { useCategories } from '../../components/documents/useCategories';
 import WithDocument from '../../components/documents/WithDocument';
 import FormAudience from '../../components/form/FormAudience';
 import FormScreen from '../../components/form/FormScreen';
@@ -14,11 +14,13 @@ import { toastSuccess } from '../../utils/toast';
 
 const showDay = (day) => (day ? dayLabel(day) : t('No date'));
 
+const CategoryLabel = ({ category }) => useCategories().of(category).label;
+
 const AudienceLabel = ({ audience }) => useAudienceLabel(audience);
 
 const editedFields = () => ({
     title: { label: t('Title') },
-    category: { label: t('Category'), show: (category) => CATEGORY_LOOKS[category].label },
+    category: { label: t('Category'), show: (category) => <CategoryLabel category={category} /> },
     audience: {
         label: t('Audience'),
         show: (audience) => <AudienceLabel audience={audience} />,

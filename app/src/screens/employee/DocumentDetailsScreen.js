@@ -1,12 +1,12 @@
 import ActionButton from '../../components/common/ActionButton';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
-import { CATEGORY_LOOKS } from '../../components/documents/categoryLooks';
 import DocumentTags from '../../components/documents/DocumentTags';
 import LeaverNote from '../../components/documents/LeaverNote';
 import ManageDocument from '../../components/documents/ManageDocument';
 import OpensList from '../../components/documents/OpensList';
 import { readerActions } from '../../components/documents/readerActions';
+import { useCategories } from '../../components/documents/useCategories';
 import { useDocument } from '../../components/documents/useDocument';
 import { useHolderLabel } from '../../components/documents/useHolderLabel';
 import VersionHistory from '../../components/documents/VersionHistory';
@@ -25,7 +25,7 @@ import { dayLabel, momentLabel } from '../../i18n/formats';
 
 function Summary({ document, onOpen }) {
     const { title, category, version, uploadedAt, expiresOn, requiresAck, ackDueDay, recalledAt } = document;
-    const { label, icon, tone } = CATEGORY_LOOKS[category];
+    const { label, icon, tone } = useCategories().of(category);
     return (
         <Card>
             <Stack row>

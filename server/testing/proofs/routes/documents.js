@@ -1,10 +1,13 @@
-import { ANY_MEMBER, anyHolding, audience, everyList, paper, pdf } from '../inputs.js';
-import { holding, ownerOr } from '../things.js';
+import { ANY_MEMBER, ANY_STAFF, anyHolding, audience, everyList, named, paper, pdf } from '../inputs.js';
+import { STAFF, holding, ownerOr } from '../things.js';
 
 const [MANAGERS, READERS] = [holding('documents'), ownerOr('documents')];
 
 export const rows = {
     'GET /documents': [ANY_MEMBER, null, {}, { q: 'secret' }, { recalled: true }],
+    'GET /document-categories': [ANY_MEMBER],
+    'POST /document-categories': [ANY_STAFF, null, named],
+    'PATCH /document-categories/:id': [STAFF, 'category', named],
     'GET /documents/expiring': [anyHolding('documents')],
     'POST /documents': [
         MANAGERS,
