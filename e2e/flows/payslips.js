@@ -17,9 +17,11 @@ export async function openReview(hr) {
     await hr.role('heading', 'Review payslips').waitFor();
 }
 
-/** Presses a button on the card of a file that waits. */
-export const onCard = (hr, name, button) =>
-    hr.role('group', name).getByRole('button', { name: button, exact: true }).click();
+/** At a desk, chooses the row of a file that waits and presses a button on its card. */
+export async function onCard(hr, name, button) {
+    await hr.role('row').filter({ hasText: name }).first().click();
+    await hr.role('group', name).getByRole('button', { name: button, exact: true }).click();
+}
 
 export async function publish(hr, count) {
     await hr.press(new RegExp(`^Publish ${count} `));

@@ -23,7 +23,9 @@ export const {
     batch: read({ query: (url) => url, topics }),
     batchGroup: readPages({
         query: ({ url, ...params }) =>
-            params.group === 'missing' ? { url: `${url}/missing` } : { url: `${url}/entries`, params },
+            params.group === 'missing'
+                ? { url: `${url}/missing`, params: { limit: params.limit } }
+                : { url: `${url}/entries`, params },
         topics,
     }),
     /** `action` is `resolve`, `amounts`, `month`, `publish`, `unschedule` or `recall`. */

@@ -8,9 +8,11 @@ import { opensRoute } from '../opens/index.js';
 import { decisionsSchema, newBatchSchema, publishSchema } from './inputs.js';
 import { deleteDraft, recallBatch } from './publish/recall.js';
 import { checkPublishAt, publishBatch, unscheduleBatch } from './publish/sending.js';
+import { sortField } from '../../platform/database/sorting.js';
 import { receiveBatch } from './receive.js';
 import { changeMonth, resolveBatch } from './review/decisions.js';
 import {
+    ENTRY_SORTS,
     batchSummary,
     listBatches,
     listEntries,
@@ -85,6 +87,7 @@ export function batchRoutes(kind) {
                 group: z.enum(groups),
                 cause: lineField('The cause', 100).optional(),
                 q: searchField,
+                sort: sortField(ENTRY_SORTS, 'position'),
             }),
             response: pageOf(schemas.entry),
             handler: onBatch(listEntries),

@@ -1,5 +1,4 @@
 import { UNDECIDED } from '../../../../rules/batches';
-import { counted, numberLabel } from '../../../../rules/text';
 import { useSession } from '../../hooks/useSession';
 import { momentLabel } from '../../i18n/formats';
 import Stack from '../common/Stack';
@@ -10,17 +9,28 @@ import ProgressBar from '../ui/ProgressBar';
 import Tag from '../ui/Tag';
 import { BATCH_LOOKS, batchTitle, countIn } from './looks';
 import { useBatchKind } from './useBatchKind';
+import { t } from '../../i18n';
+import { sentencesOf } from './sentences';
 
 /** Where a batch stands: who sent it, how many have viewed theirs, and what is left to do. */
 function BatchCard({ batch, onPress }) {
-    const { item } = useBatchKind();
+    const say = sentencesOf(useBatchKind());
     const { timeZone } = useSession().employee.company;
     const { state, isComplete, uploaderName, createdAt, publishAt, counts } = batch;
     const look = BATCH_LOOKS[state];
     const undecided = countIn(batch, UNDECIDED);
-    const viewed = `${numberLabel(counts.viewed)} of ${counted(counts.saved, item)} viewed`;
+    const tags = [
+        state === 'draft' && look,
+        !isComplete && state !== 'recalled' && { tone: 'error', label: t('Not all files arrived') },
+        state === 'published' &&
+            counts.ready > 0 && {
+                tone: 'primary',
+                label: t('{count, number} ready', { count: counts.ready }),
+            },
+        undecided > 0 && { tone: 'error', label: t('{count, number} not saved', { count: undecided }) },
+    ].filter(Boolean);
     return (
-        <Card edge={look.tone} onPress={onPress}>
+        <Card edge={tags.length > 0 ? 'warning' : undefined} onPress={onPress}>
             <Stack row>
                 <IconTile icon="layer-group" tone={look.tone} />
                 <Stack fill gap="none">
@@ -32,24 +42,21 @@ function BatchCard({ batch, onPress }) {
             </Stack>
             {counts.saved > 0 && (
                 <Stack gap="xs">
-                    <Text color="label">{viewed}</Text>
-                    <ProgressBar label="Viewed" tone="success" value={counts.viewed / counts.saved} />
+                    <Text color="label">{say.viewed({ viewed: counts.viewed, count: counts.saved })}</Text>
+                    <ProgressBar label={t('Viewed')} tone="success" value={counts.viewed / counts.saved} />
                 </Stack>
             )}
-            <Stack row wrap gap="sm">
-                {state === 'scheduled' ? (
-                    <Tag
-                        tone={look.tone}
-                        icon="clock"
-                        label={`Goes out ${momentLabel(publishAt, timeZone)}`}
-                    />
-                ) : (
-                    <Tag {...look} />
-                )}
-                {!isComplete && state !== 'recalled' && <Tag tone="error" label="Not all files arrived" />}
-                {counts.ready > 0 && <Tag tone="primary" label={`${numberLabel(counts.ready)} ready`} />}
-                {undecided > 0 && <Tag tone="error" label={`${numberLabel(undecided)} not saved`} />}
-            </Stack>
+            {state === 'scheduled' && (
+                <Text color="label">{t('Goes out {when}', { when: momentLabel(publishAt, timeZone) })}</Text>
+            )}
+            {state === 'recalled' && <Text color="label">{look.label}</Text>}
+            {tags.length > 0 && (
+                <Stack row wrap gap="sm">
+                    {tags.map((tag) => (
+                        <Tag key={tag.label} {...tag} />
+                    ))}
+                </Stack>
+            )}
         </Card>
     );
 }

@@ -1,17 +1,18 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ENTRY_GROUPS, UNDECIDED, UNPUBLISHED } from '../../../../rules/batches';
-import { useSearch } from '../../hooks/useSearch';
+import { useIsWide } from '../../hooks/useIsWide';
+import { t } from '../../i18n';
 import { batchUrl, useBatchGroupInfiniteQuery } from '../../services/batches.service';
-import SearchBox from '../common/SearchBox';
+import DataList from '../list/DataList';
+import { useList } from '../list/useList';
 import { useAmountActions } from '../payslips/useAmountActions';
 import WaitingAmountCard from '../payslips/WaitingAmountCard';
-import Avatar from '../ui/Avatar';
-import Card from '../ui/Card';
-import MenuRow from '../ui/MenuRow';
-import PagedList from '../ui/PagedList';
+import { useRows } from '../ui/PagedList';
 import Pills from '../ui/Pills';
-import Tag from '../ui/Tag';
 import BatchCard from './BatchCard';
+import { entryColumns } from './entryColumns';
+import EntryPane from './EntryPane';
 import GroupTools from './GroupTools';
 import { countIn } from './looks';
 import SettledCard from './SettledCard';
@@ -21,83 +22,105 @@ import WaitingCard from './WaitingCard';
 
 const SEARCH_FROM = 10;
 
-// What needs a decision comes first.
-const GROUPS = [
-    { value: 'held', label: 'Held' },
-    { value: 'conflicts', label: 'Conflicts' },
-    { value: 'unmatched', label: 'Unmatched' },
-    { value: 'amounts', label: 'Amounts', figure: 'waitingAmountCount' },
-    { value: 'saved', label: 'Saved', draftLabel: 'Ready' },
-    { value: 'missing', label: 'Got none', figure: 'missingCount' },
-    { value: 'closed', label: 'Closed' },
-];
-
+/** What needs a decision comes first. */
 const groupsOf = (batch) =>
-    GROUPS.map(({ value, label, draftLabel = label, figure }) => ({
-        value,
-        label: UNPUBLISHED.includes(batch.state) ? draftLabel : label,
-        count: figure ? batch[figure] : countIn(batch, ENTRY_GROUPS[value]),
-    })).filter(({ value, count }) =>
-        batch.state === 'recalled' ? value === 'closed' : count > 0 || value === 'saved',
-    );
+    [
+        { value: 'held', label: t('Held') },
+        { value: 'conflicts', label: t('Conflicts') },
+        { value: 'unmatched', label: t('Unmatched') },
+        { value: 'amounts', label: t('Amounts'), count: batch.waitingAmountCount ?? 0 },
+        { value: 'saved', label: UNPUBLISHED.includes(batch.state) ? t('Ready') : t('Saved') },
+        { value: 'missing', label: t('Got none'), count: batch.missingCount },
+        { value: 'closed', label: t('Closed') },
+    ]
+        .map((group) => ({ ...group, count: group.count ?? countIn(batch, ENTRY_GROUPS[group.value]) }))
+        .filter(({ value, count }) =>
+            batch.state === 'recalled' ? value === 'closed' : count > 0 || value === 'saved',
+        );
 
-const MissingCard = ({ person: { employeeId, name, employeeNumber, status } }) => (
-    <Card flush>
-        <MenuRow
-            leading={<Avatar person={{ id: employeeId, fullName: name }} />}
-            title={name}
-            hint={`No. ${employeeNumber}`}
-            trailing={status === 'invited' && <Tag label="Invited" />}
-        />
-    </Card>
-);
+function bulkActionsOf(group, { replace, keepBoth, acceptOwners, discard }) {
+    const own =
+        group === 'conflicts'
+            ? [
+                  { title: t('Replace'), run: replace },
+                  { title: t('Keep both'), run: keepBoth },
+              ]
+            : [{ title: t('Assign by their text'), run: acceptOwners }];
+    return () => [...own, { title: t('Discard'), tone: 'error', run: discard }];
+}
 
 /** A batch's files, one group at a time. When a group is used up, the next one shows. */
-function BatchReview({ batch }) {
+function BatchReview({ batch, chosen }) {
     const kind = useBatchKind();
+    const isWide = useIsWide();
     const actions = useEntryActions(batch);
     const amounts = useAmountActions(batch);
-    const { q, box } = useSearch();
-    const [chosen, setChosen] = useState();
+    const list = useList({ sort: 'position' });
+    const [currentId, setCurrentId] = useState();
     const groups = groupsOf(batch);
     const { value: group, count } = groups.find(({ value }) => value === chosen) ?? groups[0];
-    const canSearch = group === 'saved' && count > SEARCH_FROM;
-    const query = useBatchGroupInfiniteQuery({
-        url: batchUrl(kind, batch),
-        group,
-        q: canSearch ? q : undefined,
-    });
+    const hasFiles = group !== 'missing';
+    const canSearch = hasFiles && count > SEARCH_FROM;
+    const q = canSearch ? list.params.q : undefined;
+    const params = { ...list.params, q, group };
+    const query = useBatchGroupInfiniteQuery({ ...params, url: batchUrl(kind, batch) });
+    const loaded = useRows(query);
+    const rows = useMemo(
+        () => loaded.map((row) => ({ ...row, id: String(row.position ?? row.employeeId) })),
+        [loaded],
+    );
+    const isUndecided = UNDECIDED.includes(ENTRY_GROUPS[group]?.[0]);
+    const current =
+        rows.find(({ id }) => id === currentId) ?? (isUndecided || group === 'amounts' ? rows[0] : undefined);
 
-    function renderItem({ item }) {
-        if (group === 'missing') return <MissingCard person={item} />;
-        if (group === 'amounts')
-            return <WaitingAmountCard entry={item} currency={batch.currency} amounts={amounts} />;
-        if (UNDECIDED.includes(item.state)) return <WaitingCard entry={item} actions={actions} />;
-        return <SettledCard entry={item} currency={batch.currency} actions={actions} amounts={amounts} />;
+    function cardOf(entry) {
+        const { currency } = batch;
+        if (group === 'amounts') return <WaitingAmountCard {...{ entry, currency, amounts }} />;
+        if (UNDECIDED.includes(entry.state)) return <WaitingCard {...{ entry, actions }} />;
+        return <SettledCard {...{ entry, currency, actions, amounts }} />;
     }
     const header = (
         <>
             <BatchCard batch={batch} />
-            {groups.length > 1 && <Pills label="Files" options={groups} value={group} onChange={setChosen} />}
-            <GroupTools
-                batch={batch}
-                group={group}
-                entries={query.currentData?.pages[0].items ?? []}
-                actions={actions}
-                amounts={amounts}
-            />
-            {canSearch && <SearchBox label="Search by name or number" {...box} />}
+            {groups.length > 1 && (
+                <Pills
+                    label={t('Files')}
+                    options={groups}
+                    value={group}
+                    onChange={(next) => list.change({ group: next })}
+                />
+            )}
+            <GroupTools {...{ batch, group, actions, amounts }} entries={rows} />
         </>
     );
     return (
-        <PagedList
-            query={query}
-            header={header}
-            renderItem={renderItem}
-            keyExtractor={({ position, employeeId }) => String(position ?? employeeId)}
-            empty={{ icon: kind.icon, title: q ? 'No one matches' : kind.words.none }}
-        />
+        <View style={styles.sides}>
+            <View style={styles.list}>
+                <DataList
+                    {...{ query, header }}
+                    list={{ ...list, params }}
+                    items={rows}
+                    label={t('Files')}
+                    search={canSearch ? t('Search by name or number') : undefined}
+                    columns={entryColumns(group, kind, batch).map((column) =>
+                        count > 1 && (isWide || canSearch) ? column : { ...column, sort: undefined },
+                    )}
+                    card={hasFiles ? cardOf : undefined}
+                    actions={
+                        isUndecided && isWide && count > 1 ? bulkActionsOf(group, actions.many) : undefined
+                    }
+                    onCurrent={(row) => setCurrentId(row?.id)}
+                    empty={{ icon: kind.icon, title: q ? t('No one matches') : kind.words.none }}
+                />
+            </View>
+            {isWide && hasFiles && <EntryPane entry={current}>{current && cardOf(current)}</EntryPane>}
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    sides: { flex: 1, flexDirection: 'row' },
+    list: { flex: 1, minWidth: 0 },
+});
 
 export default BatchReview;

@@ -1,6 +1,5 @@
 import { MEGABYTE } from '../../../../rules/files';
 import { BATCH_LIMITS } from '../../../../rules/batches';
-import { counted } from '../../../../rules/text';
 import { pickFiles } from '../../platform/pickFiles';
 import { useFileDrop } from '../../platform/useFileDrop';
 import { themed } from '../../theme/themed';
@@ -17,9 +16,10 @@ import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
 import MenuRow from '../ui/MenuRow';
 import { useBatchKind } from './useBatchKind';
+import { t } from '../../i18n';
 
 const MOST_LISTED = 4;
-const LIMITS = `Up to ${counted(BATCH_LIMITS.files, 'file')} and ${BATCH_LIMITS.bytes / MEGABYTE} MB in one batch.`;
+const LIMITS = { files: BATCH_LIMITS.files, megabytes: BATCH_LIMITS.bytes / MEGABYTE };
 
 export const totalBytes = (files) => files.reduce((sum, { size }) => sum + (size ?? 0), 0);
 
@@ -31,9 +31,12 @@ function ChosenFiles({ files, onChange }) {
         return (
             <MenuRow
                 icon="copy"
-                title={counted(files.length, 'file')}
-                hint={`${sizeLabel(totalBytes(files))} · ${files[0].name} and others`}
-                trailing={remove('Remove all files', [])}
+                title={t('{count, plural, one {# file} other {# files}}', { count: files.length })}
+                hint={t('{size} · {name} and others', {
+                    size: sizeLabel(totalBytes(files)),
+                    name: files[0].name,
+                })}
+                trailing={remove(t('Remove all files'), [])}
             />
         );
     }
@@ -44,7 +47,7 @@ function ChosenFiles({ files, onChange }) {
             title={file.name}
             hint={file.size ? sizeLabel(file.size) : null}
             trailing={remove(
-                `Remove ${file.name}`,
+                t('Remove {name}', { name: file.name }),
                 files.filter((other) => other !== file),
             )}
         />
@@ -59,11 +62,15 @@ function FormBatchFiles({ name }) {
     const add = (arriving) => arriving.then((more) => onChange([...files, ...more]), toastError);
     const isOver = useFileDrop(add);
     return (
-        <Labelled label={words.files} hint={LIMITS} error={error}>
+        <Labelled
+            label={words.files}
+            hint={t('Up to {files, number} files and {megabytes, number} MB in one batch.', LIMITS)}
+            error={error}
+        >
             <Stack center gap="sm" style={[styles.target, isOver && styles.over]}>
                 <IconTile round icon="cloud-upload-alt" size={52} />
                 <Text variant="subtitle" center>
-                    {isOver === null ? words.add : 'Drop files or a folder here'}
+                    {isOver === null ? words.add : t('Drop files or a folder here')}
                 </Text>
                 <Text color="onTint" center>
                     {words.naming}
@@ -72,7 +79,7 @@ function FormBatchFiles({ name }) {
                     small
                     kind="tinted"
                     icon="paperclip"
-                    title="Choose files"
+                    title={t('Choose files')}
                     onPress={() => add(pickFiles({ kinds: ['pdf', 'zip'], multiple: true }))}
                 />
             </Stack>

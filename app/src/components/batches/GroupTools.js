@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { counted } from '../../../../rules/text';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import AmountNotes from '../payslips/AmountNotes';
 import Strip from '../ui/Strip';
 import { useBatchKind } from './useBatchKind';
+import { t } from '../../i18n';
 
 const button = (title, onPress) => <ActionButton small kind="tinted" title={title} onPress={onPress} />;
 
@@ -18,14 +18,20 @@ function ReadyNotes({ batch, amounts }) {
                 <Strip
                     tone="warning"
                     icon="eye-slash"
-                    text={`${counted(uncheckedCount, 'file is', 'files are')} not checked: locked, or with no text that says whose it is.`}
+                    text={t(
+                        '{count, plural, one {# file is} other {# files are}} not checked: locked, or with no text that says whose it is.',
+                        { count: uncheckedCount },
+                    )}
                 />
             )}
             {deactivatedCount > 0 && (
                 <Strip
                     tone="warning"
                     icon="user-slash"
-                    text={`${counted(deactivatedCount, 'file is', 'files are')} for someone who has left and cannot open it. You can download it for them from their file.`}
+                    text={t(
+                        '{count, plural, one {# file is} other {# files are}} for someone who has left and cannot open it. You can download it for them from their file.',
+                        { count: deactivatedCount },
+                    )}
                 />
             )}
         </>
@@ -42,16 +48,16 @@ function GroupTools({ batch, group, entries, actions, amounts }) {
             <Strip
                 tone="warning"
                 icon="coins"
-                text="These amounts from the table wait for you. The payslips do not."
-                action={entries.length > 1 && button('Use the table’s', amounts.acceptTable)}
+                text={t('These amounts from the table wait for you. The payslips do not.')}
+                action={entries.length > 1 && button(t('Use the table’s'), amounts.acceptTable)}
             />
         );
     }
     if (group === 'conflicts' && entries.length > 1) {
         return (
             <Stack row wrap gap="sm">
-                {button('Replace all', actions.replaceAll)}
-                {button('Keep both for all', actions.keepAll)}
+                {button(t('Replace all'), actions.replaceAll)}
+                {button(t('Keep both for all'), actions.keepAll)}
             </Stack>
         );
     }
@@ -65,11 +71,11 @@ function GroupTools({ batch, group, entries, actions, amounts }) {
                 <ActionButton
                     small
                     icon="eye"
-                    title="Go through the held pages"
+                    title={t('Go through the held pages')}
                     onPress={() => navigation.navigate(screens.held, { id: batch.id })}
                 />
             )}
-            {canAssign && button('Assign all by their text', () => actions.acceptAllOwners(group))}
+            {canAssign && button(t('Assign all by their text'), () => actions.acceptAllOwners(group))}
         </Stack>
     );
 }

@@ -1,5 +1,4 @@
-import { periodLabel } from '../../../../rules/payslips';
-import { counted, numberLabel } from '../../../../rules/text';
+import { periodLabel } from '../payslips/titles';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useKeys } from '../../platform/useKeys';
 import ActionButton from '../common/ActionButton';
@@ -12,6 +11,7 @@ import { offer } from '../ui/dialogs';
 import IconTile from '../ui/IconTile';
 import Strip from '../ui/Strip';
 import { WHEN_IT_GOES, recipientOf, slotTitle } from './looks';
+import { t } from '../../i18n';
 
 function Recipient({ person, what, size }) {
     return (
@@ -22,8 +22,12 @@ function Recipient({ person, what, size }) {
                 <IconTile round icon="question" tone="warning" size={size} />
             )}
             <Stack fill gap="none" aria-live="polite">
-                <Text variant="title">{person ? `Is this for ${person.fullName}?` : 'Whose is this?'}</Text>
-                <Text color="secondary">{person ? `No. ${person.employeeNumber} · ${what}` : what}</Text>
+                <Text variant="title">
+                    {person ? t('Is this for {name}?', { name: person.fullName }) : t('Whose is this?')}
+                </Text>
+                <Text color="secondary">
+                    {person ? `${t('No. {number}', { number: person.employeeNumber })} · ${what}` : what}
+                </Text>
             </Stack>
         </Stack>
     );
@@ -47,12 +51,12 @@ function HeldPanel({ batch, entry, isShown, waitingCount, actions, decide, onNex
     const { cause, title, count = 0 } = batch.causes.find((one) => one.cause === entry.cause) ?? {};
     const forGroup = [
         {
-            title: `Release all ${numberLabel(count)}`,
+            title: t('Release all {count, number}', { count }),
             icon: 'check-double',
             run: () => actions.releaseAll(cause),
         },
         {
-            title: `Discard all ${numberLabel(count)}`,
+            title: t('Discard all {count, number}', { count }),
             icon: 'trash-alt',
             tone: 'error',
             run: () => actions.discardAll(cause),
@@ -73,37 +77,40 @@ function HeldPanel({ batch, entry, isShown, waitingCount, actions, decide, onNex
     );
     const showMore = () =>
         offer(count > 1 ? title : entry.name, [
-            { title: 'It is someone else’s', icon: 'user-edit', run: another },
+            { title: t('It is someone else’s'), icon: 'user-edit', run: another },
             ...(count > 1 ? forGroup : []),
         ]);
     return (
         <>
             <Text variant="caption" color="secondary">
-                {entry.name} · {counted(waitingCount, 'file')} held
+                {entry.name} ·{' '}
+                {t('{count, plural, one {# file held} other {# files held}}', { count: waitingCount })}
             </Text>
             <Recipient person={person} what={slotTitle(batch, entry)} size={isWide ? 56 : 40} />
             <Strip tone="warning" text={entry.reason} />
             {printsAnother && (
                 <Stack row={!isWide}>
-                    {answer(`Yes, as ${printed}`, 'M', asPrinted, { tone: 'success' })}
+                    {answer(t('Yes, as {month}', { month: printed }), 'M', asPrinted, { tone: 'success' })}
                 </Stack>
             )}
             <Stack row={!isWide} gap="sm">
-                {person && answer('Yes', 'Y', yes, { kind: 'filled', tone: 'success' })}
-                {answer(isWide ? 'No, discard it' : 'Discard', 'N', no, { tone: 'error' })}
-                {isWide && answer(person ? 'It is someone else’s' : 'Choose whose it is', 'S', another)}
-                {answer('Next', '→', onNext, { tone: 'neutral' })}
-                {!isWide && <RoundButton icon="ellipsis-h" label="More answers" onPress={showMore} />}
+                {person && answer(t('Yes'), 'Y', yes, { kind: 'filled', tone: 'success' })}
+                {answer(isWide ? t('No, discard it') : t('Discard'), 'N', no, { tone: 'error' })}
+                {isWide && answer(person ? t('It is someone else’s') : t('Choose whose it is'), 'S', another)}
+                {answer(t('Next'), '→', onNext, { tone: 'neutral' })}
+                {!isWide && <RoundButton icon="ellipsis-h" label={t('More answers')} onPress={showMore} />}
             </Stack>
             {person && (
                 <Text variant="caption" color="secondary">
-                    {WHEN_IT_GOES[batch.state]} The audit log records who said yes.
+                    {WHEN_IT_GOES[batch.state]} {t('The audit log records who said yes.')}
                 </Text>
             )}
             {isWide && count > 1 && (
                 <Card>
                     <Text variant="strong">{title}</Text>
-                    <Text color="label">{counted(count, 'file is', 'files are')} held for this.</Text>
+                    <Text color="label">
+                        {t('{count, plural, one {# file is} other {# files are}} held for this.', { count })}
+                    </Text>
                     <Stack row wrap gap="sm">
                         {forGroup.map(({ title: label, tone, run }) => (
                             <ActionButton

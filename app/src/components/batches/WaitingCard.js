@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { payslipTitle } from '../../../../rules/payslips';
+import { payslipTitle } from '../payslips/titles';
 import ActionButton from '../common/ActionButton';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
@@ -7,21 +7,26 @@ import Text from '../common/Text';
 import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
 import { ENTRY_LOOKS } from './looks';
+import { t } from '../../i18n';
 
 /** `[title, action, tone]` for each thing that HR can decide about an entry. */
 function choicesFor({ state, year, employeeName, suggestedName }, actions) {
     if (state === 'conflict')
         return [
-            ['Replace', actions.replace],
-            ['Keep both', actions.keepBoth],
-            year && ['Another month', actions.changeMonth, 'neutral'],
+            [t('Replace'), actions.replace],
+            [t('Keep both'), actions.keepBoth],
+            year && [t('Another month'), actions.changeMonth, 'neutral'],
         ].filter(Boolean);
     return [
-        suggestedName && [`Assign to ${suggestedName}`, actions.assignAsSuggested],
+        suggestedName && [t('Assign to {name}', { name: suggestedName }), actions.assignAsSuggested],
         suggestedName
-            ? ['Someone else', actions.assignToAnother, 'neutral']
-            : ['Assign', actions.assignToAnother],
-        employeeName && [`Send to ${employeeName} anyway`, actions.assignAsNamed, 'warning'],
+            ? [t('Someone else'), actions.assignToAnother, 'neutral']
+            : [t('Assign'), actions.assignToAnother],
+        employeeName && [
+            t('Send to {name} anyway', { name: employeeName }),
+            actions.assignAsNamed,
+            'warning',
+        ],
     ].filter(Boolean);
 }
 
@@ -48,7 +53,7 @@ function WaitingCard({ entry, actions }) {
                 <Stack fill gap="none">
                     <Text variant="subtitle">{name}</Text>
                     <Text variant="caption" color="secondary">
-                        {place || 'Not saved'}
+                        {place || t('Not saved')}
                     </Text>
                 </Stack>
                 {fileId && (
@@ -56,7 +61,7 @@ function WaitingCard({ entry, actions }) {
                         bare
                         icon="trash-alt"
                         color="error"
-                        label="Discard"
+                        label={t('Discard')}
                         onPress={() => actions.discard(entry)}
                     />
                 )}
@@ -64,8 +69,8 @@ function WaitingCard({ entry, actions }) {
             <Text color="label">{reason}</Text>
             {fileId && (
                 <Stack row wrap gap="sm">
-                    {button(['Preview', actions.preview, 'neutral'])}
-                    {entry.rivals.length > 0 && button(['See the other', actions.showRival, 'neutral'])}
+                    {button([t('Preview'), actions.preview, 'neutral'])}
+                    {entry.rivals.length > 0 && button([t('See the other'), actions.showRival, 'neutral'])}
                     <Stack row wrap gap="sm" style={styles.choice}>
                         {choicesFor(entry, actions).map(button)}
                     </Stack>

@@ -1,13 +1,14 @@
 import * as z from 'zod';
 import { UNDECIDED } from '../../../../rules/batches';
 import { instantIn } from '../../../../rules/days';
-import { counted } from '../../../../rules/text';
 import Text from '../common/Text';
 import FormMoment from '../form/FormMoment';
 import SchemaForm from '../form/SchemaForm';
 import SubmitButton from '../form/SubmitButton';
 import { ask } from '../ui/dialogs';
 import { countIn } from './looks';
+import { t } from '../../i18n';
+import { sentencesOf } from './sentences';
 
 const schemaIn = (timeZone) =>
     z.object({
@@ -15,7 +16,7 @@ const schemaIn = (timeZone) =>
             if (!moment) return null;
             const instant = moment.day && moment.time && instantIn(timeZone, moment.day, moment.time);
             if (!(Date.parse(instant) > Date.now()))
-                context.addIssue('Choose a day and time that are still to come.');
+                context.addIssue(t('Choose a day and time that are still to come.'));
             return instant;
         }),
     });
@@ -24,17 +25,23 @@ function cautionsOf(batch) {
     const { noAmountCount, deactivatedCount } = batch;
     const undecided = countIn(batch, UNDECIDED);
     return [
-        'Each employee gets theirs with a notification.',
-        noAmountCount > 0 && `${counted(noAmountCount, 'has', 'have')} no net amount.`,
+        t('Each employee gets theirs with a notification.'),
+        noAmountCount > 0 &&
+            t('{count, plural, one {# has} other {# have}} no net amount.', { count: noAmountCount }),
         deactivatedCount > 0 &&
-            `${counted(deactivatedCount, 'is', 'are')} for someone who has left and cannot open it.`,
-        undecided > 0 && `${counted(undecided, 'other file stays', 'other files stay')} here, unsent.`,
+            t('{count, plural, one {# is} other {# are}} for someone who has left and cannot open it.', {
+                count: deactivatedCount,
+            }),
+        undecided > 0 &&
+            t('{count, plural, one {# other file stays} other {# other files stay}} here, unsent.', {
+                count: undecided,
+            }),
     ].filter(Boolean);
 }
 
 /** Resolves to `{ publishAt }`, which is null for now, or to undefined. */
 export const askWhenToPublish = (kind, batch, timeZone) =>
-    ask(`Publish ${counted(batch.counts.ready, kind.item)}?`, (answer) => (
+    ask(sentencesOf(kind).publish({ count: batch.counts.ready }), (answer) => (
         <SchemaForm schema={schemaIn(timeZone)} initialValues={{ publishAt: null }} onSubmit={answer}>
             {({ values }) => (
                 <>
@@ -42,9 +49,14 @@ export const askWhenToPublish = (kind, batch, timeZone) =>
                         {cautionsOf(batch).join(' ')}
                     </Text>
                     {batch.state !== 'published' && (
-                        <FormMoment name="publishAt" label="When" choices={['Now', 'Later']} daysAhead={1} />
+                        <FormMoment
+                            name="publishAt"
+                            label={t('When')}
+                            choices={[t('Now'), t('Later')]}
+                            daysAhead={1}
+                        />
                     )}
-                    <SubmitButton title={values.publishAt ? 'Schedule' : 'Publish'} />
+                    <SubmitButton title={values.publishAt ? t('Schedule') : t('Publish')} />
                 </>
             )}
         </SchemaForm>

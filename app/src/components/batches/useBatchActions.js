@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { UNDECIDED, UNPUBLISHED } from '../../../../rules/batches';
-import { periodLabel } from '../../../../rules/payslips';
-import { counted } from '../../../../rules/text';
+import { periodLabel } from '../payslips/titles';
 import { useSession } from '../../hooks/useSession';
 import { batchUrl, useChangeBatchMutation, useDeleteBatchMutation } from '../../services/batches.service';
 import { momentLabel } from '../../i18n/formats';
@@ -13,6 +12,8 @@ import { confirm, offer } from '../ui/dialogs';
 import { askWhenToPublish } from './askWhenToPublish';
 import { countIn } from './looks';
 import { useBatchKind } from './useBatchKind';
+import { t } from '../../i18n';
+import { sentencesOf } from './sentences';
 
 /** What HR can do with a batch as a whole. Nothing may be called until `batch` has loaded. */
 export function useBatchActions(id, batch) {
@@ -27,12 +28,17 @@ export function useBatchActions(id, batch) {
 
     /** Files can turn out to be conflicts, or sent already, at the moment of publishing. */
     function tellOutcome({ state, publishAt, counts }) {
-        if (state === 'scheduled') return toastSuccess(`Scheduled for ${momentLabel(publishAt, timeZone)}`);
+        if (state === 'scheduled')
+            return toastSuccess(t('Scheduled for {when}', { when: momentLabel(publishAt, timeZone) }));
         const sent = counts.saved - batch.counts.saved;
-        if (sent <= 0) return toastError(new Error('Nothing went out. The review says why.'));
+        if (sent <= 0) return toastError(new Error(t('Nothing went out. The review says why.')));
         const held = batch.counts.ready - sent;
-        const published = `${counted(sent, kind.item)} published`;
-        return toastSuccess(held > 0 ? `${published}. ${counted(held, 'file')} did not go out.` : published);
+        const published = sentencesOf(kind).published({ count: sent });
+        return toastSuccess(
+            held > 0
+                ? `${published} · ${t('{count, plural, one {# file} other {# files}} did not go out.', { count: held })}`
+                : published,
+        );
     }
 
     async function publish() {
@@ -44,60 +50,67 @@ export function useBatchActions(id, batch) {
     }
 
     async function changeMonth() {
-        const period = await chooseMonth('Month of the unsent files', { current: batch });
+        const period = await chooseMonth(t('Month of the unsent files'), { current: batch });
         if (period)
-            await report(change({ url, action: 'month', ...period }), `Moved to ${periodLabel(period)}`);
+            await report(
+                change({ url, action: 'month', ...period }),
+                t('Moved to {month}', { month: periodLabel(period) }),
+            );
     }
 
     async function recall() {
         const agreed = await confirm({
-            title: `Recall ${counted(batch.counts.saved, kind.item)}?`,
-            message:
+            title: sentencesOf(kind).recall({ count: batch.counts.saved }),
+            message: t(
                 'They leave the employees’ apps and their links stop working. Whatever they replaced comes back. Copies that people saved stay with them.',
-            action: 'Recall',
+            ),
+            action: t('Recall'),
             danger: true,
         });
-        if (agreed && (await report(change({ url, action: 'recall' }), 'Batch recalled')))
-            await showOpeners('Who had opened them');
+        if (agreed && (await report(change({ url, action: 'recall' }), t('Batch recalled'))))
+            await showOpeners(t('Who had opened them'));
     }
 
     async function remove() {
-        const question = { title: 'Delete this batch?', message: 'No one has received anything from it.' };
-        const agreed = await confirm({ ...question, action: 'Delete', danger: true });
-        if (agreed && (await report(deleteDraft(url), 'Batch deleted'))) navigation.goBack();
+        const question = {
+            title: t('Delete this batch?'),
+            message: t('No one has received anything from it.'),
+        };
+        const agreed = await confirm({ ...question, action: t('Delete'), danger: true });
+        if (agreed && (await report(deleteDraft(url), t('Batch deleted')))) navigation.goBack();
     }
 
     function showMore() {
         const isUnpublished = UNPUBLISHED.includes(batch.state);
         const isOpenPayroll = kind.isMonthly && batch.state !== 'recalled';
-        return offer('This batch', [
+        return offer(t('This batch'), [
             isOpenPayroll && {
-                title: 'Add net amounts',
-                hint: 'From a CSV or XLSX file',
+                title: t('Add net amounts'),
+                hint: t('From a CSV or XLSX file'),
                 icon: 'coins',
                 run: amounts.addTable,
             },
             isOpenPayroll &&
                 countIn(batch, ['ready', ...UNDECIDED]) > 0 && {
-                    title: 'Change the month',
-                    hint: 'Of every file that has not been sent',
+                    title: t('Change the month'),
+                    hint: t('Of every file that has not been sent'),
                     icon: 'calendar-alt',
                     run: changeMonth,
                 },
             batch.state === 'scheduled' && {
-                title: 'Cancel the schedule',
-                hint: 'It stays here, unpublished',
+                title: t('Cancel the schedule'),
+                hint: t('It stays here, unpublished'),
                 icon: 'calendar-times',
-                run: () => report(change({ url, action: 'unschedule' }), 'Schedule cancelled'),
+                run: () => report(change({ url, action: 'unschedule' }), t('Schedule cancelled')),
             },
             !isUnpublished && {
-                title: 'Who opened these',
+                title: t('Who opened these'),
                 icon: 'eye',
-                run: () => showOpeners('Who opened these'),
+                run: () => showOpeners(t('Who opened these')),
             },
-            isUnpublished && { title: 'Delete the batch', icon: 'trash-alt', tone: 'error', run: remove },
+            isUnpublished && { title: t('Delete the batch'), icon: 'trash-alt', tone: 'error', run: remove },
             batch.state === 'published' && {
-                title: 'Recall the batch',
+                title: t('Recall the batch'),
                 icon: 'undo',
                 tone: 'error',
                 run: recall,

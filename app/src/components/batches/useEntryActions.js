@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { labelField } from '../../../../rules/payslipInputs';
 import { PAYSLIP_LABEL_MAX } from '../../../../rules/payslips';
-import { counted } from '../../../../rules/text';
 import { allEntriesOf, batchUrl, useChangeBatchMutation } from '../../services/batches.service';
 import { report, toastError } from '../../utils/toast';
 import { chooseMonth } from '../payslips/chooseMonth';
@@ -10,18 +9,19 @@ import { confirm, offer } from '../ui/dialogs';
 import { askForText } from './askForText';
 import { WHEN_IT_GOES, recipientOf, slotTitle } from './looks';
 import { useBatchKind } from './useBatchKind';
+import { t } from '../../i18n';
+import { sentencesOf } from './sentences';
 
 const askLabel = () =>
-    askForText('Keep both', {
-        label: 'Label',
-        hint: 'The employee sees it beside the month, as in Bonus or Advance.',
+    askForText(t('Keep both'), {
+        label: t('Label'),
+        hint: t('The employee sees it beside the month, as in Bonus or Advance.'),
         limit: PAYSLIP_LABEL_MAX,
         field: labelField,
-        action: 'Keep both',
+        action: t('Keep both'),
     });
 
-const SEVERAL = 'Where someone has several, choose Replace on the file’s own card.';
-const KEPT = 'The earlier one comes back if you recall the new one.';
+const several = () => t('Where someone has several, choose Replace on the file’s own card.');
 
 const sentences = (...parts) => parts.filter(Boolean).join(' ');
 const replacement = ({ fileId }, rival) => ({ fileId, action: 'replace', replacesFileId: rival?.fileId });
@@ -36,6 +36,7 @@ export function useEntryActions(batch) {
     const navigation = useNavigation();
     const [change] = useChangeBatchMutation();
     const url = batchUrl(kind, batch);
+    const say = sentencesOf(kind);
     const when = WHEN_IT_GOES[batch.state];
     const send = (decisions, success) => report(change({ url, action: 'resolve', decisions }), success);
     const decide = (entries, decision, success) =>
@@ -52,7 +53,7 @@ export function useEntryActions(batch) {
         if (entry.rivals.length <= 1) return act(entry.rivals[0]);
         const choiceOf = (rival) => ({
             title: titleOf(entry, rival),
-            hint: rival.name ?? 'Already sent',
+            hint: rival.name ?? t('Already sent'),
             icon: kind.icon,
             run: () => act(rival),
         });
@@ -61,98 +62,104 @@ export function useEntryActions(batch) {
 
     /** `warning` is what speaks against it. */
     async function assign(entry, person, warning) {
-        const period = hasMonth(entry) ? {} : await chooseMonth('Which month is it for?');
+        const period = hasMonth(entry) ? {} : await chooseMonth(t('Which month is it for?'));
         if (!period) return false;
-        const title = titleOf(entry, period);
-        const outcome = kind.isMonthly
-            ? `${entry.name} becomes their payslip for ${title}.`
-            : `${entry.name} becomes their “${title}”.`;
+        const outcome = say.becomes({ file: entry.name, title: titleOf(entry, period) });
         const agreed = await confirm({
-            title: `Assign to ${person.fullName}?`,
+            title: t('Assign to {name}?', { name: person.fullName }),
             message: sentences(warning, outcome, when),
-            action: 'Assign',
+            action: t('Assign'),
             danger: Boolean(warning),
         });
         return agreed && decide([entry], { action: 'assign', employeeId: person.id, ...period });
     }
 
     const confirmReplacing = async (decisions, title, message) =>
-        (await confirm({ title, message, action: 'Replace', danger: true })) && send(decisions);
+        (await confirm({ title, message, action: t('Replace'), danger: true })) && send(decisions);
 
     const replace = (entry) =>
-        withRival(entry, 'Which one does it replace?', (rival) =>
+        withRival(entry, t('Which one does it replace?'), (rival) =>
             confirmReplacing(
                 [replacement(entry, rival)],
-                `Replace ${entry.employeeName}’s ${kind.item}?`,
+                say.replaceOne({ name: entry.employeeName }),
                 sentences(
-                    `The new file takes the place of ${titleOf(entry, rival)}.`,
+                    t('The new file takes the place of {title}.', { title: titleOf(entry, rival) }),
                     when,
-                    !rival?.name && KEPT,
+                    !rival?.name && t('The earlier one comes back if you recall the new one.'),
                 ),
             ),
         );
 
     function replaceAll(entries) {
         const clear = entries.filter(({ rivals }) => rivals.length <= 1);
-        if (clear.length === 0) return toastError(new Error(SEVERAL));
+        if (clear.length === 0) return toastError(new Error(several()));
         return confirmReplacing(
             clear.map((entry) => replacement(entry, entry.rivals[0])),
-            `Replace ${counted(clear.length, kind.item)}?`,
+            say.replace({ count: clear.length }),
             sentences(
-                'Each new file takes the place of the earlier one.',
+                t('Each new file takes the place of the earlier one.'),
                 when,
-                clear.length < entries.length && SEVERAL,
+                clear.length < entries.length && several(),
             ),
         );
     }
 
     async function keepBoth(entries) {
         const answer = kind.isMonthly ? await askLabel() : {};
-        return answer && decide(entries, { action: 'keepBoth', label: answer.value }, 'Both are kept');
+        return answer && decide(entries, { action: 'keepBoth', label: answer.value }, t('Both are kept'));
     }
 
     async function assignAll(entries, question, success) {
         const placed = entries.filter((entry) => recipientOf(entry) && hasMonth(entry));
-        if (placed.length === 0) return toastError(new Error('None of these has a person and a month yet.'));
-        return (
-            (await confirm(question(counted(placed.length, 'file')))) && send(placed.map(assignment), success)
-        );
+        if (placed.length === 0)
+            return toastError(new Error(t('None of these has a person and a month yet.')));
+        return (await confirm(question(placed.length))) && send(placed.map(assignment), success);
     }
 
     const acceptOwners = (entries) =>
         assignAll(
             entries.filter(({ suggestedEmployeeId }) => suggestedEmployeeId),
-            (files) => ({
-                title: `Assign ${files}?`,
-                message: sentences('Each goes to the employee whom its text identifies.', when),
-                action: 'Assign',
+            (count) => ({
+                title: t('{count, plural, one {Assign # file?} other {Assign # files?}}', { count }),
+                message: sentences(t('Each goes to the employee whom its text identifies.'), when),
+                action: t('Assign'),
             }),
-            'Assigned',
+            t('Assigned'),
         );
 
     const release = (entries) =>
         assignAll(
             entries,
-            (files) => ({
-                title: `Release ${files}?`,
+            (count) => ({
+                title: t('{count, plural, one {Release # file?} other {Release # files?}}', { count }),
                 message: sentences(
-                    'Each goes to the person shown beside it, also those that you have not looked at.',
+                    t('Each goes to the person shown beside it, also those that you have not looked at.'),
                     when,
-                    'The audit log records that you released them.',
+                    t('The audit log records that you released them.'),
                 ),
-                action: 'Release',
+                action: t('Release'),
                 danger: true,
             }),
-            'Released',
+            t('Released'),
         );
 
-    async function discard(entries) {
+    async function discard(chosen) {
+        const entries = chosen.filter(({ fileId }) => fileId);
+        if (entries.length === 0) return false;
         const [title, message] =
             entries.length === 1
-                ? ['Discard this file?', `${entries[0].name} is deleted and reaches no one.`]
-                : [`Discard ${counted(entries.length, 'file')}?`, 'They are deleted and reach no one.'];
-        const agreed = await confirm({ title, message, action: 'Discard', danger: true });
-        return agreed && decide(entries, { action: 'discard' }, 'Discarded');
+                ? [
+                      t('Discard this file?'),
+                      t('{name} is deleted and reaches no one.', { name: entries[0].name }),
+                  ]
+                : [
+                      t('{count, plural, one {Discard # file?} other {Discard # files?}}', {
+                          count: entries.length,
+                      }),
+                      t('They are deleted and reach no one.'),
+                  ];
+        const agreed = await confirm({ title, message, action: t('Discard'), danger: true });
+        return agreed && decide(entries, { action: 'discard' }, t('Discarded'));
     }
 
     const forAll = (params, act) =>
@@ -162,6 +169,8 @@ export function useEntryActions(batch) {
         replace,
         keepBoth: (entry) => keepBoth([entry]),
         discard: (entry) => discard([entry]),
+        /** For the rows that are selected. */
+        many: { replace: replaceAll, keepBoth, acceptOwners, discard },
         replaceAll: () => forAll({ group: 'conflicts' }, replaceAll),
         keepAll: () => forAll({ group: 'conflicts' }, keepBoth),
         acceptAllOwners: (group) => forAll({ group }, acceptOwners),
@@ -173,7 +182,7 @@ export function useEntryActions(batch) {
         sayNo: (entry) => decide([entry], { action: 'discard' }),
         preview: ({ fileId, name }) => show(fileId, name),
         showRival: (entry) =>
-            withRival(entry, 'Which one?', (rival) => show(rival.fileId, titleOf(entry, rival))),
+            withRival(entry, t('Which one?'), (rival) => show(rival.fileId, titleOf(entry, rival))),
         open: (entry) => navigation.navigate(kind.screens.item, { id: entry.payslipId ?? entry.documentId }),
         assignAsNamed: (entry) =>
             assign(entry, { id: entry.employeeId, fullName: entry.employeeName }, entry.reason),
@@ -183,10 +192,10 @@ export function useEntryActions(batch) {
             return person && assign(entry, person);
         },
         async changeMonth(entry) {
-            const period = await chooseMonth('Which month is it for?', { current: entry });
+            const period = await chooseMonth(t('Which month is it for?'), { current: entry });
             return (
                 period &&
-                decide([entry], { action: 'assign', label: entry.label, ...period }, 'Month changed')
+                decide([entry], { action: 'assign', label: entry.label, ...period }, t('Month changed'))
             );
         },
     };

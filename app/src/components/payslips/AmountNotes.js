@@ -1,14 +1,14 @@
-import { counted } from '../../../../rules/text';
 import ActionButton from '../common/ActionButton';
 import Text from '../common/Text';
 import { ask } from '../ui/dialogs';
 import Strip from '../ui/Strip';
+import { t } from '../../i18n';
 
 const showProblems = (problems) =>
-    ask('Amounts that were left out', () =>
+    ask(t('Amounts that were left out'), () =>
         problems.map(({ row, message }, index) => (
             <Text key={index} color="label">
-                {row ? `Row ${row}: ${message}` : message}
+                {row ? t('Row {row}: {message}', { row, message }) : message}
             </Text>
         )),
     );
@@ -20,12 +20,15 @@ function AmountNotes({ batch: { amountProblems, suggestionCount }, amounts }) {
             {suggestionCount > 0 && (
                 <Strip
                     icon="coins"
-                    text={`${counted(suggestionCount, 'net amount')} can be taken from the PDFs.`}
+                    text={t(
+                        '{count, plural, one {# net amount} other {# net amounts}} can be taken from the PDFs.',
+                        { count: suggestionCount },
+                    )}
                     action={
                         <ActionButton
                             small
-                            title="Accept"
-                            label="Accept the amounts"
+                            title={t('Accept')}
+                            label={t('Accept the amounts')}
                             busy={amounts.isBusy}
                             onPress={amounts.acceptSuggestions}
                         />
@@ -35,12 +38,12 @@ function AmountNotes({ batch: { amountProblems, suggestionCount }, amounts }) {
             {amountProblems.length > 0 && (
                 <Strip
                     tone="warning"
-                    text="Some amounts in the table were left out."
+                    text={t('Some amounts in the table were left out.')}
                     action={
                         <ActionButton
                             small
                             tone="warning"
-                            title="See why"
+                            title={t('See why')}
                             onPress={() => showProblems(amountProblems)}
                         />
                     }

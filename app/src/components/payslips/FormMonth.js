@@ -1,4 +1,4 @@
-import { periodLabel } from '../../../../rules/payslips';
+import { periodLabel } from './titles';
 import Labelled from '../common/Labelled';
 import PickerBox from '../common/PickerBox';
 import { useFormField } from '../form/useFormField';

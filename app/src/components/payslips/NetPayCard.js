@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { payslipTitle } from '../../../../rules/payslips';
+import { payslipTitle } from './titles';
 import { themed } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
 import Icon from '../common/Icon';
@@ -7,6 +7,7 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { amountText } from './amountText';
+import { t } from '../../i18n';
 
 /** The latest net amount. Tapping it hides or shows every amount in the list. */
 function NetPayCard({ payslip, isHidden, onToggle }) {
@@ -14,12 +15,12 @@ function NetPayCard({ payslip, isHidden, onToggle }) {
     return (
         <Touchable onPress={onToggle} style={styles.card}>
             <Stack fill gap="xs">
-                <Text color="onFill">Net pay · {payslipTitle(payslip)}</Text>
+                <Text color="onFill">{t('Net pay · {title}', { title: payslipTitle(payslip) })}</Text>
                 <Text variant="display" color="onFill">
                     {amountText(payslip, isHidden)}
                 </Text>
                 <Text variant="caption" color="onFill">
-                    {isHidden ? 'Tap to show amounts' : 'Tap to hide amounts'}
+                    {isHidden ? t('Tap to show amounts') : t('Tap to hide amounts')}
                 </Text>
             </Stack>
             <View style={styles.eye}>

@@ -6,6 +6,7 @@ import MonthCard from './MonthCard';
 import NetPayCard from './NetPayCard';
 import { useHiddenAmounts } from './useHiddenAmounts';
 import YearHeading from './YearHeading';
+import { t } from '../../i18n';
 
 const withYearHeadings = (payslips) =>
     payslips.flatMap((payslip, index) =>
@@ -57,10 +58,10 @@ function PayslipList({ header, employeeId }) {
             }
             empty={{
                 icon: 'file-invoice-dollar',
-                title: 'No payslips yet',
+                title: t('No payslips yet'),
                 hint: isOwn
-                    ? 'You get a notification when HR publishes one.'
-                    : 'Send them from Upload payslips in the HR Console.',
+                    ? t('You get a notification when HR publishes one.')
+                    : t('Send them from Upload payslips in the HR Console.'),
             }}
         />
     );

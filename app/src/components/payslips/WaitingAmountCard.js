@@ -1,18 +1,19 @@
-import { moneyLabel } from '../../../../rules/money';
-import { payslipTitle } from '../../../../rules/payslips';
+import { moneyLabel } from '../../i18n/formats';
+import { payslipTitle } from './titles';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Card from '../ui/Card';
 import FactRow from '../ui/FactRow';
+import { t } from '../../i18n';
 
 /** A payslip for which the table gives another amount than its PDF prints, or than its owner sees. */
 function WaitingAmountCard({ entry, currency, amounts }) {
     const { employeeName, netAmount, suggestedAmount, tableAmount } = entry;
     const known = [
-        ['The table says', tableAmount],
-        ['The PDF prints', suggestedAmount],
-        ['They see now', netAmount],
+        [t('The table says'), tableAmount],
+        [t('The PDF prints'), suggestedAmount],
+        [t('They see now'), netAmount],
     ].filter(([, amount]) => amount !== null);
     const button = (title, onPress, tone) => (
         <ActionButton key={title} small kind="tinted" tone={tone} title={title} onPress={onPress} />
@@ -30,9 +31,11 @@ function WaitingAmountCard({ entry, currency, amounts }) {
             ))}
             <Stack row wrap gap="sm">
                 {[...new Set(known.map(([, amount]) => amount))].map((amount) =>
-                    button(`Use ${moneyLabel(amount, currency)}`, () => amounts.set(entry, amount)),
+                    button(t('Use {amount}', { amount: moneyLabel(amount, currency) }), () =>
+                        amounts.set(entry, amount),
+                    ),
                 )}
-                {button('Type another', () => amounts.type(entry), 'neutral')}
+                {button(t('Type another'), () => amounts.type(entry), 'neutral')}
             </Stack>
         </Card>
     );

@@ -1,16 +1,21 @@
 import { StyleSheet } from 'react-native';
-import { counted } from '../../../../rules/text';
 import { space } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import ArchiveButton from '../documents/ArchiveButton';
 import { amountText } from './amountText';
+import { t } from '../../i18n';
 
 function totalText(total, isHidden) {
     const { count, knownCount } = total;
-    const payslips = counted(count, 'payslip');
-    if (knownCount === 0) return payslips;
-    return `${amountText(total, isHidden)} net from ${knownCount < count ? `${knownCount} of ` : ''}${payslips}`;
+    if (knownCount === 0) return t('{count, plural, one {# payslip} other {# payslips}}', { count });
+    const params = { count, knownCount, amount: amountText(total, isHidden) };
+    return knownCount < count
+        ? t(
+              '{amount} net from {knownCount, number} of {count, plural, one {# payslip} other {# payslips}}',
+              params,
+          )
+        : t('{amount} net from {count, plural, one {# payslip} other {# payslips}}', params);
 }
 
 /** A year with its totals, one for each currency. */
@@ -31,8 +36,8 @@ function YearHeading({ employeeId, year, totals, isHidden }) {
                 small
                 url="/payslip-archives"
                 params={{ year, employeeId }}
-                title="ZIP"
-                label={`Download ${year} as a ZIP`}
+                title={t('ZIP')}
+                label={t('Download {year} as a ZIP', { year: String(year) })}
             />
         </Stack>
     );

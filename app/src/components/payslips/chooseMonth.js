@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { FIRST_YEAR, LAST_YEAR, MONTH_NAMES } from '../../../../rules/payslips';
+import { FIRST_YEAR, LAST_YEAR } from '../../../../rules/payslips';
 import ActionButton from '../common/ActionButton';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import { ask } from '../ui/dialogs';
 import Pills from '../ui/Pills';
+import { t } from '../../i18n';
+import { monthName } from './titles';
 
-const QUARTERS = [0, 3, 6, 9].map((first) =>
-    MONTH_NAMES.slice(first, first + 3).map((label, at) => ({ label, value: first + at + 1 })),
-);
+const QUARTERS = [1, 4, 7, 10].map((first) => [first, first + 1, first + 2]);
 
 function MonthGrid({ current, none, onChoose }) {
     const [year, setYear] = useState(current?.year ?? new Date().getFullYear());
@@ -18,7 +18,7 @@ function MonthGrid({ current, none, onChoose }) {
             <Stack row>
                 <RoundButton
                     icon="chevron-left"
-                    label="Year before"
+                    label={t('Year before')}
                     disabled={year <= FIRST_YEAR}
                     onPress={() => setYear(year - 1)}
                 />
@@ -29,7 +29,7 @@ function MonthGrid({ current, none, onChoose }) {
                 </Stack>
                 <RoundButton
                     icon="chevron-right"
-                    label="Year after"
+                    label={t('Year after')}
                     disabled={year >= LAST_YEAR}
                     onPress={() => setYear(year + 1)}
                 />
@@ -39,8 +39,8 @@ function MonthGrid({ current, none, onChoose }) {
                     <Pills
                         key={index}
                         segments
-                        label={`Quarter ${index + 1} of ${year}`}
-                        options={months}
+                        label={t('Quarter {quarter} of {year}', { quarter: index + 1, year: String(year) })}
+                        options={months.map((value) => ({ value, label: monthName(value) }))}
                         value={year === current?.year && current.month}
                         onChange={(month) => onChoose({ year, month })}
                     />

@@ -1,20 +1,21 @@
 import * as z from 'zod';
 import FormFiles from '../form/FormFiles';
 import FormMonth from './FormMonth';
+import { t } from '../../i18n';
 
 const Details = () => (
     <>
         <FormMonth
             name="period"
-            label="Month"
-            none="As the files say"
-            hint="It applies to files whose name has no month. You can change it in the review."
+            label={t('Month')}
+            none={t('As the files say')}
+            hint={t('It applies to files whose name has no month. You can change it in the review.')}
         />
         <FormFiles
             name="amountFiles"
-            label="Net amounts (optional)"
-            hint="A CSV or XLSX file with a column of employee numbers and one of net amounts."
-            action="Choose a table"
+            label={t('Net amounts (optional)')}
+            hint={t('A CSV or XLSX file with a column of employee numbers and one of net amounts.')}
+            action={t('Choose a table')}
             kinds={['table']}
         />
     </>

@@ -1,22 +1,24 @@
-import { payslipTitle } from '../../../../rules/payslips';
+import { payslipTitle } from './titles';
 import { useRecallPayslipMutation } from '../../services/payslips.service';
 import { report } from '../../utils/toast';
 import { showOpens } from '../documents/OpensList';
 import { confirm } from '../ui/dialogs';
+import { t } from '../../i18n';
 
 /** Asks, recalls a payslip, and then shows who had opened it. `onRecalled` runs in between. */
 export function useRecallPayslip() {
     const [recall] = useRecallPayslipMutation();
     return async (payslip, onRecalled) => {
         const agreed = await confirm({
-            title: `Recall the ${payslipTitle(payslip)} payslip?`,
-            message:
+            title: t('Recall the {title} payslip?', { title: payslipTitle(payslip) }),
+            message: t(
                 'It leaves the employee’s app and its links stop working. If it was a correction, the earlier one comes back. A copy that they saved stays with them.',
-            action: 'Recall',
+            ),
+            action: t('Recall'),
             danger: true,
         });
-        if (!agreed || !(await report(recall(payslip.id), 'Payslip recalled'))) return;
+        if (!agreed || !(await report(recall(payslip.id), t('Payslip recalled')))) return;
         onRecalled?.();
-        await showOpens(`/payslips/${payslip.id}/opens`, 'Who had opened it');
+        await showOpens(`/payslips/${payslip.id}/opens`, t('Who had opened it'));
     };
 }

@@ -1,4 +1,3 @@
-import { counted } from '../../../../rules/text';
 import BatchReview from '../../components/batches/BatchReview';
 import { useBatchActions } from '../../components/batches/useBatchActions';
 import { useBatchKind } from '../../components/batches/useBatchKind';
@@ -7,6 +6,8 @@ import RoundButton from '../../components/common/RoundButton';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
 import { batchUrl, useBatchQuery } from '../../services/batches.service';
+import { t } from '../../i18n';
+import { sentencesOf } from '../../components/batches/sentences';
 
 function BatchScreen({ route }) {
     const kind = useBatchKind();
@@ -16,15 +17,17 @@ function BatchScreen({ route }) {
     const readyCount = batch?.state === 'recalled' ? 0 : batch?.counts.ready;
     const button =
         batch?.state === 'scheduled'
-            ? { kind: 'tinted', icon: 'clock', title: 'Publish at another time' }
-            : { icon: 'paper-plane', title: `Publish ${counted(readyCount ?? 0, kind.item)}` };
+            ? { kind: 'tinted', icon: 'clock', title: t('Publish at another time') }
+            : { icon: 'paper-plane', title: sentencesOf(kind).publish({ count: readyCount ?? 0 }) };
     return (
         <Screen
             title={batch?.state === 'draft' ? kind.words.review : kind.words.batch}
-            actions={batch && <RoundButton icon="ellipsis-h" label="More" onPress={showMore} />}
+            actions={batch && <RoundButton icon="ellipsis-h" label={t('More')} onPress={showMore} />}
             footer={readyCount > 0 && <ActionButton {...button} busy={isBusy} onPress={publish} />}
         >
-            <Loaded query={query}>{(loaded) => <BatchReview batch={loaded} />}</Loaded>
+            <Loaded query={query}>
+                {(loaded) => <BatchReview batch={loaded} chosen={route.params.group} />}
+            </Loaded>
         </Screen>
     );
 }

@@ -3,6 +3,7 @@ import { useBatchKind } from '../../components/batches/useBatchKind';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import { useBatchesInfiniteQuery } from '../../services/batches.service';
+import { t } from '../../i18n';
 
 function BatchesScreen({ navigation }) {
     const { url, screens, words } = useBatchKind();
@@ -19,7 +20,7 @@ function BatchesScreen({ navigation }) {
                         onPress={() => navigation.navigate(screens.batch, { id: item.id })}
                     />
                 )}
-                empty={{ icon: 'layer-group', title: 'No batches yet', hint: words.start }}
+                empty={{ icon: 'layer-group', title: t('No batches yet'), hint: words.start }}
             />
         </Screen>
     );

@@ -14,6 +14,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { batchUrl, useBatchGroupInfiniteQuery, useBatchQuery } from '../../services/batches.service';
 import { themed } from '../../theme/themed';
 import { space } from '../../theme/tokens';
+import { t } from '../../i18n';
 
 // A file can be held again, for another person.
 const keyOf = ({ fileId, employeeId, cause }) => `${fileId} ${employeeId} ${cause}`;
@@ -49,8 +50,8 @@ function HeldPages({ batch, held, onDone }) {
     if (isOver) {
         return (
             <Page>
-                <BlankSlate icon="check" tone="success" title="No pages are held" />
-                <ActionButton title="Back to the batch" onPress={onDone} />
+                <BlankSlate icon="check" tone="success" title={t('No pages are held')} />
+                <ActionButton title={t('Back to the batch')} onPress={onDone} />
             </Page>
         );
     }
@@ -99,7 +100,7 @@ function HeldPagesScreen({ navigation, route }) {
     );
     const leave = () => navigation.popTo(kind.screens.batch, route.params);
     return (
-        <Screen title="Held pages">
+        <Screen title={t('Held pages')}>
             <Loaded query={query}>
                 {(batch) => (
                     <Loaded query={held}>
@@ -116,7 +117,7 @@ const edgeOf = (colors) => ({ flexGrow: 0, borderColor: colors.border, backgroun
 const useStyles = themed(({ colors }) => ({
     frame: { flex: 1 },
     sideBySide: { flexDirection: 'row' },
-    beside: { ...edgeOf(colors), width: 360, borderLeftWidth: 1 },
+    beside: { ...edgeOf(colors), width: 360, borderStartWidth: 1 },
     below: { ...edgeOf(colors), maxHeight: '50%', borderTopWidth: 1 },
     panel: { padding: space.lg, gap: space.md },
 }));

@@ -5,7 +5,6 @@ import { v4 as newId } from 'uuid';
 import * as z from 'zod';
 import { passwordField } from '../../../../rules/payslipInputs';
 import { BATCH_LIMITS } from '../../../../rules/batches';
-import { counted, numberLabel } from '../../../../rules/text';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
 import FormScreen from '../../components/form/FormScreen';
@@ -20,17 +19,18 @@ import Strip from '../../components/ui/Strip';
 import { refetch } from '../../services/endpoints';
 import { isPassing } from '../../services/http.service';
 import { sendDraft } from '../../services/batches.service';
+import { t } from '../../i18n';
 
-const TOO_MUCH = 'This is more than one batch can hold. Send the files in several batches.';
+const tooMuch = () => t('This is more than one batch can hold. Send the files in several batches.');
 
-const sharedFields = {
+const sharedFields = () => ({
     files: z
         .array(z.any())
-        .min(1, 'Choose at least one file.')
-        .max(BATCH_LIMITS.files, TOO_MUCH)
-        .refine((files) => totalBytes(files) <= BATCH_LIMITS.bytes, TOO_MUCH),
+        .min(1, t('Choose at least one file.'))
+        .max(BATCH_LIMITS.files, tooMuch())
+        .refine((files) => totalBytes(files) <= BATCH_LIMITS.bytes, tooMuch()),
     password: passwordField,
-};
+});
 
 const FORMS = { payslip: payslipBatchForm, document: documentBatchForm };
 
@@ -43,28 +43,31 @@ const Fields = ({ Details }) => (
             <Details />
             <FormText
                 name="password"
-                label="PDF password (optional)"
-                hint="It lets locked files be checked, and is not kept."
+                label={t('PDF password (optional)')}
+                hint={t('It lets locked files be checked, and is not kept.')}
                 secret
                 autoComplete="off"
             />
         </Card>
-        <Strip icon="user-shield" text="No one receives anything until you publish." />
+        <Strip icon="user-shield" text={t('No one receives anything until you publish.')} />
     </>
 );
 
 function Progress({ progress: { step, done, share }, total }) {
     const [title, text] =
         step === 'uploading'
-            ? ['Uploading', `${numberLabel(done)} of ${counted(total, 'file')}`]
-            : ['Checking', 'Finding out whose each page is'];
+            ? [
+                  t('Uploading'),
+                  t('{done, number} of {total, plural, one {# file} other {# files}}', { done, total }),
+              ]
+            : [t('Checking'), t('Finding out whose each page is')];
     return (
         <Card>
             <Text variant="title">{title}</Text>
             <Text color="label">{text}</Text>
             <ProgressBar label={title} value={share} />
             <Text variant="caption" color="secondary">
-                Stay on this screen until the review opens.
+                {t('Stay on this screen until the review opens.')}
             </Text>
         </Card>
     );
@@ -101,8 +104,8 @@ function UploadBatchScreen({ navigation }) {
     return (
         <FormScreen
             title={kind.words.upload}
-            submit={isInterrupted ? 'Tap to retry' : 'Check and review'}
-            schema={z.object({ ...sharedFields, ...fields })}
+            submit={isInterrupted ? t('Tap to retry') : t('Check and review')}
+            schema={z.object({ ...sharedFields(), ...fields })}
             initialValues={{ files: [], ...firstValues }}
             onSubmit={send}
         >

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { payslipTitle } from '../../../../rules/payslips';
+import { payslipTitle } from '../../components/payslips/titles';
 import RoundButton from '../../components/common/RoundButton';
 import { showOpens } from '../../components/documents/OpensList';
 import PdfPane from '../../components/documents/PdfPane';
@@ -9,6 +9,7 @@ import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
 import { useSession } from '../../hooks/useSession';
 import { selectOwnPayslip, usePayslipQuery } from '../../services/payslips.service';
+import { t } from '../../i18n';
 
 function PayslipReaderScreen({ navigation, route }) {
     const { id } = route.params;
@@ -20,30 +21,30 @@ function PayslipReaderScreen({ navigation, route }) {
     const query = listed ? { currentData: listed } : fetched;
     const payslip = query.error?.status === 404 ? undefined : query.currentData;
     const isOwn = payslip?.employeeId === employee.id;
-    const title = payslip ? payslipTitle(payslip) : 'Payslip';
+    const title = payslip ? payslipTitle(payslip) : t('Payslip');
 
     const showMore = () =>
         offer(title, [
             {
-                title: 'Who opened this',
-                hint: 'Every access, with name and time',
+                title: t('Who opened this'),
+                hint: t('Every access, with name and time'),
                 icon: 'eye',
                 run: () => showOpens(`/payslips/${id}/opens`),
             },
             isOwn && {
-                title: 'Ask HR about this',
-                hint: 'Start a request',
+                title: t('Ask HR about this'),
+                hint: t('Start a request'),
                 icon: 'question-circle',
                 run: () =>
                     navigation.navigate('NewRequest', {
                         subjectType: 'payslip',
                         subjectId: id,
-                        title: `Payslip for ${title}`,
+                        title: t('Payslip for {title}', { title }),
                     }),
             },
             payslip.can?.recall && {
-                title: 'Recall',
-                hint: 'Take it back from the employee',
+                title: t('Recall'),
+                hint: t('Take it back from the employee'),
                 icon: 'undo',
                 tone: 'error',
                 run: () => recall(payslip, navigation.goBack),
@@ -52,7 +53,7 @@ function PayslipReaderScreen({ navigation, route }) {
     return (
         <Screen
             title={title}
-            actions={payslip && <RoundButton icon="ellipsis-h" label="More" onPress={showMore} />}
+            actions={payslip && <RoundButton icon="ellipsis-h" label={t('More')} onPress={showMore} />}
         >
             <Loaded query={query}>{({ fileId }) => <PdfPane fileId={fileId} keep={isOwn} />}</Loaded>
         </Screen>

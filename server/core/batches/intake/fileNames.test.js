@@ -6,7 +6,7 @@ import { IN_ENGLISH } from '../../../platform/languages.js';
 import { word } from '../../../platform/wording.js';
 import { matchName } from './fileNames.js';
 import { indexRoster } from '../guard/roster.js';
-import { MONTH_NAMES } from '../../../../rules/payslips.js';
+import { format } from 'date-fns/format';
 
 const rosterOf = (numbers, names = {}) =>
     indexRoster(numbers.map((id) => ({ id, employeeNumber: id, fullName: names[id] ?? 'Unnamed' })));
@@ -99,7 +99,7 @@ const period = fc.record({
 });
 
 const spellingsOf = ({ year, month }) => {
-    const [two, name] = [padded(month, 2), MONTH_NAMES[month - 1]];
+    const [two, name] = [padded(month, 2), format(new Date(2000, month - 1), 'MMMM')];
     return [
         ...[two, month, name, name.slice(0, 3)].flatMap((one) => [
             [year, one],

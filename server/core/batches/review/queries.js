@@ -3,6 +3,7 @@ import { ENTRY_GROUPS } from '../../../../rules/batches.js';
 import { wordsOf } from '../../../../rules/text.js';
 import { paginate } from '../../../platform/database/paging.js';
 import { countAll, countOf } from '../../../platform/database/rows.js';
+import { paginateSorted } from '../../../platform/database/sorting.js';
 import { inSteps, pagesOf } from '../../../platform/database/steps.js';
 import { word, wordAll } from '../../../platform/wording.js';
 import { inScope } from '../../permissions/index.js';
@@ -110,6 +111,12 @@ async function shownEntries(ctx, viewer, batch, entries) {
     return (await withRivals(ctx, batch, entries)).map((entry) => entryView(batch, entry));
 }
 
+export const ENTRY_SORTS = {
+    position: BY_POSITION,
+    name: { 'batchEntries.name': 'string', ...BY_POSITION },
+    employee: { 'employees.sortName': 'string null', ...BY_POSITION },
+};
+
 export async function listEntries(ctx, viewer, ref, { group, cause, q, ...page }) {
     const batch = await batchById(ctx, viewer, ref);
     const entries = namedEntriesOf(ctx, viewer, batch)
@@ -118,7 +125,7 @@ export async function listEntries(ctx, viewer, ref, { group, cause, q, ...page }
         .where((eb) =>
             eb.and(wordsOf(q ?? '').map((one) => ctx.dialect.contains('employees.searchText', one))),
         );
-    const rows = await paginate(entries, page, { by: BY_POSITION, direction: 'asc' });
+    const rows = await paginateSorted(entries.select('employees.sortName'), page, ENTRY_SORTS);
     return { ...rows, items: await shownEntries(ctx, viewer, batch, rows.items) };
 }
 
