@@ -1,4 +1,5 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Stack from '../components/common/Stack';
 import Text from '../components/common/Text';
@@ -6,28 +7,40 @@ import Logo from '../components/ui/Logo';
 import { useSession } from '../hooks/useSession';
 import { themed } from '../theme/themed';
 import { sizes, space } from '../theme/tokens';
+import { toolGroupsFor } from './menus';
+import RailTools from './RailTools';
+import { tabsFor } from './routeTable';
 import TabButtons from './TabButtons';
 
-/** The tabs on a wide screen. It stands beside the whole stack, so it stays on every screen. */
+/** The tabs and HR's tools on a wide screen. It stands beside the whole stack, so it stays on every screen. */
 function SideRail({ state, navigation }) {
     const styles = useStyles();
-    const { employee } = useSession();
+    const session = useSession();
+    const { employee } = session;
     const { top } = useSafeAreaInsets();
-    const current = getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Feed';
+    const [home] = state.routes;
+    const tab = getFocusedRouteNameFromRoute(home) ?? tabsFor(session)[0].name;
+    const groups = toolGroupsFor(session);
+    const tools = groups.flatMap(({ screens }) => screens.map(({ name }) => name));
+    const tool = state.routes.findLast(({ name }) => tools.includes(name))?.name;
+    // A tool takes the place of whatever is open, so that screens do not pile up over a day.
+    const openTool = (name) => navigation.reset({ index: 1, routes: [home, { name }] });
     return (
-        <Stack gap="xl" role="navigation" style={[styles.rail, { paddingTop: top + space.md }]}>
+        <Stack gap="lg" role="navigation" style={[styles.rail, { paddingTop: top + space.md }]}>
             <Stack row style={styles.company}>
                 <Logo size={36} />
                 <Text variant="subtitle" numberOfLines={2} style={styles.name}>
                     {employee.company.name}
                 </Text>
             </Stack>
-            <TabButtons
-                inRail
-                current={current}
-                onOpen={(screen) => navigation.navigate('Home', { screen }, { pop: true })}
-                style={styles.tabs}
-            />
+            <ScrollView contentContainerStyle={styles.links}>
+                <TabButtons
+                    inRail
+                    current={tool ? undefined : tab}
+                    onOpen={(screen) => navigation.navigate('Home', { screen }, { pop: true })}
+                />
+                {groups.length > 0 && <RailTools groups={groups} current={tool} onOpen={openTool} />}
+            </ScrollView>
         </Stack>
     );
 }
@@ -35,14 +48,13 @@ function SideRail({ state, navigation }) {
 const useStyles = themed(({ colors }) => ({
     rail: {
         width: sizes.rail,
-        paddingHorizontal: space.md,
-        borderRightWidth: 1,
-        borderRightColor: colors.border,
+        borderEndWidth: 1,
+        borderEndColor: colors.border,
         backgroundColor: colors.card,
     },
-    company: { paddingLeft: space.xs },
+    company: { paddingStart: space.lg, paddingEnd: space.md },
     name: { flex: 1 },
-    tabs: { gap: space.xs },
+    links: { paddingHorizontal: space.md, paddingBottom: space.lg },
 }));
 
 export default SideRail;

@@ -64,7 +64,7 @@ const useStyles = themed(({ tones }) => ({
         paddingVertical: 6,
     },
     railTab: {
-        minHeight: 48,
+        minHeight: sizes.touch,
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.md,

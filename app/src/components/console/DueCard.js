@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { counted } from '../../../../rules/text';
+import { t } from '../../i18n';
 import { sizes, space } from '../../theme/tokens';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -9,12 +9,20 @@ import Card from '../ui/Card';
 
 /** The figures that call for action, and how each is said. */
 const DUE = {
-    openRequests: (count) => `${counted(count, 'request')} to pick up`,
-    openReports: (count) => `${counted(count, 'reported item')} to review`,
-    payslipsToReview: (count) => `${counted(count, 'payslip')} to review`,
-    documentsToReview: (count) => `${counted(count, 'document')} to review`,
-    expiringDocuments: (count) => `${counted(count, 'document')} to renew`,
-    mailFailures: (count) => `E-mail does not reach ${counted(count, 'person', 'people')}`,
+    openRequests: (count) =>
+        t('{count, plural, one {# request to pick up} other {# requests to pick up}}', { count }),
+    openReports: (count) =>
+        t('{count, plural, one {# reported item to review} other {# reported items to review}}', { count }),
+    payslipsToReview: (count) =>
+        t('{count, plural, one {# payslip to review} other {# payslips to review}}', { count }),
+    documentsToReview: (count) =>
+        t('{count, plural, one {# document to review} other {# documents to review}}', { count }),
+    expiringDocuments: (count) =>
+        t('{count, plural, one {# document to renew} other {# documents to renew}}', { count }),
+    mailFailures: (count) =>
+        t('{count, plural, one {E-mail does not reach # person} other {E-mail does not reach # people}}', {
+            count,
+        }),
 };
 
 /** What needs HR's attention, among the console's `rows`. It shows only when something does. */
@@ -24,7 +32,7 @@ function DueCard({ rows, figures }) {
     return (
         <Card edge="warning" style={styles.card}>
             <Text variant="subtitle" color="warning" role="heading" aria-level={2}>
-                Needs your attention
+                {t('Needs your attention')}
             </Text>
             {due.map(({ figure, icon, onPress }) => (
                 <Touchable key={figure} onPress={onPress} style={styles.line}>

@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useCompanyToday } from '../../hooks/useCompanyToday';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
+import { dateLabel } from '../../i18n/formats';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';
@@ -14,10 +14,12 @@ function Greeting() {
         <Card>
             <Stack row>
                 <Stack fill gap="xs">
-                    <Text variant="headline">{`Hello, ${employee.fullName.split(' ')[0]}`}</Text>
+                    <Text variant="headline">
+                        {t('Hello, {name}', { name: employee.fullName.split(' ')[0] })}
+                    </Text>
                     <Text color="secondary">{employee.company.name}</Text>
                     <Text variant="caption" color="secondary">
-                        {format(parseISO(today), 'EEEE d MMMM')}
+                        {dateLabel(today, { weekday: 'long', day: 'numeric', month: 'long' })}
                     </Text>
                 </Stack>
                 <Avatar person={employee} size={56} />

@@ -1,13 +1,18 @@
+import { t, worded } from '../../i18n';
 import { openPermissionSettings } from '../../platform/pickMedia';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import BlankSlate from '../ui/BlankSlate';
 
-const HINTS = {
-    denied: `HR Hub is not allowed to use it. Allow the camera in ${openPermissionSettings ? 'Settings' : "this site's settings in the browser"}.`,
-    missing: 'This device has no front camera, or another app is using it.',
-    insecure: 'A browser gives the camera only to https addresses. Open HR Hub at one, or use the phone app.',
-};
+const HINTS = worded(() => ({
+    denied: openPermissionSettings
+        ? t('HR Hub is not allowed to use it. Allow the camera in Settings.')
+        : t("HR Hub is not allowed to use it. Allow the camera in this site's settings in the browser."),
+    missing: t('This device has no front camera, or another app is using it.'),
+    insecure: t(
+        'A browser gives the camera only to https addresses. Open HR Hub at one, or use the phone app.',
+    ),
+}));
 
 /** Why the kiosk cannot work, in place of everything else. */
 const CameraBlock = ({ state, retry }) => (
@@ -15,12 +20,12 @@ const CameraBlock = ({ state, retry }) => (
         <BlankSlate
             icon="video-slash"
             tone="error"
-            title="The kiosk needs the camera"
+            title={t('The kiosk needs the camera')}
             hint={HINTS[state]}
-            action={{ title: 'Try again', onPress: retry }}
+            action={{ title: t('Try again'), onPress: retry }}
         />
         {state === 'denied' && openPermissionSettings && (
-            <ActionButton icon="cog" title="Settings" onPress={openPermissionSettings} />
+            <ActionButton icon="cog" title={t('Settings')} onPress={openPermissionSettings} />
         )}
     </Stack>
 );

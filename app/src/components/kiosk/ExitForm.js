@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { kioskExitSchema } from '../../../../rules/kiosk';
+import { t } from '../../i18n';
 import { leaveKiosk } from '../../services/kiosk.service';
 import ActionButton from '../common/ActionButton';
 import SchemaForm from '../form/SchemaForm';
@@ -15,14 +16,14 @@ function ExitForm({ onCancel }) {
     const leave = (body) => dispatch(leaveKiosk(body)).finally(() => setTries(tries + 1));
     return (
         <SchemaForm schema={kioskExitSchema} onSubmit={leave}>
-            <TitledGroup title="Leave kiosk mode" icon="lock">
+            <TitledGroup title={t('Leave kiosk mode')} icon="lock">
                 <PinField
                     key={tries}
                     secureTextEntry
-                    hint="If it is lost, an admin can revoke this kiosk from another device."
+                    hint={t('If it is lost, an admin can revoke this kiosk from another device.')}
                 />
-                <SubmitButton title="Unlock" />
-                <ActionButton kind="tinted" tone="neutral" title="Cancel" onPress={onCancel} />
+                <SubmitButton title={t('Unlock')} />
+                <ActionButton kind="tinted" tone="neutral" title={t('Cancel')} onPress={onCancel} />
             </TitledGroup>
         </SchemaForm>
     );

@@ -1,5 +1,6 @@
 import { MINUTE } from '../../../../rules/days';
 import { useSearch } from '../../hooks/useSearch';
+import { t, worded } from '../../i18n';
 import { useKioskSearchQuery } from '../../services/kiosk.service';
 import SearchBox from '../common/SearchBox';
 import Text from '../common/Text';
@@ -9,12 +10,16 @@ import Card from '../ui/Card';
 import Loaded from '../ui/Loaded';
 import MenuRow from '../ui/MenuRow';
 
-const WELCOME = {
+const WELCOME = worded(() => ({
     icon: 'camera',
-    title: 'Take your staff photo',
-    hint: 'Type your name or employee number to begin.',
-};
-const NO_MATCH = { icon: 'search', title: 'No one matches', hint: 'Check the spelling, or ask HR.' };
+    title: t('Take your staff photo'),
+    hint: t('Type your name or employee number to begin.'),
+}));
+const NO_MATCH = worded(() => ({
+    icon: 'search',
+    title: t('No one matches'),
+    hint: t('Check the spelling, or ask HR.'),
+}));
 
 function KioskSearch({ onType, onChoose }) {
     const { q, box } = useSearch();
@@ -38,14 +43,14 @@ function KioskSearch({ onType, onChoose }) {
                 </Card>
                 {nextCursor && (
                     <Text color="secondary" center>
-                        Type more to see others.
+                        {t('Type more to see others.')}
                     </Text>
                 )}
             </>
         );
     return (
         <>
-            <SearchBox label="Name or employee number" autoComplete="off" onChange={onType} {...box} />
+            <SearchBox label={t('Name or employee number')} autoComplete="off" onChange={onType} {...box} />
             <Loaded query={query}>{renderMatches}</Loaded>
         </>
     );

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CENTRED_CROP } from '../../../../rules/photos';
+import { t } from '../../i18n';
 import { Viewfinder, discardShot } from '../../platform/frontCamera';
 import { saveKioskPhoto } from '../../services/kiosk.service';
 import { themed } from '../../theme/themed';
@@ -34,7 +35,7 @@ function Capture({ side, onShot, onCameraLost }) {
                     style={StyleSheet.absoluteFill}
                 />
             </View>
-            <ActionButton icon="camera" title="Take photo" disabled={!isReady} onPress={capture} />
+            <ActionButton icon="camera" title={t('Take photo')} disabled={!isReady} onPress={capture} />
         </>
     );
 }
@@ -50,7 +51,7 @@ function Review({ person, shot, side, onRetake, onSaved }) {
         setSave({ isSaving: true });
         try {
             await saveKioskPhoto(person, shot, crop);
-            toastSuccess(`Photo saved for ${person.fullName}`);
+            toastSuccess(t('Photo saved for {name}', { name: person.fullName }));
             onSaved();
         } catch (failure) {
             setSave({ error: failure });
@@ -63,13 +64,13 @@ function Review({ person, shot, side, onRetake, onSaved }) {
             <Stack row gap="sm">
                 <ActionButton
                     kind="tinted"
-                    title="Retake"
+                    title={t('Retake')}
                     disabled={isSaving}
                     onPress={onRetake}
                     style={styles.half}
                 />
                 <ActionButton
-                    title={error ? 'Tap to retry' : 'Confirm'}
+                    title={error ? t('Tap to retry') : t('Confirm')}
                     busy={isSaving}
                     onPress={() => (saving.current = save())}
                     style={styles.half}
@@ -106,7 +107,7 @@ function PhotoBooth({ person, onDone, onCameraLost }) {
             ) : (
                 <Capture side={side} onShot={setShot} onCameraLost={onCameraLost} />
             )}
-            <ActionButton kind="plain" small title="Back to search" onPress={onDone} />
+            <ActionButton kind="plain" small title={t('Back to search')} onPress={onDone} />
         </Stack>
     );
 }

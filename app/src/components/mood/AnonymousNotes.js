@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '../../i18n';
 import ActionButton from '../common/ActionButton';
 import Text from '../common/Text';
 import Strip from '../ui/Strip';
@@ -9,7 +10,9 @@ function AnonymousNotes({ notes, minGroup }) {
     const [shown, setShown] = useState(NOTES_A_STEP);
     if (notes.length === 0)
         return (
-            <Text color="secondary">{`None to show. Notes appear after every ${minGroup} anonymous answers.`}</Text>
+            <Text color="secondary">
+                {t('None to show. Notes appear after every {minGroup} anonymous answers.', { minGroup })}
+            </Text>
         );
     return (
         <>
@@ -20,7 +23,7 @@ function AnonymousNotes({ notes, minGroup }) {
                 <ActionButton
                     small
                     kind="plain"
-                    title="Show more"
+                    title={t('Show more')}
                     onPress={() => setShown(shown + NOTES_A_STEP)}
                 />
             )}

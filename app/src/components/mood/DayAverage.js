@@ -1,15 +1,18 @@
-import { counted } from '../../../../rules/text';
+import { t } from '../../i18n';
 import Stack from '../common/Stack';
 import MetricTile from '../ui/MetricTile';
 import Strip from '../ui/Strip';
-import { TOO_FEW, averageLabel } from './averageLabel';
+import { averageLabel } from './averageLabel';
 import { faceOf } from './faces';
 
 /** The company's average and count of one day. */
 function DayAverage({ figure, minGroup, isToday }) {
     const { average, covers, count, heldBack } = figure;
     const { icon, tone } = average === null ? { icon: 'meh-blank', tone: 'neutral' } : faceOf(average);
-    const basis = average === null ? TOO_FEW : `from ${counted(covers, 'answer')}`;
+    const basis =
+        average === null
+            ? t('not enough responses')
+            : t('{count, plural, one {from # answer} other {from # answers}}', { count: covers });
     return (
         <>
             <Stack row gap="sm">
@@ -17,17 +20,27 @@ function DayAverage({ figure, minGroup, isToday }) {
                     icon={icon}
                     tone={tone}
                     value={averageLabel(figure)}
-                    caption={`${isToday ? "Today's average" : 'Average'}\n${basis}`}
+                    caption={`${isToday ? t("Today's average") : t('Average')}\n${basis}`}
                 />
-                <MetricTile icon="poll" value={count} caption={isToday ? 'Responses today' : 'Responses'} />
+                <MetricTile
+                    icon="poll"
+                    value={count}
+                    caption={isToday ? t('Responses today') : t('Responses')}
+                />
             </Stack>
             <Strip
                 icon={heldBack ? 'hourglass-half' : 'user-shield'}
                 tone={heldBack ? 'warning' : undefined}
                 text={
                     heldBack
-                        ? `The newest answers are held back. Figures move only in groups of ${minGroup} or more people.`
-                        : `To protect each answer, figures move in groups of ${minGroup} or more people, and the ends of the scale show as a band.`
+                        ? t(
+                              'The newest answers are held back. Figures move only in groups of {minGroup} or more people.',
+                              { minGroup },
+                          )
+                        : t(
+                              'To protect each answer, figures move in groups of {minGroup} or more people, and the ends of the scale show as a band.',
+                              { minGroup },
+                          )
                 }
             />
         </>

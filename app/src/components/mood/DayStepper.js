@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { shiftDay } from '../../../../rules/days';
 import { dayField } from '../../../../rules/fields';
+import { t } from '../../i18n';
 import CalendarInput from '../../platform/CalendarInput';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
@@ -16,7 +17,7 @@ function DayInput({ day, today, onChange }) {
     const isTyping = typed?.over === day;
     return (
         <CalendarInput
-            label="Day"
+            label={t('Day')}
             value={isTyping ? typed.value : day}
             invalid={isTyping}
             onChange={change}
@@ -27,13 +28,17 @@ function DayInput({ day, today, onChange }) {
 /** Chooses a day up to `today`, from a calendar or a step at a time. */
 const DayStepper = ({ day, today, onChange }) => (
     <Stack row gap="sm">
-        <RoundButton icon="chevron-left" label="Day before" onPress={() => onChange(shiftDay(day, -1))} />
+        <RoundButton
+            icon="chevron-left"
+            label={t('Day before')}
+            onPress={() => onChange(shiftDay(day, -1))}
+        />
         <Stack fill>
             <DayInput day={day} today={today} onChange={onChange} />
         </Stack>
         <RoundButton
             icon="chevron-right"
-            label="Day after"
+            label={t('Day after')}
             disabled={day >= today}
             onPress={() => onChange(shiftDay(day, 1))}
         />

@@ -1,7 +1,8 @@
+import { t } from '../../i18n';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import ProgressBar from '../ui/ProgressBar';
-import { TOO_FEW, averageLabel } from './averageLabel';
+import { averageLabel } from './averageLabel';
 import { SCORES, faceOf } from './faces';
 
 function Department({ department }) {
@@ -16,7 +17,7 @@ function Department({ department }) {
                 {isShown ? (
                     <Text variant="subtitle">{averageLabel(department)}</Text>
                 ) : (
-                    <Text color="secondary">{heldBack ? 'held back' : TOO_FEW}</Text>
+                    <Text color="secondary">{heldBack ? t('held back') : t('not enough responses')}</Text>
                 )}
             </Stack>
             {isShown && (
@@ -25,8 +26,8 @@ function Department({ department }) {
             {heldBack && (
                 <Text variant="caption" color="secondary">
                     {isShown
-                        ? 'Newer answers may be held back from this figure.'
-                        : 'Enough people have answered, but this figure could give a few answers away.'}
+                        ? t('Newer answers may be held back from this figure.')
+                        : t('Enough people have answered, but this figure could give a few answers away.')}
                 </Text>
             )}
         </Stack>

@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { themed, useTheme } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
 import Icon from '../common/Icon';
@@ -16,7 +17,7 @@ function Face({ score, isChosen, onPress }) {
     return (
         <Touchable
             role="radio"
-            label={`${label}, ${score} of ${SCORES.length}`}
+            label={t('{label}, {score} of {most}', { label, score, most: SCORES.length })}
             aria-checked={isChosen}
             onPress={onPress}
             style={[styles.face, isChosen && { borderColor: ink, backgroundColor: tint }]}

@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { dayLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
@@ -15,21 +16,26 @@ function LoggedMood({ entry: { day, score, note, anonymous, write }, onChange })
             <Stack row>
                 <IconTile round icon={icon} tone={tone} size={56} />
                 <Stack fill gap="none">
-                    <Text variant="title">{`${onChange ? 'Today' : dayLabel(day)}: ${label}`}</Text>
-                    <Text color="secondary">{anonymous ? 'Anonymous' : 'Not anonymous'}</Text>
+                    <Text variant="title">
+                        {t('{label}: {value}', {
+                            label: onChange ? t('Today') : dayLabel(day),
+                            value: label,
+                        })}
+                    </Text>
+                    <Text color="secondary">{anonymous ? t('Anonymous') : t('Not anonymous')}</Text>
                 </Stack>
                 {onChange && (
                     <ActionButton
                         small
                         kind="tinted"
-                        title="Change"
-                        label="Change today's mood"
+                        title={t('Change')}
+                        label={t("Change today's mood")}
                         onPress={onChange}
                     />
                 )}
             </Stack>
             {Boolean(note) && (
-                <Text variant="prose" color="label">
+                <Text own variant="prose" color="label">
                     {note}
                 </Text>
             )}

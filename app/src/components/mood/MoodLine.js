@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
+import { dateLabel } from '../../i18n/formats';
 import { useTheme } from '../../theme/themed';
 import { typeScale } from '../../theme/tokens';
 import Text from '../common/Text';
@@ -24,7 +23,10 @@ const chartThemeOf = ({ colors, tones }) => ({
 function MoodLine({ title, points, empty }) {
     const theme = useTheme();
     const [width, setWidth] = useState(0);
-    const data = points.map(({ day, value }) => ({ label: format(parseISO(day), 'd MMM'), value }));
+    const data = points.map(({ day, value }) => ({
+        label: dateLabel(day, { day: 'numeric', month: 'short' }),
+        value,
+    }));
     const known = data.filter(({ value }) => value !== null);
     if (known.length === 0) return <Text color="secondary">{empty}</Text>;
     return (

@@ -1,5 +1,10 @@
-export const TOO_FEW = 'not enough responses';
+import { t } from '../../i18n';
+import { numberLabel } from '../../i18n/formats';
 
 /** "3.7", or at an end of the scale its band. */
-export const averageLabel = ({ average, band }) =>
-    ({ low: `${average} or less`, high: `${average} or more` })[band] ?? average?.toFixed(1);
+export function averageLabel({ average, band }) {
+    if (average === null) return undefined;
+    if (band === 'low') return t('{average, number} or less', { average });
+    if (band === 'high') return t('{average, number} or more', { average });
+    return numberLabel(average, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+}

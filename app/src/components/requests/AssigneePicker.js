@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { useAssigneesQuery, useChangeRequestMutation } from '../../services/requests.service';
 import { report } from '../../utils/toast';
 import PickerBox from '../common/PickerBox';
@@ -23,7 +24,7 @@ const Assignees = ({ requestId, onChoose }) => (
                 <MenuRow
                     icon="user-slash"
                     tone="neutral"
-                    title="No one"
+                    title={t('No one')}
                     trailing={false}
                     onPress={() => onChoose(null)}
                 />
@@ -36,13 +37,13 @@ const Assignees = ({ requestId, onChoose }) => (
 function AssigneePicker({ request }) {
     const [changeRequest] = useChangeRequestMutation();
     async function choose() {
-        const assigneeId = await ask('Assign to', (answer) => (
+        const assigneeId = await ask(t('Assign to'), (answer) => (
             <Assignees requestId={request.id} onChoose={answer} />
         ));
         if (assigneeId !== undefined) report(changeRequest({ request, assigneeId }));
     }
-    const text = request.assignee && `With ${request.assignee.fullName}`;
-    return <PickerBox label="Assign" text={text} placeholder="Unassigned" onPress={choose} />;
+    const text = request.assignee && t('With {name}', { name: request.assignee.fullName });
+    return <PickerBox label={t('Assign')} text={text} placeholder={t('Unassigned')} onPress={choose} />;
 }
 
 export default AssigneePicker;

@@ -1,4 +1,5 @@
 import { optionsOf } from '../../config/labels';
+import { t } from '../../i18n';
 import UnitPicker from '../audience/UnitPicker';
 import ChoiceField, { Choice, ChoiceList } from '../common/ChoiceField';
 import Card from '../ui/Card';
@@ -32,8 +33,13 @@ function QueueFilters({ filters, onChange }) {
     });
     return (
         <Card>
-            <Filter label="Status" none="Any status" looks={REQUEST_STATUS_LOOKS} {...field('status')} />
-            <Filter label="Type" none="Any type" looks={REQUEST_TYPE_LOOKS} {...field('type')} />
+            <Filter
+                label={t('Status')}
+                none={t('Any status')}
+                looks={REQUEST_STATUS_LOOKS}
+                {...field('status')}
+            />
+            <Filter label={t('Type')} none={t('Any type')} looks={REQUEST_TYPE_LOOKS} {...field('type')} />
             <UnitPicker kind="department" permission="requests" {...field('departmentId')} />
         </Card>
     );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { useAgo } from '../../hooks/useAgo';
+import { t } from '../../i18n';
 import { isAbout, newestPageOf } from '../../services/inbox.service';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -20,7 +21,7 @@ function RequestCard({ request, withPeople }) {
         newestPageOf(state)?.items.some((notice) => !notice.readAt && isAbout(notice, id)),
     );
     const ago = useAgo(updatedAt);
-    const holder = assignee ? `With ${assignee.fullName}` : 'Unassigned';
+    const holder = assignee ? t('With {name}', { name: assignee.fullName }) : t('Unassigned');
     return (
         <Card edge={standingLook(request).tone} onPress={() => navigation.navigate('Request', { id })}>
             <RequestHeading request={request} />
@@ -38,10 +39,10 @@ function RequestCard({ request, withPeople }) {
                 <Stack fill gap="xs">
                     {startDate && <Text color="label">{datesLabel(request)}</Text>}
                     <Text variant="caption" color="secondary">
-                        {`Last update: ${ago}${withPeople ? ` · ${holder}` : ''}`}
+                        {[t('Last update: {ago}', { ago }), withPeople && holder].filter(Boolean).join(' · ')}
                     </Text>
                 </Stack>
-                {hasNews && <Tag label="Unread" tone="error" icon="bell" />}
+                {hasNews && <Tag label={t('Unread')} tone="error" icon="bell" />}
             </Stack>
         </Card>
     );

@@ -1,4 +1,5 @@
 import { REQUEST_TEXT_MAX, requestChangeSchema } from '../../../../rules/requests';
+import { t, worded } from '../../i18n';
 import { useChangeRequestMutation } from '../../services/requests.service';
 import { report } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
@@ -8,21 +9,21 @@ import SchemaForm from '../form/SchemaForm';
 import SubmitButton from '../form/SubmitButton';
 import { ask, confirm } from '../ui/dialogs';
 
-const BUTTONS = {
-    in_progress: { title: 'Start working on it', icon: 'play' },
-    approved: { title: 'Approve', icon: 'check', tone: 'success' },
-    rejected: { title: 'Reject', icon: 'times', tone: 'error' },
-    done: { title: 'Mark as done', icon: 'flag-checkered' },
-    cancelled: { title: 'Cancel request', kind: 'tinted', tone: 'error' },
-};
+const BUTTONS = worded(() => ({
+    in_progress: { title: t('Start working on it'), icon: 'play' },
+    approved: { title: t('Approve'), icon: 'check', tone: 'success' },
+    rejected: { title: t('Reject'), icon: 'times', tone: 'error' },
+    done: { title: t('Mark as done'), icon: 'flag-checkered' },
+    cancelled: { title: t('Cancel request'), kind: 'tinted', tone: 'error' },
+}));
 
-const CANCEL_QUESTION = {
-    title: 'Cancel this request?',
-    message: 'HR will not act on it, and it cannot be reopened.',
-    action: 'Cancel request',
-    cancel: 'Keep it',
+const CANCEL_QUESTION = worded(() => ({
+    title: t('Cancel this request?'),
+    message: t('HR will not act on it, and it cannot be reopened.'),
+    action: t('Cancel request'),
+    cancel: t('Keep it'),
     danger: true,
-};
+}));
 
 /** A button for each status that this person can give the request now. */
 function RequestMoves({ request }) {
@@ -30,7 +31,7 @@ function RequestMoves({ request }) {
     const change = (changes) => changeRequest({ request, ...changes });
 
     const decide = (status) =>
-        ask(`${BUTTONS[status].title} this request?`, (close) => (
+        ask(status === 'approved' ? t('Approve this request?') : t('Reject this request?'), (close) => (
             <SchemaForm
                 schema={requestChangeSchema}
                 initialValues={{ status }}
@@ -38,7 +39,7 @@ function RequestMoves({ request }) {
             >
                 <FormText
                     name="note"
-                    label={`Note to ${request.employee.fullName} (optional)`}
+                    label={t('Note to {name} (optional)', { name: request.employee.fullName })}
                     multiline
                     limit={REQUEST_TEXT_MAX}
                 />

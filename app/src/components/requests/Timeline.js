@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
 import { momentLabel } from '../../i18n/formats';
@@ -14,12 +15,18 @@ const MARK_SIZE = 32;
 const LOOKS = {
     status: ({ status, author }) => ({
         ...REQUEST_STATUS_LOOKS[status],
-        headline: `${author.fullName} ${status === 'open' ? 'sent the request' : `set it to ${REQUEST_STATUS_LOOKS[status].label}`}`,
+        headline:
+            status === 'open'
+                ? t('{name} sent the request', { name: author.fullName })
+                : t('{name} set it to {status}', {
+                      name: author.fullName,
+                      status: REQUEST_STATUS_LOOKS[status].label,
+                  }),
     }),
     assignment: ({ assignee }) => ({
         icon: 'user-check',
         tone: 'violet',
-        headline: assignee ? `Assigned to ${assignee.fullName}` : 'No longer assigned',
+        headline: assignee ? t('Assigned to {name}', { name: assignee.fullName }) : t('No longer assigned'),
     }),
     message: ({ author }) => ({ headline: author.fullName }),
 };
@@ -44,7 +51,7 @@ function Entry({ entry, isFromHr, isLast }) {
                 </Text>
                 {Boolean(entry.text) && (
                     <View style={[styles.bubble, isFromHr && styles.fromHr]}>
-                        <Text variant="prose" selectable>
+                        <Text own variant="prose" selectable>
                             {entry.text}
                         </Text>
                     </View>

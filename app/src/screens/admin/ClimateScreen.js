@@ -13,26 +13,25 @@ import Screen from '../../components/ui/Screen';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { useChannel } from '../../hooks/useChannel';
 import { useCompanyToday } from '../../hooks/useCompanyToday';
+import { t } from '../../i18n';
 import { useClimateQuery } from '../../services/mood.service';
-
-const TREND = '30-day trend';
 
 const Figures = ({ climate: { today, trend, departments, notes, minGroup }, isToday }) => (
     <>
         <DayAverage figure={today} minGroup={minGroup} isToday={isToday} />
-        <TitledGroup title={TREND} icon="chart-line">
+        <TitledGroup title={t('30-day trend')} icon="chart-line">
             <MoodLine
-                title={TREND}
+                title={t('30-day trend')}
                 points={trend.map(({ day, average }) => ({ day, value: average }))}
-                empty={`No day has had ${minGroup} answers yet.`}
+                empty={t('No day has had {minGroup} answers yet.', { minGroup })}
             />
         </TitledGroup>
         {departments.length > 0 && (
-            <TitledGroup title="Departments" icon="sitemap" tone="violet">
+            <TitledGroup title={t('Departments')} icon="sitemap" tone="violet">
                 <DepartmentAverages departments={departments} />
             </TitledGroup>
         )}
-        <TitledGroup title="Anonymous notes" icon="comment-alt" tone="cyan">
+        <TitledGroup title={t('Anonymous notes')} icon="comment-alt" tone="cyan">
             <AnonymousNotes notes={notes} minGroup={minGroup} />
         </TitledGroup>
     </>
@@ -48,7 +47,7 @@ function ClimateScreen({ navigation }) {
         { refetchOnMountOrArgChange: true, pollingInterval: MINUTE },
     );
     return (
-        <Screen title="Climate">
+        <Screen title={t('Climate')}>
             <Page onRefresh={query.refetch}>
                 <DayStepper
                     day={pastDay ?? today}
@@ -60,8 +59,8 @@ function ClimateScreen({ navigation }) {
                     <MenuRow
                         icon="signature"
                         tone="pink"
-                        title="Signed notes"
-                        hint="From people who chose to give their name"
+                        title={t('Signed notes')}
+                        hint={t('From people who chose to give their name')}
                         onPress={() => navigation.navigate('SignedNotes')}
                     />
                 </Card>

@@ -11,14 +11,21 @@ import Strip from '../../components/ui/Strip';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { useChannel } from '../../hooks/useChannel';
 import { useSession } from '../../hooks/useSession';
-import { useMenu } from '../../navigation/menus';
+import { t } from '../../i18n';
+import { useToolGroups } from '../../navigation/menus';
 import { useConsoleFiguresQuery } from '../../services/console.service';
 
-const TILES = [
-    { figure: 'activePeople', caption: 'Active people', icon: 'users', tone: 'primary', access: 'directory' },
+const tiles = () => [
+    {
+        figure: 'activePeople',
+        caption: t('Active people'),
+        icon: 'users',
+        tone: 'primary',
+        access: 'directory',
+    },
     {
         figure: 'openRequests',
-        caption: 'Open requests',
+        caption: t('Open requests'),
         icon: 'inbox',
         tone: 'warning',
         screen: 'RequestQueue',
@@ -26,7 +33,7 @@ const TILES = [
     },
     {
         figure: 'moodsToday',
-        caption: 'Moods today',
+        caption: t('Moods today'),
         icon: 'smile',
         tone: 'success',
         screen: 'Climate',
@@ -38,43 +45,38 @@ function ConsoleScreen({ navigation }) {
     const { permissions } = useSession().employee;
     useChannel(permissions.includes('climate') && 'climate');
     const { data: figures, error, refetch } = useConsoleFiguresQuery();
-    const groups = [
-        { title: 'Communication', icon: 'bullhorn', tone: 'primary', rows: useMenu('communication') },
-        { title: 'Documents and pay', icon: 'folder-open', tone: 'success', rows: useMenu('documents') },
-        { title: 'Requests and climate', icon: 'hands-helping', tone: 'warning', rows: useMenu('care') },
-        { title: 'Company', icon: 'building', tone: 'violet', rows: useMenu('company') },
-    ].filter(({ rows }) => rows.length > 0);
+    const groups = useToolGroups();
     return (
-        <Screen title="HR Console">
+        <Screen title={t('HR Console')}>
             <Page onRefresh={refetch}>
                 <Greeting />
                 {permissions.includes('administer') && <DiskWarning />}
                 {error && (
                     <Strip
                         tone="error"
-                        text={`The counts are not up to date. ${error.message}`}
+                        text={t('The counts are not up to date. {reason}', { reason: error.message })}
                         action={
                             <ActionButton
                                 small
                                 kind="plain"
                                 tone="error"
-                                title="Try again"
+                                title={t('Try again')}
                                 onPress={refetch}
                             />
                         }
                     />
                 )}
                 <Stack row gap="sm">
-                    {TILES.filter(({ access }) => permissions.includes(access)).map(
-                        ({ figure, screen, access, ...tile }) => (
+                    {tiles()
+                        .filter(({ access }) => permissions.includes(access))
+                        .map(({ figure, screen, access, ...tile }) => (
                             <MetricTile
                                 key={figure}
                                 value={figures?.[figure]}
                                 onPress={screen && (() => navigation.navigate(screen))}
                                 {...tile}
                             />
-                        ),
-                    )}
+                        ))}
                 </Stack>
                 <DueCard rows={groups.flatMap(({ rows }) => rows)} figures={figures} />
                 {groups.map(({ rows, ...group }) => (

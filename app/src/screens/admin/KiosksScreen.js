@@ -4,6 +4,7 @@ import { confirm } from '../../components/ui/dialogs';
 import MenuRow from '../../components/ui/MenuRow';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
+import { t } from '../../i18n';
 import { useKiosksInfiniteQuery, useRevokeKioskMutation } from '../../services/kiosk.service';
 import { dayLabel } from '../../i18n/formats';
 import { report } from '../../utils/toast';
@@ -11,9 +12,16 @@ import { report } from '../../utils/toast';
 function KiosksScreen({ navigation }) {
     const [revokeKiosk] = useRevokeKioskMutation();
     async function revoke({ id, label }) {
-        const message = 'It stops working at once, and goes back to the sign-in screen.';
-        if (await confirm({ title: `Revoke ${label}?`, message, action: 'Revoke', danger: true })) {
-            report(revokeKiosk(id), 'Kiosk revoked');
+        const message = t('It stops working at once, and goes back to the sign-in screen.');
+        if (
+            await confirm({
+                title: t('Revoke {label}?', { label }),
+                message,
+                action: t('Revoke'),
+                danger: true,
+            })
+        ) {
+            report(revokeKiosk(id), t('Kiosk revoked'));
         }
     }
     const renderKiosk = ({ item }) => (
@@ -22,14 +30,14 @@ function KiosksScreen({ navigation }) {
                 icon="tablet-alt"
                 tone="cyan"
                 title={item.label}
-                hint={`Paired on ${dayLabel(item.pairedAt)}`}
+                hint={t('Paired on {day}', { day: dayLabel(item.pairedAt) })}
                 trailing={
                     <ActionButton
                         small
                         kind="tinted"
                         tone="error"
-                        title="Revoke"
-                        label={`Revoke ${item.label}`}
+                        title={t('Revoke')}
+                        label={t('Revoke {label}', { label: item.label })}
                         onPress={() => revoke(item)}
                     />
                 }
@@ -38,11 +46,11 @@ function KiosksScreen({ navigation }) {
     );
     return (
         <Screen
-            title="Kiosk setup"
+            title={t('Kiosk setup')}
             footer={
                 <ActionButton
                     icon="link"
-                    title="Pair this device"
+                    title={t('Pair this device')}
                     onPress={() => navigation.navigate('PairKiosk')}
                 />
             }
@@ -52,8 +60,10 @@ function KiosksScreen({ navigation }) {
                 renderItem={renderKiosk}
                 empty={{
                     icon: 'tablet-alt',
-                    title: 'No kiosks yet',
-                    hint: 'Sign in on a shared tablet and pair it. People then find their name there and take their photo.',
+                    title: t('No kiosks yet'),
+                    hint: t(
+                        'Sign in on a shared tablet and pair it. People then find their name there and take their photo.',
+                    ),
                 }}
             />
         </Screen>

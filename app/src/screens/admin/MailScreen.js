@@ -9,6 +9,7 @@ import MetricTile from '../../components/ui/MetricTile';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
+import { t, worded } from '../../i18n';
 import {
     useMailFailuresInfiniteQuery,
     useMailStateQuery,
@@ -19,22 +20,27 @@ import { report } from '../../utils/toast';
 
 const FRESH = { refetchOnMountOrArgChange: true };
 
-const ALL_WELL = {
+const ALL_WELL = worded(() => ({
     icon: 'envelope-open',
-    title: 'No e-mail has failed',
-    hint: 'People whose e-mail the mail server does not take appear here, with the reason.',
-};
-const NOT_SET_UP = {
+    title: t('No e-mail has failed'),
+    hint: t('People whose e-mail the mail server does not take appear here, with the reason.'),
+}));
+const NOT_SET_UP = worded(() => ({
     icon: 'envelope',
-    title: 'This server sends no e-mail',
-    hint: 'Whoever runs it can connect your company’s mail server, for invites, must-reads and payslips.',
-};
+    title: t('This server sends no e-mail'),
+    hint: t('Whoever runs it can connect your company’s mail server, for invites, must-reads and payslips.'),
+}));
 
 const Summary = ({ state: { waiting, unreached, serverFailure } }) => (
     <>
         <Stack row gap="sm">
-            <MetricTile value={waiting} caption="E-mails waiting" icon="hourglass-half" tone="primary" />
-            <MetricTile value={unreached} caption="People not reached" icon="user-times" tone="warning" />
+            <MetricTile value={waiting} caption={t('E-mails waiting')} icon="hourglass-half" tone="primary" />
+            <MetricTile
+                value={unreached}
+                caption={t('People not reached')}
+                icon="user-times"
+                tone="warning"
+            />
         </Stack>
         {serverFailure && (
             <Strip
@@ -64,13 +70,13 @@ function MailScreen({ navigation }) {
     const retryButton = state?.unreached > 0 && (
         <ActionButton
             icon="redo"
-            title="Try again now"
+            title={t('Try again now')}
             busy={isLoading}
-            onPress={() => report(retry(), 'The e-mails are being tried again')}
+            onPress={() => report(retry(), t('The e-mails are being tried again'))}
         />
     );
     return (
-        <Screen title="E-mail delivery" footer={retryButton}>
+        <Screen title={t('E-mail delivery')} footer={retryButton}>
             <PagedList
                 query={useMailFailuresInfiniteQuery(undefined, FRESH)}
                 header={state?.sendsMail && <Summary state={state} />}

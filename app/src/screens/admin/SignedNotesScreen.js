@@ -5,14 +5,15 @@ import Card from '../../components/ui/Card';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import { useChannel } from '../../hooks/useChannel';
+import { t, worded } from '../../i18n';
 import { useSignedNotesInfiniteQuery } from '../../services/mood.service';
 import { dayLabel } from '../../i18n/formats';
 
-const EMPTY = {
+const EMPTY = worded(() => ({
     icon: 'signature',
-    title: 'No signed notes',
-    hint: 'A note appears here when someone turns Anonymous off. Their score stays private.',
-};
+    title: t('No signed notes'),
+    hint: t('A note appears here when someone turns Anonymous off. Their score stays private.'),
+}));
 
 const renderNote = ({ item: { author, day, text } }) => (
     <Card>
@@ -25,7 +26,7 @@ const renderNote = ({ item: { author, day, text } }) => (
                 </Text>
             </Stack>
         </Stack>
-        <Text variant="prose" color="label" selectable>
+        <Text own variant="prose" color="label" selectable>
             {text}
         </Text>
     </Card>
@@ -35,7 +36,7 @@ function SignedNotesScreen() {
     useChannel('climate');
     const notes = useSignedNotesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
     return (
-        <Screen title="Signed notes">
+        <Screen title={t('Signed notes')}>
             <PagedList query={notes} renderItem={renderNote} empty={EMPTY} />
         </Screen>
     );

@@ -12,9 +12,8 @@ import TitledGroup from '../../components/ui/TitledGroup';
 import { useCompanyToday } from '../../hooks/useCompanyToday';
 import { useQueued } from '../../hooks/useQueued';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { queueMood, useOwnMoodsQuery } from '../../services/mood.service';
-
-const HISTORY = 'Your last 30 days';
 
 function MoodScreen() {
     const dispatch = useDispatch();
@@ -30,7 +29,7 @@ function MoodScreen() {
         setChangingDay(null);
     }
     return (
-        <Screen title="Mood">
+        <Screen title={t('Mood')}>
             <Page onRefresh={saved.refetch}>
                 {entry && changingDay !== today ? (
                     <LoggedMood entry={entry} onChange={() => setChangingDay(today)} />
@@ -38,16 +37,16 @@ function MoodScreen() {
                     <MoodForm key={entry?.day} entry={entry} onSubmit={save} />
                 )}
                 {unsent.map((late) => late.day !== today && <LoggedMood key={late.id} entry={late} />)}
-                <TitledGroup title={HISTORY} icon="chart-line">
+                <TitledGroup title={t('Your last 30 days')} icon="chart-line">
                     <Loaded query={saved}>
                         {() => (
                             <MoodLine
-                                title={HISTORY}
+                                title={t('Your last 30 days')}
                                 points={daysUpTo(today).map((day) => ({
                                     day,
                                     value: byDay.get(day)?.score ?? null,
                                 }))}
-                                empty="Log a mood to start your line. Only you can see it."
+                                empty={t('Log a mood to start your line. Only you can see it.')}
                             />
                         )}
                     </Loaded>

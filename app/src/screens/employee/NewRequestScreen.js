@@ -19,6 +19,7 @@ import Card from '../../components/ui/Card';
 import Strip from '../../components/ui/Strip';
 import { optionsOf } from '../../config/labels';
 import { useQueued } from '../../hooks/useQueued';
+import { t } from '../../i18n';
 import { queueRequest } from '../../services/requests.service';
 
 function firstValues({ subjectType, subjectId, title = '' }) {
@@ -47,8 +48,8 @@ function NewRequestScreen({ navigation, route: { params = {} } }) {
     }
     return (
         <FormScreen
-            title="New request"
-            submit="Send request"
+            title={t('New request')}
+            submit={t('Send request')}
             schema={newRequestSchema}
             initialValues={refused ? { ...refused.body, files: refused.files } : firstValues(params)}
             toInput={toInput}
@@ -59,38 +60,45 @@ function NewRequestScreen({ navigation, route: { params = {} } }) {
                     {Boolean(values.subjectId) && (
                         <LinkedItem
                             subjectType={values.subjectType}
-                            hint="It is linked from your request."
+                            hint={t('It is linked from your request.')}
                             trailing={
                                 <RoundButton
                                     bare
                                     icon="times"
-                                    label="Remove the link"
+                                    label={t('Remove the link')}
                                     onPress={() => form.change('subjectId', undefined)}
                                 />
                             }
                         />
                     )}
                     <Card>
-                        <FormChoice name="type" label="Type" options={optionsOf(REQUEST_TYPE_LOOKS)} />
+                        <FormChoice name="type" label={t('Type')} options={optionsOf(REQUEST_TYPE_LOOKS)} />
                         {values.type === 'time_off' && (
                             <>
-                                <FormCalendar name="startDate" label="Start date" />
-                                <FormCalendar name="endDate" label="End date" />
+                                <FormCalendar name="startDate" label={t('Start date')} />
+                                <FormCalendar name="endDate" label={t('End date')} />
                             </>
                         )}
                     </Card>
                     <Card>
-                        <FormText name="title" label="Title" limit={REQUEST_TITLE_MAX} />
-                        <FormText name="description" label="Description" multiline limit={REQUEST_TEXT_MAX} />
+                        <FormText name="title" label={t('Title')} limit={REQUEST_TITLE_MAX} />
+                        <FormText
+                            name="description"
+                            label={t('Description')}
+                            multiline
+                            limit={REQUEST_TEXT_MAX}
+                        />
                         <FormFiles
                             name="files"
-                            label="Attachments (optional)"
-                            hint={`Up to ${MOST_ATTACHMENTS} PDFs, photos, spreadsheets or Word files.`}
-                            action="Attach files"
+                            label={t('Attachments (optional)')}
+                            hint={t('Up to {most} PDFs, photos, spreadsheets or Word files.', {
+                                most: MOST_ATTACHMENTS,
+                            })}
+                            action={t('Attach files')}
                             {...ATTACHMENTS}
                         />
                     </Card>
-                    <Strip icon="lock" text="Only you and HR can see this request." />
+                    <Strip icon="lock" text={t('Only you and HR can see this request.')} />
                 </>
             )}
         </FormScreen>

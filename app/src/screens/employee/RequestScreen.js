@@ -17,6 +17,7 @@ import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { openSubject } from '../../navigation/subjects';
 import { uploadFile } from '../../services/files.service';
 import {
@@ -36,10 +37,10 @@ function useRequest(id, employeeId) {
 const Summary = ({ request, isOwn }) => (
     <Card>
         <RequestHeading request={request} />
-        {!isOwn && <FactRow label="From" value={request.employee.fullName} />}
-        {!isOwn && <FactRow label="Department" value={request.employee.departmentName ?? 'None'} />}
-        {request.startDate && <FactRow label="Dates" value={datesLabel(request)} />}
-        <Text variant="prose" color="label" selectable>
+        {!isOwn && <FactRow label={t('From [sender]')} value={request.employee.fullName} />}
+        {!isOwn && <FactRow label={t('Department')} value={request.employee.departmentName ?? t('None')} />}
+        {request.startDate && <FactRow label={t('Dates')} value={datesLabel(request)} />}
+        <Text own variant="prose" color="label" selectable>
             {request.description}
         </Text>
         {request.can?.assign && <AssigneePicker request={request} />}
@@ -66,15 +67,15 @@ function RequestScreen({ route: { params } }) {
     const box = query.currentData && (
         <MessageBox
             key={params.id}
-            label={isOwn ? 'Message to HR' : 'Reply'}
-            sendLabel="Send message"
+            label={isOwn ? t('Message to HR') : t('Reply')}
+            sendLabel={t('Send message')}
             schema={requestMessageSchema}
             attachments={ATTACHMENTS}
             onSend={send}
         />
     );
     return (
-        <Screen title="Request" footer={box}>
+        <Screen title={t('Request')} footer={box}>
             <Loaded query={query}>
                 {(request) => (
                     <Page ref={page} onRefresh={query.refetch} onContentSizeChange={revealSent}>
@@ -84,15 +85,15 @@ function RequestScreen({ route: { params } }) {
                                 subjectType={request.subjectType}
                                 {...(request.can?.openLinked
                                     ? { onPress: () => openSubject(request) }
-                                    : { hint: 'It is not available to you.', trailing: false })}
+                                    : { hint: t('It is not available to you.'), trailing: false })}
                             />
                         )}
                         {request.files.length > 0 && (
-                            <TitledGroup flush title="Attachments" icon="paperclip" tone="info">
+                            <TitledGroup flush title={t('Attachments')} icon="paperclip" tone="info">
                                 <AttachmentRows files={request.files} />
                             </TitledGroup>
                         )}
-                        <TitledGroup title="Timeline" icon="stream">
+                        <TitledGroup title={t('Timeline')} icon="stream">
                             <Timeline request={request} />
                         </TitledGroup>
                     </Page>

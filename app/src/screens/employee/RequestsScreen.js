@@ -8,13 +8,14 @@ import QueuedStatus from '../../components/ui/QueuedStatus';
 import Screen from '../../components/ui/Screen';
 import { useQueued } from '../../hooks/useQueued';
 import { useSession } from '../../hooks/useSession';
+import { t, worded } from '../../i18n';
 import { useOwnRequestsInfiniteQuery } from '../../services/requests.service';
 
-const EMPTY = {
+const EMPTY = worded(() => ({
     icon: 'paper-plane',
-    title: 'No requests yet',
-    hint: 'Ask HR for time off, a document, a change to your details or an answer about pay.',
-};
+    title: t('No requests yet'),
+    hint: t('Ask HR for time off, a document, a change to your details or an answer about pay.'),
+}));
 
 function RequestsScreen({ navigation }) {
     const { employee } = useSession();
@@ -42,16 +43,16 @@ function RequestsScreen({ navigation }) {
             <MenuRow
                 icon="inbox"
                 tone="warning"
-                title="Request queue"
-                hint="Your own requests are below"
+                title={t('Request queue')}
+                hint={t('Your own requests are below')}
                 onPress={() => navigation.navigate('RequestQueue')}
             />
         </Card>
     ) : null;
     return (
         <Screen
-            title="Requests"
-            add={{ label: 'New request', onPress: () => navigation.navigate('NewRequest') }}
+            title={t('Requests')}
+            add={{ label: t('New request'), onPress: () => navigation.navigate('NewRequest') }}
         >
             <PagedList
                 query={own}

@@ -9,6 +9,7 @@ import KioskSearch from '../../components/kiosk/KioskSearch';
 import PhotoBooth from '../../components/kiosk/PhotoBooth';
 import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
+import { t } from '../../i18n';
 import { useFrontCamera } from '../../platform/frontCamera';
 import { holdBack } from '../../platform/holdBack';
 
@@ -45,10 +46,10 @@ function KioskScreen() {
     }, []);
     const onActivity = useIdleTimer(startOver);
     useEffect(() => holdBack(startOver), [startOver]);
-    const exit = <RoundButton icon="lock" label="Leave kiosk mode" onPress={() => setLeaving(true)} />;
+    const exit = <RoundButton icon="lock" label={t('Leave kiosk mode')} onPress={() => setLeaving(true)} />;
     return (
         <View onStartShouldSetResponderCapture={onActivity} onFocus={onActivity} style={styles.kiosk}>
-            <Screen title="Photo kiosk" actions={exit}>
+            <Screen title={t('Photo kiosk')} actions={exit}>
                 <Page>
                     {isLeaving ? (
                         <ExitForm onCancel={startOver} />
