@@ -27,8 +27,21 @@ export const withoutNote = (message) => message.replace(/ \[[^[\]]+\]$/, '');
 // Lingui decodes escapes in the finished text, where they may be a person's own words.
 const shielded = (value) => (typeof value === 'string' ? value.replaceAll('\\', '\\u005c') : value);
 
+/** Sets values apart, so that a name in another script neither turns a sentence nor is torn apart by it. */
+const isolated = (tokens) =>
+    [tokens].flat().flatMap((token) => {
+        if (!Array.isArray(token)) return token;
+        const [name, type, format] = token;
+        if (typeof format !== 'object') return type ? [token] : ['\u2068', token, '\u2069'];
+        const branches = Object.entries(format).map(([key, branch]) => [
+            key,
+            key === 'offset' ? branch : isolated(branch),
+        ]);
+        return [[name, type, Object.fromEntries(branches)]];
+    });
+
 /** Returns `translate(message, params)`. A message that the catalogue lacks stays English. */
-export function translatorOf({ locale, app, server }) {
+export function translatorOf({ locale, app, server }, { isolates = false } = {}) {
     const translations = { ...server, ...app };
     const i18n = setupI18n({ locale, messages: { [locale]: {} } });
     const datesIn = new Map();
@@ -36,7 +49,8 @@ export function translatorOf({ locale, app, server }) {
     // Lingui would format the dates of every branch of a `select`, taken or not, and throw on a value such as `none`.
     function compile(message) {
         const text = translations[message] || withoutNote(message);
-        i18n.load(locale, { [message]: compileMessage(text.replace(DATE, '{$1_$2}')) });
+        const tokens = compileMessage(text.replace(DATE, '{$1_$2}'));
+        i18n.load(locale, { [message]: isolates ? isolated(tokens) : tokens });
         datesIn.set(message, [...text.matchAll(DATE)]);
     }
     const spellDate = (value, style) =>

@@ -20,6 +20,7 @@ body {
 }
 
 svg {
+    direction: ltr;
     font-family: system-ui, sans-serif;
 }
 

@@ -36,7 +36,7 @@ function spell(tokens, catalogue) {
 /** Two languages that no one speaks, as a company would add them. */
 export const PSEUDO = [
     { code: 'qaa', name: 'Ácceñted', locale: 'de', direction: 'ltr' },
-    { code: 'qab', name: 'معكوس', locale: 'ar', direction: 'rtl' },
+    { code: 'qab', name: 'معكوس', locale: 'ar-u-nu-latn', direction: 'rtl' },
 ];
 
 /**

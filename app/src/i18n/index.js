@@ -10,7 +10,7 @@ const listeners = new Set();
 /** Makes a catalogue the one that `t` and the formats use. */
 export function speak(next) {
     catalogue = next;
-    translate = translatorOf(next);
+    translate = translatorOf(next, { isolates: next.direction === 'rtl' });
     listeners.forEach((listener) => listener());
 }
 

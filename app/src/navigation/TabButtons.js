@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import CountBadge from '../components/common/CountBadge';
 import Icon from '../components/common/Icon';
 import Text from '../components/common/Text';
@@ -10,7 +10,12 @@ import { themed } from '../theme/themed';
 import { radius, sizes, space } from '../theme/tokens';
 import { tabsFor } from './routeTable';
 
-function TabItem({ tab: { title, icon, subjects }, isCurrent, inRail, onPress }) {
+const LETTER_WIDTH = 6.4;
+
+const widthNeededBy = (tabs) =>
+    tabs.reduce((sum, { tab }) => sum + Math.max(sizes.touch, tab.title().length * LETTER_WIDTH), 0);
+
+function TabItem({ tab: { title, icon, subjects }, isCurrent, inRail, isNamed, onPress }) {
     const styles = useStyles();
     const count = useUnreadCount(subjects ?? []);
     const color = isCurrent ? 'primary' : 'onTint';
@@ -25,34 +30,41 @@ function TabItem({ tab: { title, icon, subjects }, isCurrent, inRail, onPress })
             <View style={[styles.icon, !inRail && styles.pill, isCurrent && styles.current]}>
                 <Icon name={icon} size={18} color={color} />
             </View>
-            <Text
-                variant={inRail ? 'subtitle' : 'caption'}
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
-                style={inRail && styles.railTitle}
-            >
-                {title()}
-            </Text>
+            {isNamed && (
+                <Text
+                    variant={inRail ? 'subtitle' : 'caption'}
+                    color={color}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.15}
+                    style={inRail && styles.railTitle}
+                >
+                    {title()}
+                </Text>
+            )}
             <CountBadge count={count} style={!inRail && styles.count} />
         </Touchable>
     );
 }
 
-/** The person's tabs, for the bottom bar or the side rail. */
-const TabButtons = ({ current, inRail, onOpen, style }) => (
-    <View role="tablist" style={style}>
-        {tabsFor(useSession()).map(({ name, tab }) => (
-            <TabItem
-                key={name}
-                tab={tab}
-                inRail={inRail}
-                isCurrent={name === current}
-                onPress={() => onOpen(name)}
-            />
-        ))}
-    </View>
-);
+/** The person's tabs, for the bottom bar or the side rail. Where their names do not fit, only the current one shows its own. */
+function TabButtons({ current, inRail, onOpen, style }) {
+    const tabs = tabsFor(useSession());
+    const hasRoom = widthNeededBy(tabs) <= useWindowDimensions().width;
+    return (
+        <View role="tablist" style={style}>
+            {tabs.map(({ name, tab }) => (
+                <TabItem
+                    key={name}
+                    tab={tab}
+                    inRail={inRail}
+                    isCurrent={name === current}
+                    isNamed={inRail || hasRoom || name === current}
+                    onPress={() => onOpen(name)}
+                />
+            ))}
+        </View>
+    );
+}
 
 const useStyles = themed(({ tones }) => ({
     barTab: {

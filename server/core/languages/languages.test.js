@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { bestLanguage } from '../../../rules/languages.js';
+import { translatorOf } from '../../../rules/translator.js';
 import { allMessages } from '../../../scripts/lib/messages.js';
 import { faultOfTranslation, loadCatalogues } from '../../platform/catalogues.js';
 import { startHub } from '../../testing/hub.js';
@@ -90,6 +91,14 @@ test('the best language is the first that is served, exactly or by its base', ()
     assert.deepEqual(
         [['ja', 'pt-br', 'en'], ['pt-PT'], ['zh'], ['*']].map((tags) => bestLanguage(tags, codes)),
         ['pt-BR', 'pt', 'zh-Hant', undefined],
+    );
+});
+
+test('on a screen, a name keeps its own direction inside a right-to-left sentence', () => {
+    const t = translatorOf(hub.ctx.languages.named('qab'), { isolates: true });
+    assert.equal(
+        t('{count, plural, other {{name} #}} {name}', { count: 3, name: 'A.' }),
+        '\u2068A.\u2069 3 \u2068A.\u2069',
     );
 });
 

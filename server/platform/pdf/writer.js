@@ -17,6 +17,10 @@ function worded(value, language) {
  * Any text can be a phrase, which is worded in `language`.
  */
 export async function writePdf(ctx, document, language) {
-    const input = { ...worded(document, language), createdAt: ctx.now() };
+    const input = {
+        ...worded(document, language),
+        createdAt: ctx.now(),
+        isRightToLeft: language?.direction === 'rtl',
+    };
     return Buffer.from(await ctx.workers.run(WORKER, 'write', input, { timeLimitMs: TIME_LIMIT_MS }));
 }

@@ -37,7 +37,7 @@ function drawFooter(doc, ...texts) {
 }
 
 /** Lays blocks out as pages, each a list of things to draw. Drawing waits until the pages can be counted. */
-function paginate(doc, blocks) {
+function paginate(doc, blocks, isRightToLeft) {
     const pages = [[]];
     let y = MARGIN;
 
@@ -75,7 +75,9 @@ function paginate(doc, blocks) {
         if (makeRoom(height + GAP)) onNewPage?.();
         let x = MARGIN;
         cells.forEach(({ share, style }, at) => {
-            set[at].forEach((line, index) => place(line, x, y + 2 + index * step, style));
+            set[at].forEach((line, index) =>
+                place(line, isRightToLeft ? PAGE_WIDTH - x - line.width : x, y + 2 + index * step, style),
+            );
             x += share * WIDTH;
         });
         y += height + 3;
@@ -126,10 +128,10 @@ function paginate(doc, blocks) {
     return pages;
 }
 
-export function write({ title, footer = '', createdAt, blocks }) {
+export function write({ title, footer = '', createdAt, blocks, isRightToLeft }) {
     const info = { Title: title, Creator: 'HR Hub', CreationDate: new Date(createdAt) };
     const doc = new PDFDocument({ font: null, autoFirstPage: false, info });
-    const pages = paginate(doc, blocks);
+    const pages = paginate(doc, blocks, isRightToLeft);
     pages.forEach((page, index) => {
         doc.addPage({ size: [PAGE_WIDTH, PAGE_HEIGHT], margin: 0 });
         page.forEach((draw) => draw());

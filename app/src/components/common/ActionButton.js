@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, I18nManager, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { t } from '../../i18n';
 import { useTheme } from '../../theme/themed';
@@ -18,14 +18,17 @@ function ActionButton({
     style,
     ...props
 }) {
-    const { colorOf, tones } = useTheme();
+    const { colorOf, tones, isRtl } = useTheme();
     const { fill, tint } = tones[tone];
     const color = kind === 'filled' ? 'onFill' : tone;
+    // Paper spaces the icon by left and right, which turn only with the device's own direction.
+    const turned =
+        isRtl && !I18nManager.getConstants().isRTL && (kind === 'plain' ? styles.turnedPlain : styles.turned);
     const lead = () =>
         busy ? (
-            <ActivityIndicator aria-label={t('Working')} color={colorOf(color)} />
+            <ActivityIndicator aria-label={t('Working')} color={colorOf(color)} style={turned} />
         ) : (
-            <Icon name={icon} size={14} color={color} />
+            <Icon name={icon} size={14} color={color} style={turned} />
         );
     return (
         <Button
@@ -53,6 +56,8 @@ const styles = StyleSheet.create({
     button: { borderRadius: radius.button },
     usual: { minHeight: 50 },
     small: { minHeight: sizes.touch },
+    turned: { marginStart: 32, marginEnd: -32 },
+    turnedPlain: { marginStart: 6, marginEnd: -6 },
     smallLabel: { marginHorizontal: 16 },
 });
 

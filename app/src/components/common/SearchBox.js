@@ -7,7 +7,7 @@ import RoundButton from './RoundButton';
 import Stack from './Stack';
 
 function SearchBox({ label, value, onChangeText, style, ...props }) {
-    const { colors } = useTheme();
+    const { colors, isRtl } = useTheme();
     const styles = useStyles();
     return (
         <Stack row gap="none" style={style}>
@@ -21,7 +21,7 @@ function SearchBox({ label, value, onChangeText, style, ...props }) {
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
-                style={styles.input}
+                style={[styles.input, isRtl && styles.fromRight]}
                 {...props}
             />
             <Icon name="search" size={14} color="secondary" style={styles.icon} />
@@ -51,6 +51,7 @@ const useStyles = themed(({ colors }) => ({
         color: colors.text,
         fontSize: typeScale.prose.fontSize,
     },
+    fromRight: { textAlign: 'right' },
     icon: { position: 'absolute', start: space.lg },
     clear: { position: 'absolute', end: 0 },
 }));

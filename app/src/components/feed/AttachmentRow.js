@@ -24,7 +24,7 @@ const useStyles = themed(({ colors }) => ({
         alignItems: 'center',
         gap: space.md,
         padding: space.sm,
-        paddingRight: space.md,
+        paddingEnd: space.md,
         borderWidth: 1,
         borderColor: colors.border,
         borderRadius: radius.button,

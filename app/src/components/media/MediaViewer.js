@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
-import { themed } from '../../theme/themed';
+import { themed, useTheme } from '../../theme/themed';
 import { space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
@@ -32,7 +32,8 @@ function MediaViewer({ items, first, onClose }) {
     const { top, bottom, left, right } = useSafeAreaInsets();
     const index = Math.min(wanted, items.length - 1);
     const step = (by) => setWanted((index + by + items.length) % items.length);
-    const swipe = useSwipe(step);
+    const { isRtl } = useTheme();
+    const swipe = useSwipe((by) => step(isRtl ? -by : by));
     const { fileId, kind, thumbUrl } = items[index];
     const button = (icon, label, onPress) => (
         <RoundButton bare icon={icon} label={label} color="onFill" onPress={onPress} style={styles.button} />
@@ -75,7 +76,7 @@ function MediaViewer({ items, first, onClose }) {
                     <Stack row gap="xl" style={styles.bar}>
                         {button('chevron-left', t('Previous'), () => step(-1))}
                         <Text color="onFill">
-                            {index + 1} of {items.length}
+                            {t('{number} of {count}', { number: index + 1, count: items.length })}
                         </Text>
                         {button('chevron-right', t('Next'), () => step(1))}
                     </Stack>

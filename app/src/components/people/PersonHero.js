@@ -69,8 +69,8 @@ const useStyles = themed(({ colors, shadow, tones }) => ({
         marginHorizontal: -space.lg,
         padding: space.xl,
         paddingBottom: OVERLAP + space.lg,
-        borderBottomLeftRadius: radius.sheet,
-        borderBottomRightRadius: radius.sheet,
+        borderBottomStartRadius: radius.sheet,
+        borderBottomEndRadius: radius.sheet,
         backgroundColor: tones.primary.fill,
     },
     // Android takes no touch outside a parent, so the frame leaves room for the button.
