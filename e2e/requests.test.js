@@ -49,19 +49,21 @@ test('time off from the form to a decision, across the date line (acceptance che
     await sam.press('Send request');
 
     await hr.press('1 request to pick up');
-    await hr.press('Filters');
+    await hr.press('Filter');
     await hr.press(/^Department:/);
     await hr.choose(/^Legal/);
+    await hr.press('Show results');
     await hr.fill({ 'Search by person or title': 'reis' });
     await hr.page.waitForURL(/q=reis/);
     await hr.page.reload();
     await hr.sees('No requests here');
     assert.equal(await hr.role('textbox', 'Search by person or title').inputValue(), 'reis');
-    await hr.press('Filters, 1 set');
+    await hr.press('Filter');
     await hr.press('Department: Legal');
     await hr.choose(/^Sales/);
+    await hr.press('Show results');
+    await hr.role('row', /Spring break.*1 Mar 2031/).click();
     for (const visitor of [sam, hr]) await visitor.sees('1 Mar 2031 to 3 Mar 2031 · 3 days');
-    await hr.press(/Spring break/);
     await hr.press(/^Cover plan\.pdf/);
     await hr.sees(/^Cover plan$/);
     await hr.press('Back');

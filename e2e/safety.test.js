@@ -17,7 +17,9 @@ test('an admin reads the audit log by topic, and markup in it and in the feed st
     await visitor.press(/^Audit log/);
     await visitor.sees(/^Ada Admin · /);
     await visitor.sees(MARKUP);
+    await visitor.press('Filter');
     await visitor.choose('Kiosks');
+    await visitor.press('Show results');
     await visitor.sees('Nothing recorded yet');
     assert.equal(await visitor.page.evaluate(() => window.ran), undefined);
 });

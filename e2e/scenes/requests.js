@@ -1,4 +1,4 @@
-const opening = (title) => (visitor) => visitor.press(new RegExp(title));
+const opening = (title) => (visitor) => visitor.text(title).first().click();
 
 export const scenes = {
     requests: { as: 'sofia', path: 'requests' },
@@ -9,14 +9,14 @@ export const scenes = {
     'request-filters': {
         as: 'helena',
         path: 'console/requests?status=approved',
-        open: (hr) => hr.press(/^Filters/),
+        open: (hr) => hr.press('Filter'),
     },
     'request-handling': { as: 'helena', path: 'console/requests', open: opening('New home address') },
     'request-decision': {
         as: 'marcus',
         path: 'console/requests',
         async open(hr) {
-            await hr.press(/Overtime/);
+            await opening('Overtime')(hr);
             await hr.press('Approve');
         },
     },

@@ -5,12 +5,15 @@ import { defineEndpoints, patchCached, refetch } from './endpoints';
 
 const topicsOf = ({ id, employeeId }) => [`request:${id}`, `requestsOf:${employeeId}`, 'queue', 'console'];
 
+const changeOf = ({ request, ...data }) => ({ method: 'PATCH', url: `/requests/${request.id}`, data });
+
 export const {
     useOwnRequestsInfiniteQuery,
     useRequestQueueInfiniteQuery,
     useRequestQuery,
     useAssigneesQuery,
     useChangeRequestMutation,
+    useChangeRequestsMutation,
     useSendRequestMessageMutation,
 } = defineEndpoints(({ read, readPages, write }) => ({
     // With their timelines, so that each can be read in full with no connection.
@@ -28,8 +31,19 @@ export const {
         topics: ['people'],
     }),
     changeRequest: write({
-        query: ({ request, ...data }) => ({ method: 'PATCH', url: `/requests/${request.id}`, data }),
+        query: changeOf,
         topics: ({ request }) => topicsOf(request),
+    }),
+    // One at a time, up to the first refusal.
+    changeRequests: write({
+        async queryFn({ requests, changes }, _api, _options, send) {
+            for (const request of requests) {
+                const reply = await send(changeOf({ request, ...changes }));
+                if (reply.error) return reply;
+            }
+            return { data: null };
+        },
+        topics: ['requests', 'console'],
     }),
     sendRequestMessage: write({
         query: ({ request, ...data }) => ({ method: 'POST', url: `/requests/${request.id}/messages`, data }),

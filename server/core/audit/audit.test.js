@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { openWorld } from '../../testing/proofs/world.js';
 import { suiteHub } from '../../testing/suite.js';
 
-const { own, callers } = await openWorld(await suiteHub());
+const hub = await suiteHub();
+const { own, callers } = await openWorld(hub);
 const { admin, hr, owner, make } = own;
 const follow = async (person, url) =>
     person.send('GET', (await person.get(url)).url.replace(/^http:\/\/[^/]+/, ''));
@@ -76,3 +77,35 @@ for (const [deed, [topic, actor, perform]] of Object.entries(DEEDS)) {
         );
     });
 }
+
+test("the log is narrowed to a person and to the company's days, and exported as it is listed", async () => {
+    const { admin: boss, hire } = await hub.company({ timeZone: 'Pacific/Auckland' });
+    const [ann, bo] = [await hire({ fullName: '=Ann' }), await hire({ role: 'admin' })];
+    await bo.patch(`/people/${ann.id}`, { role: 'hr' });
+    const actions = async (query) => (await boss.get(`/audit?${query}`)).items.map(({ action }) => action);
+    assert.deepEqual(await actions(`personId=${ann.id}`), ['person.role', 'person.invited']);
+    assert.deepEqual(await actions(`personId=${bo.id}&sort=time`), ['person.invited', 'person.role']);
+    assert.deepEqual(await actions(`personId=${owner.id}`), []);
+
+    await hub.ctx.db
+        .updateTable('auditEntries')
+        .set({ createdAt: '2020-06-30T12:00:00.000Z' })
+        .where('actorId', '=', bo.id)
+        .execute();
+    assert.deepEqual(await actions('from=2020-07-01&to=2020-07-01'), ['person.role']);
+    assert.deepEqual(await actions('to=2020-06-30'), []);
+
+    const lines = (await follow(boss, '/audit/export?to=2020-07-01')).body.trim().split('\r\n');
+    assert.deepEqual(lines, [
+        '"When (Pacific/Auckland)","Who","What","Code"',
+        `"2020-07-01 00:00:00","${bo.fullName}","Changed the role of =Ann from employee to HR","person.role"`,
+    ]);
+    assert.deepEqual(await actions('topic=exports'), ['audit.exported']);
+});
+
+test("opening someone's payslip is found under them", async () => {
+    const { id, fileId } = await make.payslip();
+    await follow(admin, `/files/${fileId}/link`);
+    const [newest] = (await admin.get(`/audit?personId=${owner.id}`)).items;
+    assert.deepEqual([newest.action, newest.subjectId, newest.actorId], ['payslip.opened', id, admin.id]);
+});

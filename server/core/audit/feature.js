@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { AUDIT_TOPICS } from '../../../rules/audit.js';
-import { lineField, pageFields } from '../../../rules/fields.js';
-import { lookUp } from '../../../rules/wording.js';
-import { paginate } from '../../platform/database/paging.js';
+import { dayField, idField, lineField, pageFields } from '../../../rules/fields.js';
+import { sortField } from '../../platform/database/sorting.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { namesIn } from '../../platform/lookups.js';
-import { wordFields } from '../../platform/wording.js';
+import { downloadRoutes } from '../files/index.js';
+import { describeExport, exportEntries } from './export.js';
+import { AUDIT_SORTS, listEntries } from './queries.js';
 
 const entrySchema = z.object({
     id: z.string(),
@@ -19,18 +20,14 @@ const entrySchema = z.object({
     createdAt: z.string(),
 });
 
-async function listEntries(ctx, { companyId, language }, { action, topic, ...page }) {
-    const entries = ctx.db
-        .selectFrom('auditEntries')
-        .select(['seq as id', 'action', 'topic', 'actorId', 'actorType', 'subjectId', 'summary', 'createdAt'])
-        .where((eb) => eb.and({ companyId, action, topic }));
-    const { items, nextCursor } = await paginate(entries, page, { by: { seq: 'number' } });
-    const named = items.map((entry) => ({
-        ...entry,
-        actorName: entry.actorId && lookUp(entry.actorType, entry.actorId),
-    }));
-    return { items: await wordFields(ctx, named, ['actorName', 'summary'], language), nextCursor };
-}
+const filterSchema = z.object({
+    action: lineField('The action', 64).optional(),
+    topic: z.enum(AUDIT_TOPICS).optional(),
+    personId: idField.optional(),
+    from: dayField.optional(),
+    to: dayField.optional(),
+    sort: sortField(AUDIT_SORTS, '-time'),
+});
 
 export const lookups = { kiosk: namesIn('kiosks', 'label') };
 
@@ -39,13 +36,17 @@ export const routes = [
         method: 'GET',
         url: '/audit',
         access: 'administer',
-        summary: 'List the audit log, newest first',
-        query: z.object({
-            ...pageFields,
-            action: lineField('The action', 64).optional(),
-            topic: z.enum(AUDIT_TOPICS).optional(),
-        }),
+        summary: 'List the audit log, newest first; personId finds what was done by or to someone',
+        query: filterSchema.extend(pageFields),
         response: pageOf(entrySchema),
         handler: (ctx, { viewer, query }) => listEntries(ctx, viewer, query),
     },
+    ...downloadRoutes({
+        url: '/audit/export',
+        access: 'administer',
+        summary: 'Get a link to the entries that pass the same filters, as CSV',
+        query: filterSchema,
+        describe: describeExport,
+        send: exportEntries,
+    }),
 ];

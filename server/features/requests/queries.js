@@ -1,10 +1,11 @@
 import { foldText, wordsOf } from '../../../rules/text.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { countOf, hasAny } from '../../platform/database/rows.js';
+import { paginateSorted } from '../../platform/database/sorting.js';
 import { found } from '../../platform/errors.js';
 import { canSeeSubject } from '../../platform/subjects.js';
 import { peopleIn } from '../../core/audiences/index.js';
-import { matchingWords, withColleague } from '../../core/people/index.js';
+import { matchingWords, numberFirst, withColleague } from '../../core/people/index.js';
 import { WHOLE_COMPANY, holdersOf } from '../../core/permissions/index.js';
 import { abilitiesOf, deciderIdsOf, requestVisibleTo, standingOf } from './access.js';
 import { assigneeOf, entryView, requestView } from './views.js';
@@ -12,6 +13,17 @@ import { say } from './wording.js';
 
 const SMALL_DEPARTMENT = 50;
 const MOST_SEARCHED_WORDS = 12;
+
+const sortedBy = (column, type = 'string') => ({ [column]: type, 'requests.seq': 'number' });
+
+export const REQUEST_SORTS = {
+    sent: { 'requests.seq': 'number' },
+    updated: sortedBy('requests.updatedAt'),
+    start: sortedBy('requests.startDate', 'string null'),
+    status: sortedBy('requests.status'),
+    type: sortedBy('requests.type'),
+    person: sortedBy('employee.sortName'),
+};
 
 const requestRows = (ctx) =>
     ctx.db
@@ -108,7 +120,7 @@ function hasWord(ctx, { companyId }, word) {
 export async function listRequests(
     ctx,
     viewer,
-    { limit, cursor, timelines, departmentId, q = '', ...filters },
+    { limit, cursor, sort, timelines, departmentId, q = '', ...filters },
 ) {
     let requests = visibleRows(ctx, viewer);
     for (const [column, value] of Object.entries(filters))
@@ -116,7 +128,11 @@ export async function listRequests(
     for (const word of wordsOf(q).slice(0, MOST_SEARCHED_WORDS))
         requests = requests.where(hasWord(ctx, viewer, word));
     if (departmentId) requests = requests.where(await fromDepartment(ctx, viewer, departmentId));
-    const page = await paginate(requests, { limit, cursor }, { by: { 'requests.seq': 'number' } });
+    const page = await paginateSorted(
+        numberFirst(requests, q, 'employee'),
+        { limit, cursor, sort },
+        REQUEST_SORTS,
+    );
     const items = await viewsFor(ctx, viewer, page.items);
     if (timelines) await addTimelines(ctx, viewer, items);
     return { ...page, items };

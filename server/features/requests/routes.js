@@ -8,10 +8,11 @@ import {
     requestChangeSchema,
     requestMessageSchema,
 } from '../../../rules/requests.js';
+import { sortField } from '../../platform/database/sorting.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { colleagueSchema } from '../../core/people/index.js';
 import { changeRequest, createRequest, sendMessage } from './actions.js';
-import { listAssignees, listRequests, readRequest } from './queries.js';
+import { REQUEST_SORTS, listAssignees, listRequests, readRequest } from './queries.js';
 import { entrySchema, requestSchema } from './views.js';
 
 export const routes = [
@@ -26,6 +27,7 @@ export const routes = [
             outcome: z.enum(REQUEST_OUTCOMES).optional(),
             waitingOnHr: z.stringbool().optional(),
             q: searchField,
+            sort: sortField(REQUEST_SORTS, '-sent'),
             assigneeId: idField.optional(),
             type: z.enum(REQUEST_TYPES).optional(),
             departmentId: idField.optional(),

@@ -1,70 +1,77 @@
-import { useState } from 'react';
-import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
-import Card from '../../components/ui/Card';
+import DataList from '../../components/list/DataList';
+import { choiceFilter, dayFilter, personFilter } from '../../components/list/filters';
+import { useList } from '../../components/list/useList';
+import { ask } from '../../components/ui/dialogs';
 import IconTile from '../../components/ui/IconTile';
-import PagedList from '../../components/ui/PagedList';
-import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
-import { useIsWide } from '../../hooks/useIsWide';
+import { optionsOf } from '../../config/labels';
 import { useSession } from '../../hooks/useSession';
-import { useAuditEntriesInfiniteQuery } from '../../services/audit.service';
+import { t, worded } from '../../i18n';
 import { momentLabel } from '../../i18n/formats';
+import { useAuditEntriesInfiniteQuery } from '../../services/audit.service';
 
-const TOPICS = {
-    people: { label: 'People', icon: 'user-shield', tone: 'violet' },
-    opens: { label: 'Files opened', icon: 'eye', tone: 'info' },
-    payslips: { label: 'Payslips', icon: 'money-check-alt', tone: 'success' },
-    documents: { label: 'Documents', icon: 'file-alt', tone: 'primary' },
-    exports: { label: 'Exports', icon: 'file-export', tone: 'warning' },
-    kiosks: { label: 'Kiosks', icon: 'tablet-alt', tone: 'cyan' },
-    other: { label: 'Other', icon: 'history', tone: 'neutral' },
-};
+const TOPICS = worded(() => ({
+    people: { label: t('People'), icon: 'user-shield', tone: 'violet' },
+    opens: { label: t('Files opened'), icon: 'eye', tone: 'info' },
+    payslips: { label: t('Payslips'), icon: 'money-check-alt', tone: 'success' },
+    documents: { label: t('Documents'), icon: 'file-alt', tone: 'primary' },
+    exports: { label: t('Exports'), icon: 'file-export', tone: 'warning' },
+    kiosks: { label: t('Kiosks'), icon: 'tablet-alt', tone: 'cyan' },
+    other: { label: t('Other'), icon: 'history', tone: 'neutral' },
+}));
 
-const FILTERS = [
-    { value: undefined, label: 'All' },
-    ...Object.entries(TOPICS).map(([value, { label }]) => ({ value, label })),
+const topicOf = ({ topic }) => TOPICS[topic] ?? TOPICS.other;
+
+const filters = () => [
+    personFilter('personId', t('By or about')),
+    dayFilter('from', t('First day')),
+    dayFilter('to', t('Last day')),
+    choiceFilter('topic', t('Topic'), optionsOf(TOPICS)),
 ];
 
-function Entry({ entry: { topic, summary, actorName, createdAt } }) {
-    const { timeZone } = useSession().employee.company;
-    const { icon, tone } = TOPICS[topic] ?? TOPICS.other;
-    return (
-        <Card>
-            <Stack row>
-                <IconTile icon={icon} tone={tone} />
-                <Stack fill gap="xs">
-                    <Text variant="strong">{summary}</Text>
-                    <Text variant="caption" color="secondary">
-                        {actorName ?? 'The server'} · {momentLabel(createdAt, timeZone)}
-                    </Text>
-                </Stack>
-            </Stack>
-        </Card>
-    );
-}
+const columnsIn = (timeZone) => [
+    {
+        title: t('What'),
+        flex: 4,
+        leading: (entry, size) => (
+            <IconTile icon={topicOf(entry).icon} tone={topicOf(entry).tone} size={size} />
+        ),
+        text: ({ summary }) => summary,
+    },
+    { title: t('Who'), text: ({ actorName }) => actorName ?? t('The server') },
+    { title: t('Topic'), width: 130, from: 900, tableOnly: true, text: (entry) => topicOf(entry).label },
+    {
+        title: t('When'),
+        sort: '-time',
+        width: 170,
+        text: ({ createdAt }) => momentLabel(createdAt, timeZone),
+    },
+];
 
 function AuditScreen() {
-    const [topic, setTopic] = useState();
-    const isWide = useIsWide();
+    const list = useList({ sort: '-time', filters: filters() });
     return (
-        <Screen title="Audit log">
-            <PagedList
-                query={useAuditEntriesInfiniteQuery({ topic }, { refetchOnMountOrArgChange: true })}
-                header={
-                    <Pills
-                        scroll={!isWide}
-                        label="Topic"
-                        options={FILTERS}
-                        value={topic}
-                        onChange={setTopic}
-                    />
+        <Screen title={t('Audit log')}>
+            <DataList
+                list={list}
+                query={useAuditEntriesInfiniteQuery(list.params, { refetchOnMountOrArgChange: true })}
+                label={t('Audit log')}
+                columns={columnsIn(useSession().employee.company.timeZone)}
+                exportUrl="/audit/export"
+                onOpen={({ summary }) =>
+                    ask(t('What'), () => (
+                        <Text variant="prose" selectable>
+                            {summary}
+                        </Text>
+                    ))
                 }
-                renderItem={({ item }) => <Entry entry={item} />}
                 empty={{
                     icon: 'history',
-                    title: 'Nothing recorded yet',
-                    hint: 'Role changes, deactivations, opened files, recalls, exports and kiosks appear here.',
+                    title: t('Nothing recorded yet'),
+                    hint: t(
+                        'Role changes, deactivations, opened files, recalls, exports and kiosks appear here.',
+                    ),
                 }}
             />
         </Screen>

@@ -23,5 +23,6 @@ export const rows = {
     'PUT /me/photo': [ANY_MEMBER, null, photo],
     'PUT /me/password': [ANY_MEMBER, null, { currentPassword: password, newPassword: password }],
     'GET /audit': [ANY_ADMIN],
+    'GET /audit/export': [ANY_ADMIN],
     'GET /console': [anyHolding(...GRANTABLE)],
 };
