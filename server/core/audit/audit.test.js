@@ -87,11 +87,13 @@ test("the log is narrowed to a person and to the company's days, and exported as
     assert.deepEqual(await actions(`personId=${bo.id}&sort=time`), ['person.invited', 'person.role']);
     assert.deepEqual(await actions(`personId=${owner.id}`), []);
 
-    await hub.ctx.db
-        .updateTable('auditEntries')
-        .set({ createdAt: '2020-06-30T12:00:00.000Z' })
-        .where('actorId', '=', bo.id)
-        .execute();
+    await hub.ctx.transaction(({ db }) =>
+        db
+            .updateTable('auditEntries')
+            .set({ createdAt: '2020-06-30T12:00:00.000Z' })
+            .where('actorId', '=', bo.id)
+            .execute(),
+    );
     assert.deepEqual(await actions('from=2020-07-01&to=2020-07-01'), ['person.role']);
     assert.deepEqual(await actions('to=2020-06-30'), []);
 
