@@ -20,7 +20,7 @@ test('an admin reads the audit log by topic, and markup in it and in the feed st
     await visitor.press('Filter');
     await visitor.choose('Kiosks');
     await visitor.press('Show results');
-    await visitor.sees('Nothing recorded yet');
+    await visitor.sees('Nothing matches');
     assert.equal(await visitor.page.evaluate(() => window.ran), undefined);
 });
 

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import CountBadge from '../components/common/CountBadge';
 import Icon from '../components/common/Icon';
@@ -7,11 +8,14 @@ import { useConsoleFiguresQuery } from '../services/console.service';
 import { themed } from '../theme/themed';
 import { radius, sizes, space } from '../theme/tokens';
 
-function Tool({ menu: { title, icon }, count, isCurrent, onPress }) {
+function Tool({ menu: { title, icon }, count, isCurrent, onPress, reveal }) {
     const styles = useStyles();
+    const node = useRef(null);
+    useEffect(() => void (isCurrent && reveal(node.current)), [isCurrent, reveal]);
     const color = isCurrent ? 'primary' : 'onTint';
     return (
         <Touchable
+            ref={node}
             role="link"
             aria-current={isCurrent ? 'page' : undefined}
             onPress={onPress}
@@ -29,7 +33,7 @@ function Tool({ menu: { title, icon }, count, isCurrent, onPress }) {
 }
 
 /** HR's tools in the side rail, each with the count of what waits in it. */
-function RailTools({ groups, current, onOpen }) {
+function RailTools({ groups, current, onOpen, reveal }) {
     const styles = useStyles();
     const { data: figures } = useConsoleFiguresQuery();
     return groups.map(({ title, screens }) => (
@@ -42,6 +46,7 @@ function RailTools({ groups, current, onOpen }) {
                     key={name}
                     menu={menu}
                     count={figures?.[menu.figure]}
+                    reveal={reveal}
                     isCurrent={name === current}
                     onPress={() => onOpen(name)}
                 />

@@ -1,4 +1,5 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Stack from '../components/common/Stack';
@@ -12,12 +13,29 @@ import RailTools from './RailTools';
 import { tabsFor } from './routeTable';
 import TabButtons from './TabButtons';
 
+/** The props of a ScrollView, and the function that brings a view within it to the middle if it is out of sight. */
+function useReveal() {
+    const ref = useRef(null);
+    const offset = useRef(0);
+    const reveal = useCallback((node) => {
+        ref.current?.getNativeScrollRef().measureInWindow((_x, top, _width, room) =>
+            node.measureInWindow((_left, y, _wide, height) => {
+                if (y < top || y + height > top + room)
+                    ref.current?.scrollTo({ y: offset.current + y - top - room / 2, animated: false });
+            }),
+        );
+    }, []);
+    const onScroll = ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y);
+    return [{ ref, onScroll, scrollEventThrottle: 16 }, reveal];
+}
+
 /** The tabs and HR's tools on a wide screen. It stands beside the whole stack, so it stays on every screen. */
 function SideRail({ state, navigation }) {
     const styles = useStyles();
     const session = useSession();
     const { employee } = session;
     const { top } = useSafeAreaInsets();
+    const [scrolling, reveal] = useReveal();
     const [home] = state.routes;
     const tab = getFocusedRouteNameFromRoute(home) ?? tabsFor(session)[0].name;
     const groups = toolGroupsFor(session);
@@ -33,13 +51,15 @@ function SideRail({ state, navigation }) {
                     {employee.company.name}
                 </Text>
             </Stack>
-            <ScrollView contentContainerStyle={styles.links}>
+            <ScrollView {...scrolling} contentContainerStyle={styles.links}>
                 <TabButtons
                     inRail
                     current={tool ? undefined : tab}
                     onOpen={(screen) => navigation.navigate('Home', { screen }, { pop: true })}
                 />
-                {groups.length > 0 && <RailTools groups={groups} current={tool} onOpen={openTool} />}
+                {groups.length > 0 && (
+                    <RailTools groups={groups} current={tool} onOpen={openTool} reveal={reveal} />
+                )}
             </ScrollView>
         </Stack>
     );

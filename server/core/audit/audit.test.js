@@ -97,7 +97,7 @@ test("the log is narrowed to a person and to the company's days, and exported as
     assert.deepEqual(await actions('from=2020-07-01&to=2020-07-01'), ['person.role']);
     assert.deepEqual(await actions('to=2020-06-30'), []);
 
-    const lines = (await follow(boss, '/audit/export?to=2020-07-01')).body.trim().split('\r\n');
+    const lines = (await follow(boss, '/audit/export?to=2020-07-01')).bytes.toString().trim().split('\r\n');
     assert.deepEqual(lines, [
         '"When (Pacific/Auckland)","Who","What","Code"',
         `"2020-07-01 00:00:00","${bo.fullName}","Changed the role of =Ann from employee to HR","person.role"`,

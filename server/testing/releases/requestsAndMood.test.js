@@ -51,6 +51,13 @@ test("0.1.0's requests gain their outcome and search, and its replaced notes los
         'Overtime for the stock count',
     ]);
 
+    const [sofia] = (await admin.get('/people?q=sofia')).items;
+    const { items: lines } = await admin.get(`/audit?personId=${sofia.id}&limit=100`);
+    assert.ok(
+        lines.some(({ actorId }) => actorId !== sofia.id),
+        'what was done to her is found too',
+    );
+
     assert.deepEqual((await admin.get('/climate')).notes, notes.slice(1));
     const linked = hub.ctx.db
         .selectFrom('climateAnswers')

@@ -29,6 +29,7 @@ function ListTools({ list, columns, search, exportUrl, children }) {
     const isWide = useIsWide();
     const sortable = isWide ? [] : columns.filter(({ sort }) => sort);
     const chosen = list.filters.filter(({ name }) => list.filter[name]);
+    const canFilter = list.filters.length + sortable.length > 0;
     async function choose() {
         const next = await ask(t('Filter'), (answer) => (
             <FilterSheet list={list} sortable={sortable} onDone={answer} />
@@ -37,17 +38,23 @@ function ListTools({ list, columns, search, exportUrl, children }) {
     }
     return (
         <Stack row wrap gap="sm">
-            <Stack row gap="sm" style={isWide ? search && styles.finder : styles.whole}>
-                {search && <SearchBox label={search} {...list.box} style={styles.search} />}
-                {list.filters.length + sortable.length > 0 && (
-                    <RoundButton
-                        icon="filter"
-                        label={t('Filter')}
-                        color={chosen.length > 0 ? 'primary' : 'label'}
-                        onPress={choose}
-                    />
-                )}
-            </Stack>
+            {search ? (
+                <Stack row gap="sm" style={isWide ? styles.finder : styles.whole}>
+                    <SearchBox label={search} {...list.box} style={styles.search} />
+                    {canFilter && (
+                        <RoundButton
+                            icon="filter"
+                            label={t('Filter')}
+                            color={chosen.length > 0 ? 'primary' : 'label'}
+                            onPress={choose}
+                        />
+                    )}
+                </Stack>
+            ) : (
+                canFilter && (
+                    <ActionButton small kind="tinted" icon="filter" title={t('Filter')} onPress={choose} />
+                )
+            )}
             {chosen.map((filter) => (
                 <Chip
                     key={filter.name}

@@ -20,6 +20,8 @@ function RequestCard({ request, withPeople }) {
     const hasNews = useSelector((state) =>
         newestPageOf(state)?.items.some((notice) => !notice.readAt && isAbout(notice, id)),
     );
+    // In the queue, "Open" already says that no one has picked it up.
+    const isFresh = withPeople && request.status === 'open';
     const ago = useAgo(updatedAt);
     const holder = assignee ? t('With {name}', { name: assignee.fullName }) : t('Unassigned');
     return (
@@ -42,7 +44,7 @@ function RequestCard({ request, withPeople }) {
                         {[t('Last update: {ago}', { ago }), withPeople && holder].filter(Boolean).join(' · ')}
                     </Text>
                 </Stack>
-                {hasNews && <Tag label={t('Unread')} tone="error" icon="bell" />}
+                {hasNews && !isFresh && <Tag label={t('Unread')} tone="error" icon="bell" />}
             </Stack>
         </Card>
     );

@@ -6,6 +6,7 @@ import { ask } from '../../components/ui/dialogs';
 import IconTile from '../../components/ui/IconTile';
 import Screen from '../../components/ui/Screen';
 import { optionsOf } from '../../config/labels';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useSession } from '../../hooks/useSession';
 import { t, worded } from '../../i18n';
 import { momentLabel } from '../../i18n/formats';
@@ -49,6 +50,20 @@ const columnsIn = (timeZone) => [
     },
 ];
 
+const nothingYet = () => ({
+    icon: 'history',
+    title: t('Nothing recorded yet'),
+    hint: t('Role changes, deactivations, opened files, recalls, exports and kiosks appear here.'),
+});
+
+/** A row of the table has room for two lines. */
+const showWhole = ({ summary }) =>
+    ask(t('Audit log'), () => (
+        <Text variant="prose" selectable>
+            {summary}
+        </Text>
+    ));
+
 function AuditScreen() {
     const list = useList({ sort: '-time', filters: filters() });
     return (
@@ -59,20 +74,12 @@ function AuditScreen() {
                 label={t('Audit log')}
                 columns={columnsIn(useSession().employee.company.timeZone)}
                 exportUrl="/audit/export"
-                onOpen={({ summary }) =>
-                    ask(t('What'), () => (
-                        <Text variant="prose" selectable>
-                            {summary}
-                        </Text>
-                    ))
+                onOpen={useIsWide() ? showWhole : undefined}
+                empty={
+                    Object.values(list.filter).some(Boolean)
+                        ? { icon: 'search', title: t('Nothing matches') }
+                        : nothingYet()
                 }
-                empty={{
-                    icon: 'history',
-                    title: t('Nothing recorded yet'),
-                    hint: t(
-                        'Role changes, deactivations, opened files, recalls, exports and kiosks appear here.',
-                    ),
-                }}
             />
         </Screen>
     );
