@@ -15,7 +15,7 @@ function jobsOfListeners(features) {
 
 /**
  * Gathers what the `feature.js` of each folder in `core/` and `features/` declares: `routes`, `jobs`, `listeners`,
- * `subjects`, `lookups`, `letters`, `channels`, `postHooks`, `confirmHooks`, `figures` (the HR Console's counts, each `{ access, count }`) and
+ * `subjects`, `lookups`, `holdings`, `letters`, `channels`, `postHooks`, `confirmHooks`, `figures` (the HR Console's counts, each `{ access, count }`) and
  * `attach(app, ctx)`. Adding a feature is adding a folder.
  */
 export async function loadRegistry() {
@@ -28,6 +28,7 @@ export async function loadRegistry() {
         confirmHooks: features.flatMap(({ confirmHooks = [] }) => confirmHooks),
         jobs: { ...merged('jobs'), ...jobsOfListeners(features) },
         subjects: merged('subjects'),
+        holdings: merged('holdings'),
         lookups: merged('lookups'),
         letters: merged('letters'),
         channels: merged('channels'),

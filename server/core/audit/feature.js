@@ -50,3 +50,5 @@ export const routes = [
         send: exportEntries,
     }),
 ];
+
+export { holdings } from './holdings.js';

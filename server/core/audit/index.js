@@ -1,1 +1,2 @@
 export { audit, auditEach } from './record.js';
+export { aliasesOf, forgetInAudit } from './holdings.js';

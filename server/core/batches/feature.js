@@ -1,3 +1,5 @@
 import { entryNames } from './entries.js';
 
 export const lookups = { batchEntry: entryNames };
+
+export { holdings } from './holdings.js';

@@ -10,3 +10,4 @@ export { recallEntries } from './publish/recall.js';
 export { actionRoute } from './routes.js';
 export { WRITES_A_STEP, batchStep, batchTransaction, openBatch, storedBatch, updateBatch } from './store.js';
 export { monthOf, periodOf } from './wording.js';
+export { eraseEntriesOf } from './holdings.js';

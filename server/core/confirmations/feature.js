@@ -25,3 +25,5 @@ export const listeners = { 'people.moved': welcomeNewcomers };
 export const channels = {
     reach: (ctx, viewer) => MANAGING_PERMISSIONS.some((permission) => can(viewer, permission, ANY_SCOPE)),
 };
+
+export { holdings } from './holdings.js';

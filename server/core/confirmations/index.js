@@ -12,3 +12,4 @@ export { verifyRecords } from './verify.js';
 export { confirmedVersion, discardFiles } from './versions.js';
 export { reachCountsSchema, receiptFields } from './views.js';
 export { deleteSubject, pauseSubject, recallSubject, recallSubjects } from './withdrawal.js';
+export { eraseVersions } from './holdings.js';

@@ -2,8 +2,17 @@ import { pagesOf } from '../../platform/database/steps.js';
 import { contentHashOf, lineHashOf } from './hashes.js';
 import { BY_NUMBER } from './lines.js';
 import { EMPTY_HEAD, headOf } from './record.js';
+import { trackedSubject } from './subjects.js';
 
 const LINES_A_STEP = 2000;
+
+/** Only what was one person's own can be erased, and it then says nothing at all. */
+const wasErased = async (ctx, { subjectId, erasedAt, title, text, files }) =>
+    Boolean(erasedAt) &&
+    title === null &&
+    text === null &&
+    files.length === 0 &&
+    Boolean((await trackedSubject(ctx, subjectId))?.employeeId);
 
 /** Returns `(line) => boolean`: whether the version that a line names is there, and has that hash. */
 function versionCheck(ctx) {
@@ -16,7 +25,11 @@ function versionCheck(ctx) {
             .selectAll()
             .where((eb) => eb.and({ subjectId, version, contentHash }))
             .executeTakeFirst();
-        return Boolean(content) && contentHashOf(content) === contentHash && Boolean(sound.add(key));
+        return (
+            Boolean(content) &&
+            (contentHashOf(content) === contentHash || (await wasErased(ctx, content))) &&
+            Boolean(sound.add(key))
+        );
     };
 }
 

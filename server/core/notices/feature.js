@@ -9,3 +9,5 @@ export const jobs = {
     'notifications.clear': clearCopies,
     'notifications.forgetTokens': { everyMs: DAY, run: forgetStaleTokens },
 };
+
+export { holdings } from './holdings.js';

@@ -3,6 +3,7 @@ import { countOf } from '../../platform/database/rows.js';
 import { namesIn } from '../../platform/lookups.js';
 import { inScope } from '../permissions/index.js';
 import { personVisibleTo } from './access.js';
+import { namesOfPeople } from './holdings.js';
 import { audienceRoutes } from './audienceRoutes.js';
 import { inviteLetter } from './inviteLetter.js';
 import { seeLeaversOff } from './leaving.js';
@@ -16,7 +17,7 @@ export const jobs = { 'people.leaving': { everyMs: MINUTE, run: seeLeaversOff } 
 export const letters = { invite: inviteLetter };
 
 export const lookups = {
-    person: namesIn('employees', 'fullName'),
+    person: namesOfPeople,
     department: namesIn('departments', 'name'),
     site: namesIn('sites', 'name'),
     group: namesIn('groups', 'name'),
@@ -37,3 +38,5 @@ const withStatus = (status) => ({
 });
 
 export const figures = { activePeople: withStatus('active'), invitedPeople: withStatus('invited') };
+
+export { holdings } from './holdings.js';

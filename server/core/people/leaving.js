@@ -20,7 +20,9 @@ export async function statusDue(ctx, { companyId, passwordHash, leavingDay, file
 }
 
 export async function deactivate(tx, actor, person) {
-    await updatePerson(tx, person.id, { status: 'deactivated' });
+    const today = dayIn((await companyOf(tx, person)).timeZone, tx.now());
+    const leftOn = person.leavingDay && person.leavingDay < today ? person.leavingDay : today;
+    await updatePerson(tx, person.id, { status: 'deactivated', leftOn });
     await endSessionsOf(tx, person.id);
     await auditPerson(tx, actor, person, 'deactivated', say.deactivated);
 }

@@ -31,7 +31,8 @@ const employeesOf = (ctx, { companyId }) =>
         .leftJoin('sites', 'sites.id', 'employees.siteId')
         .selectAll('employees')
         .select(['departments.name as departmentName', 'sites.name as siteName', joinedGroupIds, mailFailure])
-        .where('employees.companyId', '=', companyId);
+        .where('employees.companyId', '=', companyId)
+        .where('employees.erasedAt', 'is', null);
 
 /** A person of the viewer's company, or a 404. */
 export const personById = async (ctx, viewer, id) =>

@@ -34,3 +34,5 @@ export const figures = {
     ...batches.figures,
     expiringDocuments: { access: 'documents', count: countExpiring },
 };
+
+export { holdings } from './holdings.js';

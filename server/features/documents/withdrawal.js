@@ -51,22 +51,26 @@ export const recallDocument = (ctx, viewer, id) =>
     });
 
 /** Nothing stays but the versions that someone confirmed, which go to the record of confirmations. */
+export async function eraseDocument(tx, viewer, document) {
+    const { id } = document;
+    const kept = await deleteSubject(tx, id);
+    await noteErased(tx, viewer, await fileIdsOf(tx, [id]));
+    await deleteFiles(
+        tx,
+        (await fileIdsOf(tx, [id])).filter((fileId) => !kept.includes(fileId)),
+    );
+    await cancelExpiryNotice(tx, document);
+    await documentWords.remove(tx, document.seq);
+    await forgetOpens(tx, id);
+    await tx.db.deleteFrom('documentVersions').where('documentId', '=', id).execute();
+    await tx.db.deleteFrom('documents').where('id', '=', id).execute();
+}
+
 export const deleteDocument = (ctx, viewer, id) =>
     ctx.transaction(async (tx) => {
         await lockDocument(tx, id);
         const document = await managedDocument(tx, viewer, id);
-        const kept = await deleteSubject(tx, id);
-        await noteErased(tx, viewer, await fileIdsOf(tx, [id]));
-        await deleteFiles(
-            tx,
-            (await fileIdsOf(tx, [id])).filter((fileId) => !kept.includes(fileId)),
-        );
-        await cancelExpiryNotice(tx, document);
-        await documentWords.remove(tx, document.seq);
-        await forgetOpens(tx, id);
-        await tx.db.deleteFrom('documentVersions').where('documentId', '=', id).execute();
-        await tx.db.deleteFrom('documents').where('id', '=', id).execute();
-
+        await eraseDocument(tx, viewer, document);
         const summary = document.employeeId ? say.deletedPersonal(namesOf(document)) : say.deletedShared();
         await audit(tx, viewer, { action: 'document.deleted', subjectId: id, summary });
         tellGone(tx, document, { to: await viewersOf(tx, document) });

@@ -19,3 +19,5 @@ export const channels = {
     feed: () => true,
     'post:id': async (ctx, viewer, id) => Boolean(await findPostRow(ctx, viewer, id)),
 };
+
+export { holdings } from './holdings.js';

@@ -9,3 +9,5 @@ export const subjects = { moderation: { table: 'moderationCases', visibleTo: cas
 export const postHooks = { erased: eraseCases };
 
 export const figures = { openReports: { access: 'moderate', count: countOpenReports } };
+
+export { holdings } from './holdings.js';

@@ -12,3 +12,5 @@ export const figures = {
         count: async (ctx, viewer) => responseCount(ctx, await companyToday(ctx, viewer)),
     },
 };
+
+export { holdings } from './holdings.js';

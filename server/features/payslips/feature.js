@@ -21,3 +21,5 @@ export const subjects = {
 export const lookups = { payslip: titlesOf };
 
 export const letters = { payslip: payslipLetter };
+
+export { holdings } from './holdings.js';

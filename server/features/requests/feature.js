@@ -15,3 +15,5 @@ export const channels = { requests: () => true };
 export const figures = { openRequests: { access: 'requests', count: countOpen } };
 
 export const listeners = { 'people.moved': returnStranded };
+
+export { holdings } from './holdings.js';

@@ -41,7 +41,8 @@ const dialect = {
             await sql`select nextval('counter') as seq from generate_series(1, ${count})`.execute(db);
         return rows.map(({ seq }) => seq);
     },
-    contains: (column, text) => sql`strpos(${sql.ref(column)}, ${text}) > 0`,
+    contains: (column, text) =>
+        sql`strpos(${typeof column === 'string' ? sql.ref(column) : column}, ${text}) > 0`,
     ...postgresWords,
     isDuplicate: (error) => error.code === '23505',
     readCounter: async (db) => (await sql`select last_value from counter`.execute(db)).rows[0].last_value,

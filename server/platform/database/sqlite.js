@@ -123,7 +123,8 @@ const dialect = {
         const { rows } = await sql`update counter set seq = seq + ${count} returning seq`.execute(db);
         return Array.from({ length: count }, (_, index) => rows[0].seq - count + 1 + index);
     },
-    contains: (column, text) => sql`instr(${sql.ref(column)}, ${text}) > 0`,
+    contains: (column, text) =>
+        sql`instr(${typeof column === 'string' ? sql.ref(column) : column}, ${text}) > 0`,
     ...sqliteWords,
     isDuplicate: (error) => /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)$/.test(error.code),
     readCounter: async (db) => (await db.selectFrom('counter').select('seq').executeTakeFirstOrThrow()).seq,

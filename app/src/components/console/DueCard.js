@@ -19,6 +19,8 @@ const DUE = {
         t('{count, plural, one {# document to review} other {# documents to review}}', { count }),
     expiringDocuments: (count) =>
         t('{count, plural, one {# document to renew} other {# documents to renew}}', { count }),
+    dueForErasure: (count) =>
+        t('{count, plural, one {# erasure to approve} other {# erasures to approve}}', { count }),
     mailFailures: (count) =>
         t('{count, plural, one {E-mail does not reach # person} other {E-mail does not reach # people}}', {
             count,

@@ -12,3 +12,4 @@ import './batches';
 import './payslips';
 import './people';
 import './requests';
+import './retention';

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import { lineField } from './fields.js';
+import { faults } from './wording.js';
+
+const MOST_MONTHS = 1200;
+
+const say = faults('retentionField', { months: 'Enter a whole number of months from 0 to {most, number}.' });
+const error = say.months({ most: MOST_MONTHS });
+
+export const monthsField = z.int({ error }).min(0, error).max(MOST_MONTHS, error).nullable();
+
+/** `payslips`, or a category of documents. */
+export const retentionKindField = z.string().regex(/^[\w-]{1,36}$/);
+
+export const periodsSchema = z.object({
+    periods: z.array(z.object({ kind: retentionKindField, months: monthsField })).max(200),
+});
+
+export const erasureSchema = z.object({ fullName: lineField('The full name', 120) });

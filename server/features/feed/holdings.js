@@ -1,0 +1,51 @@
+import { phrases } from '../../../rules/wording.js';
+import { deleteComment } from './comments.js';
+import { fileIdsOf } from './files.js';
+import { deletePost } from './write.js';
+
+const say = phrases('feedErasure', { posts: 'Posts', comments: 'Comments', reactions: 'Reactions' });
+
+const writtenBy = (table) => (ctx, person) =>
+    ctx.db
+        .selectFrom(table)
+        .select(['id', 'createdAt as at', 'text', 'state', 'editedAt'])
+        .where((eb) => eb.and({ companyId: person.companyId, authorId: person.id }))
+        .where('state', '!=', 'deleted');
+
+// An announcement is the company's word, and stays.
+const postsOf = (ctx, person) =>
+    writtenBy('posts')(ctx, person).select('files').where('isAnnouncement', '=', false);
+
+/** As their author, with the eraser's sight of what is hidden. */
+const deleteEach =
+    (rowsOf, remove) =>
+    async (tx, { person, actor }) => {
+        for (const { id } of await rowsOf(tx, person).execute())
+            await remove(tx, { ...actor, id: person.id }, id);
+    };
+
+export const holdings = {
+    posts: {
+        title: say.posts,
+        rowsOf: postsOf,
+        filesOf: async (ctx, person) =>
+            (await postsOf(ctx, person).where('state', '=', 'visible').execute())
+                .flatMap(fileIdsOf)
+                .map((fileId) => ({ fileId })),
+        erase: deleteEach(postsOf, deletePost),
+    },
+    comments: {
+        title: say.comments,
+        rowsOf: (ctx, person) => writtenBy('comments')(ctx, person).select('postId'),
+        erase: deleteEach(writtenBy('comments'), deleteComment),
+    },
+    reactions: {
+        title: say.reactions,
+        isKept: true,
+        rowsOf: (ctx, { id }) =>
+            ctx.db
+                .selectFrom('reactions')
+                .select(['createdAt as at', 'kind as text', 'postId'])
+                .where('employeeId', '=', id),
+    },
+};
