@@ -1,3 +1,5 @@
+import { FORMER_STATUSES } from '../../../rules/people.js';
+import { GRANTABLE } from '../../../rules/permissions.js';
 import { can, placeOf } from '../permissions/index.js';
 
 /** What a viewer may do on a person's page. */
@@ -10,5 +12,9 @@ export function abilitiesOver(viewer, person) {
         seePayslips: holds('payslips'),
         seeConfirmations: holds('announce') || holds('documents'),
         seeRequests: holds('requests'),
+        // It takes every right that opens some part of what is held about them.
+        exportData:
+            FORMER_STATUSES.includes(person.status) && [...GRANTABLE, 'moderate', 'climate'].every(holds),
+        erase: holds('administer'),
     };
 }

@@ -24,3 +24,4 @@ export {
     picturedColleagueSchema,
     withColleague,
 } from './views.js';
+export { abilitiesOver } from './abilities.js';

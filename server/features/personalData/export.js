@@ -1,12 +1,11 @@
 import { lookUp } from '../../../rules/wording.js';
 import { clockIn } from '../../../rules/days.js';
 import { lightFormat } from 'date-fns';
-import { companyOf, personById } from '../../core/people/index.js';
+import { abilitiesOver, companyOf, personById } from '../../core/people/index.js';
 import { canSeeSubject } from '../../platform/subjects.js';
 import { found } from '../../platform/errors.js';
 import { writePdf } from '../../platform/pdf/writer.js';
 import { word, wordFields } from '../../platform/wording.js';
-import { mayExport } from './access.js';
 import { shownHoldings } from './holdings.js';
 import { say } from './wording.js';
 
@@ -81,7 +80,7 @@ async function filesOf(ctx, viewer, person) {
 /** For `archiveRoutes`: all that is held about a person, as a PDF, as JSON and as its files. */
 export async function gatherPersonalData(ctx, viewer, { employeeId = viewer.id }) {
     const person = await personById(ctx, viewer, employeeId);
-    found(mayExport(viewer, person), say.noPerson());
+    found(viewer.id === person.id || abilitiesOver(viewer, person).exportData, say.noPerson());
     let reading;
     const sections = () => (reading ??= readAll(ctx, viewer, person));
     const asJson = async () =>

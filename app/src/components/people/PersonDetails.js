@@ -11,6 +11,7 @@ import Strip from '../ui/Strip';
 import Tag from '../ui/Tag';
 import TitledGroup from '../ui/TitledGroup';
 import AccessRows from './AccessRows';
+import DataButton from './DataButton';
 import PersonHero from './PersonHero';
 
 const CLEARS_ADD_BUTTON = { paddingBottom: 88 };
@@ -51,6 +52,14 @@ function PersonDetails({ person, onRefresh }) {
                         />
                     )}
                     <AccessRows person={person} />
+                    {can.erase && (
+                        <MenuRow
+                            icon="eraser"
+                            tone="error"
+                            title={t('Hold or erase')}
+                            onPress={() => navigation.navigate('ErasePerson', { id })}
+                        />
+                    )}
                 </TitledGroup>
             )}
             {(can.seeDocuments || can.seePayslips) && (
@@ -61,6 +70,7 @@ function PersonDetails({ person, onRefresh }) {
                     params={{ employeeId: id }}
                 />
             )}
+            {can.exportData && <DataButton employeeId={id} />}
         </Page>
     );
 }

@@ -1,5 +1,6 @@
 import ActionButton from '../../components/common/ActionButton';
 import Text from '../../components/common/Text';
+import DataButton from '../../components/people/DataButton';
 import PersonHero from '../../components/people/PersonHero';
 import PhotoButton from '../../components/people/PhotoButton';
 import ThemeChoice from '../../components/people/ThemeChoice';
@@ -33,6 +34,7 @@ function AccountScreen() {
                     <LanguageChoice />
                 </Card>
                 <ThemeChoice />
+                <DataButton />
                 <ActionButton
                     kind="tinted"
                     tone="error"
