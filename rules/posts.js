@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { audienceListFields } from './audiences.js';
 import { idField, instantField, lineField, textField } from './fields.js';
 import { MEDIA_MAX } from './media.js';
+import { questionsField } from './questions.js';
 import { termsFields } from './terms.js';
 import { faults } from './wording.js';
 
@@ -12,6 +13,7 @@ export const REPORT_REASON_MAX = 300;
 export const MOST_POST_ATTACHMENTS = 5;
 export const MOST_PINS = 50;
 export const REPORTS_THAT_HIDE = 3;
+export const MAILINGS = ['title', 'text'];
 export const REACTION_KINDS = ['like', 'celebrate', 'support'];
 
 const say = faults('postField', { tooManyFiles: 'A post can have at most {most, number} files.' });
@@ -55,6 +57,11 @@ const postFields = z
         pinnedUntil: instantField.nullable(),
         commentsEnabled: z.boolean(),
         ...termsFields,
+        questions: questionsField,
+        mailing: z
+            .enum(MAILINGS)
+            .nullable()
+            .describe('Mails its `title`, or its `text` too. A must-read is mailed by title without.'),
         publishAt: instantField.nullable(),
         draft: z.boolean(),
     })

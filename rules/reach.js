@@ -9,13 +9,14 @@ export const standingNamed = phrases('standing', {
     not_online: 'Not online since it was published',
     not_seen: 'Has not seen it',
     not_confirmed: 'Seen but not confirmed',
+    told: 'Told in person',
     seen: 'Seen',
     confirmed: 'Confirmed',
     moved: 'No longer in the audience',
     left: 'Left the company',
 });
 
-/** Where a person stands: missing for a reason, done, or apart, having confirmed and gone. */
+/** Where a person stands: missing for a reason, told in person, done, or apart, having confirmed and gone. */
 export const STANDINGS = Object.keys(standingNamed);
 
 /** The kinds of line in the record that are a person's own confirmation. */
@@ -28,6 +29,11 @@ export const MOST_SEEN_A_CALL = 100;
 
 /** How many people HR can pick at once, to remind them or to record that they were told. */
 export const MOST_PEOPLE_A_CALL = 1000;
+
+export const TREND_DAYS = 90;
+
+/** The smallest audience of which HR learns how many saw something within the hour. */
+export const FEWEST_FOR_HOUR = 5;
 
 /** Must-reads sort by due day; one with none sorts as this. */
 export const NO_DUE_DAY = '9999-12-31';

@@ -1,7 +1,7 @@
 import { found } from '../../platform/errors.js';
 import { subjectIsVisible } from '../../platform/subjects.js';
 import { audienceInScope, audienceIncludes, extentOf } from '../audiences/index.js';
-import { can, ownerInScope, placeOf, preparedFor } from '../permissions/index.js';
+import { can, inScope, ownerInScope, placeOf, preparedFor } from '../permissions/index.js';
 import { subjectOf } from './subjects.js';
 import { MANAGING_PERMISSIONS, SUBJECT_TYPES } from './subjectTypes.js';
 import { say } from './wording.js';
@@ -62,15 +62,44 @@ export async function managedSubject(ctx, viewer, subjectType, subjectId) {
     return subjectOf(ctx, found(row, say.gone({ subjectType })));
 }
 
-/** Who opens a file that is kept only for the record. */
-export const keptVersionVisibleTo = (ctx, viewer) => (eb) =>
+/** The same, or a shared must-read that the viewer can read: a site's lead passes on what the whole company is told. */
+export async function tellableSubject(ctx, viewer, subjectType, subjectId) {
+    const row = await ctx.db
+        .selectFrom('trackedSubjects')
+        .selectAll()
+        .where((eb) => eb.and({ subjectType, subjectId, state: 'live' }))
+        .where((eb) =>
+            eb.or([
+                managedBy(viewer)(eb),
+                eb.and([
+                    isShared(eb),
+                    eb('requiresAck', '=', true),
+                    subjectIsVisible(ctx, viewer, 'trackedSubjects')(eb),
+                ]),
+            ]),
+        )
+        .executeTakeFirst();
+    return subjectOf(ctx, found(row, say.gone({ subjectType })));
+}
+
+/** A `where` argument over `employees`: those over whom the viewer has the right that manages a subject. */
+export const ownPeople = (viewer, { subjectType }) => inScope(viewer, SUBJECT_TYPES[subjectType].permission);
+
+const managesSubjectOf = (viewer, table) => (eb) =>
     eb.exists(
         eb
             .selectFrom('trackedSubjects')
             .select('trackedSubjects.subjectId')
-            .whereRef('trackedSubjects.subjectId', '=', 'subjectVersions.subjectId')
+            .whereRef('trackedSubjects.subjectId', '=', `${table}.subjectId`)
             .where(managedBy(viewer)),
     );
+
+/** Who opens a file that is kept only for the record. */
+export const keptVersionVisibleTo = (ctx, viewer) => managesSubjectOf(viewer, 'subjectVersions');
+
+/** A signed sheet has other people's names on it, so those who were told do not see it. */
+export const tellingVisibleTo = (ctx, viewer) => (eb) =>
+    eb.or([eb('tellings.authorId', '=', viewer.id), managesSubjectOf(viewer, 'tellings')(eb)]);
 
 /** The person whose confirmations the viewer may list, or a 404: themselves, or one of their people. */
 export async function personFor(ctx, viewer, id) {

@@ -37,6 +37,14 @@ function owedBy(ctx, person, { dueDay, seq, limit }) {
     return ctx.db
         .selectFrom('trackedSubjects')
         .selectAll()
+        .select(({ selectFrom }) =>
+            selectFrom('toldPeople')
+                .select('day')
+                .whereRef('toldPeople.subjectId', '=', 'trackedSubjects.subjectId')
+                .where('toldPeople.employeeId', '=', person.id)
+                .whereRef('toldPeople.version', '>=', 'trackedSubjects.ackVersion')
+                .as('toldDay'),
+        )
         .where('subjectId', 'in', own.unionAll(shared))
         .where(sql`(${dueKey}, seq)`, '>', sql`(${dueDay}, ${seq})`)
         .orderBy(dueKey)

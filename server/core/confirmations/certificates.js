@@ -9,7 +9,7 @@ import { companyOf, personById } from '../people/index.js';
 import { WHOLE_COMPANY, can } from '../permissions/index.js';
 import { personBlocks, recordBlocks, subjectBlocks } from './certificatePages.js';
 import { clockIn } from './clock.js';
-import { remarksOn } from './hooks.js';
+import { withRemarks } from './hooks.js';
 import { BY_NUMBER, linesOfPerson, linesOfSubject } from './lines.js';
 import { headOf } from './record.js';
 import { MANAGING_PERMISSIONS, SUBJECT_TYPES } from './subjectTypes.js';
@@ -25,7 +25,7 @@ async function certify(ctx, viewer, { query, isWhole }, blocksOf) {
     ]);
     const lines = [];
     for await (const page of pagesOf(query.where('recordLines.number', '<=', head.number), BY_NUMBER))
-        lines.push(...page.map((line) => ({ ...line, remarks: remarksOn(ctx, line) })));
+        lines.push(...(await withRemarks(ctx, page, viewer.language)));
     const time = clockIn(company.timeZone, 'medium');
     const { facts, body } = await blocksOf(lines, time);
     return writePdf(

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { FORMER_STATUSES } from '../../../rules/people.js';
 import { isEveryone } from '../../../rules/audiences.js';
-import { countOf } from '../../platform/database/rows.js';
+import { countOf, hasAny } from '../../platform/database/rows.js';
 import { peopleIn } from '../audiences/index.js';
-import { audienceWithReceipts, hasConfirmed, hasSeen, unaskedAuthorOf } from './standings.js';
+import { audienceWithReceipts, hasConfirmed, hasDone, hasSeen, unaskedAuthorOf } from './standings.js';
 import { trackedSubjects } from './subjects.js';
 
 /*
@@ -51,7 +51,19 @@ async function countEveryone(ctx, subject, headcount) {
     return { ...all, audience: headcount - author.audience, seen: all.seen - author.seen };
 }
 
-/** For HR's lists: a Map from each subject among `ids` that has gone out to its `{ audience, seen, acknowledged }`. */
+const countTold = (ctx, subject) => {
+    const told = ctx.db
+        .selectFrom('toldPeople')
+        .select('employeeId')
+        .where('subjectId', '=', subject.subjectId)
+        .where('version', '>=', subject.ackVersion);
+    const people = audienceWithReceipts(ctx, subject).where('employees.id', 'in', told);
+    return hasAny(told).then((isAny) =>
+        isAny ? countOf(people.where((eb) => eb.not(hasDone(subject)))) : 0,
+    );
+};
+
+/** For HR's lists: a Map from each subject among `ids` that has gone out to its `{ audience, seen, acknowledged, told }`. */
 export async function reachCounts(ctx, { companyId }, ids) {
     const counts = new Map();
     let headcount;
@@ -60,7 +72,7 @@ export async function reachCounts(ctx, { companyId }, ids) {
         const figuresOfIt = isEveryone(subject.audience)
             ? countEveryone(ctx, subject, (headcount ??= await countOf(peopleIn(ctx, companyId))))
             : countPeople(audienceWithReceipts(ctx, subject), subject);
-        counts.set(subject.subjectId, await figuresOfIt);
+        counts.set(subject.subjectId, { ...(await figuresOfIt), told: await countTold(ctx, subject) });
     }
     return counts;
 }

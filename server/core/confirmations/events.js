@@ -1,7 +1,7 @@
 import { emit } from '../../platform/events.js';
 import { managersOf } from './access.js';
 import { unaskedAuthorOf } from './standings.js';
-import { changeSchema, mustReadSchema, nothingSchema, receiptSchema } from './views.js';
+import { changeSchema, nothingSchema, owedSchema, receiptSchema } from './views.js';
 
 const SHOWN_FIELDS = ['state', 'audienceId', 'title', 'requiresAck', 'ackVersion', 'ackDueDay'];
 
@@ -29,7 +29,7 @@ export const tellReader = (tx, { companyId, id }, receipt) =>
         data: receipt,
     });
 
-const attentionChanged = (tx, companyId, address) =>
+export const attentionChanged = (tx, companyId, address) =>
     emit(tx, { companyId, ...address, type: 'attention.changed', schema: nothingSchema, data: {} });
 
 /** A subject's audience as the `to` of an event or a notice. */
@@ -46,7 +46,14 @@ export async function tellAudience(tx, subject, before) {
     const to = addressOf(subject);
     if (subject.requiresAck && subject.ackVersion > (before?.ackVersion ?? 0)) {
         const except = { employeeIds: [unaskedAuthorOf(subject)] };
-        emit(tx, { companyId, to, except, type: 'attention.added', schema: mustReadSchema, data: subject });
+        emit(tx, {
+            companyId,
+            to,
+            except,
+            type: 'attention.added',
+            schema: owedSchema,
+            data: { ...subject, toldDay: null },
+        });
     } else if (subject.requiresAck || before?.requiresAck) attentionChanged(tx, companyId, { to });
     // A manager keeps sight of what is no longer addressed to them.
     if (before?.requiresAck)

@@ -37,6 +37,7 @@ function columnsFor({ requiresAck, ackVersion, version, timeZone }, language) {
             : []),
         [column.currentVersion(), () => version],
         [column.site(), (row) => row.siteName],
+        [column.told(), (row) => row.toldDay],
     ];
 }
 

@@ -1,10 +1,12 @@
 import { ANY_SCOPE, can } from '../permissions/index.js';
-import { keptVersionVisibleTo } from './access.js';
+import { keptVersionVisibleTo, tellingVisibleTo } from './access.js';
 import { noteOpening } from './certificates.js';
 import { writeToAudience } from './letters.js';
-import { lookUpSubjects, welcomeNewcomers } from './notices.js';
+import { welcomeAdded, welcomeNewcomers } from './newcomers.js';
+import { lookUpSubjects } from './notices.js';
 import { remindWhenDue } from './reminders.js';
 import { MANAGING_PERMISSIONS } from './subjectTypes.js';
+import { remarkOnTelling } from './telling.js';
 import { printed } from './wording.js';
 
 export { letters } from './letters.js';
@@ -12,13 +14,20 @@ export { routes } from './routes.js';
 
 export const subjects = {
     confirmedVersion: { table: 'subjectVersions', visibleTo: keptVersionVisibleTo, onFileLink: noteOpening },
+    telling: { table: 'tellings', visibleTo: tellingVisibleTo },
 };
 
-export const confirmHooks = { remark: ({ kind }) => kind === 'carried' && printed.carried() };
+export const confirmHooks = {
+    remark: (line) => (line.kind === 'carried' ? printed.carried() : remarkOnTelling(line)),
+};
 
 export const lookups = { subject: lookUpSubjects };
 
-export const jobs = { 'reach.ask': writeToAudience, 'reach.remind': remindWhenDue };
+export const jobs = {
+    'reach.ask': writeToAudience,
+    'reach.widened': welcomeAdded,
+    'reach.remind': remindWhenDue,
+};
 
 export const listeners = { 'people.moved': welcomeNewcomers };
 

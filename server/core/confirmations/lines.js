@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import { mapPage, paginate } from '../../platform/database/paging.js';
-import { inScope } from '../permissions/index.js';
-import { managedBy, shownOf } from './access.js';
-import { SUBJECT_TYPES } from './subjectTypes.js';
+import { paginate } from '../../platform/database/paging.js';
+import { managedBy, ownPeople, shownOf } from './access.js';
+import { withRemarks } from './hooks.js';
 
 /* The record as people read it: each line with the names and the version that it stands for. */
 
@@ -16,10 +15,8 @@ const namedLines = (ctx) =>
         .select(['employees.fullName', 'employees.employeeNumber', 'employees.status']);
 
 /** A subject's lines, less those of anyone who has moved out of the viewer's scope. */
-export const linesOfSubject = (ctx, viewer, { subjectType, subjectId }) =>
-    namedLines(ctx)
-        .where('recordLines.subjectId', '=', subjectId)
-        .where(inScope(viewer, SUBJECT_TYPES[subjectType].permission));
+export const linesOfSubject = (ctx, viewer, subject) =>
+    namedLines(ctx).where('recordLines.subjectId', '=', subject.subjectId).where(ownPeople(viewer, subject));
 
 /** Those of a person's lines that the viewer may know of, each with what it confirmed. */
 export const linesOfPerson = (ctx, viewer, person) =>
@@ -36,8 +33,10 @@ export const linesOfPerson = (ctx, viewer, person) =>
         .where(shownOf(ctx, viewer, person));
 
 /** A page of either, the newest first. */
-export const pageOfLines = async (lines, page, view = (line) => line) =>
-    mapPage(await paginate(lines, page, { by: BY_NUMBER, direction: 'desc' }), view);
+export async function pageOfLines(ctx, viewer, lines, page, view = (line) => line) {
+    const { items, nextCursor } = await paginate(lines, page, { by: BY_NUMBER, direction: 'desc' });
+    return { items: (await withRemarks(ctx, items, viewer.language)).map(view), nextCursor };
+}
 
 /** A page of what was deleted after someone had confirmed it, and so is found nowhere else. */
 export const listDeleted = (ctx, viewer, page) =>

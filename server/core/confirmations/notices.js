@@ -1,18 +1,13 @@
 import { excerpt } from '../../../rules/text.js';
 import { lookUp } from '../../../rules/wording.js';
-import { inChunks } from '../../platform/database/rows.js';
 import { queueLetters } from '../delivery/index.js';
-import { extendNotice, inboxChanged, notify, notifyEach, withdrawNotices } from '../notices/index.js';
-import { liveMustReads } from './attention.js';
+import { inboxChanged, notify, notifyEach, withdrawNotices } from '../notices/index.js';
 import { addressOf, differsForReaders } from './events.js';
-import { letterAbout } from './letters.js';
+import { goesByMail, letterAbout } from './letters.js';
 import { idsOf, thoseWhoOwe, unaskedAuthorOf } from './standings.js';
-import { subjectOf } from './subjects.js';
 import { SUBJECT_TYPES } from './subjectTypes.js';
 import { isLastOfItsNumber } from './versions.js';
 import { requestOf, say } from './wording.js';
-
-const PEOPLE_A_STEP = 2000;
 
 /** What notices and audit lines say of subjects. It is looked up when they are read, so they follow every edit. */
 export async function lookUpSubjects(ctx, ids) {
@@ -39,7 +34,7 @@ export async function lookUpSubjects(ctx, ids) {
 }
 
 /** `occasion` is `new`, `version`, or `asking` for what was out already and has become a must-read. */
-function wordsFor({ subjectType, subjectId, version, ackVersion }, occasion) {
+export function wordsFor({ subjectType, subjectId, version, ackVersion }, occasion) {
     const field = (name) => lookUp('subject', subjectId, name);
     const asks = occasion === 'version' && ackVersion < version ? false : field('requiresAck');
     if (subjectType === 'post')
@@ -48,7 +43,7 @@ function wordsFor({ subjectType, subjectId, version, ackVersion }, occasion) {
     return { title: title({ asks }), body: field('name') };
 }
 
-const about = ({ companyId, subjectType, subjectId }) => ({
+export const about = ({ companyId, subjectType, subjectId }) => ({
     companyId,
     subjectType,
     subjectId,
@@ -69,13 +64,13 @@ const addressFor = async (tx, { subject, before }, occasion) =>
         ? { employeeIds: await idsOf(thoseWhoOwe(tx, subject)) }
         : addressOf(subject);
 
-/** Gives the latest notice to those whom an edit brought in. Everyone else's follows the edit by itself. */
-async function followEdit(tx, change, exceptId) {
-    const { subject, before } = change;
+/** Tells those whom an edit brought in. Everyone else's notice follows the edit by itself. */
+async function followEdit(tx, { subject, before }, exceptId) {
+    const { companyId, subjectId } = subject;
     if (before.audienceId !== subject.audienceId)
-        await extendNotice(tx, { ...about(subject), to: await addressFor(tx, change), exceptId });
-    else if (before.version !== subject.version || differsForReaders(subject, before))
-        inboxChanged(tx, subject.companyId, addressOf(subject));
+        await tx.enqueue('reach.widened', { subjectId, audienceId: before.audienceId, exceptId });
+    if (before.version !== subject.version || differsForReaders(subject, before))
+        inboxChanged(tx, companyId, addressOf(subject));
 }
 
 async function tellOf(tx, change, exceptId) {
@@ -88,8 +83,8 @@ async function tellOf(tx, change, exceptId) {
         await notify(tx, { ...about(subject), ...wordsFor(subject, occasion), to, exceptId });
     } else await followEdit(tx, change, exceptId);
 
-    if (!tx.mail || !subject.requiresAck) return;
-    if (isAsking || !before.isLive) await tx.enqueue('reach.ask', { subjectId });
+    if (!tx.mail || !goesByMail(subject)) return;
+    if (isAsking || !before.isLive || !goesByMail(before)) await tx.enqueue('reach.ask', { subjectId });
     else if (before.audienceId !== subject.audienceId)
         await tx.enqueue('reach.ask', { subjectId, before: { audienceId: before.audienceId } });
 }
@@ -116,19 +111,4 @@ export async function giveNotices(tx, changes, actorId) {
         else if (subject.employeeId !== actorId) personal.push(subject);
     }
     if (personal.length > 0) await handOut(tx, personal);
-}
-
-/** The listener for people who have joined or moved: each gets the notices of what they have yet to confirm. */
-export async function welcomeNewcomers(ctx, { companyId, employeeIds }) {
-    const shared = liveMustReads(ctx, { companyId }).selectAll().where('employeeId', 'is', null);
-    for (const row of await shared.orderBy('seq').execute()) {
-        const subject = await subjectOf(ctx, row);
-        for (const ids of inChunks(employeeIds, PEOPLE_A_STEP)) {
-            const to = {
-                employeeIds: await idsOf(thoseWhoOwe(ctx, subject).where('employees.id', 'in', ids)),
-            };
-            if (to.employeeIds.length > 0)
-                await ctx.transaction((tx) => extendNotice(tx, { ...about(subject), to }));
-        }
-    }
 }

@@ -32,9 +32,9 @@ const remindersOf = async (person) =>
     (await person.get('/notifications')).items.filter(({ kind }) => kind === 'reminder');
 
 async function countsOf(hr, { id }) {
-    const { audience, seen, acknowledged } = await hr.get(`/posts/${id}/reach`);
+    const { audience, seen, acknowledged, told } = await hr.get(`/posts/${id}/reach`);
     const listed = (await hr.get('/announcements')).items.find((post) => post.id === id);
-    assert.deepEqual(listed.reach, { audience, seen, acknowledged });
+    assert.deepEqual(listed.reach, { audience, seen, acknowledged, told });
     return [audience, seen, acknowledged];
 }
 
@@ -70,6 +70,7 @@ test('each missing person has a reason, and only they are reminded', async () =>
         audience: 6,
         seen: 2,
         acknowledged: 1,
+        told: 0,
         missing: { never_signed_in: 1, not_online: 1, not_seen: 2, not_confirmed: 1 },
         remindable: { never_signed_in: 0, not_online: 1, not_seen: 2, not_confirmed: 1 },
     };

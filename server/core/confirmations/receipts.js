@@ -86,7 +86,7 @@ export const recordSeen = (ctx, viewer, sightings) =>
         return receipts;
     });
 
-export function checkConfirmable(subject, version) {
+function checkConfirmable(subject, version) {
     if (!subject.requiresAck || subject.state !== 'live') throw invalid(say.notAsked());
     if (version > subject.version) throw invalid(say.noVersion());
     if (version < subject.ackVersion) throw conflict(say.outdated(), 'version_outdated');
@@ -120,12 +120,16 @@ export async function confirm(tx, viewer, subject, { version, kind = 'confirmed'
     return { receipt, isNew };
 }
 
-export const acknowledge = (ctx, viewer, subjectType, subjectId, body) =>
-    ctx.transaction(async (tx) => {
-        const { version } = body;
+export async function acknowledge(ctx, viewer, subjectType, subjectId, body) {
+    const { version } = body;
+    const outcome = await ctx.transaction(async (tx) => {
         const subject = await lockConfirmable(tx, viewer, { subjectType, subjectId, version });
-        const details = await runHooks(tx, 'check', { viewer, subject, body });
+        const { refusal, ...details } = await runHooks(tx, 'check', { viewer, subject, body });
+        if (refusal) return { refusal };
         const { receipt, isNew } = await confirm(tx, viewer, subject, { version, details });
         await runHooks(tx, 'saved', { viewer, subject, body, isNew });
-        return receipt;
+        return { receipt };
     });
+    if (outcome.refusal) throw outcome.refusal;
+    return outcome.receipt;
+}

@@ -172,8 +172,9 @@ test('someone who joins or moves in is told of what they have yet to confirm, on
     assert.deepEqual(await titlesToldTo(await hire({ departmentId: sales.id })), ['Must read: Safety']);
     assert.deepEqual(await titlesToldTo(lea), []);
     await admin.patch(`/people/${lea.id}`, { groupIds: [night.id] });
+    await hub.settle();
     await admin.patch(`/people/${lea.id}`, { departmentId: sales.id });
-    assert.deepEqual(await titlesToldTo(lea), ['New document to confirm', 'Must read: Safety']);
+    assert.deepEqual(await titlesToldTo(lea), ['Must read: Safety', 'New document to confirm']);
 });
 
 test('a holder of a right finds only their own people and subjects in the record', async () => {

@@ -10,18 +10,22 @@ import { mailFailure, mailIsFailing } from '../delivery/index.js';
 import { lastDayOnlineBefore } from '../live/index.js';
 import { pushDevices } from '../notices/index.js';
 import { colleagueOf, numberFirst, unitNames, withColleague } from '../people/index.js';
+import { ownPeople } from './access.js';
 import { runHooks } from './hooks.js';
 import { linesOfSubject } from './lines.js';
 import { recentReminders } from './reminders.js';
 import {
     audienceWithReceipts,
+    hasSeen,
     inUnits,
     isReachable,
     readersOf,
     standingApart,
     standingIn,
     thoseApart,
+    toldDayOf,
 } from './standings.js';
+import { listTellings } from './telling.js';
 import { keptFilesOf } from './versions.js';
 
 const sumOf = (tallies, standings) =>
@@ -34,8 +38,9 @@ const byReason = (tallies) => Object.fromEntries(REASONS.map((reason) => [reason
 
 const countsOf = (tallies) => ({
     audience: sumOf(tallies),
-    seen: sumOf(tallies, ['not_confirmed', 'seen', 'confirmed']),
+    seen: sumOf(tallies.filter((tally) => tally.hasSeen)),
     acknowledged: sumOf(tallies, ['confirmed']),
+    told: sumOf(tallies, ['told']),
     missing: byReason(tallies),
     remindable: byReason(tallies.filter((tally) => tally.isReachable)),
 });
@@ -62,11 +67,22 @@ async function breakDown(ctx, subject, kind, tallies) {
 function talliesOf(ctx, subject) {
     const people = audienceWithReceipts(ctx, subject)
         .select(['employees.id', 'employees.departmentId', 'employees.siteId'])
-        .select([standingIn(subject).as('standing'), isReachable(ctx).as('isReachable')]);
+        .select([
+            standingIn(subject).as('standing'),
+            isReachable(ctx).as('isReachable'),
+            hasSeen(subject).as('hasSeen'),
+        ]);
     const by = (kind, rows) =>
         rows
-            .select([sql.lit(kind).as('kind'), `${kind}Id as unitId`, 'standing', 'isReachable', countAll])
-            .groupBy([`${kind}Id`, 'standing', 'isReachable']);
+            .select([
+                sql.lit(kind).as('kind'),
+                `${kind}Id as unitId`,
+                'standing',
+                'isReachable',
+                'hasSeen',
+                countAll,
+            ])
+            .groupBy([`${kind}Id`, 'standing', 'isReachable', 'hasSeen']);
     const stood = ctx.db.selectFrom('stood');
     const withPeople = ctx.db.with(
         (table) => table('stood').materialized(),
@@ -94,13 +110,14 @@ export async function readReach(ctx, viewer, subject) {
         groups: await breakDown(ctx, subject, 'group', tallies),
         hasRecord: await hasAny(linesOfSubject(ctx, viewer, subject)),
         keptFiles: await keptFilesOf(ctx, subject),
+        tellings: await listTellings(ctx, viewer, subject),
         reminders: await recentReminders(ctx, subject),
         ...(await runHooks(ctx, 'report', { viewer, subject })),
     };
 }
 
 const personOf = colleagueOf('person');
-const BY_NAME = { 'employees.sortName': 'string', 'employees.id': 'string' };
+export const BY_NAME = { 'employees.sortName': 'string', 'employees.id': 'string' };
 
 export const READER_SORTS = {
     name: BY_NAME,
@@ -112,11 +129,13 @@ export const READER_SORTS = {
 const readerRows = (ctx, viewer, subject, filter) =>
     (filter.standing === 'apart'
         ? thoseApart(ctx, viewer, subject).where(inUnits(filter)).select(standingApart.as('standing'))
-        : readersOf(ctx, subject, filter).select(standingIn(subject).as('standing'))
+        : readersOf(ctx, subject, filter)
+              .where(ownPeople(viewer, subject))
+              .select(standingIn(subject).as('standing'))
     )
         .$call(withColleague('employees.id', 'person'))
         .leftJoin('sites', 'sites.id', 'employees.siteId')
-        .select('sites.name as siteName')
+        .select(['sites.name as siteName', toldDayOf(subject).as('toldDay')])
         .select(['employees.id as personId', 'employees.employeeNumber', 'employees.email'])
         .select(['seenAt', 'seenVersion', 'acknowledgedAt', 'acknowledgedVersion']);
 

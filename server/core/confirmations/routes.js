@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { idField, pageFields, searchField } from '../../../rules/fields.js';
-import { asFault } from '../../../rules/wording.js';
-import { MOST_PEOPLE_A_CALL, MOST_SEEN_A_CALL, NO_UNIT, REASONS } from '../../../rules/reach.js';
+import { MOST_SEEN_A_CALL, REASONS } from '../../../rules/reach.js';
 import { sortField } from '../../platform/database/sorting.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { downloadRoutes } from '../files/index.js';
@@ -9,28 +8,28 @@ import { managedSubject, personFor } from './access.js';
 import { listMustReads } from './attention.js';
 import { personCertificate, sendCertificate, subjectCertificate } from './certificates.js';
 import { describeExport, exportReach } from './export.js';
+import { peopleField, unitFields, versionField } from './fields.js';
+import { inPersonRoutes } from './inPersonRoutes.js';
 import { linesOfPerson, linesOfSubject, listDeleted, pageOfLines } from './lines.js';
 import { acknowledge, recordSeen } from './receipts.js';
 import { remind, setAutoRemind } from './reminders.js';
 import { READER_SORTS, listReaders, readReach } from './report.js';
 import { forReport } from './standings.js';
 import { MANAGING_PERMISSIONS, SUBJECT_TYPES } from './subjectTypes.js';
+import { readTrends } from './trends.js';
 import {
     lineSchema,
     mustReadSchema,
+    owedSchema,
     ownLineSchema,
     ownLineView,
     reachSchema,
     readerSchema,
     receiptSchema,
     reminderSchema,
+    trendsSchema,
 } from './views.js';
-import { say } from './wording.js';
 
-const versionField = z.int32({ error: asFault(say.whichVersion()) }).min(1);
-const unitField = z.union([idField, z.literal(NO_UNIT)]).optional();
-const unitFields = { departmentId: unitField, siteId: unitField, groupId: unitField };
-const peopleField = z.array(idField).min(1).max(MOST_PEOPLE_A_CALL);
 const sightingSchema = z.object({ id: idField, version: versionField.optional() });
 
 export const routes = [
@@ -51,8 +50,16 @@ export const routes = [
         access: 'member',
         summary: 'List what the caller has yet to confirm, soonest due first',
         query: z.object(pageFields),
-        response: pageOf(mustReadSchema),
+        response: pageOf(owedSchema),
         handler: (ctx, { viewer, query }) => listMustReads(ctx, viewer, viewer, query),
+    },
+    {
+        method: 'GET',
+        url: '/reach-trends',
+        access: 'announce',
+        summary: 'Count how soon the announcements of the last 90 days were seen, and where they were not',
+        response: trendsSchema,
+        handler: (ctx, { viewer }) => readTrends(ctx, viewer),
     },
     {
         method: 'GET',
@@ -69,7 +76,7 @@ export const routes = [
         access: 'member',
         summary: 'List what a person has yet to confirm, soonest due first',
         query: z.object(pageFields),
-        response: pageOf(mustReadSchema),
+        response: pageOf(owedSchema),
         handler: async (ctx, { viewer, params, query }) =>
             listMustReads(ctx, viewer, await personFor(ctx, viewer, params.id), query),
     },
@@ -81,8 +88,12 @@ export const routes = [
         query: z.object(pageFields),
         response: pageOf(ownLineSchema),
         handler: async (ctx, { viewer, params, query }) =>
-            pageOfLines(linesOfPerson(ctx, viewer, await personFor(ctx, viewer, params.id)), query, (line) =>
-                ownLineView(ctx, viewer, line),
+            pageOfLines(
+                ctx,
+                viewer,
+                linesOfPerson(ctx, viewer, await personFor(ctx, viewer, params.id)),
+                query,
+                ownLineView,
             ),
     },
     ...downloadRoutes({
@@ -143,7 +154,9 @@ export function reachRoutes(subjectType, prefix, { confirmFields, reachFields = 
                 ...pageFields,
                 q: searchField,
                 sort: sortField(READER_SORTS, 'name'),
-                standing: z.enum([...REASONS, 'seen', 'confirmed', 'missing', 'done', 'apart']).optional(),
+                standing: z
+                    .enum([...REASONS, 'told', 'seen', 'confirmed', 'missing', 'done', 'apart'])
+                    .optional(),
                 ...unitFields,
             }),
             response: pageOf(readerSchema),
@@ -156,7 +169,7 @@ export function reachRoutes(subjectType, prefix, { confirmFields, reachFields = 
             query: z.object(pageFields),
             response: pageOf(lineSchema),
             handler: (ctx, subject, { viewer, query }) =>
-                pageOfLines(linesOfSubject(ctx, viewer, subject), query),
+                pageOfLines(ctx, viewer, linesOfSubject(ctx, viewer, subject), query),
         }),
         ...downloadRoutes({
             url: `${prefix}/:id/reach/export`,
@@ -186,5 +199,6 @@ export function reachRoutes(subjectType, prefix, { confirmFields, reachFields = 
             response: reminderSchema,
             handler: (ctx, subject, { viewer, body }) => remind(ctx, viewer, subject, body),
         }),
+        ...inPersonRoutes(subjectType, prefix),
     ];
 }

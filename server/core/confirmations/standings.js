@@ -5,14 +5,21 @@ import { NO_UNIT, REASONS } from '../../../rules/reach.js';
 import { inAudience, peopleIn } from '../audiences/index.js';
 import { lastDayOnlineBefore, savePresence } from '../live/index.js';
 import { companyOf } from '../people/index.js';
-import { inScope } from '../permissions/index.js';
-import { SUBJECT_TYPES } from './subjectTypes.js';
+import { ownPeople } from './access.js';
 
 // Once HR asks again, only the newer versions count as seen or confirmed.
 export const hasSeen = ({ ackVersion }) => sql`(coalesce(receipts."seenVersion", 0) >= ${ackVersion})`;
 
 export const hasConfirmed = ({ ackVersion }) =>
     sql`(coalesce(receipts."acknowledgedVersion", 0) >= ${ackVersion})`;
+
+/** An expression over `employees`: the day on which the person was told of it in person, or null. */
+export const toldDayOf = ({ subjectId, ackVersion }) =>
+    sql`(select day from "toldPeople" where "toldPeople"."subjectId" = ${subjectId}
+        and "toldPeople"."employeeId" = employees.id and "toldPeople".version >= ${ackVersion})`;
+
+/** Whether someone has done what was asked: confirmed a must-read, or seen anything else. */
+export const hasDone = (subject) => (subject.requiresAck ? hasConfirmed : hasSeen)(subject);
 
 /** Whoever wrote to an audience that they are in is not asked, and counts only if they confirm all the same. */
 export const unaskedAuthorOf = (subject) => (subject.employeeId ? null : subject.authorId);
@@ -42,7 +49,7 @@ export const thoseApart = (ctx, viewer, subject) =>
         .$call(withReceipts(subject))
         .where('receipts.acknowledgedVersion', 'is not', null)
         .where((eb) => eb.or([eb('employees.status', 'in', FORMER_STATUSES), outside(subject.audience)(eb)]))
-        .where(inScope(viewer, SUBJECT_TYPES[subject.subjectType].permission));
+        .where(ownPeople(viewer, subject));
 
 export const standingApart = sql`case when employees.status in ('left', 'deactivated') then 'left' else 'moved' end`;
 
@@ -63,6 +70,7 @@ export const forReport = (ctx, subject) => savePresence(ctx).then(() => asOfToda
 /** Where each person of `audienceWithReceipts` stands. Until the day of asking has ended, no one is called offline. */
 export const standingIn = (subject) => sql`case
     when ${hasConfirmed(subject)} then 'confirmed'
+    when not ${hasDone(subject)} and ${toldDayOf(subject)} is not null then 'told'
     when ${hasSeen(subject)} then ${sql.lit(subject.requiresAck ? 'not_confirmed' : 'seen')}
     when employees.status = 'invited' then 'never_signed_in'
     when ${subject.askedDay >= subject.today ? sql`true` : sql`${lastDayOnlineBefore(subject.today)} >= ${subject.askedDay}`}

@@ -26,6 +26,7 @@ function nextRow(tx, given, before, terms, { timeZone, seq }) {
         audienceId: given.audienceId ?? null,
         title: titleOf(given),
         state: given.isPaused ? 'paused' : isOut ? 'live' : 'draft',
+        isMailed: given.isMailed ?? false,
         autoRemind: before?.autoRemind ?? true,
         ...nextTerms(before, given, { ...terms, isTimed: isOut && !terms.actorId }, firstDay),
     };
@@ -83,6 +84,6 @@ export async function saveSubjects(tx, list, terms = {}) {
  * the terms, keeps the version, and asks and tells whoever should be. Resolves to the terms as they now stand.
  *
  * `subject` is `{ subjectType, id, companyId, authorId, employeeId or audienceId, version, title, text?, fileIds,
- * isOut, startsAt?, isPaused? }`. `terms` is `{ requiresAck?, ackDueDay?, askAgain?, actorId? }`; an absent one stays.
+ * isOut, startsAt?, isPaused?, isMailed? }`. `terms` is `{ requiresAck?, ackDueDay?, askAgain?, actorId? }`; an absent one stays.
  */
 export const saveSubject = async (tx, subject, terms) => (await saveSubjects(tx, [subject], terms))[0];

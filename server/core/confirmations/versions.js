@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CONFIRMING_KINDS } from '../../../rules/reach.js';
 import { excerpt } from '../../../rules/text.js';
 import { inChunks, json } from '../../platform/database/rows.js';
 import { deleteFiles, moveFile } from '../files/index.js';
@@ -92,7 +93,9 @@ export async function confirmedVersionsOf(ctx, subjectIds) {
 /** The earlier version that the viewer confirmed. No other is shown: HR may have taken something out of it. */
 export async function confirmedVersion(ctx, viewer, subjectId) {
     const last = await versionsOf(ctx, [subjectId])
-        .where((eb) => eb.exists(linesOf(eb).where('employeeId', '=', viewer.id)))
+        .where((eb) =>
+            eb.exists(linesOf(eb).where('employeeId', '=', viewer.id).where('kind', 'in', CONFIRMING_KINDS)),
+        )
         .select((eb) =>
             eb
                 .selectFrom('trackedSubjects')

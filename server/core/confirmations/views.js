@@ -1,9 +1,7 @@
 import * as z from 'zod';
 import { REASONS, STANDINGS } from '../../../rules/reach.js';
-import { word } from '../../platform/wording.js';
 import { mailFailureSchema } from '../delivery/index.js';
 import { picturedColleagueSchema } from '../people/index.js';
-import { remarksOn } from './hooks.js';
 import { titleOf } from './versions.js';
 
 const nullableText = z.string().nullable();
@@ -28,7 +26,42 @@ export const mustReadSchema = z.object({
     askedAt: z.string(),
 });
 
-export const reachCountsSchema = z.object({ audience: z.int(), seen: z.int(), acknowledged: z.int() });
+export const owedSchema = mustReadSchema.extend({ toldDay: nullableText });
+
+export const reachCountsSchema = z.object({
+    audience: z.int(),
+    seen: z.int(),
+    acknowledged: z.int(),
+    told: z.int().describe('Told in person, and not among those who did what was asked.'),
+});
+
+export const tellingSchema = z.object({
+    id: z.string(),
+    day: z.string(),
+    told: z.int(),
+    recorderName: z.string(),
+    fileId: nullableText,
+    createdAt: z.string(),
+});
+
+export const inPersonSchema = mustReadSchema.extend({
+    version: z.int(),
+    askedDay: z.string(),
+    tellings: z.array(tellingSchema),
+});
+
+const paceFields = { audience: z.int(), day: z.int(), week: z.int() };
+const unitPacesSchema = z.array(z.object({ id: z.string(), name: z.string(), ...paceFields }));
+
+export const trendsSchema = z.object({
+    announcements: z.array(
+        mustReadSchema
+            .pick({ subjectId: true, title: true, askedAt: true })
+            .extend({ ...paceFields, hour: z.int().nullable() }),
+    ),
+    sites: unitPacesSchema,
+    groups: unitPacesSchema,
+});
 
 export const reminderSchema = z.object({
     id: z.string(),
@@ -61,10 +94,12 @@ export const reachSchema = tallySchema.extend({
         z.object({ fileId: z.string(), name: z.string(), mime: z.string(), version: z.int() }),
     ),
     reminders: z.array(reminderSchema),
+    tellings: z.array(tellingSchema),
 });
 
 export const readerSchema = picturedColleagueSchema.extend({
     seenDay: nullableText,
+    toldDay: nullableText,
     acknowledgedAt: nullableText,
     acknowledgedVersion: z.int().nullable(),
     employeeNumber: z.string(),
@@ -84,6 +119,8 @@ export const lineSchema = z.object({
     version: z.int(),
     confirmedAt: z.string(),
     contentHash: z.string(),
+    details: nullableText.describe('JSON text, as it is hashed.'),
+    remarks: z.array(z.string()),
     hash: z.string(),
 });
 
@@ -91,12 +128,10 @@ export const ownLineSchema = lineSchema.extend({
     title: z.string(),
     state: z.string(),
     isOutdated: z.boolean(),
-    remarks: z.array(z.string()),
 });
 
-export const ownLineView = (ctx, viewer, line) => ({
+export const ownLineView = (line) => ({
     ...line,
-    remarks: remarksOn(ctx, line).map((remark) => word(remark, viewer.language)),
     title: titleOf(line),
     isOutdated: line.version < line.ackVersion,
 });

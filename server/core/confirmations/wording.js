@@ -17,7 +17,6 @@ export const say = phrases('confirmation', {
     newVersion: '{asks, select, true {New version to confirm} other {New version}}',
     pleaseConfirm: '{asks, select, true {Please confirm this document} other {Document}}',
     reminder: 'Reminder: {title}',
-    mustRead: 'Must read: {title}',
     sentYou: '{company} has sent you “{title}”. {request}',
     read: 'Please read this.',
     confirm: 'Please read and confirm this.',
@@ -57,6 +56,8 @@ export const printed = phrases('certificate', {
     confirmed: 'Confirmed',
     recorded: 'Recorded',
     otherLines: 'Also in the record, and not counted as confirmations',
+    day: 'Day',
+    signature: 'Signature',
     line: 'Line',
     remark: 'Remark',
     remarks: '{first}\n{second}',
@@ -65,12 +66,36 @@ export const printed = phrases('certificate', {
     opened: 'Opened a file that is kept for the record of “{title}”',
 });
 
+export const inPerson = phrases('inPerson', {
+    withdrawn: 'This has been withdrawn, so no one can be told of it.',
+    notYours: 'Someone you chose is not in the audience, or is not among your people.',
+    outdated: 'This has changed since. People must be told the new version.',
+    badDay: 'Choose a day from {first, date, day} to today.',
+    noOne: 'None of these people is missing. You cannot record yourself.',
+    told: '{hasSheet, select, true {Told in person on {day, date, day}. Recorded by {name}, with a signed sheet} other {Told in person on {day, date, day}. Recorded by {name}}}',
+    untold: '“Told in person” was taken back by {name}',
+    toldAudit: 'Recorded {count, plural, one {# person} other {# people}} as told in person of “{title}”',
+    untoldAudit:
+        'Took back that {count, plural, one {# person was} other {# people were}} told in person of “{title}”',
+
+    posterName: 'Poster - {title}',
+    scan: 'Scan the code with your phone and sign in to HR Hub.',
+    version: 'Version {version}',
+    sheetName: 'Sign-off sheet - {title}',
+    sheetTitle: 'Sign-off sheet',
+    declaration: 'By signing, I state that I have been told this in person.',
+    noUnit: '{by, select, site {No site} group {In no group} other {No department}}',
+    noneMissing: 'No one is missing.',
+    printedSheet: 'Printed the sign-off sheet of “{title}”',
+});
+
 export const column = phrases('reachColumn', {
     number: 'Employee number',
     name: 'Name',
     email: 'E-mail',
     department: 'Department',
     site: 'Site',
+    told: 'Told in person',
     status: 'Status',
     seen: 'First seen ({timeZone})',
     confirmed: 'Confirmed ({timeZone})',

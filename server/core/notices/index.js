@@ -1,3 +1,3 @@
 export { inboxChanged, markRead } from './inbox.js';
 export { pushDevices } from './devices.js';
-export { extendNotice, notify, notifyEach, withdrawNotices } from './send.js';
+export { noticesHeld, notify, notifyEach, notifyNow, withdrawNotices } from './send.js';

@@ -48,27 +48,28 @@ export async function notifyEach(tx, contents) {
     }
 }
 
-const queueDelivery = (tx, { seq, companyId }, { to, exceptId = null }) =>
-    tx.enqueue('notifications.deliver', { seq, companyId, to, exceptId });
-
 /** Gives one notice to everyone that `to` names, less `exceptId`. A job does the work, so the caller need not wait. */
 export async function notify(tx, content) {
-    const [notice] = await insertNotices(tx, [content]);
-    await queueDelivery(tx, notice, content);
+    const [{ seq }] = await insertNotices(tx, [content]);
+    const { companyId, to, exceptId = null } = content;
+    await tx.enqueue('notifications.deliver', { seq, companyId, to, exceptId });
 }
 
-/** After an edit, has `to` read a subject's notices anew, and gives its latest of this `kind` to those who lack it. */
-export async function extendNotice(tx, { companyId, subjectId, kind, ...address }) {
-    const notice = await tx.db
-        .selectFrom('notices')
-        .selectAll()
-        .where((eb) => eb.and({ companyId, subjectId, kind }))
-        .orderBy('seq', 'desc')
-        .executeTakeFirst();
-    if (!notice) return;
-    inboxChanged(tx, companyId, address.to);
-    await queueDelivery(tx, notice, address);
+/** Gives one notice to a few people, inside the transaction. */
+export async function notifyNow(tx, content, employeeIds) {
+    const [{ seq }] = await insertNotices(tx, [content]);
+    await queuePush(tx, [seq], await giveCopies(tx, seq, employeeIds));
 }
+
+/** The `{ employeeId, title }` of each notice about a subject that one of these people has. */
+export const noticesHeld = (ctx, subjectId, employeeIds) =>
+    ctx.db
+        .selectFrom('notifications')
+        .innerJoin('notices', 'notices.seq', 'notifications.noticeSeq')
+        .select(['notifications.employeeId', 'notices.title'])
+        .where('notices.subjectId', '=', subjectId)
+        .where('notifications.employeeId', 'in', employeeIds)
+        .execute();
 
 const recipientsOf = async (ctx, { companyId, to, exceptId }) =>
     (await addresseesOf(ctx, companyId, to)).filter((id) => id !== exceptId);

@@ -46,5 +46,5 @@ export function tellOfMany(tx, { companyId }, also) {
 export async function peopleMoved(tx, { companyId }, employeeIds) {
     if (employeeIds.length === 0) return;
     accessChanged(tx, employeeIds);
-    await tx.enqueue('people.moved', { companyId, employeeIds });
+    await tx.enqueue('people.moved', { companyId, employeeIds, seq: await tx.nextSeq() });
 }

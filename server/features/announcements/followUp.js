@@ -17,6 +17,7 @@ function track(tx, { post, viewer, fields: { requiresAck, ackDueDay, askAgain } 
             fileIds: fileIdsOf(post),
             isOut: isReleased(post),
             isPaused: post.state === 'hidden',
+            isMailed: Boolean(post.mailing),
             startsAt,
         },
         { requiresAck, ackDueDay, askAgain, actorId: viewer?.id },

@@ -7,7 +7,16 @@ import { planPin } from './pins.js';
 import { goingOut } from './schedule.js';
 import { say } from './wording.js';
 
-const OWN_FIELDS = ['title', 'pinned', 'pinnedUntil', 'requiresAck', 'ackDueDay', 'publishAt', 'draft'];
+const OWN_FIELDS = [
+    'title',
+    'pinned',
+    'pinnedUntil',
+    'requiresAck',
+    'ackDueDay',
+    'mailing',
+    'publishAt',
+    'draft',
+];
 
 function checkKind(viewer, post, fields) {
     const usesThem =
@@ -49,6 +58,7 @@ export async function planAnnouncement(tx, { viewer, post, before, fields }) {
     return {
         audienceId,
         commentsEnabled: fields.commentsEnabled ?? post.commentsEnabled,
+        mailing: fields.mailing === undefined ? post.mailing : fields.mailing,
         ...release,
         ...pin,
         ...(before && release.state === 'visible' && (await goingOut(tx, pin))),

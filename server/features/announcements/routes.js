@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { idField, pageFields } from '../../../rules/fields.js';
 import { MOST_PINS } from '../../../rules/posts.js';
+import { choicesField } from '../../../rules/questions.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { postSchema } from '../feed/index.js';
+import { missesSchema } from '../questions/index.js';
 import { reachCountsSchema, reachRoutes } from '../../core/confirmations/index.js';
 import { SHELF_NAMES, listAnnouncements } from './list.js';
 import { orderPins } from './pins.js';
@@ -36,5 +38,8 @@ export const routes = [
         response: confirmedVersionSchema,
         handler: (ctx, { viewer, params }) => readConfirmedVersion(ctx, viewer, params.id),
     },
-    ...reachRoutes('post', '/posts'),
+    ...reachRoutes('post', '/posts', {
+        confirmFields: { choices: choicesField.optional() },
+        reachFields: { questions: missesSchema },
+    }),
 ];

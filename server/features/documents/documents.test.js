@@ -142,7 +142,7 @@ test('a new version asks for confirmation again, unless HR says not, and only HR
     const path = `/documents/${first.id}`;
     const { url } = await ana.get(first.filePath);
     await ana.post(`${path}/acknowledge`, { version: 1 });
-    assert.deepEqual((await admin.get(path)).reach, { audience: 1, seen: 1, acknowledged: 1 });
+    assert.deepEqual((await admin.get(path)).reach, { audience: 1, seen: 1, acknowledged: 1, told: 0 });
     assert.equal((await ana.get(path)).reach, null);
 
     const typo = { fileId: await uploadPdf(admin, 'Typo'), reconfirm: false };

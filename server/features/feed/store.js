@@ -29,11 +29,13 @@ export const BLANK_POST = {
     pinOrder: null,
     pinnedUntil: null,
     publishAt: null,
+    questions: null,
+    mailing: null,
 };
 
 const COLUMNS = ['id', 'seq', 'companyId', 'authorId', 'createdAt', ...Object.keys(BLANK_POST)];
 
-const stored = (columns) => ({ ...columns, files: json(columns.files) });
+const stored = (columns) => ({ ...columns, questions: json(columns.questions), files: json(columns.files) });
 
 const insertRow = prepared(({ db }, $) =>
     db.insertInto('posts').values(Object.fromEntries(COLUMNS.map((column) => [column, $[column]]))),

@@ -55,6 +55,8 @@ const contentSchema = z.object({
     requiresAck: z.boolean(),
     ackVersion: z.int().describe('The oldest version whose confirmation still counts.'),
     ackDueDay: nullableText,
+    questions: z.array(z.object({ text: z.string(), choices: z.array(z.string()) })),
+    mailing: nullableText,
     draft: z.boolean(),
     publishAt: nullableText,
     createdAt: z.string(),
@@ -92,6 +94,10 @@ export const postSchema = steadyPostSchema.extend({ ...countsSchema.shape, ...ow
 /** A post by itself. Lists leave out the names, of which there can be thousands. */
 export const postDetailSchema = postSchema.extend({
     audienceEmployeeIds: idList.describe('Given only to those who manage the announcement.'),
+    rightChoices: z
+        .array(z.int())
+        .nullable()
+        .describe('For each question. Given only to those who manage it.'),
 });
 
 export const sharedCommentSchema = z.object({
@@ -173,6 +179,9 @@ export const postView = (ctx, viewer, row) => ({
     requiresAck: Boolean(row.requiresAck),
     ackVersion: row.ackVersion,
     ackDueDay: row.ackDueDay,
+    questions: row.questions?.map(({ text, choices }) => ({ text, choices })) ?? NONE,
+    rightChoices: (viewer && row.isManaged && row.questions?.map(({ right }) => right)) || null,
+    mailing: row.mailing,
     draft: row.state === 'draft',
     publishAt: row.publishAt,
     createdAt: row.createdAt,

@@ -65,7 +65,8 @@ export const changePost = (ctx, viewer, id, { revision, ...fields }) =>
         });
         if (Object.keys(changed).length === 0) return postView(tx, viewer, before);
 
-        const isReworded = isReleased(before) && ['title', 'text', 'files'].some((name) => name in changed);
+        const isReworded =
+            isReleased(before) && ['title', 'text', 'files', 'questions'].some((name) => name in changed);
         const version = isReworded && { version: before.version + 1, editedAt: tx.now() };
         const edit = { ...columns, ...version, revision: before.revision + 1 };
         const kept = fileIdsOf(await savePost(tx, before, edit, { viewer, fields }));
@@ -88,7 +89,15 @@ async function eraseComments(tx, { id, companyId }) {
     );
 }
 
-const ERASED = { state: 'deleted', text: '', title: null, files: null, pinOrder: null, pinnedUntil: null };
+const ERASED = {
+    state: 'deleted',
+    text: '',
+    title: null,
+    files: null,
+    questions: null,
+    pinOrder: null,
+    pinnedUntil: null,
+};
 
 export const deletePost = (ctx, viewer, id) =>
     ctx.transaction(async (tx) => {

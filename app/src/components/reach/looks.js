@@ -26,6 +26,7 @@ export const STANDING_LOOKS = worded(() => ({
         short: t('Not confirmed'),
         advice: t('It was on their screen'),
     },
+    told: { icon: 'comments', tone: 'cyan', short: t('Told in person') },
     seen: { icon: 'check', tone: 'success', short: t('Seen') },
     confirmed: { icon: 'check', tone: 'success', short: t('Confirmed') },
     moved: { icon: 'exchange-alt', tone: 'cyan', short: t('Moved') },

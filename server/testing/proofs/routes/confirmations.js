@@ -1,6 +1,8 @@
 import { anyHolding, ownDepartment } from '../inputs.js';
 import { holding, ownerOr } from '../things.js';
 
+const theOwner = ({ owner }) => ({ employeeIds: [owner.id] });
+
 const reachRows = (url, kind, permission) => ({
     [`POST ${url}/acknowledge`]: [ownerOr(permission), kind, { version: 1 }],
     [`GET ${url}/reach`]: [holding(permission), kind],
@@ -10,6 +12,12 @@ const reachRows = (url, kind, permission) => ({
     [`GET ${url}/confirmations`]: [holding(permission), kind],
     [`GET ${url}/certificate`]: [holding(permission), kind],
     [`POST ${url}/remind`]: [holding(permission), kind, ownDepartment],
+    [`GET ${url}/told`]: [holding(permission), kind],
+    [`GET ${url}/told/people`]: [holding(permission), kind],
+    [`POST ${url}/told`]: [holding(permission), kind, (tools) => ({ ...theOwner(tools), version: 1 })],
+    [`POST ${url}/told/take-back`]: [holding(permission), kind, theOwner],
+    [`GET ${url}/poster`]: [holding(permission), kind],
+    [`GET ${url}/sign-off-sheet`]: [holding(permission), kind],
 });
 
 const personRow = [['owner', ...holding('announce'), 'documentsIn'], 'owner'];
@@ -17,6 +25,7 @@ const personRow = [['owner', ...holding('announce'), 'documentsIn'], 'owner'];
 export const rows = {
     ...reachRows('/posts/:id', 'announcement', 'announce'),
     ...reachRows('/documents/:id', 'policy', 'documents'),
+    'GET /reach-trends': [anyHolding('announce')],
     'GET /deleted-must-reads': [anyHolding('announce', 'documents')],
     'GET /people/:id/attention': personRow,
     'GET /people/:id/certificate': personRow,

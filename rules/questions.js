@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { lineField } from './fields.js';
+import { faults } from './wording.js';
+
+export const MOST_QUESTIONS = 3;
+export const [FEWEST_CHOICES, MOST_CHOICES] = [2, 4];
+export const QUESTION_MAX = 200;
+export const CHOICE_MAX = 120;
+
+/** Misses are shown for this many first tries at a time, so that no one person's can be read from a change. */
+export const TRIES_A_STEP = 5;
+
+const say = faults('questionField', {
+    tooMany: 'A must-read can have at most {most, number} questions.',
+    choices: 'A question has {fewest, number} to {most, number} answers.',
+    noRight: 'Mark the right answer.',
+    repeated: 'Two answers are the same.',
+});
+
+const choiceCount = say.choices({ fewest: FEWEST_CHOICES, most: MOST_CHOICES });
+
+/** `right` is the place of the right answer among the `choices`, from 0. */
+export const questionSchema = z
+    .strictObject({
+        text: lineField('The question', QUESTION_MAX),
+        choices: z
+            .array(lineField('The answer', CHOICE_MAX))
+            .min(FEWEST_CHOICES, choiceCount)
+            .max(MOST_CHOICES, choiceCount),
+        right: z.int({ error: say.noRight() }),
+    })
+    .refine(({ choices, right }) => right in choices, say.noRight())
+    .refine(({ choices }) => new Set(choices).size === choices.length, say.repeated());
+
+export const questionsField = z
+    .array(questionSchema)
+    .max(MOST_QUESTIONS, say.tooMany({ most: MOST_QUESTIONS }));
+
+/** What a reader chose for each question, in their order. */
+export const choicesField = z.array(z.int().min(0).lt(MOST_CHOICES)).max(MOST_QUESTIONS);

@@ -1,0 +1,1 @@
+export { missesSchema } from './misses.js';
