@@ -27,7 +27,7 @@ export const scenes = {
     'reach-departments': fromReach((hr) => hr.role('button', 'Export as CSV').scrollIntoViewIfNeeded()),
     'reach-people': fromReach((hr) => hr.press(/^Operations/)),
     confirmations: { as: 'sofia', path: 'confirmations' },
-    'confirmations-owed': { as: 'sofia', path: 'confirmations?segment=owed' },
+    'confirmations-owed': { as: 'sofia', path: 'confirmations?show=owed' },
     'confirmations-deleted': { as: 'helena', path: 'console/deleted-must-reads' },
     'reach-remind': fromReach((hr) => hr.press(/^Remind \d+/)),
 };

@@ -2,6 +2,7 @@ import { t } from '../../i18n';
 import { useRequestQueueInfiniteQuery } from '../../services/requests.service';
 import DocumentList from '../documents/DocumentList';
 import PayslipList from '../payslips/PayslipList';
+import ConfirmationList from '../reach/ConfirmationList';
 import RequestCard from '../requests/RequestCard';
 import PagedList from '../ui/PagedList';
 
@@ -26,5 +27,6 @@ export const sectionsOf = ({ can }) =>
     [
         can.seeDocuments && { value: 'documents', label: t('Documents'), List: Documents },
         can.seePayslips && { value: 'payslips', label: t('Payslips'), List: PayslipList },
+        can.seeConfirmations && { value: 'confirmations', label: t('Confirmations'), List: ConfirmationList },
         can.seeRequests && { value: 'requests', label: t('Requests'), List: Requests },
     ].filter(Boolean);

@@ -3,7 +3,6 @@ import '../../services/reach.service';
 import { defineScreens } from '../routeTable';
 
 const access = ['announce', 'documents'];
-const loadConfirmations = () => import('../../screens/employee/ConfirmationsScreen');
 
 defineScreens({
     Confirmations: {
@@ -15,9 +14,8 @@ defineScreens({
             hint: () => t('What you have confirmed, and when'),
             icon: 'check-double',
         },
-        load: loadConfirmations,
+        load: () => import('../../screens/employee/ConfirmationsScreen'),
     },
-    PersonConfirmations: { path: 'console/confirmations/:id', access, load: loadConfirmations },
     Reach: {
         path: 'console/reach/:subjectType/:id',
         access,

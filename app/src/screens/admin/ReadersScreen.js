@@ -70,7 +70,9 @@ function ReadersScreen({ navigation, route: { params } }) {
                 search={t('Search by name or number')}
                 columns={readerColumns(timeZone)}
                 tools={isRemindable && <RemindButton small reach={reach} counts={counts} among={among} />}
-                onOpen={(reader) => navigation.navigate('PersonConfirmations', { id: reader.id })}
+                onOpen={(reader) =>
+                    navigation.navigate('Person', { id: reader.id, segment: 'confirmations' })
+                }
                 empty={{
                     icon: 'users',
                     title: t('No one here'),
