@@ -63,7 +63,7 @@ test('a translation needs the parameters, choices and formats of the English, an
         [files, '{count, plural, one {# plik} other {# pliku}}', '{count} lacks few, many'],
         [files, '{count, plural, one {# plik}', 'it is not ICU MessageFormat'],
         ['Hello {name}', 'Cześć {imie}', 'its parameters must be: name'],
-        ['Remove {name}', "Usuń l'{name}", 'its parameters must be: name'],
+        ['Remove {name}', "l'{name} d'ici", 'its parameters must be: name'],
         ['{kind, select, a {A} other {B}}', '{kind, select, other {B}}', '{kind} lacks a'],
         ['{due, date, day}', '{due, number, money}', '{due} has another format than in English'],
     ])
