@@ -1,4 +1,4 @@
-import { launch } from './phone/app';
+import { launch, until } from './phone/app';
 import { createPhone } from './phone/phone';
 
 const { hub, makePdf, password } = global.outside;
@@ -40,4 +40,17 @@ test('an invited employee finds the server, joins, sees an announcement live and
     expect(await app.shownPdf()).toEqual(Buffer.from(pdf));
 
     expect([...phone.network.hosts]).toEqual([new URL(hub.url).host]);
+});
+
+test('a language chosen before a server is known turns the layout at once, and outlasts a restart', async () => {
+    const phone = createPhone();
+    const isTurned = ({ views }) =>
+        expect(views('View').some(({ props }) => props.style?.direction === 'rtl')).toBe(true);
+    const app = launch(phone);
+    await app.press(/^Language/);
+    await app.press('العربية', 'radio');
+    await until(() => isTurned(app));
+
+    const again = launch(phone);
+    await until(() => isTurned(again));
 });

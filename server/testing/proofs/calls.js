@@ -71,7 +71,9 @@ export async function prepareCall(world, { route, kind, input }, caller, it) {
     };
     const valid = typeof input === 'function' ? await input(tools) : input;
     async function send({ id = it?.id, input: sent = valid } = {}) {
-        const path = route.url.replace(':id', encodeURIComponent(id));
+        const path = route.url.replace(/:(\w+)/g, (_, name) =>
+            encodeURIComponent(name === 'id' ? id : valid[name]),
+        );
         const reply = await (route.method === 'GET'
             ? me.send('GET', `${path}?${queryOf(sent)}`)
             : me.send(route.method, path, route.body || route.form ? sent : undefined));

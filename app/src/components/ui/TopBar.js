@@ -30,7 +30,7 @@ function TopBar({ title, actions }) {
                 {isRoot && <View style={styles.slot}>{!hasRail && <Logo size={36} />}</View>}
                 {!isRoot && <RoundButton icon="arrow-left" label={t('Back')} onPress={navigation.goBack} />}
             </View>
-            <Text variant="title" role="heading" aria-level={1} numberOfLines={1} center style={styles.title}>
+            <Text variant="title" role="heading" aria-level={1} numberOfLines={2} center style={styles.title}>
                 {title}
             </Text>
             <View style={[styles.end, styles.actions]}>
