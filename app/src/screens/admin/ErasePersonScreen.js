@@ -67,7 +67,7 @@ function Erasure({
             <Parts title={t('Erasing removes')} parts={parts.filter(({ isKept }) => !isKept)} />
             <Parts title={t('These stay, with no name')} parts={parts.filter(({ isKept }) => isKept)}>
                 <Text color="secondary">
-                    {t('So do their scores in past climate figures, and what they wrote for the company.')}
+                    {t('Their scores in past climate figures, and what they wrote for the company.')}
                 </Text>
             </Parts>
             {canErase && (

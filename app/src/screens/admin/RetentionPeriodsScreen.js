@@ -46,6 +46,7 @@ function PeriodsForm({ periods, onSaved }) {
                         name={fieldOf(period)}
                         label={period.name}
                         inputMode="numeric"
+                        placeholder={t('No period')}
                     />
                 ))}
             </Card>
