@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { isTimeZone } from './days.js';
 import { emailField, lineField } from './fields.js';
+import { TOKEN_PERMISSIONS } from './permissions.js';
 import { faults } from './wording.js';
 
 const say = faults('accountField', {
@@ -9,6 +10,9 @@ const say = faults('accountField', {
     choosePassword: 'Choose a password.',
     passwordTooShort: 'Use at least {min} characters.',
     enterCode: 'Enter your invite code.',
+    oneName: 'Give either an e-mail address or an employee number.',
+    enterFactor: 'Enter the code.',
+    choosePermission: 'Choose at least one right.',
     notATimeZone: 'Enter a time zone such as Europe/Lisbon.',
     notACurrency: 'Enter a three-letter currency code such as EUR.',
     noSetupToken: 'Open the set-up link that the server printed.',
@@ -16,6 +20,7 @@ const say = faults('accountField', {
 
 export const INVITE_CODE_LENGTH = 8;
 export const INVITE_DAYS = 14;
+export const RESET_MINUTES = 60;
 export const PASSWORD_MIN = 8;
 const PASSWORD_MAX = 256;
 
@@ -34,11 +39,35 @@ const newPasswordField = passwordField(say.choosePassword()).min(
     say.passwordTooShort({ min: PASSWORD_MIN }),
 );
 
-export const signInSchema = z.object({ email: emailField, password: givenPasswordField });
+/** An authenticator app's code, or a recovery code. */
+const factorField = z
+    .string({ error: say.enterFactor() })
+    .max(64)
+    .overwrite(plainInviteCode)
+    .min(1, say.enterFactor());
+
+export const passwordSchema = z.object({ password: givenPasswordField });
+export const factorSchema = z.object({ secondFactor: factorField });
+export const bothFactorsSchema = passwordSchema.extend(factorSchema.shape);
+
+export const signInSchema = passwordSchema
+    .extend({
+        email: emailField.optional(),
+        employeeNumber: lineField('The employee number', 32).optional(),
+        company: lineField('The company name', 120).nullish(),
+        secondFactor: factorField.optional(),
+    })
+    .refine(({ email, employeeNumber }) => !email !== !employeeNumber, {
+        error: say.oneName(),
+        path: ['email'],
+    });
+
+export const forgottenSchema = z.object({ email: emailField });
 
 export const redeemSchema = z.object({
     code: z.string({ error: say.enterCode() }).max(64).overwrite(plainInviteCode).min(1, say.enterCode()),
     password: newPasswordField,
+    secondFactor: factorField.optional(),
 });
 
 export const passwordChangeSchema = z.object({
@@ -60,4 +89,13 @@ export const companySchema = z.object({
 export const setupSchema = companySchema.extend({
     token: z.string({ error: say.noSetupToken() }).max(200),
     password: newPasswordField,
+});
+
+export const apiTokenSchema = z.object({
+    name: lineField('The name', 80),
+    permissions: z
+        .array(z.enum(TOKEN_PERMISSIONS), { error: say.choosePermission() })
+        .min(1, say.choosePermission())
+        .max(20)
+        .transform((chosen) => TOKEN_PERMISSIONS.filter((permission) => chosen.includes(permission))),
 });

@@ -2,7 +2,7 @@
 const PATTERNS = {
     exports: /export|^people\.codes$/,
     opens: /\.opened$/,
-    people: /^(person|people|department|company)\./,
+    people: /^(person|people|department|company|token)\./,
     payslips: /^payslip/,
     documents: /^document/,
     kiosks: /^kiosk/,

@@ -46,10 +46,10 @@ export async function buildApp(settings, options) {
         keyGenerator: ({ viewer }) => viewer.id,
         errorResponseBuilder: () => tooFast(say.tooManyCalls()),
     });
-    const guards = ({ access, method }) =>
-        access !== 'public' && {
-            onRequest: [admit(ctx, access), limitCalls],
-            preHandler: method === 'GET' ? [] : [admitAgain(ctx, access)],
+    const guards = (route) =>
+        route.access !== 'public' && {
+            onRequest: [admit(ctx, route), limitCalls],
+            preHandler: route.method === 'GET' ? [] : [admitAgain(ctx, route)],
         };
     for (const route of ctx.registry.routes) mountRoute(app, ctx, route, guards);
     for (const attach of ctx.registry.attachments) attach(app, ctx);

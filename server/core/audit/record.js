@@ -3,7 +3,7 @@ import { inChunks } from '../../platform/database/rows.js';
 import { storedPhrase } from '../../platform/wording.js';
 
 // The lookup that names an actor. One without an id is the server itself, or its operator.
-const typeOf = ({ id, role }) => (id ? ({ kiosk: 'kiosk' }[role] ?? 'person') : null);
+const typeOf = ({ id, role }) => (id ? ({ kiosk: 'kiosk', token: 'token' }[role] ?? 'person') : null);
 
 /** The first person whom a summary names, in a parameter or in a phrase within it. */
 function personIn(value) {
@@ -25,7 +25,7 @@ export async function auditEach(tx, actor, lines) {
         const rows = chunk.map(({ action, subjectId = null, summary }, at) => ({
             seq: seqs[at],
             companyId: actor.companyId,
-            actorId: actor.id ?? null,
+            actorId: actor.tokenId ?? actor.id ?? null,
             actorType: typeOf(actor),
             action,
             topic: auditTopicOf(action),

@@ -1,6 +1,7 @@
 import { conflict, forbidden, found } from '../../platform/errors.js';
 import { audit } from '../audit/index.js';
 import { ANY_SCOPE, can, inScope } from '../permissions/index.js';
+import { viewerOfSession } from '../sessions/index.js';
 import { batchVisibleTo, isLimited } from './access.js';
 import { lines, monthOf, say } from './wording.js';
 
@@ -61,7 +62,9 @@ export async function senderNow(ctx, id, kind) {
 /** One step of long work on an open batch, as `work(tx, sender, batch)`. It stops when the viewer loses their right. */
 export const batchStep = (ctx, viewer, ref, work) =>
     batchTransaction(ctx, viewer, async (tx) => {
-        const sender = await senderNow(tx, viewer.id, ref.kind);
+        const sender = await (viewer.tokenId
+            ? viewerOfSession(tx, viewer.sessionId)
+            : senderNow(tx, viewer.id, ref.kind));
         if (!sender) throw forbidden(say.rightEnded());
         return work(tx, sender, await openBatch(tx, sender, ref));
     });

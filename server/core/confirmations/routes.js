@@ -36,7 +36,7 @@ export const routes = [
     {
         method: 'POST',
         url: '/seen',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary: "Record that announcements or documents were on the caller's screen",
         body: z.object({ subjects: z.array(sightingSchema).min(1).max(MOST_SEEN_A_CALL) }),
         response: z.object({ receipts: z.array(receiptSchema) }),
@@ -83,7 +83,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/people/:id/confirmations',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary: 'List all that a person has confirmed, the newest first',
         query: z.object(pageFields),
         response: pageOf(ownLineSchema),
@@ -98,7 +98,7 @@ export const routes = [
     },
     ...downloadRoutes({
         url: '/people/:id/certificate',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary: 'Get a link to a PDF of all that a person has confirmed',
         describe: async (ctx, { viewer, params }) =>
             personCertificate(await personFor(ctx, viewer, params.id), viewer.language),

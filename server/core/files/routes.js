@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { TOKEN_PERMISSIONS } from '../../../rules/permissions.js';
 import { idField } from '../../../rules/fields.js';
 import { MOST_FILES_A_CALL } from '../../../rules/files.js';
 import { Refusal, found } from '../../platform/errors.js';
@@ -34,7 +35,7 @@ export const routes = [
     {
         method: 'POST',
         url: '/files',
-        access: ['member', 'kiosk'],
+        access: ['member', 'kiosk', ...TOKEN_PERMISSIONS],
         summary: 'Upload a file',
         form: uploadForm,
         status: 201,
@@ -58,7 +59,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/files/:id/link',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary: 'Get a 5-minute link to a file',
         query: z.object({ variant: variantField }),
         response: linkSchema,
@@ -68,7 +69,7 @@ export const routes = [
     {
         method: 'POST',
         url: '/files/links',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary: 'Get links to several files; those that the caller may not read are left out',
         body: z.object({ files: z.array(z.object({ fileId: idField, variant: variantField })).max(100) }),
         response: z.object({ items: z.array(linkSchema) }),

@@ -72,7 +72,7 @@ export const routes = [
     {
         method: 'PUT',
         url: '/me/language',
-        access: 'member',
+        access: ['member', 'leaver', 'enrolling'],
         summary: 'Choose your language, or with null follow your device',
         body: z.object({ language: languageField.nullable() }),
         response: NO_CONTENT,

@@ -3,7 +3,7 @@ import { idField } from '../../../rules/fields.js';
 import { phrases } from '../../../rules/wording.js';
 import { Refusal, invalid, notFound, tooFast, unauthenticated } from '../../platform/errors.js';
 import { parseInput } from '../../platform/http/schemas.js';
-import { viewerOfSession, viewerOfToken, wrongRole } from '../sessions/index.js';
+import { isAdmitted, viewerOfSession, viewerOfToken, wrongRole } from '../sessions/index.js';
 import { dropIfStalled, sendTo } from './switchboard.js';
 
 const say = phrases('live', {
@@ -34,7 +34,14 @@ function readMessage(bytes) {
 }
 
 /** Whether a channel such as `feed` or `post:<id>` exists and its feature lets the viewer in. */
+/** A leaver hears of their own things alone, which need no channel. */
+function asListener(viewer) {
+    if (!isAdmitted(viewer, ['member', 'leaver'])) throw wrongRole(viewer);
+    return viewer;
+}
+
 async function mayListen(ctx, viewer, channel) {
+    if (!isAdmitted(viewer, 'member')) return false;
     const [name, id] = channel.split(/:(.*)/s);
     const pattern = id === undefined ? name : `${name}:id`;
     if (!Object.hasOwn(ctx.registry.channels, pattern)) return false;
@@ -74,7 +81,7 @@ export function converse(ctx, board, socket) {
     function recheck() {
         const held = (client.held = [...(client.held ?? [])]);
         return inTurn(async () => {
-            client.viewer = await viewerOfSession(ctx, client.viewer.sessionId);
+            client.viewer = asListener(await viewerOfSession(ctx, client.viewer.sessionId));
             // A channel that is lost stays wanted, and comes back if the access does.
             for (const channel of channels) {
                 if (await mayListen(ctx, client.viewer, channel)) board.subscribe(client, channel);
@@ -94,8 +101,7 @@ export function converse(ctx, board, socket) {
             clearTimeout(authTimer);
             if (client.viewer) throw invalid(say.signedIn());
             const accessChanges = board.accessChanges();
-            const viewer = await viewerOfToken(ctx, token);
-            if (viewer.role === 'kiosk') throw wrongRole();
+            const viewer = asListener(await viewerOfToken(ctx, token));
             if (socket.readyState !== socket.OPEN) return;
             client.viewer = viewer;
             board.add(client);

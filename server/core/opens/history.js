@@ -57,7 +57,7 @@ export const wasOpenedBy = (employeeId, column) => (eb) =>
  * `{ subjectIds or fileIds, openerId? }`: a list of ids or a query for them, and the one person whose opens may
  * be shown. With `fileIds`, the opens of other versions are left out.
  */
-export const opensRoute = ({ url, access = 'member', summary, scope }) => ({
+export const opensRoute = ({ url, access = ['member', 'leaver'], summary, scope }) => ({
     method: 'GET',
     url,
     access,

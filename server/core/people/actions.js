@@ -12,6 +12,7 @@ import { endInvite } from './invites.js';
 import { deactivate, followLeavingDays, statusDue } from './leaving.js';
 import { checkPlace, joinGroups, setGroups } from './moves.js';
 import { lockRoster, personById, readPerson, updatePerson } from './queries.js';
+import { checkMayChange, isBeyondToken, refuseToken } from './tokenLimits.js';
 import { employeeView } from './views.js';
 import { say } from './wording.js';
 
@@ -48,15 +49,21 @@ async function keepAnAdmin(tx, person) {
     throw conflict(say.lastAdmin(), 'last_admin');
 }
 
-const withCode = async (tx, person) => ({ ...person, inviteCode: await firstCodeOf(tx, person) });
-
-export const newPersonRow = (tx, { companyId }, fields) => ({
-    ...fields,
-    ...searchColumns(fields),
-    companyId,
-    status: 'invited',
-    createdAt: tx.now(),
+const withCode = async (tx, actor, person) => ({
+    ...person,
+    inviteCode: isBeyondToken(actor, person) ? null : await firstCodeOf(tx, person),
 });
+
+export function newPersonRow(tx, actor, fields) {
+    refuseToken(actor, fields);
+    return {
+        ...fields,
+        ...searchColumns(fields),
+        companyId: actor.companyId,
+        status: 'invited',
+        createdAt: tx.now(),
+    };
+}
 
 /** Invites a person to the actor's company. Returns them with their `inviteCode`. */
 export const addPerson = (ctx, actor, { id, groupIds, ...fields }) =>
@@ -76,7 +83,7 @@ export const addPerson = (ctx, actor, { id, groupIds, ...fields }) =>
             await peopleMoved(tx, actor, [newId]);
             tellOfRoster(tx, actor);
         });
-        return withCode(tx, await readPerson(tx, actor, personId));
+        return withCode(tx, actor, await readPerson(tx, actor, personId));
     });
 
 /** A code that was mailed to the old address ends, and one who has not joined is invited at the new one. */
@@ -94,6 +101,7 @@ export async function savePerson(tx, viewer, before, { groupIds, ...changes }) {
     if (changes.role && changes.role !== before.role) changes.grants = null;
     if (changes.leavingDay === null) changes.filesUntilDay ??= null;
     const after = { ...before, ...changes };
+    checkMayChange(viewer, before, after);
     checkDays(after);
     if (after.role !== before.role || (after.leavingDay && !before.leavingDay)) await keepAnAdmin(tx, before);
     if (after.role !== before.role && (await statusDue(tx, after)) === 'left' && after.role !== 'employee')
@@ -133,6 +141,7 @@ export const deactivatePerson = (ctx, viewer, id) =>
 export async function reactivatePerson(ctx, viewer, id) {
     const person = await amendPerson(ctx, viewer, id, async (tx, before) => {
         if (before.status !== 'deactivated') return;
+        refuseToken(viewer, before);
         await (before.passwordHash ? endInvite(tx, id) : sendCode(tx, viewer, id));
         const changes = {
             status: before.passwordHash ? 'active' : 'invited',
@@ -142,5 +151,5 @@ export async function reactivatePerson(ctx, viewer, id) {
         await auditPerson(tx, viewer, before, 'reactivated', say.reactivated);
         await followLeavingDays(tx, viewer, { ...before, ...changes });
     });
-    return withCode(ctx, person);
+    return withCode(ctx, viewer, person);
 }

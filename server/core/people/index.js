@@ -1,8 +1,16 @@
 export { addPerson, newPersonRow, savePerson } from './actions.js';
-export { newCodeForAdmin } from './codes.js';
+export { findAdmin, newCodeForAdmin, newCodeSince } from './codes.js';
 export { peopleMoved, tellOfMany, tellOfRoster } from './events.js';
-export { codeOf, endInvite, findInvite, issueInvites, openInvites, spendInvite } from './invites.js';
-export { auditInvites } from './history.js';
+export {
+    CODE_ALPHABET,
+    codeOf,
+    endInvite,
+    findInvite,
+    issueInvites,
+    openInvites,
+    spendInvite,
+} from './invites.js';
+export { auditInvites, auditPerson } from './history.js';
 export { setPhoto } from './photos.js';
 export {
     PEOPLE_SORTS,
@@ -15,7 +23,9 @@ export {
     personById,
     personInScope,
     readPerson,
+    updatePerson,
 } from './queries.js';
+export { checkMayChange, isBeyondToken } from './tokenLimits.js';
 export { addUnit, unitNames } from './units.js';
 export {
     colleagueOf,

@@ -4,14 +4,14 @@ import { digest, randomToken } from '../../platform/keys.js';
 import { queueLetters } from '../delivery/index.js';
 
 // No 0, 1, I or O, which look alike.
-const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+export const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 
 /** A nonce is a code, masked by the signature of its salt. So it can be shown or mailed later, but only with the key. */
 export function codeOf(ctx, nonce) {
     const bytes = Buffer.from(nonce, 'base64url');
     const mask = Buffer.from(ctx.keys.sign('invite', bytes.toString('hex', INVITE_CODE_LENGTH)), 'base64url');
     return [...bytes.subarray(0, INVITE_CODE_LENGTH)]
-        .map((byte, at) => ALPHABET[(byte ^ mask[at]) % ALPHABET.length])
+        .map((byte, at) => CODE_ALPHABET[(byte ^ mask[at]) % CODE_ALPHABET.length])
         .join('');
 }
 
@@ -29,10 +29,14 @@ const letterFor = (id, { companyId, origin, priority }) => ({
  * Gives each person a new single-use code, which ends any earlier one. Returns the codes in order. With `mail`, as
  * `{ companyId, origin, priority? }`, they are also mailed, where mail is set up and there is an `origin` to link to.
  */
-export async function issueInvites(tx, employeeIds, { seenByAdmin = true, mail } = {}) {
+export async function issueInvites(
+    tx,
+    employeeIds,
+    { seenByAdmin = true, mail, lastsMs = INVITE_DAYS * DAY } = {},
+) {
     if (employeeIds.length === 0) return [];
     const isMailed = Boolean(tx.mail && mail?.origin);
-    const terms = { seenByAdmin, isMailed, expiresAt: later(tx.now(), INVITE_DAYS * DAY) };
+    const terms = { seenByAdmin, isMailed, expiresAt: later(tx.now(), lastsMs) };
     const nonces = employeeIds.map(randomToken);
     const codes = nonces.map((nonce) => codeOf(tx, nonce));
     await tx.db

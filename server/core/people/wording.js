@@ -13,6 +13,7 @@ export const say = phrases('people', {
     noRightsForLeavers: 'Someone who has left holds no rights.',
     filesAfterLeaving: 'The last day for files needs a leaving day, and cannot come before it.',
     noAddress: 'This person has no e-mail address.',
+    notByToken: 'An API token cannot give rights, or change how someone with rights signs in.',
     noMail: 'This server sends no e-mail.',
     reactivateFirst: 'Reactivate this person first.',
     noSuchAdmin: 'No current admin has the address {email}.',

@@ -41,6 +41,9 @@ export function can(viewer, permission, target) {
     return scopes.length > 0 && target.every((place) => scopes.some((scope) => covers(scope, place)));
 }
 
+/** Whether a person's row, or a viewer, has any right over others. */
+export const hasRights = (person) => can(person, 'directory', ANY_SCOPE);
+
 /** The names of the rights that someone holds over anyone. */
 export const permissionsOf = (viewer) =>
     PERMISSIONS.filter((permission) => can(viewer, permission, ANY_SCOPE));

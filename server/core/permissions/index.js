@@ -2,6 +2,7 @@ export {
     ANY_SCOPE,
     WHOLE_COMPANY,
     can,
+    hasRights,
     inScope,
     ownerInScope,
     permissionsOf,

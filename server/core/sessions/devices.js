@@ -1,3 +1,4 @@
+import Bowser from 'bowser';
 import { hasAny } from '../../platform/database/rows.js';
 import { digest, randomToken } from '../../platform/keys.js';
 
@@ -6,13 +7,23 @@ import { digest, randomToken } from '../../platform/keys.js';
  * which strangers' wrong passwords must not lock. It is known for as long as a session of it is kept, ended or not.
  */
 
+const MOST_AGENT_LENGTH = 300;
+
+/** The names of a `User-Agent`'s browser and system. The phone app has no browser: it calls with its system's library. */
+function namesOf(userAgent) {
+    if (/^okhttp\//.test(userAgent)) return { browser: null, system: 'Android' };
+    if (/ CFNetwork\//.test(userAgent)) return { browser: null, system: 'iOS' };
+    const { browser, os } = Bowser.parse(userAgent.slice(0, MOST_AGENT_LENGTH) || 'none');
+    return { browser: browser.name || null, system: os.name || null };
+}
+
 /** Notes which device holds a session. Resolves to its id, which is a new one if it gave none. */
-export async function noteDevice(ctx, sessionId, givenId) {
+export async function noteDevice(ctx, sessionId, { deviceId: givenId, userAgent = '' }) {
     const deviceId = givenId || randomToken();
     await ctx.transaction(({ db }) =>
         db
             .updateTable('sessions')
-            .set({ deviceHash: digest(deviceId) })
+            .set({ deviceHash: digest(deviceId), ...namesOf(userAgent) })
             .where('id', '=', sessionId)
             .execute(),
     );

@@ -3,7 +3,7 @@ export async function followDevice(ctx, request, viewer) {
     const accepted = ctx.languages.accepted(request);
     if (!accepted || ctx.languages.named(viewer.chosenLanguage)) return;
     viewer.language = accepted;
-    if (viewer.role === 'kiosk' || accepted.code === viewer.deviceLanguage) return;
+    if (['kiosk', 'token'].includes(viewer.role) || accepted.code === viewer.deviceLanguage) return;
     await ctx
         .transaction(({ db }) =>
             db

@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE, later } from '../../../rules/days.js';
 import { accessChanged } from '../../platform/events.js';
 import { digest, randomToken } from '../../platform/keys.js';
-import { signedOut, viewerOfSession } from './viewer.js';
+import { signedOut } from './refusals.js';
+import { viewerOfSession } from './viewer.js';
 
 const ACCESS_MS = 15 * MINUTE;
 const IDLE_MS = 90 * DAY;
 
 export const accessTokenOf = (ctx, sessionId) => ctx.keys.seal('access', sessionId, ctx.nowMs() + ACCESS_MS);
+
+export const lastRenewalOf = ({ expiresAt }) => later(expiresAt, -IDLE_MS);
 
 /** Signs in an employee (`employeeId`) or a kiosk (`kioskId`). */
 export async function startSession(tx, { companyId, employeeId = null, kioskId = null }) {
@@ -72,6 +75,9 @@ export async function endSessions(tx, which) {
 }
 
 export const endSessionsOf = (tx, employeeId) => endSessions(tx, (eb) => eb('employeeId', '=', employeeId));
+
+export const endOtherSessions = (tx, { id, sessionId }) =>
+    endSessions(tx, (eb) => eb('employeeId', '=', id).and('id', '!=', sessionId));
 
 export const endSessionHolding = (tx, refreshToken) => endSessions(tx, holds(refreshToken));
 

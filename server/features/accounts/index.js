@@ -1,2 +1,3 @@
 export { FIRST_ADMIN_NUMBER, createCompany, setupToken } from './companies.js';
-export { hashPassword, isPassword } from './passwords.js';
+export { resetFactorOfAdmin } from './enrolment.js';
+export { checkPassword, hashPassword, isPassword } from './passwords.js';

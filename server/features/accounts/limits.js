@@ -1,5 +1,5 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import { DAY } from '../../../rules/days.js';
+import { DAY, HOUR } from '../../../rules/days.js';
 import { isKnownDevice } from '../../core/sessions/index.js';
 import { failuresOf } from '../../platform/attempts.js';
 
@@ -29,4 +29,10 @@ export const codeLimits = ({ address }) => ({
     [`codes from ${normalizeIP(address)}`]: { most: 300, forgiven: 2 },
     [`a day's codes from ${normalizeIP(address)}`]: { most: 1000, forgiven: 2, windowMs: DAY },
     "a day's codes": { most: 10_000, forgiven: 2, windowMs: DAY },
+});
+
+/** The limits on asking for a reset, where every call counts. */
+export const resetLimits = (email, { address }) => ({
+    [`resets of ${email}`]: { most: 3, windowMs: HOUR },
+    [`resets from ${normalizeIP(address)}`]: 300,
 });

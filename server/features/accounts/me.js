@@ -3,8 +3,12 @@ import { utcOffsetsOf, utcOffsetsSchema } from '../../platform/timeZones.js';
 import { companyOf, employeeSchema, readPerson } from '../../core/people/index.js';
 import { permissionsOf } from '../../core/permissions/index.js';
 
+const LIMITED = ['leaver', 'enrolling'];
+
 export const meSchema = employeeSchema.extend({
     permissions: z.array(z.string()),
+    limitedAs: z.enum(LIMITED).nullable(),
+    secondFactorResetAt: z.string().nullable(),
     company: z.object({
         id: z.string(),
         name: z.string(),
@@ -14,6 +18,7 @@ export const meSchema = employeeSchema.extend({
         language: z.string(),
         moodMinGroup: z.int(),
         sendsMail: z.boolean(),
+        requiresSecondFactor: z.boolean(),
     }),
 });
 
@@ -22,11 +27,13 @@ export async function readMe(ctx, viewer) {
     return {
         ...(await readPerson(ctx, viewer, viewer.id)),
         permissions: permissionsOf(viewer),
+        limitedAs: LIMITED.includes(viewer.role) ? viewer.role : null,
         company: {
             ...company,
             language: company.language ?? 'en',
             utcOffsets: utcOffsetsOf(company.timeZone),
             sendsMail: Boolean(ctx.mail),
+            requiresSecondFactor: Boolean(company.secondFactorRequiredAt),
         },
     };
 }

@@ -1,6 +1,13 @@
 import * as z from 'zod';
-import { passwordChangeSchema, redeemSchema, setupSchema, signInSchema } from '../../../rules/accounts.js';
+import {
+    forgottenSchema,
+    passwordChangeSchema,
+    redeemSchema,
+    setupSchema,
+    signInSchema,
+} from '../../../rules/accounts.js';
 import { photoSchema } from '../../../rules/photos.js';
+import { countOf } from '../../platform/database/rows.js';
 import { NO_CONTENT } from '../../platform/http/schemas.js';
 import { employeeSchema, setPhoto } from '../../core/people/index.js';
 import {
@@ -14,6 +21,7 @@ import {
     tokensSchema,
 } from '../../core/sessions/index.js';
 import { setUpFirstCompany } from './companies.js';
+import { askForReset } from './forgotten.js';
 import { meSchema, readMe } from './me.js';
 import { changePassword, redeemInvite, signIn } from './signIn.js';
 
@@ -29,9 +37,13 @@ const entrance = (url, summary, body, enter) => ({
     body: body.safeExtend({ deviceId: tokenField }),
     response: tokensSchema.extend({ employee: meSchema.nullable() }),
     handler: async (ctx, call) => {
-        const caller = { address: call.request.ip, deviceId: presented(call, 'deviceId') };
+        const caller = {
+            address: call.request.ip,
+            deviceId: presented(call, 'deviceId'),
+            userAgent: call.request.headers['user-agent'],
+        };
         const { viewer, ...tokens } = await enter(ctx, call, caller);
-        tokens.deviceId = await noteDevice(ctx, viewer.sessionId, caller.deviceId);
+        tokens.deviceId = await noteDevice(ctx, viewer.sessionId, caller);
         const employee =
             viewer.role === 'kiosk'
                 ? null
@@ -40,7 +52,7 @@ const entrance = (url, summary, body, enter) => ({
     },
 });
 
-export const routes = [
+export const accountRoutes = [
     entrance('/auth/setup', 'Set up the first company and its admin', setupSchema, (ctx, { body }) =>
         setUpFirstCompany(ctx, body),
     ),
@@ -51,6 +63,27 @@ export const routes = [
     entrance('/auth/refresh', 'Renew both tokens', refreshSchema, (ctx, call) =>
         renewSession(ctx, presented(call, 'refreshToken')),
     ),
+    {
+        method: 'GET',
+        url: '/auth/options',
+        access: 'public',
+        summary:
+            'Read what a sign-in form must know: whether a number needs its company, and whether resets go by e-mail',
+        response: z.object({ needsCompany: z.boolean(), resetsByMail: z.boolean() }),
+        handler: async (ctx) => ({
+            needsCompany: (await countOf(ctx.db.selectFrom('companies'))) > 1,
+            resetsByMail: Boolean(ctx.mail),
+        }),
+    },
+    {
+        method: 'POST',
+        url: '/auth/forgot',
+        access: 'public',
+        summary: 'Have a code for a new password e-mailed. The answer is the same for an unknown address',
+        body: forgottenSchema,
+        response: NO_CONTENT,
+        handler: (ctx, { body, request }) => askForReset(ctx, body, { address: request.ip }),
+    },
     {
         method: 'POST',
         url: '/auth/logout',
@@ -66,7 +99,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/me',
-        access: 'member',
+        access: ['member', 'leaver', 'enrolling'],
         summary: 'Read the signed-in employee and their company',
         response: meSchema,
         handler: (ctx, { viewer }) => readMe(ctx, viewer),
@@ -83,7 +116,7 @@ export const routes = [
     {
         method: 'PUT',
         url: '/me/password',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary: 'Change your password, which signs out your other devices',
         body: passwordChangeSchema,
         response: NO_CONTENT,

@@ -1,18 +1,22 @@
 import { limitFailures } from '../../platform/attempts.js';
-import { forbidden, unauthenticated } from '../../platform/errors.js';
-import { endInvite, findInvite, personById, spendInvite, tellOfRoster } from '../../core/people/index.js';
+import { invalid, unauthenticated } from '../../platform/errors.js';
+import { endInvite, findInvite, spendInvite, tellOfRoster } from '../../core/people/index.js';
 import {
     deactivated,
-    endSessions,
+    endOtherSessions,
     endSessionsOf,
     startSession,
     viewerOfSession,
 } from '../../core/sessions/index.js';
+import { removeFactor } from './enrolment.js';
 import { codeLimits, passwordLimits } from './limits.js';
-import { hashPassword, isPassword } from './passwords.js';
+import { checkPassword, hashPassword, isPassword, notTheirPassword } from './passwords.js';
+import { checkFactor, spendFactor } from './secondFactors.js';
+import { accountsNamed } from './signInNames.js';
 import { say } from './wording.js';
 
-const wrongPassword = () => unauthenticated(say.wrongPassword(), 'wrong_credentials');
+const wrongPassword = ({ email }) =>
+    unauthenticated(email ? say.wrongPassword() : say.wrongNumber(), 'wrong_credentials');
 const wrongCode = () => unauthenticated(say.wrongCode(), 'wrong_code');
 
 async function enter(tx, { id, companyId }) {
@@ -20,9 +24,10 @@ async function enter(tx, { id, companyId }) {
     return { ...tokens, viewer: await viewerOfSession(tx, tokens.sessionId) };
 }
 
-/** One address may have an account in several companies; the password decides, and a current account comes first. */
-const accountsOf = (ctx, email) =>
-    ctx.db.selectFrom('employees').selectAll().where('email', '=', email).orderBy('status').execute();
+/** An authenticator app that a restore has cut off is removed, so that its owner sets it up again. */
+async function passFactor(tx, { id, companyId }, code) {
+    if (await spendFactor(tx, id, code)) await removeFactor(tx, { companyId }, id);
+}
 
 async function accountWith(accounts, password) {
     for (const account of accounts.length > 0 ? accounts : [{}]) {
@@ -41,14 +46,17 @@ async function replacePassword(tx, { id, passwordHash: checked }, passwordHash) 
     return numUpdatedRows > 0n;
 }
 
-export async function signIn(ctx, { email, password }, caller) {
-    const accounts = await accountsOf(ctx, email);
-    const limits = await passwordLimits(ctx, email, accounts, caller);
+export async function signIn(ctx, { password, secondFactor, ...names }, caller) {
+    const { name, accounts } = await accountsNamed(ctx, names);
+    const limits = await passwordLimits(ctx, name, accounts, caller);
     const account = await limitFailures(ctx, limits, () => accountWith(accounts, password));
-    if (!account) throw wrongPassword();
+    if (!account) throw wrongPassword(names);
+    if (account.status === 'deactivated') throw deactivated();
+    await checkFactor(ctx, account.id, secondFactor);
     return ctx.transaction(async (tx) => {
+        await passFactor(tx, account, secondFactor);
         // Writing the row waits for a reset or deactivation under way, so no sign-in slips past one.
-        if (!(await replacePassword(tx, account, account.passwordHash))) throw wrongPassword();
+        if (!(await replacePassword(tx, account, account.passwordHash))) throw wrongPassword(names);
         return enter(tx, account);
     });
 }
@@ -77,23 +85,37 @@ export async function acceptInvite(tx, code, passwordHash) {
     return enter(tx, account);
 }
 
-export async function redeemInvite(ctx, { code, password }, caller) {
-    if (!(await limitFailures(ctx, codeLimits(caller), () => findInvite(ctx, code)))) throw wrongCode();
-    const passwordHash = await hashPassword(password);
-    return ctx.transaction((tx) => acceptInvite(tx, code, passwordHash));
+async function hashOfNew(password, { passwordHash }) {
+    if (passwordHash && (await isPassword(passwordHash, password)))
+        throw invalid(say.samePassword(), 'same_password');
+    return hashPassword(password);
+}
+
+/** A code replaces the password alone: a second factor is still asked for. */
+export async function redeemInvite(ctx, { code, password, secondFactor }, caller) {
+    const invite = await limitFailures(ctx, codeLimits(caller), () => findInvite(ctx, code));
+    if (!invite) throw wrongCode();
+    const account = await ctx.db
+        .selectFrom('employees')
+        .selectAll()
+        .where('id', '=', invite.employeeId)
+        .executeTakeFirstOrThrow();
+    if (account.status === 'deactivated') throw deactivated();
+    await checkFactor(ctx, account.id, secondFactor);
+    const passwordHash = await hashOfNew(password, account);
+    return ctx.transaction(async (tx) => {
+        await passFactor(tx, account, secondFactor);
+        return acceptInvite(tx, code, passwordHash);
+    });
 }
 
 /** Ends the person's other sign-ins, and any code that could undo the change. */
 export async function changePassword(ctx, viewer, { currentPassword, newPassword }) {
-    // A 401 would tell the client that its sign-in has ended.
-    const refusal = forbidden(say.notCurrentPassword(), 'wrong_password');
-    const account = await personById(ctx, viewer, viewer.id);
-    const check = () => isPassword(account.passwordHash, currentPassword);
-    if (!(await limitFailures(ctx, { [`password ${viewer.id}`]: 10 }, check))) throw refusal;
-    const passwordHash = await hashPassword(newPassword);
+    const account = await checkPassword(ctx, viewer, currentPassword);
+    const passwordHash = await hashOfNew(newPassword, account);
     await ctx.transaction(async (tx) => {
         await endInvite(tx, viewer.id);
-        if (!(await replacePassword(tx, account, passwordHash))) throw refusal;
-        await endSessions(tx, (eb) => eb('employeeId', '=', viewer.id).and('id', '!=', viewer.sessionId));
+        if (!(await replacePassword(tx, account, passwordHash))) throw notTheirPassword();
+        await endOtherSessions(tx, viewer);
     });
 }

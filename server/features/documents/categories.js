@@ -87,7 +87,7 @@ export const categoryRoutes = [
     {
         method: 'GET',
         url: '/document-categories',
-        access: 'member',
+        access: ['member', 'leaver', 'documents'],
         summary: "List all of the company's own categories of documents, by name",
         response: pageOf(viewSchema, { can: z.object({ edit: z.boolean() }) }),
         handler: async (ctx, { viewer }) => ({

@@ -22,7 +22,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/documents',
-        access: 'member',
+        access: ['member', 'leaver', 'documents'],
         summary: "List documents, newest first: the caller's, or for HR one person's or all",
         query: z.object({
             ...pageFields,
@@ -57,7 +57,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/documents/:id',
-        access: 'member',
+        access: ['member', 'leaver', 'documents'],
         summary: 'Read a document',
         response: documentSchema,
         handler: async (ctx, { viewer, params }) =>
@@ -91,7 +91,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/documents/:id/versions',
-        access: 'member',
+        access: ['member', 'leaver', 'documents'],
         summary: "List a document's versions, newest first",
         query: z.object(pageFields),
         response: pageOf(versionSchema),
@@ -117,7 +117,7 @@ export const routes = [
     }),
     ...archiveRoutes({
         url: '/document-archives',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary: "Get a 5-minute link to a ZIP of one person's documents and payslips",
         query: z.object({ employeeId: idField.optional() }),
         gather: gatherEmployeeFile,

@@ -48,7 +48,7 @@ export const postRoutes = [
     {
         method: 'POST',
         url: '/posts',
-        access: 'member',
+        access: ['member', 'announce'],
         summary: 'Publish a post, or publish, schedule or draft an announcement',
         body: newPostSchema,
         status: 201,

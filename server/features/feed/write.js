@@ -1,3 +1,4 @@
+import { wrongRole } from '../../core/sessions/index.js';
 import { changesBetween } from '../../../rules/edits.js';
 import { isReleased, lacksText } from '../../../rules/posts.js';
 import { lookUp } from '../../../rules/wording.js';
@@ -27,6 +28,7 @@ async function planPost(tx, { viewer, post, before, fields }) {
 
 export const createPost = (ctx, viewer, { id, ...fields }) =>
     ctx.transaction(async (tx) => {
+        if (viewer.tokenId && !fields.isAnnouncement) throw wrongRole(viewer);
         let created;
         await createOnce(tx, { table: 'posts', id, owner: { authorId: viewer.id } }, async (newId) => {
             const post = {

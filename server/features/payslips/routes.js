@@ -14,7 +14,7 @@ export const payslipRoutes = [
     {
         method: 'GET',
         url: '/payslips',
-        access: 'member',
+        access: ['member', 'leaver', 'payslips'],
         summary: "List the caller's payslips, or for HR an employee's, newest month first",
         query: z.object({ ...pageFields, employeeId: idField.optional() }),
         response: pageOf(payslipSchema, { years: z.array(yearSchema) }),
@@ -27,7 +27,7 @@ export const payslipRoutes = [
     {
         method: 'GET',
         url: '/payslips/:id',
-        access: 'member',
+        access: ['member', 'leaver', 'payslips'],
         summary: 'Read a payslip',
         response: payslipSchema,
         async handler(ctx, { viewer, params }) {
@@ -54,7 +54,7 @@ export const payslipRoutes = [
     }),
     ...archiveRoutes({
         url: '/payslip-archives',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary:
             "Get a 5-minute link to a year of the caller's payslips, or for HR an employee's, as one ZIP",
         query: z.object({ year: z.coerce.number().pipe(yearField), employeeId: idField.optional() }),
