@@ -27,7 +27,7 @@ test('a new code ends the one before; redeeming it ends sign-ins and marks the r
     const [first, second] = [await newCode(), await newCode()];
     assert.ok(await person.get('/me'));
     await assert.rejects(joinWith(hub.app, first), { status: 401 });
-    await joinWith(hub.app, second);
+    await joinWith(hub.app, second, 'another password');
     await assert.rejects(person.get('/me'), { status: 401 });
     assert.equal(await isReset(hub, person), true);
     await assert.rejects(admin.post(`/people/${person.id}/code`, { byMailOnly: true }), { status: 400 });
@@ -75,7 +75,7 @@ test('a code sent by mail alone marks no reset, unless an admin has ever changed
         await mailHub.settle();
         return codeIn(mailbox.to(address).at(-1));
     }
-    await joinWith(mailHub.app, await mailCode(person.email));
+    await joinWith(mailHub.app, await mailCode(person.email), 'another password');
     assert.equal(await isReset(mailHub, person), false);
 
     const pending = await mailCode(person.email);
@@ -117,5 +117,5 @@ test('a command gives a locked-out admin a code while the server runs', async ()
     const { stdout } = await promisify(execFile)(process.execPath, [CLI, 'admin', 'code', ...flags], {
         env: { ...process.env, HR_HUB_DATABASE_URL: databaseUrl },
     });
-    assert.equal((await joinWith(hub.app, JSON.parse(stdout).inviteCode)).id, admin.id);
+    assert.equal((await joinWith(hub.app, JSON.parse(stdout).inviteCode, 'another password')).id, admin.id);
 });

@@ -11,7 +11,7 @@ export const unitRoutes = Object.entries(UNITS).flatMap(([kind, { table }]) => [
         method: 'GET',
         url: `/${table}`,
         // A group's name can say something of its members.
-        access: kind === 'group' ? 'directory' : 'member',
+        access: kind === 'group' ? 'directory' : ['member', 'directory'],
         summary: `List ${table}, by name; with a permission, those that the caller may use it for`,
         query: z.object({
             ...pageFields,

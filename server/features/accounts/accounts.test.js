@@ -69,8 +69,8 @@ test('a device that someone has used stays open to them while strangers guess, a
     assert.equal(await statusOf('/auth/login', { email, password, deviceId }), 429);
 
     const { inviteCode: code } = await company.admin.post(`/people/${id}/code`);
-    await anonymous.post('/auth/redeem', { code, password });
-    assert.equal(await statusOf('/auth/login', { email, password }), 200);
+    await anonymous.post('/auth/redeem', { code, password: 'another password' });
+    assert.equal(await statusOf('/auth/login', { email, password: 'another password' }), 200);
 });
 
 test('past 1,000 wrong passwords from an address, each account there still has three tries', async () => {

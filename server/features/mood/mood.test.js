@@ -92,7 +92,7 @@ test('a reset by a code that the admin saw hides anonymous moods, and overwritin
     await admin.get('/climate');
 
     const { inviteCode } = await admin.post(`/people/${person.id}/code`);
-    const intruder = await joinWith(hub.app, inviteCode);
+    const intruder = await joinWith(hub.app, inviteCode, 'another password');
     assert.deepEqual(await scoresOf(intruder), [3]);
     const probe = await intruder.put('/mood', { score: 5, loggedAt: later(secret.createdAt, -MINUTE) });
     assert.deepEqual([probe.score, probe.note], [5, null]);

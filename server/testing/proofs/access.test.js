@@ -5,7 +5,8 @@ import { MINUTE } from '../../../rules/days.js';
 import { endSessions, isAdmitted } from '../../core/sessions/index.js';
 import { openSocket } from '../listener.js';
 import { suiteHub } from '../suite.js';
-import { casesOf, issuerOf, nameOf, prepareCall } from './calls.js';
+import { casesOf, changesCredentials, issuerOf, nameOf, prepareCall } from './calls.js';
+import { limitedCallersOf } from './limitedCallers.js';
 import { CHANNELS, ROUTES } from './table.js';
 import { CALLERS, openWorld } from './world.js';
 
@@ -19,6 +20,8 @@ const counts = { routes: routes.length, cells: 0 };
 // Lists and events have something to leak from the start.
 for (const place of [world.own, world.apart, world.abroad])
     for (const make of Object.values(place.make)) await make();
+
+const limited = await limitedCallersOf(world);
 
 /** Subscribes as a caller. `outcome` is `subscribed`, `error`, or the status with which the socket closed. */
 async function subscribe(caller, channel) {
@@ -75,8 +78,8 @@ async function assertRefused(route, caller, call, { status, text }) {
     );
 }
 
-// A new password ends the sockets that listen for leaks, so it comes last.
-const endsSockets = ({ url }) => Number(url === '/me/password' || url === '/kiosks');
+// A new password or second factor ends the sockets that listen for leaks, so it comes last.
+const endsSockets = (route) => Number(changesCredentials(route) || route.url === '/kiosks');
 const cases = routes.toSorted((one, other) => endsSockets(one) - endsSockets(other)).flatMap(casesOf);
 
 for (const each of cases) {
@@ -100,6 +103,37 @@ for (const each of cases) {
             it = mayCall && route.method !== 'GET' ? undefined : call.it;
             counts.cells++;
         }
+    });
+}
+
+for (const [caller, { client, code, isOpen }] of Object.entries(limited)) {
+    test(`the ${caller} reaches only the routes that are open to them, and nothing of others' there`, async () => {
+        const guarded = routes.filter(({ access }) => access !== 'public');
+        for (const route of guarded.filter((one) => !isOpen(one))) {
+            const { status, body } = await client.send(
+                route.method,
+                route.url.replace(/:\w+/g, randomUUID()),
+            );
+            assert.deepEqual([status, body?.code], [403, code], nameOf(route));
+            counts.cells++;
+        }
+        world.callers[caller] = client;
+        // A token reads what its admin may. What it writes is tested with the tokens.
+        const isTried = ({ route }) => isOpen(route) && (caller !== 'token' || route.method === 'GET');
+        for (const each of cases.filter(isTried)) {
+            const { status, text, sent, body } = await (await prepareCall(world, each, caller)).send();
+            const told = `${each.title} gave ${status} ${text}`;
+            if (caller === 'token') assert.ok(status < 300, told);
+            else
+                assert.ok(
+                    each.route.url.includes(':id') ? status === 404 : status < 500 && body?.code !== code,
+                    told,
+                );
+            assert.deepEqual(world.leaksIn(text, caller === 'token' ? 'admin' : 'colleague', sent), [], told);
+            counts.cells++;
+        }
+        const { outcome } = await subscribe(caller, 'feed');
+        assert.equal(outcome, { leaver: 'error', enrolling: 403, token: 401 }[caller]);
     });
 }
 

@@ -55,6 +55,9 @@ function photoForm() {
     return form;
 }
 
+export const changesCredentials = ({ method, url }) =>
+    method !== 'GET' && /^\/me\/(password|second-factor|recovery-codes)/.test(url);
+
 /** A valid call of a case for one caller, on `it` or else a fresh thing: `{ it, input, send(changes?) }`. */
 export async function prepareCall(world, { route, kind, input }, caller, it) {
     const me = world.callers[caller];
@@ -77,6 +80,7 @@ export async function prepareCall(world, { route, kind, input }, caller, it) {
         const reply = await (route.method === 'GET'
             ? me.send('GET', `${path}?${queryOf(sent)}`)
             : me.send(route.method, path, route.body || route.form ? sent : undefined));
+        if (changesCredentials(route)) await world.mendCredentials();
         if (reply.status < 400 && route.method !== 'GET') await world.mend();
         return { ...reply, sent: path + JSON.stringify(sent), text: String(reply.bytes) };
     }

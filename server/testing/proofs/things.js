@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { GRANTABLE } from '../../../rules/permissions.js';
+import { startSession } from '../../core/sessions/index.js';
 import { makePdf } from '../../demo/pdf.js';
 import { makePhoto } from '../media.js';
+import { enrol } from '../secondFactor.js';
 
 export const STAFF = ['hr', 'admin'];
 export const PRIVATE = ['owner', ...STAFF];
@@ -32,7 +34,7 @@ export async function uploadAs(person, purpose, { name = 'file', bytes } = {}) {
  * Makers of one fresh thing of each kind, belonging or addressed to `owner` alone where its kind allows.
  * `keep(text, seenBy)` records who may ever be shown an id or a text, and returns it.
  */
-export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
+export function thingsOf({ hub, owner, hr, company, pairKiosk }, keep) {
     const words = (seenBy) => keep(`secret${unique()}`, seenBy);
     const kept = (seenBy, thing) => keep(thing.id, seenBy) && { ...thing, seenBy };
     const file = async (person, purpose, seenBy, more) =>
@@ -101,6 +103,22 @@ export function thingsOf({ owner, hr, company, pairKiosk }, keep) {
             await company.admin.post(`/people/${person.id}/deactivate`);
             return person;
         },
+        async securedPerson() {
+            const person = await company.hire();
+            await enrol(person, hub.ctx.nowMs());
+            return kept([...MEMBERS, 'kiosk'], person);
+        },
+        async device() {
+            const { sessionId } = await hub.ctx.transaction((tx) =>
+                startSession(tx, { companyId: company.id, employeeId: owner.id }),
+            );
+            return kept(['owner'], { id: sessionId });
+        },
+        apiToken: async () =>
+            kept(
+                ['admin'],
+                await company.admin.post('/api-tokens', { name: words(['admin']), permissions: ['people'] }),
+            ),
         department: async () => kept(MEMBERS, await company.department(words(MEMBERS))),
         site: async () => kept(MEMBERS, await company.site(words(MEMBERS))),
         group: async () => kept(DIRECTORY, await company.group(words(DIRECTORY))),

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { accessTokenOf, startSession, viewerOfToken } from '../../core/sessions/index.js';
+import { SAMPLE_PASSWORD } from '../../demo/client.js';
+import { hashPassword } from '../../features/accounts/index.js';
 import { HOLDERS, HOLDERS_INSIDE, MEMBERS, thingsOf } from './things.js';
 
 export const CALLERS = [...MEMBERS, 'kiosk', 'deactivated', 'signedOut', 'outsider'];
@@ -13,6 +15,7 @@ const TRACEABLE = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}|secret[0-9a-f]{16
  */
 export async function openWorld(hub) {
     const secrets = new Map();
+    const passwordHash = await hashPassword(SAMPLE_PASSWORD);
     const sessionOf = (token) => hub.ctx.keys.unseal('access', token).value;
     const signIn = async ({ id: employeeId }, { id: companyId }) =>
         (await hub.ctx.transaction((tx) => startSession(tx, { companyId, employeeId }))).accessToken;
@@ -56,7 +59,7 @@ export async function openWorld(hub) {
                     .execute(),
             ),
         );
-        return { company, admin, hire, pairKiosk, hr: await hire('hr'), owner: await hire('employee') };
+        return { hub, company, admin, hire, pairKiosk, hr: await hire('hr'), owner: await hire('employee') };
     }
 
     function place(people, whoSees) {
@@ -105,6 +108,18 @@ export async function openWorld(hub) {
         own: place(home, (seenBy) => seenBy),
         apart: place({ ...home, owner: await home.hire('employee') }, withoutOwner),
         abroad: place(away, () => ['outsider']),
+        /** Gives the callers back the sample password, and no second factor. */
+        async mendCredentials() {
+            const ids = Object.values(this.callers).flatMap(({ id }) => id ?? []);
+            await hub.ctx.transaction(async ({ db }) => {
+                await db.deleteFrom('secondFactors').where('employeeId', 'in', ids).execute();
+                await db
+                    .updateTable('employees')
+                    .set({ passwordHash, secondFactorAt: null })
+                    .where('id', 'in', ids)
+                    .execute();
+            });
+        },
         mend: () => Promise.all(mendings.map((mend) => mend())),
         /** The ids and texts in `shown` that are not the caller's to see, but for those that they `sent`. */
         leaksIn: (shown, caller, sent = '') =>
