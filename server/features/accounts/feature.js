@@ -5,6 +5,8 @@ import { mailReset, resetLetter } from './forgotten.js';
 import { accountRoutes } from './routes.js';
 import { secondFactorRoutes } from './secondFactorRoutes.js';
 
+export { holdings } from './holdings.js';
+
 export const routes = [...accountRoutes, ...secondFactorRoutes, ...deviceRoutes, ...apiTokenRoutes];
 
 export const jobs = { 'accounts.mailReset': mailReset };

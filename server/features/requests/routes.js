@@ -19,7 +19,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/requests',
-        access: 'member',
+        access: ['member', 'requests'],
         summary: "List requests, newest first: the caller's own, and those that they may work on",
         query: z.object({
             ...pageFields,
@@ -59,7 +59,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/requests/:id',
-        access: 'member',
+        access: ['member', 'requests'],
         summary: 'Read a request and its timeline',
         response: requestSchema,
         handler: (ctx, { viewer, params }) => readRequest(ctx, viewer, params.id),
@@ -67,7 +67,7 @@ export const routes = [
     {
         method: 'PATCH',
         url: '/requests/:id',
-        access: 'member',
+        access: ['member', 'requests'],
         summary: 'Move or assign a request',
         body: requestChangeSchema,
         response: requestSchema,
@@ -76,7 +76,7 @@ export const routes = [
     {
         method: 'POST',
         url: '/requests/:id/messages',
-        access: 'member',
+        access: ['member', 'requests'],
         summary: "Write in a request's thread",
         body: requestMessageSchema,
         status: 201,
