@@ -5,7 +5,7 @@ export const CONNECTIONS = 2;
 const POOL = { pool: true, maxConnections: CONNECTIONS, maxRequeues: 0 };
 const PATIENCE_MS = { connectionTimeout: 15_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
 
-/** The company's own mail server, or null where none is set. Messages are plain text. */
+/** The company's own mail server, or null where none is set. */
 export async function openMail({ smtpUrl, mailFrom, publicUrl }) {
     if (!smtpUrl) return null;
     const { createTransport } = await import('nodemailer');
@@ -15,7 +15,7 @@ export async function openMail({ smtpUrl, mailFrom, publicUrl }) {
         { from, headers: { 'Auto-Submitted': 'auto-generated' } },
     );
     return {
-        send: ({ to, subject, text, messageId }) => transport.sendMail({ to, subject, text, messageId }),
+        send: (message) => transport.sendMail(message),
         close: () => transport.close(),
     };
 }

@@ -1,5 +1,7 @@
 import { wordAll } from '../../platform/wording.js';
+import { logoBytes } from '../company/index.js';
 import { deliverable } from './access.js';
+import { underLetterhead } from './html.js';
 import { say } from './wording.js';
 
 export const isLetter =
@@ -35,10 +37,13 @@ export async function compose(ctx, letter) {
         ],
         language,
     );
+    const letterhead = { name: company.name, logo: await logoBytes(ctx, company.logoFileId) };
+    const origin = ctx.settings.publicUrl ?? letter.params?.origin;
     return {
         to: person.email,
         subject,
-        text: paragraphs.join('\n\n'),
+        text: [...paragraphs, company.name].join('\n\n'),
+        ...underLetterhead(letterhead, paragraphs, { language, origin }),
         // The same on every try, so that a mailbox can drop a second copy.
         messageId: `<${letter.round}.${letter.employeeId}.${letter.subjectId}@hr-hub>`,
     };

@@ -1,0 +1,1 @@
+export { brandOf, brandSchema, letterheadOf, logoBytes } from './brand.js';
