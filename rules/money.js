@@ -25,9 +25,9 @@ export function toDecimal(minor, currency) {
 }
 
 /** "€1,234.50", from a decimal string. */
-export function moneyLabel(decimal, currency) {
+export function moneyIn(locale, decimal, currency) {
     const decimals = decimalsOf(currency);
-    return new Intl.NumberFormat('en-US', {
+    return new Intl.NumberFormat(locale, {
         style: 'currency',
         currency,
         minimumFractionDigits: decimals,

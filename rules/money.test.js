@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { decimalsOf, moneyLabel, parseAmount, toDecimal } from './money.js';
+import { decimalsOf, moneyIn, parseAmount, toDecimal } from './money.js';
 
 test('amounts are read as people write them', () => {
     const written = [
@@ -39,7 +39,10 @@ test('each currency shows its own decimals, and an unknown amount stays unknown'
         ['0.05', '-1500', '1.500'],
     );
     assert.equal(toDecimal(null, 'EUR'), null);
-    assert.deepEqual([moneyLabel('1234.50', 'EUR'), moneyLabel('1500', 'JPY')], ['€1,234.50', '¥1,500']);
+    assert.deepEqual(
+        [moneyIn('en-US', '1234.50', 'EUR'), moneyIn('en-US', '1500', 'JPY')],
+        ['€1,234.50', '¥1,500'],
+    );
 });
 
 test('an amount in any usual style is read back exactly, or not at all', () => {

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { clockIn, DAY, HOUR, MINUTE } from '../../../rules/days';
-import { decimalsOf } from '../../../rules/money';
+import { moneyIn } from '../../../rules/money';
 import { spoken, t } from '.';
 
 const made = new Map();
@@ -15,16 +15,7 @@ function formatterOf(Kind, options) {
 
 export const numberLabel = (number, options) => formatterOf(Intl.NumberFormat, options).format(number);
 
-/** "€1,234.50", from a decimal string. */
-export function moneyLabel(decimal, currency) {
-    const decimals = decimalsOf(currency);
-    return numberLabel(Number(decimal), {
-        style: 'currency',
-        currency,
-        minimumFractionDigits: decimals,
-        maximumFractionDigits: decimals,
-    });
-}
+export const moneyLabel = (decimal, currency) => moneyIn(spoken().locale, decimal, currency);
 
 /** A day, a `YYYY-MM` month or an instant, spelled by Intl's options, in the device's time zone or the one given. */
 export function dateLabel(when, options, timeZone) {
