@@ -33,8 +33,10 @@ test('a must-read goes to one department, is confirmed, edited and confirmed aga
         buffer: await makePdf(['The whole policy']),
     });
     await hr.role('button', 'Remove Policy.pdf').waitFor();
-    await hr.press('Preview');
-    await answer(hr, /Remote work.*Two days a week.*Policy\.pdf/, 'Close');
+    await hr
+        .role('region', 'Preview')
+        .filter({ hasText: /Remote work.*Two days a week.*Policy\.pdf/ })
+        .waitFor();
 
     // Backing out of the question publishes nothing and loses nothing.
     await hr.press('Publish');
@@ -90,7 +92,7 @@ test("a draft is scheduled on the company's clocks, goes out pinned, and HR orde
     await hr.fill({ 'Title (optional)': 'Fire drill' });
     await hr.press('Save draft');
     await hr.choose('Drafts');
-    await hr.press(/^Fire drill/);
+    await cardOf(hr, 'Fire drill').getByText('Fire drill').click();
 
     const day = dayIn(timeZone, later(hub.ctx.now(), 2 * DAY));
     for (const choice of ['Pin to the top', 'Later']) await hr.choose(choice);
@@ -104,7 +106,7 @@ test("a draft is scheduled on the company's clocks, goes out pinned, and HR orde
     await hr.sees('No drafts');
     await hr.choose('Scheduled');
     await hr.sees(/Goes out .*08:30/);
-    await hr.press(/^Fire drill/);
+    await cardOf(hr, 'Fire drill').getByText('Fire drill').click();
     await hr.press('Move to drafts');
     await answer(hr, /will not go out on .*08:30/, 'Keep it scheduled');
     await hr.press('Back');

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { audienceListFields } from './audiences.js';
+import { audienceListFields, audienceSchema } from './audiences.js';
 import { idField, instantField, lineField, textField } from './fields.js';
 import { MEDIA_MAX } from './media.js';
 import { questionsField } from './questions.js';
@@ -16,7 +16,12 @@ export const REPORTS_THAT_HIDE = 3;
 export const MAILINGS = ['title', 'text'];
 export const REACTION_KINDS = ['like', 'celebrate', 'support'];
 
-const say = faults('postField', { tooManyFiles: 'A post can have at most {most, number} files.' });
+const say = faults('postField', {
+    tooManyFiles: 'A post can have at most {most, number} files.',
+    textRequired: 'The text is required.',
+    noMoment: 'Choose a day and a time.',
+    notAhead: 'Choose a time in the future.',
+});
 
 const MOST_FILES = MEDIA_MAX + MOST_POST_ATTACHMENTS;
 
@@ -79,6 +84,17 @@ export const postChangeSchema = postFields.extend({
 });
 
 export const lacksText = ({ text, draft }) => !text && !draft;
+
+const futureField = z
+    .string()
+    .min(1, say.noMoment())
+    .refine((instant) => Date.parse(instant) > Date.now(), say.notAhead())
+    .nullish();
+
+/** The app's form, which holds the audience as one value. */
+export const postFormSchema = postChangeSchema
+    .extend({ audience: audienceSchema.optional(), publishAt: futureField, pinnedUntil: futureField })
+    .refine((input) => !lacksText(input), { path: ['text'], error: say.textRequired() });
 
 export const commentSchema = z.object({ text: textField('The comment', COMMENT_TEXT_MAX) });
 

@@ -22,8 +22,9 @@ export async function announce(hr, { text, department }) {
     await answer(hr, `Everyone in ${department}.`, 'Publish');
 }
 
-/** The card of a post or a comment. */
-export const cardOf = (person, text) => person.page.getByRole('article').filter({ hasText: text }).last();
+/** The card of a post or a comment, or its row in a table. */
+export const cardOf = (person, text) =>
+    person.page.getByRole('article').or(person.page.getByRole('row')).filter({ hasText: text }).last();
 
 /** Chooses from the menu of a post or a comment. */
 export async function fromMenu(person, text, action) {

@@ -1,12 +1,13 @@
 import * as z from 'zod';
-import { idField, pageFields } from '../../../rules/fields.js';
+import { idField, pageFields, searchField } from '../../../rules/fields.js';
 import { MOST_PINS } from '../../../rules/posts.js';
 import { choicesField } from '../../../rules/questions.js';
+import { sortField } from '../../platform/database/sorting.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { postSchema } from '../feed/index.js';
 import { missesSchema } from '../questions/index.js';
 import { reachCountsSchema, reachRoutes } from '../../core/confirmations/index.js';
-import { SHELF_NAMES, listAnnouncements } from './list.js';
+import { SHELF_NAMES, SORTS, listAnnouncements } from './list.js';
 import { orderPins } from './pins.js';
 import { confirmedVersionSchema, readConfirmedVersion } from './versions.js';
 
@@ -16,8 +17,13 @@ export const routes = [
         url: '/announcements',
         access: 'announce',
         summary:
-            'List the published, scheduled, draft or pinned announcements that the caller manages, with their reach',
-        query: z.object({ ...pageFields, state: z.enum(SHELF_NAMES).default('published') }),
+            'List or search the published, scheduled, draft or pinned announcements that the caller manages, with their reach',
+        query: z.object({
+            ...pageFields,
+            state: z.enum(SHELF_NAMES).default('published'),
+            q: searchField,
+            sort: sortField(SORTS).unwrap().optional(),
+        }),
         response: pageOf(postSchema.extend({ reach: reachCountsSchema.nullable() })),
         handler: (ctx, { viewer, query }) => listAnnouncements(ctx, viewer, query),
     },

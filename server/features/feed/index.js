@@ -10,5 +10,6 @@ export {
 export { lockComment, saveComment } from './comments.js';
 export { fileIdsOf } from './files.js';
 export { postRow, postsFor, viewPosts } from './queries.js';
+export { postWords } from './search.js';
 export { BLANK_POST, lockForJob, lockPost, savePost } from './store.js';
 export { authorOf, commentView, commentViewSchema, mediaOf, postSchema, postView } from './views.js';

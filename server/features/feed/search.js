@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { wordIndex } from '../../platform/database/search.js';
-import { hasGoneOut } from './access.js';
 import { viewPosts } from './queries.js';
 import { attachmentsOf } from './views.js';
 
@@ -18,8 +17,8 @@ export const searchPosts = async (ctx, viewer, posts, { q, ...page }) =>
 /** The job that a migration queues when words come to be read differently. It goes through all posts, a few at a time. */
 export const indexAgain = (ctx, { after = 0 }) =>
     ctx.transaction(async (tx) => {
-        const released = tx.db.selectFrom('posts').where(hasGoneOut).orderBy('seq');
-        const some = await released
+        const kept = tx.db.selectFrom('posts').where('state', '!=', 'deleted').orderBy('seq');
+        const some = await kept
             .select(['id', 'seq'])
             .where('seq', '>', after)
             .limit(sql.lit(POSTS_A_STEP))
@@ -27,7 +26,7 @@ export const indexAgain = (ctx, { after = 0 }) =>
         if (some.length === 0) return;
         const ids = some.map(({ id }) => id).sort();
         for (const id of ids) await tx.lock(`posts:${id}`);
-        for (const post of await released.selectAll().where('id', 'in', ids).execute())
+        for (const post of await kept.selectAll().where('id', 'in', ids).execute())
             await postWords.replace(tx, post.seq, searchedText(post));
         await tx.enqueue('posts.indexAgain', { after: some.at(-1).seq });
     });

@@ -1,4 +1,3 @@
-import { isReleased } from '../../../rules/posts.js';
 import { prepared } from '../../platform/database/prepared.js';
 import { json } from '../../platform/database/rows.js';
 import { conflict } from '../../platform/errors.js';
@@ -65,11 +64,12 @@ export async function lockForJob(tx, { companyId, id }) {
     return findPostRow(tx, { id: null, companyId, role: 'hr', departmentId: null, siteId: null }, id);
 }
 
+// Drafts are indexed too, for their managers' list. Going out gives one a new `seq`.
 async function index(tx, post, before) {
-    if (post.state === 'deleted') await postWords.remove(tx, post.seq);
-    else if (!isReleased(post)) return;
-    else if (!before || !isReleased(before)) await postWords.add(tx, post.seq, searchedText(post));
-    else if (post.version > before.version) await postWords.replace(tx, post.seq, searchedText(post));
+    const isGone = post.state === 'deleted';
+    if (!isGone && before?.revision === post.revision && before.seq === post.seq) return;
+    if (before) await postWords.remove(tx, before.seq);
+    if (!isGone) await postWords.add(tx, post.seq, searchedText(post));
 }
 
 async function followUp(tx, row, before, act) {

@@ -1,3 +1,4 @@
+import { t } from '../../i18n';
 import { themed } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
 import { sizeLabel } from '../../utils/sizes';
@@ -11,7 +12,7 @@ function AttachmentRow({ file: { name, size }, ...props }) {
             icon="file-pdf"
             tone="error"
             title={name}
-            hint={size ? `PDF · ${sizeLabel(size)}` : 'PDF'}
+            hint={size ? t('PDF · {size}', { size: sizeLabel(size) }) : t('PDF')}
             style={styles.row}
             {...props}
         />

@@ -1,4 +1,5 @@
 import { useAgo } from '../../hooks/useAgo';
+import { t } from '../../i18n';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';
@@ -6,9 +7,9 @@ import Avatar from '../ui/Avatar';
 /** Who wrote something, and when. Children go at the end of the row. */
 function Byline({ author, createdAt, editedAt, small, children }) {
     const facts = [
-        author.former ? 'Former employee' : author.departmentName,
+        author.former ? t('Former employee') : author.departmentName,
         useAgo(createdAt),
-        editedAt && 'Edited',
+        editedAt && t('Edited'),
     ];
     return (
         <Stack row>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { counted } from '../../../../rules/text';
 import { useAgo } from '../../hooks/useAgo';
+import { t } from '../../i18n';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -16,11 +16,15 @@ const EDGES = { open: 'warning', hidden: 'error', kept: 'success' };
 const AsReported = ({ title, text, removedFileCount }) => (
     <Card edge="warning">
         <Text variant="caption" color="warning">
-            Edited since. When it was reported, it read:
+            {t('Edited since. When it was reported, it read:')}
         </Text>
         <PostWords title={title} text={text} />
         {removedFileCount > 0 && (
-            <Text color="secondary">The author has since removed {counted(removedFileCount, 'file')}.</Text>
+            <Text color="secondary">
+                {t('The author has since removed {count, plural, one {# file} other {# files}}.', {
+                    count: removedFileCount,
+                })}
+            </Text>
         )}
     </Card>
 );
@@ -30,10 +34,11 @@ function Report({ report: { reason, reporter, status, createdAt, asReported } })
     return (
         <Stack gap="sm">
             <Stack gap="none">
-                <Text color="label">“{reason}”</Text>
+                <Text color="label">{t('“{text}”', { text: reason })}</Text>
                 <Text variant="caption" color="secondary">
-                    {reporter.fullName} · {age}
-                    {status === 'resolved' && ' · Resolved'}
+                    {[reporter.fullName, age, status === 'resolved' && t('Resolved')]
+                        .filter(Boolean)
+                        .join(' · ')}
                 </Text>
             </Stack>
             {asReported && <AsReported {...asReported} />}
@@ -60,19 +65,25 @@ function Verdicts({ item }) {
     return (
         <Stack gap="xs">
             <Stack row gap="sm">
-                {isHidden && verdict('restore', 'Restore', 'Restored', 'success')}
-                {!isHidden && isOpen && verdict('restore', 'Keep', 'Kept in the feed', 'success')}
+                {isHidden && verdict('restore', t('Restore'), t('Restored'), 'success')}
+                {!isHidden && isOpen && verdict('restore', t('Keep'), t('Kept in the feed'), 'success')}
                 {(!isHidden || isOpen) &&
-                    verdict('hide', isHidden ? 'Keep hidden' : 'Hide', 'Hidden', 'error')}
+                    verdict('hide', isHidden ? t('Keep hidden') : t('Hide'), t('Hidden'), 'error')}
             </Stack>
             <ActionButton
                 small
                 kind="plain"
-                title="Open the post"
+                title={t('Open the post')}
                 onPress={() => navigation.navigate('Post', { id: item.postId })}
             />
             {item.can.delete && (
-                <ActionButton small kind="plain" tone="error" title="Delete" onPress={() => remove(item)} />
+                <ActionButton
+                    small
+                    kind="plain"
+                    tone="error"
+                    title={t('Delete')}
+                    onPress={() => remove(item)}
+                />
             )}
         </Stack>
     );
@@ -85,17 +96,23 @@ function CaseCard({ item }) {
         <Card role="article" edge={EDGES[item.status]}>
             <Byline author={item.author} />
             <Stack row wrap gap="sm">
-                <Tag label={item.commentId ? 'Comment' : 'Post'} />
-                {item.state === 'hidden' ? (
+                <Text variant="caption" color="secondary">
+                    {item.commentId ? t('Comment [noun]') : t('Post [noun]')}
+                </Text>
+                {item.state === 'hidden' && (
                     <Tag
-                        label={item.status === 'open' ? 'Hidden until reviewed' : 'Hidden'}
+                        label={item.status === 'open' ? t('Hidden until reviewed') : t('Hidden')}
                         tone="error"
                         icon="eye-slash"
                     />
-                ) : (
-                    <Tag label="In the feed" tone="success" icon="eye" />
                 )}
-                {openCount > 0 && <Tag label={counted(openCount, 'report')} tone="warning" icon="flag" />}
+                {openCount > 0 && (
+                    <Tag
+                        label={t('{count, plural, one {# report} other {# reports}}', { count: openCount })}
+                        tone="warning"
+                        icon="flag"
+                    />
+                )}
             </Stack>
             <PostWords title={item.title} text={item.text} />
             <MediaGrid items={item.media} />

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { COMMENT_TEXT_MAX, commentSchema } from '../../../../rules/posts';
+import { t } from '../../i18n';
 import { useChangeCommentMutation, useDeleteCommentMutation } from '../../services/comments.service';
 import { abilitiesOver } from '../../services/feed.service';
 import { space } from '../../theme/tokens';
@@ -23,7 +24,7 @@ function CommentCard({ comment, isWanted }) {
     const { rowsFor } = useModeration();
 
     const edit = () =>
-        ask('Edit comment', (close) => (
+        ask(t('Edit comment'), (close) => (
             <SchemaForm
                 schema={commentSchema}
                 initialValues={{ text }}
@@ -33,21 +34,21 @@ function CommentCard({ comment, isWanted }) {
                         .then(close)
                 }
             >
-                <FormText name="text" label="Your comment" multiline limit={COMMENT_TEXT_MAX} />
-                <SubmitButton title="Save" />
+                <FormText name="text" label={t('Your comment')} multiline limit={COMMENT_TEXT_MAX} />
+                <SubmitButton title={t('Save')} />
             </SchemaForm>
         ));
 
     async function remove() {
-        const question = { title: 'Delete this comment?', action: 'Delete', danger: true };
+        const question = { title: t('Delete this comment?'), action: t('Delete'), danger: true };
         if (await confirm(question)) await report(deleteComment({ id, postId }));
     }
 
     const openMenu = (can) =>
-        offer('This comment', [
-            can.edit && { title: 'Edit', icon: 'pen', run: edit },
+        offer(t('This comment'), [
+            can.edit && { title: t('Edit'), icon: 'pen', run: edit },
             ...rowsFor({ commentId: id }, can),
-            can.delete && { title: 'Delete', icon: 'trash', tone: 'error', run: remove },
+            can.delete && { title: t('Delete'), icon: 'trash', tone: 'error', run: remove },
         ]);
 
     return (
@@ -57,7 +58,7 @@ function CommentCard({ comment, isWanted }) {
                     bare
                     icon="ellipsis-h"
                     color="secondary"
-                    label="Options for this comment"
+                    label={t('Options for this comment')}
                     onPress={() => abilitiesOver('comments', comment).then(openMenu, toastError)}
                 />
             </Byline>

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { heldItems } from '../../../../rules/feedCache';
 import { useQueued } from '../../hooks/useQueued';
+import { t } from '../../i18n';
 import { useFeedInfiniteQuery } from '../../services/feed.service';
 import { themed } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
@@ -24,7 +25,9 @@ const announcementOf = (row) => row.isAnnouncement && row;
 /** Beyond three, pins fold behind a button so that new posts stay in reach. */
 function pinRows(pins, isOpen, setOpen) {
     if (pins.length <= PINS_SHOWN) return pins;
-    const title = isOpen ? 'Show fewer pinned' : `Show ${pins.length - PINS_SHOWN} more pinned`;
+    const title = isOpen
+        ? t('Show fewer pinned')
+        : t('Show {count, number} more pinned', { count: pins.length - PINS_SHOWN });
     return [
         ...(isOpen ? pins : pins.slice(0, PINS_SHOWN)),
         { id: 'fold', fold: { title, onPress: () => setOpen(!isOpen) } },
@@ -69,7 +72,7 @@ function FeedList({ view, ...props }) {
                     <ActionButton
                         small
                         icon="arrow-up"
-                        title="New posts"
+                        title={t('New posts')}
                         onPress={showNew}
                         style={styles.pill}
                     />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
+import { t } from '../../i18n';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import MediaGrid from '../media/MediaGrid';
@@ -52,8 +53,8 @@ function PostCard({ post, alone }) {
                     small
                     kind="tinted"
                     icon="history"
-                    title="See what changed"
-                    onPress={() => ask('What changed', () => <WhatChanged post={post} />)}
+                    title={t('See what changed')}
+                    onPress={() => ask(t('What changed'), () => <WhatChanged post={post} />)}
                 />
             )}
             {/* No one confirms a text of which they were shown only the start. */}

@@ -1,66 +1,73 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { isReleased } from '../../../../rules/posts';
+import { t } from '../../i18n';
 import { abilitiesOver, deletePost, savePost } from '../../services/feed.service';
 import { report, toastError } from '../../utils/toast';
 import RoundButton from '../common/RoundButton';
 import { confirm, offer } from '../ui/dialogs';
 import { useModeration } from './useModeration';
 
-const GONE = 'Its comments and files go with it. This cannot be undone.';
-const WITHDRAWN =
-    'It is withdrawn from its readers, with its comments. Any version that someone has confirmed is kept for the record. This cannot be undone.';
+const whatDeletingDoes = (post) =>
+    post.isAnnouncement && isReleased(post)
+        ? t(
+              'It is withdrawn from its readers, with its comments. Any version that someone has confirmed is kept for the record. This cannot be undone.',
+          )
+        : t('Its comments and files go with it. This cannot be undone.');
 
 /** What this person can do with a post. */
 function PostMenu({ post, onDeleted }) {
     const dispatch = useDispatch();
-    const { navigate } = useNavigation();
+    const navigation = useNavigation();
     const { rowsFor } = useModeration();
     const { id, isAnnouncement, pinned } = post;
-    const noun = isAnnouncement ? 'announcement' : 'post';
 
     async function remove() {
         const question = {
-            title: `Delete this ${noun}?`,
-            message: isAnnouncement && isReleased(post) ? WITHDRAWN : GONE,
-            action: 'Delete',
+            title: isAnnouncement ? t('Delete this announcement?') : t('Delete this post?'),
+            message: whatDeletingDoes(post),
+            action: t('Delete'),
             danger: true,
         };
-        if ((await confirm(question)) && (await report(dispatch(deletePost(id)), 'Deleted'))) onDeleted?.();
+        if ((await confirm(question)) && (await report(dispatch(deletePost(id)), t('Deleted'))))
+            onDeleted?.();
     }
 
     function open(can) {
         const isLiveNews = isAnnouncement && post.state === 'visible';
         const manages = isLiveNews && can.manage;
         const togglePin = () =>
-            report(dispatch(savePost(id, { pinned: !pinned })), pinned ? 'Unpinned' : 'Pinned to the top');
-        const go = (screen, params) => () => navigate(screen, params);
-        return offer(`This ${noun}`, [
+            report(
+                dispatch(savePost(id, { pinned: !pinned })),
+                pinned ? t('Unpinned') : t('Pinned to the top'),
+            );
+        return offer(isAnnouncement ? t('This announcement') : t('This post'), [
             manages && {
-                title: 'Reach',
-                hint: 'Who has seen it',
+                title: t('Reach'),
+                hint: t('Who has seen it'),
                 icon: 'chart-bar',
-                run: go('Reach', { subjectType: 'post', id }),
+                run: () => navigation.navigate(t('Reach'), { subjectType: 'post', id }),
             },
-            can.edit && { title: 'Edit', icon: 'pen', run: go('EditPost', { id }) },
-            manages && { title: pinned ? 'Unpin' : 'Pin', icon: 'thumbtack', run: togglePin },
+            can.edit && { title: t('Edit'), icon: 'pen', run: () => navigation.navigate('EditPost', { id }) },
+            manages && { title: pinned ? t('Unpin') : t('Pin'), icon: 'thumbtack', run: togglePin },
             isLiveNews &&
                 !manages && {
-                    title: 'Ask HR about this',
+                    title: t('Ask HR about this'),
                     icon: 'question-circle',
-                    run: go('NewRequest', {
-                        subjectType: 'post',
-                        subjectId: id,
-                        title: post.title ?? undefined,
-                    }),
+                    run: () =>
+                        navigation.navigate('NewRequest', {
+                            subjectType: 'post',
+                            subjectId: id,
+                            title: post.title ?? undefined,
+                        }),
                 },
             post.reactionCount > 0 && {
-                title: 'Who reacted',
+                title: t('Who reacted'),
                 icon: 'thumbs-up',
-                run: go('Reactions', { id }),
+                run: () => navigation.navigate('Reactions', { id }),
             },
             ...rowsFor({ postId: id }, can),
-            can.delete && { title: 'Delete', icon: 'trash', tone: 'error', run: remove },
+            can.delete && { title: t('Delete'), icon: 'trash', tone: 'error', run: remove },
         ]);
     }
     return (
@@ -68,7 +75,7 @@ function PostMenu({ post, onDeleted }) {
             bare
             icon="ellipsis-h"
             color="secondary"
-            label={`Options for this ${noun}`}
+            label={isAnnouncement ? t('Options for this announcement') : t('Options for this post')}
             onPress={() => abilitiesOver('posts', post).then(open, toastError)}
         />
     );

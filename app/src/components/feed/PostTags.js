@@ -1,13 +1,18 @@
+import { StyleSheet } from 'react-native';
 import { EVERYONE } from '../../../../rules/audiences';
 import { audienceListsOf } from '../../../../rules/posts';
+import { needsConfirming } from '../../../../rules/reach';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import { momentLabel } from '../../i18n/formats';
 import { useAudienceLabel } from '../audience/audienceWords';
+import Icon from '../common/Icon';
 import Stack from '../common/Stack';
+import Text from '../common/Text';
 import Tag from '../ui/Tag';
 
 /** A post's audience in words. Readers are told no groups or names, and lists carry only the number of names. */
-function useAudienceTag(post, given) {
+export function useAudienceWords(post, given) {
     const { audienceGroupIds, audienceNameCount: length, can } = post;
     const isTold = given || can?.manage || !(audienceGroupIds || length);
     const audience = given ?? {
@@ -16,42 +21,62 @@ function useAudienceTag(post, given) {
         employeeIds: length ? { length } : null,
     };
     const label = useAudienceLabel(isTold ? audience : EVERYONE);
-    return isTold ? label : 'Chosen people';
+    return isTold ? label : t('Chosen people');
 }
 
+/** What is unusual about a post's state, as a tag. */
+export function stateTagOf({ state, publishAt }, timeZone) {
+    if (state === 'hidden') return { label: t('Hidden'), tone: 'error', icon: 'eye-slash' };
+    if (state === 'draft') return { label: t('Draft'), icon: 'pen' };
+    if (state !== 'scheduled') return null;
+    return {
+        label: t('Goes out {time}', { time: momentLabel(publishAt, timeZone) }),
+        tone: 'info',
+        icon: 'clock',
+    };
+}
+
+export const pinWordsOf = ({ pinnedUntil }, timeZone) =>
+    pinnedUntil ? t('Pinned until {time}', { time: momentLabel(pinnedUntil, timeZone) }) : t('Pinned');
+
+const Fact = ({ icon, label }) => (
+    <Stack row gap="xs" style={styles.shrinks}>
+        <Icon name={icon} size={11} color="secondary" />
+        <Text variant="caption" color="secondary" style={styles.shrinks}>
+            {label}
+        </Text>
+    </Stack>
+);
+
 /**
- * What kind of announcement this is and whom it is for. `detailed` adds when its pin ends, `amongPeers` is for a
- * list of them, and `audience` is that of one not yet saved.
+ * Tags for what asks something of the reader, and quiet words for the rest. `detailed` adds when its pin ends, and
+ * `audience` is that of an announcement not yet saved.
  */
-function PostTags({ post, audience: unsaved, detailed, amongPeers }) {
-    const { state, isAnnouncement, requiresAck, pinned, pinnedUntil, publishAt } = post;
-    const audience = useAudienceTag(post, unsaved);
+function PostTags({ post, audience: unsaved, detailed }) {
+    const audience = useAudienceWords(post, unsaved);
     const { timeZone } = useSession().employee.company;
-    const pinEnd = detailed && pinnedUntil ? ` until ${momentLabel(pinnedUntil, timeZone)}` : '';
-    const tags = [
-        state === 'hidden' && { label: 'Hidden', tone: 'error', icon: 'eye-slash' },
-        state === 'draft' && { label: 'Draft', icon: 'pen' },
-        state === 'scheduled' && {
-            label: `Goes out ${momentLabel(publishAt, timeZone)}`,
-            tone: 'info',
-            icon: 'clock',
-        },
-        requiresAck && { label: 'Must read', tone: 'error', icon: 'exclamation-circle' },
-        isAnnouncement &&
-            !requiresAck &&
-            !amongPeers && { label: 'Announcement', tone: 'primary', icon: 'bullhorn' },
-        pinned && { label: `Pinned${pinEnd}`, tone: 'warning', icon: 'thumbtack' },
-        isAnnouncement && { label: audience, icon: 'users' },
+    const mustRead = { label: t('Must read'), icon: 'exclamation-circle' };
+    const isOwed = post.isAddressed !== false && needsConfirming(post);
+    const tags = [stateTagOf(post, timeZone), isOwed && { ...mustRead, tone: 'error' }].filter(Boolean);
+    const facts = [
+        post.requiresAck && !isOwed && mustRead,
+        post.pinned && { label: pinWordsOf(detailed ? post : {}, timeZone), icon: 'thumbtack' },
+        post.isAnnouncement && { label: audience, icon: 'bullhorn' },
     ].filter(Boolean);
     return (
-        tags.length > 0 && (
-            <Stack row wrap gap="sm">
+        tags.length + facts.length > 0 && (
+            <Stack row wrap>
                 {tags.map((tag) => (
                     <Tag key={tag.icon} {...tag} />
+                ))}
+                {facts.map((fact) => (
+                    <Fact key={fact.icon} {...fact} />
                 ))}
             </Stack>
         )
     );
 }
+
+const styles = StyleSheet.create({ shrinks: { flexShrink: 1 } });
 
 export default PostTags;

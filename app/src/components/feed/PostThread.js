@@ -2,8 +2,8 @@ import { useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { findHeld, heldItems } from '../../../../rules/feedCache';
 import { commentSchema } from '../../../../rules/posts';
-import { counted } from '../../../../rules/text';
 import { useChannel } from '../../hooks/useChannel';
+import { t } from '../../i18n';
 import { useAddCommentMutation, useCommentsInfiniteQuery } from '../../services/comments.service';
 import { selectFeed, usePostQuery } from '../../services/feed.service';
 import { isPassing } from '../../services/http.service';
@@ -36,14 +36,14 @@ function Thread({ post, commentId, listRef }) {
             <PostCard alone post={post} />
             {post.commentCount > 0 && (
                 <Text variant="subtitle" role="heading" aria-level={2}>
-                    {counted(post.commentCount, 'comment')}
+                    {t('{count, plural, one {# comment} other {# comments}}', { count: post.commentCount })}
                 </Text>
             )}
             {hasNextPage && (
                 <ActionButton
                     small
                     kind="tinted"
-                    title="Show earlier comments"
+                    title={t('Show earlier comments')}
                     busy={isFetchingNextPage}
                     onPress={fetchNextPage}
                 />
@@ -51,8 +51,8 @@ function Thread({ post, commentId, listRef }) {
         </>
     );
     const empty = post.commentsEnabled
-        ? { icon: 'comment', title: 'No comments yet' }
-        : { icon: 'comment-slash', tone: 'neutral', title: 'Comments are off' };
+        ? { icon: 'comment', title: t('No comments yet') }
+        : { icon: 'comment-slash', tone: 'neutral', title: t('Comments are off') };
     // Earlier comments are added above, on request, so the end of the list loads nothing.
     return (
         <PagedList
@@ -87,15 +87,15 @@ function PostThread({ id, commentId }) {
     const box = (
         <MessageBox
             key={id}
-            label="Write a comment"
-            sendLabel="Send comment"
+            label={t('Write a comment')}
+            sendLabel={t('Send comment')}
             schema={commentSchema}
             onSend={send}
         />
     );
     return (
         <Screen
-            title={post?.isAnnouncement ? 'Announcement' : 'Post'}
+            title={post?.isAnnouncement ? t('Announcement') : t('Post [noun]')}
             footer={isLive && post.commentsEnabled && box}
         >
             <Loaded query={query}>{() => <Thread post={post} commentId={commentId} listRef={list} />}</Loaded>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { t } from '../../i18n';
 import { sizes } from '../../theme/tokens';
 import LinkedText from '../common/LinkedText';
 import Stack from '../common/Stack';
@@ -10,14 +11,18 @@ const FOLDED_LINES = 5;
 /** A post's title and text. With `onUnfold`, only its first lines show. */
 const PostWords = ({ title, text, onUnfold }) => (
     <Stack gap="xs">
-        {Boolean(title) && <Text variant="title">{title}</Text>}
+        {Boolean(title) && (
+            <Text own variant="title">
+                {title}
+            </Text>
+        )}
         <LinkedText variant="prose" color="label" numberOfLines={onUnfold && FOLDED_LINES}>
             {text}
         </LinkedText>
         {onUnfold && (
             <Touchable onPress={onUnfold} style={styles.more}>
                 <Text variant="strong" color="primary">
-                    Read more
+                    {t('Read more')}
                 </Text>
             </Touchable>
         )}

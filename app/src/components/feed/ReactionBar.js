@@ -1,5 +1,6 @@
 import { REACTION_KINDS } from '../../../../rules/posts';
-import { counted } from '../../../../rules/text';
+import { t } from '../../i18n';
+import { numberLabel } from '../../i18n/formats';
 import { themed, useTheme } from '../../theme/themed';
 import { radius, sizes, space } from '../../theme/tokens';
 import Icon from '../common/Icon';
@@ -29,7 +30,10 @@ function ReactionBar({ post, onComments }) {
     const styles = useStyles();
     const { mine, countOf, toggle } = useReaction(post);
     const { commentCount, commentsEnabled } = post;
-    const comments = commentCount > 0 ? counted(commentCount, 'comment') : 'Comment';
+    const comments =
+        commentCount > 0
+            ? t('{count, plural, one {# comment} other {# comments}}', { count: commentCount })
+            : t('Comment [verb]');
     return (
         <Stack row wrap gap="none" style={styles.bar}>
             {REACTION_KINDS.map((kind) => {
@@ -39,10 +43,10 @@ function ReactionBar({ post, onComments }) {
                         key={kind}
                         role="checkbox"
                         aria-checked={kind === mine}
-                        label={`${label}, ${countOf(kind)}`}
+                        label={t('{label}, {count, number}', { label, count: countOf(kind) })}
                         icon={icon}
                         tone={kind === mine ? tone : undefined}
-                        text={countOf(kind)}
+                        text={countOf(kind) > 0 && numberLabel(countOf(kind))}
                         onPress={() => toggle(kind)}
                     />
                 );

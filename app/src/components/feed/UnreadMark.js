@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSession } from '../../hooks/useSession';
+import { t } from '../../i18n';
 import Tag from '../ui/Tag';
 
 // An announcement counts as seen within a second of showing. The mark stays long enough to be noticed.
@@ -17,7 +18,7 @@ function UnreadMark({ post }) {
         const timer = setTimeout(() => setWasUnread(isUnread), isUnread ? 0 : LINGER_MS);
         return () => clearTimeout(timer);
     }, [isUnread]);
-    return wasUnread && <Tag label="New" tone="success" />;
+    return wasUnread && <Tag label={t('New')} tone="success" />;
 }
 
 export default UnreadMark;

@@ -1,6 +1,7 @@
 import { diffWords } from 'diff';
 import { useMemo } from 'react';
 import { Text as Span } from 'react-native';
+import { t } from '../../i18n';
 import { useConfirmedVersionQuery } from '../../services/announcements.service';
 import { themed } from '../../theme/themed';
 import Stack from '../common/Stack';
@@ -12,7 +13,7 @@ function Words({ before, after, ...props }) {
     const styles = useStyles();
     const parts = useMemo(() => diffWords(before ?? '', after ?? ''), [before, after]);
     return (
-        <Text {...props}>
+        <Text own {...props}>
             {parts.map(({ value, added, removed }, index) => (
                 <Span key={index} style={[added && styles.added, removed && styles.removed]}>
                     {removed && parts[index + 1]?.added ? `${value} ` : value}
@@ -25,14 +26,14 @@ function Words({ before, after, ...props }) {
 const filesOf = ({ media, attachments }) => [...media, ...attachments];
 
 /** A tag for each file that one version has and the other lacks. */
-const onlyIn = (version, other, verb, tone) =>
+const onlyIn = (version, other, labelOf, tone) =>
     filesOf(version)
         .filter((file) => !filesOf(other).some(({ fileId }) => fileId === file.fileId))
         .map(({ fileId, name, kind }) => (
             <Tag
                 key={fileId}
                 tone={tone}
-                label={`${verb} ${name ?? (kind === 'video' ? 'a video' : 'a photo')}`}
+                label={labelOf(name ?? (kind === 'video' ? t('Video') : t('Photo')))}
             />
         ));
 
@@ -44,15 +45,15 @@ function WhatChanged({ post }) {
             {(before) => (
                 <>
                     <Text color="secondary">
-                        Since you confirmed it: new words are underlined, and old ones struck out.
+                        {t('Since you confirmed it: new words are underlined, and old ones struck out.')}
                     </Text>
                     {Boolean(before.title || post.title) && (
                         <Words variant="title" before={before.title} after={post.title} />
                     )}
                     <Words variant="prose" color="label" before={before.text} after={post.text} />
                     <Stack row wrap gap="sm">
-                        {onlyIn(post, before, 'Added', 'success')}
-                        {onlyIn(before, post, 'Removed', 'error')}
+                        {onlyIn(post, before, (name) => t('Added: {name}', { name }), 'success')}
+                        {onlyIn(before, post, (name) => t('Removed: {name}', { name }), 'error')}
                     </Stack>
                 </>
             )}

@@ -1,5 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { reportReasonSchema, REPORT_REASON_MAX } from '../../../../rules/posts';
+import { t } from '../../i18n';
 import { deleteHidden, moderate, sendReport } from '../../services/moderation.service';
 import { report, toastSuccess } from '../../utils/toast';
 import Text from '../common/Text';
@@ -7,8 +8,6 @@ import FormText from '../form/FormText';
 import SchemaForm from '../form/SchemaForm';
 import SubmitButton from '../form/SubmitButton';
 import { ask, confirm } from '../ui/dialogs';
-
-const nounOf = ({ commentId }) => (commentId ? 'comment' : 'post');
 
 /** Reporting, hiding and restoring. A `target` is `{ postId }` or `{ commentId }`. */
 export function useModeration() {
@@ -19,14 +18,14 @@ export function useModeration() {
             (close) =>
             async ({ reason }) => {
                 await sendReport({ ...target, reason });
-                toastSuccess('Reported to HR');
+                toastSuccess(t('Reported to HR'));
                 close();
             };
-        return ask(`Report this ${nounOf(target)}`, (close) => (
+        return ask(target.commentId ? t('Report this comment') : t('Report this post'), (close) => (
             <SchemaForm schema={reportReasonSchema} onSubmit={send(close)}>
-                <Text color="secondary">Only HR sees your name and reason.</Text>
-                <FormText name="reason" label="What is wrong?" multiline limit={REPORT_REASON_MAX} />
-                <SubmitButton title="Send report" />
+                <Text color="secondary">{t('Only HR sees your name and reason.')}</Text>
+                <FormText name="reason" label={t('What is wrong?')} multiline limit={REPORT_REASON_MAX} />
+                <SubmitButton title={t('Send report')} />
             </SchemaForm>
         ));
     }
@@ -35,29 +34,35 @@ export function useModeration() {
 
     async function hide(target) {
         const question = {
-            title: `Hide this ${nounOf(target)}?`,
-            message: 'It leaves the feed at once and its author is told. You can restore it from Moderation.',
-            action: 'Hide',
+            title: target.commentId ? t('Hide this comment?') : t('Hide this post?'),
+            message: t(
+                'It leaves the feed at once and its author is told. You can restore it from Moderation.',
+            ),
+            action: t('Hide'),
             danger: true,
         };
-        if (await confirm(question)) await decide(target, 'hide', 'Hidden');
+        if (await confirm(question)) await decide(target, 'hide', t('Hidden'));
     }
 
     async function remove(target) {
         const question = {
-            title: `Delete this ${nounOf(target)}?`,
-            message: 'It goes for good, with its reports.',
-            action: 'Delete',
+            title: target.commentId ? t('Delete this comment?') : t('Delete this post?'),
+            message: t('It goes for good, with its reports.'),
+            action: t('Delete'),
             danger: true,
         };
-        if (await confirm(question)) await report(dispatch(deleteHidden(target)), 'Deleted');
+        if (await confirm(question)) await report(dispatch(deleteHidden(target)), t('Deleted'));
     }
 
     /** The rows of a menu about a post or a comment. */
     const rowsFor = (target, can) => [
-        can.report && { title: 'Report', icon: 'flag', tone: 'warning', run: () => askWhy(target) },
-        can.hide && { title: 'Hide', icon: 'eye-slash', tone: 'error', run: () => hide(target) },
-        can.restore && { title: 'Restore', icon: 'undo', run: () => decide(target, 'restore', 'Restored') },
+        can.report && { title: t('Report [verb]'), icon: 'flag', tone: 'warning', run: () => askWhy(target) },
+        can.hide && { title: t('Hide'), icon: 'eye-slash', tone: 'error', run: () => hide(target) },
+        can.restore && {
+            title: t('Restore'),
+            icon: 'undo',
+            run: () => decide(target, 'restore', t('Restored')),
+        },
     ];
     return { decide, remove, rowsFor };
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
+import { t } from '../../i18n';
 import { useCommentQuery } from '../../services/comments.service';
 
 /** Where a notice about a comment leads. It gives way to the comment's post, whose other notices are then read too. */
@@ -11,7 +12,7 @@ function CommentScreen({ navigation, route: { params } }) {
         if (postId) navigation.replace('Post', { id: postId, comment: params.id });
     }, [navigation, postId, params.id]);
     return (
-        <Screen title="Post">
+        <Screen title={t('Post [noun]')}>
             <Loaded query={{ ...query, currentData: undefined }} />
         </Screen>
     );

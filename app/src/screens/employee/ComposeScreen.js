@@ -1,6 +1,7 @@
 import PostForm from '../../components/feed/compose/PostForm';
 import Screen from '../../components/ui/Screen';
 import { useQueued } from '../../hooks/useQueued';
+import { t } from '../../i18n';
 
 /** Params: `announcement` starts as one, and `unsent` is the id of a post in the outbox to rewrite. */
 function ComposeScreen({ route: { params } }) {
@@ -9,7 +10,7 @@ function ComposeScreen({ route: { params } }) {
         ? { ...unsent.body, localFiles: unsent.files }
         : { isAnnouncement: Boolean(params?.announcement) };
     return (
-        <Screen title={start.isAnnouncement ? 'New announcement' : 'New post'}>
+        <Screen title={start.isAnnouncement ? t('New announcement') : t('New post')}>
             <PostForm start={start} />
         </Screen>
     );

@@ -7,25 +7,26 @@ import AttentionCard from '../../components/reach/AttentionCard';
 import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
 import { useSearch } from '../../hooks/useSearch';
+import { t, worded } from '../../i18n';
 
-const FILTERS = [
-    { value: 'all', label: 'All' },
-    { value: 'announcements', label: 'Announcements' },
+const filters = () => [
+    { value: 'all', label: t('All') },
+    { value: 'announcements', label: t('Announcements') },
 ];
 
-const EMPTY = {
+const EMPTY = worded(() => ({
     all: {
         icon: 'comments',
-        title: 'No posts yet, be the first.',
-        hint: 'Share news or thanks with your colleagues.',
+        title: t('No posts yet, be the first.'),
+        hint: t('Share news or thanks with your colleagues.'),
     },
     announcements: {
         icon: 'bullhorn',
-        title: 'No announcements yet',
-        hint: 'News from HR will appear here.',
+        title: t('No announcements yet'),
+        hint: t('News from HR will appear here.'),
     },
-    search: { icon: 'search', title: 'Nothing found', hint: 'Try fewer or shorter words.' },
-};
+    search: { icon: 'search', title: t('Nothing found'), hint: t('Try fewer or shorter words.') },
+}));
 
 function FeedScreen({ navigation }) {
     const [filter, setFilter] = useState('all');
@@ -40,19 +41,22 @@ function FeedScreen({ navigation }) {
         <>
             <Stack row gap="sm">
                 <Stack fill>
-                    <Pills label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+                    <Pills label={t('Show')} options={filters()} value={filter} onChange={setFilter} />
                 </Stack>
                 <RoundButton
                     icon={isSearching ? 'times' : 'search'}
-                    label={isSearching ? 'Close search' : 'Search'}
+                    label={isSearching ? t('Close search') : t('Search')}
                     onPress={toggleSearch}
                 />
             </Stack>
-            {isSearching ? <SearchBox autoFocus label="Search posts" {...box} /> : <AttentionCard />}
+            {isSearching ? <SearchBox autoFocus label={t('Search posts')} {...box} /> : <AttentionCard />}
         </>
     );
     return (
-        <Screen title="Feed" add={{ label: 'New post', onPress: () => navigation.navigate('Compose') }}>
+        <Screen
+            title={t('Feed')}
+            add={{ label: t('New post'), onPress: () => navigation.navigate('Compose') }}
+        >
             <FeedList view={view} header={header} empty={EMPTY[q ? 'search' : filter]} />
         </Screen>
     );

@@ -3,18 +3,19 @@ import Loaded from '../../components/ui/Loaded';
 import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
+import { t } from '../../i18n';
 import { useModerationCaseQuery } from '../../services/moderation.service';
 
 function explanationOf({ state, status }) {
-    if (state === 'visible') return { tone: 'success', text: 'HR has reviewed this and restored it.' };
+    if (state === 'visible') return { tone: 'success', text: t('HR has reviewed this and restored it.') };
     return status === 'open'
         ? {
               tone: 'warning',
-              text: 'Several colleagues reported this, so it is hidden until HR has reviewed it.',
+              text: t('Several colleagues reported this, so it is hidden until HR has reviewed it.'),
           }
         : {
               tone: 'warning',
-              text: 'HR has hidden this from your colleagues. To ask why, send HR a request.',
+              text: t('HR has hidden this from your colleagues. To ask why, send HR a request.'),
           };
 }
 
@@ -22,7 +23,7 @@ function explanationOf({ state, status }) {
 function ModerationCaseScreen({ route }) {
     const query = useModerationCaseQuery(route.params.id);
     return (
-        <Screen title="Moderation">
+        <Screen title={t('Moderation')}>
             <Loaded query={query}>
                 {(item) => (
                     <Page onRefresh={query.refetch}>

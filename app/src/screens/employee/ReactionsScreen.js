@@ -4,9 +4,8 @@ import Card from '../../components/ui/Card';
 import PagedList from '../../components/ui/PagedList';
 import Screen from '../../components/ui/Screen';
 import Tag from '../../components/ui/Tag';
+import { t } from '../../i18n';
 import { useReactionsInfiniteQuery } from '../../services/feed.service';
-
-const EMPTY = { icon: 'thumbs-up', title: 'No reactions yet' };
 
 const keyOf = ({ employeeId }) => employeeId;
 
@@ -19,12 +18,12 @@ const renderReaction = ({ item }) => (
 );
 
 const ReactionsScreen = ({ route }) => (
-    <Screen title="Reactions">
+    <Screen title={t('Reactions')}>
         <PagedList
             query={useReactionsInfiniteQuery(route.params.id)}
             keyExtractor={keyOf}
             renderItem={renderReaction}
-            empty={EMPTY}
+            empty={{ icon: 'thumbs-up', title: t('No reactions yet') }}
         />
     </Screen>
 );

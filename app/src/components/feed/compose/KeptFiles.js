@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../../i18n';
 import { themed } from '../../../theme/themed';
 import { radius } from '../../../theme/tokens';
 import Labelled from '../../common/Labelled';
@@ -18,9 +19,10 @@ function Thumbnail({ file }) {
 }
 
 function lookOf(file, index) {
-    if (file.kind === 'image') return { title: `Photo ${index + 1}`, leading: <Thumbnail file={file} /> };
+    if (file.kind === 'image')
+        return { title: t('Photo {number}', { number: index + 1 }), leading: <Thumbnail file={file} /> };
     return file.kind === 'video'
-        ? { title: `Video ${index + 1}`, icon: 'video' }
+        ? { title: t('Video {number}', { number: index + 1 }), icon: 'video' }
         : { title: file.name, icon: 'file-pdf', tone: 'error' };
 }
 
@@ -34,13 +36,20 @@ function KeptFiles({ name }) {
             <MenuRow
                 key={file.fileId}
                 {...look}
-                trailing={<RoundButton bare icon="times" label={`Remove ${look.title}`} onPress={remove} />}
+                trailing={
+                    <RoundButton
+                        bare
+                        icon="times"
+                        label={t('Remove {name}', { name: look.title })}
+                        onPress={remove}
+                    />
+                }
             />
         );
     };
     return (
         files.length > 0 && (
-            <Labelled label="Already attached">
+            <Labelled label={t('Already attached')}>
                 <Card flush>{files.map(row)}</Card>
             </Labelled>
         )

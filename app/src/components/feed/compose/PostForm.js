@@ -2,10 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { MEDIA_MAX } from '../../../../../rules/media';
-import { MOST_POST_ATTACHMENTS, POST_TEXT_MAX, POST_TITLE_MAX, isReleased } from '../../../../../rules/posts';
+import {
+    MOST_POST_ATTACHMENTS,
+    POST_TEXT_MAX,
+    POST_TITLE_MAX,
+    isReleased,
+    postFormSchema,
+} from '../../../../../rules/posts';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useNewId } from '../../../hooks/useNewId';
 import { useSession } from '../../../hooks/useSession';
+import { t, worded } from '../../../i18n';
 import { fetchPost, queuePost, savePost } from '../../../services/feed.service';
 import { uploadFile } from '../../../services/files.service';
 import { toastSuccess } from '../../../utils/toast';
@@ -19,30 +26,35 @@ import SchemaForm from '../../form/SchemaForm';
 import SubmitButton from '../../form/SubmitButton';
 import { useEdit } from '../../form/useEdit';
 import Card from '../../ui/Card';
-import Page from '../../ui/Page';
 import ProgressBar from '../../ui/ProgressBar';
 import Strip from '../../ui/Strip';
 import AnnouncementFields from './AnnouncementFields';
 import { clashFields } from './clashFields';
 import { confirmSending } from './confirmSending';
+import FormPage from './FormPage';
 import KeptFiles from './KeptFiles';
-import { inputOf, inputOfSaved, localFilesOf, postFormSchema, requestOf, valuesOf } from './postValues';
+import { inputOf, inputOfSaved, localFilesOf, requestOf, valuesOf } from './postValues';
+import Preview from './Preview';
 
-const RESULTS = { draft: 'Draft saved', scheduled: 'Scheduled', visible: 'Published' };
+const RESULTS = worded(() => ({
+    draft: t('Draft saved'),
+    scheduled: t('Scheduled'),
+    visible: t('Published'),
+}));
 
 function ContentFields({ values: { isAnnouncement, kept } }) {
     const keptMedia = kept.filter(({ kind }) => kind).length;
     return (
         <Card>
-            {isAnnouncement && <FormText name="title" label="Title (optional)" limit={POST_TITLE_MAX} />}
-            <FormText name="text" label="Message" multiline limit={POST_TEXT_MAX} />
+            {isAnnouncement && <FormText name="title" label={t('Title (optional)')} limit={POST_TITLE_MAX} />}
+            <FormText name="text" label={t('Message')} multiline limit={POST_TEXT_MAX} />
             <KeptFiles name="kept" />
             <FormMedia name="media" most={MEDIA_MAX - keptMedia} />
             {isAnnouncement && (
                 <FormFiles
                     name="pdfs"
-                    label="Attachments"
-                    action="Attach a PDF"
+                    label={t('Attachments')}
+                    action={t('Attach a PDF')}
                     kinds={['pdf']}
                     most={MOST_POST_ATTACHMENTS - (kept.length - keptMedia)}
                 />
@@ -99,7 +111,7 @@ function PostForm({ post, start = post }) {
             throw new Error('');
         await upload(values).finally(() => setProgress(null));
         const { state } = await (post ? saveEdit(input, change) : create(input));
-        toastSuccess(isOut ? 'Saved' : RESULTS[state]);
+        toastSuccess(isOut ? t('Saved') : RESULTS[state]);
     }
 
     async function submit(input, values) {
@@ -108,7 +120,7 @@ function PostForm({ post, start = post }) {
         return navigation.goBack;
     }
 
-    const actionFor = (values) => (values.isAnnouncement && values.publishAt ? 'Schedule' : 'Publish');
+    const actionFor = (values) => (values.isAnnouncement && values.publishAt ? t('Schedule') : t('Publish'));
     return (
         <SchemaForm
             schema={postFormSchema}
@@ -117,25 +129,28 @@ function PostForm({ post, start = post }) {
             onSubmit={submit}
         >
             {({ values }) => (
-                <Page>
+                <FormPage preview={values.isAnnouncement && <Preview values={values} post={post} />}>
                     <LeaveGuard />
                     {employee.permissions?.includes('announce') && !start.id && (
                         <Card>
                             <FormSwitch
                                 name="isAnnouncement"
-                                label="Announcement"
-                                hint="To people you choose, with a notification."
+                                label={t('Announcement')}
+                                hint={t('To people you choose, with a notification.')}
                             />
                         </Card>
                     )}
                     <ContentFields values={values} />
                     {values.isAnnouncement && <AnnouncementFields values={values} post={post} />}
-                    {progress !== null && <ProgressBar label="Uploading" value={progress} />}
+                    {progress !== null && <ProgressBar label={t('Uploading')} value={progress} />}
                     {isOffline && (post || values.isAnnouncement) && (
-                        <Strip tone="warning" text="This needs a connection. What you wrote stays here." />
+                        <Strip
+                            tone="warning"
+                            text={t('This needs a connection. What you wrote stays here.')}
+                        />
                     )}
-                    <SubmitButton title={isOut ? 'Save' : actionFor(values)} />
-                </Page>
+                    <SubmitButton title={isOut ? t('Save') : actionFor(values)} />
+                </FormPage>
             )}
         </SchemaForm>
     );

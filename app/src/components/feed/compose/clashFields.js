@@ -1,4 +1,4 @@
-import { counted } from '../../../../../rules/text';
+import { t } from '../../../i18n';
 import { dayLabel, momentLabel } from '../../../i18n/formats';
 import { useAudienceLabel } from '../../audience/audienceWords';
 
@@ -12,16 +12,20 @@ const SENDING = ['audience', 'draft', 'publishAt'];
 export function clashFields(timeZone) {
     const moment = (none) => (instant) => (instant ? momentLabel(instant, timeZone) : none);
     return {
-        title: { label: 'Title', bearsOn: SENDING },
-        text: { label: 'Message', bearsOn: SENDING },
-        fileIds: { label: 'Files', bearsOn: SENDING, show: (ids) => counted(ids.length, 'file') },
+        title: { label: t('Title'), bearsOn: SENDING },
+        text: { label: t('Message'), bearsOn: SENDING },
+        fileIds: {
+            label: t('Files'),
+            bearsOn: SENDING,
+            show: (ids) => t('{count, plural, one {# file} other {# files}}', { count: ids.length }),
+        },
         audience: {
-            label: 'Audience',
+            label: t('Audience'),
             bearsOn: [...WORDS, ...SENDING],
             show: (audience) => <AudienceLabel audience={audience} />,
         },
-        pinnedUntil: { label: 'Pinned until', show: moment('No end date') },
-        ackDueDay: { label: 'Due date', show: (day) => (day ? dayLabel(day) : 'None') },
-        publishAt: { label: 'Goes out', show: moment('Now') },
+        pinnedUntil: { label: t('Pinned until'), show: moment(t('No end date')) },
+        ackDueDay: { label: t('Due date'), show: (day) => (day ? dayLabel(day) : t('None')) },
+        publishAt: { label: t('Goes out'), show: moment(t('Now')) },
     };
 }

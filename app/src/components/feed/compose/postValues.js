@@ -1,24 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import * as z from 'zod';
-import { EVERYONE, audienceSchema } from '../../../../../rules/audiences';
+import { EVERYONE } from '../../../../../rules/audiences';
 import { clockIn, dayIn, instantIn } from '../../../../../rules/days';
-import {
-    audienceFieldsOf,
-    audienceListsOf,
-    isReleased,
-    lacksText,
-    postChangeSchema,
-} from '../../../../../rules/posts';
-
-const futureField = z
-    .string()
-    .min(1, 'Choose a day and a time.')
-    .refine((instant) => Date.parse(instant) > Date.now(), 'Choose a time in the future.')
-    .nullish();
-
-export const postFormSchema = postChangeSchema
-    .extend({ audience: audienceSchema.optional(), publishAt: futureField, pinnedUntil: futureField })
-    .refine((input) => !lacksText(input), { path: ['text'], error: 'The text is required.' });
+import { audienceFieldsOf, audienceListsOf, isReleased } from '../../../../../rules/posts';
 
 const audienceOf = (post) => ({ ...EVERYONE, ...audienceListsOf(post) });
 
