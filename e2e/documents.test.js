@@ -91,7 +91,7 @@ test('an employee finds a document, sees who opened it, reads it offline and ask
     await ana.seesNo('My terms');
     await ana.choose(/^All/);
     await ana.fill({ 'Search titles and text': 'probation' });
-    await ana.press(/^My terms.*Found in its text.*New/);
+    await ana.press(/^My terms.*Found on page 1.*New/);
     await ana.sees('Ninety days of probation');
     await ana.press('More');
     await ana.press(/^Who opened this/);

@@ -13,9 +13,10 @@ const fromLibrary = (title, ...buttons) => ({
     as: 'helena',
     path: 'console/documents',
     async open(hr) {
-        await hr.fill({ 'Search titles and text': title });
+        await hr.fill({ 'Search titles, text and people': title });
         await hr.seesNo('Salary review');
-        for (const button of [new RegExp(`^${title}`), ...buttons]) await hr.press(button);
+        await hr.text(title).first().click();
+        for (const button of buttons) await hr.press(button);
     },
 });
 
@@ -26,7 +27,7 @@ export const scenes = {
         path: OWN_LIST,
         async open(sofia) {
             await sofia.fill({ 'Search titles and text': 'forklift' });
-            await sofia.sees('Found in its text');
+            await sofia.sees('Found on page');
         },
     },
     document: { as: 'sofia', open: readContract },
@@ -37,6 +38,32 @@ export const scenes = {
             await diego.sees('Welcome aboard');
         },
     },
+    'document-text': {
+        as: 'sofia',
+        async open(sofia) {
+            await openDocument(sofia, 'Employee handbook');
+            await sofia.press('Read as text');
+            await sofia.sees('The PDF is the document that counts');
+        },
+    },
+    'document-find': {
+        as: 'sofia',
+        path: OWN_LIST,
+        async open(sofia) {
+            await sofia.fill({ 'Search titles and text': 'home' });
+            await sofia.press(/^Employee handbook.*Found on page/);
+            await sofia.sees(/^Match 1 of/);
+        },
+    },
+    'document-kept': {
+        as: 'sofia',
+        async open(sofia) {
+            await openDocument(sofia, 'Forklift licence');
+            await sofia.choose('Keep offline');
+            await sofia.sees('Kept offline');
+        },
+    },
+    'document-categories': { as: 'helena', path: 'console/categories' },
     'document-opens': {
         as: 'sofia',
         async open(sofia) {
@@ -78,7 +105,7 @@ export const scenes = {
         path: 'console/documents',
         async open(hr) {
             await hr.choose('Recalled');
-            await hr.press(/^Proof of employment/);
+            await hr.text('Proof of employment').first().click();
         },
     },
     'document-expiring': { as: 'helena', path: 'console/expiring' },

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { releaseCopy } from '../platform/downloads';
 import { openFile } from '../services/files.service';
-import { openAndKeep } from '../store/keptFiles';
+import { openAndKeep } from '../store/openedFiles';
 
 /**
  * Fetches a file while mounted: `{ copy, progress, error, retry }`. With `keep`, for the person's own file, it

@@ -6,3 +6,12 @@ html:root {
 .pdfViewer.removePageBorders {
     padding-top: 12px;
 }
+
+/* Pages are white in either theme. */
+::highlight(found) {
+    background-color: rgb(250 204 21 / 45%);
+}
+
+::highlight(current) {
+    background-color: rgb(249 115 22 / 55%);
+}

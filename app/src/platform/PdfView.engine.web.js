@@ -2,6 +2,7 @@ import 'pdfjs-dist/legacy/web/pdf_viewer.css';
 import './PdfView.css';
 import * as pdfjs from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
+import { marking } from './PdfView.marks.web';
 
 pdfjs.GlobalWorkerOptions.workerSrc = workerUrl;
 // The viewer finds the library on the global object, so it loads second.
@@ -68,8 +69,36 @@ function zooming(viewer, signal) {
     return zoomBy;
 }
 
-/** Draws the pages that are in view, until `signal` aborts. Resolves to `{ zoomBy, goTo }`. */
-export async function showPdf(container, { blob, password, signal, onPage }) {
+/** The viewer has one scale for all pages, so a page of another width than the first is given its own. */
+function evenWidths(viewer) {
+    const widthOf = ({ viewport }) =>
+        viewport.rawDims[viewport.rotation % 180 ? 'pageHeight' : 'pageWidth'] * viewport.userUnit;
+    function even() {
+        const [first, ...others] = Array.from({ length: viewer.pagesCount }, (_, at) =>
+            viewer.getPageView(at),
+        );
+        const odd = others.filter((view) => Math.abs(widthOf(view) - widthOf(first)) > 1);
+        for (const view of odd) {
+            view.update({ scale: (viewer.currentScale * widthOf(first)) / widthOf(view) });
+            view.div.style.setProperty('--scale-factor', view.viewport.scale);
+        }
+        if (odd.length > 0) viewer.update();
+    }
+    viewer.eventBus.on('pagesloaded', even);
+    viewer.eventBus.on('scalechanging', even);
+}
+
+async function readPages(pdf) {
+    const pages = [];
+    for (let number = 1; number <= pdf.numPages; number++) {
+        const { items } = await (await pdf.getPage(number)).getTextContent();
+        pages.push(items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join(''));
+    }
+    return pages;
+}
+
+/** Draws the pages that are in view, until `signal` aborts. `onReady` is given `{ zoomBy, goTo, mark, readPages }`. */
+export async function showPdf(container, { blob, password, signal, onReady, onPage }) {
     const data = await blob.arrayBuffer();
     signal.throwIfAborted();
     const task = pdfjs.getDocument({
@@ -90,6 +119,7 @@ export async function showPdf(container, { blob, password, signal, onPage }) {
     // The viewer only logs a first page that cannot be read.
     await pdf.getPage(1);
     const isLaidOut = new Promise((resolve) => viewer.eventBus.on('pagesinit', resolve));
+    evenWidths(viewer);
     viewer.setDocument(pdf);
     viewer.linkService.setDocument(pdf);
     await isLaidOut;
@@ -98,6 +128,7 @@ export async function showPdf(container, { blob, password, signal, onPage }) {
     container.scrollTop = 0;
     const tell = () => onPage({ page: viewer.currentPageNumber, pageCount: pdf.numPages });
     viewer.eventBus.on('pagechanging', tell);
+    const goTo = (page) => (viewer.currentPageNumber = page);
+    onReady({ zoomBy, goTo, mark: marking(viewer, signal), readPages: () => readPages(pdf) });
     tell();
-    return { zoomBy, goTo: (page) => (viewer.currentPageNumber = page) };
 }

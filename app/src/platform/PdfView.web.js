@@ -7,7 +7,9 @@ const loadEngine = () => import('./PdfView.engine.web');
 /** Fetches pdf.js while the file is still on its way. */
 export const preparePdfView = () => void loadEngine().catch(() => {});
 
-function PdfView({ ref, copy: { blob }, password, onPage, onLocked, onError }) {
+export const canReadPdfText = true;
+
+function PdfView({ ref, copy: { blob }, password, marks, onPage, onLocked, onError }) {
     const { colors } = useTheme();
     const container = useRef();
     const shown = useRef();
@@ -18,18 +20,23 @@ function PdfView({ ref, copy: { blob }, password, onPage, onLocked, onError }) {
     useImperativeHandle(ref, () => ({
         zoomBy: (factor) => shown.current.zoomBy(factor),
         goTo: (page) => shown.current.goTo(page),
+        readPages: () => shown.current.readPages(),
     }));
     useEffect(() => {
         const stop = new AbortController();
-        const options = { blob, password, signal: stop.signal, onPage: (place) => tellPage(place) };
+        const options = {
+            blob,
+            password,
+            signal: stop.signal,
+            onReady: (controls) => (shown.current = controls),
+            onPage: (place) => tellPage(place),
+        };
         loadEngine()
             .then(({ showPdf }) => showPdf(container.current, options))
-            .then(
-                (controls) => (shown.current = controls),
-                (error) => stop.signal.aborted || fail(error),
-            );
+            .catch((error) => stop.signal.aborted || fail(error));
         return () => stop.abort();
     }, [blob, password]);
+    useEffect(() => void shown.current?.mark(marks), [marks]);
 
     return (
         <div style={styles.frame}>

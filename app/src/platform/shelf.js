@@ -36,3 +36,6 @@ export function createShelf(name) {
         clear: () => removePath(folder()),
     };
 }
+
+/** A phone never clears an app's own folder. */
+export const holdShelves = () => {};

@@ -15,3 +15,6 @@ export function createShelf(name) {
         clear: () => clear(store),
     };
 }
+
+/** Asks the browser not to clear the shelves when its disk runs low. */
+export const holdShelves = () => void navigator.storage?.persist();

@@ -1,6 +1,7 @@
 import { keepOffline } from '../store/keptQueries';
 import { patchOn, refetchOn } from '../store/liveEvents';
-import { api, defineEndpoints, patchCached } from './endpoints';
+import { defineOutboxKind, queueWrite } from '../store/outbox';
+import { api, defineEndpoints, patchCached, refetch } from './endpoints';
 
 // The first page is what a device is sure to hold offline.
 const PAGE_SIZE = 100;
@@ -27,7 +28,10 @@ export const {
         query: (filter) => ({ url: '/documents', params: { ...filter, limit: PAGE_SIZE } }),
         topics: ['documents'],
     }),
-    expiringDocuments: readPages({ query: () => ({ url: '/documents/expiring' }), topics: ['documents'] }),
+    expiringDocuments: readPages({
+        query: (params) => ({ url: '/documents/expiring', params }),
+        topics: ['documents'],
+    }),
     document: read({ query: (id) => `/documents/${id}`, topics: ['documents', 'reach'] }),
     documentVersions: readPages({
         query: (id) => ({ url: `/documents/${id}/versions` }),
@@ -62,6 +66,17 @@ const patchDocument = (id, recipe) => (dispatch) => {
 /** The action that takes the "new" mark off a document whose file has been shown. */
 export const documentOpened = ({ id, fileId }) =>
     patchDocument(id, (document) => (document.isNew &&= document.fileId !== fileId));
+
+defineOutboxKind('offlineOpen', { createsNothing: true, isQuiet: true, onSent: () => refetch(['opens']) });
+
+/** The action that has the server record, once it can be reached, that a kept copy was opened now. */
+export const openedOffline = ({ id, fileId }) =>
+    queueWrite({
+        kind: 'offlineOpen',
+        method: 'POST',
+        url: `/documents/${id}/opens`,
+        body: { fileId, openedAt: new Date().toISOString() },
+    });
 
 keepOffline('documents', (employeeId) => ({ employeeId }));
 

@@ -37,7 +37,10 @@ const bounded = (data) =>
         ? { pages: data.pages.slice(0, MOST_PAGES), pageParams: data.pageParams.slice(0, MOST_PAGES) }
         : data;
 
-const detailsKeyOf = (accountId) => `${PREFIX}${accountId}:details`;
+/** A key for something of an account's that goes when the kept lists do. */
+export const keptKey = (accountId, name) => `${PREFIX}${accountId}:${name}`;
+
+const detailsKeyOf = (accountId) => keptKey(accountId, 'details');
 
 const entriesOf = (accountId) =>
     kept.map(({ endpoint, argOf }) => ({

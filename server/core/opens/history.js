@@ -9,7 +9,7 @@ const openSchema = z.object({
     id: z.string(),
     subjectId: z.string(),
     fileId: z.string(),
-    via: z.enum(['link', 'archive']),
+    via: z.enum(['link', 'archive', 'offline']),
     openedAt: z.string(),
     opener: picturedColleagueSchema,
 });
@@ -20,7 +20,11 @@ const openerOf = colleagueOf('opener');
  * Notes that the viewer was handed one version of a subject's file: in its history, and as `summary` in the
  * audit log. `via` is what `onFileLink` was given.
  */
-export const recordOpen = (ctx, viewer, { subjectType, subjectId, fileId, via = 'link', summary }) =>
+export const recordOpen = (
+    ctx,
+    viewer,
+    { subjectType, subjectId, fileId, via = 'link', openedAt, summary },
+) =>
     ctx.transaction(async (tx) => {
         await tx.db
             .insertInto('opens')
@@ -30,11 +34,15 @@ export const recordOpen = (ctx, viewer, { subjectType, subjectId, fileId, via = 
                 fileId,
                 openerId: viewer.id,
                 via,
-                openedAt: tx.now(),
+                openedAt: openedAt ?? tx.now(),
             })
             .execute();
         await audit(tx, viewer, { action: `${subjectType}.opened`, subjectId, summary });
     });
+
+/** A query for the viewer's own opens of one file. */
+export const ownOpens = (ctx, viewer, fileId) =>
+    ctx.db.selectFrom('opens').where('openerId', '=', viewer.id).where('opens.fileId', '=', fileId);
 
 export const forgetOpens = (tx, subjectId) =>
     tx.db.deleteFrom('opens').where('subjectId', '=', subjectId).execute();

@@ -1,1 +1,1 @@
-export { forgetOpens, opensRoute, recordOpen, wasOpenedBy } from './history.js';
+export { forgetOpens, opensRoute, ownOpens, recordOpen, wasOpenedBy } from './history.js';

@@ -32,9 +32,11 @@ export async function checkCategory(ctx, viewer, category) {
     if (!(await hasAny(rowsOf(ctx, viewer).where('id', '=', category)))) throw invalid(say.noCategory());
 }
 
-/** A category's name in the plural, as the parameter of a phrase. */
+/** A category's name in the plural, as a phrase. */
 export const categoryName = (category) =>
-    isStandard(category) ? say.category({ category }) : lookUp('documentCategory', category);
+    isStandard(category)
+        ? say.category({ category })
+        : say.ownCategory({ name: lookUp('documentCategory', category) });
 
 /** Runs `change(tx)`, which resolves to a category's id, and answers with that category. */
 function changing(ctx, viewer, change) {

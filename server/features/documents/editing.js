@@ -6,6 +6,7 @@ import { viewersOf } from './access.js';
 import { checkCategory } from './categories.js';
 import { tellGone, tellOf, withdrawFile } from './events.js';
 import { planExpiryNotice } from './expiry.js';
+import { forgetPages } from './pages.js';
 import { documentWords, lockDocument, managedDocument, readDocument } from './queries.js';
 import { checkRecipient } from './recipientCheck.js';
 import { indexDocuments } from './search.js';
@@ -85,6 +86,7 @@ export async function replaceFile(
     };
     await keepVersions(tx, sender, [{ id: before.id, ...next }]);
     await documentWords.remove(tx, before.seq);
+    await forgetPages(tx, [before.id]);
     return save(tx, sender, before, next, {
         askAgain: reconfirm,
         requiresAck,

@@ -1,12 +1,12 @@
 import { FORMER_STATUSES } from '../../../rules/people.js';
 import { dayIn, instantIn, shiftDay } from '../../../rules/days.js';
 import { daysLeft, EXPIRY_WINDOW_DAYS } from '../../../rules/documents.js';
-import { paginate } from '../../platform/database/paging.js';
 import { countOf } from '../../platform/database/rows.js';
 import { notify } from '../../core/notices/index.js';
 import { companyOf, personById } from '../../core/people/index.js';
 import { documentVisibleTo, managedBy, viewersOf } from './access.js';
-import { documentsOf, lockDocument, pageOfDocuments } from './queries.js';
+import { pageOfManaged } from './lists.js';
+import { documentsOf, lockDocument } from './queries.js';
 import { namesOf, say } from './wording.js';
 
 const NOTICE_DAYS = [EXPIRY_WINDOW_DAYS, 7];
@@ -83,13 +83,8 @@ const expiringAround = (ctx, viewer, today) =>
         .where('expiresOn', '<=', shiftDay(today, EXPIRY_WINDOW_DAYS))
         .where((eb) => eb('documents.employeeId', 'is', null).or(statusOfOwner, 'not in', FORMER_STATUSES));
 
-export async function listExpiring(ctx, viewer, page) {
-    const documents = expiringAround(ctx, viewer, await todayOf(ctx, viewer));
-    const by = { 'documents.expiresOn': 'string', 'documents.seq': 'number' };
-    return pageOfDocuments(ctx, viewer, documents, (query) =>
-        paginate(query, page, { by, direction: 'asc' }),
-    );
-}
+export const listExpiring = async (ctx, viewer, asked) =>
+    pageOfManaged(ctx, viewer, expiringAround(ctx, viewer, await todayOf(ctx, viewer)), asked);
 
 export const countExpiring = async (ctx, viewer) =>
     countOf(expiringAround(ctx, viewer, await todayOf(ctx, viewer)));

@@ -5,12 +5,13 @@ import { documentBatches } from './batchKind.js';
 import { categoryRoutes } from './categories.js';
 import { countExpiring, noticeExpiry } from './expiry.js';
 import { noteOpening } from './opening.js';
+import { readingRoutes } from './reading.js';
 import { routes as documentRoutes } from './routes.js';
 import { indexText, indexTexts } from './search.js';
 
 const batches = batchesOf(documentBatches);
 
-export const routes = [...documentRoutes, ...categoryRoutes, ...batches.routes];
+export const routes = [...documentRoutes, ...categoryRoutes, ...readingRoutes, ...batches.routes];
 
 export const subjects = {
     ...batches.subjects,

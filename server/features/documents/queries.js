@@ -1,14 +1,11 @@
-import { DOCUMENT_CATEGORIES } from '../../../rules/documents.js';
 import { paginate } from '../../platform/database/paging.js';
 import { wordIndex } from '../../platform/database/search.js';
 import { forbidden, found } from '../../platform/errors.js';
 import { wasOpenedBy } from '../../core/opens/index.js';
-import { personInScope, withColleague } from '../../core/people/index.js';
-import { ANY_SCOPE, can } from '../../core/permissions/index.js';
+import { withColleague } from '../../core/people/index.js';
 import { reachCounts, withReceipt, withTerms } from '../../core/confirmations/index.js';
-import { documentVisibleTo, heldBy, managedBy, recordVisibleTo, waysToHold } from './access.js';
-import { categoriesOf } from './categories.js';
-import { documentView, inAnothersFile } from './views.js';
+import { heldBy, managedBy, recordVisibleTo } from './access.js';
+import { documentView } from './views.js';
 import { say } from './wording.js';
 
 export const documentWords = wordIndex('documentWords');
@@ -30,7 +27,7 @@ export async function managedDocument(ctx, viewer, id) {
     return row;
 }
 
-const withDetails =
+export const withDetails =
     (viewer, reader = viewer) =>
     (documents) =>
         documents
@@ -43,64 +40,6 @@ const withDetails =
                 managedBy(viewer)(eb).as('isManaged'),
                 wasOpenedBy(viewer.id, 'documents.fileId')(eb).as('wasOpened'),
             ]);
-
-/** `heldBy` for a list. Each way has an index of its own, which one condition with an OR would not use. */
-function inFileOf(ctx, person) {
-    const [own, shared] = waysToHold(person).map((way) =>
-        documentsOf(ctx, way).select('documents.seq').where('documents.companyId', '=', person.companyId),
-    );
-    return (eb) => eb('documents.seq', 'in', own.unionAll(shared));
-}
-
-// With GROUP BY, SQLite would walk the whole company's index of categories.
-const countByCategory = (documents, own) =>
-    documents
-        .select(({ fn }) =>
-            [...DOCUMENT_CATEGORIES, ...own.map(({ id }) => id)].map((category) =>
-                fn.countAll().filterWhere('category', '=', category).as(category),
-            ),
-        )
-        .executeTakeFirstOrThrow();
-
-/** The page that `pageOf(query)` cuts from documents, as the viewer is shown it: from the file of `holder`, if given. */
-export async function pageOfDocuments(ctx, viewer, documents, pageOf, holder) {
-    const { items, nextCursor } = await pageOf(documents.$call(withDetails(viewer, holder)));
-    const views = await Promise.all(items.map((row) => documentView(ctx, viewer, row)));
-    return { items: holder ? views.map(inAnothersFile) : views, nextCursor, counts: null };
-}
-
-const KINDS = {
-    personal: (eb) => eb('documents.employeeId', 'is not', null),
-    shared: (eb) => eb('documents.employeeId', 'is', null),
-};
-
-/** A person's documents with their counts, or with no `employeeId` all those that the viewer manages. */
-export async function listDocuments(ctx, viewer, { employeeId, category, kind, recalled, q, ...page }) {
-    const isForHr = can(viewer, 'documents', ANY_SCOPE) && employeeId !== viewer.id;
-    if (!isForHr && (employeeId ?? viewer.id) !== viewer.id)
-        return { items: [], nextCursor: null, counts: null };
-    const person = isForHr
-        ? employeeId && (await personInScope(ctx, viewer, 'documents', employeeId))
-        : viewer;
-
-    // One person's few documents are quicker read than looked up among everyone's matches.
-    const pageOf = (documents) =>
-        q && !person
-            ? documentWords.find(ctx, documents, 'documents.seq', q, page)
-            : paginate(documents, page, { by: { 'documents.seq': 'number' } });
-    const rule = recalled ? recordVisibleTo : documentVisibleTo;
-    const matching = documentsOf(ctx, rule(ctx, viewer))
-        .$if(Boolean(recalled), (all) => all.where('documents.recalledAt', 'is not', null))
-        .where(person ? inFileOf(ctx, person) : managedBy(viewer))
-        .$if(Boolean(kind), (all) => all.where(KINDS[kind]))
-        .$if(Boolean(q && person), (all) => all.where(documentWords.has(ctx, 'documents.seq', q)));
-    const chosen = matching.$if(Boolean(category), (all) => all.where('documents.category', '=', category));
-    return {
-        ...(await pageOfDocuments(ctx, viewer, chosen, pageOf, isForHr ? person : undefined)),
-        counts:
-            person && !page.cursor ? await countByCategory(matching, await categoriesOf(ctx, viewer)) : null,
-    };
-}
 
 export async function readDocument(ctx, viewer, id) {
     const row = await recordOf(ctx, viewer, id).$call(withDetails(viewer)).executeTakeFirst();

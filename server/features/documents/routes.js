@@ -6,6 +6,7 @@ import {
     newVersionSchema,
 } from '../../../rules/documents.js';
 import { idField, pageFields, searchField } from '../../../rules/fields.js';
+import { sortField } from '../../platform/database/sorting.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { archiveRoutes } from '../../core/files/index.js';
 import { opensRoute } from '../../core/opens/index.js';
@@ -14,9 +15,17 @@ import { gatherEmployeeFile } from './archive.js';
 import { addVersion, changeDocument } from './editing.js';
 import { listExpiring } from './expiry.js';
 import { giveDocument } from './giving.js';
-import { listDocuments, listVersions, readDocument, withReach } from './queries.js';
+import { DOCUMENT_SORTS, listDocuments, NEWEST_FIRST } from './lists.js';
+import { listVersions, readDocument, withReach } from './queries.js';
 import { documentPageSchema, documentSchema, versionSchema } from './views.js';
 import { deleteDocument, recallDocument } from './withdrawal.js';
+
+const listFields = (firstSort) => ({
+    ...pageFields,
+    q: searchField,
+    category: categoryField.optional(),
+    sort: sortField(DOCUMENT_SORTS, firstSort),
+});
 
 export const routes = [
     {
@@ -25,9 +34,7 @@ export const routes = [
         access: ['member', 'leaver', 'documents'],
         summary: "List documents, newest first: the caller's, or for HR one person's or all",
         query: z.object({
-            ...pageFields,
-            q: searchField,
-            category: categoryField.optional(),
+            ...listFields(NEWEST_FIRST),
             employeeId: idField.optional(),
             kind: z.enum(['personal', 'shared']).optional(),
             recalled: z.stringbool().optional(),
@@ -40,7 +47,7 @@ export const routes = [
         url: '/documents/expiring',
         access: 'documents',
         summary: 'List documents that expire soon or have just expired, earliest first',
-        query: z.object(pageFields),
+        query: z.object(listFields('expires')),
         response: pageOf(documentSchema),
         handler: (ctx, { viewer, query }) => listExpiring(ctx, viewer, query),
     },

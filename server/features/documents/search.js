@@ -1,6 +1,7 @@
 import { inChunks } from '../../platform/database/rows.js';
 import { Refusal } from '../../platform/errors.js';
-import { readPdfText } from '../../platform/pdf/index.js';
+import { readPdfText, reflowPdf } from '../../platform/pdf/index.js';
+import { keepPages } from './pages.js';
 import { documentWords } from './queries.js';
 
 const MOST_INDEXED_PAGES = 500;
@@ -20,6 +21,11 @@ export async function indexDocuments(tx, documents) {
         await tx.enqueue('documents.indexMany', { ids: chunk.map(({ id }) => id) });
 }
 
+function asUnread(error) {
+    if (error instanceof Refusal) return { pages: [] };
+    throw error;
+}
+
 /** Reads a file's text, a scan's by OCR. A locked file, or one too complex to read, is found by its title alone. */
 export async function indexText(ctx, { id }) {
     const isLive = (eb) => eb('documents.id', '=', id).and('recalledAt', 'is', null);
@@ -30,10 +36,9 @@ export async function indexText(ctx, { id }) {
         .selectAll('files')
         .executeTakeFirst();
     if (!file) return;
-    const { pages } = await readPdfText(ctx, file, { mostPages: MOST_INDEXED_PAGES }).catch((error) => {
-        if (error instanceof Refusal) return { pages: [] };
-        throw error;
-    });
+    const options = { mostPages: MOST_INDEXED_PAGES };
+    const { pages } = await readPdfText(ctx, file, options).catch(asUnread);
+    const reflowed = await reflowPdf(ctx, file, options).catch(asUnread);
     await ctx.transaction(async (tx) => {
         // The update changes nothing. It holds the row, so that a recall cannot slip in before the words.
         const document = await tx.db
@@ -43,7 +48,9 @@ export async function indexText(ctx, { id }) {
             .where('fileId', '=', file.id)
             .returning(['seq', 'title'])
             .executeTakeFirst();
-        if (document) await documentWords.replace(tx, document.seq, [document.title, ...pages].join('\n'));
+        if (!document) return;
+        await documentWords.replace(tx, document.seq, [document.title, ...pages].join('\n'));
+        await keepPages(tx, id, reflowed, pages);
     });
 }
 

@@ -40,6 +40,14 @@ export const documentSchema = sharedDocumentSchema.extend({
     isNew: z.boolean(),
     can: z.object({ manage: z.boolean(), edit: z.boolean(), seeAllOpens: z.boolean(), askHr: z.boolean() }),
     reach: reachCountsSchema.nullable(),
+    /** In a search result: the page that has the words, the `term` to find there, and what stands around it. */
+    match: z
+        .object({
+            page: z.int(),
+            term: z.string(),
+            context: z.object({ before: z.string(), words: z.string(), after: z.string() }).nullable(),
+        })
+        .nullable(),
 });
 
 const countsSchema = z.record(z.string(), z.int());
@@ -70,6 +78,7 @@ export async function documentView(ctx, viewer, row) {
         isNew: isAddressed && !row.wasOpened,
         can: abilitiesOver({ ...row, isAddressed, isManaged }),
         reach: null,
+        match: null,
     };
 }
 

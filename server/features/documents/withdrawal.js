@@ -7,6 +7,7 @@ import { forgetOpens } from '../../core/opens/index.js';
 import { ownerOf, viewersOf } from './access.js';
 import { tellGone } from './events.js';
 import { cancelExpiryNotice } from './expiry.js';
+import { forgetPages } from './pages.js';
 import { documentWords, lockDocument, managedDocument, readDocument } from './queries.js';
 import { indexTitles } from './search.js';
 import { fileIdsOf } from './versions.js';
@@ -28,6 +29,7 @@ export async function withdrawDocuments(tx, documents, addressOf = ownerOf) {
             .where('documentId', 'in', ids)
             .execute();
         await indexTitles(tx, chunk);
+        await forgetPages(tx, ids);
     }
     for (const document of documents) {
         if (document.expiryNoticeAt) await cancelExpiryNotice(tx, document);

@@ -15,6 +15,7 @@ export const say = phrases('document', {
 
     category:
         '{category, select, contract {Contracts} policy {Policies} certificate {Certificates} other {Other}}',
+    ownCategory: '{name}',
     shared: '{version, plural, =1 {the document "{title}"} other {version # of the document "{title}"}}',
     personal:
         '{version, plural, =1 {the document "{title}" of {owner}} other {version # of the document "{title}" of {owner}}}',
@@ -22,7 +23,7 @@ export const say = phrases('document', {
     edited: 'Edited {document}',
     uploaded: 'Uploaded {document}',
     sentDespiteName: 'Sent {document}, confirming that it is theirs although it names someone else',
-    opened: '{via, select, archive {Downloaded {document} in a ZIP} other {Opened {document}}}',
+    opened: '{via, select, archive {Downloaded {document} in a ZIP} offline {Opened {document} while offline} other {Opened {document}}}',
     recalled: 'Recalled {document}',
     deletedShared: 'Deleted a shared document',
     deletedPersonal: 'Deleted a document of {owner}',

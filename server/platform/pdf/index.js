@@ -5,6 +5,7 @@ import { inLanes } from '../workers/lanes.js';
 
 const textWorker = new URL('./text.worker.js', import.meta.url);
 const ocrWorker = new URL('./ocr.worker.js', import.meta.url);
+const reflowWorker = new URL('./reflow/reflow.worker.js', import.meta.url);
 
 // Few enough that other work soon has its turn on the thread.
 const SCANS_A_TASK = 2;
@@ -65,6 +66,19 @@ export function readPdfText(ctx, file, options) {
         const scans = await scanPages(ctx, { ...options, path, size }, unread, { priority: 'lowest' });
         return readPdfTextAt(ctx, path, { ...options, size, scans });
     });
+}
+
+/**
+ * A stored PDF as `{ pages, isWhole, isFaithful }`, where a page is a list of `{ kind, text }` in reading order.
+ * A `title`, `heading`, `paragraph` or `item` (with `marker` and `depth`) can be read at any width. A `table`,
+ * `picture` or `scan` cannot, and a `margin` is a running head or foot. `isFaithful` says that the first kinds
+ * give a true idea of the file. A locked or damaged file has no pages.
+ */
+export function reflowPdf(ctx, file, options) {
+    const { key, size } = file.variants.full;
+    return ctx.store.withPath(key, (path) =>
+        ctx.workers.run(reflowWorker, 'reflow', { ...options, path }, { megabytes: megabytesFor(size) }),
+    );
 }
 
 /** Has a thread start its PDF reader meanwhile. A failure here shows when a PDF is read. */

@@ -7,6 +7,7 @@ import { graphicsReader } from './graphics.js';
 
 const WRONG_PASSWORD = 4;
 const FLATTENED = 1;
+const FONT_NAME_BYTES = 128;
 
 const SPACE = 32;
 const BREAKS = new Set([0xa0, 0x3000, 0xfffe]);
@@ -28,6 +29,7 @@ async function startPdfium() {
     const { pdfium: memory } = library;
     const api = memory.wasmExports;
     const out = api.malloc(32);
+    const fontName = api.malloc(FONT_NAME_BYTES);
     const floatOut = (at) => memory.HEAPF32[out / 4 + at];
     const boxOut = () => ({ left: floatOut(0), top: floatOut(1), right: floatOut(2), bottom: floatOut(3) });
 
@@ -71,7 +73,20 @@ async function startPdfium() {
         return next === last + 1 || touch(wordAt(textPage, last, last), wordAt(textPage, next, next));
     }
 
-    function drawnWords(page) {
+    function lookOf(textPage, { first, last }) {
+        const length = api.FPDFText_GetFontInfo(textPage, first, fontName, FONT_NAME_BYTES, 0);
+        const name = length > 0 && length <= FONT_NAME_BYTES ? memory.UTF8ToString(fontName) : '';
+        api.FPDFText_GetMatrix(textPage, first, out);
+        return {
+            size:
+                Math.abs(api.FPDFText_GetFontSize(textPage, first)) * Math.hypot(floatOut(2), floatOut(3)) ||
+                1,
+            isBold: /bold|black|heavy|medi$|bx/i.test(name),
+            isBroken: api.FPDFText_IsHyphen(textPage, last + 1) === 1,
+        };
+    }
+
+    function drawnWords(page, withLooks) {
         const textPage = api.FPDFText_LoadPage(page);
         const count = api.FPDFText_CountChars(textPage);
         const spans = [];
@@ -85,6 +100,7 @@ async function startPdfium() {
             span.last = at;
         }
         const words = spans.map(({ first, last, text }) => wordAt(textPage, first, last, text));
+        if (withLooks) words.forEach((word, at) => Object.assign(word, lookOf(textPage, spans[at])));
         api.FPDFText_ClosePage(textPage);
         return words;
     }
@@ -98,15 +114,18 @@ async function startPdfium() {
         return api.FPDF_LoadPage(document, index);
     }
 
-    /** A page's `words`, and those of them that lie `within` its edges. */
-    function wordsOf(page) {
-        const words = drawnWords(page);
+    /**
+     * A page's `words` in the order drawn, and those of them that lie `within` its `edges`. `withLooks` gives
+     * each its font's `size`, `isBold`, and `isBroken` where a hyphen ends it and its line.
+     */
+    function wordsOf(page, { withLooks } = {}) {
+        const words = drawnWords(page, withLooks);
         api.FPDF_GetPageBoundingBox(page, out);
         const { left, top, right, bottom } = boxOut();
         const within = words.filter(
             ({ origin: { x, y } }) => x >= left && x <= right && y >= bottom && y <= top,
         );
-        return { words, within };
+        return { words, within, edges: { left, top, right, bottom } };
     }
 
     /** Whether many of its letters are drawn with no word of which letters they are. */
@@ -136,6 +155,7 @@ async function startPdfium() {
             };
         return {
             pageCount: api.FPDF_GetPageCount(document),
+            isForm: () => api.FPDF_GetFormType(document) !== 0,
             wordsOn: onPage(wordsOf),
             isGarbled: onPage(isGarbled),
             graphicsOn: onPage(graphicsOf),

@@ -158,6 +158,11 @@ export function thingsOf({ hub, owner, hr, company, pairKiosk }, keep) {
         },
         category: async () => kept(MEMBERS, await hr.post('/document-categories', { name: words(MEMBERS) })),
         document: () => document({ employeeId: owner.id }),
+        async openedDocument() {
+            const opened = await make.document();
+            await owner.get(opened.filePath);
+            return opened;
+        },
         policy: () => document({ audience: { deptIds: department } }),
         batch: () => batch(),
         draftBatch: () => batch({ draft: true }),

@@ -4,11 +4,13 @@ import { dayLabel } from '../../i18n/formats';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
+import { MatchInContext } from '../reading/Marked';
 import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
 import DocumentTags from './DocumentTags';
 import { useCategories } from './useCategories';
 import { useHolderLabel } from './useHolderLabel';
+import { usePin } from './usePins';
 
 const Note = ({ icon, text }) => (
     <Stack row gap="xs">
@@ -25,14 +27,20 @@ const Holder = ({ document }) => (
     <Note icon={document.employee ? 'user' : 'users'} text={useHolderLabel(document)} />
 );
 
-/** Opens the file, or `asHr` its record: looking a document up is not yet an access to it. */
-function DocumentCard({ document, asHr, isFoundInText }) {
+/** Opens the file where it has the searched words, or `asHr` its record: to look a document up is not yet an access. */
+export const openDocument = (navigation, { id, match }, asHr) =>
+    navigation.navigate(asHr ? 'DocumentDetails' : 'Document', { id, page: match?.page, find: match?.term });
+
+export const foundOn = ({ page }) => t('Found on page {page}', { page });
+
+function DocumentCard({ document, asHr }) {
     const navigation = useNavigation();
-    const { id, title, category, version, uploadedAt } = document;
+    const { isKept } = usePin(document);
+    const { title, category, version, uploadedAt, match } = document;
     const { label, icon, tone } = useCategories().of(category);
     const facts = [label, version > 1 && t('Version {version}', { version }), dayLabel(uploadedAt)];
     return (
-        <Card edge={tone} onPress={() => navigation.navigate(asHr ? 'DocumentDetails' : 'Document', { id })}>
+        <Card edge={tone} onPress={() => openDocument(navigation, document, asHr)}>
             <Stack row>
                 <IconTile icon={icon} tone={tone} />
                 <Stack fill gap="xs">
@@ -43,7 +51,9 @@ function DocumentCard({ document, asHr, isFoundInText }) {
                         {facts.filter(Boolean).join(' · ')}
                     </Text>
                     {asHr && <Holder document={document} />}
-                    {isFoundInText && <Note icon="search" text={t('Found in its text')} />}
+                    {isKept && !asHr && <Note icon="thumbtack" text={t('Kept offline')} />}
+                    {match && <Note icon="search" text={foundOn(match)} />}
+                    {match?.context && <MatchInContext context={match.context} numberOfLines={3} />}
                     <DocumentTags document={document} asHr={asHr} />
                 </Stack>
                 <Icon name="chevron-right" size={13} color="outline" />

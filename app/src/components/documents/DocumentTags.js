@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import Stack from '../common/Stack';
 import Tag from '../ui/Tag';
 import { expiryLook } from './expiryLook';
+import { usePin } from './usePins';
 
 const OWED = { icon: 'exclamation-circle', tone: 'warning' };
 
@@ -19,11 +20,16 @@ function DocumentTags({ document, asHr }) {
     const { recalledAt, requiresAck, isNew, version, expiresOn } = document;
     const news = !asHr && isNew && { label: version > 1 ? t('New version') : t('New'), tone: 'primary' };
     const isExpiring = expiresOn && daysLeft(expiresOn, today) <= EXPIRY_WINDOW_DAYS;
+    const { isPinned, isKept } = usePin(document);
+    const unkept = !asHr &&
+        isPinned &&
+        !isKept && { label: t('Open to keep offline'), icon: 'thumbtack', tone: 'warning' };
     const tags = recalledAt
         ? [{ label: t('Recalled'), icon: 'undo', tone: 'error' }]
         : [
               (requiresAck && owedTag(document, asHr)) || news,
               isExpiring && expiryLook(expiresOn, today),
+              unkept,
           ].filter(Boolean);
     if (tags.length === 0) return null;
     return (

@@ -1,5 +1,5 @@
 import { useSession } from '../../hooks/useSession';
-import { t } from '../../i18n';
+import { t, worded } from '../../i18n';
 import { useOpensInfiniteQuery } from '../../services/opens.service';
 import { momentLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
@@ -11,6 +11,11 @@ import Loaded from '../ui/Loaded';
 import MenuRow from '../ui/MenuRow';
 import Tag from '../ui/Tag';
 
+const WAYS = worded(() => ({
+    archive: { icon: 'file-archive', label: t('In a ZIP') },
+    offline: { icon: 'wifi', label: t('Offline') },
+}));
+
 function OpenRow({ open: { opener, openedAt, via } }) {
     const { employee } = useSession();
     return (
@@ -18,7 +23,7 @@ function OpenRow({ open: { opener, openedAt, via } }) {
             leading={<Avatar person={opener} size={36} />}
             title={opener.id === employee.id ? t('{name} (you)', { name: opener.fullName }) : opener.fullName}
             hint={[momentLabel(openedAt), opener.departmentName].filter(Boolean).join(' · ')}
-            trailing={via === 'archive' && <Tag icon="file-archive" label={t('In a ZIP')} />}
+            trailing={WAYS[via] && <Tag {...WAYS[via]} />}
         />
     );
 }

@@ -1,9 +1,11 @@
-import { useState } from 'react';
-import DocumentList from '../../components/documents/DocumentList';
+import DocumentTable, { useCategoryFilter } from '../../components/documents/DocumentTable';
+import { personFilter } from '../../components/list/filters';
+import { useList } from '../../components/list/useList';
 import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
 import { optionsOf } from '../../config/labels';
 import { t, worded } from '../../i18n';
+import { useDocumentsInfiniteQuery } from '../../services/documents.service';
 
 const SHELVES = worded(() => ({
     all: { label: t('All'), filter: {} },
@@ -15,25 +17,29 @@ const SHELVES = worded(() => ({
     },
 }));
 
-function DocumentLibraryScreen({ navigation }) {
-    const [shelf, setShelf] = useState('all');
+function DocumentLibraryScreen({ navigation, route }) {
+    const shelf = SHELVES[route.params?.shelf] ? route.params.shelf : 'all';
     const { filter, empty = { title: t('No documents yet'), hint: t('Upload one with the round button.') } } =
         SHELVES[shelf];
+    const list = useList({
+        sort: '-sent',
+        filters: [useCategoryFilter(), personFilter('employeeId', t('Person'), 'documents')],
+    });
     return (
         <Screen
             title={t('All documents')}
             add={{ label: t('Upload a document'), onPress: () => navigation.navigate('UploadDocument') }}
         >
-            <DocumentList
-                asHr
-                filter={filter}
-                header={
+            <DocumentTable
+                list={list}
+                query={useDocumentsInfiniteQuery({ ...list.params, ...filter })}
+                label={t('All documents')}
+                tools={
                     <Pills
-                        segments
                         label={t('Show')}
                         options={optionsOf(SHELVES)}
                         value={shelf}
-                        onChange={setShelf}
+                        onChange={(next) => list.change({ shelf: next })}
                     />
                 }
                 empty={{ icon: 'folder-open', ...empty }}

@@ -61,7 +61,7 @@ function Progress({ document: { reach, requiresAck }, onOpen }) {
 }
 
 function DocumentDetailsScreen({ navigation, route }) {
-    const { id } = route.params;
+    const { id, page, find } = route.params;
     const query = useDocument(id);
     const renderActions = (actions) =>
         actions.length > 0 && (
@@ -75,7 +75,7 @@ function DocumentDetailsScreen({ navigation, route }) {
         <Page onRefresh={query.refetch}>
             <Summary
                 document={document}
-                onOpen={() => navigation.navigate('Document', { id }, { pop: true })}
+                onOpen={() => navigation.navigate('Document', { id, page, find }, { pop: true })}
             />
             {document.reach && (
                 <Progress

@@ -6,17 +6,18 @@ import { documentFileName } from '../../../../rules/documents';
 import { needsConfirming } from '../../../../rules/reach';
 import { excerpt } from '../../../../rules/text';
 import RoundButton from '../../components/common/RoundButton';
-import PdfPane from '../../components/documents/PdfPane';
 import { readerActions } from '../../components/documents/readerActions';
 import { useDocument } from '../../components/documents/useDocument';
+import WithFile from '../../components/documents/WithFile';
 import ConfirmBar from '../../components/reach/ConfirmBar';
+import ReadingPane from '../../components/reading/ReadingPane';
 import BlankSlate from '../../components/ui/BlankSlate';
 import { offer } from '../../components/ui/dialogs';
 import Loaded from '../../components/ui/Loaded';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
 import { t } from '../../i18n';
-import { documentOpened } from '../../services/documents.service';
+import { documentOpened, openedOffline } from '../../services/documents.service';
 import { themed } from '../../theme/themed';
 import { column, space } from '../../theme/tokens';
 
@@ -29,7 +30,7 @@ function Band({ children }) {
     );
 }
 
-function Reader({ document }) {
+function Reader({ document, start }) {
     const styles = useStyles();
     const dispatch = useDispatch();
     const isOwn = document.isAddressed;
@@ -40,9 +41,10 @@ function Reader({ document }) {
     // A version that arrives while another screen is on top must not count as opened.
     if (!useIsFocused() && !isOpen) return null;
 
-    function onOpen() {
+    function onOpen({ isOffline }) {
         setOpen(true);
         dispatch(documentOpened(document));
+        if (isOffline) dispatch(openedOffline(document));
     }
     return (
         <>
@@ -67,13 +69,11 @@ function Reader({ document }) {
                     />
                 </Band>
             )}
-            <PdfPane
-                fileId={document.fileId}
-                name={documentFileName(document)}
-                keep={isOwn}
-                onOpen={onOpen}
-                onReadable={() => setReadable(true)}
-            />
+            <WithFile fileId={document.fileId} name={documentFileName(document)} keep={isOwn} onOpen={onOpen}>
+                {(copy) => (
+                    <ReadingPane {...{ document, copy, start }} onReadable={() => setReadable(true)} />
+                )}
+            </WithFile>
             {isReadable && isOwn && document.requiresAck && (
                 <Band>
                     <ConfirmBar subjectType="document" subject={document} />
@@ -102,7 +102,7 @@ function DocumentScreen({ navigation, route }) {
                 action={{ title: t('See its record'), onPress: showDetails }}
             />
         ) : (
-            <Reader key={shown.fileId} document={shown} />
+            <Reader key={shown.fileId} document={shown} start={route.params} />
         );
     return (
         <Screen

@@ -1,4 +1,14 @@
-import { ANY_MEMBER, ANY_STAFF, anyHolding, audience, everyList, named, paper, pdf } from '../inputs.js';
+import {
+    ANY_MEMBER,
+    ANY_STAFF,
+    OWNER,
+    anyHolding,
+    audience,
+    everyList,
+    named,
+    paper,
+    pdf,
+} from '../inputs.js';
 import { STAFF, holding, ownerOr } from '../things.js';
 
 const [MANAGERS, READERS] = [holding('documents'), ownerOr('documents')];
@@ -22,6 +32,12 @@ export const rows = {
     'POST /documents/:id/recall': [MANAGERS, 'document'],
     'GET /documents/:id/versions': [READERS, 'document'],
     'POST /documents/:id/versions': [MANAGERS, 'document', pdf],
+    'GET /documents/:id/text': [READERS, 'document'],
+    'POST /documents/:id/opens': [
+        OWNER,
+        'openedDocument',
+        ({ it }) => ({ fileId: it.fileId, openedAt: '2020-01-01T00:00:00Z' }),
+    ],
     'GET /documents/:id/opens': [READERS, 'document'],
     'GET /document-archives': [
         [...READERS, 'payslipsIn'],
