@@ -31,6 +31,7 @@ function TextView({ ref, pages, marks, scale, onScale, onPage, onShowPdf }) {
     const views = useRef(new Map());
     const tops = useRef(new Map());
     const [aim, setAim] = useState({ page: 1 });
+    const aimedY = useRef();
     const shownPage = useRef();
     const first = partOf(aim.page) * PAGES_A_PART + 1;
     const part = pages.slice(first - 1, first - 1 + PAGES_A_PART);
@@ -53,7 +54,10 @@ function TextView({ ref, pages, marks, scale, onScale, onPage, onShowPdf }) {
         shownPage.current = page;
     }
     const showAim = useEffectEvent(() => {
-        const scrollTo = (y) => scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
+        function scrollTo(y) {
+            aimedY.current = Math.max(0, y);
+            scroller.current?.scrollTo({ y: aimedY.current, animated: false });
+        }
         const { page, block, start } = aim;
         tell(page);
         if (views.current.has(block))
@@ -68,7 +72,11 @@ function TextView({ ref, pages, marks, scale, onScale, onPage, onShowPdf }) {
         part.forEach((_, at) => measure(first + at, (x, y) => tops.current.set(first + at, y)));
     function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         const numbers = part.map((_, at) => first + at);
-        const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
+        const endY = contentSize.height - layoutMeasurement.height;
+        // The page that was asked for stays the current one until the reader moves.
+        if (Math.abs(Math.min(aimedY.current, endY) - contentOffset.y) < 2) return;
+        aimedY.current = undefined;
+        const isAtEnd = contentOffset.y >= endY - 1;
         tell(
             isAtEnd
                 ? numbers.at(-1)
