@@ -1,8 +1,12 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import yauzl from 'yauzl';
 import { makePdf } from '../demo/pdf.js';
+import { readPdfTextAt } from '../platform/pdf/index.js';
 
 export const EVERYONE = { audience: { deptIds: null } };
 
@@ -41,4 +45,13 @@ export async function unzip(bytes) {
         files[entry.fileName] = await buffer(await promisify(zip.openReadStream).call(zip, entry));
     }
     return files;
+}
+
+/** The text of each page of a PDF, on one line. */
+export async function pagesIn(ctx, bytes) {
+    const folder = await mkdtemp(join(tmpdir(), 'hr-hub-'));
+    await writeFile(join(folder, 'it.pdf'), bytes);
+    const { pages } = await readPdfTextAt(ctx, join(folder, 'it.pdf'));
+    await rm(folder, { recursive: true });
+    return pages.map((page) => page.replace(/\s+/g, ' '));
 }

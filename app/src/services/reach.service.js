@@ -15,19 +15,30 @@ export const reachUrl = ({ subjectType, id }, part) =>
 export const personUrl = (id, part) => `/people/${encodeURIComponent(id)}/${part}`;
 
 export const {
+    useAnswerMutation,
     useAttentionInfiniteQuery,
     useConfirmedByInfiniteQuery,
     useDeletedMustReadsInfiniteQuery,
+    useInPersonQuery,
     useOwedByInfiniteQuery,
     useReachQuery,
+    useReachTrendsQuery,
     useReadersInfiniteQuery,
+    useRecordToldMutation,
     useRemindMutation,
     useSetAutoRemindMutation,
+    useTakeBackToldMutation,
+    useToTellInfiniteQuery,
 } = defineEndpoints(({ read, readPages, write }) => {
     const topics = ['reach'];
     const send = (method, part) =>
         write({
             query: ({ body, ...subject }) => ({ method, url: reachUrl(subject, part), data: body }),
+            topics,
+        });
+    const people = (part) =>
+        readPages({
+            query: ({ filter, ...subject }) => ({ url: reachUrl(subject, part), params: filter }),
             topics,
         });
     return {
@@ -42,10 +53,13 @@ export const {
         }),
         deletedMustReads: readPages({ query: () => ({ url: '/deleted-must-reads' }), topics }),
         reach: read({ query: (subject) => reachUrl(subject, 'reach'), topics }),
-        readers: readPages({
-            query: ({ filter, ...subject }) => ({ url: reachUrl(subject, 'reach/people'), params: filter }),
-            topics,
-        }),
+        reachTrends: read({ query: () => '/reach-trends', topics: [] }),
+        readers: people('reach/people'),
+        inPerson: read({ query: (subject) => reachUrl(subject, 'told'), topics }),
+        toTell: people('told/people'),
+        answer: send('POST', 'acknowledge'),
+        recordTold: send('POST', 'told'),
+        takeBackTold: send('POST', 'told/take-back'),
         remind: send('POST', 'remind'),
         setAutoRemind: send('PATCH', 'reach'),
     };
@@ -80,7 +94,7 @@ keepDetailsOf(
     ({ subjectType, subjectId: id, ackVersion: version }) =>
         subjectType === 'post' && { endpointName: 'post', id, version },
 );
-refetchOn('attention.changed', ['attention']);
+refetchOn('attention.changed', ['attention', 'record']);
 refetchOn('reach.updated', ['reach', 'record']);
 refetchOn('receipt.updated', ['record']);
 patchOn('attention.added', placeMustRead);
@@ -91,7 +105,7 @@ for (const type of REMOVAL_EVENTS)
     patchOn(type, ({ id }) => dropMustReads(({ subjectId }) => subjectId === id));
 
 // A reply is shown as its event would be, since the socket may be down when the outbox gets through.
-const showReceipt = (data) => liveEvent({ type: 'receipt.updated', data });
+export const showReceipt = (data) => liveEvent({ type: 'receipt.updated', data });
 
 defineOutboxKind('confirmation', {
     createsNothing: true,

@@ -5,6 +5,7 @@ import { pagesOf } from '../../platform/database/steps.js';
 import { writePdf } from '../../platform/pdf/writer.js';
 import { word } from '../../platform/wording.js';
 import { audit } from '../audit/index.js';
+import { letterheadOf } from '../company/index.js';
 import { companyOf, personById } from '../people/index.js';
 import { WHOLE_COMPANY, can } from '../permissions/index.js';
 import { personBlocks, recordBlocks, subjectBlocks } from './certificatePages.js';
@@ -32,6 +33,7 @@ async function certify(ctx, viewer, { query, isWhole }, blocksOf) {
         ctx,
         {
             title: printed.title(),
+            letterhead: await letterheadOf(ctx, viewer),
             footer: head.number > 0 ? printed.footer(head) : '',
             blocks: [
                 ...recordBlocks({ company, issuer, head, facts, isWhole, issuedAt: time(ctx.now()) }),

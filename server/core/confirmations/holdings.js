@@ -21,6 +21,29 @@ export async function eraseVersions(tx, subjectIds) {
     await amendSubjects(tx, subjectIds, { title: '' });
 }
 
+/** A signed sheet has the person's name and signature on it, so it goes for everyone. Its hash stays in their lines. */
+async function eraseSheets(tx, person) {
+    const lines = await tx.db
+        .selectFrom('recordLines')
+        .select(['subjectId', 'details'])
+        .where((eb) => eb.and({ employeeId: person.id, kind: 'told' }))
+        .execute();
+    for (const { subjectId, details } of lines) {
+        const sheets = tx.db
+            .selectFrom('files')
+            .select('id')
+            .where('sha256', '=', JSON.parse(details).fileHash ?? '');
+        const tellings = await tx.db
+            .updateTable('tellings')
+            .set({ fileId: null })
+            .where('subjectId', '=', subjectId)
+            .where('fileId', 'in', sheets)
+            .returning('id')
+            .execute();
+        for (const { id } of tellings) await deleteFilesOf(tx, 'telling', id);
+    }
+}
+
 export const holdings = {
     confirmations: {
         title: say.title,
@@ -42,6 +65,7 @@ export const holdings = {
                 ]),
         filesOf: (ctx, person, viewer) => recordEntries(ctx, viewer, person),
         async erase(tx, { person }) {
+            await eraseSheets(tx, person);
             const own = await tx.db
                 .selectFrom('trackedSubjects')
                 .select('subjectId')

@@ -1,9 +1,11 @@
 import { excerpt } from '../../../rules/text.js';
 import { lookUp } from '../../../rules/wording.js';
+import { groupBy } from '../../platform/database/rows.js';
 import { pagesOf } from '../../platform/database/steps.js';
 import { writePdf } from '../../platform/pdf/writer.js';
 import { word } from '../../platform/wording.js';
 import { audit } from '../audit/index.js';
+import { letterheadOf } from '../company/index.js';
 import { unitNames } from '../people/index.js';
 import { ownPeople } from './access.js';
 import { contentOf, pathOf } from './content.js';
@@ -26,7 +28,11 @@ export const describePrintout = (kind, subject, language) => ({
 
 async function print(ctx, subject, blocks, language) {
     const footer = inPerson.version({ version: subject.version });
-    const body = await writePdf(ctx, { title: subject.title, footer, blocks }, language);
+    const body = await writePdf(
+        ctx,
+        { title: subject.title, letterhead: await letterheadOf(ctx, subject), footer, blocks },
+        language,
+    );
     return { body, size: body.length };
 }
 
@@ -39,10 +45,10 @@ export async function sendPoster(ctx, { viewer, query }, { subject }) {
     const blocks = [
         ...(title ? [{ banner: title }] : []),
         ...(text ? [{ [isLong ? 'text' : 'lead']: text }] : []),
-        { heading: requestOf(subject) },
-        { text: inPerson.scan() },
         { qr: { text: link, size: isLong ? 120 : 190 } },
-        { note: link },
+        { caption: requestOf(subject) },
+        { caption: inPerson.scan() },
+        { caption: link },
     ];
     return print(ctx, subject, blocks, language);
 }
@@ -54,20 +60,20 @@ async function missingBy(ctx, viewer, subject, { by, ...units }) {
         .select(['employees.id', 'fullName', 'employeeNumber', 'siteId', 'departmentId']);
     const people = [];
     for await (const page of pagesOf(missing, BY_NAME)) people.push(...page);
-    if (by !== 'group') return Map.groupBy(people, (person) => person[`${by}Id`]);
+    if (by !== 'group') return groupBy(people, (person) => person[`${by}Id`]);
     const memberships = await ctx.db
         .selectFrom('groupMembers')
         .selectAll()
         .where('employeeId', 'in', missing.clearSelect().select('employees.id'))
         .execute();
-    const own = Map.groupBy(
+    const own = groupBy(
         memberships.filter(({ groupId }) => (units.groupId ?? groupId) === groupId),
         ({ employeeId }) => employeeId,
     );
     const rows = people.flatMap((person) =>
         (own.get(person.id) ?? [{ groupId: null }]).map(({ groupId }) => ({ ...person, groupId })),
     );
-    return Map.groupBy(rows, ({ groupId }) => groupId);
+    return groupBy(rows, ({ groupId }) => groupId);
 }
 
 const sheetOf = (subject, unitName, people) => [

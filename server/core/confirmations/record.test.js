@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
-import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { cp } from 'node:fs/promises';
 import { test } from 'node:test';
 import { DAY, dayIn, shiftDay } from '../../../rules/days.js';
 import { moveToPostgres } from '../../backup/move.js';
-import { readPdfTextAt } from '../../platform/pdf/index.js';
 import { emptyPlace, quietly, settingsOf } from '../../testing/contents.js';
-import { EVERYONE, bytesAt, handOut, unzip, uploadPdf } from '../../testing/documents.js';
+import { EVERYONE, bytesAt, handOut, pagesIn, unzip, uploadPdf } from '../../testing/documents.js';
 import { startHub } from '../../testing/hub.js';
 import { announce, noticesOf, twoDepartments } from '../../testing/posts.js';
 import { runCli } from '../../testing/process.js';
@@ -30,13 +27,7 @@ async function titlesToldTo(person) {
     return (await noticesOf(person)).map(({ title }) => title);
 }
 
-async function textOf(bytes) {
-    const folder = await mkdtemp(join(tmpdir(), 'hr-hub-'));
-    await writeFile(join(folder, 'it.pdf'), bytes);
-    const { pages } = await readPdfTextAt(hub.ctx, join(folder, 'it.pdf'));
-    await rm(folder, { recursive: true });
-    return pages.join(' ').replace(/\s+/g, ' ');
-}
+const textOf = async (bytes) => (await pagesIn(hub.ctx, bytes)).join(' ');
 
 const certificateOf = async (person, url) => textOf(await fetched(person, `${url}/certificate`));
 

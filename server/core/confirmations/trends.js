@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { DAY, HOUR, later } from '../../../rules/days.js';
 import { FEWEST_FOR_HOUR, TREND_DAYS } from '../../../rules/reach.js';
-import { json } from '../../platform/database/rows.js';
+import { groupBy, json } from '../../platform/database/rows.js';
 import { inSteps } from '../../platform/database/steps.js';
 import { unitNames } from '../people/index.js';
 import { managedBy } from './access.js';
@@ -74,7 +74,7 @@ const shareBy = (span) => (one, other) => one[span] / one.audience - other[span]
 
 /** The units of a kind over all the announcements, the hardest to reach first. */
 async function unitsOf(ctx, viewer, kind, paces) {
-    const own = Map.groupBy(
+    const own = groupBy(
         paces.filter((pace) => pace.kind === kind),
         ({ unitId }) => unitId,
     );

@@ -21,3 +21,13 @@ export const hasAny = async (query) =>
 export function* inChunks(list, size = 500) {
     for (let start = 0; start < list.length; start += size) yield list.slice(start, start + size);
 }
+
+/** A Map from each key to its rows, in their order. */
+export function groupBy(rows, keyOf) {
+    const groups = new Map();
+    for (const row of rows) {
+        const key = keyOf(row);
+        (groups.get(key) ?? groups.set(key, []).get(key)).push(row);
+    }
+    return groups;
+}

@@ -27,12 +27,12 @@ function MustReadRow({ item, isPending }) {
                 <Text variant="strong" numberOfLines={2}>
                     {item.title}
                 </Text>
-                {(isPending || item.ackDueDay) && (
+                {(isPending || item.ackDueDay || item.toldDay) && (
                     <Stack row>
                         {isPending ? (
                             <Tag label={t('Pending')} tone="warning" icon="clock" />
                         ) : (
-                            <DueTag day={item.ackDueDay} />
+                            <DueTag day={item.ackDueDay} toldDay={item.toldDay} />
                         )}
                     </Stack>
                 )}

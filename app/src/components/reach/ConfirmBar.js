@@ -3,14 +3,20 @@ import { needsConfirming } from '../../../../rules/reach';
 import { useQueued } from '../../hooks/useQueued';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { confirmationSlot, queueConfirmation } from '../../services/reach.service';
+import { confirmationSlot, queueConfirmation, useAttentionInfiniteQuery } from '../../services/reach.service';
 import { momentLabel } from '../../i18n/formats';
 import { report } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Strip from '../ui/Strip';
+import AnswerForm from './AnswerForm';
 import DueTag from './DueTag';
+
+function OwnDueTag({ subject: { id, ackDueDay } }) {
+    const owed = useAttentionInfiniteQuery().data?.pages.flatMap(({ items }) => items);
+    return <DueTag day={ackDueDay} toldDay={owed?.find(({ subjectId }) => subjectId === id)?.toldDay} />;
+}
 
 /** The one tap that confirms a must-read, and what became of it. `fields` go with the call. */
 function ConfirmBar({ subjectType, subject, fields }) {
@@ -39,14 +45,18 @@ function ConfirmBar({ subjectType, subject, fields }) {
                 <Text variant="strong" color="label">
                     {request}
                 </Text>
-                <DueTag day={subject.ackDueDay} />
+                <OwnDueTag subject={subject} />
             </Stack>
-            <ActionButton
-                small
-                icon="check"
-                title={t('I have read this')}
-                onPress={() => report(dispatch(queueConfirmation(subjectType, subject, fields)))}
-            />
+            {subject.questions?.length > 0 ? (
+                <AnswerForm key={subject.version} {...{ subjectType, subject, fields }} />
+            ) : (
+                <ActionButton
+                    small
+                    icon="check"
+                    title={t('I have read this')}
+                    onPress={() => report(dispatch(queueConfirmation(subjectType, subject, fields)))}
+                />
+            )}
         </Stack>
     );
 }

@@ -4,6 +4,7 @@ import ArchiveButton from '../documents/ArchiveButton';
 import DueTag from './DueTag';
 import { STATE_LABELS, SUBJECT_LOOKS } from './looks';
 import Card from '../ui/Card';
+import { offer } from '../ui/dialogs';
 import MenuRow from '../ui/MenuRow';
 import PagedList from '../ui/PagedList';
 import Pills from '../ui/Pills';
@@ -52,19 +53,32 @@ function Line({ line, timeZone }) {
     );
 }
 
-const Owed = ({ mustRead }) => (
-    <Card flush>
-        <MenuRow
-            {...SUBJECT_LOOKS[mustRead.subjectType]}
-            title={mustRead.title}
-            onPress={() => openSubject(mustRead)}
-        >
-            <Stack row>
-                <DueTag day={mustRead.ackDueDay} />
-            </Stack>
-        </MenuRow>
-    </Card>
-);
+/** Someone else's must-read leads to telling them in person. */
+function Owed({ mustRead, isOwn }) {
+    const { navigate } = useNavigation();
+    const { subjectType, subjectId: id, title, ackDueDay, toldDay } = mustRead;
+    const choices = [
+        { title: t('Open'), icon: 'eye', run: () => openSubject(mustRead) },
+        {
+            title: t('Tell in person'),
+            icon: 'comments',
+            run: () => navigate('InPerson', { subjectType, id }),
+        },
+    ];
+    return (
+        <Card flush>
+            <MenuRow
+                {...SUBJECT_LOOKS[subjectType]}
+                title={title}
+                onPress={isOwn ? choices[0].run : () => offer(title, choices)}
+            >
+                <Stack row>
+                    <DueTag day={ackDueDay} toldDay={toldDay} />
+                </Stack>
+            </MenuRow>
+        </Card>
+    );
+}
 
 /** All that a person has confirmed, and all that they owe. */
 function ConfirmationList({ employeeId: id }) {
@@ -97,7 +111,7 @@ function ConfirmationList({ employeeId: id }) {
     );
     const renderItem = ({ item }) =>
         segment === 'owed' ? (
-            <Owed mustRead={item} />
+            <Owed mustRead={item} isOwn={id === employee.id} />
         ) : (
             <Line line={item} timeZone={employee.company.timeZone} />
         );

@@ -13,9 +13,17 @@ function lookOf(day, today) {
     };
 }
 
-/** When a confirmation is due, by the company's calendar. */
-function DueTag({ day }) {
+/** When a confirmation is due, by the company's calendar. Nothing is due of someone who was told in person. */
+function DueTag({ day, toldDay }) {
     const { timeZone } = useSession().employee.company;
+    if (toldDay)
+        return (
+            <Tag
+                icon="comments"
+                tone="cyan"
+                label={t('Told in person on {day}', { day: dayLabel(toldDay) })}
+            />
+        );
     return day ? <Tag icon="calendar-day" {...lookOf(day, dayIn(timeZone, new Date()))} /> : null;
 }
 

@@ -4,26 +4,18 @@ import { NO_UNIT, REASONS, standingNamed } from '../../../../rules/reach';
 import { t, word } from '../../i18n';
 import { numberLabel } from '../../i18n/formats';
 import { space } from '../../theme/tokens';
-import ActionButton from '../common/ActionButton';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
 import MenuRow from '../ui/MenuRow';
 import Pills from '../ui/Pills';
 import Tag from '../ui/Tag';
 import TitledGroup from '../ui/TitledGroup';
-import ReachSummary from './ReachSummary';
+import Folded from './Folded';
 import { STANDING_LOOKS } from './looks';
-
-const SHOWN_FOLDED = 10;
+import ReachSummary from './ReachSummary';
+import { missingOf, percentOf } from './shares';
 
 const Chevron = () => <Icon name="chevron-right" size={13} color="outline" />;
-
-/** How many of an audience have done what was asked: confirmed a must-read, or seen anything else. */
-export const doneOf = (counts, requiresAck) => (requiresAck ? counts.acknowledged : counts.seen);
-
-/** A share in whole percent. It reads 100 only when no one is missing. */
-export const percentOf = (count, audience) =>
-    numberLabel(Math.floor((100 * count) / (audience || 1)) / 100, { style: 'percent' });
 
 /** A row for each reason that someone is missing. `onOpen(filter)` lists those people. */
 export const MissingGroup = ({ reach: { missing }, onOpen }) => (
@@ -70,7 +62,7 @@ const UnitRow = ({ title, counts, requiresAck, onPress }) => (
         trailing={
             <>
                 <Text end variant="strong" style={styles.percent}>
-                    {percentOf(doneOf(counts, requiresAck), counts.audience)}
+                    {percentOf(counts.audience - missingOf(counts, requiresAck), counts.audience)}
                 </Text>
                 <Chevron />
             </>
@@ -86,11 +78,9 @@ const UnitRow = ({ title, counts, requiresAck, onPress }) => (
 /** The audience by department, site or group, with the furthest behind first. */
 export function Breakdown({ reach, onOpen }) {
     const [chosen, setChosen] = useState();
-    const [isOpen, setIsOpen] = useState(false);
     const offered = breakdowns().filter(({ list }) => reach[list].some(({ id }) => id));
     const { list, filter, title, none } = offered.find((one) => one.list === chosen) ?? offered[0] ?? {};
     if (!list) return null;
-    const units = isOpen ? reach[list] : reach[list].slice(0, SHOWN_FOLDED);
     return (
         <TitledGroup flush title={title} icon="sitemap" tone="info">
             {offered.length > 1 && (
@@ -103,23 +93,17 @@ export function Breakdown({ reach, onOpen }) {
                     />
                 </View>
             )}
-            {units.map(({ id, name, ...counts }) => (
-                <UnitRow
-                    key={id}
-                    title={name ?? none}
-                    counts={counts}
-                    requiresAck={reach.requiresAck}
-                    onPress={() => onOpen({ [filter]: id ?? NO_UNIT })}
-                />
-            ))}
-            {units.length < reach[list].length && (
-                <ActionButton
-                    small
-                    kind="plain"
-                    title={t('Show all {count, number}', { count: reach[list].length })}
-                    onPress={() => setIsOpen(true)}
-                />
-            )}
+            <Folded>
+                {reach[list].map(({ id, name, ...counts }) => (
+                    <UnitRow
+                        key={id}
+                        title={name ?? none}
+                        counts={counts}
+                        requiresAck={reach.requiresAck}
+                        onPress={() => onOpen({ [filter]: id ?? NO_UNIT })}
+                    />
+                ))}
+            </Folded>
         </TitledGroup>
     );
 }

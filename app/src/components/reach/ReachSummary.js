@@ -1,9 +1,8 @@
-import { View } from 'react-native';
 import { t } from '../../i18n';
-import { themed, useTheme } from '../../theme/themed';
-import { radius } from '../../theme/tokens';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
+import { doneOf } from './shares';
+import ShareBar from './ShareBar';
 
 function summaryOf({ audience, seen, acknowledged }, requiresAck) {
     if (audience === 0) return t('No one is in the audience');
@@ -16,31 +15,27 @@ function summaryOf({ audience, seen, acknowledged }, requiresAck) {
         : t('{seen, number} of {audience, number} seen', { seen, audience });
 }
 
-/** One bar and one line: how much of an audience has seen, and within that confirmed. */
+/** One bar and one line: how much of an audience has seen it, confirmed it, or been told in person. */
 function ReachSummary({ counts, requiresAck }) {
-    const { audience, seen, acknowledged } = counts;
-    const { tones } = useTheme();
-    const styles = useStyles();
-    const fill = (count, tone) => [
-        styles.fill,
-        { width: `${(100 * count) / (audience || 1)}%`, backgroundColor: tones[tone].accent },
+    const { audience, seen, told = 0 } = counts;
+    const done = doneOf(counts, requiresAck);
+    const parts = [
+        ...(requiresAck ? [[seen, 'primary']] : []),
+        [done + told, 'cyan'],
+        [done, requiresAck ? 'success' : 'primary'],
     ];
+    const summary = summaryOf(counts, requiresAck);
     return (
         <Stack gap="xs">
-            <View aria-hidden style={styles.track}>
-                <View style={fill(seen, 'primary')} />
-                {requiresAck && <View style={fill(acknowledged, 'success')} />}
-            </View>
+            <ShareBar
+                whole={audience}
+                parts={told > 0 ? parts : parts.filter(([, tone]) => tone !== 'cyan')}
+            />
             <Text variant="caption" color="secondary">
-                {summaryOf(counts, requiresAck)}
+                {told > 0 ? t('{summary} · {told, number} told in person', { summary, told }) : summary}
             </Text>
         </Stack>
     );
 }
-
-const useStyles = themed(({ colors }) => ({
-    track: { height: 8, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.border },
-    fill: { position: 'absolute', height: '100%', borderRadius: radius.round },
-}));
 
 export default ReachSummary;

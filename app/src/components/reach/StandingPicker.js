@@ -6,7 +6,7 @@ import { sizes } from '../../theme/tokens';
 import PickerBox from '../common/PickerBox';
 import { offer } from '../ui/dialogs';
 import { STANDING_LOOKS } from './looks';
-import { doneOf } from './ReachGroups';
+import { doneOf, missingOf } from './shares';
 
 function groupsOf(counts, requiresAck) {
     const done = doneOf(counts, requiresAck);
@@ -18,9 +18,10 @@ function groupsOf(counts, requiresAck) {
     return [
         { value: 'all', count: counts.audience, icon: 'users', tone: 'cyan', title: t('Everyone') },
         groupOf('done', done, requiresAck ? 'confirmed' : 'seen'),
+        ...(counts.told > 0 ? [groupOf('told', counts.told)] : []),
         {
             value: 'missing',
-            count: counts.audience - done,
+            count: missingOf(counts, requiresAck),
             icon: 'search',
             title: t('Missing, for any reason'),
         },

@@ -44,3 +44,6 @@ export const SUBJECT_LOOKS = {
     post: { icon: 'bullhorn', tone: 'primary' },
     document: { icon: 'file-alt', tone: 'info' },
 };
+
+/** The right that manages each type of subject. */
+export const SUBJECT_RIGHTS = { post: 'announce', document: 'documents' };

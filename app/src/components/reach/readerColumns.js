@@ -15,6 +15,7 @@ function detailOf(reader, timeZone) {
         mailFailure,
     } = reader;
     if (REASONS.includes(standing) && mailFailure) return mailFailureText(mailFailure);
+    if (standing === 'told') return dayLabel(reader.toldDay);
     if (version && ['confirmed', 'moved', 'left'].includes(standing))
         return t('Version {version}, {time}', { version, time: momentLabel(acknowledgedAt, timeZone) });
     if (version) return t('Confirmed only version {version}', { version });

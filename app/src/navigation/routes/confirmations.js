@@ -26,6 +26,23 @@ defineScreens({
         access,
         load: () => import('../../screens/admin/ReadersScreen'),
     },
+    InPerson: {
+        path: 'console/reach/:subjectType/:id/in-person',
+        access,
+        load: () => import('../../screens/admin/InPersonScreen'),
+    },
+    ReachTrends: {
+        path: 'console/reach-over-time',
+        access: 'announce',
+        menu: {
+            group: 'communication',
+            order: 8,
+            title: () => t('Reach over time'),
+            hint: () => t('How soon people see announcements'),
+            icon: 'chart-line',
+        },
+        load: () => import('../../screens/admin/ReachTrendsScreen'),
+    },
     DeletedMustReads: {
         path: 'console/deleted-must-reads',
         access,

@@ -2,12 +2,15 @@ import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
 import ArchiveButton from '../../components/documents/ArchiveButton';
 import DueTag from '../../components/reach/DueTag';
-import { Breakdown, MissingGroup, doneOf, percentOf } from '../../components/reach/ReachGroups';
+import InPersonGroup from '../../components/reach/InPersonGroup';
+import MissedQuestions from '../../components/reach/MissedQuestions';
+import { Breakdown, MissingGroup } from '../../components/reach/ReachGroups';
 import ReachSummary from '../../components/reach/ReachSummary';
 import RecordGroup from '../../components/reach/RecordGroup';
 import RemindButton, { canRemind } from '../../components/reach/RemindButton';
 import ReminderLog from '../../components/reach/ReminderLog';
 import { STATE_LABELS } from '../../components/reach/looks';
+import { missingOf, percentOf } from '../../components/reach/shares';
 import { useLiveReach } from '../../components/reach/useLiveReach';
 import Card from '../../components/ui/Card';
 import Loaded from '../../components/ui/Loaded';
@@ -20,13 +23,18 @@ import { t } from '../../i18n';
 import { reachUrl } from '../../services/reach.service';
 import { momentLabel } from '../../i18n/formats';
 
-const missingOf = (reach) => reach.audience - doneOf(reach, reach.requiresAck);
+const isAnyMissing = (reach) => missingOf(reach, reach.requiresAck) > 0;
+
+function successOf({ requiresAck, told }) {
+    if (told > 0) return t('Everyone has been reached, in the app or in person.');
+    return requiresAck ? t('Everyone has confirmed it.') : t('Everyone has seen it.');
+}
 
 function Overview({ reach, onOpen }) {
     const { title, askedAt, ackVersion, ackDueDay, requiresAck, isLive, audience, seen, acknowledged } =
         reach;
     const time = momentLabel(askedAt, reach.timeZone);
-    const isDue = isLive && Boolean(ackDueDay) && missingOf(reach) > 0;
+    const isDue = isLive && Boolean(ackDueDay) && isAnyMissing(reach);
     const share = (count) => percentOf(count, audience);
     return (
         <>
@@ -98,19 +106,14 @@ function ReachScreen({ navigation, route: { params } }) {
                                     )}
                                 />
                             )}
-                            {reach.isLive && missingOf(reach) > 0 && (
+                            {reach.isLive && isAnyMissing(reach) && (
                                 <MissingGroup reach={reach} onOpen={onOpen} />
                             )}
-                            {missingOf(reach) === 0 && reach.audience > 0 && (
-                                <Strip
-                                    tone="success"
-                                    text={
-                                        reach.requiresAck
-                                            ? t('Everyone has confirmed it.')
-                                            : t('Everyone has seen it.')
-                                    }
-                                />
+                            {!isAnyMissing(reach) && reach.audience > 0 && (
+                                <Strip tone="success" text={successOf(reach)} />
                             )}
+                            <InPersonGroup reach={reach} />
+                            {reach.questions && <MissedQuestions questions={reach.questions} />}
                             <Breakdown reach={reach} onOpen={onOpen} />
                             <RecordGroup reach={reach} onOpen={onOpen} />
                             <ReminderLog reach={reach} />

@@ -8,21 +8,26 @@ import RemindButton, { canRemind } from '../../components/reach/RemindButton';
 import StandingPicker from '../../components/reach/StandingPicker';
 import { useLiveOptions, useLiveReach } from '../../components/reach/useLiveReach';
 import { remindTitle, useRemind } from '../../components/reach/useRemind';
+import { missingAmong, useTelling } from '../../components/reach/useTelling';
 import Screen from '../../components/ui/Screen';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { useReadersInfiniteQuery } from '../../services/reach.service';
 
-const isMissing = ({ standing }) => REASONS.includes(standing);
-
 function useActions(reach) {
     const [remind] = useRemind(reach);
+    const tellingActions = useTelling(reach);
     if (!reach?.isLive) return undefined;
     return (readers) => {
-        const employeeIds = readers.filter(isMissing).map(({ id }) => id);
+        const employeeIds = missingAmong(readers);
         const count = employeeIds.length;
         return [
-            { title: remindTitle(count), disabled: count === 0, run: () => remind({ employeeIds }, count) },
+            count > 0 && {
+                icon: 'bell',
+                title: remindTitle(count),
+                run: () => remind({ employeeIds }, count),
+            },
+            ...tellingActions(readers),
         ];
     };
 }

@@ -1,0 +1,25 @@
+import { t } from '../../../i18n';
+import Labelled from '../../common/Labelled';
+import { useFormField } from '../../form/useFormField';
+import Pills from '../../ui/Pills';
+
+/** What is mailed to those who have not seen an announcement. A must-read is always mailed, at least by its title. */
+function MailField({ requiresAck }) {
+    const { value, onChange } = useFormField('mailing');
+    const label = t('E-mail');
+    const options = [
+        ...(requiresAck ? [] : [{ value: null, label: t('No e-mail') }]),
+        { value: 'title', label: t('Title only') },
+        { value: 'text', label: t('Full text') },
+    ];
+    return (
+        <Labelled
+            label={label}
+            hint={value === 'text' ? t('The text leaves HR Hub, and cannot be withdrawn.') : undefined}
+        >
+            <Pills label={label} options={options} value={value ?? options[0].value} onChange={onChange} />
+        </Labelled>
+    );
+}
+
+export default MailField;
