@@ -29,7 +29,7 @@ test('from the set-up link to an announcement and a PDF that reach one person (a
     const [sam, lea] = [await visit(), await visit()];
     await sam.go(`invite?code=${samCode}`);
     await lea.go('');
-    await lea.press('I have an invite code');
+    await lea.press('I have a code');
     await lea.fill({ 'Invite code': leaCode.toLowerCase() });
     for (const employee of [sam, lea]) {
         await employee.fill({ 'New password': SAMPLE_PASSWORD });
@@ -62,7 +62,7 @@ test('wrong credentials show inline, and a deactivated person is told and signed
     const person = await hire({ fullName: 'Rui Paz' });
     const rui = await visit();
     await rui.go('');
-    await rui.fill({ 'E-mail': person.email, Password: 'not my password' });
+    await rui.fill({ 'E-mail or employee number': person.email, Password: 'not my password' });
     await rui.press('Sign in');
     await rui.sees('Wrong e-mail or password.');
     await rui.signIn(person);

@@ -96,7 +96,7 @@ test('a choice applies at once, keeps what was typed, turns the layout, and beco
     const fetched = new Set();
     visitor.page.on('request', (request) => fetched.add(/\/languages\/(.+)/.exec(request.url())?.[1]));
     await visitor.go('sign-in');
-    await visitor.fill({ 'E-mail': person.email, Password: 'not my password' });
+    await visitor.fill({ 'E-mail or employee number': person.email, Password: 'not my password' });
     await visitor.press(/^Language/);
     await visitor.choose(name);
     await visitor.press(t('Sign in'));

@@ -151,7 +151,7 @@ test('two tabs share one outbox and one sign-in while the server is out of reach
     );
 
     await sam.go('mood');
-    await sam.fill({ 'E-mail': person.email, Password: SAMPLE_PASSWORD });
+    await sam.fill({ 'E-mail or employee number': person.email, Password: SAMPLE_PASSWORD });
     await sam.press('Sign in');
     await sam.role('heading', 'Mood').waitFor();
     await other.getByRole('tab', { name: /^Feed/ }).waitFor();

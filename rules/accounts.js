@@ -11,6 +11,8 @@ const say = faults('accountField', {
     passwordTooShort: 'Use at least {min} characters.',
     enterCode: 'Enter your invite code.',
     oneName: 'Give either an e-mail address or an employee number.',
+    enterLogin: 'Enter your e-mail address or employee number.',
+    notAServer: 'Enter an address such as hr.example.com.',
     enterFactor: 'Enter the code.',
     choosePermission: 'Choose at least one right.',
     notATimeZone: 'Enter a time zone such as Europe/Lisbon.',
@@ -61,6 +63,37 @@ export const signInSchema = passwordSchema
         error: say.oneName(),
         path: ['email'],
     });
+
+export const isAddress = (login) => login.includes('@');
+
+/** The app's form, whose one `login` field takes either. */
+export const signInFormSchema = passwordSchema.extend({
+    login: z.string({ error: say.enterLogin() }).trim().min(1, say.enterLogin()),
+    company: z
+        .string()
+        .trim()
+        .transform((name) => name || null)
+        .optional(),
+    secondFactor: z
+        .string()
+        .trim()
+        .transform((code) => code || undefined)
+        .optional(),
+});
+
+const SERVER = /^(https?:\/\/)?([\w.-]+(:\d+)?)(\/.*)?$/;
+
+/** The server that a phone is told to use. */
+export const serverSchema = z.object({
+    address: z
+        .string({ error: say.notAServer() })
+        .trim()
+        .toLowerCase()
+        .regex(SERVER, say.notAServer())
+        .transform((address) =>
+            address.replace(SERVER, (whole, scheme, host) => (scheme || 'https://') + host),
+        ),
+});
 
 export const forgottenSchema = z.object({ email: emailField });
 

@@ -12,7 +12,7 @@ test('an invited employee finds the server, joins, sees an announcement live and
 
     await app.fill({ 'Server address': hub.url });
     await app.press('Continue');
-    await app.press('I have an invite code');
+    await app.press('I have a code');
     await app.fill({ 'Invite code': inviteCode.replace(/\W/g, '').toLowerCase(), 'New password': password });
     await app.press('Join');
     await app.sees('No posts yet, be the first.');

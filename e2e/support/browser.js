@@ -63,7 +63,7 @@ export async function openVisitor(browser, url, { viewport = PHONE, ...options }
         /** Signs in, and arrives at `path` or else the feed. */
         async signIn({ email }, password = SAMPLE_PASSWORD, path = 'sign-in') {
             await visitor.go(path);
-            await visitor.fill({ 'E-mail': email, Password: password });
+            await visitor.fill({ 'E-mail or employee number': email, Password: password });
             await visitor.press('Sign in');
             await role('heading', path === 'sign-in' ? 'Feed' : /^(?!HR Hub$)/)
                 .first()

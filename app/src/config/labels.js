@@ -28,6 +28,8 @@ export const RIGHT_LOOKS = worded(() => ({
     requests: { label: t('Requests'), hint: t('Answer and decide them'), icon: 'inbox', tone: 'warning' },
 }));
 
+export const tokenRightLabel = (permission) => RIGHT_LOOKS[permission]?.label ?? t('People');
+
 /** The looks of what a person may do beyond an employee's own affairs: their role, or each of their rights. */
 export const rightsOf = ({ role, grants }) =>
     role === 'employee'
@@ -37,6 +39,7 @@ export const rightsOf = ({ role, grants }) =>
 export const PERSON_STATUS_LOOKS = worded(() => ({
     active: { label: t('Active'), tone: 'success' },
     invited: { label: t('Invited'), tone: 'warning' },
+    left: { label: t('Left [the company]'), tone: 'neutral' },
     deactivated: { label: t('Deactivated'), tone: 'neutral' },
 }));
 

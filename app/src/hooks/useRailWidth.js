@@ -1,9 +1,10 @@
+import { hasTabs } from '../store/sessionSlice';
 import { sizes } from '../theme/tokens';
 import { useIsWide } from './useIsWide';
 import { useSession } from './useSession';
 
 /** The room that the side rail takes, or 0 where there is none. Content is centred in the rest. */
 export function useRailWidth() {
-    const isMember = useSession().status === 'member';
-    return useIsWide() && isMember ? sizes.rail : 0;
+    const session = useSession();
+    return useIsWide() && hasTabs(session) ? sizes.rail : 0;
 }

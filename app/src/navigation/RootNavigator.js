@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import Logo from '../components/ui/Logo';
 import { useRailWidth } from '../hooks/useRailWidth';
 import { useSession } from '../hooks/useSession';
+import { hasTabs, standingOf } from '../store/sessionSlice';
 import { navigationThemeOf } from '../theme/libraryThemes';
 import { useTheme } from '../theme/themed';
 import { linkingFor, takeWantedState } from './linking';
@@ -26,7 +27,7 @@ const DOCUMENT_TITLE = {
 function RootNavigator() {
     const session = useSession();
     const isSettled = useSelector(({ language }) => language.isSettled);
-    const isMember = session.status === 'member';
+    const isMember = standingOf(session) === 'member';
     const hasRail = useRailWidth() > 0;
     const linking = useMemo(() => linkingFor(session.status), [session.status]);
     const theme = useTheme();
@@ -60,12 +61,12 @@ function RootNavigator() {
             documentTitle={DOCUMENT_TITLE}
         >
             <Stack.Navigator
-                key={session.status}
+                key={standingOf(session)}
                 layout={layout}
                 screenLayout={inBoundary}
                 screenOptions={{ headerShown: false }}
             >
-                {isMember && <Stack.Screen name="Home" component={TabsNavigator} />}
+                {hasTabs(session) && <Stack.Screen name="Home" component={TabsNavigator} />}
                 {screensFor(session)
                     .filter(({ tab }) => !tab)
                     .map(({ name, component }) => (

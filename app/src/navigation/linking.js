@@ -16,6 +16,15 @@ function overItsTab(state) {
         : state;
 }
 
+/** An invite may be someone else's, so it neither opens nor is dropped unseen on a device that is signed in. */
+const askingAboutInvite = (state) =>
+    state && {
+        ...state,
+        routes: state.routes.map((route) =>
+            route.name === 'Invite' ? { name: 'AlreadySignedIn', params: route.params } : route,
+        ),
+    };
+
 let wanted;
 
 /** Where the last link that was opened while signed out leads, once. */
@@ -32,7 +41,7 @@ export const linkingFor = (status) => ({
     getStateFromPath(path, config) {
         const state = overItsTab(getStateFromPath(path, config));
         if (status === 'guest' && state && !isForGuests(state)) wanted = state;
-        return state;
+        return status === 'member' ? askingAboutInvite(state) : state;
     },
     config: {
         path: 'app',

@@ -1,14 +1,11 @@
 import { lazy } from 'react';
 import { useSpoken } from '../i18n';
-
-const ADMITS = {
-    guest: ({ status }) => status === 'guest',
-    kiosk: ({ status }) => status === 'kiosk',
-    member: ({ status }) => status === 'member',
-};
+import { standingOf } from '../store/sessionSlice';
 
 const isAdmitted = (session, access) =>
-    [access].flat().some((name) => ADMITS[name]?.(session) ?? session.employee?.permissions?.includes(name));
+    [access]
+        .flat()
+        .some((name) => name === standingOf(session) || session.employee?.permissions?.includes(name));
 
 /** A screen is loaded when it is first shown, and drawn again in a new language with all that was typed. */
 function screenOf(load) {
@@ -25,7 +22,7 @@ export const routeTable = [];
 /**
  * Declares screens, by name. Each is `{ path, load, access?, tab?, menu?, subject? }`:
  * - `path` is its address below /app/, and `load` imports it.
- * - `access` is `member` (the default), `guest`, `kiosk` or a permission, or a list of which any will do.
+ * - `access` is `member` (the default), `guest`, `kiosk`, `leaver`, `enrolling` or a permission, or a list of these.
  * - `tab: { order, title, icon, subjects? }` makes it a tab, whose badge counts notices about those subjects.
  * - `menu: { group, order, title, hint, icon, figure? }` lists it in the HR Console, or with the group `account` in Profile.
  * - A `title` or `hint` is a function that returns the text.

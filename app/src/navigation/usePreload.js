@@ -10,8 +10,9 @@ const PRELOAD_AFTER_MS = 1500;
  */
 export function usePreload({ status, employee }) {
     const rights = employee?.permissions?.join(' ');
+    const limitedAs = employee?.limitedAs;
     useEffect(() => {
-        const session = { status, employee: { permissions: rights?.split(' ') } };
+        const session = { status, employee: { limitedAs, permissions: rights?.split(' ') } };
         let isCurrent = true;
         let timer;
         async function preload() {
@@ -27,5 +28,5 @@ export function usePreload({ status, employee }) {
             isCurrent = false;
             clearTimeout(timer);
         };
-    }, [status, rights]);
+    }, [status, limitedAs, rights]);
 }

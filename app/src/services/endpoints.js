@@ -4,10 +4,17 @@ import { call } from './http.service';
 /** A failure as the store holds it. */
 export const plainError = ({ status = 0, message, code }) => ({ status, message, code });
 
-const baseQuery = (request) =>
+// These refusals mean that the account has been limited, which the app learns from /me.
+const LIMITING_CODES = ['left', 'second_factor_required'];
+
+const baseQuery = (request, { dispatch, getState }) =>
     call(typeof request === 'string' ? { url: request } : request).then(
         (data) => ({ data }),
-        (error) => ({ error: plainError(error) }),
+        (error) => {
+            if (LIMITING_CODES.includes(error.code) && !getState().session.employee?.limitedAs)
+                dispatch(refetch(['me']));
+            return { error: plainError(error) };
+        },
     );
 
 /** The cache of server data. Each domain's service adds its endpoints. */

@@ -17,9 +17,9 @@ import { standingChannels } from './liveEvents';
 import { flushOutbox, restoreOutbox, stopRetrying } from './outbox';
 import { settleSignOut, stopSettling } from './owedSignOut';
 import { followOtherTab, rememberEmployee, restoreSession } from './session';
-import { accountIdOf } from './sessionSlice';
+import { accountIdOf, hasTabs } from './sessionSlice';
 
-const wantsSocket = (state) => Boolean(accountIdOf(state)) && state.connection.isForeground;
+const wantsSocket = (state) => hasTabs(state.session) && state.connection.isForeground;
 
 function onEmployee(employee) {
     if (!employee) return;

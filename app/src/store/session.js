@@ -6,7 +6,7 @@ import { forgetHandedOut } from '../platform/saveAndShare';
 import { storage } from '../platform/storage';
 import { tellOtherTabs } from '../platform/tabs';
 import { api } from '../services/endpoints';
-import { callForTokens, isHubAt, setServer, setSignIn } from '../services/http.service';
+import { callForTokens, isHubAt, serverAddress, setServer, setSignIn } from '../services/http.service';
 import { forgetKeptQueries, restoreKeptQueries, stopKeeping } from './keptQueries';
 import { forgetOutbox, restoreOutbox } from './outbox';
 import { dropStrayToken, inPlaceOfOwed, oweSignOut, settleSignOut } from './owedSignOut';
@@ -102,6 +102,13 @@ export const followOtherTab = () => async (dispatch) => {
     if (signIn) await dispatch(resume(signIn));
 };
 
+const companyKey = () => `company:${serverAddress()}`;
+
+/** It outlasts the sign-in, so that a number is enough on a server with several companies. */
+const rememberCompany = ({ id, name }) => storage.write(companyKey(), { id, name }).catch(() => {});
+
+export const rememberedCompany = () => storage.read(companyKey()).catch(() => null);
+
 export const rememberEmployee = (employee) => storage.write(SIGN_IN_KEY, { employee });
 
 /** Takes on the tokens of a reply, in place of any sign-in before. With no `employee` they are a kiosk's. */
@@ -111,6 +118,7 @@ export const adoptTokens = (reply) => async (dispatch, getState) => {
     await (reply.employee ? forgetKeptQueries() : forgetOutbox());
     await saveRefreshToken(reply.refreshToken);
     await rememberEmployee(reply.employee ?? null);
+    if (reply.employee) await rememberCompany(reply.employee.company);
     await dispatch(begin(reply));
     tellOtherTabs('session');
 };

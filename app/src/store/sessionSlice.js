@@ -31,3 +31,8 @@ export const sessionSlice = createSlice({
 export const { ownLanguageChosen, serverChosen, sessionBegan, sessionEnded } = sessionSlice.actions;
 
 export const accountIdOf = (state) => state.session.employee?.id;
+
+/** Who is using the app: a session's `status`, or for a limited member `leaver` or `enrolling` (in a second factor). */
+export const standingOf = ({ status, employee }) => employee?.limitedAs ?? status;
+
+export const hasTabs = (session) => ['member', 'leaver'].includes(standingOf(session));

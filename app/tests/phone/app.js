@@ -84,7 +84,7 @@ export function launch(phone) {
 export async function launchAs(phone, { email }, firstScreen = 'Feed') {
     phone.storage.set('server', JSON.stringify(global.outside.hub.url));
     const app = launch(phone);
-    await app.fill({ 'E-mail': email, Password: global.outside.password });
+    await app.fill({ 'E-mail or employee number': email, Password: global.outside.password });
     await app.press('Sign in');
     await app.role('heading', firstScreen);
     return app;

@@ -7,7 +7,7 @@ export function abilitiesOver(viewer, person) {
     const holds = (permission) => can(viewer, permission, placeOf(person));
     return {
         edit: holds('people'),
-        grant: holds('administer') && person.role === 'employee',
+        grant: holds('administer') && person.role === 'employee' && person.status !== 'left',
         seeDocuments: holds('documents'),
         seePayslips: holds('payslips'),
         seeConfirmations: holds('announce') || holds('documents'),

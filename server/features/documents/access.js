@@ -51,12 +51,12 @@ export const versionVisibleTo = (ctx, viewer) => (eb) =>
     );
 
 /** What a viewer may do with a document, given its `isAddressed` and `isManaged`. */
-export const abilitiesOver = ({ isAddressed, isManaged, employeeId, recalledAt }) => ({
+export const abilitiesOver = (viewer, { isAddressed, isManaged, employeeId, recalledAt }) => ({
     manage: isManaged,
     edit: isManaged && !recalledAt,
     // An owner sees every access to their own file, but no reader sees which colleagues read a shared one.
     seeAllOpens: isManaged || Boolean(employeeId),
-    askHr: isAddressed && !recalledAt && (Boolean(employeeId) || !isManaged),
+    askHr: viewer.role !== 'leaver' && isAddressed && !recalledAt && (Boolean(employeeId) || !isManaged),
 });
 
 /** The address of a personal document's owner. */

@@ -76,7 +76,7 @@ export async function documentView(ctx, viewer, row) {
         requiresAck: Boolean(row.requiresAck),
         holderConfirmed: null,
         isNew: isAddressed && !row.wasOpened,
-        can: abilitiesOver({ ...row, isAddressed, isManaged }),
+        can: abilitiesOver(viewer, { ...row, isAddressed, isManaged }),
         reach: null,
         match: null,
     };

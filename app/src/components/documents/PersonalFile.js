@@ -3,6 +3,7 @@ import { useSession } from '../../hooks/useSession';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
 import { t } from '../../i18n';
 import PayslipList from '../payslips/PayslipList';
+import LeavingNote from '../people/LeavingNote';
 import Pills from '../ui/Pills';
 import DocumentList from './DocumentList';
 
@@ -26,13 +27,16 @@ function PersonalFile() {
         },
     ];
     const top = (
-        <Pills
-            segments
-            label={t('Show')}
-            options={segments}
-            value={segment}
-            onChange={(next) => navigation.setParams({ segment: next })}
-        />
+        <>
+            {employee.limitedAs === 'leaver' && <LeavingNote person={employee} />}
+            <Pills
+                segments
+                label={t('Show')}
+                options={segments}
+                value={segment}
+                onChange={(next) => navigation.setParams({ segment: next })}
+            />
+        </>
     );
     if (segment === 'payslips') return <PayslipList header={top} />;
     return (

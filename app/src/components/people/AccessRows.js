@@ -5,6 +5,7 @@ import {
     useNewCodeMutation,
     useReactivatePersonMutation,
 } from '../../services/people.service';
+import { useResetFactorMutation } from '../../services/signIns.service';
 import { toastError, toastSuccess } from '../../utils/toast';
 import { confirm, offer } from '../ui/dialogs';
 import MenuRow from '../ui/MenuRow';
@@ -14,8 +15,8 @@ import { showCode } from './showCode';
 async function askAboutCode({ fullName, email, status }, sendsMail) {
     const title = t('New code for {name}', { name: fullName });
     const hidesMoods = t('Using it also hides their earlier anonymous moods from the account.');
-    const isReset = status === 'active';
-    if (isReset && sendsMail) {
+    const isReset = status !== 'invited';
+    if (isReset && sendsMail && email) {
         return offer(title, [
             {
                 title: t('Send it by e-mail only'),
@@ -32,10 +33,11 @@ async function askAboutCode({ fullName, email, status }, sendsMail) {
     return (await confirm({ title, message, action: t('Create code') })) && {};
 }
 
-/** What an admin can do about a person's way in: a new code, deactivating and reactivating. */
+/** What an admin can do about a person's way in: a new code, a lost second factor, deactivating and reactivating. */
 function AccessRows({ person }) {
     const { id, fullName: name, status } = person;
-    const { sendsMail } = useSession().employee.company;
+    const { id: myId, company } = useSession().employee;
+    const [resetFactor] = useResetFactorMutation();
     const [newCode] = useNewCodeMutation();
     const [deactivatePerson] = useDeactivatePersonMutation();
     const [reactivatePerson] = useReactivatePersonMutation();
@@ -43,13 +45,22 @@ function AccessRows({ person }) {
         reply.inviteCode ? showCode(title, reply) : toastSuccess(done);
 
     async function giveCode() {
-        const options = await askAboutCode(person, sendsMail);
+        const options = await askAboutCode(person, company.sendsMail);
         if (!options) return;
         showOrSay(
             await newCode({ id, ...options }).unwrap(),
             t('New code'),
             t('A code is being sent to {email}. This page will say so if it fails.', { email: person.email }),
         );
+    }
+    async function turnOffFactor() {
+        const title = t('Turn off two-step sign-in for {name}?', { name });
+        const message = t(
+            'Make sure that it is they who ask. They are signed out and told, and it goes in the audit log.',
+        );
+        if (!(await confirm({ title, message, action: t('Turn off'), danger: true }))) return;
+        await resetFactor(id).unwrap();
+        toastSuccess(t('Saved'));
     }
     async function deactivate() {
         const message = t('They are signed out everywhere at once. Their posts stay.');
@@ -87,11 +98,21 @@ function AccessRows({ person }) {
                       tone: 'warning',
                       run: giveCode,
                   },
+                  person.hasSecondFactor &&
+                      id !== myId && {
+                          title: t('Turn off two-step sign-in'),
+                          hint: t('For a lost phone'),
+                          icon: 'shield-alt',
+                          tone: 'warning',
+                          run: turnOffFactor,
+                      },
                   { title: t('Deactivate'), icon: 'user-slash', tone: 'error', run: deactivate },
               ];
-    return rows.map(({ run, ...row }) => (
-        <MenuRow key={row.title} {...row} onPress={() => run().catch(toastError)} />
-    ));
+    return rows
+        .filter(Boolean)
+        .map(({ run, ...row }) => (
+            <MenuRow key={row.title} {...row} onPress={() => run().catch(toastError)} />
+        ));
 }
 
 export default AccessRows;

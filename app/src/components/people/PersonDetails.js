@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { PERSON_STATUS_LOOKS, rightsOf } from '../../config/labels';
 import { t } from '../../i18n';
-import { listLabel } from '../../i18n/formats';
+import { dayLabel, listLabel } from '../../i18n/formats';
 import { mailFailureText } from '../../utils/mailFailures';
 import ArchiveButton from '../documents/ArchiveButton';
 import Card from '../ui/Card';
@@ -16,6 +16,14 @@ import PersonHero from './PersonHero';
 
 const CLEARS_ADD_BUTTON = { paddingBottom: 88 };
 
+const leavingText = ({ leavingDay, filesUntilDay }) =>
+    filesUntilDay
+        ? t('Leaving day: {day}. Last day for their files: {lastDay}.', {
+              day: dayLabel(leavingDay),
+              lastDay: dayLabel(filesUntilDay),
+          })
+        : t('Leaving day: {day}.', { day: dayLabel(leavingDay) });
+
 /** Who a person is, and what the viewer may do about them. */
 function PersonDetails({ person, onRefresh }) {
     const navigation = useNavigation();
@@ -25,6 +33,7 @@ function PersonDetails({ person, onRefresh }) {
             <PersonHero person={person}>
                 {person.status !== 'active' && <Tag {...PERSON_STATUS_LOOKS[person.status]} />}
             </PersonHero>
+            {Boolean(person.leavingDay) && <Strip icon="door-open" text={leavingText(person)} />}
             {can.edit && person.mailFailure && person.status !== 'deactivated' && (
                 <Strip tone="warning" icon="envelope" text={mailFailureText(person.mailFailure)} />
             )}
@@ -33,7 +42,7 @@ function PersonDetails({ person, onRefresh }) {
                     <MenuRow
                         icon="user-edit"
                         title={t('Edit details')}
-                        hint={t('Name, e-mail, number, site, department, groups and role')}
+                        hint={t('Name, contact, place, role and leaving day')}
                         onPress={() => navigation.navigate('EditPerson', { id })}
                     />
                 </Card>

@@ -39,14 +39,13 @@ function PersonHero({ person, photoAction, children }) {
                 <Text variant="headline" color="onFill" center>
                     {person.fullName}
                 </Text>
-                <Text color="onFill" center selectable>
-                    {person.email}
-                </Text>
-                {Boolean(person.siteName) && (
-                    <Text color="onFill" center>
-                        {person.siteName}
-                    </Text>
-                )}
+                {['email', 'phone', 'siteName']
+                    .filter((field) => person[field])
+                    .map((field) => (
+                        <Text key={field} color="onFill" center selectable>
+                            {person[field]}
+                        </Text>
+                    ))}
                 {children}
             </Stack>
             <Stack row gap="sm" style={styles.facts}>

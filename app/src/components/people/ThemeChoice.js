@@ -1,22 +1,23 @@
+import { t } from '../../i18n';
 import { useThemeChoice } from '../../theme/ThemeProvider';
 import { toastError } from '../../utils/toast';
 import Pills from '../ui/Pills';
 import TitledGroup from '../ui/TitledGroup';
 
-const CHOICES = [
-    { value: 'device', label: 'Device' },
-    { value: 'light', label: 'Light' },
-    { value: 'dark', label: 'Dark' },
+const choices = () => [
+    { value: 'device', label: t('Device') },
+    { value: 'light', label: t('Light [theme]') },
+    { value: 'dark', label: t('Dark [theme]') },
 ];
 
 function ThemeChoice() {
     const [choice, choose] = useThemeChoice();
     return (
-        <TitledGroup title="Theme">
+        <TitledGroup title={t('Theme')}>
             <Pills
                 segments
-                label="Theme"
-                options={CHOICES}
+                label={t('Theme')}
+                options={choices()}
                 value={choice}
                 onChange={(next) => choose(next).catch(toastError)}
             />

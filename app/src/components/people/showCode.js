@@ -32,7 +32,8 @@ function CodeSheet({ person: { fullName, email, inviteCode } }) {
                     'Give {name} this code or its link. It works once, for {days, plural, one {# day} other {# days}}.',
                     { name: fullName, days: INVITE_DAYS },
                 )}
-                {employee?.company.sendsMail && ` ${t('It is also being sent to {email}.', { email })}`}
+                {Boolean(employee?.company.sendsMail && email) &&
+                    ` ${t('It is also being sent to {email}.', { email })}`}
             </Text>
             <Text
                 variant="display"

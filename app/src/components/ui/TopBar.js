@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRailWidth } from '../../hooks/useRailWidth';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
+import { hasTabs, standingOf } from '../../store/sessionSlice';
 import { themed } from '../../theme/themed';
 import { sizes, space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
@@ -18,8 +19,8 @@ function TopBar({ title, actions }) {
     const styles = useStyles();
     const navigation = useNavigation();
     const isTab = useNavigationState(({ type }) => type === 'tab');
-    const isMember = useSession().status === 'member';
-    const isRoot = isTab || !isMember;
+    const session = useSession();
+    const isRoot = isTab || !hasTabs(session);
     const hasRail = useRailWidth() > 0;
     const { top } = useSafeAreaInsets();
     // A browser shows this as the page's title.
@@ -35,7 +36,11 @@ function TopBar({ title, actions }) {
             </Text>
             <View style={[styles.end, styles.actions]}>
                 {actions}
-                {isTab ? <Bell /> : !actions && <View style={styles.slot} />}
+                {isTab && standingOf(session) === 'member' ? (
+                    <Bell />
+                ) : (
+                    !actions && <View style={styles.slot} />
+                )}
             </View>
         </Stack>
     );

@@ -7,6 +7,7 @@ const access = ['announce', 'documents'];
 defineScreens({
     Confirmations: {
         path: 'confirmations',
+        access: ['member', 'leaver'],
         menu: {
             group: 'account',
             order: 0,

@@ -7,6 +7,7 @@ import { defineScreens } from '../routeTable';
 defineScreens({
     Documents: {
         path: 'documents',
+        access: ['member', 'leaver'],
         tab: {
             order: 3,
             title: () => t('Documents'),
@@ -17,14 +18,20 @@ defineScreens({
     },
     Document: {
         path: 'documents/:id',
+        access: ['member', 'leaver'],
         subject: 'document',
         load: () => import('../../screens/employee/DocumentScreen'),
     },
     DocumentDetails: {
         path: 'documents/:id/details',
+        access: ['member', 'leaver'],
         load: () => import('../../screens/employee/DocumentDetailsScreen'),
     },
-    File: { path: 'files/:fileId', load: () => import('../../screens/employee/FileScreen') },
+    File: {
+        path: 'files/:fileId',
+        access: ['member', 'leaver'],
+        load: () => import('../../screens/employee/FileScreen'),
+    },
     UploadDocument: {
         path: 'console/upload',
         access: 'documents',

@@ -4,6 +4,7 @@ import { defineScreens } from '../routeTable';
 defineScreens({
     Payslip: {
         path: 'payslips/:id',
+        access: ['member', 'leaver'],
         subject: 'payslip',
         load: () => import('../../screens/employee/PayslipReaderScreen'),
     },

@@ -12,11 +12,13 @@ const unitScreen = (path, order, title, hint, icon) => ({
 defineScreens({
     Account: {
         path: 'profile',
+        access: ['member', 'leaver'],
         tab: { order: 5, title: () => t('Profile'), icon: 'user' },
         load: () => import('../../screens/employee/AccountScreen'),
     },
     ChangePassword: {
         path: 'profile/password',
+        access: ['member', 'leaver'],
         menu: {
             group: 'account',
             order: 9,

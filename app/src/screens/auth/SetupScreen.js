@@ -5,6 +5,7 @@ import FormText from '../../components/form/FormText';
 import SchemaForm from '../../components/form/SchemaForm';
 import SubmitButton from '../../components/form/SubmitButton';
 import TitledGroup from '../../components/ui/TitledGroup';
+import { t } from '../../i18n';
 import { enterThrough } from '../../store/session';
 
 function SetupScreen({ route }) {
@@ -15,34 +16,34 @@ function SetupScreen({ route }) {
         currency: '',
     };
     return (
-        <Entrance title="Set up HR Hub" hint="Create your company and its first admin.">
+        <Entrance title={t('Set up HR Hub')} hint={t('Create your company and its first admin.')}>
             <SchemaForm
                 schema={setupSchema}
                 initialValues={initialValues}
                 onSubmit={(body) => dispatch(enterThrough('/auth/setup', body))}
             >
-                <TitledGroup title="Company" icon="building">
-                    <FormText name="name" label="Company name" kind="name" />
+                <TitledGroup title={t('Company')} icon="building">
+                    <FormText name="name" label={t('Company name')} kind="name" />
                     <FormText
                         name="timeZone"
-                        label="Time zone"
+                        label={t('Time zone')}
                         kind="code"
-                        hint="Days and schedules follow it."
+                        hint={t('Days and schedules follow it.')}
                     />
                     <FormText
                         name="currency"
-                        label="Currency"
+                        label={t('Currency')}
                         kind="code"
-                        placeholder="EUR"
-                        hint="The three-letter code on your payslips."
+                        placeholder={t('EUR')}
+                        hint={t('The three-letter code on your payslips.')}
                     />
                 </TitledGroup>
-                <TitledGroup title="You" icon="user-shield" tone="violet">
-                    <FormText name="adminName" label="Your name" kind="name" />
-                    <FormText name="adminEmail" label="E-mail" kind="email" />
-                    <FormText name="password" label="Password" kind="newPassword" submits />
+                <TitledGroup title={t('You')} icon="user-shield" tone="violet">
+                    <FormText name="adminName" label={t('Your name')} kind="name" />
+                    <FormText name="adminEmail" label={t('E-mail')} kind="email" />
+                    <FormText name="password" label={t('Password')} kind="newPassword" submits />
                 </TitledGroup>
-                <SubmitButton title="Create company" />
+                <SubmitButton title={t('Create company')} />
             </SchemaForm>
         </Entrance>
     );

@@ -1,3 +1,4 @@
+import FactorResetNote from '../../components/auth/FactorResetNote';
 import ActionButton from '../../components/common/ActionButton';
 import Text from '../../components/common/Text';
 import DataButton from '../../components/people/DataButton';
@@ -12,20 +13,22 @@ import Screen from '../../components/ui/Screen';
 import TitledGroup from '../../components/ui/TitledGroup';
 import { useSession } from '../../hooks/useSession';
 import { useSignOut } from '../../hooks/useSignOut';
+import { t } from '../../i18n';
 import { useMenu } from '../../navigation/menus';
 
 function AccountScreen() {
     const { employee } = useSession();
     const rows = useMenu('account');
     return (
-        <Screen title="Profile">
+        <Screen title={t('Profile')}>
             <Page>
-                <PersonHero person={employee} photoAction={<PhotoButton />}>
+                <PersonHero person={employee} photoAction={!employee.limitedAs && <PhotoButton />}>
                     <Text color="onFill" center>
                         {employee.company.name}
                     </Text>
                 </PersonHero>
-                <TitledGroup title="Settings" flush>
+                <FactorResetNote />
+                <TitledGroup title={t('Settings')} flush>
                     {rows.map((row) => (
                         <MenuRow key={row.title} {...row} />
                     ))}
@@ -39,7 +42,7 @@ function AccountScreen() {
                     kind="tinted"
                     tone="error"
                     icon="sign-out-alt"
-                    title="Sign out"
+                    title={t('Sign out')}
                     onPress={useSignOut()}
                 />
             </Page>

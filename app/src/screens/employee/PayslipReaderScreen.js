@@ -31,17 +31,18 @@ function PayslipReaderScreen({ navigation, route }) {
                 icon: 'eye',
                 run: () => showOpens(`/payslips/${id}/opens`),
             },
-            isOwn && {
-                title: t('Ask HR about this'),
-                hint: t('Start a request'),
-                icon: 'question-circle',
-                run: () =>
-                    navigation.navigate('NewRequest', {
-                        subjectType: 'payslip',
-                        subjectId: id,
-                        title: t('Payslip for {title}', { title }),
-                    }),
-            },
+            isOwn &&
+                !employee.limitedAs && {
+                    title: t('Ask HR about this'),
+                    hint: t('Start a request'),
+                    icon: 'question-circle',
+                    run: () =>
+                        navigation.navigate('NewRequest', {
+                            subjectType: 'payslip',
+                            subjectId: id,
+                            title: t('Payslip for {title}', { title }),
+                        }),
+                },
             payslip.can?.recall && {
                 title: t('Recall'),
                 hint: t('Take it back from the employee'),
