@@ -157,7 +157,7 @@ test("HR renews what expires, deletes a document, and downloads a leaver's file"
     await admin.post(`/people/${rui.id}/deactivate`);
     await hr.press('Rui Paz’s file');
     await hr.press(/^Draft/);
-    await hr.sees('Rui Paz has left and cannot open this.');
+    await hr.sees('Rui Paz has left. This is kept in their file');
     await hr.press('Delete');
     await hr.sees('Any version that someone has confirmed is kept');
     await hr.press('Delete');
