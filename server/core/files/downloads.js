@@ -12,7 +12,7 @@ const linkSchema = z.object({ url: z.string(), expiresAt: z.string(), name: z.st
  * `describe(ctx, { viewer, params, query })` refuses, or resolves to `{ name, mime, ...more }`. It runs again
  * when the link is used, and `send(ctx, call, described)` then resolves to `{ body, size }`.
  */
-export function downloadRoutes({ url, access, summary, query: querySchema, describe, send }) {
+export function downloadRoutes({ url, access, tokens, summary, query: querySchema, describe, send }) {
     function addressOf({ params, query = {} }) {
         const search = new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined));
         const path = url.replace(/:(\w+)/g, (_, name) => params[name]);
@@ -45,7 +45,7 @@ export function downloadRoutes({ url, access, summary, query: querySchema, descr
 
     const shared = { method: 'GET', query: querySchema };
     return [
-        { ...shared, url, access, summary, response: linkSchema, handler: issue },
+        { ...shared, url, access, tokens, summary, response: linkSchema, handler: issue },
         {
             ...shared,
             url: `${url}/:token`,
