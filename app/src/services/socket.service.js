@@ -3,7 +3,8 @@ import { accessToken, serverAddress } from './http.service';
 
 const HEARTBEAT_MS = 25_000;
 const ANSWER_MS = 10_000;
-const REFUSALS = [4401, 4403];
+const FORBIDDEN = 4403;
+const REFUSALS = [4401, FORBIDDEN];
 
 /**
  * Keeps one `/live` socket open while it is wanted, with backoff and a heartbeat.
@@ -71,6 +72,8 @@ export function createSocket({ onState, onMessage }) {
         socket.onclose = ({ code }) => {
             // The next try renews the token, which is also how a deactivation is learnt.
             if (REFUSALS.includes(code)) refusedToken = token;
+            // An account that has just been limited learns of it by fetching.
+            if (code === FORBIDDEN && attempt.isLive) onMessage({ type: 'resync' });
             fail(attempt);
         };
     }

@@ -95,6 +95,7 @@ export function startKeeping(store, accountId) {
         FIRST_FILL_AFTER_MS,
     );
     const saved = new Map();
+    const closed = new Set();
     let named = null;
     let wanted = [];
     let timer = null;
@@ -106,6 +107,15 @@ export function startKeeping(store, accountId) {
         storage.write(key, bounded(data)).catch(() => {});
         return true;
     }
+    /** A list that is closed to someone who has left goes from the device, with all that hangs from it. */
+    function follow(key, { data, error }) {
+        if (error?.code !== 'left') return saveIfChanged(key, data);
+        if (closed.has(key)) return false;
+        closed.add(key);
+        saved.delete(key);
+        storage.remove(key).catch(() => {});
+        return true;
+    }
     const wantedBy = ({ key, wantedOf }) =>
         wantedOf && saved.has(key)
             ? bounded(saved.get(key)).pages.flatMap(({ items }) =>
@@ -115,7 +125,7 @@ export function startKeeping(store, accountId) {
     function save() {
         timer = null;
         const state = store.getState();
-        const changed = entries.filter(({ key, select }) => saveIfChanged(key, select(state).data));
+        const changed = entries.filter(({ key, select }) => follow(key, select(state)));
         if (changed.length > 0) {
             const lists = entries
                 .filter(({ key }) => saved.has(key))

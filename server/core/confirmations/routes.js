@@ -73,7 +73,7 @@ export const routes = [
     {
         method: 'GET',
         url: '/people/:id/attention',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary: 'List what a person has yet to confirm, soonest due first',
         query: z.object(pageFields),
         response: pageOf(owedSchema),

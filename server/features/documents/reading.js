@@ -75,7 +75,7 @@ export const readingRoutes = [
     {
         method: 'GET',
         url: '/documents/:id/text',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary: "Read a document's text, page by page. It counts as an open",
         query: z.object({ fileId: idField.optional() }),
         response: textSchema,
@@ -84,7 +84,7 @@ export const readingRoutes = [
     {
         method: 'POST',
         url: '/documents/:id/opens',
-        access: 'member',
+        access: ['member', 'leaver'],
         summary: 'Record that the caller opened a kept copy while offline',
         body: z.object({ fileId: idField, openedAt: instantField }),
         response: NO_CONTENT,

@@ -25,18 +25,22 @@ const OPEN_TO_LEAVERS = [
     'GET /files/:id/link',
     'POST /files/links',
     'POST /seen',
+    'GET /people/:id/attention',
     'GET /people/:id/confirmations',
     'GET /people/:id/certificate',
     'GET /document-categories',
     'GET /documents',
     'GET /documents/:id',
     'GET /documents/:id/versions',
+    'GET /documents/:id/text',
     'GET /documents/:id/opens',
+    'POST /documents/:id/opens',
     'GET /document-archives',
     'GET /payslips',
     'GET /payslips/:id',
     'GET /payslips/:id/opens',
     'GET /payslip-archives',
+    'GET /personal-data',
 ];
 
 const namesATokenRight = ({ access, tokens = true }) =>
