@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { isReleased } from '../../../../rules/posts';
+import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { abilitiesOver, deletePost, savePost } from '../../services/feed.service';
 import { report, toastError } from '../../utils/toast';
@@ -19,6 +20,7 @@ const whatDeletingDoes = (post) =>
 function PostMenu({ post, onDeleted }) {
     const dispatch = useDispatch();
     const navigation = useNavigation();
+    const { permissions } = useSession().employee;
     const { rowsFor } = useModeration();
     const { id, isAnnouncement, pinned } = post;
 
@@ -46,8 +48,15 @@ function PostMenu({ post, onDeleted }) {
                 title: t('Reach'),
                 hint: t('Who has seen it'),
                 icon: 'chart-bar',
-                run: () => navigation.navigate(t('Reach'), { subjectType: 'post', id }),
+                run: () => navigation.navigate('Reach', { subjectType: 'post', id }),
             },
+            isLiveNews &&
+                post.requiresAck &&
+                permissions.includes('announce') && {
+                    title: t('Tell in person'),
+                    icon: 'comments',
+                    run: () => navigation.navigate('InPerson', { subjectType: 'post', id }),
+                },
             can.edit && { title: t('Edit'), icon: 'pen', run: () => navigation.navigate('EditPost', { id }) },
             manages && { title: pinned ? t('Unpin') : t('Pin'), icon: 'thumbtack', run: togglePin },
             isLiveNews &&

@@ -3,6 +3,7 @@ import { dayField } from '../../../../rules/fields';
 import { useCompanyToday } from '../../hooks/useCompanyToday';
 import { useNewId } from '../../hooks/useNewId';
 import { t } from '../../i18n';
+import { listLabel } from '../../i18n/formats';
 import { canCapture, captureMedia } from '../../platform/pickMedia';
 import { uploadFile } from '../../services/files.service';
 import ActionButton from '../common/ActionButton';
@@ -15,8 +16,20 @@ import { withPermissionHelp } from '../media/permissionHelp';
 
 const schema = z.object({ day: dayField });
 
-/** The day on which `count` people were told, and their signed sheet. `onSubmit` gets `{ id, day, fileId? }`. */
-function ToldForm({ count, onSubmit }) {
+const NAMES_SHOWN = 3;
+
+export function Names({ people }) {
+    const names = listLabel(people.slice(0, NAMES_SHOWN).map(({ fullName }) => fullName));
+    const count = people.length - NAMES_SHOWN;
+    return (
+        <Text variant="strong">
+            {count > 0 ? t('{names} and {count, number} more', { names, count }) : names}
+        </Text>
+    );
+}
+
+/** The day on which `people` were told, and their signed sheet. `onSubmit` gets `{ id, day, fileId? }`. */
+function ToldForm({ people, onSubmit }) {
     const id = useNewId();
     const today = useCompanyToday();
     async function submit({ day }, { sheet: [file] }) {
@@ -28,6 +41,7 @@ function ToldForm({ count, onSubmit }) {
         <SchemaForm schema={schema} initialValues={{ day: today, sheet: [] }} onSubmit={submit}>
             {({ form, values }) => (
                 <>
+                    <Names people={people} />
                     <Text color="label">
                         {t(
                             'This enters the record under your name, apart from people’s own confirmations. They will see it.',
@@ -50,7 +64,9 @@ function ToldForm({ count, onSubmit }) {
                         />
                     )}
                     <SubmitButton
-                        title={t('{count, plural, one {Record # person} other {Record # people}}', { count })}
+                        title={t('{count, plural, one {Record # person} other {Record # people}}', {
+                            count: people.length,
+                        })}
                     />
                 </>
             )}

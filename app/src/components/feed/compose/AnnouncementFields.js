@@ -10,7 +10,9 @@ import FormSwitch from '../../form/FormSwitch';
 import Card from '../../ui/Card';
 import { ask } from '../../ui/dialogs';
 import { useHasPane } from './FormPage';
+import MailField from './MailField';
 import Preview from './Preview';
+import QuestionFields from './QuestionFields';
 
 /** Whom an announcement is for, how it is shown, and when it goes out. `post` is the one being edited, if any. */
 function AnnouncementFields({ values, post }) {
@@ -49,7 +51,9 @@ function AnnouncementFields({ values, post }) {
                         hint={t('If the title, text or files change. Turn it off for a typo.')}
                     />
                 )}
+                <MailField requiresAck={values.requiresAck} />
             </Card>
+            {values.requiresAck && !values.urgent && <QuestionFields />}
             <Card>
                 <FormSwitch name="pinned" label={t('Pin to the top')} />
                 {values.pinned && (

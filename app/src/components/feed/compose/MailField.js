@@ -1,17 +1,20 @@
+import { MAILINGS } from '../../../../../rules/posts';
 import { t } from '../../../i18n';
 import Labelled from '../../common/Labelled';
 import { useFormField } from '../../form/useFormField';
 import Pills from '../../ui/Pills';
 
+export const mailingLabel = (mailing) =>
+    ({ title: t('Title only'), text: t('Full text') })[mailing] ?? t('No e-mail');
+
 /** What is mailed to those who have not seen an announcement. A must-read is always mailed, at least by its title. */
 function MailField({ requiresAck }) {
     const { value, onChange } = useFormField('mailing');
     const label = t('E-mail');
-    const options = [
-        ...(requiresAck ? [] : [{ value: null, label: t('No e-mail') }]),
-        { value: 'title', label: t('Title only') },
-        { value: 'text', label: t('Full text') },
-    ];
+    const options = [...(requiresAck ? [] : [null]), ...MAILINGS].map((one) => ({
+        value: one,
+        label: mailingLabel(one),
+    }));
     return (
         <Labelled
             label={label}

@@ -23,10 +23,6 @@ const BLANK = { text: '', choices: Array(FEWEST_CHOICES).fill(''), right: null }
 const replaced = (list, at, item) => list.map((old, index) => (index === at ? item : old));
 const without = (list, at) => list.filter((_, index) => index !== at);
 
-/** A saved announcement's questions, as its form holds them. */
-export const questionsOf = ({ questions = [], rightChoices }) =>
-    questions.map((question, at) => ({ right: rightChoices?.[at] ?? null, ...question }));
-
 function Question({ number, question, showsFaults, onChange, onRemove }) {
     const { text, choices, right } = question;
     const issues = (showsFaults && questionSchema.safeParse(question).error?.issues) || [];

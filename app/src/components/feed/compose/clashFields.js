@@ -1,6 +1,7 @@
 import { t } from '../../../i18n';
 import { dayLabel, momentLabel } from '../../../i18n/formats';
 import { useAudienceLabel } from '../../audience/audienceWords';
+import { mailingLabel } from './MailField';
 
 const AudienceLabel = ({ audience }) => useAudienceLabel(audience);
 
@@ -26,6 +27,11 @@ export function clashFields(timeZone) {
         },
         pinnedUntil: { label: t('Pinned until'), show: moment(t('No end date')) },
         ackDueDay: { label: t('Due date'), show: (day) => (day ? dayLabel(day) : t('None')) },
+        questions: {
+            label: t('Questions'),
+            show: (questions) => questions.map(({ text }) => text).join('\n') || t('None'),
+        },
+        mailing: { label: t('E-mail'), show: mailingLabel },
         publishAt: { label: t('Goes out'), show: moment(t('Now')) },
     };
 }

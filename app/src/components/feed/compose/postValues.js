@@ -30,6 +30,8 @@ export const valuesOf = (timeZone, post) => ({
     commentsEnabled: post.commentsEnabled ?? true,
     requiresAck: post.requiresAck ?? false,
     ackDueDay: post.ackDueDay ?? null,
+    questions: post.questions?.map((one, at) => ({ right: post.rightChoices?.[at] ?? null, ...one })) ?? [],
+    mailing: post.mailing ?? null,
     askAgain: true,
     publishAt: momentOf(timeZone, post.publishAt),
     draft: false,
@@ -48,6 +50,8 @@ export function inputOf(timeZone, values, post) {
         title: values.title || null,
         pinnedUntil: pinned ? instantOf(timeZone, values.pinnedUntil) : null,
         ackDueDay: requiresAck ? values.ackDueDay : null,
+        questions: requiresAck && !values.urgent ? values.questions : [],
+        mailing: values.mailing,
         ...(post && isReleased(post)
             ? { askAgain }
             : { draft: values.draft, publishAt: instantOf(timeZone, values.publishAt) }),
