@@ -93,6 +93,7 @@ const useStyles = themed(({ colors, tones }) => ({
         paddingHorizontal: space.sm,
         borderBottomWidth: 1,
         borderBottomColor: colors.divider,
+        userSelect: 'none',
         overflow: 'hidden',
     },
     hovered: { backgroundColor: colors.field },
