@@ -67,12 +67,12 @@ export const PEOPLE_SORTS = {
 const bare = (number) => sql`ltrim(lower(${number}), '0')`;
 
 /**
- * A search over a `table` of employees as the queries that `paginateSorted` lists in turn: first whoever has the whole
+ * A search over `employees` as the queries that `paginateSorted` lists in turn: first whoever has the whole
  * number that was typed, with or without its leading zeros.
  */
-export const numberFirst = (people, q, table = 'employees') =>
+export const numberFirst = (people, q) =>
     q
-        ? ['=', '!='].map((is) => people.where(bare(sql.ref(`${table}.employeeNumber`)), is, bare(q)))
+        ? ['=', '!='].map((is) => people.where(bare(sql.ref('employees.employeeNumber')), is, bare(q)))
         : [people];
 
 /** One page of a query over employees that a search `q` may have narrowed, by name unless a `sort` is given. */

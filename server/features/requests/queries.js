@@ -22,7 +22,6 @@ export const REQUEST_SORTS = {
     start: sortedBy('requests.startDate', 'string null'),
     status: sortedBy('requests.status'),
     type: sortedBy('requests.type'),
-    person: sortedBy('employee.sortName'),
 };
 
 const requestRows = (ctx) =>
@@ -117,6 +116,19 @@ function hasWord(ctx, { companyId }, word) {
         eb.or([ctx.dialect.contains('searchTitle', word), eb('requests.employeeId', 'in', people)]);
 }
 
+/** The requests of whoever has the number that was typed, and then the others. Finding them first saves a pass. */
+async function holderFirst(ctx, { companyId }, requests, q) {
+    if (!q) return requests;
+    const [holders] = numberFirst(
+        ctx.db.selectFrom('employees').select('id').where('companyId', '=', companyId),
+        q,
+    );
+    const ids = (await holders.execute()).map(({ id }) => id);
+    return ids.length > 0
+        ? ['in', 'not in'].map((is) => requests.where('requests.employeeId', is, ids))
+        : requests;
+}
+
 export async function listRequests(
     ctx,
     viewer,
@@ -129,7 +141,7 @@ export async function listRequests(
         requests = requests.where(hasWord(ctx, viewer, word));
     if (departmentId) requests = requests.where(await fromDepartment(ctx, viewer, departmentId));
     const page = await paginateSorted(
-        numberFirst(requests, q, 'employee'),
+        await holderFirst(ctx, viewer, requests, q),
         { limit, cursor, sort },
         REQUEST_SORTS,
     );

@@ -10,7 +10,7 @@ function typeTile({ type }, size) {
 
 export const queueColumns = () => [
     { title: t('Request'), flex: 2.4, leading: typeTile, text: ({ title }) => title },
-    { title: t('Person'), sort: 'person', flex: 1.5, text: ({ employee }) => employee.fullName },
+    { title: t('Person'), flex: 1.5, text: ({ employee }) => employee.fullName },
     { title: t('Type'), sort: 'type', from: 1150, text: ({ type }) => REQUEST_TYPE_LOOKS[type].label },
     {
         title: t('Start date'),
