@@ -69,7 +69,11 @@ export function updateAuthor(items, colleague) {
  * Takes a post that `isNew` or has changed into a feed with a `filter` or a search `q`. Returns whether the
  * feed must be fetched again: an event cannot say how the viewer reacted to an older post that comes into view.
  */
-function takePost(pages, post, { isNew, filter, q } = {}) {
+function takePost(pages, { hasEnded, ...post }, { isNew, filter, q } = {}) {
+    if (hasEnded && !q) {
+        removeHeld(pages, post.id);
+        return false;
+    }
     const held = findHeld(pages, post.id);
     if (held) {
         const rank = rankOf(held);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { audienceListFields, audienceSchema } from './audiences.js';
 import { idField, instantField, lineField, textField } from './fields.js';
+import { languageField } from './languages.js';
 import { MEDIA_MAX } from './media.js';
 import { questionsField } from './questions.js';
 import { termsFields } from './terms.js';
@@ -45,6 +46,19 @@ export const audienceListsOf = (fields) =>
             .map(([list, name]) => [list, fields[name]]),
     );
 
+const titleField = lineField('The title', POST_TITLE_MAX, { min: 0 })
+    .transform((title) => title || null)
+    .nullable();
+
+const translationSchema = z.object({
+    title: titleField.optional(),
+    text: textField('The text', POST_TEXT_MAX),
+    isOutdated: z
+        .boolean()
+        .optional()
+        .describe('If absent, it becomes so when the original changes without it.'),
+});
+
 // No field has a default here: on a change, an absent field stays as it is.
 const postFields = z
     .object({
@@ -54,9 +68,14 @@ const postFields = z
             .max(MOST_FILES, say.tooManyFiles({ most: MOST_FILES }))
             .transform((ids) => [...new Set(ids)]),
         isAnnouncement: z.boolean(),
-        title: lineField('The title', POST_TITLE_MAX, { min: 0 })
-            .transform((title) => title || null)
-            .nullable(),
+        title: titleField,
+        format: z.enum(['plain', 'markdown']).describe('How the text and its translations are read.'),
+        translations: z
+            .record(languageField, translationSchema)
+            .nullable()
+            .describe('All of them, by language.'),
+        language: languageField.nullable().describe('That of the original, where there are translations.'),
+        endsAt: instantField.nullable().describe('When it leaves the feed. Search still finds it.'),
         ...audienceFieldsOf(audienceListFields),
         pinned: z.boolean(),
         pinnedUntil: instantField.nullable(),
@@ -73,6 +92,21 @@ const postFields = z
     .partial();
 
 export const newPostSchema = postFields.extend({ id: idField.optional() });
+
+const OF_ONE_SENDING = [
+    'isAnnouncement',
+    'fileIds',
+    'pinned',
+    'pinnedUntil',
+    'ackDueDay',
+    'publishAt',
+    'endsAt',
+    'draft',
+    ...Object.values(AUDIENCE_FIELDS),
+];
+
+/** What a template keeps of an announcement: its words and settings, without its audience, files and dates. */
+export const reusedSchema = postFields.omit(Object.fromEntries(OF_ONE_SENDING.map((name) => [name, true])));
 
 /** An edit of a must-read asks everyone to confirm again unless `askAgain` is false. */
 export const postChangeSchema = postFields.extend({
@@ -93,7 +127,12 @@ const futureField = z
 
 /** The app's form, which holds the audience as one value. */
 export const postFormSchema = postChangeSchema
-    .extend({ audience: audienceSchema.optional(), publishAt: futureField, pinnedUntil: futureField })
+    .extend({
+        audience: audienceSchema.optional(),
+        publishAt: futureField,
+        pinnedUntil: futureField,
+        endsAt: z.string().min(1, say.noMoment()).nullish(),
+    })
     .refine((input) => !lacksText(input), { path: ['text'], error: say.textRequired() });
 
 export const commentSchema = z.object({ text: textField('The comment', COMMENT_TEXT_MAX) });

@@ -33,6 +33,17 @@ export const textOfCells = (cells) =>
         .join('')
         .slice(1);
 
+/** The words of a formatted text's blocks (see markdown.js). The items of a list keep their bullets and numbers. */
+export const textOfBlocks = (blocks) =>
+    blocks
+        .map(({ kind, marker, spans }, at) => {
+            const gap = kind === 'item' && blocks[at - 1]?.kind === 'item' ? '\n' : '\n\n';
+            return (
+                (at > 0 ? gap : '') + (marker ? `${marker} ` : '') + spans.map(({ text }) => text).join('')
+            );
+        })
+        .join('');
+
 /** One line of at most `length` characters. */
 export const excerpt = (text, length = 120) => {
     const characters = [...text.replace(/\s+/g, ' ').trim()];

@@ -3,6 +3,7 @@ import { lookUpAll } from './lookups.js';
 
 function spell(param, language) {
     if (Array.isArray(param)) return language.listed(param.map((item) => String(spell(item, language))));
+    if (param?.texts) return spell(param.texts[language.code] ?? param.original, language);
     return param?.code ? word(param, language) : param;
 }
 

@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { FORMER_STATUSES } from '../../../rules/people.js';
 import { NO_DUE_DAY } from '../../../rules/reach.js';
+import { lookUp } from '../../../rules/wording.js';
 import { readCursor, toPage } from '../../platform/database/paging.js';
 import { subjectIsVisible } from '../../platform/subjects.js';
+import { wordFields } from '../../platform/wording.js';
 import { preparedFor } from '../permissions/index.js';
 import { addressedTo, shownOf } from './access.js';
 
@@ -56,6 +58,13 @@ const ownRows = preparedFor((ctx, viewer, $) =>
     owedBy(ctx, viewer, $).where(subjectIsVisible(ctx, viewer, 'trackedSubjects')),
 );
 
+/** An announcement may have a title in the reader's language. */
+function withOwnTitles(ctx, rows, language) {
+    const titled = (row) =>
+        row.subjectType === 'post' ? { ...row, title: lookUp('subject', row.subjectId) } : row;
+    return wordFields(ctx, rows.map(titled), ['title'], language);
+}
+
 /** What waits for a person's confirmation, soonest due first. Someone who has left owes nothing. */
 export async function listMustReads(ctx, viewer, person, { limit, cursor }) {
     const [dueDay, seq] = cursor ? readCursor(cursor, ['string', 'number']) : ['', 0];
@@ -65,5 +74,8 @@ export async function listMustReads(ctx, viewer, person, { limit, cursor }) {
         : owedBy(ctx, person, from)
               .where(shownOf(ctx, viewer, person))
               .execute());
-    return toPage(rows, limit, (row) => [row.ackDueDay ?? NO_DUE_DAY, row.seq]);
+    return toPage(await withOwnTitles(ctx, rows, viewer.language), limit, (row) => [
+        row.ackDueDay ?? NO_DUE_DAY,
+        row.seq,
+    ]);
 }

@@ -1,5 +1,7 @@
+import { plainText } from '../../../rules/markdown.js';
 import { CONFIRMING_KINDS, standingNamed } from '../../../rules/reach.js';
 import { FORMER_STATUSES } from '../../../rules/people.js';
+import { listTranslations } from '../../../rules/translations.js';
 import { titleOf } from './versions.js';
 import { printed } from './wording.js';
 
@@ -28,7 +30,7 @@ export const recordBlocks = ({ company, issuer, head, facts, isWhole, issuedAt }
     ...(isWhole ? [] : [{ note: print('limited') }]),
 ];
 
-const contentBlocks = (facts, { text, files, contentHash }) => [
+const contentBlocks = (facts, { text, format, translations, files, contentHash }) => [
     factsOf([
         ...facts,
         ...files.flatMap(({ name, sha256 }) => [
@@ -37,7 +39,14 @@ const contentBlocks = (facts, { text, files, contentHash }) => [
         ]),
         [printed.contentHash(), contentHash],
     ]),
-    ...(text ? [{ text }] : []),
+    ...(text ? [{ text: plainText({ text, format }) }] : []),
+    ...listTranslations(translations).flatMap(([code, title, translated]) => [
+        factsOf([
+            [printed.translation(), code],
+            [printed.versionTitle(), title],
+        ]),
+        { text: plainText({ text: translated, format }) },
+    ]),
 ];
 
 const oneBelowAnother = (remarks) =>

@@ -28,7 +28,15 @@ export const linesOfPerson = (ctx, viewer, person) =>
                 join,
             ),
         )
-        .select(['subjectVersions.title', 'text', 'files', 'trackedSubjects.state', 'ackVersion'])
+        .select([
+            'subjectVersions.title',
+            'text',
+            'format',
+            'translations',
+            'files',
+            'trackedSubjects.state',
+            'ackVersion',
+        ])
         .where('recordLines.employeeId', '=', person.id)
         .where(shownOf(ctx, viewer, person));
 

@@ -1,5 +1,7 @@
+import { plainText } from '../../../rules/markdown.js';
 import { excerpt } from '../../../rules/text.js';
-import { lookUp } from '../../../rules/wording.js';
+import { mapTranslations } from '../../../rules/translations.js';
+import { lookUp, multilingual } from '../../../rules/wording.js';
 import { queueLetters } from '../delivery/index.js';
 import { inboxChanged, notify, notifyEach, withdrawNotices } from '../notices/index.js';
 import { addressOf, differsForReaders } from './events.js';
@@ -8,6 +10,8 @@ import { idsOf, thoseWhoOwe, unaskedAuthorOf } from './standings.js';
 import { SUBJECT_TYPES } from './subjectTypes.js';
 import { isLastOfItsNumber } from './versions.js';
 import { requestOf, say } from './wording.js';
+
+const excerptOf = (text, format) => excerpt(plainText({ text, format }));
 
 /** What notices and audit lines say of subjects. It is looked up when they are read, so they follow every edit. */
 export async function lookUpSubjects(ctx, ids) {
@@ -19,15 +23,26 @@ export async function lookUpSubjects(ctx, ids) {
                 .onRef('subjectVersions.version', '=', 'trackedSubjects.version'),
         )
         .selectAll('trackedSubjects')
-        .select(['subjectVersions.title as ownTitle', 'text'])
+        .select(['subjectVersions.title as ownTitle', 'text', 'format', 'translations'])
         .where('trackedSubjects.subjectId', 'in', ids)
         .where(isLastOfItsNumber)
         .execute();
-    return rows.map(({ subjectId, title, ownTitle, text, ...terms }) => ({
+    return rows.map(({ subjectId, title, ownTitle, text, format, translations, ...terms }) => ({
         id: subjectId,
-        name: title || null,
-        headline: ownTitle ?? say.untitled(),
-        excerpt: excerpt(text ?? ''),
+        name: title
+            ? multilingual(
+                  title,
+                  mapTranslations(translations, (one) => one.title),
+              )
+            : null,
+        headline: multilingual(
+            ownTitle ?? say.untitled(),
+            mapTranslations(translations, (one) => one.title),
+        ),
+        excerpt: multilingual(
+            excerptOf(text ?? '', format),
+            mapTranslations(translations, (one) => excerptOf(one.text, format)),
+        ),
         requiresAck: terms.requiresAck,
         request: requestOf(terms),
     }));

@@ -83,7 +83,8 @@ export async function saveSubjects(tx, list, terms = {}) {
  * Call this in the transaction of every change to an announcement or a document, drafts included. It checks and keeps
  * the terms, keeps the version, and asks and tells whoever should be. Resolves to the terms as they now stand.
  *
- * `subject` is `{ subjectType, id, companyId, authorId, employeeId or audienceId, version, title, text?, fileIds,
- * isOut, startsAt?, isPaused?, isMailed? }`. `terms` is `{ requiresAck?, ackDueDay?, askAgain?, actorId? }`; an absent one stays.
+ * `subject` is `{ subjectType, id, companyId, authorId, employeeId or audienceId, version, title, text?, format?,
+ * translations?, fileIds, isOut, startsAt?, isPaused?, isMailed? }`.
+ * `terms` is `{ requiresAck?, ackDueDay?, askAgain?, actorId? }`; an absent one stays.
  */
 export const saveSubject = async (tx, subject, terms) => (await saveSubjects(tx, [subject], terms))[0];

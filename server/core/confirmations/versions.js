@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { plainText } from '../../../rules/markdown.js';
 import { CONFIRMING_KINDS } from '../../../rules/reach.js';
 import { excerpt } from '../../../rules/text.js';
 import { inChunks, json } from '../../platform/database/rows.js';
@@ -6,14 +7,14 @@ import { deleteFiles, moveFile } from '../files/index.js';
 import { contentHashOf } from './hashes.js';
 
 /*
- * A version is what a subject said: its title, text and files, under their hash. It never changes, and is kept
+ * A version is what a subject said: its title, text, translations and files, under their hash. It never changes, and is kept
  * while it can be confirmed or once it has been. A document that is renamed has two under one number.
  */
 
 const KEPT = 'confirmedVersion';
 
 /** What a version is called: an announcement with no title goes by its first words. */
-export const titleOf = ({ title, text }) => title ?? excerpt(text ?? '', 60);
+export const titleOf = (version) => version.title ?? excerpt(plainText(version) ?? '', 60);
 
 const versionsOf = (ctx, subjectIds) =>
     ctx.db.selectFrom('subjectVersions').selectAll('subjectVersions').where('subjectId', 'in', subjectIds);
@@ -54,18 +55,21 @@ async function filesById(tx, ids) {
     return files;
 }
 
-/** Keeps what each of these `{ id, version, title, text, fileIds }` says now. */
+/** Keeps what each of these `{ id, version, title, text, format, translations, fileIds }` says now. */
 export async function keepVersions(tx, contents) {
     const known = await filesById(
         tx,
         contents.flatMap(({ fileIds }) => fileIds),
     );
     const seq = await tx.nextSeq();
-    const rows = contents.map(({ id: subjectId, version, title, text = null, fileIds }) => {
-        const files = fileIds.map((id) => known.get(id));
-        const contentHash = contentHashOf({ title, text, files });
-        return { id: randomUUID(), seq, subjectId, version, contentHash, title, text, files: json(files) };
-    });
+    const rows = contents.map(
+        ({ id: subjectId, version, title, text = null, format = null, translations = null, fileIds }) => {
+            const files = fileIds.map((id) => known.get(id));
+            const contentHash = contentHashOf({ title, text, files, format, translations });
+            const words = { title, text, format, translations: json(translations) };
+            return { id: randomUUID(), seq, subjectId, version, contentHash, ...words, files: json(files) };
+        },
+    );
     for (const chunk of inChunks(rows))
         await tx.db
             .insertInto('subjectVersions')

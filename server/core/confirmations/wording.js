@@ -47,6 +47,7 @@ export const printed = phrases('certificate', {
     none: 'Nothing has been confirmed.',
     version: 'Version',
     versionHeading: 'Version {version}: {count, plural, one {# confirmation} other {# confirmations}}',
+    translation: 'Translation',
     versionTitle: 'Title',
     file: 'File',
     erasedFile: 'Erased',

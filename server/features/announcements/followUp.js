@@ -4,9 +4,15 @@ import { fileIdsOf } from '../feed/index.js';
 import { auditChange } from './audit.js';
 import { tellManagers } from './events.js';
 import { setTimers } from './schedule.js';
+import { onlyAddsLanguages } from './translations.js';
 
 /** Hands the announcement to the confirmations, which keep its terms and versions and notify its audience. */
-function track(tx, { post, viewer, fields: { requiresAck, ackDueDay, askAgain } = {} }) {
+function track(tx, { post, before, viewer, fields = {} }) {
+    const {
+        requiresAck,
+        ackDueDay,
+        askAgain = before && onlyAddsLanguages(post, before) ? false : undefined,
+    } = fields;
     const { id, companyId, authorId, audienceId, version, title, text } = post;
     const subject = { subjectType: 'post', id, companyId, authorId, audienceId, version, title, text };
     const startsAt = post.state === 'scheduled' ? post.publishAt : undefined;
@@ -14,6 +20,8 @@ function track(tx, { post, viewer, fields: { requiresAck, ackDueDay, askAgain } 
         tx,
         {
             ...subject,
+            format: post.format,
+            translations: post.translations,
             fileIds: fileIdsOf(post),
             isOut: isReleased(post),
             isPaused: post.state === 'hidden',

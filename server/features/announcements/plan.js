@@ -2,13 +2,17 @@ import { isEveryone } from '../../../rules/audiences.js';
 import { isReleased } from '../../../rules/posts.js';
 import { checkAudience, loadAudience, saveAudience } from '../../core/audiences/index.js';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
-import { announces } from '../feed/index.js';
-import { planPin } from './pins.js';
+import { announces, hasEnded } from '../feed/index.js';
+import { UNPINNED, planPin } from './pins.js';
 import { goingOut } from './schedule.js';
+import { planTranslations } from './translations.js';
 import { say } from './wording.js';
 
 const OWN_FIELDS = [
     'title',
+    'translations',
+    'language',
+    'endsAt',
     'pinned',
     'pinnedUntil',
     'requiresAck',
@@ -22,6 +26,7 @@ function checkKind(viewer, post, fields) {
     const usesThem =
         OWN_FIELDS.some((name) => fields[name]) ||
         Object.values(fields.audience).some(Boolean) ||
+        fields.format === 'markdown' ||
         fields.commentsEnabled === false;
     if ((fields.isAnnouncement || usesThem) && !announces(viewer)) throw forbidden(say.notAllowed());
     if ((fields.isAnnouncement ?? post.isAnnouncement) !== post.isAnnouncement)
@@ -48,15 +53,28 @@ function planState(tx, post, fields, isOut) {
     return { state: isAhead ? 'scheduled' : 'visible', publishAt };
 }
 
-/** The feed's `plan` hook: an announcement's audience, schedule and pin. */
+/** What is out can be ended at once. Nothing goes out that has ended already. */
+function planEnd(post, { endsAt = post.endsAt }, { state }, startsAt) {
+    if (endsAt && endsAt <= startsAt && ['visible', 'scheduled'].includes(state))
+        throw invalid(say.endsTooSoon());
+    return endsAt;
+}
+
+/** The feed's `plan` hook: an announcement's format, translations, audience, schedule and pin. */
 export async function planAnnouncement(tx, { viewer, post, before, fields }) {
     checkKind(viewer, post, fields);
     if (!post.isAnnouncement) return {};
     const audienceId = await planAudience(tx, viewer, post, fields.audience);
     const release = planState(tx, post, fields, Boolean(before) && isReleased(before));
-    const pin = await planPin(tx, post, fields, release.state === 'scheduled' ? release.publishAt : tx.now());
+    const startsAt = release.state === 'scheduled' ? release.publishAt : tx.now();
+    const endsAt = planEnd(post, fields, release, startsAt);
+    const pin = hasEnded(tx, { endsAt }) ? UNPINNED : await planPin(tx, post, fields, startsAt);
+    const { format = post.format } = fields;
     return {
         audienceId,
+        endsAt,
+        format: format === 'plain' ? null : format,
+        ...(await planTranslations(tx, post, fields)),
         commentsEnabled: fields.commentsEnabled ?? post.commentsEnabled,
         mailing: fields.mailing === undefined ? post.mailing : fields.mailing,
         ...release,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idField, pageFields, searchField } from '../../../rules/fields.js';
+import { languageField } from '../../../rules/languages.js';
 import { MOST_PINS } from '../../../rules/posts.js';
 import { choicesField } from '../../../rules/questions.js';
 import { sortField } from '../../platform/database/sorting.js';
@@ -10,6 +11,7 @@ import { reachCountsSchema, reachRoutes } from '../../core/confirmations/index.j
 import { SHELF_NAMES, SORTS, listAnnouncements } from './list.js';
 import { orderPins } from './pins.js';
 import { confirmedVersionSchema, readConfirmedVersion } from './versions.js';
+import { writingRoutes } from './writingRoutes.js';
 
 export const routes = [
     {
@@ -44,8 +46,16 @@ export const routes = [
         response: confirmedVersionSchema,
         handler: (ctx, { viewer, params }) => readConfirmedVersion(ctx, viewer, params.id),
     },
+    ...writingRoutes,
     ...reachRoutes('post', '/posts', {
-        confirmFields: { choices: choicesField.optional() },
+        confirmFields: {
+            choices: choicesField.optional(),
+            language: languageField
+                .nullish()
+                .describe(
+                    "The translation that was read, or null for the original. If absent, the caller's.",
+                ),
+        },
         reachFields: { questions: missesSchema },
     }),
 ];

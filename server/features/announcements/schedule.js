@@ -1,4 +1,4 @@
-import { isAnnouncement, lockForJob, savePost } from '../feed/index.js';
+import { hasEnded, isAnnouncement, lockForJob, savePost } from '../feed/index.js';
 import { UNPINNED, hasPinEnded } from './pins.js';
 
 /** The columns that date, sort and pin a draft or a scheduled announcement by the moment it goes out. */
@@ -9,11 +9,19 @@ export async function goingOut(tx, post) {
 }
 
 // A timer that is no longer wanted finds nothing to do, so none is cancelled.
-export async function setTimers(tx, { id, companyId, state, publishAt, pinnedUntil }) {
+export async function setTimers(tx, { id, companyId, state, publishAt, pinnedUntil, endsAt }) {
     const set = (name, runAt) => tx.enqueue(name, { id, companyId }, { runAt, key: `${name}:${id}` });
     if (state === 'scheduled') await set('posts.release', publishAt);
     if (pinnedUntil) await set('posts.unpin', pinnedUntil);
+    if (endsAt > tx.now()) await set('posts.end', endsAt);
 }
+
+/** The job that frees an ended announcement's pin, and takes it from the feeds that are open. */
+export const endAnnouncement = (ctx, which) =>
+    ctx.transaction(async (tx) => {
+        const post = await lockForJob(tx, which);
+        if (post && hasEnded(tx, post)) await savePost(tx, post, UNPINNED);
+    });
 
 /** The job. It releases all that is due, so that after a stop they go out in the order they were scheduled for. */
 export const releaseDue = (ctx, { companyId }) =>

@@ -1,15 +1,15 @@
 import * as z from 'zod';
 import { confirmedVersion } from '../../core/confirmations/index.js';
 import { found } from '../../platform/errors.js';
-import { postRow } from '../feed/index.js';
+import { postRow, translationsSchema, wordsOf, wordsSchema } from '../feed/index.js';
 import { say } from './wording.js';
 
 const fileSchema = z.object({ fileId: z.string().nullable(), kind: z.string(), name: z.string().nullable() });
 
 export const confirmedVersionSchema = z.object({
     version: z.int(),
-    title: z.string().nullable(),
-    text: z.string(),
+    ...wordsSchema.shape,
+    ...translationsSchema.shape,
     media: z.array(fileSchema),
     attachments: z.array(fileSchema),
 });
@@ -26,7 +26,7 @@ export async function readConfirmedVersion(ctx, viewer, postId) {
     const files = earlier.files.map(fileView);
     return {
         ...earlier,
-        text: earlier.text ?? '',
+        ...wordsOf({ ...earlier, text: earlier.text ?? '' }),
         media: files.filter(({ kind }) => kind !== 'pdf'),
         attachments: files.filter(({ kind }) => kind === 'pdf'),
     };

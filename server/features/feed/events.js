@@ -3,7 +3,14 @@ import { isReleased } from '../../../rules/posts.js';
 import { emitGathered } from '../../core/live/index.js';
 import { emit } from '../../platform/events.js';
 import { readersOf } from './access.js';
-import { commentView, countsSchema, postView, sharedCommentSchema, sharedPostSchema } from './views.js';
+import {
+    commentView,
+    countsOf,
+    countsSchema,
+    postView,
+    sharedCommentSchema,
+    sharedPostSchema,
+} from './views.js';
 
 const COMMENTS_SENT_SINGLY = 5;
 
@@ -35,7 +42,7 @@ export async function tellReaders(tx, post, before) {
 }
 
 export async function tellCounts(tx, post) {
-    const news = { type: 'post.counts', schema: postCountsSchema, data: postView(tx, null, post) };
+    const news = { type: 'post.counts', schema: postCountsSchema, data: { id: post.id, ...countsOf(post) } };
     emitGathered(tx, onFeed(post, { ...news, to: await readersOf(tx, post), mayLag: true }));
 }
 

@@ -12,4 +12,15 @@ export { fileIdsOf } from './files.js';
 export { postRow, postsFor, viewPosts } from './queries.js';
 export { postWords } from './search.js';
 export { BLANK_POST, lockForJob, lockPost, savePost } from './store.js';
-export { authorOf, commentView, commentViewSchema, mediaOf, postSchema, postView } from './views.js';
+export {
+    authorOf,
+    commentView,
+    commentViewSchema,
+    hasEnded,
+    mediaOf,
+    postDetailSchema,
+    postSchema,
+    postView,
+} from './views.js';
+export { translationsSchema, wordsOf, wordsSchema } from './words.js';
+export { createPost } from './write.js';

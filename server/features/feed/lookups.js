@@ -1,3 +1,4 @@
+import { plainText } from '../../../rules/markdown.js';
 import { excerpt } from '../../../rules/text.js';
 
 const keptRows = (ctx, table, ids) =>
@@ -6,9 +7,9 @@ const keptRows = (ctx, table, ids) =>
 /** What notices and audit lines may quote of a post or a comment, until it is deleted. */
 export const lookups = {
     post: async (ctx, ids) =>
-        (await keptRows(ctx, 'posts', ids).select('title').execute()).map(({ id, title, text }) => ({
-            id,
-            name: title ?? excerpt(text, 60),
+        (await keptRows(ctx, 'posts', ids).select(['title', 'format']).execute()).map((post) => ({
+            id: post.id,
+            name: post.title ?? excerpt(plainText(post), 60),
         })),
     comment: async (ctx, ids) =>
         (await keptRows(ctx, 'comments', ids).execute()).map(({ id, text }) => ({

@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { mapTranslations } from '../../../rules/translations.js';
 import { ANY_VIEWER, linkStencil } from '../../core/files/index.js';
 import { prepared } from '../../platform/database/prepared.js';
 import { serialize } from '../../platform/http/schemas.js';
 import { inFull, preparedPosts, withAudience } from './queries.js';
 import { countsOf, countsSchema, ownFieldsOf, ownFieldsSchema, postView, steadyPostSchema } from './views.js';
+import { translationsSchema } from './words.js';
 
 const MOST_REMEMBERED = 1000;
 
@@ -34,11 +36,23 @@ const countsPart = (row) => ({
     counts: membersOf(countsSchema, countsOf(row)),
 });
 
+const translationsPart = (translations) => membersOf(translationsSchema, { translations });
+
+const UNTRANSLATED = '"translations":null';
+
 async function remember(ctx, row) {
     const { seq, age, pinOrder, authorId, state, isAnnouncement } = row;
     const view = postView(ctx, ANY_VIEWER, await withAudience(ctx, row));
     const steady = linkStencil(membersOf(steadyPostSchema, view));
-    const known = { age, pinOrder, steady, post: { authorId, state, isAnnouncement }, ...countsPart(row) };
+    const translated = mapTranslations(view.translations, (one, code) => translationsPart({ [code]: one }));
+    const known = {
+        age,
+        pinOrder,
+        steady,
+        translated,
+        post: { authorId, state, isAnnouncement },
+        ...countsPart(row),
+    };
     memoryOf(ctx).set(seq, known);
     return known;
 }
@@ -65,7 +79,8 @@ function entryMaker(ctx, viewer) {
         pinOrder: known.pinOrder,
         toJson() {
             const own = isUsual(row, known) ? (usual ??= ownJson(row, known)) : ownJson(row, known);
-            return `{${known.steady(ctx, viewer)},${known.counts},${own}}`;
+            const translation = known.translated?.[viewer.language.code] ?? UNTRANSLATED;
+            return `{${known.steady(ctx, viewer)},${translation},${known.counts},${own}}`;
         },
     });
 }
@@ -73,7 +88,8 @@ function entryMaker(ctx, viewer) {
 /**
  * Reads a page as `{ seq, pinOrder, toJson }`. Most of a read's cost is carrying columns out of the database and
  * into JSON, and everyone reads the same few posts. So the database always says which posts, with their stamps and
- * the viewer's own marks, and the rest is remembered. Counts are remembered apart, since they change far more often.
+ * the viewer's own marks, and the rest is remembered. Counts are remembered apart, since they change far more often,
+ * and so is each translation, since a reader gets only their own.
  */
 export function pageReader(build) {
     const reading = (columns) => preparedPosts((posts, $, ctx) => build(withAge(columns(posts), $), $, ctx));

@@ -45,7 +45,13 @@ test('each reader gets their own links and marks, and no text passes for a link'
         [theirs.myReaction, ours.myReaction, ours.title, ours.text],
         ['like', null, text, `"${text}"`],
     );
-    const unlinked = (post) => ({ ...post, media: post.media.length, audienceEmployeeIds: null });
+    const unlinked = (post) => ({
+        ...post,
+        media: post.media.length,
+        audienceEmployeeIds: null,
+        rightChoices: null,
+        language: null,
+    });
     assert.deepEqual(unlinked(theirs), unlinked(await reader.get(`/posts/${id}`)));
 
     await hub.anonymous.post('/auth/logout', { refreshToken: reader.refreshToken });

@@ -13,6 +13,7 @@ const flowing = (posts, $, size) =>
     posts
         .where(isLive)
         .where('posts.pinOrder', 'is', null)
+        .where((eb) => eb('posts.endsAt', 'is', null).or('posts.endsAt', '>', $.now))
         .where('posts.seq', '<', $.before)
         .orderBy('posts.seq', 'desc')
         .limit(sql.lit(size + 1));
@@ -44,7 +45,7 @@ export async function readFeed(ctx, viewer, { filter, q, cursor, limit }) {
         return { pinned: [], ...(await searchPosts(ctx, viewer, posts, { q, cursor, limit })) };
     }
     const { first, later } = READERS[filter].find(({ size }) => size >= limit);
-    const posts = await (cursor ? later : first)(ctx, viewer, { before: seqBefore(cursor) });
+    const posts = await (cursor ? later : first)(ctx, viewer, { before: seqBefore(cursor), now: ctx.now() });
     const pinned = posts
         .filter((post) => post.pinOrder !== null)
         .sort((one, other) => other.pinOrder - one.pinOrder);

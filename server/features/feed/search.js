@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { plainText } from '../../../rules/markdown.js';
 import { wordIndex } from '../../platform/database/search.js';
 import { viewPosts } from './queries.js';
 import { attachmentsOf } from './views.js';
@@ -8,7 +9,13 @@ const POSTS_A_STEP = 200;
 export const postWords = wordIndex('postWords');
 
 export const searchedText = (post) =>
-    [post.title, post.text, ...attachmentsOf(post).map(({ name }) => name)].join(' ');
+    [
+        ...[post, ...Object.values(post.translations ?? {})].flatMap(({ title, text }) => [
+            title,
+            plainText({ text, format: post.format }),
+        ]),
+        ...attachmentsOf(post).map(({ name }) => name),
+    ].join(' ');
 
 /** A page of the `posts` that have the words of `q`. */
 export const searchPosts = async (ctx, viewer, posts, { q, ...page }) =>

@@ -23,6 +23,11 @@ export const BLANK_POST = {
     editedAt: null,
     isAnnouncement: false,
     title: null,
+    format: null,
+    translations: null,
+    outdatedLanguages: null,
+    language: null,
+    endsAt: null,
     audienceId: null,
     commentsEnabled: true,
     pinOrder: null,
@@ -34,7 +39,12 @@ export const BLANK_POST = {
 
 const COLUMNS = ['id', 'seq', 'companyId', 'authorId', 'createdAt', ...Object.keys(BLANK_POST)];
 
-const stored = (columns) => ({ ...columns, questions: json(columns.questions), files: json(columns.files) });
+const JSON_COLUMNS = ['files', 'questions', 'translations', 'outdatedLanguages'];
+
+const stored = (columns) => ({
+    ...columns,
+    ...Object.fromEntries(JSON_COLUMNS.map((name) => [name, json(columns[name])])),
+});
 
 const insertRow = prepared(({ db }, $) =>
     db.insertInto('posts').values(Object.fromEntries(COLUMNS.map((column) => [column, $[column]]))),

@@ -4,6 +4,7 @@ import { signLink } from '../../core/files/index.js';
 import { colleagueOf, colleagueSchema, picturedColleagueSchema } from '../../core/people/index.js';
 import { receiptFields } from '../../core/confirmations/index.js';
 import { abilitiesOf } from './access.js';
+import { translationsSchema, wordsOf, wordsSchema } from './words.js';
 
 const nullableText = z.string().nullable();
 
@@ -31,7 +32,7 @@ const contentSchema = z.object({
     id: z.string(),
     seq: z.int(),
     revision: z.int().describe('Grows with every edit of the content or the settings.'),
-    version: z.int().describe('Grows when the title, text or files change after release.'),
+    version: z.int().describe('Grows when the words or files change after release.'),
     stamp: z
         .int()
         .describe('Grows with every change but to the counts, so that a client can tell the later.'),
@@ -39,8 +40,7 @@ const contentSchema = z.object({
     authorId: z.string(),
     author: colleagueSchema,
     state: z.string().describe('visible, hidden, draft or scheduled'),
-    title: nullableText,
-    text: z.string(),
+    ...wordsSchema.shape,
     media: z.array(mediaSchema),
     attachments: z.array(z.object({ fileId: z.string(), name: z.string(), size: z.int() })),
     isAnnouncement: z.boolean(),
@@ -59,12 +59,17 @@ const contentSchema = z.object({
     mailing: nullableText,
     draft: z.boolean(),
     publishAt: nullableText,
+    endsAt: nullableText,
     createdAt: z.string(),
     editedAt: nullableText,
 });
 
 /** A post as events carry it: the same for every reader. */
-export const sharedPostSchema = contentSchema.extend(countsSchema.shape);
+export const sharedPostSchema = contentSchema.extend({
+    ...translationsSchema.shape,
+    ...countsSchema.shape,
+    hasEnded: z.boolean().optional().describe('True once it has left the feed.'),
+});
 
 /** What holds for every reader until the `stamp` moves, with its links. */
 export const steadyPostSchema = contentSchema.extend({
@@ -89,10 +94,15 @@ export const ownFieldsSchema = z.object({
     can: abilitiesSchema,
 });
 
-export const postSchema = steadyPostSchema.extend({ ...countsSchema.shape, ...ownFieldsSchema.shape });
+export const postSchema = steadyPostSchema.extend({
+    ...translationsSchema.shape,
+    ...countsSchema.shape,
+    ...ownFieldsSchema.shape,
+});
 
 /** A post by itself. Lists leave out the names, of which there can be thousands. */
 export const postDetailSchema = postSchema.extend({
+    language: nullableText.describe('That of the original, where there are translations.'),
     audienceEmployeeIds: idList.describe('Given only to those who manage the announcement.'),
     rightChoices: z
         .array(z.int())
@@ -120,6 +130,8 @@ export const commentViewSchema = sharedCommentSchema.extend({
 export const authorOf = colleagueOf('author');
 
 export const isPdf = ({ kind }) => kind === 'pdf';
+
+export const hasEnded = (ctx, { endsAt }) => Boolean(endsAt) && endsAt <= ctx.now();
 
 const NONE = [];
 
@@ -165,8 +177,8 @@ export const postView = (ctx, viewer, row) => ({
     authorId: row.authorId,
     author: authorOf(ctx, viewer, row),
     state: row.state,
-    title: row.title,
-    text: row.text,
+    ...wordsOf(row),
+    language: row.language,
     media: mediaOf(ctx, viewer, row),
     attachments: attachmentsOf(row),
     isAnnouncement: row.isAnnouncement,
@@ -184,6 +196,8 @@ export const postView = (ctx, viewer, row) => ({
     mailing: row.mailing,
     draft: row.state === 'draft',
     publishAt: row.publishAt,
+    endsAt: row.endsAt,
+    hasEnded: hasEnded(ctx, row) || undefined,
     createdAt: row.createdAt,
     editedAt: row.editedAt,
     ...countsOf(row),

@@ -1,3 +1,4 @@
+import { plainText } from '../../../rules/markdown.js';
 import { wrongRole } from '../../core/sessions/index.js';
 import { changesBetween } from '../../../rules/edits.js';
 import { isReleased, lacksText } from '../../../rules/posts.js';
@@ -21,7 +22,8 @@ import { say } from './wording.js';
 async function planPost(tx, { viewer, post, before, fields }) {
     const planned = await runHooks(tx, 'plan', { viewer, post, before, fields });
     const { text = post.text, title = post.title, fileIds } = fields;
-    if (lacksText({ text, draft: planned.state === 'draft' })) throw invalid(say.textRequired());
+    if (lacksText({ text: plainText({ text, format: planned.format }), draft: planned.state === 'draft' }))
+        throw invalid(say.textRequired());
     const files = fileIds ? await attachFiles(tx, viewer, post, fileIds) : post.files;
     return { ...planned, text, title, files };
 }
@@ -55,6 +57,8 @@ async function lockPostTo(ability, tx, viewer, id) {
     return post;
 }
 
+const VERSIONED = ['title', 'text', 'format', 'translations', 'files', 'questions'];
+
 export const changePost = (ctx, viewer, id, { revision, ...fields }) =>
     ctx.transaction(async (tx) => {
         const before = await lockPostTo('edit', tx, viewer, id);
@@ -67,8 +71,7 @@ export const changePost = (ctx, viewer, id, { revision, ...fields }) =>
         });
         if (Object.keys(changed).length === 0) return postView(tx, viewer, before);
 
-        const isReworded =
-            isReleased(before) && ['title', 'text', 'files', 'questions'].some((name) => name in changed);
+        const isReworded = isReleased(before) && VERSIONED.some((name) => name in changed);
         const version = isReworded && { version: before.version + 1, editedAt: tx.now() };
         const edit = { ...columns, ...version, revision: before.revision + 1 };
         const kept = fileIdsOf(await savePost(tx, before, edit, { viewer, fields }));
@@ -95,6 +98,7 @@ const ERASED = {
     state: 'deleted',
     text: '',
     title: null,
+    translations: null,
     files: null,
     questions: null,
     pinOrder: null,

@@ -1,4 +1,5 @@
 import { changesBetween } from '../../../rules/edits.js';
+import { plainText } from '../../../rules/markdown.js';
 import { paginate } from '../../platform/database/paging.js';
 import { countOf } from '../../platform/database/rows.js';
 import { found } from '../../platform/errors.js';
@@ -33,7 +34,7 @@ const casesFor = (ctx, viewer) =>
         .innerJoin('posts', 'posts.id', 'moderationCases.postId')
         .leftJoin('comments', 'comments.id', 'moderationCases.commentId')
         .selectAll('moderationCases')
-        .select(['posts.title', 'posts.files'])
+        .select(['posts.title', 'posts.format', 'posts.files'])
         .select((eb) =>
             ['text', 'state'].map((name) => eb.fn.coalesce(`comments.${name}`, `posts.${name}`).as(name)),
         )
@@ -63,9 +64,10 @@ function asReported({ content }, now) {
 async function caseViews(ctx, viewer, cases) {
     const reports = await reportsFor(ctx, viewer, cases);
     return cases.map((joined) => {
-        const row = joined.commentId ? { ...joined, title: null, files: null } : joined;
+        const row = joined.commentId ? { ...joined, title: null, format: null, files: null } : joined;
         return {
             ...row,
+            text: plainText(row),
             author: authorOf(ctx, viewer, row),
             media: moderates(viewer) ? mediaOf(ctx, viewer, row) : [],
             reports: reports

@@ -1,3 +1,4 @@
+import { plainText } from '../../../rules/markdown.js';
 import { isReleased } from '../../../rules/posts.js';
 import { conflict } from '../../platform/errors.js';
 import {
@@ -43,4 +44,8 @@ export const lockTarget = (tx, viewer, { postId, commentId }) =>
     commentId ? commentTarget(tx, viewer, commentId) : postTarget(tx, viewer, postId);
 
 /** What a post or a comment says now. A report keeps this, since the author can edit it afterwards. */
-export const contentOf = (row) => ({ title: row.title ?? null, text: row.text, fileIds: fileIdsOf(row) });
+export const contentOf = (row) => ({
+    title: row.title ?? null,
+    text: plainText(row),
+    fileIds: fileIdsOf(row),
+});

@@ -131,6 +131,11 @@ export function thingsOf({ hub, owner, hr, company, pairKiosk }, keep) {
         post: async () => kept(MEMBERS, await owner.post('/posts', { text: words(MEMBERS) })),
         announcement: () => announcement(ANNOUNCED),
         pin: () => announcement(ANNOUNCED, { pinned: true }),
+        template: async () =>
+            kept(
+                [...STAFF, 'announceIn', 'announceOut'],
+                await hr.post('/post-templates', { content: { title: 'Drill' } }),
+            ),
         draft: () => announcement(STAFF, { draft: true }),
         async reworded() {
             const post = await make.announcement();
