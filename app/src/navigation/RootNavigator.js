@@ -61,7 +61,7 @@ function RootNavigator() {
             documentTitle={DOCUMENT_TITLE}
         >
             <Stack.Navigator
-                key={standingOf(session)}
+                key={session.status}
                 layout={layout}
                 screenLayout={inBoundary}
                 screenOptions={{ headerShown: false }}
@@ -70,7 +70,12 @@ function RootNavigator() {
                 {screensFor(session)
                     .filter(({ tab }) => !tab)
                     .map(({ name, component }) => (
-                        <Stack.Screen key={name} name={name} component={component} />
+                        <Stack.Screen
+                            key={name}
+                            navigationKey={standingOf(session)}
+                            name={name}
+                            component={component}
+                        />
                     ))}
             </Stack.Navigator>
         </NavigationContainer>
