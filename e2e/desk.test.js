@@ -106,6 +106,8 @@ test("an admin takes requests from the rail's queue, reads their author's page, 
     await desk.role('link', 'People').click();
     await desk.role('row', /Ann Ek/).click();
     await desk.sees('No documents yet');
+    await desk.choose('Confirmations');
+    await desk.sees('Nothing confirmed yet');
     await desk.choose('Requests');
     await desk.role('button', /Parking/).waitFor();
     await desk.press('Back');
@@ -119,6 +121,8 @@ test("an admin takes requests from the rail's queue, reads their author's page, 
     await desk.page.waitForURL(new RegExp(ann.id));
     await desk.page.reload();
     await desk.role('button', 'Remove the filter By or about: Ann Ek').waitFor();
+    const { y } = await desk.role('link', 'Audit log').boundingBox();
+    assert.ok(y < DESK.height, 'the rail shows the open tool');
     const [download] = await Promise.all([desk.page.waitForEvent('download'), desk.press('Export')]);
     const csv = await readFile(await download.path(), 'utf8');
     assert.match(csv, /"Ada Admin","Invited Ann Ek"/);
