@@ -79,6 +79,9 @@ function BatchReview({ batch, chosen }) {
         if (UNDECIDED.includes(entry.state)) return <WaitingCard {...{ entry, actions }} />;
         return <SettledCard {...{ entry, currency, actions, amounts }} />;
     }
+    const tools = <GroupTools {...{ batch, group, actions, amounts }} entries={rows} />;
+    // The longest list needs its rows more than the notes above them.
+    const hasToolsBeside = isWide && group === 'saved';
     const header = (
         <>
             <BatchCard batch={batch} />
@@ -90,7 +93,7 @@ function BatchReview({ batch, chosen }) {
                     onChange={(next) => list.change({ group: next })}
                 />
             )}
-            <GroupTools {...{ batch, group, actions, amounts }} entries={rows} />
+            {!hasToolsBeside && tools}
         </>
     );
     return (
@@ -113,7 +116,11 @@ function BatchReview({ batch, chosen }) {
                     empty={{ icon: kind.icon, title: q ? t('No one matches') : kind.words.none }}
                 />
             </View>
-            {isWide && hasFiles && <EntryPane entry={current}>{current && cardOf(current)}</EntryPane>}
+            {isWide && hasFiles && (
+                <EntryPane entry={current} above={hasToolsBeside && tools}>
+                    {current && cardOf(current)}
+                </EntryPane>
+            )}
         </View>
     );
 }

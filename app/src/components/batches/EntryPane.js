@@ -8,10 +8,11 @@ import BlankSlate from '../ui/BlankSlate';
 const UNSENT = ['ready', 'held', 'conflict', 'unmatched'];
 
 /** Beside the table: the current file's card, and its page. One that was sent opens only when asked to, since its owner sees each access. */
-function EntryPane({ entry, children }) {
+function EntryPane({ entry, above, children }) {
     const styles = useStyles();
     return (
         <View style={styles.pane}>
+            {above}
             {entry ? children : <BlankSlate icon="file-pdf" title={t('Choose a file to see it here')} />}
             {entry?.fileId && UNSENT.includes(entry.state) && (
                 <View style={styles.page}>

@@ -17,7 +17,13 @@ import { useBatchKind } from './useBatchKind';
 function SettledCard({ entry, currency, actions, amounts }) {
     const { isMonthly } = useBatchKind();
     const isWide = useIsWide();
-    const choices = settledChoices(entry, { isMonthly, actions, amounts, recall: useRecallPayslip() });
+    const choices = settledChoices(entry, {
+        isMonthly,
+        isWide,
+        actions,
+        amounts,
+        recall: useRecallPayslip(),
+    });
     const { state, name, employeeName, year, reason, netAmount } = entry;
     const title = employeeName ?? name;
     const facts = [settledStatusOf(entry), year && payslipTitle(entry), employeeName && name, reason];

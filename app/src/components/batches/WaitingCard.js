@@ -8,6 +8,7 @@ import Card from '../ui/Card';
 import IconTile from '../ui/IconTile';
 import { ENTRY_LOOKS } from './looks';
 import { t } from '../../i18n';
+import { useIsWide } from '../../hooks/useIsWide';
 
 /** `[title, action, tone]` for each thing that HR can decide about an entry. */
 function choicesFor({ state, year, employeeName, suggestedName }, actions) {
@@ -32,6 +33,7 @@ function choicesFor({ state, year, employeeName, suggestedName }, actions) {
 
 /** A file that waits for HR: why, a preview, and what can be decided. */
 function WaitingCard({ entry, actions }) {
+    const isWide = useIsWide();
     const { name, state, reason, fileId, employeeName, year } = entry;
     const { icon, tone } = ENTRY_LOOKS[state];
     const place = [employeeName, year && payslipTitle(entry)].filter(Boolean).join(' · ');
@@ -69,7 +71,7 @@ function WaitingCard({ entry, actions }) {
             <Text color="label">{reason}</Text>
             {fileId && (
                 <Stack row wrap gap="sm">
-                    {button([t('Preview'), actions.preview, 'neutral'])}
+                    {!isWide && button([t('Preview'), actions.preview, 'neutral'])}
                     {entry.rivals.length > 0 && button([t('See the other'), actions.showRival, 'neutral'])}
                     <Stack row wrap gap="sm" style={styles.choice}>
                         {choicesFor(entry, actions).map(button)}

@@ -2,12 +2,13 @@ import { t } from '../../i18n';
 import { showOpens } from '../documents/OpensList';
 
 /** What can still be done with a file that needs no decision, each as `{ title, icon, tone?, run }`. */
-export function settledChoices(entry, { isMonthly, actions, amounts, recall }) {
+export function settledChoices(entry, { isMonthly, isWide, actions, amounts, recall }) {
     const { state, fileId, payslipId } = entry;
     const [isReady, isSent] = [state === 'ready', state === 'saved'];
     const choice = (title, icon, action, tone) => ({ title, icon, tone, run: () => action(entry) });
     return [
-        (isReady || (fileId && state === 'replaced')) && choice(t('Preview'), 'file-pdf', actions.preview),
+        ((isReady && !isWide) || (fileId && state === 'replaced')) &&
+            choice(t('Preview'), 'file-pdf', actions.preview),
         isSent && choice(t('Open'), 'file-pdf', actions.open),
         isMonthly && (isReady || isSent) && choice(t('Set the net amount'), 'coins', amounts.type),
         isMonthly && isReady && choice(t('Change the month'), 'calendar-alt', actions.changeMonth),
