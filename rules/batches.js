@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { DOCUMENT_TITLE_MAX, categoryField } from './documents.js';
 import { lineField } from './fields.js';
 import { MEGABYTE } from './files.js';
+import { termsFields } from './terms.js';
 
 export const BATCH_LIMITS = { files: 10_000, bytes: 500 * MEGABYTE };
 
@@ -25,4 +26,6 @@ export const documentBatchFields = {
     title: lineField('The title', DOCUMENT_TITLE_MAX),
     category: categoryField,
     requiresAck: z.boolean().default(false),
+    requiresSignature: z.boolean().default(false),
+    ackDueDay: termsFields.ackDueDay,
 };

@@ -41,6 +41,7 @@ const details = {
     title: lineField('The title', DOCUMENT_TITLE_MAX),
     category: categoryField,
     ...termsFields,
+    requiresSignature: z.boolean().optional(),
     expiresOn: optionalDay,
 };
 
@@ -82,6 +83,7 @@ export const newVersionSchema = z.object({
     note: textField('The note', DOCUMENT_NOTE_MAX, { min: 0 }).nullish(),
     /** False lets earlier confirmations stand, as after a typo. */
     reconfirm: z.boolean().default(true),
+    requiresSignature: details.requiresSignature,
     ackDueDay: termsFields.ackDueDay,
     expiresOn: optionalDay,
 });

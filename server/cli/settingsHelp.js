@@ -10,5 +10,6 @@ Settings, from the environment:
   HR_HUB_MAIL_FROM      the sender of e-mails
   HR_HUB_MAIL_PER_MINUTE
                         the most e-mails to send a minute; 30 for Microsoft 365
+  HR_HUB_SEAL_FILE      a PEM file with the key and certificate that seal signed documents
   HR_HUB_LOCALES        a folder of catalogues that add languages or change wording
   HR_HUB_LOG_LEVEL      debug, info (the default), warn, error or silent`;

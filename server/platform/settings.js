@@ -58,6 +58,7 @@ const schema = z.object({
     s3AccessKeyId: z.string().optional(),
     s3SecretAccessKey: z.string().optional(),
     s3Region: z.string().default('us-east-1'),
+    sealFile: z.string().optional(),
     locales: z.string().optional(),
     logLevel: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

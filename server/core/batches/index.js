@@ -4,6 +4,7 @@ export { withScratchFolder } from './intake/scratchFolder.js';
 export { entryVisibleTo } from './access.js';
 export { BY_POSITION, NO_REASON, OWNED, entriesOf, entriesWithFiles, saveEntries } from './entries.js';
 export { batchChanged } from './events.js';
+export { asUnusable } from './intake/checkUploads.js';
 export { batchesOf } from './pipeline.js';
 export { noteErased, noteViewed } from './publish/afterSending.js';
 export { recallEntries } from './publish/recall.js';

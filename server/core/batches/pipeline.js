@@ -30,7 +30,7 @@ import { batchRoutes } from './routes.js';
  * - `deliver(tx, sender, batch, entries)`: gives each entry to its owner as its `subjectId`. One that has `replaces`
  *   takes the place of that, whose file must be kept.
  * Withdrawal
- * - `endAccess(tx, batch)`: in one statement, hides all that the batch has sent.
+ * - `endAccess(tx, batch)`: in few statements, hides all that the batch has sent. An entry whose `fileId` it clears stays sent.
  * - `withdraw(tx, actor, entries)`: takes sent entries back. Where one has `earlier`, that returns in its place; if as
  *   another subject, `withdraw` sets `earlier.subjectId`, and if not at all, it clears `earlier`.
  * - `forget?(tx, batch)`: drops what the kind keeps for a batch that is recalled or deleted.

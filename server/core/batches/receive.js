@@ -111,7 +111,7 @@ function checkAndSave(ctx, viewer, identity, input, uploads) {
                 Object.assign(entry, { batchId: id, companyId, position, label: null }),
             );
             await hideOutsiders(ctx, viewer, kind, checked);
-            const entries = complete?.(checked) ?? checked;
+            const entries = (await complete?.(checked)) ?? checked;
             const isAtOnce = !input.draft && !input.publishAt;
             const batch = {
                 ...identity,

@@ -1,12 +1,14 @@
 export { managedSubject } from './access.js';
 export { recordEntries } from './certificates.js';
+export { clockIn } from './clock.js';
 export { reachCounts } from './counts.js';
 export { tellManagers } from './events.js';
 export { confirm, lockConfirmable, recordSeen, withReceipt } from './receipts.js';
 export { appendLine } from './record.js';
 export { reachRoutes } from './routes.js';
 export { audienceWithReceipts } from './standings.js';
-export { trackedSubject, withTerms } from './subjects.js';
+export { lockRecord, trackedSubject, withTerms } from './subjects.js';
+export { checkDueDay } from './terms.js';
 export { saveSubject, saveSubjects } from './tracking.js';
 export { verifyRecords } from './verify.js';
 export { confirmedVersion, discardFiles } from './versions.js';

@@ -16,6 +16,10 @@ function dueDayOf(before, given, { requiresAck, asksAgain, firstDay }) {
     return asksAgain ? null : ackDueDay;
 }
 
+/** Refuses terms that a new subject could not be given, for a caller that saves it later. */
+export const checkDueDay = (terms, firstDay) =>
+    void dueDayOf(NO_TERMS, terms, { requiresAck: terms.requiresAck, firstDay });
+
 /**
  * A subject's terms after a change. Only a real change of its content outdates confirmations, whether it was made
  * while they were asked for or not. `firstDay` is the earliest day on which it can be due.

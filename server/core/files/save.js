@@ -98,8 +98,8 @@ export async function saveUploads(ctx, viewer, files, lastCheck) {
     return rows;
 }
 
-/** Stores scratch PDFs of `{ name, path, size, sha256 }` as the viewer's uploads. Returns their rows in order. */
-export function storeFiles(ctx, viewer, pdfs) {
+/** Stores scratch PDFs of `{ name, path, size, sha256 }` as the viewer's uploads, as `saveUploads` does. */
+export function storeFiles(ctx, viewer, pdfs, lastCheck) {
     const files = pdfs.map(({ name, sha256, path, size }) => ({
         name,
         sha256,
@@ -108,5 +108,5 @@ export function storeFiles(ctx, viewer, pdfs) {
         facts: { kind: 'pdf' },
         sources: { full: { path, size } },
     }));
-    return saveUploads(ctx, viewer, files);
+    return saveUploads(ctx, viewer, files, lastCheck);
 }

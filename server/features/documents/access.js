@@ -51,9 +51,10 @@ export const versionVisibleTo = (ctx, viewer) => (eb) =>
     );
 
 /** What a viewer may do with a document, given its `isAddressed` and `isManaged`. */
-export const abilitiesOver = (viewer, { isAddressed, isManaged, employeeId, recalledAt }) => ({
+export const abilitiesOver = (viewer, { isAddressed, isManaged, employeeId, recalledAt, hasSignatures }) => ({
     manage: isManaged,
     edit: isManaged && !recalledAt,
+    withdraw: isManaged && !hasSignatures,
     // An owner sees every access to their own file, but no reader sees which colleagues read a shared one.
     seeAllOpens: isManaged || Boolean(employeeId),
     askHr: viewer.role !== 'leaver' && isAddressed && !recalledAt && (Boolean(employeeId) || !isManaged),

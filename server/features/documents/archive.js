@@ -2,6 +2,7 @@ import { documentFileName, FILE_RIGHTS } from '../../../rules/documents.js';
 import { lookUp } from '../../../rules/wording.js';
 import { notFound } from '../../platform/errors.js';
 import { payslipFilesOf } from '../payslips/index.js';
+import { signedEntries } from '../signatures/index.js';
 import { recordEntries } from '../../core/confirmations/index.js';
 import { personById } from '../../core/people/index.js';
 import { can, placeOf } from '../../core/permissions/index.js';
@@ -32,6 +33,7 @@ export async function gatherEmployeeFile(ctx, viewer, { employeeId = viewer.id }
                 name: documentFileName(document),
                 folder: categoryName(document.category),
             })),
+            ...(await signedEntries(ctx, viewer, person)),
             ...payslips.map((payslip) => ({ ...payslip, folder: say.payslipsFolder() })),
             ...(await recordEntries(ctx, viewer, person)),
         ],

@@ -1,12 +1,38 @@
 import * as z from 'zod';
 import { documentBatchFields } from '../../../rules/batches.js';
-import { entriesOf } from '../../core/batches/index.js';
+import { dayIn } from '../../../rules/days.js';
+import { asUnusable, entriesOf } from '../../core/batches/index.js';
+import { checkDueDay, lockRecord } from '../../core/confirmations/index.js';
+import { companyOf } from '../../core/people/index.js';
+import { faultsOfEntries, isSignedFile } from '../signatures/index.js';
 import { checkCategory } from './categories.js';
 import { replaceFile } from './editing.js';
 import { giveDocuments } from './giving.js';
 import { withdrawDocuments } from './withdrawal.js';
 
-const termsOf = ({ title, category, requiresAck }) => ({ title, category, requiresAck });
+const termsOf = ({ title, category, requiresAck, requiresSignature, ackDueDay = null }) => ({
+    ...{ title, category, requiresSignature, ackDueDay },
+    requiresAck: requiresAck || requiresSignature,
+});
+
+const todayIn = async (ctx, member) => dayIn((await companyOf(ctx, member)).timeZone, ctx.now());
+
+async function withoutUnsignable(ctx, viewer, entries) {
+    const faults = await faultsOfEntries(ctx, viewer, entries);
+    return entries.map((entry) => (faults.has(entry) ? asUnusable(entry, faults.get(entry)) : entry));
+}
+
+async function prepare(ctx, viewer, input) {
+    await checkCategory(ctx, viewer, input.category);
+    const details = termsOf(input);
+    checkDueDay(details, await todayIn(ctx, viewer));
+    return {
+        details,
+        complete: details.requiresSignature
+            ? (entries) => withoutUnsignable(ctx, viewer, entries)
+            : undefined,
+    };
+}
 
 /** A person's slot is their document with the batch's title and category. */
 const sentLike = (ctx, { companyId, details: { title, category } }) =>
@@ -42,20 +68,46 @@ async function deliver(tx, sender, { details }, entries) {
         entries.filter(({ replaces }) => Boolean(replaces) === is),
     );
     const items = fresh.map(({ subjectId: id, employeeId, fileId }) => ({ id, employeeId, fileId }));
-    if (items.length > 0) await giveDocuments(tx, sender, details, items);
+    // A file that waited in the review past the due date goes out without one.
+    const ackDueDay =
+        (details.ackDueDay ?? '') >= (await todayIn(tx, sender)) ? details.ackDueDay : undefined;
+    if (items.length > 0) await giveDocuments(tx, sender, { ...details, ackDueDay }, items);
     const documents = await documentsOf(tx, replacing);
-    const requiresAck = details.requiresAck || undefined;
+    const terms = {
+        requiresAck: details.requiresAck || undefined,
+        requiresSignature: Boolean(details.requiresSignature),
+        ackDueDay,
+    };
     for (const { subjectId, fileId } of replacing)
-        await replaceFile(tx, sender, documents.get(subjectId), { fileId, requiresAck });
+        await replaceFile(tx, sender, documents.get(subjectId), { fileId, ...terms });
 }
 
-const endAccess = (tx, batch) =>
-    tx.db
+/** A file that has been signed stays. One that is no longer its document's latest leaves the list of versions. */
+async function endAccess(tx, batch) {
+    await lockRecord(tx, batch);
+    await tx.db
+        .updateTable('batchEntries')
+        .set({ fileId: null })
+        .where('batchId', '=', batch.id)
+        .where(isSignedFile('batchEntries.fileId'))
+        .execute();
+    const sent = entriesOf(tx, batch).where('state', 'in', ['saved', 'replaced']);
+    await tx.db
         .updateTable('documents')
         .set({ recalledAt: tx.now() })
-        .where('id', 'in', entriesOf(tx, batch).select('subjectId').where('state', '=', 'saved'))
-        .where('fileId', 'in', entriesOf(tx, batch).select('fileId').where('state', '=', 'saved'))
+        .where('id', 'in', sent.select('subjectId').where('state', '=', 'saved'))
+        .where('fileId', 'in', sent.select('fileId').where('state', '=', 'saved'))
         .execute();
+    const latest = tx.db
+        .selectFrom('documents')
+        .select('fileId')
+        .whereRef('documents.id', '=', 'documentVersions.documentId');
+    await tx.db
+        .deleteFrom('documentVersions')
+        .where('id', 'in', sent.select('fileId'))
+        .where('id', '!=', latest)
+        .execute();
+}
 
 /** The earlier file becomes the next version, since a version that may have been confirmed never changes. */
 async function bringBack(tx, actor, document, { fileId }) {
@@ -87,10 +139,7 @@ export const documentBatches = {
 
     inputFields: documentBatchFields,
     identityOf: (input) => [termsOf(input)],
-    async prepare(ctx, viewer, input) {
-        await checkCategory(ctx, viewer, input.category);
-        return { details: termsOf(input) };
-    },
+    prepare,
 
     isMonthly: false,
     sentLike,
@@ -98,8 +147,14 @@ export const documentBatches = {
     endAccess,
     withdraw,
     views: {
-        batchFields: { title: z.string(), category: z.string(), requiresAck: z.boolean() },
-        batch: ({ details }) => details,
+        batchFields: {
+            title: z.string(),
+            category: z.string(),
+            requiresAck: z.boolean(),
+            requiresSignature: z.boolean(),
+            ackDueDay: z.string().nullable(),
+        },
+        batch: ({ details }) => ({ requiresSignature: false, ackDueDay: null, ...details }),
         entryFields: { documentId: z.string().nullable() },
         entry: ({ subjectId = null }) => ({ documentId: subjectId }),
     },

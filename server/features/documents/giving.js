@@ -4,6 +4,7 @@ import { inChunks } from '../../platform/database/rows.js';
 import { checkAudience, saveAudience } from '../../core/audiences/index.js';
 import { audit } from '../../core/audit/index.js';
 import { personInScope } from '../../core/people/index.js';
+import { checkSignable } from '../signatures/index.js';
 import { ownerOf, viewersOf } from './access.js';
 import { checkCategory } from './categories.js';
 import { tellOf } from './events.js';
@@ -17,12 +18,12 @@ import { describe, say } from './wording.js';
 async function insertDocuments(
     tx,
     sender,
-    { title, category, expiresOn = null, requiresAck, ackDueDay },
+    { title, category, expiresOn = null, requiresAck, requiresSignature = false, ackDueDay },
     items,
 ) {
     const seqs = await tx.nextSeqs(items.length);
     const rows = items.map(({ id = randomUUID(), fileId, employeeId = null, audienceId = null }, index) => ({
-        ...{ id, fileId, employeeId, audienceId, title, category, expiresOn },
+        ...{ id, fileId, employeeId, audienceId, title, category, expiresOn, requiresSignature },
         seq: seqs[index],
         companyId: sender.companyId,
         uploaderId: sender.id,
@@ -36,7 +37,7 @@ async function insertDocuments(
     await keepVersions(tx, sender, rows);
     await indexDocuments(tx, rows);
     if (expiresOn) for (const row of rows) await planExpiryNotice(tx, row);
-    return saveTerms(tx, sender, rows, { requiresAck, ackDueDay });
+    return saveTerms(tx, sender, rows, { requiresAck: requiresSignature || requiresAck, ackDueDay });
 }
 
 /**
@@ -53,6 +54,7 @@ export async function giveDocument(ctx, viewer, request) {
     const { fileId, employeeId, audience } = request;
     await checkCategory(ctx, viewer, request.category);
     if (employeeId) await personInScope(ctx, viewer, 'documents', employeeId);
+    if (request.requiresSignature) await checkSignable(ctx, viewer, fileId);
     const isDespiteName = await checkRecipient(ctx, viewer, employeeId, request);
     return ctx.transaction(async (tx) => {
         const once = { table: 'documents', id: request.id, owner: { uploaderId: viewer.id } };

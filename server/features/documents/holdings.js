@@ -2,6 +2,7 @@ import { DOCUMENT_CATEGORIES, documentFileName } from '../../../rules/documents.
 import { phrases } from '../../../rules/wording.js';
 import { forgetInAudit } from '../../core/audit/index.js';
 import { eraseVersions } from '../../core/confirmations/index.js';
+import { eraseSignatures } from '../signatures/index.js';
 import { categoriesOf, categoryName } from './categories.js';
 import { eraseDocument } from './withdrawal.js';
 
@@ -34,12 +35,21 @@ export const holdings = {
                 [...DOCUMENT_CATEGORIES, ...(await categoriesOf(ctx, viewer)).map(({ id }) => id)].map(
                     (kind) => ({ kind, name: categoryName(kind) }),
                 ),
-            rowsOf: (ctx, category) =>
-                ctx.db
+            /** A person's signed copy of a shared document is retained as if it were their own. */
+            rowsOf(ctx, category) {
+                const filed = ctx.db
                     .selectFrom('documents')
-                    .select('employeeId')
                     .where('category', '=', category)
-                    .where('recalledAt', 'is', null),
+                    .where('recalledAt', 'is', null);
+                const signed = filed
+                    .innerJoin('signatures', 'signatures.documentId', 'documents.id')
+                    .select('signatures.employeeId')
+                    .where('documents.employeeId', 'is', null)
+                    .where('signatures.kind', '=', 'signed');
+                return ctx.db
+                    .selectFrom(filed.select('employeeId').unionAll(signed).as('held'))
+                    .select('employeeId');
+            },
         },
         async erase(tx, { person, actor, kind: category }) {
             const documents = await documentsOf(tx, person)
@@ -48,6 +58,11 @@ export const holdings = {
                 .execute();
             const ids = documents.map(({ id }) => id);
             for (const document of documents) await eraseDocument(tx, actor, document);
+            const filed = tx.db
+                .selectFrom('documents')
+                .select('id')
+                .where((eb) => eb.and({ companyId: person.companyId, category }));
+            await eraseSignatures(tx, { documentIds: filed, employeeId: person.id });
             await eraseVersions(tx, ids);
             await forgetInAudit(tx, ids);
         },

@@ -99,7 +99,7 @@ async function shown(ctx, viewer, { items, nextCursor }, q) {
 /** A page of documents that the viewer manages. `q` finds by title, text or owner. */
 export async function pageOfManaged(ctx, viewer, managed, { q, category, ...page }) {
     const documents = managed.$call(inCategory(category));
-    const details = withDetails(viewer);
+    const details = withDetails(ctx, viewer);
     if (q && page.sort === NEWEST_FIRST)
         return shown(ctx, viewer, await newestMatches(ctx, viewer, documents.$call(details), q, page), q);
     const matching = documents.$if(Boolean(q), (all) =>
@@ -118,7 +118,7 @@ async function pageOfFile(ctx, viewer, person, visible, { q, category, ...page }
     const rows = await sortedPage(
         ctx,
         matching.$call(inCategory(category)),
-        withDetails(viewer, person),
+        withDetails(ctx, viewer, person),
         page,
     );
     const { items, nextCursor } = await shown(ctx, viewer, rows, q);

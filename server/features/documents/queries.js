@@ -4,6 +4,7 @@ import { forbidden, found } from '../../platform/errors.js';
 import { wasOpenedBy } from '../../core/opens/index.js';
 import { withColleague } from '../../core/people/index.js';
 import { reachCounts, withReceipt, withTerms } from '../../core/confirmations/index.js';
+import { hasSignatureFor } from '../signatures/index.js';
 import { heldBy, managedBy, recordVisibleTo } from './access.js';
 import { documentView } from './views.js';
 import { say } from './wording.js';
@@ -28,7 +29,7 @@ export async function managedDocument(ctx, viewer, id) {
 }
 
 export const withDetails =
-    (viewer, reader = viewer) =>
+    (ctx, viewer, reader = viewer) =>
     (documents) =>
         documents
             .selectAll('documents')
@@ -38,11 +39,12 @@ export const withDetails =
             .select((eb) => [
                 heldBy(viewer)(eb).as('isAddressed'),
                 managedBy(viewer)(eb).as('isManaged'),
+                hasSignatureFor(ctx, viewer, 'documents.id')(eb).as('hasSignatures'),
                 wasOpenedBy(viewer.id, 'documents.fileId')(eb).as('wasOpened'),
             ]);
 
 export async function readDocument(ctx, viewer, id) {
-    const row = await recordOf(ctx, viewer, id).$call(withDetails(viewer)).executeTakeFirst();
+    const row = await recordOf(ctx, viewer, id).$call(withDetails(ctx, viewer)).executeTakeFirst();
     return documentView(ctx, viewer, found(row, say.gone()));
 }
 

@@ -20,6 +20,7 @@ export const sharedDocumentSchema = z.object({
     revision: z.int(),
     note: nullableText,
     requiresAck: z.boolean(),
+    requiresSignature: z.boolean(),
     ackVersion: z.int(),
     ackDueDay: nullableText,
     expiresOn: nullableText,
@@ -38,7 +39,15 @@ export const documentSchema = sharedDocumentSchema.extend({
     /** In someone else's file: whether that person has confirmed it. */
     holderConfirmed: z.boolean().nullable(),
     isNew: z.boolean(),
-    can: z.object({ manage: z.boolean(), edit: z.boolean(), seeAllOpens: z.boolean(), askHr: z.boolean() }),
+    /** Whether a version has a signature that the viewer may see. */
+    hasSignatures: z.boolean(),
+    can: z.object({
+        manage: z.boolean(),
+        edit: z.boolean(),
+        withdraw: z.boolean(),
+        seeAllOpens: z.boolean(),
+        askHr: z.boolean(),
+    }),
     reach: reachCountsSchema.nullable(),
     /** In a search result: the page that has the words, the `term` to find there, and what stands around it. */
     match: z
@@ -64,7 +73,11 @@ export const versionSchema = z.object({
 
 const employeeOf = colleagueOf('employee');
 
-export const sharedDocumentView = (row) => ({ ...row, filePath: `/files/${row.fileId}/link` });
+export const sharedDocumentView = (row) => ({
+    ...row,
+    requiresSignature: Boolean(row.requiresSignature),
+    filePath: `/files/${row.fileId}/link`,
+});
 
 export async function documentView(ctx, viewer, row) {
     const [isAddressed, isManaged] = [Boolean(row.isAddressed), Boolean(row.isManaged)];
@@ -74,6 +87,7 @@ export async function documentView(ctx, viewer, row) {
         audience: isManaged && !row.employeeId ? await loadAudience(ctx, row.audienceId) : null,
         isAddressed,
         requiresAck: Boolean(row.requiresAck),
+        hasSignatures: Boolean(row.hasSignatures),
         holderConfirmed: null,
         isNew: isAddressed && !row.wasOpened,
         can: abilitiesOver(viewer, { ...row, isAddressed, isManaged }),

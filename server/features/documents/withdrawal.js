@@ -4,6 +4,7 @@ import { noteErased } from '../../core/batches/index.js';
 import { deleteSubject, recallSubjects } from '../../core/confirmations/index.js';
 import { deleteFiles } from '../../core/files/index.js';
 import { forgetOpens } from '../../core/opens/index.js';
+import { checkUnsigned, eraseSignatures } from '../signatures/index.js';
 import { ownerOf, viewersOf } from './access.js';
 import { tellGone } from './events.js';
 import { cancelExpiryNotice } from './expiry.js';
@@ -20,6 +21,8 @@ import { describe, namesOf, say } from './wording.js';
 export async function withdrawDocuments(tx, documents, addressOf = ownerOf) {
     for (const chunk of inChunks(documents)) {
         const ids = chunk.map(({ id }) => id);
+        await checkUnsigned(tx, chunk);
+        await eraseSignatures(tx, { documentIds: ids });
         await recallSubjects(tx, ids);
         await deleteFiles(tx, await fileIdsOf(tx, ids));
         await tx.db.updateTable('documents').set({ note: null }).where('id', 'in', ids).execute();
@@ -55,6 +58,7 @@ export const recallDocument = (ctx, viewer, id) =>
 /** Nothing stays but the versions that someone confirmed, which go to the record of confirmations. */
 export async function eraseDocument(tx, viewer, document) {
     const { id } = document;
+    await eraseSignatures(tx, { documentIds: [id] });
     const kept = await deleteSubject(tx, id);
     await noteErased(tx, viewer, await fileIdsOf(tx, [id]));
     await deleteFiles(
@@ -72,6 +76,7 @@ export const deleteDocument = (ctx, viewer, id) =>
     ctx.transaction(async (tx) => {
         await lockDocument(tx, id);
         const document = await managedDocument(tx, viewer, id);
+        await checkUnsigned(tx, [document]);
         await eraseDocument(tx, viewer, document);
         const summary = document.employeeId ? say.deletedPersonal(namesOf(document)) : say.deletedShared();
         await audit(tx, viewer, { action: 'document.deleted', subjectId: id, summary });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '../../../rules/days.js';
 import { verifyRecords } from '../../core/confirmations/index.js';
+import { SAMPLE_PASSWORD } from '../../demo/client.js';
 import { sendBatch } from '../../demo/payroll.js';
 import { makePdf } from '../../demo/pdf.js';
 import { json } from '../../platform/database/rows.js';
@@ -47,9 +48,13 @@ async function busyPerson(company) {
         employeeId: person.id,
         title: word(),
         text: word(),
-        requiresAck: true,
+        requiresSignature: true,
     });
-    await person.post(`/documents/${contract.id}/acknowledge`, { version: 1 });
+    await person.post(`/documents/${contract.id}/sign`, {
+        version: 1,
+        name: word(),
+        password: SAMPLE_PASSWORD,
+    });
     const payslip = () => makePdf([`Employee: ${fullName}`, 'Net pay: 900.00']);
     const colleague = await company.hire({ fullName: 'Bo Tarn' });
     const files = {
@@ -80,11 +85,12 @@ test('a person downloads all that is held about them, and HR does once they have
         'requests',
         'requestMessages',
         'documents',
+        'signatures',
         'payslips',
         'moods',
     ])
         assert.equal(data[part].length, 1, part);
-    assert.equal(data.confirmations.length, 2);
+    assert.equal(data.confirmations.length, 3);
     assert.equal(data.moods[0].text, ada.note);
     const folders = new Set(Object.keys(files).map((path) => path.split('/')[0]));
     assert.deepEqual([...folders].sort(), [
@@ -94,6 +100,7 @@ test('a person downloads all that is held about them, and HR does once they have
         'Payslips',
         'Posts',
         'Requests',
+        'Signatures',
         'data.json',
         'data.pdf',
     ]);
@@ -142,7 +149,7 @@ test('an erased person leaves no name or text, the record still verifies, and th
     assert.deepEqual(after.notes, [], 'A note that went alone would show who wrote it.');
     assert.deepEqual(
         (await admin.get(`/posts/${ada.news.id}/confirmations`)).items.map(({ employeeId }) => employeeId),
-        [ada.id],
+        [ada.id, ada.id],
     );
     await assert.rejects(admin.post(`/people/${ada.id}/reactivate`), { status: 404 });
     for (const url of ['/audit', '/people', '/payslip-batches', '/moderation', '/requests', '/notifications'])

@@ -6,6 +6,7 @@ import { typeset } from './typeset.js';
 const MARGIN = 56;
 const GAP = 8;
 const LOGO = { width: 120, height: 36 };
+const DRAWING_HEIGHT = 80;
 const LINE_HEIGHT = 1.45;
 const [INK, FAINT, RULE] = ['#111827', '#4b5563', '#d1d5db'];
 
@@ -156,7 +157,28 @@ function paginate(doc, blocks, { top, isRightToLeft }) {
         y = at + size;
     }
 
-    const others = { facts, table, qr, newPage };
+    function drawing({ path, width, height }) {
+        const scale = DRAWING_HEIGHT / height;
+        makeRoom(DRAWING_HEIGHT);
+        const [x, top] = [isRightToLeft ? MARGIN + WIDTH - width * scale : MARGIN, y];
+        pages
+            .at(-1)
+            .push(() =>
+                doc
+                    .save()
+                    .translate(x, top)
+                    .scale(scale)
+                    .path(path)
+                    .lineWidth(4)
+                    .lineCap('round')
+                    .lineJoin('round')
+                    .stroke(INK)
+                    .restore(),
+            );
+        y += DRAWING_HEIGHT;
+    }
+
+    const others = { drawing, facts, table, qr, newPage };
     for (const [kind, content] of blocks.flatMap(Object.entries))
         if (others[kind]) others[kind](content);
         else paragraph(content, STYLES[kind]);

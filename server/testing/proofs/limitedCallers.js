@@ -35,6 +35,7 @@ const OPEN_TO_LEAVERS = [
     'GET /documents/:id/text',
     'GET /documents/:id/opens',
     'POST /documents/:id/opens',
+    'GET /documents/:id/signatures',
     'GET /document-archives',
     'GET /payslips',
     'GET /payslips/:id',

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { GRANTABLE } from '../../../rules/permissions.js';
 import { startSession } from '../../core/sessions/index.js';
+import { SAMPLE_PASSWORD } from '../../demo/client.js';
 import { makePdf } from '../../demo/pdf.js';
 import { makePhoto } from '../media.js';
 import { enrol } from '../secondFactor.js';
@@ -54,14 +55,14 @@ export function thingsOf({ hub, owner, hr, company, pairKiosk }, keep) {
         return kept(seenBy, { ...(await hr.post('/posts', { ...post, ...fields })), fileId: fileIds[0] });
     }
 
-    async function document(audience) {
+    async function document(terms) {
         const seenBy = ownerOr('documents');
         const fields = {
             fileId: await file(hr, 'document', seenBy),
             title: words(seenBy),
             category: 'contract',
         };
-        return kept(seenBy, await hr.post('/documents', { ...fields, ...audience, requiresAck: true }));
+        return kept(seenBy, await hr.post('/documents', { ...fields, ...terms, requiresAck: true }));
     }
 
     /** An uploaded payslip of the owner's, for a month of its own. */
@@ -169,6 +170,13 @@ export function thingsOf({ hub, owner, hr, company, pairKiosk }, keep) {
             return opened;
         },
         policy: () => document({ audience: { deptIds: department } }),
+        contractToSign: () => document({ employeeId: owner.id, requiresSignature: true }),
+        async signature() {
+            const { id, seenBy } = await make.contractToSign();
+            const signing = { version: 1, name: words(seenBy), password: SAMPLE_PASSWORD };
+            const signature = await owner.post(`/documents/${id}/sign`, signing);
+            return kept(seenBy, { ...signature, fileId: keep(signature.signedFileId, seenBy) });
+        },
         batch: () => batch(),
         draftBatch: () => batch({ draft: true }),
         unmatchedBatch: () => batch({}, '777'),

@@ -61,9 +61,14 @@ export function useBatchActions(id, batch) {
     async function recall() {
         const agreed = await confirm({
             title: sentencesOf(kind).recall({ count: batch.counts.saved }),
-            message: t(
-                'They leave the employees’ apps and their links stop working. Whatever they replaced comes back. Copies that people saved stay with them.',
-            ),
+            message: [
+                t(
+                    'They leave the employees’ apps and their links stop working. Whatever they replaced comes back. Copies that people saved stay with them.',
+                ),
+                batch.requiresSignature && t('Those that have been signed are not recalled.'),
+            ]
+                .filter(Boolean)
+                .join(' '),
             action: t('Recall'),
             danger: true,
         });

@@ -74,6 +74,25 @@ export const ExpiryField = () => (
     />
 );
 
+/** What HR asks of a document's readers: a signature, or else perhaps a confirmation. */
+export function RequestFields({ children = <ConfirmationFields /> }) {
+    const { values } = useFormState({ subscription: { values: true } });
+    return (
+        <>
+            <FormSwitch
+                name="requiresSignature"
+                label={t('Ask for a signature')}
+                hint={t('They sign with their password, and you both get a sealed copy.')}
+            />
+            {values.requiresSignature ? (
+                <FormCalendar optional name="ackDueDay" label={t('Sign by')} hint={t('Optional.')} />
+            ) : (
+                children
+            )}
+        </>
+    );
+}
+
 /** A switch that asks for confirmation, and while it is on the day by which. */
 export function ConfirmationFields({
     name = 'requiresAck',

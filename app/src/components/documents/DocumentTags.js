@@ -10,8 +10,11 @@ import { usePin } from './usePins';
 const OWED = { icon: 'exclamation-circle', tone: 'warning' };
 
 function owedTag(document, asHr) {
-    if (asHr) return document.holderConfirmed === false && { ...OWED, label: t('Not confirmed') };
-    return needsConfirming(document) && { ...OWED, label: t('Please confirm') };
+    const [lack, request] = document.requiresSignature
+        ? [t('Not signed'), t('Please sign')]
+        : [t('Not confirmed'), t('Please confirm')];
+    if (asHr) return document.holderConfirmed === false && { ...OWED, label: lack };
+    return needsConfirming(document) && { ...OWED, label: request };
 }
 
 /** What a document asks of someone. With `asHr`, the viewer's own standing is left out. */

@@ -53,6 +53,7 @@ function ManageDocument({ document: { id, employee, can } }) {
                     <MenuRow
                         icon="file-upload"
                         title={t('Upload a new version')}
+                        hint={!can.withdraw && t('What is signed can only be superseded')}
                         onPress={leadsTo('NewDocumentVersion', { id })}
                     />
                 </>
@@ -64,7 +65,7 @@ function ManageDocument({ document: { id, employee, can } }) {
                     onPress={() => navigation.navigate('Person', { id: employee.id, segment: 'documents' })}
                 />
             )}
-            {can.edit && (
+            {can.edit && can.withdraw && (
                 <MenuRow
                     icon="undo"
                     tone="warning"
@@ -74,7 +75,15 @@ function ManageDocument({ document: { id, employee, can } }) {
                     onPress={recall}
                 />
             )}
-            <MenuRow icon="trash-alt" tone="error" title={t('Delete')} trailing={false} onPress={remove} />
+            {can.withdraw && (
+                <MenuRow
+                    icon="trash-alt"
+                    tone="error"
+                    title={t('Delete')}
+                    trailing={false}
+                    onPress={remove}
+                />
+            )}
         </TitledGroup>
     );
 }

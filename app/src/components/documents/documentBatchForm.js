@@ -1,16 +1,10 @@
 import { documentBatchFields } from '../../../../rules/batches';
-import { t } from '../../i18n';
-import FormSwitch from '../form/FormSwitch';
-import { NameFields } from './DocumentFields';
+import { NameFields, RequestFields } from './DocumentFields';
 
 const Details = () => (
     <>
         <NameFields />
-        <FormSwitch
-            name="requiresAck"
-            label={t('Ask for confirmation')}
-            hint={t('Each person confirms that they have read theirs.')}
-        />
+        <RequestFields />
     </>
 );
 
@@ -19,5 +13,8 @@ export const documentBatchForm = {
     Details,
     fields: documentBatchFields,
     firstValues: { requiresAck: false },
-    toRequest: (input) => input,
+    toRequest: ({ ackDueDay, ...input }) => ({
+        ...input,
+        ...((input.requiresAck || input.requiresSignature) && { ackDueDay }),
+    }),
 };

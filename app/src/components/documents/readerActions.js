@@ -4,6 +4,12 @@ import { showOpens } from './OpensList';
 /** What a reader can do besides reading, as `{ title, hint, icon, run }`. */
 export const readerActions = (navigation, document) =>
     [
+        (document.hasSignatures || (document.requiresSignature && document.can.manage)) && {
+            title: t('Signatures'),
+            hint: t('With the sealed copies'),
+            icon: 'file-signature',
+            run: () => navigation.navigate('Signatures', { id: document.id }),
+        },
         document.can.seeAllOpens && {
             title: t('Who opened this'),
             hint: t('Every access, with name and time'),

@@ -12,4 +12,5 @@ import './batches';
 import './payslips';
 import './people';
 import './requests';
+import './signatures';
 import './retention';

@@ -1,6 +1,6 @@
 import { documentChangeSchema } from '../../../../rules/documents';
 import { useAudienceLabel } from '../../components/audience/audienceWords';
-import { ConfirmationFields, ExpiryField, NameFields } from '../../components/documents/DocumentFields';
+import { RequestFields, ExpiryField, NameFields } from '../../components/documents/DocumentFields';
 import { useCategories } from '../../components/documents/useCategories';
 import WithDocument from '../../components/documents/WithDocument';
 import FormAudience from '../../components/form/FormAudience';
@@ -29,16 +29,18 @@ const editedFields = () => ({
         label: t('Ask for confirmation'),
         bearsOn: ['ackDueDay'],
     },
+    requiresSignature: { label: t('Ask for a signature'), bearsOn: ['ackDueDay'] },
     ackDueDay: { label: t('Confirm by'), show: showDay },
     expiresOn: { label: t('Expires on'), show: showDay },
 });
 
-const inputOf = ({ title, category, audience, requiresAck, ackDueDay, expiresOn }) => ({
+const inputOf = ({ title, category, audience, requiresAck, requiresSignature, ackDueDay, expiresOn }) => ({
     title,
     category,
     ...(audience && { audience }),
-    requiresAck,
-    ackDueDay: (requiresAck && ackDueDay) || null,
+    requiresAck: requiresAck || requiresSignature,
+    requiresSignature,
+    ackDueDay: ((requiresAck || requiresSignature) && ackDueDay) || null,
     expiresOn: expiresOn ?? null,
 });
 
@@ -75,7 +77,7 @@ function EditForm({ document, onSaved }) {
                 </Card>
             )}
             <Card>
-                <ConfirmationFields />
+                <RequestFields />
                 <ExpiryField />
             </Card>
         </FormScreen>

@@ -1,5 +1,10 @@
 import { DOCUMENT_NOTE_MAX, newVersionSchema } from '../../../../rules/documents';
-import { ConfirmationFields, ExpiryField, PdfField } from '../../components/documents/DocumentFields';
+import {
+    ConfirmationFields,
+    ExpiryField,
+    PdfField,
+    RequestFields,
+} from '../../components/documents/DocumentFields';
 import { filedFor } from '../../components/documents/LeaverNote';
 import UploadForm from '../../components/documents/UploadForm';
 import WithDocument from '../../components/documents/WithDocument';
@@ -13,7 +18,7 @@ import { toastSuccess } from '../../utils/toast';
 /** The expiry date is sent only if it was changed, since a colleague may have changed it meanwhile. */
 const toInput = ({ ackDueDay, expiresOn, openedExpiry, ...values }) => ({
     ...values,
-    ...(values.reconfirm && ackDueDay && { ackDueDay }),
+    ...((values.reconfirm || values.requiresSignature) && ackDueDay && { ackDueDay }),
     ...(expiresOn !== openedExpiry && { expiresOn }),
 });
 
@@ -24,12 +29,18 @@ function NewDocumentVersionScreen({ navigation, route }) {
         toastSuccess(employee?.former ? filedFor(employee) : t('Version {version} sent', { version }));
         return navigation.goBack;
     }
-    const renderForm = ({ title, version, requiresAck, expiresOn }) => (
+    const renderForm = ({ title, version, requiresAck, requiresSignature, expiresOn }) => (
         <UploadForm
             title={t('New version')}
             submit={t('Send new version')}
             schema={newVersionSchema}
-            initialValues={{ files: [], reconfirm: true, expiresOn, openedExpiry: expiresOn }}
+            initialValues={{
+                files: [],
+                reconfirm: true,
+                requiresSignature,
+                expiresOn,
+                openedExpiry: expiresOn,
+            }}
             toInput={toInput}
             onSubmit={send}
         >
@@ -51,13 +62,15 @@ function NewDocumentVersionScreen({ navigation, route }) {
                 />
             </Card>
             <Card>
-                {requiresAck && (
-                    <ConfirmationFields
-                        name="reconfirm"
-                        label={t('Ask to confirm again')}
-                        hint={t('Turn this off for a small fix, and earlier confirmations stand.')}
-                    />
-                )}
+                <RequestFields>
+                    {requiresAck && (
+                        <ConfirmationFields
+                            name="reconfirm"
+                            label={t('Ask to confirm again')}
+                            hint={t('Turn this off for a small fix, and earlier confirmations stand.')}
+                        />
+                    )}
+                </RequestFields>
                 <ExpiryField />
             </Card>
         </UploadForm>

@@ -2,7 +2,7 @@ import { newDocumentSchema } from '../../../../rules/documents';
 import { changesBetween } from '../../../../rules/edits';
 import { useFirstAudience } from '../../components/audience/audienceWords';
 import {
-    ConfirmationFields,
+    RequestFields,
     ExpiryField,
     NameFields,
     PdfField,
@@ -35,7 +35,8 @@ const sharedContractQuestion = () => ({
 
 const toInput = ({ isShared, employeeId, audience, ackDueDay, ...values }) => ({
     ...values,
-    ...(values.requiresAck && { ackDueDay }),
+    ...((values.requiresAck || values.requiresSignature) && { ackDueDay }),
+    ...(values.requiresSignature && { requiresAck: true }),
     ...(isShared ? { audience } : { employeeId }),
 });
 
@@ -106,7 +107,7 @@ function UploadDocumentScreen({ navigation, route }) {
                         )}
                     </Card>
                     <Card>
-                        <ConfirmationFields />
+                        <RequestFields />
                         <ExpiryField />
                     </Card>
                 </>

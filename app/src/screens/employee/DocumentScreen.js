@@ -11,6 +11,7 @@ import { useDocument } from '../../components/documents/useDocument';
 import WithFile from '../../components/documents/WithFile';
 import ConfirmBar from '../../components/reach/ConfirmBar';
 import ReadingPane from '../../components/reading/ReadingPane';
+import SignBar from '../../components/signatures/SignBar';
 import BlankSlate from '../../components/ui/BlankSlate';
 import { offer } from '../../components/ui/dialogs';
 import Loaded from '../../components/ui/Loaded';
@@ -76,7 +77,11 @@ function Reader({ document, start }) {
             </WithFile>
             {isReadable && isOwn && document.requiresAck && (
                 <Band>
-                    <ConfirmBar subjectType="document" subject={document} />
+                    {document.requiresSignature ? (
+                        <SignBar document={document} />
+                    ) : (
+                        <ConfirmBar subjectType="document" subject={document} />
+                    )}
                 </Band>
             )}
         </>

@@ -101,6 +101,9 @@ const UNMATCHED = {
     ...{ employeeId: null, suggestedEmployeeId: null, fileId: null, sha256: null },
 };
 
+/** A checked entry that its kind cannot send after all. It is listed with the reason, and not kept. */
+export const asUnusable = (entry, reason) => ({ ...entry, ...UNMATCHED, path: undefined, reason });
+
 /** A verdict with a `path` is on a part of the file. An unusable file is listed and not kept. */
 function entryOf({ name, fileId = null, path, size, sha256 = null }, { isUnusable, ...verdict }) {
     const source = isUnusable || verdict.path ? { name } : { name, fileId, path, size, sha256 };

@@ -1,0 +1,2 @@
+export const openSignedCopy = (navigation, { signedFileId }, { title }) =>
+    navigation.navigate('File', { fileId: signedFileId, title });
