@@ -32,7 +32,9 @@ export function workerPool({ mostWorkers = Math.min(4, availableParallelism()), 
     function workerFor(task) {
         const growthOf = ({ peaks }) => weightOf(peaksWith(peaks, task)) - weightOf(peaks);
         const room = WORKERS_MEGABYTES - totalWeight();
-        const [best] = idle().sort((one, other) => growthOf(one) - growthOf(other));
+        const [best] = idle()
+            .reverse()
+            .sort((one, other) => growthOf(one) - growthOf(other));
         if (best && growthOf(best) <= room) return best;
         const fits = workers.size < mostWorkers && weightOf(peaksWith({}, task)) <= room;
         return fits || workers.size === 0 ? { ...start(), peaks: {} } : undefined;
@@ -40,6 +42,8 @@ export function workerPool({ mostWorkers = Math.min(4, availableParallelism()), 
 
     async function perform(worker, task) {
         clearTimeout(worker.idleTimer);
+        // The set stays in order of use, so that the one which makes room is the least used.
+        workers.delete(worker);
         workers.add(Object.assign(worker, { isBusy: true, peaks: peaksWith(worker.peaks, task) }));
         const outcome = worker.run(task);
         await outcome.catch(() => {});
