@@ -82,9 +82,3 @@ export const grantSchema = z.object({
 export const grantsSchema = z.object({ grants: z.array(grantSchema).max(MOST_GRANTS) });
 
 export const newCodeSchema = z.object({ byMailOnly: z.boolean().default(false) });
-
-export const rosterImportSchema = z.object({
-    fileId: idField,
-    dryRun: z.boolean().default(false),
-    mailInvites: z.boolean().default(true),
-});

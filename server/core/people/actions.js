@@ -42,7 +42,7 @@ function checkDays({ leavingDay, filesUntilDay }) {
     if (filesUntilDay && !(leavingDay && leavingDay <= filesUntilDay)) throw invalid(say.filesAfterLeaving());
 }
 
-async function keepAnAdmin(tx, person) {
+export async function keepAnAdmin(tx, person) {
     if (person.role !== 'admin') return;
     const staying = othersIn(tx, person).where('status', '=', 'active').where('leavingDay', 'is', null);
     if (await hasAny(staying.where('role', '=', 'admin'))) return;

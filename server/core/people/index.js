@@ -1,4 +1,4 @@
-export { addPerson, newPersonRow, savePerson } from './actions.js';
+export { addPerson, keepAnAdmin, newPersonRow, savePerson } from './actions.js';
 export { findAdmin, newCodeForAdmin, newCodeSince } from './codes.js';
 export { peopleMoved, tellOfMany, tellOfRoster } from './events.js';
 export {
@@ -11,10 +11,13 @@ export {
     spendInvite,
 } from './invites.js';
 export { auditInvites, auditPerson } from './history.js';
+export { deactivate } from './leaving.js';
+export { checkPlace, joinGroups } from './moves.js';
 export { setPhoto } from './photos.js';
 export {
     PEOPLE_SORTS,
     companyOf,
+    employeesOf,
     lockRoster,
     matchingWords,
     numberFirst,

@@ -24,7 +24,8 @@ export const lockRoster = (tx, { companyId }) =>
 export const updatePerson = (tx, id, columns) =>
     tx.db.updateTable('employees').set(columns).where('id', '=', id).execute();
 
-const employeesOf = (ctx, { companyId }) =>
+/** A query over all of a company's people, with the names of their site and department. */
+export const employeesOf = (ctx, { companyId }) =>
     ctx.db
         .selectFrom('employees')
         .leftJoin('departments', 'departments.id', 'employees.departmentId')

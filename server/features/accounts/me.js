@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { utcOffsetsOf, utcOffsetsSchema } from '../../platform/timeZones.js';
+import { brandOf, brandSchema } from '../../core/company/index.js';
 import { companyOf, employeeSchema, readPerson } from '../../core/people/index.js';
 import { permissionsOf } from '../../core/permissions/index.js';
 
@@ -9,9 +10,7 @@ export const meSchema = employeeSchema.extend({
     permissions: z.array(z.string()),
     limitedAs: z.enum(LIMITED).nullable(),
     secondFactorResetAt: z.string().nullable(),
-    company: z.object({
-        id: z.string(),
-        name: z.string(),
+    company: brandSchema.extend({
         timeZone: z.string(),
         utcOffsets: utcOffsetsSchema,
         currency: z.string(),
@@ -30,6 +29,7 @@ export async function readMe(ctx, viewer) {
         limitedAs: LIMITED.includes(viewer.role) ? viewer.role : null,
         company: {
             ...company,
+            ...brandOf(company),
             language: company.language ?? 'en',
             utcOffsets: utcOffsetsOf(company.timeZone),
             sendsMail: Boolean(ctx.mail),

@@ -64,7 +64,12 @@ test('a new zone moves no stored day, and stored amounts keep their currency', a
     const { admin, hire } = await hub.company();
     const person = await hire({ leavingDay: '2099-03-01' });
     const dates = { startDate: '2099-01-01', endDate: '2099-01-02' };
-    const request = await person.post('/requests', { type: 'time_off', title: 'Away', ...dates });
+    const request = await person.post('/requests', {
+        type: 'time_off',
+        title: 'Away',
+        description: 'A trip',
+        ...dates,
+    });
     const { day } = await person.put('/mood', { score: 4 });
     await pay(admin, person, '01');
 

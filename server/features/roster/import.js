@@ -1,99 +1,90 @@
-import { ROSTER_COLUMNS } from '../../../rules/rosterColumns.js';
-import { foldText } from '../../../rules/text.js';
+import { FORMER_STATUSES } from '../../../rules/people.js';
 import { inSteps, pagesOf } from '../../platform/database/steps.js';
-import { readTable } from '../../platform/tables/index.js';
-import { word } from '../../platform/wording.js';
+import { invalid } from '../../platform/errors.js';
+import { groupIdsOf } from '../../core/audiences/index.js';
 import { audit } from '../../core/audit/index.js';
-import { ownUpload } from '../../core/files/index.js';
-import { tellOfMany, tellOfRoster } from '../../core/people/index.js';
-import { entryOf, layoutOf } from './entries.js';
+import { employeesOf, isBeyondToken, tellOfMany, tellOfRoster, unitNames } from '../../core/people/index.js';
+import { WHOLE_COMPANY, can } from '../../core/permissions/index.js';
 import { rosterPlanner } from './plan.js';
-import { departmentIds, saveChanges, saveNewPeople } from './save.js';
+import { readRoster, rememberChoices } from './reading/index.js';
+import { reportOf } from './report.js';
+import { saveChanges, saveLeavers, saveNewPeople } from './save.js';
+import { newUnitsIn } from './units.js';
 import { say } from './wording.js';
 
 /** Maps a long list a piece at a time, so that other calls are answered meanwhile. */
-async function inTurns(list, work) {
+async function inTurns(list, work, size) {
     const results = [];
-    for await (const chunk of inSteps(list)) results.push(...(await work(chunk)));
+    for await (const chunk of inSteps(list, size)) results.push(...(await work(chunk)));
     return results;
 }
 
-async function plannerFor(ctx, { companyId }) {
-    const planner = rosterPlanner();
-    const people = ctx.db
-        .selectFrom('employees')
-        .leftJoin('departments', 'departments.id', 'employees.departmentId')
-        .select([
-            'employees.id',
-            'employeeNumber',
-            'fullName',
-            'email',
-            'role',
-            'status',
-            'name as departmentName',
-        ])
-        .where('employees.companyId', '=', companyId);
-    for await (const page of pagesOf(people, { employeeNumber: 'string' })) page.forEach(planner.know);
-    return planner;
+async function planOf(ctx, viewer, records, { changeRoles, confirmIds }) {
+    const planner = rosterPlanner({
+        viewerId: viewer.id,
+        confirmIds,
+        changeRoles: changeRoles && can(viewer, 'administer', WHOLE_COMPANY),
+        isBeyond: (person) => isBeyondToken(viewer, person),
+    });
+    const groups = new Map((await unitNames(ctx, viewer, 'group')).map(({ id, name }) => [id, name]));
+    const formerIds = [];
+    for await (const page of pagesOf(employeesOf(ctx, viewer), { employeeNumber: 'string' }))
+        for (const person of page) {
+            planner.know({ ...person, groupNames: groupIdsOf(person).flatMap((id) => groups.get(id) ?? []) });
+            if (FORMER_STATUSES.includes(person.status)) formerIds.push(person.id);
+        }
+    await inTurns(records, (some) => some.map(planner.survey));
+    const steps = await inTurns(records, (some) =>
+        some.map((record) => ({ record, ...planner.decide(record) })),
+    );
+    const { leavers, absent } = planner.leaving();
+    return {
+        steps,
+        formerIds,
+        leavers,
+        // A file that could not be read says nothing of who is missing from it.
+        absent: records.length > 0 ? absent : [],
+        additions: steps.filter(({ entry }) => entry),
+        updates: steps.filter(({ changes = {} }) => Object.keys(changes).length > 0),
+    };
 }
 
-async function newDepartmentsIn(ctx, viewer, steps) {
-    const known = await departmentIds(ctx, viewer);
-    const fresh = new Map();
-    for (const name of new Set(steps.map(({ entry, changes }) => (entry ?? changes).departmentName))) {
-        const key = name && foldText(name);
-        if (key && !known.has(key) && !fresh.has(key)) fresh.set(key, name);
-    }
-    return [...fresh.values()];
+/** Only those whom the file gives a reason for. One who has gone already passes, so that a call can be repeated. */
+function checkLeavers({ leavers, absent, formerIds }, ids) {
+    const allowed = new Set([...leavers, ...absent].map(({ id }) => id).concat(formerIds));
+    if (!ids.every((id) => allowed.has(id))) throw invalid(say.notLeaving());
 }
+
+const LEAVERS_A_TURN = 50;
 
 /** Each turn commits by itself. An import that is cut short is finished by running it again. */
-async function apply(ctx, viewer, { additions, updates }, mailInvites) {
-    const saved = {
-        additions: await inTurns(additions, (steps) => saveNewPeople(ctx, viewer, steps, { mailInvites })),
-        updates: await inTurns(updates, (steps) => saveChanges(ctx, viewer, steps)),
-    };
+async function apply(ctx, viewer, plan, { choices, mailInvites, deactivateIds }) {
+    const additions = await inTurns(plan.additions, (steps) =>
+        saveNewPeople(ctx, viewer, steps, { mailInvites }),
+    );
+    await inTurns(plan.updates, (steps) => saveChanges(ctx, viewer, steps));
+    const ended = await inTurns(deactivateIds, (ids) => saveLeavers(ctx, viewer, ids), LEAVERS_A_TURN);
     await ctx.transaction(async (tx) => {
-        const added = saved.additions.filter(({ id }) => id).length;
-        const summary = say.imported({ added, updated: updates.length });
+        await rememberChoices(tx, viewer, choices);
+        const added = additions.filter(({ id }) => id).length;
+        const summary = say.imported({ added, updated: plan.updates.length });
         await audit(tx, viewer, { action: 'people.imported', summary });
-        const tell = updates.length > 0 ? tellOfMany : tellOfRoster;
-        tell(tx, viewer);
+        (plan.updates.length + ended.length > 0 ? tellOfMany : tellOfRoster)(tx, viewer);
     });
-    return saved;
+    return { additions, deactivated: ended.length };
 }
 
-const NOT_GIVEN = { id: null, inviteCode: null, departmentName: null, role: 'employee' };
-
-export async function importRoster(ctx, viewer, { fileId, dryRun, mailInvites }) {
-    const table = await readTable(ctx, await ownUpload(ctx, viewer, fileId, ['import']), ROSTER_COLUMNS);
-    const layout = layoutOf(table);
-    const { decide } = await plannerFor(ctx, viewer);
-    const steps = await inTurns(table.rows, (records) =>
-        records.map((record) => ({ row: record.row, ...decide(record.row, entryOf(record, layout)) })),
-    );
-    const matched = steps.filter(({ person }) => person);
-    const plan = {
-        additions: steps.filter(({ entry }) => entry),
-        updates: matched.filter(({ changes }) => Object.keys(changes).length > 0),
+export async function importRoster(ctx, viewer, input) {
+    const { records, choices, ...reading } = await readRoster(ctx, viewer, input);
+    if (reading.missing.length > 0 && !input.dryRun) throw invalid(say.missingColumns());
+    const plan = await planOf(ctx, viewer, records, input);
+    checkLeavers(plan, input.deactivateIds);
+    const entries = [...plan.additions, ...plan.updates].map(({ entry, changes }) => entry ?? changes);
+    const newUnits = {
+        newSites: await newUnitsIn(ctx, viewer, 'site', entries),
+        newDepartments: await newUnitsIn(ctx, viewer, 'department', entries),
+        newGroups: await newUnitsIn(ctx, viewer, 'group', entries),
     };
-    const newDepartments = await newDepartmentsIn(ctx, viewer, [...plan.additions, ...plan.updates]);
-    const { additions, updates } = dryRun ? plan : await apply(ctx, viewer, plan, mailInvites);
-    return {
-        created: additions
-            .filter(({ entry }) => entry)
-            .map(({ entry, ...step }) => ({ ...NOT_GIVEN, ...step, ...entry })),
-        updated: updates.map(({ row, person, changes }) => ({
-            row,
-            ...person,
-            ...changes,
-            changed: Object.keys(changes),
-        })),
-        problems: [...steps, ...additions]
-            .filter(({ problem }) => problem)
-            .map(({ row, problem }) => ({ row, message: word(problem, viewer.language) })),
-        unchanged: matched.length - updates.length,
-        newDepartments,
-        columns: layout.titles,
-    };
+    const saved = input.dryRun ? {} : await apply(ctx, viewer, plan, { ...input, choices });
+    return { ...reading, ...newUnits, ...(await reportOf({ ...plan, ...saved }, viewer.language)) };
 }

@@ -1,75 +1,83 @@
 import { randomUUID } from 'node:crypto';
-import { foldText } from '../../../rules/text.js';
+import { CURRENT_STATUSES } from '../../../rules/people.js';
 import {
-    addUnit,
     auditInvites,
+    deactivate,
     issueInvites,
+    joinGroups,
+    keepAnAdmin,
     lockRoster,
     newPersonRow,
     peopleMoved,
     savePerson,
 } from '../../core/people/index.js';
+import { unitResolver } from './units.js';
 import { say } from './wording.js';
-
-/** The company's departments, by folded name. */
-export async function departmentIds(ctx, { companyId }) {
-    const all = await ctx.db
-        .selectFrom('departments')
-        .selectAll()
-        .where('companyId', '=', companyId)
-        .execute();
-    return new Map(all.map(({ sortName, id }) => [sortName, id]));
-}
-
-/** Returns a function that turns the `departmentName` among some fields into an id, adding the department if new. */
-async function departmentResolver(tx, viewer) {
-    const ids = await departmentIds(tx, viewer);
-    return async ({ departmentName: name, ...fields }) => {
-        if (!name) return fields;
-        const key = foldText(name);
-        if (!ids.has(key)) ids.set(key, (await addUnit(tx, viewer, 'department', { name })).id);
-        return { ...fields, departmentId: ids.get(key) };
-    };
-}
 
 /** Writes some steps of a plan in one transaction. Returns them as they turned out. */
 const inTurn = (write) => (ctx, viewer, steps, options) =>
     ctx.transaction(async (tx) => {
         await lockRoster(tx, viewer);
-        return write(tx, viewer, steps, { ...options, resolve: await departmentResolver(tx, viewer) });
+        return write(tx, viewer, steps, { ...options, resolve: unitResolver(tx, viewer) });
     });
+
+const rowsOf = (tx, ids) => tx.db.selectFrom('employees').selectAll().where('id', 'in', ids).execute();
+
+const UNFILLED = {
+    email: null,
+    phone: null,
+    siteId: null,
+    departmentId: null,
+    language: null,
+    leavingDay: null,
+    role: 'employee',
+};
 
 export const saveNewPeople = inTurn(async (tx, viewer, steps, { resolve, mailInvites }) => {
     const people = [];
-    for (const { entry } of steps) {
-        const fields = { id: randomUUID(), role: 'employee', departmentId: null, ...(await resolve(entry)) };
-        people.push(newPersonRow(tx, viewer, fields));
-    }
+    for (const { entry } of steps) people.push({ id: randomUUID(), ...UNFILLED, ...(await resolve(entry)) });
     const added = await tx.db
         .insertInto('employees')
-        .values(people)
+        .values(people.map(({ groupIds, ...fields }) => newPersonRow(tx, viewer, fields)))
         .onConflict((clash) => clash.doNothing())
-        .returning(['id', 'role'])
+        .returning(['id', 'role', 'email'])
         .execute();
     await auditInvites(tx, viewer, added);
     const mail = mailInvites && { ...viewer, priority: 'bulk' };
-    const ids = added.map(({ id }) => id);
-    await peopleMoved(tx, viewer, ids);
-    const codes = new Map((await issueInvites(tx, ids, { mail })).map((code, at) => [ids[at], code]));
+    const codes = new Map();
+    for (const hasAddress of [true, false]) {
+        const ids = added.filter(({ email }) => Boolean(email) === hasAddress).map(({ id }) => id);
+        const issued = await issueInvites(tx, ids, { mail: hasAddress && mail });
+        ids.forEach((id, at) => codes.set(id, issued[at]));
+    }
+    await joinGroups(
+        tx,
+        people.filter(({ id }) => codes.has(id)),
+    );
+    await peopleMoved(tx, viewer, [...codes.keys()]);
     return steps.map((step, at) => {
         const { id } = people[at];
         return codes.has(id)
             ? { ...step, id, inviteCode: codes.get(id) }
-            : { row: step.row, problem: say.overtaken() };
+            : { record: step.record, problem: say.overtaken() };
     });
 });
 
 export const saveChanges = inTurn(async (tx, viewer, steps, { resolve }) => {
     const ids = steps.map(({ person }) => person.id);
-    const current = await tx.db.selectFrom('employees').selectAll().where('id', 'in', ids).execute();
-    const byId = new Map(current.map((person) => [person.id, person]));
+    const byId = new Map((await rowsOf(tx, ids)).map((person) => [person.id, person]));
     for (const { person, changes } of steps)
         await savePerson(tx, viewer, byId.get(person.id), await resolve(changes));
     await peopleMoved(tx, viewer, ids);
     return steps;
+});
+
+export const saveLeavers = inTurn(async (tx, viewer, ids) => {
+    const current = (await rowsOf(tx, ids)).filter(({ status }) => CURRENT_STATUSES.includes(status));
+    for (const person of current) {
+        await keepAnAdmin(tx, person);
+        await deactivate(tx, viewer, person);
+    }
+    await peopleMoved(tx, viewer, ids);
+    return current;
 });

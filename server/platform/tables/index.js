@@ -5,6 +5,13 @@ import { say } from './wording.js';
 const MOST_BYTES = 25 * MEGABYTE;
 const worker = new URL('./table.worker.js', import.meta.url);
 
+/** Calls a worker's function with the `{ path, kind }` of a stored CSV or XLSX file, beside `input`. */
+export async function runOnTable(ctx, { facts: { kind }, variants: { full } }, url, name, input) {
+    if (!['text', 'sheet'].includes(kind)) throw wrongType(say.notATable());
+    if (full.size > MOST_BYTES) throw tooLarge(say.tooLarge({ megabytes: MOST_BYTES / MEGABYTE }));
+    return ctx.store.withPath(full.key, (path) => ctx.workers.run(url, name, { ...input, path, kind }));
+}
+
 /**
  * Reads a stored CSV or XLSX file (a row of `files`) on a thread. `columns` maps each key to the titles
  * that its column may have, best first; case, accents, spaces and punctuation do not count. The header is
@@ -15,10 +22,4 @@ const worker = new URL('./table.worker.js', import.meta.url);
  *   number as a spreadsheet shows it, and `cells` its trimmed text by key. `numbers` repeats those cells
  *   that a workbook holds as numbers. `fault` is a phrase where the cells cannot be trusted, or null.
  */
-export async function readTable(ctx, { facts: { kind }, variants: { full } }, columns) {
-    if (!['text', 'sheet'].includes(kind)) throw wrongType(say.notATable());
-    if (full.size > MOST_BYTES) throw tooLarge(say.tooLarge({ megabytes: MOST_BYTES / MEGABYTE }));
-    return ctx.store.withPath(full.key, (path) =>
-        ctx.workers.run(worker, 'readRows', { path, kind, columns }),
-    );
-}
+export const readTable = (ctx, file, columns) => runOnTable(ctx, file, worker, 'readRows', { columns });

@@ -10,6 +10,7 @@ export const say = phrases('table', {
     notATable: 'This file is not a CSV or XLSX table.',
     tooLarge: 'A table can be at most {megabytes} MB.',
     tooLong: 'A table can have at most {rows, number} rows.',
+    tooWide: 'A table can have at most {columns, number} columns.',
     workbookTooLarge: 'This workbook is too large. Save the table as CSV.',
     workbookDamaged: 'This workbook is damaged and cannot be read. Save it again as XLSX or CSV.',
 });

@@ -8,7 +8,6 @@ import {
     named,
     newcomer,
     ownDepartment,
-    table,
 } from '../inputs.js';
 import { HOLDERS_INSIDE, STAFF } from '../things.js';
 
@@ -36,13 +35,6 @@ export const rows = {
             ...ownDepartment(tools),
             siteId: tools.owner.siteId,
             groupIds: [(await tools.make.group()).id],
-        }),
-    ],
-    'POST /people/import': [
-        ANY_ADMIN,
-        null,
-        async (tools) => ({
-            fileId: await table(tools, ['Employee number,Name,E-mail', Object.values(newcomer())]),
         }),
     ],
     'GET /people/:id': [STAFF, 'person'],
@@ -79,7 +71,6 @@ export const rows = {
     ],
     'POST /audiences/preview': audienceRow,
     'POST /audiences/people': audienceRow,
-    'GET /invite-codes': [ANY_ADMIN],
     ...unitRows('department', ANY_MEMBER),
     ...unitRows('site', ANY_MEMBER),
     ...unitRows('group', anyHolding(...GRANTABLE)),
