@@ -18,7 +18,7 @@ export const ROSTER_COLUMNS = {
     employeeNumber: titles(
         pairs(`${PERSON}, payroll, badge, clock, file`, NUMBER),
         'personalnummer, personalnr, pers nr, pernr, mitarbeiternummer, mitarbeiter nr, mitarbeiter id',
-        'personeelsnummer, matricule, matricola, legajo, numer pracownika, nr pracownika, nr ewidencyjny',
+        'personeelsnummer, matricule, matricola, matrícula, legajo, numer pracownika, nr pracownika, nr ewidencyjny',
         pairs('número de, no de, no, número, id, código de, código', 'empleado, funcionário, colaborador'),
         'número mecanográfico, الرقم الوظيفي, رقم الموظف, badge',
         'id, number, nummer, número, código, no, nr',

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Stack from '../components/common/Stack';
 import Text from '../components/common/Text';
-import Logo from '../components/ui/Logo';
+import CompanyLogo from '../components/company/CompanyLogo';
 import { useSession } from '../hooks/useSession';
 import { themed } from '../theme/themed';
 import { sizes, space } from '../theme/tokens';
@@ -46,7 +46,7 @@ function SideRail({ state, navigation }) {
     return (
         <Stack gap="lg" role="navigation" style={[styles.rail, { paddingTop: top + space.md }]}>
             <Stack row style={styles.company}>
-                <Logo size={36} />
+                <CompanyLogo company={employee.company} size={36} />
                 <Text variant="subtitle" numberOfLines={2} style={styles.name}>
                     {employee.company.name}
                 </Text>

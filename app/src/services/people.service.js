@@ -1,16 +1,11 @@
-import { MINUTE } from '../../../rules/days';
 import { refetchOn } from '../store/liveEvents';
 import { defineEndpoints } from './endpoints';
-import { call } from './http.service';
 
-const ROSTER_TIMEOUT_MS = 5 * MINUTE;
 const topics = ['people', 'units', 'console', 'me'];
 
 const personAction =
     (action) =>
     ({ id, ...data }) => ({ method: 'POST', url: `/people/${id}/${action}`, data });
-
-const importRequest = (data) => ({ method: 'POST', url: '/people/import', data, timeout: ROSTER_TIMEOUT_MS });
 
 export const {
     usePeopleInfiniteQuery,
@@ -20,7 +15,6 @@ export const {
     useDeactivatePersonMutation,
     useReactivatePersonMutation,
     useNewCodeMutation,
-    useImportRosterMutation,
     useSetMyPhotoMutation,
     useChangePasswordMutation,
     useMovePeopleMutation,
@@ -36,7 +30,6 @@ export const {
     deactivatePerson: write({ query: personAction('deactivate'), topics }),
     reactivatePerson: write({ query: personAction('reactivate'), topics }),
     newCode: write({ query: personAction('code') }),
-    importRoster: write({ query: importRequest, topics }),
     setMyPhoto: write({ query: (data) => ({ method: 'PUT', url: '/me/photo', data }), topics }),
     changePassword: write({ query: (data) => ({ method: 'PUT', url: '/me/password', data }) }),
     movePeople: write({ query: (data) => ({ method: 'PATCH', url: '/people', data }), topics }),
@@ -45,7 +38,5 @@ export const {
         topics,
     }),
 }));
-
-export const previewRoster = (fileId) => call(importRequest({ fileId, dryRun: true }));
 
 refetchOn('people.changed', topics);

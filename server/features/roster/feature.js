@@ -11,6 +11,8 @@ import { endRun, latestRun, runSchema, runSubject, startRun } from './letters/ru
 import { reportSchema } from './report.js';
 import { say } from './wording.js';
 
+export { holdings } from './holdings.js';
+
 export const subjects = { welcomeLetters: runSubject };
 
 export const jobs = { 'roster.makeLetters': makeLetters, 'roster.endLetters': endRun };

@@ -2,7 +2,9 @@ import ActionButton from '../../components/common/ActionButton';
 import Stack from '../../components/common/Stack';
 import DiskWarning from '../../components/console/DiskWarning';
 import DueCard from '../../components/console/DueCard';
+import FirstSteps from '../../components/console/FirstSteps';
 import Greeting from '../../components/console/Greeting';
+import JoiningCard from '../../components/console/JoiningCard';
 import MenuRow from '../../components/ui/MenuRow';
 import MetricTile from '../../components/ui/MetricTile';
 import Page from '../../components/ui/Page';
@@ -51,6 +53,7 @@ function ConsoleScreen({ navigation }) {
             <Page onRefresh={refetch}>
                 <Greeting />
                 {permissions.includes('administer') && <DiskWarning />}
+                {permissions.includes('administer') && <FirstSteps />}
                 {error && (
                     <Strip
                         tone="error"
@@ -79,6 +82,7 @@ function ConsoleScreen({ navigation }) {
                         ))}
                 </Stack>
                 <DueCard rows={groups.flatMap(({ rows }) => rows)} figures={figures} />
+                <JoiningCard />
                 {groups.map(({ rows, ...group }) => (
                     <TitledGroup key={group.title} flush {...group}>
                         {rows.map(({ figure, ...row }) => (

@@ -40,7 +40,8 @@ export function sharedAddresses(grid, fields) {
 function nameOf(parts, names) {
     const whole = parts[names.indexOf('fullName')];
     // "Name" may be whole after all, with the first or last name repeated beside it.
-    const isWhole = whole && parts.every((part) => ` ${whole.replace(',', ' ')} `.includes(` ${part} `));
+    const spaced = (name) => ` ${name.replaceAll(',', '')} `;
+    const isWhole = whole && parts.every((part) => spaced(whole).includes(spaced(part)));
     return isWhole ? inSpokenOrder(whole) : parts.join(' ').trim();
 }
 
