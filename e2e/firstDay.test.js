@@ -16,11 +16,13 @@ test('from the set-up link to an announcement and a PDF that reach one person (a
     await admin.go(`setup?token=${await setupToken(hub.ctx)}`);
     await admin.fill({
         'Company name': 'Acme',
-        Currency: 'eur',
         'Your name': 'Ada Lima',
         'E-mail': 'ada@acme.example',
         Password: SAMPLE_PASSWORD,
     });
+    await admin.press(/^Currency:/);
+    await admin.fill({ Search: 'euro' });
+    await admin.choose(/^EUR/);
     await admin.press('Create company');
     for (const name of ['Sales', 'Legal']) await addDepartment(admin, name);
     const samCode = await invite(admin, { name: 'Sam Reis', number: '001', department: 'Sales' });

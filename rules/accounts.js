@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { isTimeZone } from './days.js';
+import { companyFields } from './company.js';
 import { emailField, lineField } from './fields.js';
 import { TOKEN_PERMISSIONS } from './permissions.js';
 import { faults } from './wording.js';
@@ -15,8 +15,6 @@ const say = faults('accountField', {
     notAServer: 'Enter an address such as hr.example.com.',
     enterFactor: 'Enter the code.',
     choosePermission: 'Choose at least one right.',
-    notATimeZone: 'Enter a time zone such as Europe/Lisbon.',
-    notACurrency: 'Enter a three-letter currency code such as EUR.',
     noSetupToken: 'Open the set-up link that the server printed.',
 });
 
@@ -109,12 +107,9 @@ export const passwordChangeSchema = z.object({
 });
 
 export const companySchema = z.object({
-    name: lineField('The company name', 120),
-    timeZone: lineField('The time zone', 64).refine(isTimeZone, say.notATimeZone()).default('UTC'),
-    currency: lineField('The currency', 16)
-        .toUpperCase()
-        .regex(/^[A-Z]{3}$/, say.notACurrency())
-        .default('USD'),
+    name: companyFields.name,
+    timeZone: companyFields.timeZone.default('UTC'),
+    currency: companyFields.currency.default('USD'),
     adminName: lineField('Your name', 120),
     adminEmail: emailField,
 });

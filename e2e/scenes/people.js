@@ -1,5 +1,4 @@
 import { drawPortrait } from '../../server/demo/portrait.js';
-import { chooseRoster } from '../flows/people.js';
 
 const people = (open) => ({ as: 'alex', path: 'console/people', open });
 
@@ -10,15 +9,6 @@ const person = (name, next) =>
         await admin.sees('Access');
         await next?.(admin);
     });
-
-const ROSTER = [
-    'Employee no.;First name;Last name;E-mail;Department;Role',
-    '000131;Nadia;Ferreira;nadia@tidewater.example;Operations;',
-    '000132;Ben;Osei;ben@tidewater.example;Customer Care;',
-    '000133;Iris;Tanner;iris@tidewater.example;People;HR',
-    '000134;Paulo;Neves;paulo.tidewater.example;Sales;',
-    '000104;Kwame;Mensah;kwame@tidewater.example;Engineering;',
-];
 
 export const scenes = {
     profile: { as: 'sofia', path: 'profile' },
@@ -44,15 +34,6 @@ export const scenes = {
         await admin.press('Create code');
         await admin.sees('Copy link');
     }),
-    'people-import': { as: 'alex', path: 'console/people/import' },
-    'people-import-preview': {
-        as: 'alex',
-        path: 'console/people/import',
-        async open(admin) {
-            await chooseRoster(admin, ROSTER);
-            await admin.sees('New people');
-        },
-    },
     'people-rights': person('Tomasz', (admin) => admin.press(/^Rights/)),
     'people-move': people(async (admin) => {
         if (admin.page.viewportSize().width < 900) await admin.press('Select several');

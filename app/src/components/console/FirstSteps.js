@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { BATCH_KINDS } from '../../config/batchKinds';
 import { t } from '../../i18n';
 import { useChangeCompanyMutation, useFirstStepsQuery } from '../../services/company.service';
 import { report } from '../../utils/toast';
@@ -26,7 +27,7 @@ const looks = () => ({
         hint: t('It is the first thing that they will see'),
     },
     payslips: {
-        screen: 'PayslipBatches',
+        screen: BATCH_KINDS.payslip.screens.upload,
         icon: 'file-invoice-dollar',
         title: t('Send payslips'),
         hint: t('Upload the PDFs from payroll'),

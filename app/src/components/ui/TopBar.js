@@ -11,10 +11,10 @@ import { sizes, space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
+import CompanyLogo from '../company/CompanyLogo';
 import Bell from '../notifications/Bell';
-import Logo from './Logo';
 
-/** A tab's bar has the logo and the bell; any other screen's has Back. `actions` are more round buttons. */
+/** A tab's bar has the company's logo and name, and the bell; any other screen's has Back. `actions` are more round buttons. */
 function TopBar({ title, actions }) {
     const styles = useStyles();
     const navigation = useNavigation();
@@ -22,18 +22,30 @@ function TopBar({ title, actions }) {
     const session = useSession();
     const isRoot = isTab || !hasTabs(session);
     const hasRail = useRailWidth() > 0;
+    const company = session.employee?.company;
     const { top } = useSafeAreaInsets();
     // A browser shows this as the page's title.
     useEffect(() => navigation.setOptions({ title }), [navigation, title]);
     return (
         <Stack row gap="sm" style={[styles.bar, { paddingTop: top + space.sm }]}>
             <View style={styles.end}>
-                {isRoot && <View style={styles.slot}>{!hasRail && <Logo size={36} />}</View>}
+                {isRoot && (
+                    <View style={styles.slot}>
+                        {!hasRail && <CompanyLogo company={company} size={36} widest={1.6} />}
+                    </View>
+                )}
                 {!isRoot && <RoundButton icon="arrow-left" label={t('Back')} onPress={navigation.goBack} />}
             </View>
-            <Text variant="title" role="heading" aria-level={1} numberOfLines={2} center style={styles.title}>
-                {title}
-            </Text>
+            <View style={styles.title}>
+                <Text variant="title" role="heading" aria-level={1} numberOfLines={2} center>
+                    {title}
+                </Text>
+                {isRoot && !hasRail && company && (
+                    <Text variant="caption" color="secondary" numberOfLines={1} center>
+                        {company.name}
+                    </Text>
+                )}
+            </View>
             <View style={[styles.end, styles.actions]}>
                 {actions}
                 {isTab && standingOf(session) === 'member' ? (
@@ -63,7 +75,7 @@ const useStyles = themed(({ colors }) => ({
         flexDirection: 'row',
         alignItems: 'center',
     },
-    slot: { width: sizes.touch },
+    slot: { minWidth: sizes.touch },
     actions: { justifyContent: 'flex-end', gap: space.sm },
     title: { flexShrink: 1 },
 }));

@@ -50,13 +50,8 @@ function WelcomeLettersScreen() {
                                         name="onlyWithoutEmail"
                                         label={t('Only those without an e-mail address')}
                                     />
-                                    <FormUnit name="siteId" kind="site" label={t('Site')} none={t('All')} />
-                                    <FormUnit
-                                        name="departmentId"
-                                        kind="department"
-                                        label={t('Department')}
-                                        none={t('All')}
-                                    />
+                                    <FormUnit name="siteId" kind="site" />
+                                    <FormUnit name="departmentId" kind="department" />
                                     <SubmitButton title={t('Make the letters')} />
                                 </TitledGroup>
                             )}

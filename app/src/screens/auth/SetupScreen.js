@@ -1,15 +1,22 @@
+import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { setupSchema } from '../../../../rules/accounts';
 import Entrance from '../../components/auth/Entrance';
+import RegionFields from '../../components/company/RegionFields';
 import FormText from '../../components/form/FormText';
 import SchemaForm from '../../components/form/SchemaForm';
 import SubmitButton from '../../components/form/SubmitButton';
 import TitledGroup from '../../components/ui/TitledGroup';
+import { useEntrance } from '../../hooks/useEntrance';
 import { t } from '../../i18n';
 import { enterThrough } from '../../store/session';
 
-function SetupScreen({ route }) {
+function SetupScreen({ route, navigation }) {
     const dispatch = useDispatch();
+    const { isSetUp } = useEntrance();
+    useEffect(() => {
+        if (isSetUp) navigation.reset({ routes: [{ name: 'SignIn' }] });
+    }, [isSetUp, navigation]);
     const initialValues = {
         token: route.params?.token ?? '',
         timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
@@ -24,19 +31,7 @@ function SetupScreen({ route }) {
             >
                 <TitledGroup title={t('Company')} icon="building">
                     <FormText name="name" label={t('Company name')} kind="name" />
-                    <FormText
-                        name="timeZone"
-                        label={t('Time zone')}
-                        kind="code"
-                        hint={t('Days and schedules follow it.')}
-                    />
-                    <FormText
-                        name="currency"
-                        label={t('Currency')}
-                        kind="code"
-                        placeholder={t('EUR')}
-                        hint={t('The three-letter code on your payslips.')}
-                    />
+                    <RegionFields />
                 </TitledGroup>
                 <TitledGroup title={t('You')} icon="user-shield" tone="violet">
                     <FormText name="adminName" label={t('Your name')} kind="name" />

@@ -1,14 +1,16 @@
 import { inviteLink } from '../../../../rules/accounts.js';
 import { letter } from '../wording.js';
 
-const QR_SIZE = 200;
+const QR_SIZE = 190;
+// A longer name is set smaller, so that the letter stays on one page.
+const LONGEST_BANNER = 32;
 
 /** One person's letter, as the blocks of platform/pdf/writer.js. One who has joined has no `code`, and is led to sign-in. */
 export function letterBlocks(person, { company, origin, lastDay }) {
     const { code, fullName, siteName, departmentName, employeeNumber: number } = person;
     const address = `${origin}/app/${code ? 'invite' : 'sign-in'}`;
     return [
-        { banner: fullName },
+        fullName.length <= LONGEST_BANNER ? { banner: fullName } : { caption: fullName },
         { caption: letter.number({ number }) },
         { caption: [siteName, departmentName].filter(Boolean).join(' · ') },
         { lead: letter.opening({ company: company.name }) },
