@@ -24,7 +24,7 @@ test('an admin previews and imports a roster, hands out its codes, and sees peop
         '007;Al Ek;al@acme.example;Sales',
         '008;Bo Li;bo.example;Sales',
     ]);
-    await desk.sees('Row 3');
+    await desk.sees('Row 3 · Bo Li');
     assert.equal((await admin.get('/people')).items.length, 1);
     await desk.press('Import 1 person');
     const [download] = await Promise.all([

@@ -19,7 +19,7 @@ async function refuseToOverwrite(file) {
 }
 
 // The key would let a backup's holder sign in to the live server, and an invite code is short enough to find from its hash.
-const LEFT_OUT = ['secrets', 'invites', 'attempts', 'jobHolds'];
+const LEFT_OUT = ['secrets', 'invites', 'welcomeLetters', 'attempts', 'jobHolds'];
 
 /** Writes one moment of the database as a SQLite file, whichever kind it is. */
 async function takeSnapshot(database, path) {
@@ -27,7 +27,11 @@ async function takeSnapshot(database, path) {
     else await withDatabase(openSqlite(path), (copy) => copyDatabase(database, copy, () => {}));
     await withDatabase(openSqlite(path), ({ transaction }) =>
         transaction(async (db) => {
-            for (const table of LEFT_OUT) await db.deleteFrom(table).execute();
+            // An older installation lacks some.
+            for (const { name } of await db.introspection.getTables())
+                if (LEFT_OUT.includes(name)) await db.deleteFrom(name).execute();
+            // Welcome letters have the codes in print.
+            await db.deleteFrom('files').where('subjectType', '=', 'welcomeLetters').execute();
             // The running server goes on to name these keys, and a restored one may share its bucket.
             await db.deleteFrom('jobs').where('name', '=', 'files.eraseUnnamed').execute();
         }),

@@ -86,11 +86,19 @@ test('a restored server erases nothing that was stored after its backup', async 
 
 test('a backup gives no way into the live server', async () => {
     await invite();
+    await admin.post('/welcome-letters');
+    await hub.settle();
+    const { fileId: letters } = (await admin.get('/welcome-letters')).run;
+    const { variants } = await hub.ctx.db
+        .selectFrom('files')
+        .selectAll()
+        .where('id', '=', letters)
+        .executeTakeFirst();
     const file = await backupNamed('stolen.tar');
     const bytes = await readFile(file);
     const { value: key } = await hub.ctx.db.selectFrom('secrets').selectAll().executeTakeFirst();
     const { nonce, codeHash } = await hub.ctx.db.selectFrom('invites').selectAll().executeTakeFirst();
-    for (const secret of [key, nonce, codeHash, admin.refreshToken])
+    for (const secret of [key, nonce, codeHash, admin.refreshToken, variants.full.key])
         assert.equal(bytes.includes(secret), false);
 
     const target = await emptyPlace();

@@ -2,6 +2,7 @@ import { lookUp } from '../../../rules/wording.js';
 import { clockIn } from '../../../rules/days.js';
 import { lightFormat } from 'date-fns';
 import { abilitiesOver, companyOf, personById } from '../../core/people/index.js';
+import { letterheadOf } from '../../core/company/index.js';
 import { canSeeSubject } from '../../platform/subjects.js';
 import { found } from '../../platform/errors.js';
 import { writePdf } from '../../platform/pdf/writer.js';
@@ -36,7 +37,7 @@ function linesOf(row) {
     return [row.text, facts.map((fact) => fact.join(': ')).join(' · ')].filter(Boolean).join('\n');
 }
 
-function readablePdf(ctx, viewer, person, timeZone, sections) {
+async function readablePdf(ctx, viewer, person, timeZone, sections) {
     const timeOf = (at = '') =>
         at.includes('T') ? lightFormat(clockIn(timeZone, at), 'yyyy-MM-dd HH:mm') : at;
     const columns = [
@@ -52,7 +53,11 @@ function readablePdf(ctx, viewer, person, timeZone, sections) {
     const title = say.exportTitle({ name: person.fullName });
     return writePdf(
         ctx,
-        { title, blocks: [{ title }, { note: say.exportNote({ timeZone }) }, ...blocks] },
+        {
+            title,
+            letterhead: await letterheadOf(ctx, viewer),
+            blocks: [{ title }, { note: say.exportNote({ timeZone }) }, ...blocks],
+        },
         viewer.language,
     );
 }

@@ -19,7 +19,7 @@ function guessOne(grid, at) {
     if (!guess) return {};
     const values = valuesAt(grid, at);
     // "Employee" and "Worker" hold a name in one export and a number in the next.
-    if (guess.key === 'fullName' && mostly(values, /^\S*\d$/))
+    if (guess.key === 'fullName' && !/n[ao]m|nazw/i.test(grid.titles[at]) && mostly(values, /^\S*\d$/))
         return { key: 'employeeNumber', rank: Infinity };
     // In many lists "Role" is the job title, and one of the jobs may well be called "Admin".
     if (guess.key === 'role' && !values.every((value) => ROLES.includes(value.toLowerCase()))) return {};
