@@ -52,7 +52,7 @@ function PostMenu({ post, onDeleted }) {
             },
             isLiveNews &&
                 post.requiresAck &&
-                permissions.includes('announce') && {
+                permissions?.includes('announce') && {
                     title: t('Tell in person'),
                     icon: 'comments',
                     run: () => navigation.navigate('InPerson', { subjectType: 'post', id }),

@@ -1,4 +1,5 @@
 import { MAILINGS } from '../../../../../rules/posts';
+import { useSession } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
 import Labelled from '../../common/Labelled';
 import { useFormField } from '../../form/useFormField';
@@ -10,6 +11,7 @@ export const mailingLabel = (mailing) =>
 /** What is mailed to those who have not seen an announcement. A must-read is always mailed, at least by its title. */
 function MailField({ requiresAck }) {
     const { value, onChange } = useFormField('mailing');
+    if (!useSession().employee.company.sendsMail) return null;
     const label = t('E-mail');
     const options = [...(requiresAck ? [] : [null]), ...MAILINGS].map((one) => ({
         value: one,
