@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SAMPLE_PASSWORD } from '../server/demo/client.js';
 import { pagesIn } from '../server/testing/documents.js';
 import { openMailbox } from '../server/testing/mailbox.js';
@@ -64,8 +65,12 @@ test('a must-read with a question is mailed in full, and confirmed only online w
     await reader.goOffline();
     await reader.sees(t('Your answers can be checked only when you are online.'));
     assert.ok(await reader.role('button', t('I have read this')).isDisabled());
-    await reader.page.waitForFunction(`(${storedOnDevice})().then((all) => all.includes('Anywhere'))`);
-    assert.doesNotMatch(await reader.page.evaluate(storedOnDevice), /"right(Choices)?":[^n]/);
+    let stored = '';
+    for (let tries = 0; !stored.includes('Anywhere'); tries++) {
+        assert.ok(tries < 100, 'The must-read is not kept offline.');
+        stored = await sleep(100).then(() => reader.page.evaluate(storedOnDevice));
+    }
+    assert.doesNotMatch(stored, /"right(Choices)?":[^n]/);
 
     await reader.context.setOffline(false);
     await reader.press(t('I have read this'));

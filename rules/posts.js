@@ -102,6 +102,8 @@ const OF_ONE_SENDING = [
     'publishAt',
     'endsAt',
     'draft',
+    // Every announcer reads the templates, and may have to answer these.
+    'questions',
     ...Object.values(AUDIENCE_FIELDS),
 ];
 

@@ -59,6 +59,11 @@ export const scenes = {
         (id) => `posts/${id}`,
         (reader) => reader.press(/^Answer 2 questions/),
     ),
+    'reach-asking': ofQuiz(
+        'helena',
+        (id) => `posts/${id}/edit`,
+        (hr) => hr.role('group', 'Question 1').scrollIntoViewIfNeeded(),
+    ),
     'reach-over-time': { as: 'helena', path: 'console/reach-over-time' },
     confirmations: { as: 'sofia', path: 'confirmations' },
     'confirmations-owed': { as: 'sofia', path: 'confirmations?show=owed' },

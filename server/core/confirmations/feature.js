@@ -1,3 +1,4 @@
+import { HOUR } from '../../../rules/days.js';
 import { ANY_SCOPE, can } from '../permissions/index.js';
 import { keptVersionVisibleTo, tellingVisibleTo } from './access.js';
 import { noteOpening } from './certificates.js';
@@ -7,6 +8,7 @@ import { lookUpSubjects } from './notices.js';
 import { remindWhenDue } from './reminders.js';
 import { MANAGING_PERMISSIONS } from './subjectTypes.js';
 import { remarkOnTelling } from './telling.js';
+import { keepFirstWeeks } from './trends.js';
 import { printed } from './wording.js';
 
 export { letters } from './letters.js';
@@ -27,6 +29,7 @@ export const jobs = {
     'reach.ask': writeToAudience,
     'reach.widened': welcomeAdded,
     'reach.remind': remindWhenDue,
+    'reach.keepWeeks': { everyMs: 6 * HOUR, run: keepFirstWeeks },
 };
 
 export const listeners = { 'people.moved': welcomeNewcomers };

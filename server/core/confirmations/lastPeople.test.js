@@ -133,12 +133,17 @@ test('the poster has the words as text, and the sheet a page for each unit with 
 });
 
 test('an announcement is mailed where HR says so, and its text only where HR says that too', async () => {
-    const { admin, ann } = await twoSites();
+    const { admin, ann, sue } = await twoSites();
     const { id } = await announce(admin, 'The code is 4417', { title: 'Picnic' });
     assert.deepEqual(await mailOf(ann), []);
     await admin.patch(`/posts/${id}`, { mailing: 'title' });
     await mailOf(ann);
-    const post = await mustRead(admin, { text: MARKUP, mailing: 'text' });
+    await admin.patch(`/people/${sue.id}`, { language: 'es' });
+    const translations = { es: { title: 'Safety, en español', text: 'Usa casco' } };
+    const post = await mustRead(admin, { text: MARKUP, mailing: 'text', translations });
+    const { subject, text } = (await mailOf(sue))[1];
+    assert.match(`${subject} ${text}`, /en español.*Usa casco/s);
+    assert.match((await pagesAt(admin, `/posts/${post.id}/poster?language=es`))[0], /Usa casco/);
     const [byTitle, inFull, ...more] = await mailOf(ann);
     assert.deepEqual([byTitle.subject, inFull.subject, more], ['Picnic', 'Must read: Safety', []]);
     assert.doesNotMatch(byTitle.text, /4417/);
@@ -168,7 +173,12 @@ test('a newcomer finds what they owe on top of their inbox, and is mailed it, on
 });
 
 const QUESTIONS = [
-    { text: 'What goes on your head?', choices: ['A cap', 'A helmet'], right: 1 },
+    {
+        text: 'What goes on your head?',
+        choices: ['A cap', 'A helmet'],
+        right: 1,
+        translations: { es: { text: '¿Qué?', choices: ['Gorra', 'Casco'] } },
+    },
     { text: 'Where?', choices: ['Hall 2', 'The canteen', 'At home'], right: 0 },
 ];
 
@@ -176,6 +186,12 @@ test('questions must be answered rightly, and no reader is sent the right answer
     const { admin, ann } = await twoSites();
     await assert.rejects(announce(admin, 'No', { questions: QUESTIONS }), { status: 400 });
     await assert.rejects(mustRead(admin, { questions: [{ ...QUESTIONS[0], right: 2 }] }), { status: 400 });
+    await assert.rejects(mustRead(admin, { questions: [{ ...QUESTIONS[0], choices: ['A', 'B', 'C'] }] }), {
+        status: 400,
+    });
+    await assert.rejects(admin.post('/post-templates', { content: { text: 'No', questions: QUESTIONS } }), {
+        status: 400,
+    });
     const listener = await hub.listen(ann, 'feed');
     const post = await mustRead(admin, { questions: QUESTIONS });
     const url = `/posts/${post.id}`;
@@ -188,7 +204,7 @@ test('questions must be answered rightly, and no reader is sent the right answer
     );
     await admin.get('/posts');
     for (const reply of [await listener.next('post.created'), await ann.get('/posts'), await ann.get(url)]) {
-        assert.match(JSON.stringify(reply), /A helmet/);
+        assert.match(JSON.stringify(reply), /A helmet.*Casco/);
         assert.doesNotMatch(JSON.stringify(reply), /"right(Choices)?":[^n]/);
     }
 

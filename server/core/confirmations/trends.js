@@ -84,13 +84,22 @@ async function unitsOf(ctx, viewer, kind, paces) {
         .sort((one, other) => shareBy('week')(one, other) || shareBy('day')(one, other));
 }
 
-export async function readTrends(ctx, viewer) {
-    const rows = await ctx.db
+const recentAnnouncements = (ctx) =>
+    ctx.db
         .selectFrom('trackedSubjects')
         .selectAll()
         .where('subjectType', '=', sql.lit('post'))
         .where('askedAt', '>=', later(ctx.now(), -TREND_DAYS * DAY))
-        .where('state', '=', 'live')
+        .where('state', '=', 'live');
+
+/** The job that keeps each first week as it ends, so that the page measures only the current ones. */
+export async function keepFirstWeeks(ctx) {
+    const over = recentAnnouncements(ctx).where('askedAt', '<', later(ctx.now(), -SPANS.week));
+    for await (const [row] of inSteps(await over.execute(), 1)) await pacesOf(ctx, row);
+}
+
+export async function readTrends(ctx, viewer) {
+    const rows = await recentAnnouncements(ctx)
         .where(managedBy(viewer))
         .orderBy('askedAt', 'desc')
         .orderBy('seq', 'desc')

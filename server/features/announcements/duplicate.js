@@ -9,7 +9,6 @@ function reusedOf(ctx, viewer, post) {
     return reusedSchema.parse({
         ...view,
         translations: mapTranslations(translations, (one) => ({ isOutdated: false, ...one })),
-        questions: (post.requiresAck && post.questions) || [],
     });
 }
 
@@ -22,6 +21,7 @@ export async function duplicate(ctx, viewer, sourceId, { id }) {
         ...reusedOf(ctx, viewer, post),
         id,
         audience,
+        questions: (post.requiresAck && post.questions) || [],
         isAnnouncement: true,
         draft: true,
     });

@@ -17,6 +17,8 @@ const mediaSchema = z.object({
     durationSec: z.int().nullable(),
 });
 
+const questionSchema = z.object({ text: z.string(), choices: z.array(z.string()) });
+
 const idList = z.array(z.string()).nullable();
 
 export const countsSchema = z.object({
@@ -55,7 +57,7 @@ const contentSchema = z.object({
     requiresAck: z.boolean(),
     ackVersion: z.int().describe('The oldest version whose confirmation still counts.'),
     ackDueDay: nullableText,
-    questions: z.array(z.object({ text: z.string(), choices: z.array(z.string()) })),
+    questions: z.array(questionSchema.extend({ translations: z.record(z.string(), questionSchema) })),
     mailing: nullableText,
     draft: z.boolean(),
     publishAt: nullableText,
@@ -191,7 +193,8 @@ export const postView = (ctx, viewer, row) => ({
     requiresAck: Boolean(row.requiresAck),
     ackVersion: row.ackVersion,
     ackDueDay: row.ackDueDay,
-    questions: row.questions?.map(({ text, choices }) => ({ text, choices })) ?? NONE,
+    questions:
+        row.questions?.map(({ text, choices, translations }) => ({ text, choices, translations })) ?? NONE,
     rightChoices: (viewer && row.isManaged && row.questions?.map(({ right }) => right)) || null,
     mailing: row.mailing,
     draft: row.state === 'draft',

@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { changesBetween } from '../../../rules/edits.js';
 import { TRIES_A_STEP } from '../../../rules/questions.js';
 import { tellManagers, trackedSubject } from '../../core/confirmations/index.js';
 import { json } from '../../platform/database/rows.js';
@@ -45,11 +44,14 @@ export async function countFirstTry(tx, viewer, { subjectId: postId }, misses) {
     if (isStep) await tellManagers(tx, await trackedSubject(tx, postId));
 }
 
+const originalsOf = ({ questions }) =>
+    JSON.stringify(questions?.map(({ text, choices, right }) => [text, choices, right]));
+
 /** The feed's `saved` hook: other questions start a count of their own. */
-export async function forgetTries(tx, { post: { id, questions }, before }) {
-    if (!before?.questions || !('questions' in changesBetween(before, { questions }))) return;
+export async function forgetTries(tx, { post, before }) {
+    if (!before?.questions || originalsOf(before) === originalsOf(post)) return;
     for (const table of ['firstTries', 'questionTallies'])
-        await tx.db.deleteFrom(table).where('postId', '=', id).execute();
+        await tx.db.deleteFrom(table).where('postId', '=', post.id).execute();
 }
 
 /** The confirmations' `report` hook. */

@@ -1,3 +1,4 @@
+import { checkLanguage } from '../../core/languages/index.js';
 import { invalid } from '../../platform/errors.js';
 import { say } from './wording.js';
 
@@ -7,6 +8,8 @@ export function planQuestions(tx, { post, fields }) {
     if (!questions?.length) return { questions: null };
     if (urgent) throw invalid(say.notWhenUrgent());
     if (fields.questions && !requiresAck) throw invalid(say.needsMustRead());
+    for (const { translations } of fields.questions ?? [])
+        Object.keys(translations).forEach((code) => checkLanguage(tx, code));
     return { questions };
 }
 

@@ -39,7 +39,8 @@ function AnswerForm({ subjectType, subject: { id, version, questions }, fields }
     }
     return (
         <Stack>
-            {questions.map((question, at) => {
+            {questions.map((original, at) => {
+                const question = original.translations[fields?.language] ?? original;
                 const label = t('{number}. {question}', { number: at + 1, question: question.text });
                 return (
                     <Labelled key={at} label={label}>

@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { EVERYONE } from '../../../../../rules/audiences';
 import { clockIn, dayIn, instantIn } from '../../../../../rules/days';
 import { audienceFieldsOf, audienceListsOf, isReleased } from '../../../../../rules/posts';
+import { tidied } from '../../../../../rules/questions';
 
 const audienceOf = (post) => ({ ...EVERYONE, ...audienceListsOf(post) });
 
@@ -50,7 +51,7 @@ export function inputOf(timeZone, values, post) {
         title: values.title || null,
         pinnedUntil: pinned ? instantOf(timeZone, values.pinnedUntil) : null,
         ackDueDay: requiresAck ? values.ackDueDay : null,
-        questions: requiresAck && !values.urgent ? values.questions : [],
+        questions: requiresAck && !values.urgent ? values.questions.map(tidied) : [],
         mailing: values.mailing,
         ...(post && isReleased(post)
             ? { askAgain }
