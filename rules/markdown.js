@@ -67,11 +67,9 @@ export const plainText = ({ text, format }) => (format === 'markdown' ? textOfBl
 
 /** Whether a text would look any different as Markdown. */
 export function hasFormatting(text) {
+    const blocks = blocksOf(text);
+    const unspaced = (words) => words.replace(/\s/g, '');
     return (
-        textOfBlocks(blocksOf(text)) !==
-        text
-            .trim()
-            .replace(/[ \t]*\n[ \t]*/g, '\n')
-            .replace(/\n{3,}/g, '\n\n')
+        blocks.some(({ kind }) => kind !== 'paragraph') || unspaced(textOfBlocks(blocks)) !== unspaced(text)
     );
 }

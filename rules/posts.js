@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { audienceListFields, audienceSchema } from './audiences.js';
 import { idField, instantField, lineField, textField } from './fields.js';
 import { languageField } from './languages.js';
+import { addressOf } from './markup.js';
 import { MEDIA_MAX } from './media.js';
 import { questionsField } from './questions.js';
 import { termsFields } from './terms.js';
@@ -21,6 +22,7 @@ const say = faults('postField', {
     tooManyFiles: 'A post can have at most {most, number} files.',
     textRequired: 'The text is required.',
     noMoment: 'Choose a day and a time.',
+    notAnAddress: 'Enter a web address, an e-mail address or a phone number.',
     notAhead: 'Choose a time in the future.',
 });
 
@@ -136,6 +138,11 @@ export const postFormSchema = postChangeSchema
         endsAt: z.string().min(1, say.noMoment()).nullish(),
     })
     .refine((input) => !lacksText(input), { path: ['text'], error: say.textRequired() });
+
+export const linkSchema = z.object({
+    name: lineField('The text', POST_TEXT_MAX),
+    address: z.string().trim().transform(addressOf).refine(Boolean, say.notAnAddress()),
+});
 
 export const commentSchema = z.object({ text: textField('The comment', COMMENT_TEXT_MAX) });
 

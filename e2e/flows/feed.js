@@ -40,3 +40,13 @@ export async function answer(person, title, button) {
     await dialog.getByRole('button', { name: button, exact: true }).click();
     await dialog.waitFor({ state: 'hidden' });
 }
+
+/** Selects some words of a field, with the keyboard's last step so that the page hears of it. */
+export async function select(person, label, words) {
+    await person.field(label).evaluate((box, some) => {
+        const start = box.value.indexOf(some);
+        box.focus();
+        box.setSelectionRange(start, start + some.length - 1);
+    }, words);
+    await person.page.keyboard.press('Shift+ArrowRight');
+}

@@ -7,35 +7,42 @@ import { toastError } from '../../utils/toast';
 import Text from './Text';
 
 // Anything else, such as `file:`, stays text.
-const OPENABLE = /^(https?|mailto):/i;
+const OPENABLE = /^(https?|mailto|tel):/i;
 
-function partOf(token, index, style) {
-    const address = token.isLink ? token.toHref('https') : '';
-    if (!OPENABLE.test(address)) return token.toString();
+/** Words within a text that open an address. */
+export function Link({ href, children }) {
+    const { link } = useStyles();
     const open = () =>
-        Linking.openURL(address).catch(() =>
+        Linking.openURL(href).catch(() =>
             toastError(new Error(t('Nothing on this device opens that link.'))),
         );
-    return (
-        <Span key={index} role="link" onPress={open} style={style}>
-            {token.toString()}
+    return OPENABLE.test(href) ? (
+        <Span role="link" onPress={open} style={link}>
+            {children}
         </Span>
+    ) : (
+        children
     );
 }
 
-/** Text whose web and e-mail addresses can be tapped. Takes Text's props. */
-function LinkedText({ children, ...props }) {
-    const { link } = useStyles();
-    const parts = useMemo(
-        () => tokenize(children).map((token, at) => partOf(token, at, link)),
-        [children, link],
+const partOf = (token, index) =>
+    token.isLink ? (
+        <Link key={index} href={token.toHref('https')}>
+            {token.toString()}
+        </Link>
+    ) : (
+        token.toString()
     );
-    return (
-        <Text own {...props}>
-            {parts}
-        </Text>
-    );
-}
+
+/** Words within a text, whose web and e-mail addresses can be tapped. */
+export const Linked = ({ children }) => useMemo(() => tokenize(children).map(partOf), [children]);
+
+/** The same as a text of its own. Takes Text's props. */
+const LinkedText = ({ children, ...props }) => (
+    <Text own {...props}>
+        <Linked>{children}</Linked>
+    </Text>
+);
 
 const useStyles = themed(({ tones }) => ({
     link: { color: tones.primary.ink, textDecorationLine: 'underline' },

@@ -8,8 +8,8 @@ import Labelled from './Labelled';
 import RoundButton from './RoundButton';
 import Text from './Text';
 
-/** `limit` shows a used/limit counter; `secret` hides the text behind an eye toggle. */
-function TextField({ label, error, hint, limit, secret, multiline, value, style, ...props }) {
+/** `limit` shows a used/limit counter; `secret` hides the text behind an eye toggle; `tools` stand above the box. */
+function TextField({ label, error, hint, limit, secret, multiline, tall, tools, value, style, ...props }) {
     const styles = useStyles();
     const { isRtl } = useTheme();
     const [isShown, setShown] = useState(false);
@@ -20,6 +20,7 @@ function TextField({ label, error, hint, limit, secret, multiline, value, style,
     );
     return (
         <Labelled label={label} error={error} hint={hint} counter={counter} style={style}>
+            {tools}
             <View>
                 <TextInput
                     mode="outlined"
@@ -35,6 +36,7 @@ function TextField({ label, error, hint, limit, secret, multiline, value, style,
                     contentStyle={[
                         isRtl && styles.fromRight,
                         multiline && styles.lines,
+                        tall && styles.tall,
                         secret && styles.beforeEye,
                     ]}
                     outlineStyle={styles.outline}
@@ -59,6 +61,7 @@ const useStyles = themed(({ colors }) => ({
     input: { backgroundColor: colors.field },
     line: { height: 48 },
     lines: { minHeight: 128, paddingTop: space.md, paddingBottom: space.md, textAlignVertical: 'top' },
+    tall: { minHeight: 220 },
     fromRight: { textAlign: 'right' },
     outline: { borderRadius: radius.field },
     beforeEye: { paddingEnd: 48 },

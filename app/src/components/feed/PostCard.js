@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
+import { shownText } from '../../../../rules/translations';
 import { t } from '../../i18n';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
@@ -11,9 +12,10 @@ import AttachmentRow from './AttachmentRow';
 import Byline from './Byline';
 import PostMenu from './PostMenu';
 import PostTags from './PostTags';
-import PostWords from './PostWords';
 import ReactionBar from './ReactionBar';
+import Reading from './Reading';
 import UnreadMark from './UnreadMark';
+import { useReading } from './useReading';
 import WhatChanged from './WhatChanged';
 
 const isLongText = (text) => text.length >= 520 || text.split('\n').length >= 9;
@@ -23,7 +25,9 @@ function PostCard({ post, alone }) {
     const navigation = useNavigation();
     const [isUnfolded, setUnfolded] = useState(false);
     const { id, isAnnouncement, acknowledgedVersion } = post;
-    const isFolded = !alone && !isUnfolded && isLongText(post.text);
+    const reading = useReading(post);
+    const { words, language } = reading;
+    const isFolded = !alone && !isUnfolded && isLongText(shownText(words));
     const isLive = post.state === 'visible';
     const hasChanged = Boolean(acknowledgedVersion) && acknowledgedVersion < post.version;
     return (
@@ -35,11 +39,7 @@ function PostCard({ post, alone }) {
                 </Stack>
             </Byline>
             <PostTags post={post} detailed={alone} />
-            <PostWords
-                title={post.title}
-                text={post.text}
-                onUnfold={isFolded ? () => setUnfolded(true) : undefined}
-            />
+            <Reading reading={reading} onUnfold={isFolded ? () => setUnfolded(true) : undefined} />
             <MediaGrid items={post.media} />
             {post.attachments.map((file) => (
                 <AttachmentRow
@@ -54,11 +54,15 @@ function PostCard({ post, alone }) {
                     kind="tinted"
                     icon="history"
                     title={t('See what changed')}
-                    onPress={() => ask(t('What changed'), () => <WhatChanged post={post} />)}
+                    onPress={() =>
+                        ask(t('What changed'), () => <WhatChanged post={post} language={language} />)
+                    }
                 />
             )}
             {/* No one confirms a text of which they were shown only the start. */}
-            {isLive && post.requiresAck && !isFolded && <ConfirmBar subjectType="post" subject={post} />}
+            {isLive && post.requiresAck && !isFolded && (
+                <ConfirmBar subjectType="post" subject={post} fields={{ language }} />
+            )}
             {isLive && (
                 <ReactionBar
                     post={post}

@@ -12,14 +12,10 @@ import Text from '../common/Text';
 import Tag from '../ui/Tag';
 
 /** A post's audience in words. Readers are told no groups or names, and lists carry only the number of names. */
-export function useAudienceWords(post, given) {
+export function useAudienceWords(post) {
     const { audienceGroupIds, audienceNameCount: length, can } = post;
-    const isTold = given || can?.manage || !(audienceGroupIds || length);
-    const audience = given ?? {
-        ...EVERYONE,
-        ...audienceListsOf(post),
-        employeeIds: length ? { length } : null,
-    };
+    const isTold = can?.manage || !(audienceGroupIds || length);
+    const audience = { ...EVERYONE, ...audienceListsOf(post), employeeIds: length ? { length } : null };
     const label = useAudienceLabel(isTold ? audience : EVERYONE);
     return isTold ? label : t('Chosen people');
 }
@@ -36,8 +32,15 @@ export function stateTagOf({ state, publishAt }, timeZone) {
     };
 }
 
-export const pinWordsOf = ({ pinnedUntil }, timeZone) =>
+const pinWordsOf = ({ pinnedUntil }, timeZone) =>
     pinnedUntil ? t('Pinned until {time}', { time: momentLabel(pinnedUntil, timeZone) }) : t('Pinned');
+
+export const hasEnded = ({ endsAt }) => Date.parse(endsAt) <= Date.now();
+
+function endWordsOf(post, timeZone) {
+    const time = momentLabel(post.endsAt, timeZone);
+    return hasEnded(post) ? t('Ended {time}', { time }) : t('In the feed until {time}', { time });
+}
 
 const Fact = ({ icon, label }) => (
     <Stack row gap="xs" style={styles.shrinks}>
@@ -49,11 +52,10 @@ const Fact = ({ icon, label }) => (
 );
 
 /**
- * Tags for what asks something of the reader, and quiet words for the rest. `detailed` adds when its pin ends, and
- * `audience` is that of an announcement not yet saved.
+ * Tags for what asks something of the reader, and quiet words for the rest. `detailed` adds when it and its pin end.
  */
-function PostTags({ post, audience: unsaved, detailed }) {
-    const audience = useAudienceWords(post, unsaved);
+function PostTags({ post, detailed }) {
+    const audience = useAudienceWords(post);
     const { timeZone } = useSession().employee.company;
     const mustRead = { label: t('Must read'), icon: 'exclamation-circle' };
     const isOwed = post.isAddressed !== false && needsConfirming(post);
@@ -61,6 +63,8 @@ function PostTags({ post, audience: unsaved, detailed }) {
     const facts = [
         post.requiresAck && !isOwed && mustRead,
         post.pinned && { label: pinWordsOf(detailed ? post : {}, timeZone), icon: 'thumbtack' },
+        post.endsAt &&
+            (detailed || hasEnded(post)) && { label: endWordsOf(post, timeZone), icon: 'hourglass-end' },
         post.isAnnouncement && { label: audience, icon: 'bullhorn' },
     ].filter(Boolean);
     return (

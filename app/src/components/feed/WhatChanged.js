@@ -1,6 +1,7 @@
 import { diffWords } from 'diff';
 import { useMemo } from 'react';
 import { Text as Span } from 'react-native';
+import { inLanguage, shownText } from '../../../../rules/translations';
 import { t } from '../../i18n';
 import { useConfirmedVersionQuery } from '../../services/announcements.service';
 import { themed } from '../../theme/themed';
@@ -23,6 +24,20 @@ function Words({ before, after, ...props }) {
     );
 }
 
+/** A translation that did not follow the change, or came after the confirmation, shows nothing of it. */
+function ChangedWords({ before, post, language }) {
+    const hasBoth = before.translations?.[language] && !inLanguage(post, language).isOutdated;
+    const [old, now] = [before, post].map((version) => inLanguage(version, hasBoth ? language : null));
+    return (
+        <>
+            {Boolean(old.title || now.title) && (
+                <Words variant="title" before={old.title} after={now.title} />
+            )}
+            <Words variant="prose" color="label" before={shownText(old)} after={shownText(now)} />
+        </>
+    );
+}
+
 const filesOf = ({ media, attachments }) => [...media, ...attachments];
 
 /** A tag for each file that one version has and the other lacks. */
@@ -37,8 +52,8 @@ const onlyIn = (version, other, labelOf, tone) =>
             />
         ));
 
-/** An announcement against the version that this person confirmed. */
-function WhatChanged({ post }) {
+/** An announcement against the version that this person confirmed, in the `language` that they are reading. */
+function WhatChanged({ post, language }) {
     const confirmed = useConfirmedVersionQuery({ id: post.id, version: post.acknowledgedVersion });
     return (
         <Loaded query={confirmed}>
@@ -47,10 +62,7 @@ function WhatChanged({ post }) {
                     <Text color="secondary">
                         {t('Since you confirmed it: new words are underlined, and old ones struck out.')}
                     </Text>
-                    {Boolean(before.title || post.title) && (
-                        <Words variant="title" before={before.title} after={post.title} />
-                    )}
-                    <Words variant="prose" color="label" before={before.text} after={post.text} />
+                    <ChangedWords {...{ before, post, language }} />
                     <Stack row wrap gap="sm">
                         {onlyIn(post, before, (name) => t('Added: {name}', { name }), 'success')}
                         {onlyIn(before, post, (name) => t('Removed: {name}', { name }), 'error')}

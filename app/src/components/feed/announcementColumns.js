@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { excerpt } from '../../../../rules/text';
+import { shownText } from '../../../../rules/translations';
 import { t } from '../../i18n';
 import { dayLabel } from '../../i18n/formats';
 import { sizes, space } from '../../theme/tokens';
@@ -10,9 +11,9 @@ import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import ReachSummary from '../reach/ReachSummary';
 import PostMenu from './PostMenu';
-import { stateTagOf, useAudienceWords } from './PostTags';
+import { hasEnded, stateTagOf, useAudienceWords } from './PostTags';
 
-export const nameOf = (post) => post.title ?? (excerpt(post.text, 80) || t('Empty draft'));
+export const nameOf = (post) => post.title ?? (excerpt(shownText(post), 80) || t('Empty draft'));
 
 const Audience = ({ post }) => (
     <Text color="label" numberOfLines={2}>
@@ -59,7 +60,10 @@ export const announcementColumns = ({ state, timeZone, movesOf }) =>
             sort: !movesOf && 'title',
             flex: 3,
             text: nameOf,
-            tags: (post) => [post.state === 'hidden' && stateTagOf(post, timeZone)],
+            tags: (post) => [
+                post.state === 'hidden' && stateTagOf(post, timeZone),
+                hasEnded(post) && { label: t('Ended') },
+            ],
         },
         { title: t('Audience'), flex: 1.4, from: 760, render: (post) => <Audience post={post} /> },
         { title: t('Author'), flex: 1.3, from: 940, text: ({ author }) => author.fullName },

@@ -28,8 +28,8 @@ function endOfSubmit(form) {
     }).then(() => stop());
 }
 
-/** Inside a screen's form: asks before leaving would lose what was typed, also while it is being sent. */
-function LeaveGuard() {
+/** Inside a screen's form: asks before leaving would lose what was typed, also while it is being sent. `onLeave` runs as a changed form is left. */
+function LeaveGuard({ onLeave }) {
     const navigation = useNavigation();
     const form = useForm();
     const { dirty } = useFormState({ subscription: { dirty: true } });
@@ -37,8 +37,10 @@ function LeaveGuard() {
     usePreventRemove(dirty, async ({ data }) => {
         const { submitting, submitSucceeded, dirtySinceLastSubmit } = form.getState();
         const isSaved = !submitting && submitSucceeded && !dirtySinceLastSubmit;
-        if (isSaved || (await confirm(submitting ? { ...SENDING, until: endOfSubmit(form) } : UNSAVED)))
+        if (isSaved || (await confirm(submitting ? { ...SENDING, until: endOfSubmit(form) } : UNSAVED))) {
+            onLeave?.();
             navigation.dispatch(data.action);
+        }
     });
     return null;
 }

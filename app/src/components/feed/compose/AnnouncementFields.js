@@ -13,13 +13,15 @@ import { useHasPane } from './FormPage';
 import MailField from './MailField';
 import Preview from './Preview';
 import QuestionFields from './QuestionFields';
+import { KeepAsTemplate } from './templates';
+import TranslationFields from './TranslationFields';
 
-/** Whom an announcement is for, how it is shown, and when it goes out. `post` is the one being edited, if any. */
-function AnnouncementFields({ values, post }) {
+/** Whom an announcement is for, how it is shown, and when it goes out. `post` is the one being edited, if any, and `openCode` the language being translated. */
+function AnnouncementFields({ values, post, openCode, onOpen }) {
     const form = useForm();
     const hasPane = useHasPane();
     const isOut = Boolean(post) && isReleased(post);
-    const preview = () => ask(t('Preview'), () => <Preview post={post} values={values} />);
+    const preview = () => ask(t('Preview'), () => <Preview {...{ post, values }} language={openCode} />);
     async function saveDraft() {
         form.change('draft', true);
         await form.submit();
@@ -35,6 +37,7 @@ function AnnouncementFields({ values, post }) {
             <Card>
                 <FormAudience name="audience" permission="announce" />
             </Card>
+            <TranslationFields {...{ values, openCode, onOpen }} />
             <Card>
                 <FormSwitch
                     name="requiresAck"
@@ -66,16 +69,22 @@ function AnnouncementFields({ values, post }) {
                 )}
                 <FormSwitch name="commentsEnabled" label={t('Allow comments')} />
             </Card>
-            {!isOut && (
-                <Card>
+            <Card>
+                {!isOut && (
                     <FormMoment
                         name="publishAt"
                         label={t('Goes out')}
                         choices={[t('Now'), t('Later')]}
                         daysAhead={1}
                     />
-                </Card>
-            )}
+                )}
+                <FormMoment
+                    name="endsAt"
+                    label={t('Leaves the feed')}
+                    choices={[t('Never'), t('On a date')]}
+                    daysAhead={14}
+                />
+            </Card>
             <Stack row gap="sm">
                 {!hasPane && button(t('Preview'), 'eye', preview)}
                 {!isOut &&
@@ -85,6 +94,7 @@ function AnnouncementFields({ values, post }) {
                         saveDraft,
                     )}
             </Stack>
+            <KeepAsTemplate values={values} />
         </>
     );
 }

@@ -1,14 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { MEDIA_MAX } from '../../../../../rules/media';
-import {
-    MOST_POST_ATTACHMENTS,
-    POST_TEXT_MAX,
-    POST_TITLE_MAX,
-    isReleased,
-    postFormSchema,
-} from '../../../../../rules/posts';
+import { isReleased, postFormSchema } from '../../../../../rules/posts';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useNewId } from '../../../hooks/useNewId';
 import { useSession } from '../../../hooks/useSession';
@@ -17,10 +10,7 @@ import { fetchPost, queuePost, savePost } from '../../../services/feed.service';
 import { uploadFile } from '../../../services/files.service';
 import { toastSuccess } from '../../../utils/toast';
 import { useFirstAudience } from '../../audience/audienceWords';
-import FormFiles from '../../form/FormFiles';
-import FormMedia from '../../form/FormMedia';
 import FormSwitch from '../../form/FormSwitch';
-import FormText from '../../form/FormText';
 import LeaveGuard from '../../form/LeaveGuard';
 import SchemaForm from '../../form/SchemaForm';
 import SubmitButton from '../../form/SubmitButton';
@@ -31,37 +21,18 @@ import Strip from '../../ui/Strip';
 import AnnouncementFields from './AnnouncementFields';
 import { clashFields } from './clashFields';
 import { confirmSending } from './confirmSending';
+import ContentFields from './ContentFields';
 import FormPage from './FormPage';
-import KeptFiles from './KeptFiles';
 import { inputOf, inputOfSaved, localFilesOf, requestOf, valuesOf } from './postValues';
 import Preview from './Preview';
+import { UseTemplate } from './templates';
+import UnsentCopy from './UnsentCopy';
 
 const RESULTS = worded(() => ({
     draft: t('Draft saved'),
     scheduled: t('Scheduled'),
     visible: t('Published'),
 }));
-
-function ContentFields({ values: { isAnnouncement, kept } }) {
-    const keptMedia = kept.filter(({ kind }) => kind).length;
-    return (
-        <Card>
-            {isAnnouncement && <FormText name="title" label={t('Title (optional)')} limit={POST_TITLE_MAX} />}
-            <FormText name="text" label={t('Message')} multiline limit={POST_TEXT_MAX} />
-            <KeptFiles name="kept" />
-            <FormMedia name="media" most={MEDIA_MAX - keptMedia} />
-            {isAnnouncement && (
-                <FormFiles
-                    name="pdfs"
-                    label={t('Attachments')}
-                    action={t('Attach a PDF')}
-                    kinds={['pdf']}
-                    most={MOST_POST_ATTACHMENTS - (kept.length - keptMedia)}
-                />
-            )}
-        </Card>
-    );
-}
 
 /**
  * Edits `post`, or writes a new one from `start`. A new plain post goes through the outbox; announcements
@@ -73,6 +44,7 @@ function PostForm({ post, start = post }) {
     const { employee } = useSession();
     const isOffline = useIsOffline();
     const [progress, setProgress] = useState(null);
+    const [openCode, setOpenCode] = useState(null);
     const newId = useNewId();
     const [id] = useState(start.id ?? newId);
     const hasTried = useRef(false);
@@ -129,8 +101,11 @@ function PostForm({ post, start = post }) {
             onSubmit={submit}
         >
             {({ values }) => (
-                <FormPage preview={values.isAnnouncement && <Preview values={values} post={post} />}>
-                    <LeaveGuard />
+                <FormPage
+                    preview={values.isAnnouncement && <Preview {...{ values, post }} language={openCode} />}
+                >
+                    {/* A post from the outbox is on the device already. */}
+                    {post || !start.id ? <UnsentCopy post={post} /> : <LeaveGuard />}
                     {employee.permissions?.includes('announce') && !start.id && (
                         <Card>
                             <FormSwitch
@@ -138,10 +113,13 @@ function PostForm({ post, start = post }) {
                                 label={t('Announcement')}
                                 hint={t('To people you choose, with a notification.')}
                             />
+                            {values.isAnnouncement && <UseTemplate />}
                         </Card>
                     )}
                     <ContentFields values={values} />
-                    {values.isAnnouncement && <AnnouncementFields values={values} post={post} />}
+                    {values.isAnnouncement && (
+                        <AnnouncementFields {...{ values, post, openCode }} onOpen={setOpenCode} />
+                    )}
                     {progress !== null && <ProgressBar label={t('Uploading')} value={progress} />}
                     {isOffline && (post || values.isAnnouncement) && (
                         <Strip

@@ -1,3 +1,4 @@
+import { listTranslations } from '../../../../../rules/translations';
 import { t } from '../../../i18n';
 import { dayLabel, momentLabel } from '../../../i18n/formats';
 import { useAudienceLabel } from '../../audience/audienceWords';
@@ -6,7 +7,7 @@ import { mailingLabel } from './MailField';
 const AudienceLabel = ({ audience }) => useAudienceLabel(audience);
 
 // No one should send words that they have not read, or send their words to people whom they did not choose.
-const WORDS = ['title', 'text', 'fileIds'];
+const WORDS = ['title', 'text', 'translations', 'fileIds'];
 const SENDING = ['audience', 'draft', 'publishAt'];
 
 /** How `useEdit` shows each field of a post over which two people clash. */
@@ -15,6 +16,15 @@ export function clashFields(timeZone) {
     return {
         title: { label: t('Title'), bearsOn: SENDING },
         text: { label: t('Message'), bearsOn: SENDING },
+        translations: {
+            label: t('Translations'),
+            bearsOn: SENDING,
+            show: (translations) =>
+                listTranslations(translations)
+                    .map((words) => words.filter(Boolean).join(' · '))
+                    .join('\n\n') || t('None'),
+        },
+        endsAt: { label: t('Leaves the feed'), show: moment(t('Never')) },
         fileIds: {
             label: t('Files'),
             bearsOn: SENDING,

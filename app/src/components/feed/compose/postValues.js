@@ -3,6 +3,7 @@ import { EVERYONE } from '../../../../../rules/audiences';
 import { clockIn, dayIn, instantIn } from '../../../../../rules/days';
 import { audienceFieldsOf, audienceListsOf, isReleased } from '../../../../../rules/posts';
 import { tidied } from '../../../../../rules/questions';
+import { wordInputOf, wordValuesOf } from './wordValues';
 
 const audienceOf = (post) => ({ ...EVERYONE, ...audienceListsOf(post) });
 
@@ -19,8 +20,7 @@ function instantOf(timeZone, moment) {
 
 /** The form's values for a post, or for what there is of a new one. `kept` holds the files it already has. */
 export const valuesOf = (timeZone, post) => ({
-    text: post.text ?? '',
-    title: post.title ?? '',
+    ...wordValuesOf(post),
     isAnnouncement: post.isAnnouncement ?? false,
     kept: [...(post.media ?? []), ...(post.attachments ?? [])],
     media: post.localFiles ?? [],
@@ -33,6 +33,7 @@ export const valuesOf = (timeZone, post) => ({
     ackDueDay: post.ackDueDay ?? null,
     questions: post.questions?.map((one, at) => ({ right: post.rightChoices?.[at] ?? null, ...one })) ?? [],
     mailing: post.mailing ?? null,
+    endsAt: momentOf(timeZone, post.endsAt),
     askAgain: true,
     publishAt: momentOf(timeZone, post.publishAt),
     draft: false,
@@ -47,8 +48,9 @@ export function inputOf(timeZone, values, post) {
     const fileIds = [...values.kept.map(({ fileId }) => fileId), ...localFilesOf(values).map(({ id }) => id)];
     if (!isAnnouncement) return { text, fileIds };
     return {
-        ...{ text, fileIds, isAnnouncement, audience, pinned, commentsEnabled, requiresAck },
-        title: values.title || null,
+        ...{ fileIds, isAnnouncement, audience, pinned, commentsEnabled, requiresAck },
+        ...wordInputOf(values),
+        endsAt: instantOf(timeZone, values.endsAt),
         pinnedUntil: pinned ? instantOf(timeZone, values.pinnedUntil) : null,
         ackDueDay: requiresAck ? values.ackDueDay : null,
         questions: requiresAck && !values.urgent ? values.questions.map(tidied) : [],
