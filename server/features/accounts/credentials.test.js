@@ -59,9 +59,10 @@ test('twins from before numbers were compared loosely can each sign in and be ed
     assert.ok(await admin.patch(`/people/${long.id}`, { employeeNumber: '000123', phone: '+351 555 0100' }));
 });
 
-test('a reset answers alike for any address, links to this server alone, and needs a different password', async () => {
-    const { hire, invite } = await hub.company();
+test('a reset, a leaver’s too, answers alike for any address, links to this server alone, and needs a different password', async () => {
+    const { admin, hire, invite } = await hub.company();
     const [person, newcomer] = [await hire(), await invite()];
+    await admin.patch(`/people/${person.id}`, { leavingDay: '2020-01-31' });
     await hub.settle();
     const forgot = (email) =>
         anonymous.send('POST', '/auth/forgot', { email }, { host: 'elsewhere.example' });
