@@ -66,12 +66,12 @@ test('HR formats and translates a must-read, and a reader confirms it in their l
     // The buttons' own words depend on the catalogue, so they are found through it.
     const inSpanish = (english) => hub.ctx.languages.named('es').app?.[english] || english;
     await cardOf(sam, 'Muelle 3').getByText('chaleco').waitFor();
-    await sam.page.context().setOffline(true);
+    await sam.goOffline();
     await sam.press(inSpanish('Show the original'));
     await cardOf(sam, 'Dock three').waitFor();
     await sam.press(inSpanish('Show the translation'));
     await sam.press(inSpanish('I have read this'));
-    await sam.page.context().setOffline(false);
+    await sam.context.setOffline(false);
     await hr.go('console/announcements');
     await hr.sees(/1 confirmed/);
     const [{ id }] = (await company.admin.get('/announcements?q=chaleco')).items;
@@ -142,4 +142,13 @@ test('an unsent form comes back until it is discarded, and not after signing out
     await answer(writer, 'Discard your changes?', 'Discard');
     await compose(writer, {});
     await comesBack();
+
+    await writer.go('profile');
+    await writer.press('Sign out');
+    await writer.role('button', 'Sign in').waitFor();
+    await writer.signIn(sam);
+    await compose(writer, {});
+    await writer.page.reload();
+    await writer.role('heading', 'New post').waitFor();
+    assert.equal(await writer.field('Message').inputValue(), '');
 });

@@ -54,6 +54,14 @@ export const scenes = {
     'post-must-read': { as: 'sofia', open: openPost('sofia', 'dock+resurfacing') },
     'post-changes': { as: 'sofia', open: thenPress(openPost('sofia', 'working+home'), 'See what changed') },
     'post-edit': { as: 'priya', open: openPost('priya', 'route+planner', '/edit') },
+    'post-formatted': { as: 'sofia', open: openPost('sofia', 'winter+driving') },
+    'compose-translation': {
+        as: 'helena',
+        async open(helena, cast) {
+            await openPost('helena', 'winter+driving', '/edit')(helena, cast);
+            await helena.press(/^Português/);
+        },
+    },
     'compose-post': { as: 'sofia', path: 'compose' },
     compose: { as: 'helena', path: 'compose', open: writeAnnouncement },
     'compose-confirm': { as: 'helena', path: 'compose', open: thenPress(writeAnnouncement, 'Schedule') },

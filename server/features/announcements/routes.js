@@ -26,7 +26,12 @@ export const routes = [
             q: searchField,
             sort: sortField(SORTS).unwrap().optional(),
         }),
-        response: pageOf(postSchema.extend({ reach: reachCountsSchema.nullable() })),
+        response: pageOf(
+            postSchema.extend({
+                audienceGroupIds: z.array(z.string()).nullable(),
+                reach: reachCountsSchema.nullable(),
+            }),
+        ),
         handler: (ctx, { viewer, query }) => listAnnouncements(ctx, viewer, query),
     },
     {

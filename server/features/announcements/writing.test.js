@@ -113,7 +113,7 @@ test('an announcement that ends leaves the feed and its pin, and stays in search
     assert.deepEqual(texts((await sam.get('/posts')).items), ['Canteen']);
 });
 
-test.skip('a duplicate has files of its own, and HR finds and sorts drafts', async () => {
+test('a duplicate has files of its own, and HR finds and sorts drafts', async () => {
     const { admin, sales } = await twoDepartments(hub);
     const fileIds = [await uploadPhoto(admin), await uploadPdf(admin)];
     const fields = { ...FORMATTED, translations: { es: SPANISH }, audienceDeptIds: [sales.id] };

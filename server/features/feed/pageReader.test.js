@@ -48,6 +48,7 @@ test('each reader gets their own links and marks, and no text passes for a link'
     const unlinked = (post) => ({
         ...post,
         media: post.media.length,
+        audienceGroupIds: null,
         audienceEmployeeIds: null,
         rightChoices: null,
         language: null,

@@ -48,7 +48,7 @@ const contentSchema = z.object({
     isAnnouncement: z.boolean(),
     audienceDeptIds: idList,
     audienceSiteIds: idList,
-    audienceGroupIds: idList,
+    audienceHasGroups: z.boolean(),
     audienceNameCount: z.int().describe('How many people the audience names.'),
     pinned: z.boolean(),
     pinOrder: z.int().nullable().describe('The greatest is shown first.'),
@@ -102,9 +102,10 @@ export const postSchema = steadyPostSchema.extend({
     ...ownFieldsSchema.shape,
 });
 
-/** A post by itself. Lists leave out the names, of which there can be thousands. */
+/** A post by itself. Lists leave out the groups and the names, which readers are not told. */
 export const postDetailSchema = postSchema.extend({
     language: nullableText.describe('That of the original, where there are translations.'),
+    audienceGroupIds: idList.describe('Given only to those who manage the announcement.'),
     audienceEmployeeIds: idList.describe('Given only to those who manage the announcement.'),
     rightChoices: z
         .array(z.int())
@@ -184,7 +185,8 @@ export const postView = (ctx, viewer, row) => ({
     media: mediaOf(ctx, viewer, row),
     attachments: attachmentsOf(row),
     isAnnouncement: row.isAnnouncement,
-    ...audienceFieldsOf({ ...row.audience, employeeIds: row.isManaged ? row.audience.employeeIds : null }),
+    ...audienceFieldsOf({ ...row.audience, ...(!row.isManaged && { groupIds: null, employeeIds: null }) }),
+    audienceHasGroups: Boolean(row.audience.groupIds),
     audienceNameCount: row.audience.employeeIds?.length ?? 0,
     pinned: row.pinOrder !== null,
     pinOrder: row.pinOrder,

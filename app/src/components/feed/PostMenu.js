@@ -4,9 +4,11 @@ import { isReleased } from '../../../../rules/posts';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { abilitiesOver, deletePost, savePost } from '../../services/feed.service';
-import { report, toastError } from '../../utils/toast';
+import { useDuplicatePostMutation } from '../../services/writing.service';
+import { report, toastError, toastSuccess } from '../../utils/toast';
 import RoundButton from '../common/RoundButton';
 import { confirm, offer } from '../ui/dialogs';
+import { hasEnded } from './PostTags';
 import { useModeration } from './useModeration';
 
 const whatDeletingDoes = (post) =>
@@ -22,6 +24,7 @@ function PostMenu({ post, onDeleted }) {
     const navigation = useNavigation();
     const { permissions } = useSession().employee;
     const { rowsFor } = useModeration();
+    const [duplicatePost] = useDuplicatePostMutation();
     const { id, isAnnouncement, pinned } = post;
 
     async function remove() {
@@ -33,6 +36,12 @@ function PostMenu({ post, onDeleted }) {
         };
         if ((await confirm(question)) && (await report(dispatch(deletePost(id)), t('Deleted'))))
             onDeleted?.();
+    }
+
+    async function duplicate() {
+        const copy = await duplicatePost(id).unwrap();
+        toastSuccess(t('Copied to the drafts'));
+        navigation.navigate('EditPost', { id: copy.id });
     }
 
     function open(can) {
@@ -58,7 +67,13 @@ function PostMenu({ post, onDeleted }) {
                     run: () => navigation.navigate('InPerson', { subjectType: 'post', id }),
                 },
             can.edit && { title: t('Edit'), icon: 'pen', run: () => navigation.navigate('EditPost', { id }) },
-            manages && { title: pinned ? t('Unpin') : t('Pin'), icon: 'thumbtack', run: togglePin },
+            can.manage && { title: t('Duplicate'), icon: 'copy', run: () => duplicate().catch(toastError) },
+            manages &&
+                !hasEnded(post) && {
+                    title: pinned ? t('Unpin') : t('Pin'),
+                    icon: 'thumbtack',
+                    run: togglePin,
+                },
             isLiveNews &&
                 !manages && {
                     title: t('Ask HR about this'),

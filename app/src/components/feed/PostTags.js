@@ -13,8 +13,8 @@ import Tag from '../ui/Tag';
 
 /** A post's audience in words. Readers are told no groups or names, and lists carry only the number of names. */
 export function useAudienceWords(post) {
-    const { audienceGroupIds, audienceNameCount: length, can } = post;
-    const isTold = can?.manage || !(audienceGroupIds || length);
+    const { audienceHasGroups, audienceGroupIds, audienceNameCount: length, can } = post;
+    const isTold = audienceHasGroups ? can?.manage && audienceGroupIds : can?.manage || !length;
     const audience = { ...EVERYONE, ...audienceListsOf(post), employeeIds: length ? { length } : null };
     const label = useAudienceLabel(isTold ? audience : EVERYONE);
     return isTold ? label : t('Chosen people');

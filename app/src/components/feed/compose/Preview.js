@@ -33,6 +33,7 @@ function ReaderCard({ author, code, values: { kept, media, pdfs, audience, ...va
     const tagged = {
         ...values,
         ...audienceFieldsOf(audience),
+        audienceHasGroups: Boolean(audience.groupIds),
         audienceNameCount: audience.employeeIds?.length,
         endsAt: null,
     };
