@@ -97,7 +97,7 @@ test("a leaver's confirmation of an earlier version is on the certificate, even 
     await hr.sees('1 of 1 seen · 1 confirmed');
     await hr.press(/^Confirmed, then left or moved/);
     await hr.sees(new RegExp(`Version 1, .*, ${inTokyo}`));
-    await hr.press(/Νίκος Παππάς/);
+    await hr.text('Νίκος Παππάς').click();
     await hr.sees('Changed since');
 
     await admin.delete(`/posts/${id}`);
