@@ -26,7 +26,7 @@ export function entryColumns(group, { isMonthly }, { currency }) {
         from: 480,
         text: (entry) => entry.year && payslipTitle(entry),
     };
-    const amount = (title, text) => isMonthly && { title, flex: 1.5, end: true, text };
+    const amount = (title, text) => isMonthly && { title, flex: 2.2, end: true, text };
     const money = (field) => (entry) => entry[field] !== null && moneyLabel(entry[field], currency);
     const status = { title: t('Status'), flex: 2, text: settledStatusOf };
     const columns = {
