@@ -6,6 +6,7 @@ import { wordAll } from '../../platform/wording.js';
  *   check(tx, { viewer, subject, body })          refuses a confirmation by throwing, or returns more of its line's `details`;
  *                                                 a returned `{ refusal }` is thrown once the hook's own writes are committed
  *   saved(tx, { viewer, subject, body, isNew })   after it; `isNew` is false for a repeat, which adds no line
+ *   checkTelling(tx, { subject })                 refuses, by throwing, to record that people were told in person
  *   report(ctx, { viewer, subject })              returns more fields of a subject's reach
  *   content(ctx, { subject, language })           returns what it says in e-mail and on paper: `{ title, text, mailsText }`
  *   remark({ kind, details })                     a phrase that says what a line is, in lists and on certificates

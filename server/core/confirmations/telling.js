@@ -9,6 +9,7 @@ import { claimFiles } from '../files/index.js';
 import { notify } from '../notices/index.js';
 import { ownPeople, tellingVisibleTo } from './access.js';
 import { attentionChanged, tellManagers } from './events.js';
+import { runHooks } from './hooks.js';
 import { appendLines, factsOf } from './record.js';
 import { asOfToday, idsOf, readersOf } from './standings.js';
 import { lockSubject } from './subjects.js';
@@ -76,6 +77,7 @@ function checkTelling(subject, { version, day }) {
 
 async function addTelling(tx, viewer, subject, { id, version, day, fileId = null, ...among }) {
     checkTelling(subject, { version, day });
+    await runHooks(tx, 'checkTelling', { subject });
     const missing = readersOf(tx, subject, { ...among, standing: 'missing' });
     const employeeIds = await idsOf(missing.where('employees.id', '!=', viewer.id));
     if (employeeIds.length === 0) throw conflict(inPerson.noOne());

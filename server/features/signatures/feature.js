@@ -2,7 +2,7 @@ import { lookUp } from '../../../rules/wording.js';
 import { recordOpen } from '../../core/opens/index.js';
 import { signatureVisibleTo } from './access.js';
 import { loadSuppliedIdentity } from './identity.js';
-import { refuseTap } from './protection.js';
+import { refuseInstead } from './protection.js';
 import { say } from './wording.js';
 
 export { holdings } from './holdings.js';
@@ -29,7 +29,8 @@ export const subjects = {
 };
 
 export const confirmHooks = {
-    check: refuseTap,
+    check: refuseInstead(say.tapIsNotEnough),
+    checkTelling: refuseInstead(say.tellingIsNotEnough),
     remark: ({ kind }) => LINE_KINDS.includes(kind) && say.remark({ kind }),
 };
 

@@ -39,20 +39,23 @@ export async function checkNoTaps(tx, document) {
         .where('subjectId', '=', document.id)
         .where('version', '>=', changedVersion)
         .where((eb) =>
-            eb('kind', 'in', ['confirmed', 'carried']).or(
+            eb('kind', 'in', ['confirmed', 'carried', 'told']).or(
                 eb('kind', '=', 'signed').and('version', '<', version),
             ),
         );
     if (await hasAny(taps)) throw conflict(say.wasConfirmed());
 }
 
-export async function refuseTap(tx, { subject }) {
-    if (subject.subjectType !== 'document') return;
-    const asking = tx.db
-        .selectFrom('documents')
-        .where((eb) => eb.and({ id: subject.subjectId, requiresSignature: true }));
-    if (await hasAny(asking)) throw invalid(say.tapIsNotEnough(), 'signature_required');
-}
+/** A hook that refuses, with `reason`, to settle in another way a document that asks for a signature. */
+export const refuseInstead =
+    (reason) =>
+    async (tx, { subject }) => {
+        if (subject.subjectType !== 'document') return;
+        const asking = tx.db
+            .selectFrom('documents')
+            .where((eb) => eb.and({ id: subject.subjectId, requiresSignature: true }));
+        if (await hasAny(asking)) throw invalid(reason(), 'signature_required');
+    };
 
 /**
  * Erases marks with their sealed files, names, drawings and reasons: those for the holder `employeeId`, on `documentIds`

@@ -92,6 +92,10 @@ test('only its holder signs, this version, with their password, and a tap does n
     const document = await askToSign(admin, { employeeId: owner.id });
     const tap = () => owner.post(`/documents/${document.id}/acknowledge`, { version: 1 });
     await assert.rejects(tap(), { code: 'signature_required' });
+    await assert.rejects(
+        admin.post(`/documents/${document.id}/told`, { employeeIds: [owner.id], version: 1 }),
+        { code: 'signature_required' },
+    );
     await assert.rejects(sign(admin, document), { status: 403 });
     const { token } = await admin.post('/api-tokens', { name: 'Script', permissions: ['documents'] });
     await assert.rejects(sign(hub.withToken(token), await askToSign(admin, EVERYONE), { name: 'Ada' }), {

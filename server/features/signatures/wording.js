@@ -6,6 +6,7 @@ export const say = phrases('signature', {
     notYours: 'Only someone whom this document is for can sign it.',
     outdated: 'This has changed. Read the new version and sign that.',
     tapIsNotEnough: 'This document needs your signature. Open it and choose Sign.',
+    tellingIsNotEnough: 'This document needs each person’s own signature. Telling them does not settle it.',
     hasSigned: 'You have already signed this version.',
     isDeclined: 'Only a signed document can be countersigned.',
     notManager: 'Only HR can countersign.',

@@ -19,7 +19,8 @@ export function worded(value, language) {
  * Resolves to the bytes of an A4 PDF, with text in any script. `document` is `{ title, letterhead?, footer?, blocks }`.
  * `letterhead` is `{ name, logo }`, and a `footer` of null also leaves out the page numbers. A block is text, from large
  * to small `{ banner }` (centred), `{ title }`, `{ lead }`, `{ heading }`, `{ caption }` (centred), `{ text }` or
- * `{ note }`; or `{ facts: [[label, value]] }`, `{ qr: { text, size? } }`, `{ newPage: true }` or
+ * `{ note }`; or `{ facts: [[label, value]] }`, `{ qr: { text, size? } }`, `{ newPage: true }`,
+ * `{ drawing: { path, width, height } }` (an SVG path in a box, drawn with a pen) or
  * `{ table: { columns: [{ title, share }], rows: [[text]], rowHeight? } }`, where the shares of the width add up to 1.
  * Any text can be a phrase, which is worded in `language`.
  */
