@@ -19,8 +19,7 @@ const SHELVES = worded(() => ({
 
 function DocumentLibraryScreen({ navigation, route }) {
     const shelf = SHELVES[route.params?.shelf] ? route.params.shelf : 'all';
-    const { filter, empty = { title: t('No documents yet'), hint: t('Upload one with the round button.') } } =
-        SHELVES[shelf];
+    const { filter, empty = { title: t('No documents yet') } } = SHELVES[shelf];
     const list = useList({
         sort: '-sent',
         filters: [useCategoryFilter(), personFilter('employeeId', t('Person'), 'documents')],
