@@ -77,9 +77,9 @@ test('a phone finds by page, shows the text, and holds a pinned file past the tw
     await app.press('Read as text');
     await app.sees('The PDF is the document that counts');
 
-    const { store } = await launchStore(phone);
+    const { dispatch } = await launchStore(phone);
     const { openAndKeep } = require('../src/store/openedFiles');
-    const open = ({ fileId }) => store.dispatch(openAndKeep(fileId));
+    const open = ({ fileId }) => dispatch(openAndKeep(fileId));
     for (const letter of letters) await open(letter);
     phone.setOnline(false);
     await expect(open(terms)).resolves.toMatchObject({ isOffline: true });

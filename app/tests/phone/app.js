@@ -103,7 +103,7 @@ export async function launchStore(phone, person) {
     const signIn = ({ email }) =>
         run('enterThrough', '/auth/login', { email, password: global.outside.password });
     if (person) await signIn(person);
-    return { run, signIn, state: store.getState };
+    return { run, signIn, state: store.getState, dispatch: store.dispatch };
 }
 
 /** An employee of a new company, with the app started on a new phone by `launchAs` or `launchStore`. */
