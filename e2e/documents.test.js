@@ -151,7 +151,7 @@ test("HR renews what expires, deletes a document, and downloads a leaver's file"
     await hr.press('Save changes');
     await hr.sees('Theirs, saved');
     await hr.press('Use mine');
-    await hr.sees('Valid until');
+    await hr.role('button', 'Open the PDF').waitFor();
     assert.equal((await admin.get(`/documents/${licence.id}`)).requiresAck, true);
 
     await admin.post(`/people/${rui.id}/deactivate`);

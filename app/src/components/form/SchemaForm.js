@@ -2,18 +2,24 @@ import { useIsFocused } from '@react-navigation/native';
 import { FORM_ERROR } from 'final-form';
 import { useContext, useEffect, useRef, useState } from 'react';
 import { Form, useFormState } from 'react-final-form';
-import { phraseOfIssue } from '../../../../rules/wording';
+import { isZods, phraseOfIssue } from '../../../../rules/wording';
 import { toastError } from '../../utils/toast';
 import { word } from '../../i18n';
 import { UnsavedContext } from '../ui/Dialog';
 
+const UNWORDED = 'unworded';
+
+/** A screen's own schema words its faults with `t`. Those of rules/, and zod's own, are phrases. */
+const wordsOf = (issue) =>
+    isZods(issue) && issue.message !== UNWORDED ? issue.message : word(phraseOfIssue(issue));
+
 /** The first fault of each field. */
-const faultsIn = (error) =>
-    Object.fromEntries(
-        [...(error?.issues ?? [])]
-            .reverse()
-            .map((issue) => [issue.path[0] ?? FORM_ERROR, word(phraseOfIssue(issue))]),
+function faultsIn(schema, input) {
+    const issues = schema.safeParse(input, { error: () => UNWORDED }).error?.issues ?? [];
+    return Object.fromEntries(
+        [...issues].reverse().map((issue) => [issue.path[0] ?? FORM_ERROR, wordsOf(issue)]),
     );
+}
 
 /** A tap beside a dialog is often meant to put the keyboard away, and must not lose what was typed. */
 function DialogGuard() {
@@ -63,7 +69,7 @@ function SchemaForm({ schema, initialValues, toInput = (values) => values, onSub
     return (
         <Form
             initialValues={firstValues}
-            validate={(values) => faultsIn(schema.safeParse(toInput(values)).error)}
+            validate={(values) => faultsIn(schema, toInput(values))}
             onSubmit={submit}
         >
             {(state) => (
