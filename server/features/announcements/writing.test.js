@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR, later } from '../../../rules/days.js';
 import { verifyRecords } from '../../core/confirmations/index.js';
+import { bytesAt, pagesIn } from '../../testing/documents.js';
 import { announce, noticesOf, texts, twoDepartments, uploadPdf, uploadPhoto } from '../../testing/posts.js';
 import { suiteHub } from '../../testing/suite.js';
 
@@ -56,6 +57,11 @@ test('each reader gets their own words, and the record says which were confirmed
         ['{"language":"en"}', '{"language":"es"}'],
     );
     assert.deepEqual(lines[1].remarks, ['Language: Español']);
+    const certificate = await bytesAt((await admin.get(`${url}/certificate`)).url);
+    assert.match(
+        (await pagesIn(hub.ctx, certificate)).join(' '),
+        /Shut today: map.*Muelle\s+Cerrado hoy.*Language: Español/s,
+    );
     assert.ok((await verifyRecords(hub.ctx)).every(({ fault }) => !fault));
     await hub.ctx.transaction(({ db }) =>
         db.updateTable('subjectVersions').set({ translations: null }).where('subjectId', '=', id).execute(),

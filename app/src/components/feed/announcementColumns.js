@@ -58,7 +58,7 @@ export const announcementColumns = ({ state, timeZone, movesOf }) =>
         {
             title: t('Title'),
             sort: !movesOf && 'title',
-            flex: 3,
+            flex: 2.8,
             text: nameOf,
             tags: (post) => [
                 post.state === 'hidden' && stateTagOf(post, timeZone),
@@ -82,7 +82,7 @@ export const announcementColumns = ({ state, timeZone, movesOf }) =>
               },
         ['published', 'pinned'].includes(state) && {
             title: t('Reach'),
-            flex: 2.2,
+            flex: 3,
             render: (post) => (
                 <Stack fill>
                     <ReachLink post={post} />
