@@ -50,6 +50,14 @@ test('a must-read with a question is mailed in full, and confirmed only online w
     await hub.settle();
     assert.ok(mailbox.to(person.email).some(({ text }) => text.includes(`Walk on ${MARKUP}.`)));
 
+    const [{ id }] = (await admin.get('/announcements')).items;
+    await admin.patch(`/posts/${id}`, { translations: { pl: { text: 'Chodź zielonym pasem.' } } });
+    await hr.go(`posts/${id}/edit`);
+    await hr.role('group', 'Question 1').getByRole('radio', { name: 'Polski' }).click();
+    await hr.fill({ 'Question 1': 'Którędy?', 'Answer 1': 'Wszędzie', 'Answer 2': MARKUP });
+    await hr.press(/^Save$/);
+    await hr.role('group', 'Question 1').waitFor({ state: 'hidden' });
+
     const t = hub.ctx.languages.named('pl').translate;
     const reader = await visit(null, { locale: 'pl' });
     await reader.go('sign-in');
@@ -61,7 +69,7 @@ test('a must-read with a question is mailed in full, and confirmed only online w
             count: 1,
         }),
     );
-    await reader.choose('Anywhere');
+    await reader.choose('Wszędzie');
     await reader.goOffline();
     await reader.sees(t('Your answers can be checked only when you are online.'));
     assert.ok(await reader.role('button', t('I have read this')).isDisabled());
@@ -75,7 +83,6 @@ test('a must-read with a question is mailed in full, and confirmed only online w
     await reader.context.setOffline(false);
     await reader.press(t('I have read this'));
     await reader.role('alert').waitFor();
-    const [{ id }] = (await admin.get('/announcements')).items;
     await hr.go(`console/reach/post/${id}`);
     await hr.sees('Missed at the first try');
     await hr.sees(/seen · 0 confirmed/);
