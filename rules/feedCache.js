@@ -1,4 +1,5 @@
 import { receiptUnder } from './reach.js';
+import { rankOf } from './urgent.js';
 
 /*
  * How live events change the pages of a feed or a thread that a client holds, so that they stay what a
@@ -25,8 +26,6 @@ export function removeHeld(pages, id) {
 /** The list that a fresh fetch would have an item in, or undefined if paging has yet to reach it. */
 const homeOf = (pages, item) =>
     item.pinned ? pages[0].pinned : pages.find(({ floor }) => floor <= item.seq)?.items;
-
-const rankOf = ({ pinOrder, seq }) => pinOrder ?? seq;
 
 /** Puts a post or a comment in its place. */
 export function placeHeld(pages, item) {

@@ -82,6 +82,9 @@ const postFields = z
         pinned: z.boolean(),
         pinnedUntil: instantField.nullable(),
         commentsEnabled: z.boolean(),
+        privateReplies: z.boolean().describe('New replies are seen only by their writer and the managers.'),
+        urgent: z.boolean().describe('Makes it a pinned must-read that covers the screen.'),
+        rollCall: z.boolean().describe('An urgent notice then asks for `safe` or `help`.'),
         ...termsFields,
         questions: questionsField,
         mailing: z

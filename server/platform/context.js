@@ -21,8 +21,8 @@ function transactionContext(ctx, db, outcome) {
         /** A number greater than any given before: the order of rows in lists. */
         nextSeq: async () => (await ctx.dialect.nextSeqs(db, 1))[0],
         nextSeqs: (count) => ctx.dialect.nextSeqs(db, count),
-        /** Tells every process, after the commit. */
-        publish: (message) => void outcome.messages.push(message),
+        /** Tells every process, after the commit: in order, but for a message that `goesFirst`. */
+        publish: (message) => void outcome.messages[message.goesFirst ? 'unshift' : 'push'](message),
         enqueue: (name, payload, options) => {
             // One set for later is found by polling.
             outcome.hasJobs ||= !options?.runAt;

@@ -1,8 +1,10 @@
 export { managedSubject } from './access.js';
 export { recordEntries } from './certificates.js';
 export { clockIn } from './clock.js';
+export { contentOf, pathOf } from './content.js';
 export { reachCounts } from './counts.js';
 export { tellManagers } from './events.js';
+export { peopleField } from './fields.js';
 export { confirm, lockConfirmable, recordSeen, withReceipt } from './receipts.js';
 export { appendLine } from './record.js';
 export { reachRoutes } from './routes.js';

@@ -19,12 +19,13 @@ const unaware = (ctx, subject) =>
 /** A must-read is always mailed, and anything else where HR says so. */
 export const goesByMail = (subject) => Boolean(subject?.requiresAck || subject?.isMailed);
 
-export const letterAbout = ({ companyId, subjectType, subjectId }, kind, employeeIds) => ({
+export const letterAbout = ({ companyId, subjectType, subjectId, isUrgent }, kind, employeeIds) => ({
     companyId,
     kind,
     subjectType,
     subjectId,
     employeeIds,
+    priority: isUrgent ? 'urgent' : 'normal',
 });
 
 /** The job that writes to a subject's audience, less those of `before`, the subject as it was when they were asked. */
@@ -48,7 +49,7 @@ const composer =
         const { title: ownTitle, text, mailsText } = await contentOf(ctx, subject, language);
         const title = ownTitle ?? titleOf({ text });
         return {
-            subject: heading({ title, asks: subject.requiresAck }),
+            subject: (subject.isUrgent ? say.urgent : heading)({ title, asks: subject.requiresAck }),
             paragraphs: [
                 say.sentYou({ company: company.name, title, request: requestOf(subject) }),
                 ...(mailsText ? [verbatim({ text })] : []),

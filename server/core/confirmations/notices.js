@@ -49,20 +49,22 @@ export async function lookUpSubjects(ctx, ids) {
 }
 
 /** `occasion` is `new`, `version`, or `asking` for what was out already and has become a must-read. */
-export function wordsFor({ subjectType, subjectId, version, ackVersion }, occasion) {
+export function wordsFor({ subjectType, subjectId, version, ackVersion, isUrgent }, occasion) {
     const field = (name) => lookUp('subject', subjectId, name);
     const asks = occasion === 'version' && ackVersion < version ? false : field('requiresAck');
+    if (isUrgent) return { title: say.urgent({ title: field('headline') }), body: field('excerpt') };
     if (subjectType === 'post')
         return { title: say.announcement({ asks, title: field('headline') }), body: field('excerpt') };
     const title = { new: say.newDocument, version: say.newVersion, asking: say.pleaseConfirm }[occasion];
     return { title: title({ asks }), body: field('name') };
 }
 
-export const about = ({ companyId, subjectType, subjectId }) => ({
+// No one can turn the kind `urgent` off.
+export const about = ({ companyId, subjectType, subjectId, isUrgent }) => ({
     companyId,
     subjectType,
     subjectId,
-    kind: SUBJECT_TYPES[subjectType].noticeKind,
+    kind: isUrgent ? 'urgent' : SUBJECT_TYPES[subjectType].noticeKind,
 });
 
 function occasionOf({ subject, before, isAsking }) {

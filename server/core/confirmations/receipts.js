@@ -12,7 +12,7 @@ import { say } from './wording.js';
 /* A receipt is where one person stands with one subject now. The record has each step that led there. */
 
 // Seeing a post says nothing of the comments under it, so their notices stay unread.
-const KINDS_ANSWERED_BY_SEEING = ['announcement', 'document', 'reminder'];
+const KINDS_ANSWERED_BY_SEEING = ['announcement', 'urgent', 'document', 'reminder'];
 
 /**
  * Adds a person's `seenAt`, `acknowledgedAt` and `acknowledgedVersion` to a query over `table`.

@@ -27,6 +27,7 @@ function nextRow(tx, given, before, terms, { timeZone, seq }) {
         title: titleOf(given),
         state: given.isPaused ? 'paused' : isOut ? 'live' : 'draft',
         isMailed: given.isMailed ?? false,
+        isUrgent: given.isUrgent ?? false,
         autoRemind: before?.autoRemind ?? true,
         ...nextTerms(before, given, { ...terms, isTimed: isOut && !terms.actorId }, firstDay),
     };
@@ -84,7 +85,7 @@ export async function saveSubjects(tx, list, terms = {}) {
  * the terms, keeps the version, and asks and tells whoever should be. Resolves to the terms as they now stand.
  *
  * `subject` is `{ subjectType, id, companyId, authorId, employeeId or audienceId, version, title, text?, format?,
- * translations?, fileIds, isOut, startsAt?, isPaused?, isMailed? }`.
+ * translations?, fileIds, isOut, startsAt?, isPaused?, isMailed?, isUrgent? }`.
  * `terms` is `{ requiresAck?, ackDueDay?, askAgain?, actorId? }`; an absent one stays.
  */
 export const saveSubject = async (tx, subject, terms) => (await saveSubjects(tx, [subject], terms))[0];

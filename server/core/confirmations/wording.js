@@ -13,6 +13,7 @@ export const say = phrases('confirmation', {
 
     untitled: 'New announcement',
     announcement: '{asks, select, true {Must read: {title}} other {{title}}}',
+    urgent: 'Urgent: {title}',
     newDocument: '{asks, select, true {New document to confirm} other {New document}}',
     newVersion: '{asks, select, true {New version to confirm} other {New version}}',
     pleaseConfirm: '{asks, select, true {Please confirm this document} other {Document}}',

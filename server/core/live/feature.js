@@ -1,5 +1,6 @@
 import { WebSocketServer } from 'ws';
 import { HOUR } from '../../../rules/days.js';
+import { joinCensus } from './census.js';
 import { converse } from './conversation.js';
 import { watchHeartbeats } from './heartbeats.js';
 import { presenceBook } from './presence.js';
@@ -25,6 +26,7 @@ export function attach(app, ctx) {
     server.on('error', () => {});
     server.on('connection', (socket) => converse(ctx, board, socket));
     ctx.bus.on('message', board.hear);
+    joinCensus(ctx, board.idsIn);
     // Events were missed, perhaps a deactivation among them: clients sign in again and refetch.
     ctx.bus.on('gap', dropAll);
     app.addHook('onSend', ({ viewer }, reply, payload, done) => {

@@ -73,6 +73,8 @@ export function switchboard(presence) {
         accessChanges: () => accessChanges,
         /** Notes everyone who is connected as online, however quiet they have been. */
         noteAll: () => topicsByClient.forEach((topics, { viewer }) => presence.note(viewer.id)),
+        /** The people of a company who have a socket here. */
+        idsIn: (companyId) => [...on(companyId)].map(({ viewer }) => viewer.id),
         add(client) {
             const { companyId, id, sessionId } = client.viewer;
             presence.note(id);

@@ -10,6 +10,7 @@ function deedOf({ post, before, fields }) {
     if (post.state === 'draft') return was === 'scheduled' ? 'unscheduled' : null;
     if (post.state === 'scheduled' && was === 'draft') return 'scheduled';
     if (isReleased(post) && !isReleased({ state: was })) return 'published';
+    if (post.allClearAt && !before.allClearAt) return 'cleared';
     return fields ? 'edited' : null;
 }
 

@@ -6,6 +6,15 @@ import { tellManagers } from './events.js';
 import { setTimers } from './schedule.js';
 import { onlyAddsLanguages } from './translations.js';
 
+/**
+ * An urgent notice is a must-read until its all-clear. An edit never asks a roll call again, since that would
+ * refuse the answers that are on their way.
+ */
+function urgentTerms(post, before) {
+    const isRaised = !before?.urgent || post.rollCall !== before.rollCall;
+    return { requiresAck: !post.allClearAt, ...((isRaised || post.rollCall) && { askAgain: isRaised }) };
+}
+
 /** Hands the announcement to the confirmations, which keep its terms and versions and notify its audience. */
 function track(tx, { post, before, viewer, fields = {} }) {
     const {
@@ -26,9 +35,16 @@ function track(tx, { post, before, viewer, fields = {} }) {
             isOut: isReleased(post),
             isPaused: post.state === 'hidden',
             isMailed: Boolean(post.mailing),
+            isUrgent: Boolean(post.urgent) && !post.allClearAt,
             startsAt,
         },
-        { requiresAck, ackDueDay, askAgain, actorId: viewer?.id },
+        {
+            requiresAck,
+            ackDueDay,
+            askAgain,
+            actorId: viewer?.id,
+            ...(post.urgent && urgentTerms(post, before)),
+        },
     );
 }
 

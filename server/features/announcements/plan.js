@@ -18,6 +18,9 @@ const OWN_FIELDS = [
     'requiresAck',
     'ackDueDay',
     'mailing',
+    'privateReplies',
+    'urgent',
+    'rollCall',
     'publishAt',
     'draft',
 ];
@@ -76,6 +79,7 @@ export async function planAnnouncement(tx, { viewer, post, before, fields }) {
         format: format === 'plain' ? null : format,
         ...(await planTranslations(tx, post, fields)),
         commentsEnabled: fields.commentsEnabled ?? post.commentsEnabled,
+        privateReplies: (fields.privateReplies ?? post.privateReplies) || null,
         mailing: fields.mailing === undefined ? post.mailing : fields.mailing,
         ...release,
         ...pin,

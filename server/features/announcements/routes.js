@@ -3,10 +3,12 @@ import { idField, pageFields, searchField } from '../../../rules/fields.js';
 import { languageField } from '../../../rules/languages.js';
 import { MOST_PINS } from '../../../rules/posts.js';
 import { choicesField } from '../../../rules/questions.js';
+import { ANSWERS } from '../../../rules/urgent.js';
 import { sortField } from '../../platform/database/sorting.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { postSchema } from '../feed/index.js';
 import { missesSchema } from '../questions/index.js';
+import { answersSchema } from '../urgent/index.js';
 import { reachCountsSchema, reachRoutes } from '../../core/confirmations/index.js';
 import { SHELF_NAMES, SORTS, listAnnouncements } from './list.js';
 import { orderPins } from './pins.js';
@@ -55,12 +57,13 @@ export const routes = [
     ...reachRoutes('post', '/posts', {
         confirmFields: {
             choices: choicesField.optional(),
+            answer: z.enum(ANSWERS).optional().describe('For a roll call. It can be given again.'),
             language: languageField
                 .nullish()
                 .describe(
                     "The translation that was read, or null for the original. If absent, the caller's.",
                 ),
         },
-        reachFields: { questions: missesSchema },
+        reachFields: { questions: missesSchema, answers: answersSchema.nullable() },
     }),
 ];

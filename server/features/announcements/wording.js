@@ -23,6 +23,7 @@ export const say = phrases('announcement', {
     unscheduled: 'Moved a scheduled announcement to the drafts: {name}',
     published: 'Published an announcement: {name}',
     edited: 'Edited an announcement: {name}',
+    cleared: 'Gave the all-clear for an urgent notice: {name}',
     readdressed: 'Edited an announcement and changed its audience: {name}',
     deleted: 'Deleted an announcement by {author}',
 });

@@ -45,10 +45,25 @@ export const postVisibleTo = (ctx, viewer) => (eb) => {
 export const readersOf = async (ctx, { state, audienceId }) =>
     state === 'visible' ? audienceAndHolders(ctx, audienceId, 'announce') : {};
 
-/** Who sees a comment: whoever sees its post, until it is hidden or deleted. */
+/** A `where` argument over `comments`: it is open, in the viewer's own private thread, or under what they manage. */
+export const isOpenTo = (viewer) => (eb) => {
+    const managed = eb
+        .selectFrom('posts')
+        .select('posts.id')
+        .whereRef('posts.id', '=', 'comments.postId')
+        .where(isManagedBy(viewer));
+    return eb.or([
+        eb('comments.employeeId', 'is', null),
+        eb('comments.employeeId', '=', viewer.id),
+        ...(announces(viewer) ? [eb.exists(managed)] : []),
+    ]);
+};
+
+/** Who sees a comment: whoever sees its post and its thread, until it is hidden or deleted. */
 export const commentVisibleTo = (ctx, viewer) => (eb) =>
     eb.and([
         eb('comments.state', '=', sql.lit('visible')),
+        isOpenTo(viewer)(eb),
         eb.exists(
             eb
                 .selectFrom('posts')
@@ -59,10 +74,10 @@ export const commentVisibleTo = (ctx, viewer) => (eb) =>
     ]);
 
 /** What a viewer may do with a comment or a post that they see. A post's row says whether it `isManaged` by them. */
-export function abilitiesOf(viewer, { authorId, state, isAnnouncement: isNews, isManaged }) {
+export function abilitiesOf(viewer, { authorId, state, isAnnouncement: isNews, isManaged, employeeId }) {
     const manage = Boolean(isManaged);
     const edit = isNews ? manage : authorId === viewer.id;
-    const report = state === 'visible' && authorId !== viewer.id;
+    const report = state === 'visible' && authorId !== viewer.id && !employeeId;
     const restore = state === 'hidden' && moderates(viewer);
     return { edit, delete: edit || restore, manage, report, hide: report && moderates(viewer), restore };
 }

@@ -11,7 +11,11 @@ export const commentRoutes = [
         url: '/posts/:id/comments',
         access: 'member',
         summary: "List a post's comments, oldest first unless `order` is `newest`",
-        query: z.object({ ...pageFields, order: z.enum(['oldest', 'newest']).optional() }),
+        query: z.object({
+            ...pageFields,
+            order: z.enum(['oldest', 'newest']).optional(),
+            employeeId: idField.optional().describe('Only this private thread.'),
+        }),
         response: pageOf(commentViewSchema),
         handler: (ctx, { viewer, params, query }) => listComments(ctx, viewer, params.id, query),
     },
@@ -20,7 +24,14 @@ export const commentRoutes = [
         url: '/posts/:id/comments',
         access: 'member',
         summary: 'Comment on a post',
-        body: commentSchema.extend({ id: idField.optional() }),
+        body: commentSchema.extend({
+            id: idField.optional(),
+            employeeId: idField
+                .optional()
+                .describe(
+                    "The private thread to write in: one's own, or as a manager one that someone has begun.",
+                ),
+        }),
         status: 201,
         response: commentViewSchema,
         handler: (ctx, { viewer, params, body }) => addComment(ctx, viewer, params.id, body),

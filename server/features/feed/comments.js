@@ -4,8 +4,9 @@ import { inboxChanged, notifyEach, withdrawNotices } from '../../core/notices/in
 import { withColleague } from '../../core/people/index.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
-import { conflict, forbidden, found } from '../../platform/errors.js';
-import { abilitiesOf, commentVisibleTo, moderates } from './access.js';
+import { hasAny } from '../../platform/database/rows.js';
+import { conflict, forbidden, found, invalid } from '../../platform/errors.js';
+import { abilitiesOf, commentVisibleTo, isOpenTo, moderates } from './access.js';
 import { tellActor, tellThread } from './events.js';
 import { runHooks } from './hooks.js';
 import { postRow } from './queries.js';
@@ -17,6 +18,12 @@ const allComments = (ctx, { companyId }) =>
     ctx.db
         .selectFrom('comments')
         .selectAll('comments')
+        .select(({ selectFrom }) =>
+            selectFrom('employees')
+                .select('fullName')
+                .whereRef('employees.id', '=', 'comments.employeeId')
+                .as('employeeName'),
+        )
         .$call(withColleague('comments.authorId', 'author'))
         .where('comments.companyId', '=', companyId);
 
@@ -28,9 +35,12 @@ const oneOf = async (comments, id) =>
 export const readComment = async (ctx, viewer, id) =>
     commentView(ctx, viewer, await oneOf(commentsFor(ctx, viewer), id));
 
-export async function listComments(ctx, viewer, postId, { order, ...page }) {
+export async function listComments(ctx, viewer, postId, { order, employeeId, ...page }) {
     await postRow(ctx, viewer, postId);
-    const comments = await paginate(commentsFor(ctx, viewer).where('comments.postId', '=', postId), page, {
+    const thread = commentsFor(ctx, viewer)
+        .where('comments.postId', '=', postId)
+        .$if(Boolean(employeeId), (all) => all.where('comments.employeeId', '=', employeeId));
+    const comments = await paginate(thread, page, {
         by: { 'comments.seq': 'number' },
         direction: order === 'newest' ? 'desc' : 'asc',
     });
@@ -40,40 +50,63 @@ export async function listComments(ctx, viewer, postId, { order, ...page }) {
 /** `{ post, comment }`, under the post's lock. A moderator also reaches a hidden comment. */
 export async function lockComment(tx, viewer, id) {
     const comments = moderates(viewer)
-        ? allComments(tx, viewer).where('comments.state', '!=', 'deleted')
+        ? allComments(tx, viewer).where('comments.state', '!=', 'deleted').where(isOpenTo(viewer))
         : commentsFor(tx, viewer);
     const post = await lockPost(tx, viewer, (await oneOf(comments, id)).postId);
     return { post, comment: await oneOf(comments, id) };
 }
 
-const recount = (tx, post, step) => saveCounts(tx, post, { commentCount: post.commentCount + step });
+/** Everyone reads the count, so it leaves private replies out. */
+async function recount(tx, viewer, { post, comment }, step) {
+    if (step === 0 || comment.employeeId) return;
+    const counted = await saveCounts(tx, post, { commentCount: post.commentCount + step });
+    tellActor(tx, viewer, counted, 'post.commented');
+}
 
-const noticeOf = (post, { id, authorId }) => ({
+/** Whose private thread a new comment goes in, or null. One that was asked to be private is, whatever the setting is now. */
+async function threadFor(tx, viewer, post, employeeId) {
+    if (!employeeId) return post.privateReplies ? viewer.id : null;
+    if (!post.isAnnouncement) throw invalid(say.notPrivate());
+    const begun = commentsFor(tx, viewer).where((eb) =>
+        eb.and({ 'comments.postId': post.id, 'comments.employeeId': employeeId }),
+    );
+    found(employeeId === viewer.id || (await hasAny(begun)), say.threadGone());
+    return employeeId;
+}
+
+/** An answer in someone's private thread is news to them, and any other comment to the post's author. */
+const toldOf = (post, { authorId, employeeId }) =>
+    employeeId && employeeId !== authorId ? employeeId : post.authorId;
+
+const noticeOf = (post, comment) => ({
     companyId: post.companyId,
-    employeeId: post.authorId,
+    employeeId: toldOf(post, comment),
     kind: 'comment',
     subjectType: 'comment',
-    subjectId: id,
+    subjectId: comment.id,
     parentId: post.id,
-    title: say.commented({ name: lookUp('person', authorId) }),
-    body: lookUp('comment', id, 'excerpt'),
+    title: (comment.employeeId ? say.repliedPrivately : say.commented)({
+        name: lookUp('person', comment.authorId),
+    }),
+    body: lookUp('comment', comment.id, 'excerpt'),
 });
 
-export const addComment = (ctx, viewer, postId, { id, text }) =>
+export const addComment = (ctx, viewer, postId, { id, text, employeeId: wanted }) =>
     ctx.transaction(async (tx) => {
         const post = await lockLivePost(tx, viewer, postId);
         const owner = { authorId: viewer.id, postId };
         const commentId = await createOnce(tx, { table: 'comments', id, owner }, async (newId) => {
             if (!post.commentsEnabled) throw conflict(say.commentsOff(), 'comments_off');
+            const employeeId = await threadFor(tx, viewer, post, wanted);
             const place = { id: newId, seq: await tx.nextSeq(), companyId: viewer.companyId };
             await tx.db
                 .insertInto('comments')
-                .values({ ...place, ...owner, text, state: 'visible', createdAt: tx.now() })
+                .values({ ...place, ...owner, employeeId, text, state: 'visible', createdAt: tx.now() })
                 .execute();
             const comment = await oneOf(allComments(tx, viewer), newId);
             await tellThread(tx, post, comment, 'comment.created');
-            tellActor(tx, viewer, await recount(tx, post, 1), 'post.commented');
-            if (post.authorId !== viewer.id) await notifyEach(tx, [noticeOf(post, comment)]);
+            await recount(tx, viewer, { post, comment }, 1);
+            if (toldOf(post, comment) !== viewer.id) await notifyEach(tx, [noticeOf(post, comment)]);
         });
         return readComment(tx, viewer, commentId);
     });
@@ -84,8 +117,8 @@ export async function saveComment(tx, viewer, { post, comment: before }, changes
     const comment = { ...before, ...changes };
     await tellThread(tx, post, comment, 'comment.updated');
     const step = Number(comment.state === 'visible') - Number(before.state === 'visible');
-    if (step !== 0) tellActor(tx, viewer, await recount(tx, post, step), 'post.commented');
-    inboxChanged(tx, post.companyId, { employeeIds: [post.authorId] });
+    await recount(tx, viewer, { post, comment }, step);
+    inboxChanged(tx, post.companyId, { employeeIds: [toldOf(post, comment)] });
     return comment;
 }
 

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { isReleased } from '../../../rules/posts.js';
+import { peopleIn } from '../../core/audiences/index.js';
 import { emitGathered } from '../../core/live/index.js';
+import { hasAny } from '../../platform/database/rows.js';
 import { emit } from '../../platform/events.js';
 import { readersOf } from './access.js';
 import {
@@ -52,13 +54,24 @@ export function tellActor(tx, viewer, post, type) {
     emit(tx, onFeed(post, { to: { employeeIds: [viewer.id] }, type, schema: OWN_ACTS[type], data }));
 }
 
+/** The post's readers, or of a private reply only its managers and, while they are in the audience, the thread's owner. */
+async function readersOfComment(tx, post, { employeeId }) {
+    const readers = await readersOf(tx, post);
+    if (!employeeId || !readers.audience) return readers;
+    const { audience, ...managers } = readers;
+    const isStillIn = await hasAny(
+        peopleIn(tx, post.companyId, audience).where('employees.id', '=', employeeId),
+    );
+    return { ...managers, employeeIds: isStillIn ? [employeeId] : [] };
+}
+
 /** Tells those who have a post open what became of a comment. `type` is used while it is visible. */
 export async function tellThread(tx, post, comment, type) {
     const isShown = comment.state === 'visible';
     emitGathered(tx, {
         companyId: post.companyId,
         channel: `post:${post.id}`,
-        to: await readersOf(tx, post),
+        to: await readersOfComment(tx, post, comment),
         type: 'comments.changed',
         singly: { most: COMMENTS_SENT_SINGLY, type: isShown ? type : 'comment.removed' },
         schema: isShown ? sharedCommentSchema : commentRemovalSchema,

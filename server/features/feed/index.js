@@ -2,16 +2,18 @@ export {
     abilitiesOf,
     announces,
     hasGoneOut,
+    isAddressedTo,
     isAnnouncement,
     isLive,
     isManagedBy,
     moderates,
+    postVisibleTo,
 } from './access.js';
 export { lockComment, saveComment } from './comments.js';
 export { fileIdsOf } from './files.js';
 export { postRow, postsFor, viewPosts } from './queries.js';
 export { postWords } from './search.js';
-export { BLANK_POST, lockForJob, lockPost, savePost } from './store.js';
+export { BLANK_POST, lockForJob, lockLivePost, lockPost, savePost } from './store.js';
 export {
     authorOf,
     commentView,

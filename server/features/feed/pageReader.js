@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { mapTranslations } from '../../../rules/translations.js';
+import { rankOf } from '../../../rules/urgent.js';
 import { ANY_VIEWER, linkStencil } from '../../core/files/index.js';
 import { prepared } from '../../platform/database/prepared.js';
 import { serialize } from '../../platform/http/schemas.js';
@@ -41,13 +42,13 @@ const translationsPart = (translations) => membersOf(translationsSchema, { trans
 const UNTRANSLATED = '"translations":null';
 
 async function remember(ctx, row) {
-    const { seq, age, pinOrder, authorId, state, isAnnouncement } = row;
+    const { seq, age, authorId, state, isAnnouncement } = row;
     const view = postView(ctx, ANY_VIEWER, await withAudience(ctx, row));
     const steady = linkStencil(membersOf(steadyPostSchema, view));
     const translated = mapTranslations(view.translations, (one, code) => translationsPart({ [code]: one }));
     const known = {
         age,
-        pinOrder,
+        pinRank: row.pinOrder && rankOf(row),
         steady,
         translated,
         post: { authorId, state, isAnnouncement },
@@ -76,7 +77,7 @@ function entryMaker(ctx, viewer) {
     let usual;
     return (row, known) => ({
         seq: row.seq,
-        pinOrder: known.pinOrder,
+        pinRank: known.pinRank,
         toJson() {
             const own = isUsual(row, known) ? (usual ??= ownJson(row, known)) : ownJson(row, known);
             const translation = known.translated?.[viewer.language.code] ?? UNTRANSLATED;
@@ -86,7 +87,7 @@ function entryMaker(ctx, viewer) {
 }
 
 /**
- * Reads a page as `{ seq, pinOrder, toJson }`. Most of a read's cost is carrying columns out of the database and
+ * Reads a page as `{ seq, pinRank, toJson }`. Most of a read's cost is carrying columns out of the database and
  * into JSON, and everyone reads the same few posts. So the database always says which posts, with their stamps and
  * the viewer's own marks, and the rest is remembered. Counts are remembered apart, since they change far more often,
  * and so is each translation, since a reader gets only their own.

@@ -47,9 +47,9 @@ export async function readFeed(ctx, viewer, { filter, q, cursor, limit }) {
     const { first, later } = READERS[filter].find(({ size }) => size >= limit);
     const posts = await (cursor ? later : first)(ctx, viewer, { before: seqBefore(cursor), now: ctx.now() });
     const pinned = posts
-        .filter((post) => post.pinOrder !== null)
-        .sort((one, other) => other.pinOrder - one.pinOrder);
-    const rest = posts.filter((post) => post.pinOrder === null).sort((one, other) => other.seq - one.seq);
+        .filter((post) => post.pinRank !== null)
+        .sort((one, other) => other.pinRank - one.pinRank);
+    const rest = posts.filter((post) => post.pinRank === null).sort((one, other) => other.seq - one.seq);
     const { items, nextCursor } = toPage(rest, limit, ({ seq }) => [seq]);
     const list = (some) =>
         `[${some.reduce((text, { toJson }, at) => text + (at > 0 ? ',' : '') + toJson(), '')}]`;

@@ -1,9 +1,11 @@
 import { mapPage, paginate } from '../../platform/database/paging.js';
+import { conflict } from '../../platform/errors.js';
 import { colleagueOf, withColleague } from '../../core/people/index.js';
 import { tellActor } from './events.js';
 import { postRow } from './queries.js';
 import { lockLivePost, saveCounts } from './store.js';
 import { postView } from './views.js';
+import { say } from './wording.js';
 
 const reactorOf = colleagueOf('employee');
 
@@ -12,6 +14,7 @@ export const setReaction = (ctx, viewer, postId, kind) =>
     ctx.transaction(async (tx) => {
         const before = await lockLivePost(tx, viewer, postId);
         if (kind === before.myReaction) return postView(tx, viewer, before);
+        if (kind && before.urgent) throw conflict(say.noReactions());
         const own = { postId, employeeId: viewer.id };
         const counts = {};
         if (before.myReaction) {

@@ -35,6 +35,10 @@ export const BLANK_POST = {
     publishAt: null,
     questions: null,
     mailing: null,
+    privateReplies: null,
+    urgent: null,
+    rollCall: null,
+    allClearAt: null,
 };
 
 const COLUMNS = ['id', 'seq', 'companyId', 'authorId', 'createdAt', ...Object.keys(BLANK_POST)];

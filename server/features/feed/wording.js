@@ -11,6 +11,10 @@ export const say = phrases('feed', {
     tooManyFiles:
         'A post can have at most {media} photos or videos, and an announcement {pdfs} PDFs besides.',
     commentsOff: 'Comments are turned off here.',
+    noReactions: 'An urgent notice has no reactions.',
+    notPrivate: 'Only an announcement takes private replies.',
+    threadGone: 'This conversation is not available.',
+    repliedPrivately: '{name} replied privately',
     commented: '{name} commented on your post',
     deletedHiddenPost: 'Deleted a hidden post by {name}',
     deletedHiddenComment: 'Deleted a hidden comment by {name}',

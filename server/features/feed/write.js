@@ -57,7 +57,7 @@ async function lockPostTo(ability, tx, viewer, id) {
     return post;
 }
 
-const VERSIONED = ['title', 'text', 'format', 'translations', 'files', 'questions'];
+const VERSIONED = ['title', 'text', 'format', 'translations', 'files', 'questions', 'urgent', 'rollCall'];
 
 export const changePost = (ctx, viewer, id, { revision, ...fields }) =>
     ctx.transaction(async (tx) => {

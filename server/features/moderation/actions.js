@@ -10,7 +10,7 @@ import { reportById } from './queries.js';
 import { contentOf, lockTarget } from './targets.js';
 import { say } from './wording.js';
 
-/** What follows from a target's `count`th open report. No number of them takes a must-read from its readers. */
+/** What follows from a target's `count`th open report. No number of them takes a must-read or an urgent notice from its readers. */
 async function actOnReports(tx, target, caseId, count) {
     const { noun, row } = target;
     if (row.requiresAck && [1, REPORTS_THAT_HIDE].includes(count)) {
@@ -20,7 +20,7 @@ async function actOnReports(tx, target, caseId, count) {
             body: say.staysUp(),
         });
     }
-    if (row.requiresAck || count < REPORTS_THAT_HIDE) return;
+    if (row.requiresAck || row.urgent || count < REPORTS_THAT_HIDE) return;
     await moveTarget(tx, target, caseId, 'hidden', say.byColleagues());
     const title = say.hiddenForReview({ noun, count });
     await alertModerators(tx, target, caseId, { title, body: say.decide(), exceptId: row.authorId });

@@ -31,6 +31,8 @@ async function postTarget(tx, viewer, id) {
 
 async function commentTarget(tx, viewer, id) {
     const locked = await lockComment(tx, viewer, id);
+    // A case would show it to the moderators.
+    if (locked.comment.employeeId) throw conflict(say.privateReply());
     return {
         noun: 'comment',
         row: locked.comment,

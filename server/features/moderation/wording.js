@@ -4,6 +4,7 @@ import { phrases } from '../../../rules/wording.js';
 export const say = phrases('moderation', {
     gone: 'This item is not available.',
     nameOne: 'Name the post or the comment to report.',
+    privateReply: 'A private reply cannot be reported or hidden.',
     notOut: 'This announcement has not gone out yet.',
     alreadyHidden:
         '{noun, select, post {This post is already hidden.} other {This comment is already hidden.}}',

@@ -9,6 +9,7 @@ export function localBus() {
     const events = new EventEmitter();
     return {
         on: (name, listener) => events.on(name, listener),
+        isShared: false,
         isConnected: () => true,
         stage: async (db, messages) => () => messages.forEach((message) => events.emit('message', message)),
         close: async () => {},

@@ -71,6 +71,7 @@ export async function postgresBus(newClient, log) {
     const listening = keepListening();
     return {
         on: (name, handler) => events.on(name, handler),
+        isShared: true,
         isConnected: () => Boolean(listener),
         // Commits that notify take turns, so this is one statement, and only where there is something to say.
         async stage(db, messages) {

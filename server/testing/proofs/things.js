@@ -144,6 +144,15 @@ export function thingsOf({ hub, owner, hr, company, pairKiosk }, keep) {
             await hr.patch(`/posts/${post.id}`, { text: words(ANNOUNCED), askAgain: true });
             return post;
         },
+        rollCall: () => announcement(ANNOUNCED, { urgent: true, rollCall: true }),
+        async privateReply() {
+            const { id } = await hr.post('/posts', {
+                text: 'Tell us',
+                isAnnouncement: true,
+                privateReplies: true,
+            });
+            return kept(PRIVATE, await owner.post(`/posts/${id}/comments`, { text: words(PRIVATE) }));
+        },
         async comment() {
             const { id } = await make.announcement();
             return kept(ANNOUNCED, await owner.post(`/posts/${id}/comments`, { text: words(ANNOUNCED) }));

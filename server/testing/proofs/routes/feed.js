@@ -1,6 +1,6 @@
 import { audienceFieldsOf } from '../../../../rules/posts.js';
 import { ANY_MEMBER, OWNER, anyHolding, everyList, media, text } from '../inputs.js';
-import { STAFF, holding, ownerOr } from '../things.js';
+import { PRIVATE, STAFF, holding, ownerOr } from '../things.js';
 
 const READERS = ownerOr('announce');
 const MANAGERS = holding('announce');
@@ -52,6 +52,8 @@ export const rows = {
     'GET /posts/:id/comments': [READERS, 'announcement'],
     'POST /posts/:id/comments': [READERS, 'announcement', text],
     'GET /comments/:id': [READERS, 'comment'],
+    'GET /comments/:id, a private reply': [PRIVATE, 'privateReply'],
+    'DELETE /comments/:id, a private reply': [OWNER, 'privateReply'],
     'PATCH /comments/:id': [OWNER, 'comment', text],
     'DELETE /comments/:id': [OWNER, 'comment'],
     'DELETE /comments/:id, a hidden one': [STAFF, 'hidden'],

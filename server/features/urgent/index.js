@@ -1,0 +1,1 @@
+export { answersSchema } from './routes.js';
