@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DialogHost } from './components/ui/dialogs';
 import ToastHost from './components/ui/ToastHost';
+import UrgentCover from './components/urgent/UrgentCover';
 import RootNavigator from './navigation/RootNavigator';
 import { startLifecycle } from './store/lifecycle';
 import { createStore } from './store/store';
@@ -20,6 +21,7 @@ function App() {
                     <Provider store={store}>
                         <RootNavigator />
                         <DialogHost />
+                        <UrgentCover />
                         <ToastHost />
                     </Provider>
                 </ThemeProvider>

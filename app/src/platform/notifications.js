@@ -23,10 +23,12 @@ export const openNotificationSettings = () =>
 
 /** Shows a notice on the device. Android gets a channel for each kind, named `kindName`. */
 export async function showNotification({ id, kind, subjectType, subjectId, title, body }, kindName) {
+    const isUrgent = kind === 'urgent';
     const channelId = await notifee.createChannel({
         id: kind,
         name: kindName,
         importance: AndroidImportance.HIGH,
+        ...(isUrgent && { sound: 'default', bypassDnd: true }),
     });
     // Android reads a notification's text as HTML.
     const asText = (text) =>
@@ -42,7 +44,7 @@ export async function showNotification({ id, kind, subjectType, subjectId, title
             color: THEMES.light.tones.primary.fill,
             pressAction: { id: 'default' },
         },
-        ios: { threadId: kind, sound: 'default' },
+        ios: { threadId: kind, sound: 'default', interruptionLevel: isUrgent ? 'timeSensitive' : 'active' },
     });
 }
 

@@ -7,8 +7,9 @@ import { holdings } from './holdings.js';
 const hub = await suiteHub();
 
 test('a private thread is for its owner and the managers, in lists, counts, events, notices and reports', async () => {
-    const { admin, hire, sam, lea } = await twoDepartments(hub);
-    const moderator = await hire({ grants: [{ permission: 'moderate' }] });
+    const { admin, hire, grant, sam, lea } = await twoDepartments(hub);
+    const moderator = await hire();
+    await grant(moderator, { permission: 'moderate' });
     const { id } = await announce(admin, 'New shifts', { privateReplies: true });
     const url = `/posts/${id}/comments`;
     const read = async (person, query = '') => texts((await person.get(url + query)).items);

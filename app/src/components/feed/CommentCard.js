@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { COMMENT_TEXT_MAX, commentSchema } from '../../../../rules/posts';
+import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { useChangeCommentMutation, useDeleteCommentMutation } from '../../services/comments.service';
 import { abilitiesOver } from '../../services/feed.service';
@@ -14,6 +15,7 @@ import SubmitButton from '../form/SubmitButton';
 import Card from '../ui/Card';
 import { ask, confirm, offer } from '../ui/dialogs';
 import Byline from './Byline';
+import PrivateMark from './PrivateMark';
 import { useModeration } from './useModeration';
 
 /** `isWanted` marks the comment that a notice led to. */
@@ -21,6 +23,8 @@ function CommentCard({ comment, isWanted }) {
     const { id, postId, text } = comment;
     const [changeComment] = useChangeCommentMutation();
     const [deleteComment] = useDeleteCommentMutation();
+    // A private reply is not reported or hidden, so only its writer has anything to do with it.
+    const hasMenu = useSession().employee.id === comment.authorId || !comment.employeeId;
     const { rowsFor } = useModeration();
 
     const edit = () =>
@@ -54,17 +58,20 @@ function CommentCard({ comment, isWanted }) {
     return (
         <Card role="article" edge={isWanted ? 'primary' : undefined} style={styles.card}>
             <Byline small author={comment.author} createdAt={comment.createdAt} editedAt={comment.editedAt}>
-                <RoundButton
-                    bare
-                    icon="ellipsis-h"
-                    color="secondary"
-                    label={t('Options for this comment')}
-                    onPress={() => abilitiesOver('comments', comment).then(openMenu, toastError)}
-                />
+                {hasMenu && (
+                    <RoundButton
+                        bare
+                        icon="ellipsis-h"
+                        color="secondary"
+                        label={t('Options for this comment')}
+                        onPress={() => abilitiesOver('comments', comment).then(openMenu, toastError)}
+                    />
+                )}
             </Byline>
             <LinkedText variant="prose" color="label">
                 {text}
             </LinkedText>
+            {Boolean(comment.employeeId) && <PrivateMark comment={comment} />}
         </Card>
     );
 }

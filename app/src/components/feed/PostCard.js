@@ -8,6 +8,7 @@ import MediaGrid from '../media/MediaGrid';
 import ConfirmBar from '../reach/ConfirmBar';
 import Card from '../ui/Card';
 import { ask } from '../ui/dialogs';
+import UrgentBar from '../urgent/UrgentBar';
 import AttachmentRow from './AttachmentRow';
 import Byline from './Byline';
 import PostMenu from './PostMenu';
@@ -27,11 +28,12 @@ function PostCard({ post, alone }) {
     const { id, isAnnouncement, acknowledgedVersion } = post;
     const reading = useReading(post);
     const { words, language } = reading;
-    const isFolded = !alone && !isUnfolded && isLongText(shownText(words));
+    const isFolded = !alone && !post.urgent && !isUnfolded && isLongText(shownText(words));
+    const tone = post.urgent && !post.allClearAt ? 'error' : 'primary';
     const isLive = post.state === 'visible';
     const hasChanged = Boolean(acknowledgedVersion) && acknowledgedVersion < post.version;
     return (
-        <Card role="article" edge={isAnnouncement ? 'primary' : undefined}>
+        <Card role="article" edge={isAnnouncement ? tone : undefined}>
             <Byline author={post.author} createdAt={post.createdAt} editedAt={post.editedAt}>
                 <Stack row gap="none">
                     {isAnnouncement && <UnreadMark post={post} />}
@@ -59,8 +61,9 @@ function PostCard({ post, alone }) {
                     }
                 />
             )}
+            {isLive && post.urgent && <UrgentBar {...{ post, language }} />}
             {/* No one confirms a text of which they were shown only the start. */}
-            {isLive && post.requiresAck && !isFolded && (
+            {isLive && post.requiresAck && !post.urgent && !isFolded && (
                 <ConfirmBar subjectType="post" subject={post} fields={{ language }} />
             )}
             {isLive && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { isReleased } from '../../../../rules/posts';
+import { isInForce } from '../../../../rules/urgent';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { abilitiesOver, deletePost, savePost } from '../../services/feed.service';

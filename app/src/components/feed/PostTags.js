@@ -59,10 +59,12 @@ function PostTags({ post, detailed }) {
     const { timeZone } = useSession().employee.company;
     const mustRead = { label: t('Must read'), icon: 'exclamation-circle' };
     const isOwed = post.isAddressed !== false && needsConfirming(post);
-    const tags = [stateTagOf(post, timeZone), isOwed && { ...mustRead, tone: 'error' }].filter(Boolean);
+    const urgent = post.urgent && !post.allClearAt && { label: t('Urgent'), icon: 'exclamation-triangle' };
+    const asking = urgent || (isOwed && mustRead);
+    const tags = [stateTagOf(post, timeZone), asking && { ...asking, tone: 'error' }].filter(Boolean);
     const facts = [
-        post.requiresAck && !isOwed && mustRead,
-        post.pinned && { label: pinWordsOf(detailed ? post : {}, timeZone), icon: 'thumbtack' },
+        post.requiresAck && !asking && mustRead,
+        post.pinned && !urgent && { label: pinWordsOf(detailed ? post : {}, timeZone), icon: 'thumbtack' },
         post.endsAt &&
             (detailed || hasEnded(post)) && { label: endWordsOf(post, timeZone), icon: 'hourglass-end' },
         post.isAnnouncement && { label: audience, icon: 'bullhorn' },

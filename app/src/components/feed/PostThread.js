@@ -1,8 +1,9 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { findHeld, heldItems } from '../../../../rules/feedCache';
 import { commentSchema } from '../../../../rules/posts';
 import { useChannel } from '../../hooks/useChannel';
+import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { useAddCommentMutation, useCommentsInfiniteQuery } from '../../services/comments.service';
 import { selectFeed, usePostQuery } from '../../services/feed.service';
@@ -14,6 +15,7 @@ import { useSeen } from '../reach/useSeen';
 import Loaded from '../ui/Loaded';
 import PagedList from '../ui/PagedList';
 import Screen from '../ui/Screen';
+import Strip from '../ui/Strip';
 import CommentCard from './CommentCard';
 import PostCard from './PostCard';
 import { useWantedComment } from './useWantedComment';
@@ -34,6 +36,14 @@ function Thread({ post, commentId, listRef }) {
     const header = (
         <>
             <PostCard alone post={post} />
+            {post.privateReplies && (
+                <Strip
+                    icon="lock"
+                    text={t(
+                        'A private reply is seen only by its writer and those who manage this announcement.',
+                    )}
+                />
+            )}
             {post.commentCount > 0 && (
                 <Text variant="subtitle" role="heading" aria-level={2}>
                     {t('{count, plural, one {# comment} other {# comments}}', { count: post.commentCount })}
@@ -79,15 +89,20 @@ function PostThread({ id, commentId }) {
     const isLive = post?.state === 'visible';
     useChannel(`post:${id}`);
     useSeen(isLive && post.isAnnouncement && post);
+    const ownId = useSession().employee.id;
+    // What was begun as private is sent as private, even if the setting has changed since.
+    const [isPrivate, setPrivate] = useState(false);
+    if (post?.privateReplies && !isPrivate) setPrivate(true);
+    const answersInThreads = isPrivate && post?.can?.manage;
     async function send(comment) {
-        await addComment({ postId: id, ...comment }).unwrap();
+        await addComment({ postId: id, ...comment, ...(isPrivate && { employeeId: ownId }) }).unwrap();
         // The new comment must be laid out before the list can end with it.
         setTimeout(() => list.current?.scrollToEnd(), 150);
     }
     const box = (
         <MessageBox
             key={id}
-            label={t('Write a comment')}
+            label={isPrivate ? t('Write a private reply') : t('Write a comment')}
             sendLabel={t('Send comment')}
             schema={commentSchema}
             onSend={send}
@@ -96,7 +111,7 @@ function PostThread({ id, commentId }) {
     return (
         <Screen
             title={post?.isAnnouncement ? t('Announcement') : t('Post [noun]')}
-            footer={isLive && post.commentsEnabled && box}
+            footer={isLive && post.commentsEnabled && !answersInThreads && box}
         >
             <Loaded query={query}>{() => <Thread post={post} commentId={commentId} listRef={list} />}</Loaded>
         </Screen>

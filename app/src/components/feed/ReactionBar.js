@@ -29,14 +29,17 @@ function Counter({ icon, text, tone, ...props }) {
 function ReactionBar({ post, onComments }) {
     const styles = useStyles();
     const { mine, countOf, toggle } = useReaction(post);
-    const { commentCount, commentsEnabled } = post;
+    const { commentCount, commentsEnabled, privateReplies } = post;
+    const kinds = post.urgent ? [] : REACTION_KINDS;
+    const leadsOn = onComments && (commentsEnabled || privateReplies || commentCount > 0);
+    if (kinds.length === 0 && !leadsOn) return null;
     const comments =
         commentCount > 0
             ? t('{count, plural, one {# comment} other {# comments}}', { count: commentCount })
             : t('Comment [verb]');
     return (
         <Stack row wrap gap="none" style={styles.bar}>
-            {REACTION_KINDS.map((kind) => {
+            {kinds.map((kind) => {
                 const { label, icon, tone } = REACTION_LOOKS[kind];
                 return (
                     <Counter
@@ -52,8 +55,12 @@ function ReactionBar({ post, onComments }) {
                 );
             })}
             <Stack fill />
-            {onComments && (commentsEnabled || commentCount > 0) && (
-                <Counter icon="comment" text={comments} onPress={onComments} />
+            {leadsOn && (
+                <Counter
+                    icon={privateReplies ? 'lock' : 'comment'}
+                    text={privateReplies ? t('Private replies') : comments}
+                    onPress={onComments}
+                />
             )}
         </Stack>
     );

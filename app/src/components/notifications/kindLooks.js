@@ -9,6 +9,12 @@ const KIND_LOOKS = worded(() => ({
         setting: t('Announcements'),
         hint: t('News and must-reads from HR'),
     },
+    urgent: {
+        icon: 'exclamation-triangle',
+        tone: 'error',
+        name: t('Urgent notice'),
+        setting: t('Urgent notices'),
+    },
     reminder: {
         icon: 'clock',
         tone: 'warning',

@@ -15,3 +15,4 @@ import './people';
 import './requests';
 import './signatures';
 import './retention';
+import './urgent';

@@ -11,6 +11,7 @@ import Page from '../../components/ui/Page';
 import Screen from '../../components/ui/Screen';
 import Strip from '../../components/ui/Strip';
 import TitledGroup from '../../components/ui/TitledGroup';
+import NoticesInForce from '../../components/urgent/NoticesInForce';
 import { useChannel } from '../../hooks/useChannel';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
@@ -52,6 +53,7 @@ function ConsoleScreen({ navigation }) {
         <Screen title={t('HR Console')}>
             <Page onRefresh={refetch}>
                 <Greeting />
+                {permissions.includes('announce') && <NoticesInForce />}
                 {permissions.includes('administer') && <DiskWarning />}
                 {permissions.includes('administer') && <FirstSteps />}
                 {error && (

@@ -9,6 +9,7 @@ import FormMoment from '../../form/FormMoment';
 import FormSwitch from '../../form/FormSwitch';
 import Card from '../../ui/Card';
 import { ask } from '../../ui/dialogs';
+import UrgentFields from '../../urgent/UrgentFields';
 import { useHasPane } from './FormPage';
 import MailField from './MailField';
 import Preview from './Preview';
@@ -37,29 +38,32 @@ function AnnouncementFields({ values, post, openCode, onOpen }) {
             <Card>
                 <FormAudience name="audience" permission="announce" />
             </Card>
+            <UrgentFields {...{ values, post }} />
             <TranslationFields {...{ values, openCode, onOpen }} />
             <Card>
-                <FormSwitch
-                    name="requiresAck"
-                    label={t('Must read')}
-                    hint={t('Each person confirms with one tap.')}
-                />
-                {values.requiresAck && (
+                {!values.urgent && (
+                    <FormSwitch
+                        name="requiresAck"
+                        label={t('Must read')}
+                        hint={t('Each person confirms with one tap.')}
+                    />
+                )}
+                {values.requiresAck && !values.urgent && (
                     <FormCalendar optional name="ackDueDay" label={t('Due date (optional)')} />
                 )}
-                {values.requiresAck && isOut && post.requiresAck && (
+                {values.requiresAck && isOut && post.requiresAck && !post.rollCall && (
                     <FormSwitch
                         name="askAgain"
                         label={t('Ask everyone to confirm again')}
                         hint={t('If the title, text or files change. Turn it off for a typo.')}
                     />
                 )}
-                <MailField requiresAck={values.requiresAck} />
+                <MailField requiresAck={values.requiresAck || values.urgent} />
             </Card>
             {values.requiresAck && !values.urgent && <QuestionFields />}
             <Card>
-                <FormSwitch name="pinned" label={t('Pin to the top')} />
-                {values.pinned && (
+                {!values.urgent && <FormSwitch name="pinned" label={t('Pin to the top')} />}
+                {values.pinned && !values.urgent && (
                     <FormMoment
                         name="pinnedUntil"
                         label={t('Pinned until')}
@@ -68,6 +72,15 @@ function AnnouncementFields({ values, post, openCode, onOpen }) {
                     />
                 )}
                 <FormSwitch name="commentsEnabled" label={t('Allow comments')} />
+                {values.commentsEnabled && (
+                    <FormSwitch
+                        name="privateReplies"
+                        label={t('Private replies')}
+                        hint={t(
+                            'A private reply is seen only by its writer and those who manage this announcement.',
+                        )}
+                    />
+                )}
             </Card>
             <Card>
                 {!isOut && (

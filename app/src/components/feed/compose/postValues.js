@@ -29,6 +29,9 @@ export const valuesOf = (timeZone, post) => ({
     pinned: post.pinned ?? false,
     pinnedUntil: momentOf(timeZone, post.pinnedUntil),
     commentsEnabled: post.commentsEnabled ?? true,
+    privateReplies: post.privateReplies ?? false,
+    urgent: post.urgent ?? false,
+    rollCall: post.rollCall ?? false,
     requiresAck: post.requiresAck ?? false,
     ackDueDay: post.ackDueDay ?? null,
     questions: post.questions?.map((one, at) => ({ right: post.rightChoices?.[at] ?? null, ...one })) ?? [],
@@ -55,6 +58,9 @@ export function inputOf(timeZone, values, post) {
         ackDueDay: requiresAck ? values.ackDueDay : null,
         questions: requiresAck && !values.urgent ? values.questions.map(tidied) : [],
         mailing: values.mailing,
+        privateReplies: values.privateReplies,
+        urgent: values.urgent,
+        rollCall: values.urgent && values.rollCall,
         ...(post && isReleased(post)
             ? { askAgain }
             : { draft: values.draft, publishAt: instantOf(timeZone, values.publishAt) }),
