@@ -3,7 +3,7 @@ export const ANSWERS = ['safe', 'help'];
 /** Where someone can stand in a roll call, in the order of its board. */
 export const BOARD_STANDINGS = ['help', 'waiting', 'safe'];
 
-/** An urgent notice is pinned from when it is written until its all-clear or its end date. */
+/** An urgent notice is pinned from when it is written until its all-clear. */
 export const isInForce = ({ urgent, allClearAt, pinOrder }) => Boolean(urgent && pinOrder && !allClearAt);
 
 const ABOVE_ALL_PINS = 2 ** 50;

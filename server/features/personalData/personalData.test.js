@@ -31,6 +31,8 @@ async function busyPerson(company) {
     await person.post('/posts', { text: word(), fileIds: [await upload('media', photo)] });
     const news = await admin.post('/posts', { text: 'News', isAnnouncement: true, requiresAck: true });
     await person.post(`/posts/${news.id}/comments`, { text: word() });
+    await person.post(`/posts/${news.id}/comments`, { text: word(), employeeId: person.id });
+    await admin.post(`/posts/${news.id}/comments`, { text: word(), employeeId: person.id });
     const sheet = await admin.upload('attachment', word(), word());
     await admin.post(`/posts/${news.id}/told`, { employeeIds: [person.id], version: 1, fileId: sheet.id });
     await person.post(`/posts/${news.id}/acknowledge`, { version: 1 });

@@ -1,6 +1,5 @@
 import { isReleased } from '../../../rules/posts.js';
 import { conflict, invalid } from '../../platform/errors.js';
-import { hasEnded } from '../feed/index.js';
 import { say } from './wording.js';
 
 const FLAGS = ['urgent', 'rollCall'];
@@ -16,6 +15,7 @@ export async function planUrgency(tx, { post, before, fields }) {
     if (rollCall && !urgent) throw invalid(say.needsUrgent());
     const flags = { urgent: urgent || null, rollCall: rollCall || null };
     if (before && isReleased(before)) checkChange(before, flags);
-    if (!urgent || post.allClearAt || hasEnded(tx, { endsAt })) return flags;
+    if (!urgent || post.allClearAt) return flags;
+    if (endsAt) throw invalid(say.noEndDate());
     return { ...flags, pinOrder: post.pinOrder ?? (await tx.nextSeq()), pinnedUntil: null };
 }

@@ -38,6 +38,7 @@ test('an urgent notice comes first everywhere, for its audience alone, until the
 
     await assert.rejects(sam.put(`/posts/${id}/reaction`, { kind: 'celebrate' }), { status: 409 });
     await assert.rejects(admin.patch(`/posts/${id}`, { urgent: false }), { status: 409 });
+    await assert.rejects(admin.patch(`/posts/${id}`, { endsAt: '2099-01-01T00:00:00Z' }), { status: 400 });
     await assert.rejects(answer(sam, { id }, 'safe'), { status: 400 });
     await assert.rejects(admin.get(`/posts/${id}/roll-call`), { status: 400 });
     await assert.rejects(announce(admin, 'Count', { rollCall: true }), { status: 400 });

@@ -3,6 +3,7 @@ import { phrases } from '../../../rules/wording.js';
 export const say = phrases('urgent', {
     needsUrgent: 'Only an urgent notice can have a roll call.',
     staysUrgent: 'An urgent notice that has gone out is ended with the all-clear.',
+    noEndDate: 'An urgent notice has no end date. It is ended with the all-clear.',
     isOver: 'The all-clear has been given. Send a new urgent notice.',
     notUrgent: 'This is not an urgent notice that has gone out.',
     notYours: 'Only those who manage this notice can end it.',

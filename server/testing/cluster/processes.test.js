@@ -54,6 +54,21 @@ test('a post made on either process is heard on both, in one order', async () =>
     assert.equal(new Set(first).size, 40);
 });
 
+test('people who are connected to either process are counted, each once', async () => {
+    const company = await here.company();
+    const people = await Promise.all(Array.from({ length: 5 }, () => company.hire()));
+    await Promise.all([
+        here.listen(people[0]),
+        here.listen(people[1]),
+        listenThere(people[1]),
+        listenThere(people[2]),
+    ]);
+    await eventually(async () => {
+        const { connected } = await company.admin.post('/urgent-notices/outlook', { audience: EVERYONE });
+        assert.equal(connected, 3);
+    });
+});
+
 test("thousands of events of one transaction, some past NOTIFY's limit, arrive whole and in order", async () => {
     const listener = await listenThere(admin);
     const sent = Array.from({ length: 5000 }, (_, at) => ({

@@ -70,7 +70,8 @@ function PostMenu({ post, onDeleted }) {
             can.edit && { title: t('Edit'), icon: 'pen', run: () => navigation.navigate('EditPost', { id }) },
             can.manage && { title: t('Duplicate'), icon: 'copy', run: () => duplicate().catch(toastError) },
             manages &&
-                !hasEnded(post) && {
+                !hasEnded(post) &&
+                !isInForce(post) && {
                     title: pinned ? t('Unpin') : t('Pin'),
                     icon: 'thumbtack',
                     run: togglePin,

@@ -16,7 +16,7 @@ function NoticesInForce() {
                 tone="error"
                 title={title ?? t('Urgent notice')}
                 hint={t('In force until the all-clear')}
-                onPress={() => navigate(rollCall ? 'RollCall' : 'Post', { id })}
+                onPress={() => (rollCall ? navigate('RollCall', { id }) : navigate('Post', { id }))}
             />
         </Card>
     );

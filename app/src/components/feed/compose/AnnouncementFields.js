@@ -22,6 +22,7 @@ function AnnouncementFields({ values, post, openCode, onOpen }) {
     const form = useForm();
     const hasPane = useHasPane();
     const isOut = Boolean(post) && isReleased(post);
+    const mayEnd = !values.urgent || Boolean(post?.allClearAt);
     const preview = () => ask(t('Preview'), () => <Preview {...{ post, values }} language={openCode} />);
     async function saveDraft() {
         form.change('draft', true);
@@ -82,22 +83,26 @@ function AnnouncementFields({ values, post, openCode, onOpen }) {
                     />
                 )}
             </Card>
-            <Card>
-                {!isOut && (
-                    <FormMoment
-                        name="publishAt"
-                        label={t('Goes out')}
-                        choices={[t('Now'), t('Later')]}
-                        daysAhead={1}
-                    />
-                )}
-                <FormMoment
-                    name="endsAt"
-                    label={t('Leaves the feed')}
-                    choices={[t('Never'), t('On a date')]}
-                    daysAhead={14}
-                />
-            </Card>
+            {(!isOut || mayEnd) && (
+                <Card>
+                    {!isOut && (
+                        <FormMoment
+                            name="publishAt"
+                            label={t('Goes out')}
+                            choices={[t('Now'), t('Later')]}
+                            daysAhead={1}
+                        />
+                    )}
+                    {mayEnd && (
+                        <FormMoment
+                            name="endsAt"
+                            label={t('Leaves the feed')}
+                            choices={[t('Never'), t('On a date')]}
+                            daysAhead={14}
+                        />
+                    )}
+                </Card>
+            )}
             <Stack row gap="sm">
                 {!hasPane && button(t('Preview'), 'eye', preview)}
                 {!isOut &&

@@ -53,7 +53,7 @@ export function inputOf(timeZone, values, post) {
     return {
         ...{ fileIds, isAnnouncement, audience, pinned, commentsEnabled, requiresAck },
         ...wordInputOf(values),
-        endsAt: instantOf(timeZone, values.endsAt),
+        endsAt: values.urgent && !post?.allClearAt ? null : instantOf(timeZone, values.endsAt),
         pinnedUntil: pinned ? instantOf(timeZone, values.pinnedUntil) : null,
         ackDueDay: requiresAck ? values.ackDueDay : null,
         questions: requiresAck && !values.urgent ? values.questions.map(tidied) : [],
