@@ -7,15 +7,15 @@ import { holdings } from './holdings.js';
 const hub = await suiteHub();
 
 test('a private thread is for its owner and the managers, in lists, counts, events, notices and reports', async () => {
-    const { admin, hire, grant, sam, lea } = await twoDepartments(hub);
-    const moderator = await hire();
-    await grant(moderator, { permission: 'moderate' });
+    const { admin, hire, grant, sales, sam, lea } = await twoDepartments(hub);
+    const salesLead = await hire();
+    await grant(salesLead, { permission: 'announce', deptIds: [sales.id] });
     const { id } = await announce(admin, 'New shifts', { privateReplies: true });
     const url = `/posts/${id}/comments`;
     const read = async (person, query = '') => texts((await person.get(url + query)).items);
     await hub.settle();
     const listeners = await Promise.all(
-        [sam, admin, lea, moderator].map((one) => hub.listen(one, 'feed', `post:${id}`)),
+        [sam, admin, lea, salesLead].map((one) => hub.listen(one, 'feed', `post:${id}`)),
     );
 
     const asked = await sam.post(url, { text: 'I cannot work nights' });
@@ -34,7 +34,7 @@ test('a private thread is for its owner and the managers, in lists, counts, even
     );
     assert.deepEqual([asked.employeeName, answered.can.report], ['Sam Reis', false]);
 
-    for (const outsider of [lea, moderator]) {
+    for (const outsider of [lea, salesLead]) {
         assert.deepEqual(await read(outsider), []);
         await assert.rejects(outsider.post(url, { text: 'Me too', employeeId: sam.id }), { status: 404 });
         await assert.rejects(outsider.post('/reports', { commentId: asked.id, reason: 'No' }), {
@@ -47,7 +47,7 @@ test('a private thread is for its owner and the managers, in lists, counts, even
     await admin.patch(`/posts/${id}`, { privateReplies: false });
     await lea.post(url, { text: 'Nor I', employeeId: lea.id });
     await lea.post(url, { text: 'Thanks' });
-    assert.deepEqual(await read(moderator), ['Thanks']);
+    assert.deepEqual(await read(salesLead), ['Thanks']);
     assert.deepEqual(await read(admin, `?employeeId=${sam.id}`), texts([asked, answered]));
     const plain = await sam.post('/posts', { text: 'Hello' });
     await assert.rejects(lea.post(`/posts/${plain.id}/comments`, { text: 'Hi', employeeId: lea.id }), {
