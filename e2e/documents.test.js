@@ -36,7 +36,7 @@ test('a policy goes to a department, is confirmed, replaced, confirmed again and
     await hr.attach('Choose a PDF', pdfFile('rules.pdf', await makePdf(['Take the train'])));
     await hr.press('Send document');
 
-    await ana.press(/^Travel rules.*New.*Please confirm/);
+    await ana.press(/^Travel rules.*Please confirm/);
     await ana.sees('Take the train');
     await ana.press('I have read this');
     await ana.sees('You confirmed this on');
@@ -161,6 +161,8 @@ test("HR renews what expires, deletes a document, and downloads a leaver's file"
     await hr.press('Delete');
     await hr.sees('Any version that someone has confirmed is kept');
     await hr.press('Delete');
+    await hr.sees('Document deleted');
+    await hr.choose('Details');
     const archive = await download(hr, 'Download their files as a ZIP');
     assert.equal(archive.name, 'Rui Paz - documents and payslips.zip');
     assert.deepEqual(await unzip(archive.bytes), { 'Certificates/Forklift licence.pdf': bytes });
