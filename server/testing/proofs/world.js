@@ -72,10 +72,13 @@ export async function openWorld(hub) {
     await home.admin.post(`/people/${deactivated.id}/deactivate`);
     for (const id of [away.company.id, away.owner.id, away.hr.id, away.owner.departmentId])
         secrets.set(id, ['outsider']);
+    // What a holder over others sees too hangs on no owner.
+    const needsOwner = (name, seenBy) =>
+        name === 'owner' || (HOLDERS_INSIDE.includes(name) && !seenBy.includes(name.replace(/In$/, 'Out')));
     const withoutOwner = (seenBy) =>
         HOLDERS.every((name) => seenBy.includes(name))
             ? seenBy
-            : seenBy.filter((name) => !['owner', ...HOLDERS_INSIDE].includes(name));
+            : seenBy.filter((name) => !needsOwner(name, seenBy));
 
     async function holder(name) {
         const person = await home.hire('employee');
