@@ -233,6 +233,7 @@ test('Back asks while an announcement uploads, a failure loses nothing, and a la
 
     await publishAndGoBack('Leave anyway');
     await hr.press(/^Notifications/);
+    await hr.role('heading', 'Notifications').waitFor();
     await uploads.pop().continue();
     await hr.sees('Published');
     assert.ok(await hr.role('heading', 'Notifications').isVisible());

@@ -10,7 +10,8 @@ import { serviceWorker } from './serviceWorkerPlugin.mjs';
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 
 // What only a few screens need stays out of the first visit.
-const HEAVY = /pdfjs|PdfView|chart|react-native-svg|MoodLine|SquareCrop/;
+const HEAVY =
+    /pdfjs|PdfView|chart|react-native-svg|MoodLine|SquareCrop|feed\/compose|markdown|node_modules\/(entities|linkify-it|mdurl|punycode|uc\.micro)/;
 
 const COMPRESSIBLE = /\.(m?js|css|ttf|wasm)$/;
 
