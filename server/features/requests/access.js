@@ -37,12 +37,12 @@ export async function deciderIdsOf(ctx, request) {
     return (others.some(({ status }) => status === 'active') ? others : holders).map(({ id }) => id);
 }
 
-/** How a viewer stands to a request: `{ isAuthor, works, decides }`. */
+/** How a viewer stands to a request: `{ isAuthor, works, decides, holdsFile }`. */
 export async function standingOf(ctx, viewer, request) {
     const isAuthor = viewer.id === request.employeeId;
     const works = can(viewer, 'requests', placeOfAuthor(request));
     const decides = works && (!isAuthor || (await deciderIdsOf(ctx, request)).includes(viewer.id));
-    return { isAuthor, works, decides };
+    return { isAuthor, works, decides, holdsFile: can(viewer, 'documents', placeOfAuthor(request)) };
 }
 
 /** Whether giving a request this status is up to someone, wherever the request stands. */
@@ -54,4 +54,5 @@ export function mayGiveStatus({ isAuthor, works, decides }, status) {
 export const abilitiesOf = (standing, request) => ({
     giveStatus: nextStatuses(request.status).filter((status) => mayGiveStatus(standing, status)),
     assign: standing.works,
+    useFile: standing.holdsFile,
 });

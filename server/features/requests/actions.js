@@ -13,10 +13,10 @@ import { addEntry, checkRoom } from './timeline.js';
 import { sharedEntrySchema } from './views.js';
 import { say } from './wording.js';
 
-/** Ties uploads to a request, and gives the column that lists them. */
-async function attach(tx, viewer, requestId, fileIds) {
+/** Ties uploads to a request, and gives the column that lists them and the `linked` files. */
+async function attach(tx, viewer, requestId, fileIds, linked = []) {
     const claim = { purposes: ['attachment'], subjectType: 'request', subjectId: requestId };
-    const files = await claimFiles(tx, viewer, fileIds ?? [], claim);
+    const files = [...(await claimFiles(tx, viewer, fileIds ?? [], claim)), ...linked];
     return json(
         files.map(({ id, name, mime, variants }) => ({ fileId: id, name, mime, size: variants.full.size })),
     );
@@ -89,18 +89,19 @@ export const changeRequest = (ctx, viewer, id, changes) =>
 const waitsAfterMessage = ({ status, employeeId }, writer) =>
     status === 'open' || (writer.id === employeeId && !isClosed(status));
 
-async function insertMessage(tx, viewer, request, { id, text, fileIds }) {
+async function insertMessage(tx, viewer, request, { id, text, fileIds }, link) {
     await checkRoom(tx, request);
     // A finished request keeps its assignee until there is something for them to hear.
     await returnIfStranded(tx, request);
-    const files = await attach(tx, viewer, request.id, fileIds);
+    const files = await attach(tx, viewer, request.id, fileIds, await link?.(tx));
     await addEntry(tx, viewer, request, { id, kind: 'message', text: text || null, files });
     const data = await readEntry(tx, viewer, id);
     emit(tx, { ...followersOf(request), type: 'request.message', schema: sharedEntrySchema, data });
     await saveRequest(tx, { ...request, waitingOnHr: waitsAfterMessage(request, viewer) });
 }
 
-export const sendMessage = (ctx, viewer, requestId, body) =>
+/** `link(tx)` may add rows of `files` that stay with their own subject, and under its access rule. */
+export const sendMessage = (ctx, viewer, requestId, body, link) =>
     ctx.transaction(async (tx) => {
         const request = await lockedRequest(tx, viewer, requestId);
         const once = {
@@ -109,7 +110,7 @@ export const sendMessage = (ctx, viewer, requestId, body) =>
             owner: { requestId, authorId: viewer.id, kind: 'message' },
         };
         const messageId = await createOnce(tx, once, (id) =>
-            insertMessage(tx, viewer, request, { ...body, id }),
+            insertMessage(tx, viewer, request, { ...body, id }, link),
         );
         return readEntry(tx, viewer, messageId);
     });

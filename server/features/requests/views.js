@@ -54,6 +54,7 @@ export const requestSchema = sharedRequestSchema.extend({
     can: z.object({
         giveStatus: z.array(z.enum(REQUEST_STATUSES)),
         assign: z.boolean(),
+        useFile: z.boolean(),
         openLinked: z.boolean(),
     }),
 });

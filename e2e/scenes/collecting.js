@@ -1,0 +1,18 @@
+export const scenes = {
+    'required-documents': {
+        as: 'helena',
+        path: 'console/required',
+        open: (hr) => hr.sees(/First-aid certificate/),
+    },
+    'required-ask': { as: 'helena', path: 'console/required/new' },
+    'required-check': {
+        as: 'helena',
+        path: 'console/required?standing=waiting',
+        open: (hr) => hr.text(/First-aid certificate/).first().click(),
+    },
+    'required-send': {
+        as: 'sofia',
+        path: 'feed',
+        open: (sofia) => sofia.text('First-aid certificate').first().click(),
+    },
+};

@@ -1,0 +1,3 @@
+export { sendMessage } from './actions.js';
+export { visibleRequestRow } from './queries.js';
+export { entrySchema } from './views.js';
