@@ -8,11 +8,15 @@ export const scenes = {
     'required-check': {
         as: 'helena',
         path: 'console/required?standing=waiting',
-        open: (hr) => hr.text(/First-aid certificate/).first().click(),
+        open: (hr) =>
+            hr
+                .text(/First-aid certificate/)
+                .first()
+                .click(),
     },
     'required-send': {
-        as: 'sofia',
-        path: 'feed',
-        open: (sofia) => sofia.text('First-aid certificate').first().click(),
+        as: 'tomasz',
+        path: 'inbox',
+        open: (tomasz) => tomasz.text('HR asks you for a document').first().click(),
     },
 };

@@ -57,6 +57,16 @@ async function busyPerson(company) {
         name: word(),
         password: SAMPLE_PASSWORD,
     });
+    async function submit() {
+        const asking = { title: word(), category: 'certificate', employeeId: person.id };
+        const { id } = await admin.post('/document-requests', asking);
+        const pdf = Buffer.concat([await makePdf(['Licence']), Buffer.from(`\n%${word()}`)]);
+        return person.post(`/document-requests/${id}/submissions`, {
+            fileIds: [await upload('attachment', pdf)],
+        });
+    }
+    await submit();
+    await admin.post(`/document-submissions/${(await submit()).id}/return`, { reason: word() });
     const payslip = () => makePdf([`Employee: ${fullName}`, 'Net pay: 900.00']);
     const colleague = await company.hire({ fullName: 'Bo Tarn' });
     const files = {

@@ -345,10 +345,11 @@ test('a limited right reaches the requests of its own people, and nothing that t
 
     const { id, can, subjectId } = await inside.get(url);
     assert.equal(subjectId, null);
-    assert.deepEqual(can, { giveStatus: ['in_progress'], assign: true, openLinked: false });
+    assert.deepEqual(can, { giveStatus: ['in_progress'], assign: true, useFile: false, openLinked: false });
     assert.deepEqual((await employee.get(url)).can, {
         giveStatus: ['cancelled'],
         assign: false,
+        useFile: false,
         openLinked: true,
     });
     await assert.rejects(inside.get(`/files/${pdfId}/link`), { status: 404 });

@@ -214,7 +214,7 @@ export function thingsOf({ hub, owner, hr, company, pairKiosk }, keep) {
         payslipFile: async () => ({ id: (await batch()).fileId, seenBy: ownerOr('payslips') }),
         async request() {
             const seenBy = ownerOr('requests');
-            const fileId = await file(owner, 'attachment', seenBy);
+            const fileId = await file(owner, 'attachment', seenBy, { bytes: photo });
             const fields = {
                 type: 'other',
                 title: words(seenBy),
@@ -222,6 +222,18 @@ export function thingsOf({ hub, owner, hr, company, pairKiosk }, keep) {
                 fileIds: [fileId],
             };
             return kept(seenBy, { ...(await owner.post('/requests', fields)), fileId });
+        },
+        async documentRequest(whom = { employeeId: owner.id }) {
+            const seenBy = ownerOr('documents');
+            const asking = { title: words(seenBy), category: 'certificate', ...whom };
+            return kept(seenBy, await hr.post('/document-requests', asking));
+        },
+        sharedDocumentRequest: () => make.documentRequest({ audience: { deptIds: department } }),
+        async submission() {
+            const { id, seenBy } = await make.documentRequest();
+            const fileIds = [await uploadAs(owner, 'attachment', { bytes: photo })];
+            const submission = await owner.post(`/document-requests/${id}/submissions`, { fileIds });
+            return kept(seenBy, { ...submission, fileId: keep(submission.fileId, seenBy) });
         },
         async mood() {
             return { ...(await owner.put('/mood', { score: 2, note: words(PRIVATE) })), seenBy: ['owner'] };

@@ -39,7 +39,12 @@ function TheirDocuments({ employeeId, onChoose }) {
                             <MenuRow key={id} icon="file-alt" title={title} onPress={() => onChoose(id)} />
                         ))}
                         {query.hasNextPage && (
-                            <ActionButton small kind="plain" title={t('Show more')} onPress={query.fetchNextPage} />
+                            <ActionButton
+                                small
+                                kind="plain"
+                                title={t('Show more')}
+                                onPress={query.fetchNextPage}
+                            />
                         )}
                     </Card>
                 )

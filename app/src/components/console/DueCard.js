@@ -17,6 +17,8 @@ const DUE = {
         t('{count, plural, one {# payslip to review} other {# payslips to review}}', { count }),
     documentsToReview: (count) =>
         t('{count, plural, one {# document to review} other {# documents to review}}', { count }),
+    documentsToCheck: (count) =>
+        t('{count, plural, one {# document to check} other {# documents to check}}', { count }),
     expiringDocuments: (count) =>
         t('{count, plural, one {# document to renew} other {# documents to renew}}', { count }),
     dueForErasure: (count) =>

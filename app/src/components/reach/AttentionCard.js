@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { NO_DUE_DAY } from '../../../../rules/reach';
 import { useQueued } from '../../hooks/useQueued';
 import { t } from '../../i18n';
 import { openSubject } from '../../navigation/subjects';
 import { confirmationSlot, useAttentionInfiniteQuery } from '../../services/reach.service';
 import { themed } from '../../theme/themed';
 import { space } from '../../theme/tokens';
+import { useOwedDocuments } from '../collecting/useOwedDocuments';
 import ActionButton from '../common/ActionButton';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -18,7 +20,9 @@ import { SUBJECT_LOOKS } from './looks';
 
 const SHOWN_FOLDED = 3;
 
-function MustReadRow({ item, isPending }) {
+const dueDayOf = ({ ackDueDay }) => ackDueDay ?? NO_DUE_DAY;
+
+function OwedRow({ item, isPending }) {
     const styles = useStyles();
     return (
         <Touchable onPress={() => openSubject(item)} style={styles.row}>
@@ -27,6 +31,11 @@ function MustReadRow({ item, isPending }) {
                 <Text variant="strong" numberOfLines={2}>
                     {item.title}
                 </Text>
+                {Boolean(item.hint) && (
+                    <Text variant="caption" color="secondary">
+                        {item.hint}
+                    </Text>
+                )}
                 {(isPending || item.ackDueDay || item.toldDay) && (
                     <Stack row>
                         {isPending ? (
@@ -42,14 +51,15 @@ function MustReadRow({ item, isPending }) {
     );
 }
 
-/** What the person has yet to confirm, of one type of subject or of all. With nothing due there is no card. */
-function AttentionCard({ subjectType }) {
+/** What the person has yet to confirm or to send, soonest due first. With nothing due there is no card. */
+function AttentionCard() {
     const styles = useStyles();
     const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = useAttentionInfiniteQuery();
     const pendingSlots = useQueued('confirmation').map(({ slot }) => slot);
     const [isOpen, setIsOpen] = useState(false);
-    const items = (data?.pages.flatMap((page) => page.items) ?? []).filter(
-        (item) => !subjectType || item.subjectType === subjectType,
+    const mustReads = data?.pages.flatMap((page) => page.items) ?? [];
+    const items = [...mustReads, ...useOwedDocuments()].sort((one, other) =>
+        dueDayOf(one).localeCompare(dueDayOf(other)),
     );
     if (items.length === 0) return null;
 
@@ -64,19 +74,21 @@ function AttentionCard({ subjectType }) {
                         {t('Needs your attention')}
                     </Text>
                 </Stack>
-                <Tag
-                    tone="warning"
-                    label={t('{count, number}{more, select, true {+} other {}} to confirm', {
-                        count: items.length,
-                        more: Boolean(hasNextPage),
-                    })}
-                />
+                {mustReads.length > 0 && (
+                    <Tag
+                        tone="warning"
+                        label={t('{count, number}{more, select, true {+} other {}} to confirm', {
+                            count: mustReads.length,
+                            more: Boolean(hasNextPage),
+                        })}
+                    />
+                )}
             </Stack>
             {shown.map((item) => (
-                <MustReadRow
+                <OwedRow
                     key={item.subjectId}
                     item={item}
-                    isPending={pendingSlots.includes(confirmationSlot(item.subjectId))}
+                    isPending={item.isPending || pendingSlots.includes(confirmationSlot(item.subjectId))}
                 />
             ))}
             {(shown.length < items.length || hasNextPage) && (

@@ -43,6 +43,7 @@ export const STATE_LABELS = worded(() => ({
 export const SUBJECT_LOOKS = {
     post: { icon: 'bullhorn', tone: 'primary' },
     document: { icon: 'file-alt', tone: 'info' },
+    documentRequest: { icon: 'file-upload', tone: 'violet' },
 };
 
 /** The right that manages each type of subject. */

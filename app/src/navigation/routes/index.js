@@ -1,6 +1,7 @@
 // Each file declares one area's screens, and loads the services that must hear events from the start.
 import './audit';
 import './auth';
+import './collecting';
 import './company';
 import './confirmations';
 import './documents';

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { requestMessageSchema } from '../../../../rules/requests';
+import RequestFileTools from '../../components/collecting/RequestFileTools';
 import Text from '../../components/common/Text';
 import MessageBox from '../../components/form/MessageBox';
 import AssigneePicker from '../../components/requests/AssigneePicker';
@@ -93,6 +94,7 @@ function RequestScreen({ route: { params } }) {
                                 <AttachmentRows files={request.files} />
                             </TitledGroup>
                         )}
+                        {request.can?.useFile && <RequestFileTools request={request} />}
                         <TitledGroup title={t('Timeline')} icon="stream">
                             <Timeline request={request} />
                         </TitledGroup>
