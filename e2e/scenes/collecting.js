@@ -16,7 +16,7 @@ export const scenes = {
     },
     'required-send': {
         as: 'tomasz',
-        path: 'inbox',
+        path: 'notifications',
         open: (tomasz) => tomasz.text('HR asks you for a document').first().click(),
     },
 };
