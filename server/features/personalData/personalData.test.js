@@ -109,6 +109,7 @@ test('a person downloads all that is held about them, and HR does once they have
         'Confirmations',
         'Details and photo',
         'Documents',
+        'Documents sent to HR',
         'Payslips',
         'Posts',
         'Requests',
