@@ -19,7 +19,8 @@ test('a licence is asked for, photographed offline, returned, accepted, and sent
     await hr.choose('Several people');
     await hr.choose(/^Ask for its expiry date/);
     await hr.press('Send request');
-    await hr.sees('Missing');
+    const table = hr.role('grid', 'Required documents');
+    await table.getByText('Missing').first().waitFor();
 
     async function send() {
         await sam.attach('Choose a PDF or photos', [await photo('front.jpg'), await photo('back.jpg')]);
@@ -36,18 +37,18 @@ test('a licence is asked for, photographed offline, returned, accepted, and sent
     await sam.context.setOffline(false);
     await sam.sees('Sent. HR will check it.');
 
-    await hr.text('Waiting').click();
+    await table.getByText('Waiting').click();
     await hr.press('Return');
     await hr.fill({ Reason: 'The back is blurred.' });
     await hr.press('Return');
     await sam.sees('HR returned it: The back is blurred.');
     await send();
-    await hr.text('Waiting').click();
+    await table.getByText('Waiting').click();
     await hr.press('Accept');
     await hr.fill({ 'Expires on': '2091-06-01' });
     await hr.press('Accept');
     await sam.sees('Accepted. It is in your documents.');
-    await hr.sees('Valid');
+    await table.getByText('Valid', { exact: true }).waitFor();
 
     const { id: fileId } = await person.upload('attachment', 'Permit.jpg', await makePhoto());
     const fields = { type: 'document', title: 'A copy', description: 'Of my licence.', fileIds: [fileId] };

@@ -11,7 +11,8 @@ const ofEmployee = ({ text, leading, ...column }) => ({
     leading: leading && (({ employee }, size) => leading(employee, size)),
 });
 
-function dateOf({ expiresOn, dueDay }) {
+function dateOf({ standing, expiresOn, dueDay }) {
+    if (standing === 'expired') return t('Expired {day}', { day: dayLabel(expiresOn) });
     if (expiresOn) return t('Valid until {day}', { day: dayLabel(expiresOn) });
     return dueDay && t('Due {day}', { day: dayLabel(dueDay) });
 }

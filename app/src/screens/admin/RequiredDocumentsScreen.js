@@ -32,7 +32,8 @@ const stopQuestion = ({ title }) => ({
     danger: true,
 });
 
-const Counts = ({ counts, list }) => (
+/** The counts come once a document is chosen. */
+const Standings = ({ counts, list }) => (
     <Pills
         scroll
         label={t('Status')}
@@ -40,7 +41,11 @@ const Counts = ({ counts, list }) => (
         onChange={(standing) => list.change({ standing })}
         options={[
             { value: undefined, label: t('All') },
-            ...optionsOf(STANDING_LOOKS).map(({ value, label }) => ({ value, label, count: counts[value] })),
+            ...optionsOf(STANDING_LOOKS).map(({ value, label }) => ({
+                value,
+                label,
+                count: counts?.[value],
+            })),
         ]}
     />
 );
@@ -81,7 +86,7 @@ function RequiredDocumentsScreen({ navigation }) {
                 label={t('Required documents')}
                 search={t('Search people')}
                 columns={standingColumns()}
-                header={counts && <Counts counts={counts} list={list} />}
+                header={<Standings counts={counts} list={list} />}
                 exportUrl="/required-documents/export"
                 onOpen={open}
                 empty={{

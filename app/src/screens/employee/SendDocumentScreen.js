@@ -25,9 +25,13 @@ function stateOf({ standing, reason, expiresOn }) {
     if (standing === 'missing') return { text: t('HR asks you for this document.') };
     return {
         tone: 'warning',
-        text: t('The one in your file is valid until {day}. Send a renewed one.', {
-            day: dayLabel(expiresOn),
-        }),
+        text: t(
+            '{standing, select, expired {Yours expired on {day}.} other {Yours expires on {day}.}} Send a renewed one.',
+            {
+                standing,
+                day: dayLabel(expiresOn),
+            },
+        ),
     };
 }
 
