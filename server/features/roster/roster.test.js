@@ -114,6 +114,7 @@ test('each row that is left out has its name and what to do, and the other rows 
         '9,Ivy,ivy@a.example,Terminated',
         '10,Oh, Jo,jo@a.example,Active,soon',
         '11,Kim,,,01/02/2099',
+        'Total,12',
     ]);
     assert.deepEqual(lines(result.created), ['1|Al|al@a.example||employee', '6|Flo|||employee']);
     assert.deepEqual(problemsOf(result), [
@@ -127,6 +128,7 @@ test('each row that is left out has its name and what to do, and the other rows 
         '11 Ivy: status is "Terminated". If they still work here, correct the file.',
         '12 Oh: This row has more cells than the header. Put a value that has the separator in quotes.',
         '13 Kim: The leaving date "01/02/2099" is not clear. Write it as YYYY-MM-DD.',
+        '14 12: "12" is not a name. Remove the row, or choose another column for names.',
     ]);
 });
 
@@ -364,6 +366,24 @@ test('job titles never change rights, and roles do only when that is asked for',
     );
     await run(file, { changeRoles: true });
     assert.deepEqual([(await hr.get('/me')).role, (await admin.get('/me')).role], ['employee', 'admin']);
+});
+
+test('an API token imports everyone, but gets at no one who has rights', async () => {
+    const { admin, hire } = await importer();
+    await hire({ employeeNumber: '1', fullName: 'Al Ek', role: 'hr' });
+    await hire({ employeeNumber: '2', role: 'hr' });
+    const script = hub.withToken(
+        (await admin.post('/api-tokens', { name: 'Sync', permissions: ['people'] })).token,
+    );
+    const file = await script.upload(
+        'import',
+        'a.csv',
+        'ID,Name,Email,Role\n1,Al Ek,new@a.example,\n3,Cy Oh,,admin',
+    );
+    const { created, problems, absent } = await script.post('/people/import', { fileId: file.id });
+    assert.deepEqual([lines(created), absent], [['3|Cy Oh|||employee'], []]);
+    assert.match(problems[0].message, /^Al Ek has rights/);
+    await assert.rejects(script.get('/invite-codes'), { status: 403 });
 });
 
 test('two imports at once add each person once, and every one is exported', async () => {

@@ -10,6 +10,7 @@ export const say = phrases('roster', {
     stillActive: '{reason} {name} still has access, until you deactivate them.',
     unknownStatus: '{title} is "{value}". Say whether that means they work here.',
     unclearDay: 'The leaving date "{value}" is not clear. Write it as YYYY-MM-DD.',
+    notAName: '"{name}" is not a name. Remove the row, or choose another column for names.',
     mendRow: '{fault} Correct the row and import the file again.',
     shortened: 'The spreadsheet shortened the number to {number}. Format it as text.',
     deactivated: '{name} is deactivated. Reactivate them under People.',
@@ -43,7 +44,7 @@ export const codeTitle = phrases('rosterCodes', {
 export const letter = phrases('welcomeLetter', {
     fileName: 'Welcome letters',
     number: 'Employee number: {number}',
-    opening: '{company} shares its news, your payslips and your documents with you on HR Hub.',
+    opening: 'Welcome. {company} shares its news, your payslips and your documents with you on HR Hub.',
     scan: "1. Point your phone's camera at the QR code, or open {address} and type the code.",
     scanToSignIn: "1. Point your phone's camera at the QR code, or open {address}",
     choosePassword: '2. Choose a password.',

@@ -14,7 +14,7 @@ import { letter } from '../wording.js';
  * download is audited, and it is deleted after an hour. An admin has one run at a time.
  */
 
-const MOST_LETTERS = 50_000;
+const MOST_LETTERS = 20_000;
 
 export const runSchema = z.object({
     id: z.string(),

@@ -107,6 +107,9 @@ export function recordReader(grid, fields, { isActive, shared, today, languages 
         if (standing.gone || standing.problem) return standing;
         if (/^\d+([.,]\d+)?e\+\d+$/i.test(who.employeeNumber))
             return { problem: say.shortened({ number: who.employeeNumber }) };
+        // Such as a report's last line, "Total, 900".
+        if (/^\P{L}+$/u.test(who.fullName))
+            return { problem: say.notAName({ name: excerpt(who.fullName, 40) }) };
         return entryOf(cells, who, leavingDay);
     }
 
