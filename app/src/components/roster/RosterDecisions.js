@@ -2,8 +2,8 @@ import { ROLE_LOOKS } from '../../config/labels';
 import { t } from '../../i18n';
 import { toggled } from '../../utils/toggled';
 import ActionButton from '../common/ActionButton';
-import Labelled from '../common/Labelled';
 import Icon from '../common/Icon';
+import Labelled from '../common/Labelled';
 import SwitchRow from '../common/SwitchRow';
 import Text from '../common/Text';
 import MenuRow from '../ui/MenuRow';
@@ -67,7 +67,7 @@ function TickGroup({ items, ids, onChange, describe, ...heading }) {
                 <Icon
                     name={ticked.has(item.id) ? 'check-square' : 'square'}
                     size={20}
-                    color={ticked.has(item.id) ? 'primary' : 'outline'}
+                    color={ticked.has(item.id) ? 'primary' : 'border'}
                 />
             }
             trailing={false}
@@ -100,6 +100,10 @@ const renderRight = ({ row, fullName, from, role }) => (
         })}
     </Text>
 );
+
+export const asksSomething = ({ questions, toConfirm, leavers, rights }) =>
+    questions.some(({ isActive }) => isActive === null) ||
+    toConfirm.length + leavers.length + rights.length > 0;
 
 /** What an import leaves to HR. `reread` changes how the file is read, and `decide` only what is done with it. */
 function RosterDecisions({ report, choices, reread, decide }) {

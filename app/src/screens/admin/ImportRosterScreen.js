@@ -4,7 +4,7 @@ import SwitchRow from '../../components/common/SwitchRow';
 import Text from '../../components/common/Text';
 import CodesButton from '../../components/people/CodesButton';
 import RosterColumns from '../../components/roster/RosterColumns';
-import RosterDecisions from '../../components/roster/RosterDecisions';
+import RosterDecisions, { asksSomething } from '../../components/roster/RosterDecisions';
 import { RosterRows, RosterSummary } from '../../components/roster/RosterReport';
 import { useRosterImport } from '../../components/roster/useRosterImport';
 import Card from '../../components/ui/Card';
@@ -52,6 +52,13 @@ function Preview({ file, report, choices, isBusy, choose, reread, decide }) {
                 }
             />
             {isRead && <RosterSummary report={report} />}
+            {asksSomething(report) && (
+                <Strip
+                    tone="warning"
+                    icon="arrow-down"
+                    text={t('Some rows need your decision, below the columns.')}
+                />
+            )}
             <RosterColumns report={report} disabled={isBusy} onChange={(columns) => reread({ columns })} />
             <RosterDecisions {...{ report, choices, reread, decide }} />
             {sendsMail && report.created.some(({ email }) => email) && (
