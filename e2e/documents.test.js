@@ -40,7 +40,7 @@ test('a policy goes to a department, is confirmed, replaced, confirmed again and
     await ana.sees('Take the train');
     await ana.press('I have read this');
     await ana.sees('You confirmed this on');
-    await hr.press(/^Travel rules/);
+    await hr.role('row', /Travel rules/).click();
     await hr.sees('1 of 1 seen · 1 confirmed');
 
     await hr.press('Upload a new version');
