@@ -18,7 +18,7 @@ export const scenes = {
     },
     // A notice in force would cover the other scenes too, so this one visitor is shown the drill as it was.
     'urgent-cover': {
-        as: 'yuki',
+        as: 'sofia',
         async open(reader, cast) {
             const json = { items: [{ ...(await drillIn(cast)), isOwed: true }] };
             await reader.context.route('**/urgent-notices', (route) => route.fulfill({ json }));
