@@ -87,11 +87,10 @@ export default [
             'no-restricted-syntax': [
                 ...hermesRules['no-restricted-syntax'],
                 ...messageSyntax,
-                ...(process.env.LITERALS ? [...shownTextSyntax, ...directionSyntax] : []),
+                ...shownTextSyntax,
+                ...directionSyntax,
             ],
         },
     },
-    ...(process.env.LITERALS
-        ? [{ files: ['app/src/**'], ignores: ['app/src/theme/palettes.js', ...TESTS], ...literalText }]
-        : []),
+    { files: ['app/src/**'], ignores: ['app/src/theme/palettes.js', ...TESTS], ...literalText },
 ];

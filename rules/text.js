@@ -49,9 +49,3 @@ export const excerpt = (text, length = 120) => {
     const characters = [...text.replace(/\s+/g, ' ').trim()];
     return characters.length > length ? `${characters.slice(0, length - 1).join('')}…` : characters.join('');
 };
-
-/** "1,200". */
-export const numberLabel = (number) => number.toLocaleString('en-US');
-
-/** "1 person", "1,200 people". */
-export const counted = (count, one, many = `${one}s`) => `${numberLabel(count)} ${count === 1 ? one : many}`;

@@ -9,6 +9,9 @@ import { serviceWorker } from './serviceWorkerPlugin.mjs';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 
+// These, with all that they import, are what a first visit needs.
+const FIRST_VISIT = /src\/(App|screens\/auth\/SignInScreen|screens\/employee\/FeedScreen)\.js$/;
+
 // What only a few screens need stays out of the first visit.
 const HEAVY =
     /pdfjs|PdfView|chart|react-native-svg|MoodLine|SquareCrop|feed\/compose|markdown|node_modules\/(entities|linkify-it|mdurl|punycode|uc\.micro)/;
@@ -69,6 +72,7 @@ export default defineConfig({
             output: {
                 codeSplitting: {
                     groups: [
+                        { name: 'first', test: FIRST_VISIT, priority: 1 },
                         {
                             name: 'shared',
                             minShareCount: 2,

@@ -34,6 +34,7 @@ export const shownTextSyntax = [
 // A text for a person has a space or starts with a capital. These take names of screens, keys and the like.
 const ignoreFunctions = [
     't',
+    'navigate',
     '*.navigate',
     '*.replace',
     '*.popTo',
