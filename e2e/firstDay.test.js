@@ -40,7 +40,7 @@ test('from the set-up link to an announcement and a PDF that reach one person (a
         assert.equal(await employee.role('tab', /HR Console/).count(), 0);
     }
     await admin.page.reload();
-    await admin.role('button', /Sam Reis.*Active/).waitFor();
+    await admin.role('row', /Sam Reis.*Active/).waitFor();
 
     await announce(admin, { text: 'Targets are out', department: 'Sales' });
     await sam.sees('Targets are out');
