@@ -38,7 +38,7 @@ function spansOf(tokens) {
     return spans;
 }
 
-export function blocksOf(text) {
+function parse(text) {
     const tokens = parser.parse(text, {});
     if (tokens.some(({ level }) => level > DEEPEST_LEVEL)) return [{ kind: 'paragraph', spans: [{ text }] }];
     const blocks = [];
@@ -60,6 +60,17 @@ export function blocksOf(text) {
         marker = '';
     });
     return blocks;
+}
+
+const MOST_REMEMBERED = 500;
+
+const remembered = new Map();
+
+/** Every reaction and every reader's notice asks for the same few texts, so callers share a result and must not change it. */
+export function blocksOf(text) {
+    if (remembered.has(text)) return remembered.get(text);
+    if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+    return remembered.set(text, parse(text)).get(text);
 }
 
 /** The words alone of a `{ text, format }`. */
