@@ -51,7 +51,7 @@ test('a roll call goes out in three taps, is answered offline and changed, and e
     await reader.sees(/^All clear since/);
 });
 
-test('a notice is read in translation and confirmed, and a private reply is answered', async () => {
+test('a notice is read in translation and confirmed, takes private replies, and becomes a roll call', async () => {
     const { admin, hire } = await hub.company();
     const sam = await hire({ fullName: 'Sam Reis' });
     const { id } = await admin.post('/posts', {
@@ -74,4 +74,11 @@ test('a notice is read in translation and confirmed, and a private reply is answ
     await hr.press('Send');
     await hr.sees('Private, to Sam Reis');
     await reader.sees('We will fetch them');
+
+    await hr.go(`posts/${id}/edit`);
+    await hr.choose(/^Roll call/);
+    await hr.sees('Connected now');
+    await hr.press(/^Save/);
+    await coverOf(reader).getByRole('button', { name: 'I am safe' }).click();
+    await coverOf(reader).waitFor({ state: 'hidden' });
 });

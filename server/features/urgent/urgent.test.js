@@ -21,7 +21,7 @@ const subjectsTo = ({ email }) =>
         .filter((one) => /Gas/.test(one));
 
 test('an urgent notice comes first everywhere, for its audience alone, until the all-clear', async () => {
-    const { admin, sales, sam, lea } = await twoDepartments(hub);
+    const { admin, hire, sales, sam, lea } = await twoDepartments(hub);
     await sam.patch('/notifications/settings', { announcement: false });
     const [heard, unheard] = [await hub.listen(sam, 'feed'), await hub.listen(lea, 'feed')];
     const { id, requiresAck } = await raise(admin, { audienceDeptIds: [sales.id] });
@@ -53,6 +53,11 @@ test('an urgent notice comes first everywhere, for its audience alone, until the
     assert.deepEqual(texts((await sam.get('/posts')).pinned), ['Menu']);
     assert.equal((await noticesOf(sam))[0].title, 'All clear: Gas leak');
     assert.deepEqual(subjectsTo(sam), ['Urgent: Gas leak', 'All clear: Gas leak']);
+    for (const name of ['A', 'B', 'C'])
+        await (
+            await hire({ fullName: name, departmentId: sales.id })
+        ).post('/reports', { postId: id, reason: 'No' });
+    assert.equal((await sam.get(`/posts/${id}`)).state, 'visible');
     await assert.rejects(admin.patch(`/posts/${id}`, { rollCall: true }), { status: 409 });
 });
 

@@ -1,28 +1,29 @@
 import { t } from '../../i18n';
-import { useAllClearMutation } from '../../services/urgent.service';
+import { useAllClearMutation, useRollCallInfiniteQuery } from '../../services/urgent.service';
 import { report } from '../../utils/toast';
 import ActionButton from '../common/ActionButton';
 import { confirm } from '../ui/dialogs';
 import Strip from '../ui/Strip';
 
-/** `counts` are a roll call's, where they are known. */
-function AllClearButton({ id, counts }) {
+/** It counts the whole roll call, whatever the board is narrowed to. */
+function Unaccounted({ id }) {
+    const counts = useRollCallInfiniteQuery({ id, limit: 1 }).currentData?.pages[0].counts;
+    const count = counts ? counts.help + counts.waiting : 0;
+    const text = t('{count, plural, one {# person is} other {# people are}} not known to be safe.', {
+        count,
+    });
+    return count > 0 && <Strip tone="error" text={text} />;
+}
+
+function AllClearButton({ post: { id, rollCall } }) {
     const [giveAllClear, { isLoading }] = useAllClearMutation();
     async function onPress() {
-        const count = counts ? counts.help + counts.waiting : 0;
         const question = {
             title: t('Give the all-clear?'),
             message: t(
                 'The notice leaves every screen, and its audience is told. No one can answer after this.',
             ),
-            details: count > 0 && (
-                <Strip
-                    tone="error"
-                    text={t('{count, plural, one {# person is} other {# people are}} not known to be safe.', {
-                        count,
-                    })}
-                />
-            ),
+            details: rollCall && <Unaccounted id={id} />,
             action: t('Give the all-clear'),
         };
         if (await confirm(question)) await report(giveAllClear(id));

@@ -10,11 +10,10 @@ import MetricTile from '../ui/MetricTile';
 function Outlook({ audience }) {
     const skip = !audienceSchema.safeParse(audience).success;
     const { currentData, isError } = useUrgentOutlookQuery(audience, { ...useLiveOptions(), skip });
-    const { people, connected, withAddress, sendsMail } = (!isError && currentData) || {};
+    const { connected, withAddress, sendsMail } = (!isError && currentData) || {};
     return (
         <Stack gap="sm">
             <Stack row gap="sm">
-                <MetricTile icon="users" value={people} caption={t('People')} />
                 <MetricTile icon="wifi" tone="success" value={connected} caption={t('Connected now')} />
                 <MetricTile
                     icon="envelope"

@@ -43,7 +43,7 @@ function UrgentBar({ post, language }) {
                             onPress={() => navigation.navigate('RollCall', { id })}
                         />
                     ) : (
-                        !allClearAt && <AllClearButton id={id} />
+                        !allClearAt && <AllClearButton post={post} />
                     )}
                 </Stack>
             )}

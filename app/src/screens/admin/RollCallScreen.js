@@ -61,7 +61,7 @@ function RollCallScreen({ route: { params } }) {
                         url={urgentUrl(id, 'roll-call/list')}
                         params={{ siteId }}
                     />
-                    {!post.allClearAt && <AllClearButton id={id} counts={counts} />}
+                    {!post.allClearAt && <AllClearButton post={post} />}
                 </Stack>
             </Stack>
             {Boolean(post.allClearAt) && <AllClearStrip post={post} />}

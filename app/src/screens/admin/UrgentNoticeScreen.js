@@ -74,9 +74,12 @@ function UrgentNoticeScreen({ navigation }) {
         return () => navigation.replace(post.rollCall ? 'RollCall' : 'Post', { id });
     }
     return (
-        <Screen title={t('Urgent notice')}>
-            <SchemaForm schema={postFormSchema} initialValues={firstValues} toInput={inputOf} onSubmit={send}>
-                {({ values }) => (
+        <SchemaForm schema={postFormSchema} initialValues={firstValues} toInput={inputOf} onSubmit={send}>
+            {({ values }) => (
+                <Screen
+                    title={t('Urgent notice')}
+                    footer={<SubmitButton tone="error" icon="exclamation-triangle" title={t('Send now')} />}
+                >
                     <Page>
                         <LeaveGuard />
                         <Card edge="error">
@@ -95,11 +98,10 @@ function UrgentNoticeScreen({ navigation }) {
                             <FormAudience name="audience" permission="announce" />
                             <Outlook audience={values.audience} />
                         </Card>
-                        <SubmitButton tone="error" icon="exclamation-triangle" title={t('Send now')} />
                     </Page>
-                )}
-            </SchemaForm>
-        </Screen>
+                </Screen>
+            )}
+        </SchemaForm>
     );
 }
 
