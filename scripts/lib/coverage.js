@@ -22,16 +22,19 @@ export const coverageArgs = ({ include, exclude = [] }) => [
     ...['**/*.test.js', 'server/testing/**', ...exclude].map((pattern) => `--exclude=${pattern}`),
 ];
 
-/** Prints the last run's line coverage, and throws if it is too low, or any access rule has a line untested. */
+/** Prints the last run's line coverage, and throws if it is too low, or any access rule has a branch untested. */
 export function checkCoverage() {
     const { total, ...files } = JSON.parse(readFileSync(join(root, 'coverage/coverage-summary.json')));
-    const lacking = Object.entries(files).filter(
-        ([path, { lines }]) => lines.pct < (path.endsWith('access.js') ? 100 : LEAST_PERCENT),
+    const measured = Object.entries(files).map(([path, { lines, branches }]) =>
+        path.endsWith('access.js')
+            ? [path, Math.min(lines.pct, branches.pct), 100]
+            : [path, lines.pct, LEAST_PERCENT],
     );
-    for (const [path, { lines }] of lacking) console.log(`  ${lines.pct}% ${relative(root, path)}`);
+    const lacking = measured.filter(([, percent, least]) => percent < least);
+    for (const [path, percent] of lacking) console.log(`  ${percent}% ${relative(root, path)}`);
     const { pct, covered, total: all } = total.lines;
     console.log(`Line coverage: ${pct}% (${covered} of ${all}). See coverage/index.html.`);
     if (pct < LEAST_PERCENT) throw new Error(`Line coverage must be ${LEAST_PERCENT}% or more.`);
     if (lacking.some(([path]) => path.endsWith('access.js')))
-        throw new Error('Every line of an access.js must be tested.');
+        throw new Error('Every branch of an access.js must be tested.');
 }
