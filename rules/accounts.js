@@ -20,7 +20,6 @@ const say = faults('accountField', {
 
 export const INVITE_CODE_LENGTH = 8;
 export const INVITE_DAYS = 14;
-export const RESET_MINUTES = 60;
 export const PASSWORD_MIN = 8;
 const PASSWORD_MAX = 256;
 

@@ -17,7 +17,6 @@ const say = faults('audienceField', {
  */
 
 export const UNIT_LISTS = ['deptIds', 'siteIds', 'groupIds'];
-export const AUDIENCE_LISTS = [...UNIT_LISTS, 'employeeIds'];
 export const EVERYONE = Object.freeze({ deptIds: null, siteIds: null, groupIds: null, employeeIds: null });
 
 const MOST_UNITS = 1000;

@@ -27,7 +27,6 @@ export const FILE_RIGHTS = ['payslips', 'documents'];
 /** One of `DOCUMENT_CATEGORIES`, or the id of one of the company's own. A route passes it to `checkCategory`. */
 export const categoryField = z.union([z.enum(DOCUMENT_CATEGORIES), idField], { error: say.noCategory() });
 
-export const MOST_CATEGORIES = 100;
 export const CATEGORY_NAME_MAX = 40;
 
 export const categorySchema = z.object({

@@ -68,10 +68,3 @@ export const instantField = z.iso
     .datetime({ offset: true, error: say.notAnInstant() })
     .transform((value) => new Date(value).toISOString())
     .refine(hasLikelyYear, say.unlikelyYear());
-
-export const searchField = lineField('The search', 200, { min: 0 }).optional();
-
-export const pageFields = {
-    limit: z.coerce.number().int().min(1).max(100).default(20),
-    cursor: z.string().max(2000).optional(),
-};

@@ -11,10 +11,8 @@ export const MAX_UPLOAD_BYTES = {
     import: 500 * MEGABYTE,
 };
 
-export const FILE_PURPOSES = Object.keys(MAX_UPLOAD_BYTES);
 export const MOST_FILES_A_CALL = 25;
 export const UPLOAD_CALLS_AT_ONCE = 4;
-export const LINK_SECONDS = 300;
 // File systems allow 255 bytes, and a copy needs room for its suffix.
 const MAX_NAME_BYTES = 200;
 

@@ -8,7 +8,6 @@ const say = phrases('media', {
 export const MEDIA_MAX = 10;
 export const VIDEO_MAX_SECONDS = 60;
 export const PHOTO_MAX_SIDE = 2048;
-export const PHOTO_MAX_MEGAPIXELS = 110;
 
 /**
  * Why a photo or video cannot be posted, as a phrase, or null. A camera told to stop at 60 s runs a few frames over,

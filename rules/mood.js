@@ -10,9 +10,6 @@ const say = faults('moodField', {
 export const MOOD_NOTE_MAX = 300;
 export const MOOD_DAYS = 30;
 
-/** How many days late a mood may arrive, from a phone that was offline. */
-export const MOOD_LATE_DAYS = 90;
-
 const SCORE_FAULT = say.notAScore();
 
 export const moodSchema = z.object({

@@ -19,7 +19,6 @@ export const yearField = between(
     say.year({ first: String(FIRST_YEAR), last: String(LAST_YEAR) }),
 );
 export const monthField = between(1, 12, say.month());
-export const periodFields = { year: yearField.nullish(), month: monthField.nullish() };
 export const hasWholePeriod = [({ year, month }) => !year === !month, say.halfPeriod()];
 
 export const labelField = lineField('The label', PAYSLIP_LABEL_MAX);

@@ -15,14 +15,10 @@ const say = faults('personField', {
 export const CURRENT_STATUSES = ['invited', 'active'];
 /** Someone who has `left` can still fetch their own files. */
 export const FORMER_STATUSES = ['left', 'deactivated'];
-export const PERSON_STATUSES = [...CURRENT_STATUSES, ...FORMER_STATUSES];
 export const MOST_CHANGED_AT_ONCE = 1000;
 
 const MOST_GROUPS = 200;
 const MOST_GRANTS = 40;
-
-/** The form in which employee numbers are compared, so that 123 is 000123 and e7 is E7. */
-export const numberKeyOf = (number) => number.toLowerCase().replace(/^0+(?=.)/, '');
 
 /** A department, a site or a group. */
 export const unitSchema = z.object({ id: idField.optional(), name: lineField('The name', 80) });
@@ -80,5 +76,3 @@ export const grantSchema = z.object({
 });
 
 export const grantsSchema = z.object({ grants: z.array(grantSchema).max(MOST_GRANTS) });
-
-export const newCodeSchema = z.object({ byMailOnly: z.boolean().default(false) });

@@ -14,7 +14,6 @@ export const COMMENT_TEXT_MAX = 1000;
 export const REPORT_REASON_MAX = 300;
 export const MOST_POST_ATTACHMENTS = 5;
 export const MOST_PINS = 50;
-export const REPORTS_THAT_HIDE = 3;
 export const MAILINGS = ['title', 'text'];
 export const REACTION_KINDS = ['like', 'celebrate', 'support'];
 

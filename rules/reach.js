@@ -19,21 +19,12 @@ export const standingNamed = phrases('standing', {
 /** Where a person stands: missing for a reason, told in person, done, or apart, having confirmed and gone. */
 export const STANDINGS = Object.keys(standingNamed);
 
-/** The kinds of line in the record that are a person's own confirmation. */
-export const CONFIRMING_KINDS = ['confirmed', 'carried', 'signed'];
-
 /** The `departmentId`, `siteId` or `groupId` that stands for people who have none. */
 export const NO_UNIT = 'none';
 
 export const MOST_SEEN_A_CALL = 100;
 
-/** How many people HR can pick at once, to remind them or to record that they were told. */
-export const MOST_PEOPLE_A_CALL = 1000;
-
 export const TREND_DAYS = 90;
-
-/** The smallest audience of which HR learns how many saw something within the hour. */
-export const FEWEST_FOR_HOUR = 5;
 
 /** Must-reads sort by due day; one with none sorts as this. */
 export const NO_DUE_DAY = '9999-12-31';

@@ -39,8 +39,6 @@ export const nextStatuses = (status) => NEXT[status];
 export const isDecision = (status) => REQUEST_OUTCOMES.includes(status);
 export const isClosed = (status) => NEXT[status].length === 0;
 
-export const UNFINISHED_STATUSES = REQUEST_STATUSES.filter((status) => !isClosed(status));
-
 const attachmentsField = z
     .array(idField)
     .max(MOST_ATTACHMENTS, say.tooManyFiles({ max: MOST_ATTACHMENTS }))

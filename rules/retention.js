@@ -12,8 +12,4 @@ export const monthsField = z.int({ error }).min(0, error).max(MOST_MONTHS, error
 /** `payslips`, or a category of documents. */
 export const retentionKindField = z.string().regex(/^[\w-]{1,36}$/);
 
-export const periodsSchema = z.object({
-    periods: z.array(z.object({ kind: retentionKindField, months: monthsField })).max(200),
-});
-
 export const erasureSchema = z.object({ fullName: lineField('The full name', 120) });

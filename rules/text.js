@@ -26,13 +26,6 @@ export function wordsOf(text) {
     );
 }
 
-/** A page's cells as one string, with a line break between lines and a tab between columns. */
-export const textOfCells = (cells) =>
-    cells
-        .map(({ text, left }) => (left ? '\t' : '\n') + text)
-        .join('')
-        .slice(1);
-
 /** The words of a formatted text's blocks (see markdown.js). The items of a list keep their bullets and numbers. */
 export const textOfBlocks = (blocks) =>
     blocks

@@ -37,9 +37,6 @@ export const { verbatim } = phrases('text', {
  */
 export const lookUp = (type, id, field = 'name') => ({ type, id, field });
 
-/** What a person wrote in several languages, as a lookup's value: `texts` are by code, and other readers get `original`. */
-export const multilingual = (original, texts) => (texts ? { original, texts } : original);
-
 /** A phrase as the message of a zod check, which has to be a text. */
 export const asFault = (phrase) => JSON.stringify(phrase);
 

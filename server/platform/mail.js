@@ -1,3 +1,5 @@
+import { SERVER_FAILURES } from '../../rules/mail.js';
+
 /** Microsoft 365 allows a mailbox three. */
 export const CONNECTIONS = 2;
 
@@ -38,3 +40,6 @@ export function failureOf({ code, command, message, response = '', responseCode 
     if (command && !['RCPT TO', 'DATA', 'API'].includes(command)) return 'unreachable';
     return responseCode >= 500 ? 'refused' : 'deferred';
 }
+
+/** Why an e-mail has not gone. Only an unknown `address` is final; the rest are tried again. */
+export const MAIL_FAILURES = ['address', 'refused', 'deferred', ...SERVER_FAILURES];

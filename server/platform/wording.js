@@ -37,3 +37,6 @@ export function storedPhrase(phrase) {
     if (!phrase.code && !phrase.field) throw new Error('Only a phrase can be stored: see rules/wording.js.');
     return JSON.stringify(phrase);
 }
+
+/** What a person wrote in several languages, as a lookup's value: `texts` are by code, and other readers get `original`. */
+export const multilingual = (original, texts) => (texts ? { original, texts } : original);

@@ -1,5 +1,7 @@
-import { AUDIENCE_LISTS, UNIT_LISTS, hasUnits, isEveryone } from '../../../rules/audiences.js';
+import { UNIT_LISTS, hasUnits, isEveryone } from '../../../rules/audiences.js';
 import { ANY_SCOPE, WHOLE_COMPANY, can, inScope, scopesOf } from '../permissions/index.js';
+
+export const AUDIENCE_LISTS = [...UNIT_LISTS, 'employeeIds'];
 
 /*
  * Who is in an audience, once in JavaScript and once in SQL. It is matched against where people are now, so

@@ -3,3 +3,4 @@ export { addressTest, addresseesOf, audienceAndHolders, peopleIn } from './addre
 export { checkAudience, checkIds, extentOf } from './extent.js';
 export { groupIdsOf, joinedGroupIds } from './groups.js';
 export { loadAudience, saveAudience } from './store.js';
+export { AUDIENCE_LISTS } from './access.js';

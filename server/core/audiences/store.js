@@ -1,7 +1,8 @@
 import { LRUCache } from 'lru-cache';
-import { AUDIENCE_LISTS, EVERYONE, isEveryone } from '../../../rules/audiences.js';
+import { EVERYONE, isEveryone } from '../../../rules/audiences.js';
 import { inChunks } from '../../platform/database/rows.js';
 import { digest } from '../../platform/keys.js';
+import { AUDIENCE_LISTS } from './access.js';
 
 /*
  * A row names its audience in an `audienceId` column, where null is everyone. A stored audience never changes, and

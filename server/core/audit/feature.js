@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { AUDIT_TOPICS } from '../../../rules/audit.js';
-import { dayField, idField, lineField, pageFields } from '../../../rules/fields.js';
+import { AUDIT_TOPICS } from './topics.js';
+import { dayField, idField, lineField } from '../../../rules/fields.js';
 import { sortField } from '../../platform/database/sorting.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { namesIn } from '../../platform/lookups.js';
 import { downloadRoutes } from '../files/index.js';

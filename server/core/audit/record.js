@@ -1,4 +1,4 @@
-import { auditTopicOf } from '../../../rules/audit.js';
+import { auditTopicOf } from './topics.js';
 import { inChunks } from '../../platform/database/rows.js';
 import { storedPhrase } from '../../platform/wording.js';
 

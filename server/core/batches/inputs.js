@@ -1,8 +1,16 @@
 import * as z from 'zod';
 import { idField, instantField, lineField } from '../../../rules/fields.js';
-import { hasWholePeriod, labelField, passwordField, periodFields } from '../../../rules/payslipInputs.js';
+import {
+    hasWholePeriod,
+    labelField,
+    monthField,
+    passwordField,
+    yearField,
+} from '../../../rules/payslipInputs.js';
 import { BATCH_LIMITS } from '../../../rules/batches.js';
 import { faults } from '../../../rules/wording.js';
+
+export const periodFields = { year: yearField.nullish(), month: monthField.nullish() };
 
 const say = faults('batchField', {
     noFiles: 'Choose at least one file.',

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { ENTRY_GROUPS } from '../../../rules/batches.js';
-import { lineField, pageFields, searchField } from '../../../rules/fields.js';
+import { lineField } from '../../../rules/fields.js';
 import { MEGABYTE } from '../../../rules/files.js';
 import { monthField, yearField } from '../../../rules/payslipInputs.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
@@ -9,6 +9,7 @@ import { decisionsSchema, newBatchSchema, publishSchema } from './inputs.js';
 import { deleteDraft, recallBatch } from './publish/recall.js';
 import { checkPublishAt, publishBatch, unscheduleBatch } from './publish/sending.js';
 import { sortField } from '../../platform/database/sorting.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { receiveBatch } from './receive.js';
 import { changeMonth, resolveBatch } from './review/decisions.js';
 import {

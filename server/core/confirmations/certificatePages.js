@@ -1,7 +1,8 @@
 import { plainText } from '../../../rules/markdown.js';
-import { CONFIRMING_KINDS, standingNamed } from '../../../rules/reach.js';
+import { standingNamed } from '../../../rules/reach.js';
 import { FORMER_STATUSES } from '../../../rules/people.js';
 import { listTranslations } from '../../../rules/translations.js';
+import { CONFIRMING_KINDS } from './lineKinds.js';
 import { titleOf } from './versions.js';
 import { printed } from './wording.js';
 

@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
-import { MOST_PEOPLE_A_CALL, NO_UNIT } from '../../../rules/reach.js';
+import { NO_UNIT } from '../../../rules/reach.js';
 import { asFault } from '../../../rules/wording.js';
 import { say } from './wording.js';
+
+/** How many people HR can pick at once, to remind them or to record that they were told. */
+const MOST_PEOPLE_A_CALL = 1000;
 
 export const versionField = z.int32({ error: asFault(say.whichVersion()) }).min(1);
 

@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { dayField, idField, pageFields, searchField } from '../../../rules/fields.js';
+import { dayField, idField } from '../../../rules/fields.js';
 import { languageField } from '../../../rules/languages.js';
 import { sortField } from '../../platform/database/sorting.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { downloadRoutes } from '../files/index.js';
 import { checkLanguage } from '../languages/index.js';

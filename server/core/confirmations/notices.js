@@ -1,7 +1,8 @@
 import { plainText } from '../../../rules/markdown.js';
 import { excerpt } from '../../../rules/text.js';
 import { mapTranslations } from '../../../rules/translations.js';
-import { lookUp, multilingual } from '../../../rules/wording.js';
+import { lookUp } from '../../../rules/wording.js';
+import { multilingual } from '../../platform/wording.js';
 import { queueLetters } from '../delivery/index.js';
 import { inboxChanged, notify, notifyEach, withdrawNotices } from '../notices/index.js';
 import { addressOf, differsForReaders } from './events.js';

@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { idField, pageFields, searchField } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import { MOST_SEEN_A_CALL, REASONS } from '../../../rules/reach.js';
 import { sortField } from '../../platform/database/sorting.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { downloadRoutes } from '../files/index.js';
 import { managedSubject, personFor } from './access.js';

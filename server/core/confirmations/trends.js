@@ -1,12 +1,15 @@
 import { sql } from 'kysely';
 import { DAY, HOUR, later } from '../../../rules/days.js';
-import { FEWEST_FOR_HOUR, TREND_DAYS } from '../../../rules/reach.js';
+import { TREND_DAYS } from '../../../rules/reach.js';
 import { groupBy, json } from '../../platform/database/rows.js';
 import { inSteps } from '../../platform/database/steps.js';
 import { unitNames } from '../people/index.js';
 import { managedBy } from './access.js';
 import { audienceWithReceipts, hasSeen } from './standings.js';
 import { subjectOf } from './subjects.js';
+
+/** The smallest audience of which HR learns how many saw something within the hour. */
+const FEWEST_FOR_HOUR = 5;
 
 /*
  * How fast announcements are seen. A pace is `{ audience, hour, day, week }`: how many were asked, and how many of them

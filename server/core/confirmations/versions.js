@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { plainText } from '../../../rules/markdown.js';
-import { CONFIRMING_KINDS } from '../../../rules/reach.js';
 import { excerpt } from '../../../rules/text.js';
 import { inChunks, json } from '../../platform/database/rows.js';
 import { deleteFiles, moveFile } from '../files/index.js';
 import { contentHashOf } from './hashes.js';
+import { CONFIRMING_KINDS } from './lineKinds.js';
 
 /*
  * A version is what a subject said: its title, text, translations and files, under their hash. It never changes, and is kept

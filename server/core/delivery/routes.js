@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { pageFields } from '../../../rules/fields.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { listUnreached, mailFailureSchema, readMailState } from './failures.js';
 import { retryLetters } from './letters.js';

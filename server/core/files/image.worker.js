@@ -1,9 +1,10 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { MEGABYTE } from '../../../rules/files.js';
-import { PHOTO_MAX_MEGAPIXELS } from '../../../rules/media.js';
 import { invalid, tooLarge } from '../../platform/errors.js';
 import { say } from './wording.js';
+
+const PHOTO_MAX_MEGAPIXELS = 110;
 
 const BASE_MEGABYTES = 40;
 

@@ -1,8 +1,9 @@
 import { SECOND } from '../../../rules/days.js';
-import { LINK_SECONDS } from '../../../rules/files.js';
 import { forbidden, found } from '../../platform/errors.js';
 import { viewerOfSession } from '../sessions/index.js';
 import { say } from './wording.js';
+
+const LINK_SECONDS = 300;
 
 const expiryMs = (ctx) => ctx.nowMs() + LINK_SECONDS * SECOND;
 

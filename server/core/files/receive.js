@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
-import { FILE_PURPOSES, MOST_FILES_A_CALL } from '../../../rules/files.js';
+import { MAX_UPLOAD_BYTES, MOST_FILES_A_CALL } from '../../../rules/files.js';
 import { asFault } from '../../../rules/wording.js';
 import { Refusal, invalid, tooLarge, wrongType } from '../../platform/errors.js';
 import { parseInput } from '../../platform/http/schemas.js';
@@ -14,6 +14,8 @@ import { checkQuota } from './quota.js';
 import { saveUploads } from './save.js';
 import { spool } from './spool.js';
 import { say } from './wording.js';
+
+const FILE_PURPOSES = Object.keys(MAX_UPLOAD_BYTES);
 
 export const uploadFields = z.object({
     id: idField.optional(),

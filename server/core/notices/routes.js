@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { idField, lineField, pageFields } from '../../../rules/fields.js';
+import { idField, lineField } from '../../../rules/fields.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { NO_CONTENT } from '../../platform/http/schemas.js';
 import { markRead, readInbox } from './inbox.js';
 import { setPushToken } from './devices.js';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { pageFields } from '../../../rules/fields.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { audit } from '../audit/index.js';
 import { colleagueOf, picturedColleagueSchema, withColleague } from '../people/index.js';

@@ -1,4 +1,3 @@
-import { numberKeyOf } from '../../../rules/people.js';
 import { foldText, wordsOf } from '../../../rules/text.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { hasAny } from '../../platform/database/rows.js';
@@ -15,6 +14,9 @@ import { lockRoster, personById, readPerson, updatePerson } from './queries.js';
 import { checkMayChange, isBeyondToken, refuseToken } from './tokenLimits.js';
 import { employeeView } from './views.js';
 import { say } from './wording.js';
+
+/** The form in which employee numbers are compared, so that 123 is 000123 and e7 is E7. */
+export const numberKeyOf = (number) => number.toLowerCase().replace(/^0+(?=.)/, '');
 
 const searchColumns = ({ fullName, employeeNumber, email }) => ({
     sortName: foldText(fullName),

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { audienceSchema } from '../../../rules/audiences.js';
-import { pageFields, searchField } from '../../../rules/fields.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { extentOf, inAudience, peopleIn } from '../audiences/index.js';
 import { can, inScope } from '../permissions/index.js';

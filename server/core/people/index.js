@@ -38,3 +38,4 @@ export {
     withColleague,
 } from './views.js';
 export { abilitiesOver } from './abilities.js';
+export { numberKeyOf } from './actions.js';

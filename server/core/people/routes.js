@@ -1,16 +1,10 @@
 import * as z from 'zod';
-import { idField, pageFields, searchField } from '../../../rules/fields.js';
-import {
-    PERSON_STATUSES,
-    grantsSchema,
-    moveSchema,
-    newCodeSchema,
-    newPersonSchema,
-    personChangeSchema,
-} from '../../../rules/people.js';
+import { idField } from '../../../rules/fields.js';
+import { grantsSchema, moveSchema, newPersonSchema, personChangeSchema } from '../../../rules/people.js';
 import { GRANTABLE } from '../../../rules/permissions.js';
 import { ROLES } from '../../../rules/roles.js';
 import { sortField } from '../../platform/database/sorting.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { abilitiesOver } from './abilities.js';
 import { addPerson, changePerson, deactivatePerson, reactivatePerson } from './actions.js';
@@ -18,7 +12,9 @@ import { giveNewCode } from './codes.js';
 import { setGrants } from './grants.js';
 import { movePeople } from './moves.js';
 import { PEOPLE_SORTS, listPeople, personInScope } from './queries.js';
-import { employeeSchema, employeeView } from './views.js';
+import { PERSON_STATUSES, employeeSchema, employeeView } from './views.js';
+
+const newCodeSchema = z.object({ byMailOnly: z.boolean().default(false) });
 
 const withCodeSchema = employeeSchema.extend({ inviteCode: z.string().nullable() });
 

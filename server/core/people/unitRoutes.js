@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { pageFields } from '../../../rules/fields.js';
 import { unitSchema } from '../../../rules/people.js';
 import { GRANTABLE } from '../../../rules/permissions.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { UNITS, addUnit, listUnits, removeUnit, renameUnit } from './units.js';
 import { unitViewSchema } from './views.js';

@@ -1,9 +1,11 @@
 import * as z from 'zod';
-import { FORMER_STATUSES, PERSON_STATUSES } from '../../../rules/people.js';
+import { CURRENT_STATUSES, FORMER_STATUSES } from '../../../rules/people.js';
 import { ROLES } from '../../../rules/roles.js';
 import { groupIdsOf } from '../audiences/index.js';
 import { mailFailureSchema } from '../delivery/index.js';
 import { signLink } from '../files/index.js';
+
+export const PERSON_STATUSES = [...CURRENT_STATUSES, ...FORMER_STATUSES];
 
 const nullableText = z.string().nullable();
 const idsSchema = z.array(z.string()).nullable();

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { apiTokenSchema } from '../../../rules/accounts.js';
-import { pageFields } from '../../../rules/fields.js';
 import { lookUp } from '../../../rules/wording.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { json } from '../../platform/database/rows.js';
@@ -10,6 +9,7 @@ import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { digest } from '../../platform/keys.js';
 import { audit } from '../../core/audit/index.js';
 import { makerIsAdmin, newApiToken } from '../../core/sessions/index.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { say } from './wording.js';
 
 const listedSchema = z.object({

@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { pageFields } from '../../../rules/fields.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { found } from '../../platform/errors.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { endSessions, lastRenewalOf } from '../../core/sessions/index.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { say } from './wording.js';
 
 const deviceSchema = z.object({

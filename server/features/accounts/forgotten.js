@@ -1,4 +1,4 @@
-import { RESET_MINUTES, inviteLink } from '../../../rules/accounts.js';
+import { inviteLink } from '../../../rules/accounts.js';
 import { MINUTE, later } from '../../../rules/days.js';
 import { verbatim } from '../../../rules/wording.js';
 import { limitFailures } from '../../platform/attempts.js';
@@ -7,6 +7,8 @@ import { queueLetters } from '../../core/delivery/index.js';
 import { codeOf, issueInvites, openInvites } from '../../core/people/index.js';
 import { resetLimits } from './limits.js';
 import { say } from './wording.js';
+
+const RESET_MINUTES = 60;
 
 /** A job looks the address up, so neither the answer nor its time says whether it is known. */
 export async function askForReset(ctx, { email }, caller) {

@@ -1,5 +1,5 @@
-import { numberKeyOf } from '../../../rules/people.js';
 import { foldText } from '../../../rules/text.js';
+import { numberKeyOf } from '../../core/people/index.js';
 import { invalid } from '../../platform/errors.js';
 import { say } from './wording.js';
 

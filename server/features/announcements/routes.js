@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, pageFields, searchField } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import { languageField } from '../../../rules/languages.js';
 import { MOST_PINS } from '../../../rules/posts.js';
 import { choicesField } from '../../../rules/questions.js';
@@ -10,6 +10,7 @@ import { postSchema } from '../feed/index.js';
 import { missesSchema } from '../questions/index.js';
 import { answersSchema } from '../urgent/index.js';
 import { reachCountsSchema, reachRoutes } from '../../core/confirmations/index.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { SHELF_NAMES, SORTS, listAnnouncements } from './list.js';
 import { orderPins } from './pins.js';
 import { confirmedVersionSchema, readConfirmedVersion } from './versions.js';

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { audienceSchema } from '../../../rules/audiences.js';
-import { idField, pageFields } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import { reusedSchema } from '../../../rules/posts.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { postDetailSchema } from '../feed/index.js';
 import { duplicate } from './duplicate.js';

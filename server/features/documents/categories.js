@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { EVERYONE } from '../../../rules/audiences.js';
-import { categorySchema, DOCUMENT_CATEGORIES, MOST_CATEGORIES } from '../../../rules/documents.js';
+import { categorySchema, DOCUMENT_CATEGORIES } from '../../../rules/documents.js';
 import { foldText } from '../../../rules/text.js';
 import { lookUp } from '../../../rules/wording.js';
 import { createOnce } from '../../platform/database/createOnce.js';
@@ -10,6 +10,8 @@ import { emit } from '../../platform/events.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { can, WHOLE_COMPANY } from '../../core/permissions/index.js';
 import { say } from './wording.js';
+
+const MOST_CATEGORIES = 100;
 
 /* A company's own categories. One is retired and never deleted, so whatever was filed under it keeps its name. */
 

@@ -5,12 +5,13 @@ import {
     newDocumentSchema,
     newVersionSchema,
 } from '../../../rules/documents.js';
-import { idField, pageFields, searchField } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import { sortField } from '../../platform/database/sorting.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { archiveRoutes } from '../../core/files/index.js';
 import { opensRoute } from '../../core/opens/index.js';
 import { reachRoutes } from '../../core/confirmations/index.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { gatherEmployeeFile } from './archive.js';
 import { addVersion, changeDocument } from './editing.js';
 import { listExpiring } from './expiry.js';

@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import { AUDIENCE_LISTS } from '../../../rules/audiences.js';
 import { pageOf } from '../../platform/http/schemas.js';
-import { loadAudience } from '../../core/audiences/index.js';
+import { AUDIENCE_LISTS, loadAudience } from '../../core/audiences/index.js';
 import { colleagueOf, picturedColleagueSchema } from '../../core/people/index.js';
 import { reachCountsSchema, receiptFields } from '../../core/confirmations/index.js';
 import { abilitiesOver } from './access.js';

@@ -8,10 +8,11 @@ import {
     returnSchema,
     submissionSchema,
 } from '../../../rules/collecting.js';
-import { idField, pageFields, searchField } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import { sortField } from '../../platform/database/sorting.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { downloadRoutes } from '../../core/files/index.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { documentSchema } from '../documents/index.js';
 import { entrySchema } from '../requests/index.js';
 import { askForDocument, listRequests, stopAsking } from './asking.js';

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { idField, pageFields } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import { commentSchema } from '../../../rules/posts.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { addComment, changeComment, deleteComment, listComments, readComment } from './comments.js';
 import { commentViewSchema } from './views.js';

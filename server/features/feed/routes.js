@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { pageFields, searchField } from '../../../rules/fields.js';
 import {
     AUDIENCE_FIELDS,
     REACTION_KINDS,
@@ -9,6 +8,7 @@ import {
 } from '../../../rules/posts.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { picturedColleagueSchema } from '../../core/people/index.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { FILTER_NAMES, readFeed } from './pages.js';
 import { readPost } from './queries.js';
 import { listReactions, setReaction } from './reactions.js';

@@ -1,4 +1,3 @@
-import { REPORTS_THAT_HIDE } from '../../../rules/posts.js';
 import { lookUp } from '../../../rules/wording.js';
 import { audit } from '../../core/audit/index.js';
 import { withdrawNotices } from '../../core/notices/index.js';
@@ -9,6 +8,8 @@ import { alertModerators, moveTarget, saveCase } from './cases.js';
 import { reportById } from './queries.js';
 import { contentOf, lockTarget } from './targets.js';
 import { say } from './wording.js';
+
+const REPORTS_THAT_HIDE = 3;
 
 /** What follows from a target's `count`th open report. No number of them takes a must-read or an urgent notice from its readers. */
 async function actOnReports(tx, target, caseId, count) {

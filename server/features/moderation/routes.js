@@ -1,10 +1,11 @@
 import * as z from 'zod';
-import { idField, pageFields } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import { reportReasonSchema } from '../../../rules/posts.js';
 import { asFault } from '../../../rules/wording.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { commentViewSchema, postSchema } from '../feed/index.js';
 import { picturedColleagueSchema } from '../../core/people/index.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { addReport, decide } from './actions.js';
 import { listCases, readCase } from './queries.js';
 import { say } from './wording.js';

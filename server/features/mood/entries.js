@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { later, shiftDay } from '../../../rules/days.js';
-import { MOOD_LATE_DAYS } from '../../../rules/mood.js';
 import { paginate } from '../../platform/database/paging.js';
 import { invalid } from '../../platform/errors.js';
 import { emit } from '../../platform/events.js';
@@ -10,6 +9,9 @@ import { entryShownTo, isHiddenFrom, watchersOf } from './access.js';
 import { countAnswer } from './answers.js';
 import { companyToday, lockDay, responseCount } from './days.js';
 import { say } from './wording.js';
+
+/** How many days late a mood may arrive, from a phone that was offline. */
+const MOOD_LATE_DAYS = 90;
 
 const countSchema = z.object({ count: z.int() });
 

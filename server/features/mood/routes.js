@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import { dayField, pageFields } from '../../../rules/fields.js';
+import { dayField } from '../../../rules/fields.js';
 import { MOOD_DAYS, moodSchema } from '../../../rules/mood.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { picturedColleagueSchema } from '../../core/people/index.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { listSignedNotes, readClimate } from './climate.js';
 import { listMoods, saveMood } from './entries.js';
 

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
 import { toDecimal } from '../../../rules/money.js';
-import { periodFields } from '../../../rules/payslipInputs.js';
-import { NO_REASON, OWNED, periodOf } from '../../core/batches/index.js';
+import { NO_REASON, OWNED, periodFields, periodOf } from '../../core/batches/index.js';
 import { companyOf } from '../../core/people/index.js';
 import { word } from '../../platform/wording.js';
 import { readAmounts } from './amounts/readTable.js';

@@ -1,9 +1,10 @@
 import * as z from 'zod';
-import { idField, pageFields } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import { yearField } from '../../../rules/payslipInputs.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { archiveRoutes } from '../../core/files/index.js';
 import { opensRoute } from '../../core/opens/index.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { noteAmountsRead } from './opening.js';
 import { lastFileOf, listPayslips, openersOf, payslipById, payslipFilesOf } from './queries.js';
 import { recallPayslip } from './recall.js';

@@ -1,11 +1,16 @@
 import * as z from 'zod';
-import { idField, pageFields } from '../../../rules/fields.js';
-import { erasureSchema, periodsSchema, retentionKindField } from '../../../rules/retention.js';
+import { idField } from '../../../rules/fields.js';
+import { erasureSchema, monthsField, retentionKindField } from '../../../rules/retention.js';
 import { archiveRoutes } from '../../core/files/index.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { erasePerson, previewErasure } from './erasure.js';
 import { gatherPersonalData } from './export.js';
 import { countDue, eraseDue, listDue, readPeriods, setHold, setPeriods } from './retention.js';
+
+const periodsSchema = z.object({
+    periods: z.array(z.object({ kind: retentionKindField, months: monthsField })).max(200),
+});
 
 const access = 'administer';
 const periodsView = z.object({

@@ -1,4 +1,4 @@
-import { UNFINISHED_STATUSES, isClosed } from '../../../rules/requests.js';
+import { REQUEST_STATUSES, isClosed } from '../../../rules/requests.js';
 import { lookUp } from '../../../rules/wording.js';
 import { inChunks } from '../../platform/database/rows.js';
 import { forbidden, invalid } from '../../platform/errors.js';
@@ -7,6 +7,8 @@ import { requestRow } from './queries.js';
 import { lockRequest, saveRequest } from './store.js';
 import { addEntry, checkRoom, tellHr } from './timeline.js';
 import { say } from './wording.js';
+
+const UNFINISHED_STATUSES = REQUEST_STATUSES.filter((status) => !isClosed(status));
 
 export async function assign(tx, viewer, standing, request, assigneeId) {
     if (!standing.works) throw forbidden(say.notYoursToAssign());

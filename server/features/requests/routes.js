@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idField, pageFields, searchField } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import {
     REQUEST_OUTCOMES,
     REQUEST_STATUSES,
@@ -11,6 +11,7 @@ import {
 import { sortField } from '../../platform/database/sorting.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { colleagueSchema } from '../../core/people/index.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { changeRequest, createRequest, sendMessage } from './actions.js';
 import { REQUEST_SORTS, listAssignees, listRequests, readRequest } from './queries.js';
 import { entrySchema, requestSchema } from './views.js';

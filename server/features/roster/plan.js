@@ -1,5 +1,6 @@
-import { CURRENT_STATUSES, numberKeyOf } from '../../../rules/people.js';
+import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { foldText, wordsOf } from '../../../rules/text.js';
+import { numberKeyOf } from '../../core/people/index.js';
 import { FIRST_ADMIN_NUMBER } from '../accounts/index.js';
 import { say } from './wording.js';
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { idField, pageFields } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import { countersignSchema, declineSchema, signSchema } from '../../../rules/signatures.js';
+import { pageFields } from '../../platform/http/listFields.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { readDocument } from '../documents/index.js';
 import { answerById, listAnswers, titleAsAnswered } from './queries.js';

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { audienceSchema } from '../../../rules/audiences.js';
-import { idField, pageFields, searchField } from '../../../rules/fields.js';
+import { idField } from '../../../rules/fields.js';
 import { BOARD_STANDINGS } from '../../../rules/urgent.js';
 import { peopleField } from '../../core/confirmations/index.js';
 import { downloadRoutes } from '../../core/files/index.js';
+import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { postSchema } from '../feed/index.js';
 import { giveAllClear } from './allClear.js';

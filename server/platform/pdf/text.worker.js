@@ -1,4 +1,4 @@
-import { textOfCells } from '../../../rules/text.js';
+import { textOfCells } from './cellText.js';
 import { layOut } from './layout.js';
 import { started, withPdf } from './pdfium.js';
 

@@ -3,7 +3,8 @@ import { paysSeveral, standsAlone } from './crowding.js';
 import { FIGURE, showsPay } from './figures.js';
 import { looksLikeName, namesStandingIn } from './unknownNames.js';
 import { mentionsOn } from './mentions.js';
-import { textOfCells, wordsOf } from '../../../../rules/text.js';
+import { wordsOf } from '../../../../rules/text.js';
+import { textOfCells } from '../../../platform/pdf/cellText.js';
 
 // The share of their words that two payslips from one program have in common, in any language.
 const SAME_FORM = 0.6;

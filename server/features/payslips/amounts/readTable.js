@@ -1,4 +1,4 @@
-import { ROSTER_COLUMNS } from '../../../../rules/rosterColumns.js';
+import { ROSTER_COLUMNS } from '../../../core/people/onThread.js';
 import { ownUpload } from '../../../core/files/index.js';
 import { invalid } from '../../../platform/errors.js';
 import { readTable } from '../../../platform/tables/index.js';

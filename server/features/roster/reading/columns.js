@@ -1,6 +1,6 @@
 import { REPEATABLE_FIELDS } from '../../../../rules/roster.js';
 import { ROLES } from '../../../../rules/roles.js';
-import { ROSTER_COLUMNS } from '../../../../rules/rosterColumns.js';
+import { ROSTER_COLUMNS } from '../../../core/people/onThread.js';
 import { invalid } from '../../../platform/errors.js';
 import { titleReader } from '../../../platform/tables/header.js';
 import { say } from '../wording.js';

@@ -1,5 +1,5 @@
 import { MOST_STATUS_QUESTIONS } from '../../../../rules/roster.js';
-import { ROSTER_COLUMNS } from '../../../../rules/rosterColumns.js';
+import { ROSTER_COLUMNS } from '../../../core/people/onThread.js';
 import { excerpt, foldText } from '../../../../rules/text.js';
 import { digest } from '../../../platform/keys.js';
 import { readGrid } from '../../../platform/tables/table.worker.js';
