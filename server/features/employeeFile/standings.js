@@ -6,7 +6,7 @@ import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { countAll } from '../../platform/database/rows.js';
 import { paginateSorted } from '../../platform/database/sorting.js';
-import { PEOPLE_SORTS, colleagueOf, companyOf, employeesOf, matchingWords } from '../../core/people/index.js';
+import { PEOPLE_SORTS, colleagueOf, companyOf, matchingWords } from '../../core/people/index.js';
 import { inScope } from '../../core/permissions/index.js';
 import { askedOfRow, managedBy } from './access.js';
 
@@ -36,12 +36,21 @@ const inSlot = (as, slot) => (join) =>
         .onRef(`${as}.employeeId`, '=', 'employees.id')
         .on(`${as}.slot`, '=', sql.lit(slot));
 
+// With the company named, a sort by site or department reads one unit's people at a time.
+const unitOf =
+    ({ companyId }, table, column) =>
+    (join) =>
+        join.onRef(`${table}.id`, '=', `employees.${column}`).on(`${table}.companyId`, '=', companyId);
+
 const isWaiting = (eb) => eb('sent.status', '=', sql.lit('waiting'));
 
 /** A row for each person and each request that is asked of them. What waits for HR outlasts a move or a leaving. */
 const pairsOf = (ctx, viewer) =>
-    employeesOf(ctx, viewer)
-        .clearSelect()
+    ctx.db
+        .selectFrom('employees')
+        .leftJoin('departments', unitOf(viewer, 'departments', 'departmentId'))
+        .leftJoin('sites', unitOf(viewer, 'sites', 'siteId'))
+        .where('employees.companyId', '=', viewer.companyId)
         .innerJoin('documentRequests', (join) =>
             join.on((eb) =>
                 eb.or(

@@ -18,8 +18,10 @@ function runsOf(query, by) {
     const [[column, declared], ...rest] = Object.entries(by);
     const [type, isNullable] = declared.split(' ');
     if (!isNullable) return [{ query, by }];
+    // Given a range, and not "is not null", SQLite can start from a joined table's index.
+    const hasValue = type === 'string' ? ['>=', ''] : ['is not', null];
     return [
-        { query: query.where(column, 'is not', null), by: { ...by, [column]: type } },
+        { query: query.where(column, ...hasValue), by: { ...by, [column]: type } },
         { query: query.where(column, 'is', null), by: Object.fromEntries(rest) },
     ];
 }
