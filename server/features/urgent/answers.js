@@ -3,6 +3,7 @@ import { audit } from '../../core/audit/index.js';
 import { extentOf } from '../../core/audiences/index.js';
 import { tellManagers, trackedSubject } from '../../core/confirmations/index.js';
 import { notify } from '../../core/notices/index.js';
+import { prepared } from '../../platform/database/prepared.js';
 import { countOf, inChunks } from '../../platform/database/rows.js';
 import { conflict, invalid } from '../../platform/errors.js';
 import { emit } from '../../platform/events.js';
@@ -10,15 +11,23 @@ import { hasRollCall, managedRollCall, rollOf } from './board.js';
 import { ownAnswerSchema } from './inForce.js';
 import { say } from './wording.js';
 
+const answerRows = prepared(({ db }, $) =>
+    db
+        .selectFrom('rollCallAnswers')
+        .selectAll()
+        .where('postId', '=', $.postId)
+        .where('employeeId', '=', $.employeeId),
+);
+
 /** Each person has one answer, the latest, whether they gave it or someone marked them. */
-async function saveAnswers(tx, viewer, postId, employeeIds, answer) {
-    const given = { answer, authorId: viewer.id, answeredAt: tx.now() };
-    await tx.db
+const saveAnswer = prepared(({ db }, { postId, employeeId, answer, authorId, answeredAt }) =>
+    db
         .insertInto('rollCallAnswers')
-        .values(employeeIds.map((employeeId) => ({ postId, employeeId, ...given })))
-        .onConflict((clash) => clash.columns(['postId', 'employeeId']).doUpdateSet(given))
-        .execute();
-}
+        .values({ postId, employeeId, answer, authorId, answeredAt })
+        .onConflict((clash) =>
+            clash.columns(['postId', 'employeeId']).doUpdateSet({ answer, authorId, answeredAt }),
+        ),
+);
 
 const tellOwners = (tx, { companyId }, employeeIds, data) =>
     emit(tx, { companyId, to: { employeeIds }, type: 'urgent.answered', schema: ownAnswerSchema, data });
@@ -45,13 +54,10 @@ const callForHelp = async (tx, viewer, { companyId, subjectId, audience }) =>
 /** The confirmations' `saved` hook. */
 export async function takeAnswer(tx, { viewer, subject: { subjectId: id }, body: { answer }, isNew }) {
     if (!answer) return;
-    const earlier = await tx.db
-        .selectFrom('rollCallAnswers')
-        .selectAll()
-        .where((eb) => eb.and({ postId: id, employeeId: viewer.id }))
-        .executeTakeFirst();
+    const own = { postId: id, employeeId: viewer.id };
+    const [earlier] = await answerRows(tx, own);
     if (earlier?.answer === answer && earlier.authorId === viewer.id) return;
-    await saveAnswers(tx, viewer, id, [viewer.id], answer);
+    await saveAnswer(tx, { ...own, answer, authorId: viewer.id, answeredAt: tx.now() });
     tellOwners(tx, viewer, [viewer.id], { id, answer, isMarked: false });
     // A first confirmation has told the managers already.
     if (!isNew) await tellManagers(tx, await trackedSubject(tx, id));
@@ -66,8 +72,9 @@ export const markSafe = (ctx, viewer, id, employeeIds) =>
         for (const ids of inChunks(employeeIds)) {
             const listed = rollOf(tx, viewer, subject).where('id', 'in', ids);
             if ((await countOf(listed)) < ids.length) throw invalid(say.notOnBoard());
-            await saveAnswers(tx, viewer, id, ids, 'safe');
         }
+        const mark = { postId: id, answer: 'safe', authorId: viewer.id, answeredAt: tx.now() };
+        for (const employeeId of employeeIds) await saveAnswer(tx, { ...mark, employeeId });
         tellOwners(tx, viewer, employeeIds, { id, answer: 'safe', isMarked: true });
         await tellManagers(tx, subject);
         const summary = say.markedSafe({ count: employeeIds.length, title: lookUp('subject', id) });

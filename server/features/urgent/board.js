@@ -5,15 +5,19 @@ import { inAudience } from '../../core/audiences/index.js';
 import { managedSubject } from '../../core/confirmations/index.js';
 import { matchingWords } from '../../core/people/index.js';
 import { inScope } from '../../core/permissions/index.js';
-import { countAll, hasAny } from '../../platform/database/rows.js';
+import { prepared } from '../../platform/database/prepared.js';
+import { countAll } from '../../platform/database/rows.js';
 import { paginateSorted } from '../../platform/database/sorting.js';
 import { invalid } from '../../platform/errors.js';
 import { say } from './wording.js';
 
 export const BY_SITE = { siteKey: 'string', sortName: 'string', id: 'string' };
 
-export const hasRollCall = (ctx, { subjectId }) =>
-    hasAny(ctx.db.selectFrom('posts').where((eb) => eb.and({ id: subjectId, rollCall: true })));
+const rollCallRows = prepared(({ db }, $) =>
+    db.selectFrom('posts').select('rollCall').where('id', '=', $.subjectId),
+);
+
+export const hasRollCall = async (ctx, subject) => Boolean((await rollCallRows(ctx, subject))[0]?.rollCall);
 
 export async function managedRollCall(ctx, viewer, id) {
     const subject = await managedSubject(ctx, viewer, 'post', id);
