@@ -36,3 +36,15 @@ test('a notification holds plain text, a tap opens its subject, and reading take
     await until(() => expect(phone.notifications.size).toBe(0));
     expect(await admin.get(`/posts/${post.id}/reach`)).toMatchObject({ seen: 1, acknowledged: 1 });
 });
+
+test('an urgent notice covers the app until it is answered', async () => {
+    const { admin, hire } = await hub.company();
+    const person = await hire();
+    const app = await launchAs(createPhone(), person);
+    await app.tab('Profile');
+    const fields = { isAnnouncement: true, urgent: true, rollCall: true, text: 'Leave hall 2' };
+    const { id } = await admin.post('/posts', fields);
+    await app.sees('Urgent notice');
+    await app.press('I need help');
+    await until(async () => expect((await admin.get(`/posts/${id}/reach`)).answers.help).toBe(1));
+});

@@ -6,7 +6,13 @@ const Overlay = ({ label, children }) =>
     Platform.OS === 'ios' ? (
         <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>
     ) : (
-        <Modal aria-label={label} statusBarTranslucent navigationBarTranslucent onRequestClose={() => {}}>
+        <Modal
+            visible
+            aria-label={label}
+            statusBarTranslucent
+            navigationBarTranslucent
+            onRequestClose={() => {}}
+        >
             {children}
         </Modal>
     );
