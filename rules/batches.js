@@ -1,10 +1,7 @@
 import * as z from 'zod';
 import { DOCUMENT_TITLE_MAX, categoryField } from './documents.js';
 import { lineField } from './fields.js';
-import { MEGABYTE } from './files.js';
 import { termsFields } from './terms.js';
-
-export const BATCH_LIMITS = { files: 10_000, bytes: 500 * MEGABYTE };
 
 /** The states of a batch that has sent nothing yet. */
 export const UNPUBLISHED = ['draft', 'scheduled'];

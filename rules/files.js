@@ -38,3 +38,5 @@ export function safeFileName(name) {
     const trimmed = stem.join('').replace(/^[. ]+|[. ]+$/g, '');
     return (trimmed || 'file') + extension;
 }
+
+export const BATCH_LIMITS = { files: 10_000, bytes: 500 * MEGABYTE };

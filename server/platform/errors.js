@@ -1,10 +1,11 @@
-import { IN_ENGLISH } from './languages.js';
-import { word } from './wording.js';
+import { ENGLISH } from '../../rules/wording.js';
 
-/** A refusal, with a phrase that tells the person who asked why. */
+/** A refusal, with a phrase that tells the person who asked why. Every worker loads this, so it words nothing itself. */
 export class Refusal extends Error {
     constructor(status, phrase, code) {
-        super(word(phrase, IN_ENGLISH));
+        if (!ENGLISH[phrase.code])
+            throw new Error('A refusal needs a declared phrase: see rules/wording.js.');
+        super(ENGLISH[phrase.code]);
         this.phrase = phrase;
         this.status = status;
         this.code = code;

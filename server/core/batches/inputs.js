@@ -7,7 +7,7 @@ import {
     passwordField,
     yearField,
 } from '../../../rules/payslipInputs.js';
-import { BATCH_LIMITS } from '../../../rules/batches.js';
+import { BATCH_LIMITS } from '../../../rules/files.js';
 import { faults } from '../../../rules/wording.js';
 
 export const periodFields = { year: yearField.nullish(), month: monthField.nullish() };

@@ -7,6 +7,8 @@ import Papa from 'papaparse';
 import { MEGABYTE } from '../../../rules/files.js';
 import { suiteHub } from '../../testing/suite.js';
 import { makeWorkbook } from '../../testing/workbook.js';
+import { IN_ENGLISH } from '../languages.js';
+import { word } from '../wording.js';
 import { readTable } from './index.js';
 import { readRows } from './table.worker.js';
 
@@ -17,7 +19,9 @@ const read = (bytes, kind = 'text') =>
     ctx.scratch.use(async (newPath) => {
         const path = newPath();
         await writeFile(path, bytes);
-        return readRows({ path, kind, columns });
+        return readRows({ path, kind, columns }).catch((refusal) => {
+            throw Object.assign(refusal, { message: word(refusal.phrase, IN_ENGLISH) });
+        });
     });
 const valuesOf = ({ rows }) => rows.map(({ row, cells }) => [row, ...Object.values(cells)]);
 

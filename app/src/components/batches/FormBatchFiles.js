@@ -1,5 +1,4 @@
-import { MEGABYTE } from '../../../../rules/files';
-import { BATCH_LIMITS } from '../../../../rules/batches';
+import { BATCH_LIMITS, MEGABYTE } from '../../../../rules/files';
 import { pickFiles } from '../../platform/pickFiles';
 import { useFileDrop } from '../../platform/useFileDrop';
 import { themed } from '../../theme/themed';

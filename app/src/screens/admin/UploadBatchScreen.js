@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { v4 as newId } from 'uuid';
 import * as z from 'zod';
 import { passwordField } from '../../../../rules/payslipInputs';
-import { BATCH_LIMITS } from '../../../../rules/batches';
+import { BATCH_LIMITS } from '../../../../rules/files';
 import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
 import FormScreen from '../../components/form/FormScreen';

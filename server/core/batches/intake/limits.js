@@ -1,5 +1,4 @@
-import { MEGABYTE } from '../../../../rules/files.js';
-import { BATCH_LIMITS } from '../../../../rules/batches.js';
+import { BATCH_LIMITS, MEGABYTE } from '../../../../rules/files.js';
 import { tooLarge } from '../../../platform/errors.js';
 import { pastLimit } from './wording.js';
 

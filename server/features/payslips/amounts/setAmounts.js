@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idField } from '../../../../rules/fields.js';
 import { parseAmount } from '../../../../rules/money.js';
-import { BATCH_LIMITS } from '../../../../rules/batches.js';
+import { BATCH_LIMITS } from '../../../../rules/files.js';
 import { audit } from '../../../core/audit/index.js';
 import {
     BY_POSITION,
