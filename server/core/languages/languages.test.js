@@ -20,20 +20,16 @@ const messages = Object.entries(allMessages()).flatMap(([part, list]) =>
 const builtIn = loadCatalogues().filter(({ code }) => code !== 'en');
 const inLanguage = (code, message, params) => hub.ctx.languages.named(code).translate(message, params);
 
-test(
-    'no catalogue lacks a translation: run `npm run locales`, and fill what is empty',
-    { todo: true },
-    () => {
-        for (const catalogue of builtIn) {
-            const missing = messages.filter(([part, message]) => !catalogue[part][message]);
-            assert.equal(
-                missing.length,
-                0,
-                `${catalogue.code} lacks ${missing.length}, such as ${missing[0]?.[1]}`,
-            );
-        }
-    },
-);
+test('no catalogue lacks a translation: run `npm run locales`, and fill what is empty', () => {
+    for (const catalogue of builtIn) {
+        const missing = messages.filter(([part, message]) => !catalogue[part][message]);
+        assert.equal(
+            missing.length,
+            0,
+            `${catalogue.code} lacks ${missing.length}, such as ${missing[0]?.[1]}`,
+        );
+    }
+});
 
 test('no message or translation is malformed', () => {
     const faultsOf = ({ code, locale }, pairs) =>

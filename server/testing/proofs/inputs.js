@@ -20,7 +20,6 @@ export const media = async ({ upload }) => ({ ...text, fileIds: [await upload('m
 export const pdf = async ({ upload }) => ({ fileId: await upload('document') });
 export const paper = async (tools) => ({ ...(await pdf(tools)), title: 'Paper', category: 'policy' });
 export const ownDepartment = ({ owner }) => ({ departmentId: owner.departmentId });
-export const audience = ({ owner }) => ({ audience: { deptIds: [owner.departmentId] } });
 export const table = (tools, rows) => tools.upload('import', { name: 'table.csv', bytes: rows.join('\n') });
 export const amounts = (tools) =>
     table(tools, ['Employee number,Net', `${tools.owner.employeeNumber},100.00`]);
@@ -37,3 +36,5 @@ export const everyList = async ({ owner, make }) => ({
     groupIds: [(await make.group()).id],
     employeeIds: [owner.id],
 });
+
+export const everyListOf = async (tools) => ({ audience: await everyList(tools) });

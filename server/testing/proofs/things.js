@@ -153,6 +153,7 @@ export function thingsOf({ hub, owner, hr, company, pairKiosk }, keep) {
             });
             return kept(PRIVATE, await owner.post(`/posts/${id}/comments`, { text: words(PRIVATE) }));
         },
+        privateThread: async () => ({ id: (await make.privateReply()).postId, seenBy: MEMBERS }),
         async comment() {
             const { id } = await make.announcement();
             return kept(ANNOUNCED, await owner.post(`/posts/${id}/comments`, { text: words(ANNOUNCED) }));

@@ -1,14 +1,4 @@
-import {
-    ANY_MEMBER,
-    ANY_STAFF,
-    OWNER,
-    anyHolding,
-    audience,
-    everyList,
-    named,
-    paper,
-    pdf,
-} from '../inputs.js';
+import { ANY_MEMBER, ANY_STAFF, OWNER, anyHolding, everyListOf, named, paper, pdf } from '../inputs.js';
 import { STAFF, holding, ownerOr } from '../things.js';
 
 const [MANAGERS, READERS] = [holding('documents'), ownerOr('documents')];
@@ -23,11 +13,15 @@ export const rows = {
         MANAGERS,
         null,
         async (tools) => ({ ...(await paper(tools)), employeeId: tools.owner.id }),
-        async (tools) => ({ ...(await paper(tools)), audience: await everyList(tools) }),
+        async (tools) => ({ ...(await paper(tools)), ...(await everyListOf(tools)) }),
     ],
     'GET /documents/:id': [READERS, 'document'],
     'GET /documents/:id, a policy': [READERS, 'policy'],
-    'PATCH /documents/:id': [MANAGERS, 'policy', audience],
+    'PATCH /documents/:id': [
+        MANAGERS,
+        'policy',
+        async (tools) => ({ ...(await everyListOf(tools)), category: (await tools.make.category()).id }),
+    ],
     'DELETE /documents/:id': [MANAGERS, 'document'],
     'POST /documents/:id/recall': [MANAGERS, 'document'],
     'GET /documents/:id/versions': [READERS, 'document'],

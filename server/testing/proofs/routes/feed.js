@@ -1,5 +1,5 @@
 import { audienceFieldsOf } from '../../../../rules/posts.js';
-import { ANY_MEMBER, OWNER, anyHolding, everyList, media, text } from '../inputs.js';
+import { ANY_MEMBER, OWNER, anyHolding, everyList, everyListOf, media, text } from '../inputs.js';
 import { PRIVATE, STAFF, holding, ownerOr } from '../things.js';
 
 const READERS = ownerOr('announce');
@@ -11,11 +11,11 @@ export const rows = {
     'POST /posts, an announcement': [
         MANAGERS,
         null,
-        ({ owner }) => ({
+        async (tools) => ({
             ...text,
             isAnnouncement: true,
             title: 'News',
-            audienceDeptIds: [owner.departmentId],
+            ...audienceFieldsOf(await everyList(tools)),
         }),
     ],
     'GET /posts/:id': [READERS, 'announcement'],
@@ -40,7 +40,12 @@ export const rows = {
     'DELETE /posts/:id, an announcement': [MANAGERS, 'announcement'],
     'GET /announcements': [anyHolding('announce'), null, {}, { state: 'draft' }],
     'POST /posts/:id/duplicate': [MANAGERS, 'announcement', {}],
-    'POST /announcements/languages': [anyHolding('announce'), null, { audience: { deptIds: null } }],
+    'POST /announcements/languages': [
+        anyHolding('announce'),
+        null,
+        { audience: { deptIds: null } },
+        everyListOf,
+    ],
     'GET /post-templates': [anyHolding('announce'), null],
     'POST /post-templates': [anyHolding('announce'), null, { content: text }],
     'DELETE /post-templates/:id': [STAFF, 'template'],
@@ -51,6 +56,11 @@ export const rows = {
     'GET /posts/:id/reactions': [READERS, 'announcement'],
     'GET /posts/:id/comments': [READERS, 'announcement'],
     'POST /posts/:id/comments': [READERS, 'announcement', text],
+    'POST /posts/:id/comments, in a private thread': [
+        PRIVATE,
+        'privateThread',
+        ({ owner }) => ({ ...text, employeeId: owner.id }),
+    ],
     'GET /comments/:id': [READERS, 'comment'],
     'GET /comments/:id, a private reply': [PRIVATE, 'privateReply'],
     'DELETE /comments/:id, a private reply': [OWNER, 'privateReply'],
