@@ -43,6 +43,9 @@ test('on a shared phone, someone with no address joins, signs in by number, and 
     await company.admin.patch(`/people/${rui.id}`, { leavingDay: '2020-01-31', filesUntilDay: '2999-01-31' });
     await phone.sees(/You have left the company. You can download your files until/);
     assert.equal(await phone.page.getByRole('tab').count(), 2);
+    const refused = [];
+    await phone.page.reload();
+    phone.page.on('response', (reply) => reply.status() === 403 && refused.push(reply.url()));
     await phone.choose('Documents');
     await phone.sees('My contract');
     await phone.seesNo('Handbook');
@@ -51,6 +54,7 @@ test('on a shared phone, someone with no address joins, signs in by number, and 
     await phone.go('confirmations');
     await phone.page.waitForLoadState('networkidle');
     await phone.seesNo('you can only open your own files');
+    assert.deepEqual(refused, []);
 });
 
 test('a second factor is set up, required, asked for after a reset by e-mail, and a token is made and revoked', async () => {

@@ -16,6 +16,6 @@ export const { useCategoriesQuery, useAddCategoryMutation, useChangeCategoryMuta
     }),
 );
 
-keepOffline('categories');
+keepOffline('categories', { forLeavers: true });
 
 refetchOn('document.categories', topics);

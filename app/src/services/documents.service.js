@@ -78,7 +78,7 @@ export const openedOffline = ({ id, fileId }) =>
         body: { fileId, openedAt: new Date().toISOString() },
     });
 
-keepOffline('documents', (employeeId) => ({ employeeId }));
+keepOffline('documents', { argOf: (employeeId) => ({ employeeId }), forLeavers: true });
 
 ['document.created', 'document.updated', 'document.removed'].forEach((type) => refetchOn(type, topics));
 

@@ -23,7 +23,7 @@ export const selectOwnPayslip = (state, id) =>
         .data?.pages.flatMap(({ items }) => items)
         .find((payslip) => payslip.id === id);
 
-keepOffline('payslips', (employeeId) => employeeId);
+keepOffline('payslips', { argOf: (employeeId) => employeeId, forLeavers: true });
 
 for (const change of ['created', 'updated', 'viewed', 'removed'])
     refetchOn(`payslip.${change}`, ({ id, employeeId }) => [`payslipsOf:${employeeId}`, `payslip:${id}`]);

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { routeTable } from '../navigation/routeTable';
 import { navigationRef, openSubject } from '../navigation/subjects';
 import { watchNotificationTaps } from '../platform/notifications';
-import { accountIdOf } from '../store/sessionSlice';
+import { accountIdOf, isMember } from '../store/sessionSlice';
 import { mirrorInbox, raise, registerDevice } from './deviceNotices';
 import { inboxApi, isAbout, mayHaveUnread, newestPageOf } from './inbox.service';
 import { PushGateway } from './pushGateway';
@@ -25,7 +25,7 @@ function openSubjectId() {
 function readWhenOpened({ dispatch, getState }) {
     function readOpen() {
         const id = openSubjectId();
-        if (!id || !mayHaveUnread(getState(), id)) return;
+        if (!id || !isMember(getState().session) || !mayHaveUnread(getState(), id)) return;
         dispatch(inboxApi.endpoints.markRead.initiate({ subjectIds: [id] }, { track: false }));
     }
     const appState = AppState.addEventListener('change', readOpen);
@@ -64,7 +64,7 @@ function followAccount({ getState, subscribe }) {
     let timer;
     const stop = subscribe(() => {
         const state = getState();
-        const accountId = accountIdOf(state);
+        const accountId = isMember(state.session) && accountIdOf(state);
         if (accountId !== registeredId && (!accountId || state.connection.isLive)) {
             registeredId = accountId;
             if (accountId) attempt(registerDevice());

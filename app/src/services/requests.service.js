@@ -62,7 +62,7 @@ const showSent = (request) => (dispatch) => {
 
 listenAlways('requests');
 refetchOn('request.updated', topicsOf);
-keepOffline('ownRequests', (employeeId) => employeeId);
+keepOffline('ownRequests', { argOf: (employeeId) => employeeId });
 defineOutboxKind('request', { onSent: showSent });
 
 /** `slot` is that of a refused request which this one replaces. */

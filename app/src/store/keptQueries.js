@@ -2,6 +2,7 @@ import { storage } from '../platform/storage';
 import { api } from '../services/endpoints';
 import { detailEndpoints, detailsAmong, fetchDetails, setDetails } from './keptDetails';
 import { forgetKeptFiles, matchKeptFiles, restoreKeptFiles, stopKeepingFiles } from './keptFiles';
+import { standingOf } from './sessionSlice';
 
 /*
  * What the device holds for reading offline all hangs from a few lists. A detail, a picture or a PDF stays
@@ -20,8 +21,10 @@ let stopSaving = () => {};
 /**
  * Keeps one query fresh while someone is signed in, and on the device for reading offline. `argOf` makes its
  * argument from the employee's id. Only for the feed and a person's own items, never HR's views of others.
+ * When the person leaves the company it goes from the device, unless it is `forLeavers`.
  */
-export const keepOffline = (endpoint, argOf = () => undefined) => void kept.push({ endpoint, argOf });
+export const keepOffline = (endpoint, { argOf = () => undefined, forLeavers } = {}) =>
+    void kept.push({ endpoint, argOf, forLeavers });
 
 /** Keeps the last opened results of an endpoint that takes an id, while a kept list has that id. */
 export const keepOpened = (endpoint) => void detailEndpoints.add(endpoint);
@@ -43,7 +46,8 @@ export const keptKey = (accountId, name) => `${PREFIX}${accountId}:${name}`;
 const detailsKeyOf = (accountId) => keptKey(accountId, 'details');
 
 const entriesOf = (accountId) =>
-    kept.map(({ endpoint, argOf }) => ({
+    kept.map(({ endpoint, argOf, forLeavers }) => ({
+        forLeavers,
         endpointName: endpoint,
         arg: argOf(accountId),
         key: `${PREFIX}${accountId}:${endpoint}:${JSON.stringify(argOf(accountId))}`,
@@ -77,14 +81,22 @@ export const restoreKeptQueries = (accountId) => async (dispatch) => {
     dispatch(api.util.upsertQueryEntries(saved.filter(({ value }) => value)));
 };
 
-/** Subscribes to the kept queries and saves each when it changes, until `stopKeeping`. */
+/** Subscribes to the kept queries and saves each when it changes, until `stopKeeping` or the next start. */
 export function startKeeping(store, accountId) {
-    const entries = entriesOf(accountId).map(({ endpointName, arg, key }) => ({
-        key,
-        wantedOf: leads.get(endpointName),
-        select: api.endpoints[endpointName].select(arg),
-        subscribe: () => store.dispatch(api.endpoints[endpointName].initiate(arg, { forceRefetch: true })),
-    }));
+    stopSaving();
+    const hasLeft = standingOf(store.getState().session) === 'leaver';
+    const isOpen = ({ forLeavers }) => forLeavers || !hasLeft;
+    for (const { key } of entriesOf(accountId).filter((entry) => !isOpen(entry)))
+        storage.remove(key).catch(() => {});
+    const entries = entriesOf(accountId)
+        .filter(isOpen)
+        .map(({ endpointName, arg, key }) => ({
+            key,
+            wantedOf: leads.get(endpointName),
+            select: api.endpoints[endpointName].select(arg),
+            subscribe: () =>
+                store.dispatch(api.endpoints[endpointName].initiate(arg, { forceRefetch: true })),
+        }));
     const absent = entries.filter(({ select }) => !select(store.getState()).data);
     const subscriptions = entries
         .filter((entry) => !absent.includes(entry))
@@ -95,7 +107,6 @@ export function startKeeping(store, accountId) {
         FIRST_FILL_AFTER_MS,
     );
     const saved = new Map();
-    const closed = new Set();
     let named = null;
     let wanted = [];
     let timer = null;
@@ -107,15 +118,6 @@ export function startKeeping(store, accountId) {
         storage.write(key, bounded(data)).catch(() => {});
         return true;
     }
-    /** A list that is closed to someone who has left goes from the device, with all that hangs from it. */
-    function follow(key, { data, error }) {
-        if (error?.code !== 'left') return saveIfChanged(key, data);
-        if (closed.has(key)) return false;
-        closed.add(key);
-        saved.delete(key);
-        storage.remove(key).catch(() => {});
-        return true;
-    }
     const wantedBy = ({ key, wantedOf }) =>
         wantedOf && saved.has(key)
             ? bounded(saved.get(key)).pages.flatMap(({ items }) =>
@@ -125,7 +127,7 @@ export function startKeeping(store, accountId) {
     function save() {
         timer = null;
         const state = store.getState();
-        const changed = entries.filter(({ key, select }) => follow(key, select(state)));
+        const changed = entries.filter(({ key, select }) => saveIfChanged(key, select(state).data));
         if (changed.length > 0) {
             const lists = entries
                 .filter(({ key }) => saved.has(key))

@@ -17,7 +17,7 @@ import { standingChannels } from './liveEvents';
 import { flushOutbox, restoreOutbox, stopRetrying } from './outbox';
 import { settleSignOut, stopSettling } from './owedSignOut';
 import { followOtherTab, rememberEmployee, restoreSession } from './session';
-import { accountIdOf, hasTabs } from './sessionSlice';
+import { accountIdOf, hasTabs, standingOf } from './sessionSlice';
 
 const wantsSocket = (state) => hasTabs(state.session) && state.connection.isForeground;
 
@@ -50,7 +50,6 @@ export function startLifecycle(store) {
         if (!accountId) return;
         dispatch(accountApi.endpoints.me.initiate());
         dispatch(adoptChoice());
-        startKeeping(store, accountId);
         dispatch(flushOutbox());
         wakeFor(() => dispatch(catchUp()));
     }
@@ -96,6 +95,10 @@ export function startLifecycle(store) {
             () => getState().language.isSettled && dispatch(settleLanguage()),
         ),
         whenChanged(accountIdOf, onAccount),
+        whenChanged(
+            (state) => hasTabs(state.session) && `${accountIdOf(state)} ${standingOf(state.session)}`,
+            (isKeeping) => isKeeping && startKeeping(store, accountIdOf(getState())),
+        ),
         whenChanged(wantsSocket, reconnect),
         whenChanged(({ connection }) => connection.hasNetwork, reconnect),
         // A dead socket can look live until its next heartbeat.

@@ -35,4 +35,7 @@ export const accountIdOf = (state) => state.session.employee?.id;
 /** Who is using the app: a session's `status`, or for a limited member `leaver` or `enrolling` (in a second factor). */
 export const standingOf = ({ status, employee }) => employee?.limitedAs ?? status;
 
+/** Whether the person has the whole app, with its inbox. */
+export const isMember = (session) => standingOf(session) === 'member';
+
 export const hasTabs = (session) => ['member', 'leaver'].includes(standingOf(session));

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRailWidth } from '../../hooks/useRailWidth';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { hasTabs, standingOf } from '../../store/sessionSlice';
+import { hasTabs, isMember } from '../../store/sessionSlice';
 import { themed } from '../../theme/themed';
 import { sizes, space } from '../../theme/tokens';
 import RoundButton from '../common/RoundButton';
@@ -48,11 +48,7 @@ function TopBar({ title, actions }) {
             </View>
             <View style={[styles.end, styles.actions]}>
                 {actions}
-                {isTab && standingOf(session) === 'member' ? (
-                    <Bell />
-                ) : (
-                    !actions && <View style={styles.slot} />
-                )}
+                {isTab && isMember(session) ? <Bell /> : !actions && <View style={styles.slot} />}
             </View>
         </Stack>
     );
