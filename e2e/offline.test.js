@@ -142,9 +142,12 @@ test('two tabs share one outbox and one sign-in while the server is out of reach
     await sam.tab('Profile');
     await sam.press('Sign out');
     await other.getByRole('button', { name: 'Sign in' }).waitFor();
-    const [cookie] = await sam.context.cookies();
+    // The cookie that names the device outlasts a sign-in.
+    const signInCookies = async () =>
+        (await sam.context.cookies()).filter(({ name }) => name !== 'hr_hub_device');
+    const [cookie] = await signInCookies();
     setServerDown(false);
-    await eventually(async () => assert.deepEqual(await sam.context.cookies(), []));
+    await eventually(async () => assert.deepEqual(await signInCookies(), []));
     assert.equal(
         (await hub.anonymous.send('POST', '/auth/refresh', { refreshToken: cookie.value })).status,
         401,
