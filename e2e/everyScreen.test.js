@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { availableParallelism } from 'node:os';
 import { after, describe, test } from 'node:test';
 import axe from 'axe-core';
 import { DESK, PHONE } from './support/browser.js';
@@ -50,7 +51,7 @@ const scenes = Object.entries(await allScenes());
 
 describe(
     'every screen passes axe in both themes, and fits in German, in Arabic and in large text',
-    { concurrency: 2 },
+    { concurrency: Math.min(4, availableParallelism()) },
     () => {
         for (const [name, scene] of scenes)
             test(name, async () => assert.deepEqual(await stage.show(scene, PHONE, faultsOf), []));
