@@ -50,6 +50,16 @@ export function agoLabel(instant, now = Date.now()) {
 export const listLabel = (names) =>
     names.reduce((all, next) => (all ? t('{all}, {next}', { all, next }) : next), '');
 
+/**
+ * "A · B · C", without the facts that are missing. Right to left, each is set apart, since a Latin name would turn the
+ * line and take the digits of the date after it.
+ */
+export function factsLabel(facts) {
+    const known = facts.filter(Boolean);
+    if (known.length < 2 || spoken().direction !== 'rtl') return known.join(' · ');
+    return known.map((fact) => `\u200f\u2068${fact}\u2069`).join(' · ');
+}
+
 /** "A or B". */
 export const eitherLabel = (names) =>
     names.reduce((all, next) => (all ? t('{all} or {next}', { all, next }) : next), '');

@@ -1,7 +1,7 @@
 import { EVERYONE, audienceSchema, isEveryone } from '../../../../rules/audiences';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
-import { listLabel } from '../../i18n/formats';
+import { factsLabel, listLabel } from '../../i18n/formats';
 import { useAudiencePreviewQuery } from '../../services/units.service';
 import { useUnitNames } from './useUnitNames';
 
@@ -40,7 +40,7 @@ export function useAudienceLabel(audience) {
         t('{count, plural, one {# named person} other {# named people}}', {
             count: audience.employeeIds.length,
         });
-    return [...Object.values(units).map(listLabel), named].filter(Boolean).join(' · ');
+    return factsLabel([...Object.values(units).map(listLabel), named]);
 }
 
 /** The audience that a new form starts with: everyone, or the scope of one whose right is limited. */

@@ -1,6 +1,6 @@
 import { UNDECIDED } from '../../../../rules/batches';
 import { useSession } from '../../hooks/useSession';
-import { momentLabel } from '../../i18n/formats';
+import { factsLabel, momentLabel } from '../../i18n/formats';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Card from '../ui/Card';
@@ -36,7 +36,7 @@ function BatchCard({ batch, onPress }) {
                 <Stack fill gap="none">
                     <Text variant="subtitle">{batchTitle(batch)}</Text>
                     <Text variant="caption" color="secondary">
-                        {uploaderName} · {momentLabel(createdAt)}
+                        {factsLabel([uploaderName, momentLabel(createdAt)])}
                     </Text>
                 </Stack>
             </Stack>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
+import { factsLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -33,7 +34,7 @@ function SettledCard({ entry, currency, actions, amounts }) {
                 <Stack fill gap="none">
                     <Text variant="subtitle">{title}</Text>
                     <Text variant="caption" color="secondary">
-                        {facts.filter(Boolean).join(' · ')}
+                        {factsLabel(facts)}
                     </Text>
                 </Stack>
                 <Stack gap="xs" style={styles.end}>

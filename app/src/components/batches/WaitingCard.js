@@ -9,6 +9,7 @@ import IconTile from '../ui/IconTile';
 import { ENTRY_LOOKS } from './looks';
 import { t } from '../../i18n';
 import { useIsWide } from '../../hooks/useIsWide';
+import { factsLabel } from '../../i18n/formats';
 
 /** `[title, action, tone]` for each thing that HR can decide about an entry. */
 function choicesFor({ state, year, employeeName, suggestedName }, actions) {
@@ -36,7 +37,7 @@ function WaitingCard({ entry, actions }) {
     const isWide = useIsWide();
     const { name, state, reason, fileId, employeeName, year } = entry;
     const { icon, tone } = ENTRY_LOOKS[state];
-    const place = [employeeName, year && payslipTitle(entry)].filter(Boolean).join(' · ');
+    const place = factsLabel([employeeName, year && payslipTitle(entry)]);
     const button = ([title, act, buttonTone]) => (
         <ActionButton
             key={title}

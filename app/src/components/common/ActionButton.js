@@ -1,11 +1,16 @@
-import { ActivityIndicator, I18nManager, StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { t } from '../../i18n';
 import { useTheme } from '../../theme/themed';
-import { radius, sizes, typeScale } from '../../theme/tokens';
+import { radius, sizes, space } from '../../theme/tokens';
 import Icon from './Icon';
+import Stack from './Stack';
+import Text from './Text';
 
-/** `kind` is `filled`, `tinted` or `plain`. While `busy` it spins and ignores presses. */
+/**
+ * `kind` is `filled`, `tinted` or `plain`. While `busy` it spins and ignores presses.
+ * A long title wraps, which Paper's own button does not allow.
+ */
 function ActionButton({
     title,
     label = title,
@@ -14,51 +19,57 @@ function ActionButton({
     icon,
     busy,
     small,
+    disabled,
     onPress,
     style,
-    ...props
 }) {
-    const { colorOf, tones, isRtl } = useTheme();
+    const { colorOf, tones } = useTheme();
     const { fill, tint } = tones[tone];
+    const backgroundColor = { filled: fill, tinted: tint }[kind];
     const color = kind === 'filled' ? 'onFill' : tone;
-    // Paper spaces the icon by left and right, which turn only with the device's own direction.
-    const turned =
-        isRtl && !I18nManager.getConstants().isRTL && (kind === 'plain' ? styles.turnedPlain : styles.turned);
-    const lead = () =>
-        busy ? (
-            <ActivityIndicator aria-label={t('Working')} color={colorOf(color)} style={turned} />
-        ) : (
-            <Icon name={icon} size={14} color={color} style={turned} />
-        );
     return (
-        <Button
-            mode={kind === 'plain' ? 'text' : 'contained'}
-            accessibilityLabel={label}
-            buttonColor={{ filled: fill, tinted: tint }[kind]}
-            textColor={colorOf(color)}
-            icon={busy || icon ? lead : undefined}
-            compact={kind === 'plain'}
-            onPress={() => busy || onPress()}
-            style={[styles.button, style]}
-            contentStyle={small ? styles.small : styles.usual}
-            labelStyle={[
-                small ? typeScale.strong : typeScale.subtitle,
-                small && kind !== 'plain' && !icon && !busy && styles.smallLabel,
-            ]}
-            {...props}
-        >
-            {title}
-        </Button>
+        <View style={[styles.button, { backgroundColor }, disabled && styles.disabled, style]}>
+            <TouchableRipple
+                borderless
+                role="button"
+                aria-label={label}
+                disabled={disabled}
+                rippleColor={`${colorOf(color)}1F`}
+                onPress={() => busy || onPress()}
+                style={styles.ripple}
+            >
+                <Stack
+                    row
+                    gap="sm"
+                    style={[styles.content, small && styles.small, kind === 'plain' && styles.plain]}
+                >
+                    {busy ? (
+                        <ActivityIndicator aria-label={t('Working')} color={colorOf(color)} />
+                    ) : (
+                        icon && <Icon name={icon} size={14} color={color} />
+                    )}
+                    <Text center variant={small ? 'strong' : 'subtitle'} color={color} style={styles.title}>
+                        {title}
+                    </Text>
+                </Stack>
+            </TouchableRipple>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    button: { borderRadius: radius.button },
-    usual: { minHeight: 50 },
+    button: { minWidth: 64, maxWidth: '100%', borderRadius: radius.button },
+    disabled: { opacity: 0.45 },
+    ripple: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.button },
+    content: {
+        minHeight: 50,
+        justifyContent: 'center',
+        paddingHorizontal: space.lg,
+        paddingVertical: space.xs,
+    },
     small: { minHeight: sizes.touch },
-    turned: { marginStart: 32, marginEnd: -32 },
-    turnedPlain: { marginStart: 6, marginEnd: -6 },
-    smallLabel: { marginHorizontal: 16 },
+    plain: { paddingHorizontal: space.sm },
+    title: { flexShrink: 1 },
 });
 
 export default ActionButton;

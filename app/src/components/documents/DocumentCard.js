@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from '../../i18n';
-import { dayLabel } from '../../i18n/formats';
+import { dayLabel, factsLabel } from '../../i18n/formats';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -48,7 +48,7 @@ function DocumentCard({ document, asHr }) {
                         {title}
                     </Text>
                     <Text variant="caption" color="secondary">
-                        {facts.filter(Boolean).join(' · ')}
+                        {factsLabel(facts)}
                     </Text>
                     {asHr && <Holder document={document} />}
                     {isKept && !asHr && <Note icon="thumbtack" text={t('Kept offline')} />}

@@ -1,7 +1,7 @@
 import { useSession } from '../../hooks/useSession';
 import { t, worded } from '../../i18n';
 import { useOpensInfiniteQuery } from '../../services/opens.service';
-import { momentLabel } from '../../i18n/formats';
+import { factsLabel, momentLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';
@@ -22,7 +22,7 @@ function OpenRow({ open: { opener, openedAt, via } }) {
         <MenuRow
             leading={<Avatar person={opener} size={36} />}
             title={opener.id === employee.id ? t('{name} (you)', { name: opener.fullName }) : opener.fullName}
-            hint={[momentLabel(openedAt), opener.departmentName].filter(Boolean).join(' · ')}
+            hint={factsLabel([momentLabel(openedAt), opener.departmentName])}
             trailing={WAYS[via] && <Tag {...WAYS[via]} />}
         />
     );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from '../../i18n';
 import { useDocumentVersionsInfiniteQuery } from '../../services/documents.service';
-import { dayLabel } from '../../i18n/formats';
+import { dayLabel, factsLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
 import Loaded from '../ui/Loaded';
 import MenuRow from '../ui/MenuRow';
@@ -20,7 +20,7 @@ function VersionHistory({ document, canOpen }) {
             <MenuRow
                 key={version}
                 title={t('Version {version}', { version })}
-                hint={[note, `${dayLabel(uploadedAt)} · ${uploaderName}`].filter(Boolean).join('\n')}
+                hint={[note, factsLabel([dayLabel(uploadedAt), uploaderName])].filter(Boolean).join('\n')}
                 trailing={
                     isCurrent && !document.recalledAt ? (
                         <Tag label={t('Current')} tone="success" />

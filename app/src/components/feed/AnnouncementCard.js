@@ -1,5 +1,6 @@
 import { useAgo } from '../../hooks/useAgo';
 import { t } from '../../i18n';
+import { factsLabel } from '../../i18n/formats';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -17,7 +18,7 @@ const AnnouncementCard = ({ post, moves, onOpen }) => (
                 <Touchable onPress={() => onOpen(post)}>
                     <Text variant="subtitle">{nameOf(post)}</Text>
                     <Text variant="caption" color="secondary">
-                        {post.author.fullName} · {useAgo(post.createdAt)}
+                        {factsLabel([post.author.fullName, useAgo(post.createdAt)])}
                     </Text>
                 </Touchable>
             </Stack>

@@ -1,5 +1,6 @@
 import { useAgo } from '../../hooks/useAgo';
 import { t } from '../../i18n';
+import { factsLabel } from '../../i18n/formats';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Avatar from '../ui/Avatar';
@@ -17,7 +18,7 @@ function Byline({ author, createdAt, editedAt, small, children }) {
             <Stack fill gap="none">
                 <Text variant={small ? 'strong' : 'subtitle'}>{author.fullName}</Text>
                 <Text variant="caption" color="secondary">
-                    {facts.filter(Boolean).join(' · ')}
+                    {factsLabel(facts)}
                 </Text>
             </Stack>
             {children}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAgo } from '../../hooks/useAgo';
 import { t } from '../../i18n';
+import { factsLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -36,9 +37,7 @@ function Report({ report: { reason, reporter, status, createdAt, asReported } })
             <Stack gap="none">
                 <Text color="label">{t('“{text}”', { text: reason })}</Text>
                 <Text variant="caption" color="secondary">
-                    {[reporter.fullName, age, status === 'resolved' && t('Resolved')]
-                        .filter(Boolean)
-                        .join(' · ')}
+                    {factsLabel([reporter.fullName, age, status === 'resolved' && t('Resolved')])}
                 </Text>
             </Stack>
             {asReported && <AsReported {...asReported} />}

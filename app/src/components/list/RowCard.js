@@ -1,3 +1,4 @@
+import { factsLabel } from '../../i18n/formats';
 import { space } from '../../theme/tokens';
 import Card from '../ui/Card';
 import MenuRow from '../ui/MenuRow';
@@ -12,7 +13,7 @@ function RowCard({ row, columns, onPress }) {
             <MenuRow
                 leading={columns[0].leading?.(row, 44)}
                 title={title}
-                hint={facts.filter(Boolean).join(' · ')}
+                hint={factsLabel(facts)}
                 onPress={onPress}
             >
                 <Tags columns={shown} row={row} style={{ marginTop: space.xs }} />

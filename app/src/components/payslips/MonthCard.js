@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { periodLabel } from './titles';
-import { dayLabel } from '../../i18n/formats';
+import { dayLabel, factsLabel } from '../../i18n/formats';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -24,7 +24,7 @@ function MonthCard({ payslip, isOwn, isHidden, onPress }) {
                 <Stack fill gap="none">
                     <Text variant="subtitle">{periodLabel(payslip)}</Text>
                     <Text variant="caption" color="secondary">
-                        {facts.filter(Boolean).join(' · ')}
+                        {factsLabel(facts)}
                     </Text>
                 </Stack>
                 <Stack gap="xs" style={styles.end}>

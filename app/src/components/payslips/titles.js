@@ -1,4 +1,4 @@
-import { dateLabel } from '../../i18n/formats';
+import { dateLabel, factsLabel } from '../../i18n/formats';
 
 const spell = ({ year, month }, options) => dateLabel(`${year}-${String(month).padStart(2, '0')}`, options);
 
@@ -8,4 +8,4 @@ export const monthName = (month) => spell({ year: 2000, month }, { month: 'long'
 export const periodLabel = (period) => spell(period, { month: 'long', year: 'numeric' });
 
 /** "April 2025", or "April 2025 · Bonus" for a month's second payslip. */
-export const payslipTitle = (payslip) => [periodLabel(payslip), payslip.label].filter(Boolean).join(' · ');
+export const payslipTitle = (payslip) => factsLabel([periodLabel(payslip), payslip.label]);

@@ -1,4 +1,5 @@
 import { PERSON_STATUS_LOOKS } from '../../config/labels';
+import { factsLabel } from '../../i18n/formats';
 import Avatar from '../ui/Avatar';
 import MenuRow from '../ui/MenuRow';
 import Tag from '../ui/Tag';
@@ -8,7 +9,7 @@ function PersonRow({ person, ...props }) {
         <MenuRow
             leading={<Avatar person={person} />}
             title={person.fullName}
-            hint={[person.employeeNumber, person.departmentName, person.siteName].filter(Boolean).join(' · ')}
+            hint={factsLabel([person.employeeNumber, person.departmentName, person.siteName])}
             trailing={person.status !== 'active' && <Tag {...PERSON_STATUS_LOOKS[person.status]} />}
             {...props}
         />

@@ -42,7 +42,7 @@ function ConfirmBar({ subjectType, subject, fields }) {
     return (
         <Stack gap="sm">
             <Stack row wrap gap="sm">
-                <Text variant="strong" color="label">
+                <Text variant="strong" color="label" style={{ flexShrink: 1 }}>
                     {request}
                 </Text>
                 <OwnDueTag subject={subject} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { t, worded } from '../../i18n';
-import { dateLabel } from '../../i18n/formats';
+import { dateLabel, factsLabel } from '../../i18n/formats';
 import { useTheme } from '../../theme/themed';
 import { radius, space } from '../../theme/tokens';
 import Stack from '../common/Stack';
@@ -72,7 +72,7 @@ export function PaceRow({ pace, ...row }) {
                     parts={spans.map((span) => [pace[span], SPANS[span].tone]).reverse()}
                 />
                 <Text variant="caption" color="label">
-                    {spans.map((span) => SPANS[span].short(percentOf(pace[span], pace.audience))).join(' · ')}
+                    {factsLabel(spans.map((span) => SPANS[span].short(percentOf(pace[span], pace.audience))))}
                 </Text>
             </Stack>
         </MenuRow>

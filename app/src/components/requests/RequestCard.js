@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { useAgo } from '../../hooks/useAgo';
 import { t } from '../../i18n';
+import { factsLabel } from '../../i18n/formats';
 import { isAbout, newestPageOf } from '../../services/inbox.service';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -32,7 +33,7 @@ function RequestCard({ request, withPeople }) {
                     <Avatar person={employee} size={28} />
                     <Stack fill>
                         <Text variant="strong" color="label">
-                            {[employee.fullName, employee.departmentName].filter(Boolean).join(' · ')}
+                            {factsLabel([employee.fullName, employee.departmentName])}
                         </Text>
                     </Stack>
                 </Stack>
@@ -41,7 +42,7 @@ function RequestCard({ request, withPeople }) {
                 <Stack fill gap="xs">
                     {startDate && <Text color="label">{datesLabel(request)}</Text>}
                     <Text variant="caption" color="secondary">
-                        {[t('Last update: {ago}', { ago }), withPeople && holder].filter(Boolean).join(' · ')}
+                        {factsLabel([t('Last update: {ago}', { ago }), withPeople && holder])}
                     </Text>
                 </Stack>
                 {hasNews && !isFresh && <Tag label={t('Unread')} tone="error" icon="bell" />}

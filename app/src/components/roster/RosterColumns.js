@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { REPEATABLE_FIELDS, ROSTER_FIELDS } from '../../../../rules/roster';
 import { t } from '../../i18n';
-import { listLabel } from '../../i18n/formats';
+import { factsLabel, listLabel } from '../../i18n/formats';
 import { Choice } from '../common/ChoiceField';
 import Icon from '../common/Icon';
 import Stack from '../common/Stack';
@@ -60,7 +60,7 @@ function RosterColumns({ report: { table, missing }, disabled, onChange }) {
                         <MenuRow
                             key={column.title}
                             title={column.title}
-                            hint={column.samples.join(' · ')}
+                            hint={factsLabel(column.samples)}
                             disabled={disabled}
                             onPress={() => change(column)}
                             trailing={
@@ -79,7 +79,7 @@ function RosterColumns({ report: { table, missing }, disabled, onChange }) {
                             title={t('{count, plural, one {# column is} other {# columns are}} not used', {
                                 count: unused.length,
                             })}
-                            hint={unused.map(({ title }) => title).join(' · ')}
+                            hint={factsLabel(unused.map(({ title }) => title))}
                             onPress={() => setShowsAll(true)}
                         />
                     )}

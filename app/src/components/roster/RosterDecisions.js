@@ -1,5 +1,6 @@
 import { ROLE_LOOKS } from '../../config/labels';
 import { t } from '../../i18n';
+import { factsLabel } from '../../i18n/formats';
 import { toggled } from '../../utils/toggled';
 import ActionButton from '../common/ActionButton';
 import Icon from '../common/Icon';
@@ -9,8 +10,6 @@ import Text from '../common/Text';
 import MenuRow from '../ui/MenuRow';
 import Pills from '../ui/Pills';
 import RowGroup from './RowGroup';
-
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
 function StatusQuestions({ questions, onAnswer }) {
     const options = [
@@ -83,12 +82,12 @@ function TickGroup({ items, ids, onChange, describe, ...heading }) {
 
 const describeLeaver = ({ fullName, employeeNumber, siteName, departmentName, reason }) => ({
     title: fullName,
-    hint: joined(employeeNumber, siteName, departmentName, reason),
+    hint: factsLabel([employeeNumber, siteName, departmentName, reason]),
 });
 
 const describeDoubt = ({ employeeNumber, fullName, email, was }) => ({
     title: t('{before} is now {after}', { before: was.fullName, after: fullName }),
-    hint: joined(employeeNumber, email),
+    hint: factsLabel([employeeNumber, email]),
 });
 
 const renderRight = ({ row, fullName, from, role }) => (

@@ -1,5 +1,5 @@
 import { t } from '../../i18n';
-import { listLabel } from '../../i18n/formats';
+import { factsLabel, listLabel } from '../../i18n/formats';
 import Stack from '../common/Stack';
 import MenuRow from '../ui/MenuRow';
 import MetricTile from '../ui/MetricTile';
@@ -14,17 +14,13 @@ const someOf = (names) =>
     names.length > MOST_NAMED ? `${names.slice(0, MOST_NAMED).join(', ')}…` : listLabel(names);
 
 const problemRow = ({ row, fullName, message }) => (
-    <MenuRow
-        key={row}
-        title={[t('Row {row}', { row }), fullName].filter(Boolean).join(' · ')}
-        hint={message}
-    />
+    <MenuRow key={row} title={factsLabel([t('Row {row}', { row }), fullName])} hint={message} />
 );
 
 function personRow({ row, fullName, employeeNumber, email, siteName, departmentName, changed }) {
     const fields = changed && listLabel(changed.map((field) => fieldNames()[COLUMN_OF[field] ?? field]));
     const lines = [
-        [employeeNumber, email, siteName, departmentName].filter(Boolean).join(' · '),
+        factsLabel([employeeNumber, email, siteName, departmentName]),
         changed && t('Changes: {fields}', { fields }),
     ];
     return <MenuRow key={row} title={fullName} hint={lines.filter(Boolean).join('\n')} />;

@@ -1,5 +1,5 @@
 import { createContext, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -22,6 +22,7 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
     const isWide = useIsWide();
     const paddingStart = useRailWidth();
     const { top, bottom } = useSafeAreaInsets();
+    const { width, height } = useWindowDimensions();
     const [isUnsaved, setUnsaved] = useState(false);
     return (
         <Modal
@@ -37,6 +38,8 @@ function Dialog({ visible, title, onClose, onHidden, children }) {
             backdropTransitionOutTiming={1}
             backdropColor={colors.scrim}
             backdropOpacity={1}
+            deviceWidth={width}
+            deviceHeight={height}
             style={styles.modal}
         >
             {/* The library avoids the keyboard on iOS alone. */}

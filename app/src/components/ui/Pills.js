@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
 import { numberLabel } from '../../i18n/formats';
 import { themed } from '../../theme/themed';
 import { radius, sizes, space } from '../../theme/tokens';
@@ -12,18 +13,21 @@ const countLabel = (count) => (typeof count === 'number' ? numberLabel(count) : 
 
 /**
  * A choice among `options` of `{ value, label, icon?, count?, dot? }`. With `multiple`, `value` is a list.
- * The pills wrap, or `scroll` sideways, or share the width as `segments`.
+ * The pills wrap, or `scroll` sideways on a phone, or share the width as `segments`.
  */
 function Pills({ label, options, value, onChange, multiple, scroll, segments }) {
     const styles = useStyles();
+    const isWide = useIsWide();
+    const scrolls = scroll && !isWide;
     const isChosen = (option) => (multiple ? value.includes(option) : option === value);
     const pills = (
         <Stack
             row
-            wrap={!scroll && !segments}
+            wrap={!scrolls && !segments}
             gap="sm"
             role={multiple ? 'group' : 'radiogroup'}
             aria-label={label}
+            style={scroll && isWide && styles.group}
         >
             {options.map((option) => {
                 const chosen = isChosen(option.value);
@@ -35,11 +39,7 @@ function Pills({ label, options, value, onChange, multiple, scroll, segments }) 
                         role={multiple ? 'checkbox' : 'radio'}
                         aria-checked={chosen}
                         onPress={() => onChange(multiple ? toggled(value, option.value) : option.value)}
-                        style={[
-                            styles.pill,
-                            chosen && styles.chosen,
-                            segments && (options.length > 3 ? styles.tightSegment : styles.segment),
-                        ]}
+                        style={[styles.pill, chosen && styles.chosen, segments && styles.segment]}
                     >
                         {icon && <Icon name={icon} size={13} color={color} />}
                         <Text variant="strong" color={color} style={styles.label}>
@@ -53,7 +53,7 @@ function Pills({ label, options, value, onChange, multiple, scroll, segments }) 
             })}
         </Stack>
     );
-    return scroll ? (
+    return scrolls ? (
         <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
@@ -82,9 +82,9 @@ const useStyles = themed(({ colors, tones }) => ({
         backgroundColor: colors.card,
     },
     chosen: { borderColor: tones.primary.ink, backgroundColor: tones.primary.fill },
-    segment: { flex: 1, paddingHorizontal: space.sm },
     // Equal shares would break the longer words.
-    tightSegment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
+    segment: { flexGrow: 1, flexShrink: 1, gap: 6, paddingHorizontal: space.xs },
+    group: { maxWidth: '100%' },
     label: { flexShrink: 1 },
     dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: tones.error.accent },
     dotOnFill: { backgroundColor: colors.onFill },

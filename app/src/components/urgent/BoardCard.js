@@ -1,4 +1,5 @@
 import { t } from '../../i18n';
+import { factsLabel } from '../../i18n/formats';
 import ActionButton from '../common/ActionButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -15,7 +16,7 @@ function BoardCard({ person, timeZone, onMarkSafe }) {
                 <Stack fill gap="none">
                     <Text variant="subtitle">{person.fullName}</Text>
                     <Text color="secondary">
-                        {[person.siteName, answerWordsOf(person, timeZone)].filter(Boolean).join(' · ')}
+                        {factsLabel([person.siteName, answerWordsOf(person, timeZone)])}
                     </Text>
                 </Stack>
                 <Tag {...look} />

@@ -1,6 +1,6 @@
 import { listTranslations } from '../../../../../rules/translations';
 import { t } from '../../../i18n';
-import { dayLabel, momentLabel } from '../../../i18n/formats';
+import { dayLabel, factsLabel, momentLabel } from '../../../i18n/formats';
 import { useAudienceLabel } from '../../audience/audienceWords';
 import { mailingLabel } from './MailField';
 
@@ -19,10 +19,7 @@ export function clashFields(timeZone) {
         translations: {
             label: t('Translations'),
             bearsOn: SENDING,
-            show: (translations) =>
-                listTranslations(translations)
-                    .map((words) => words.filter(Boolean).join(' · '))
-                    .join('\n\n') || t('None'),
+            show: (translations) => listTranslations(translations).map(factsLabel).join('\n\n') || t('None'),
         },
         endsAt: { label: t('Leaves the feed'), show: moment(t('Never')) },
         fileIds: {
