@@ -27,3 +27,7 @@ svg {
 textarea {
     field-sizing: content;
 }
+
+input {
+    text-overflow: ellipsis;
+}
