@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { listTranslations } from '../../../rules/translations.js';
 
-// Both forms are in docs/confirmations.md, and stored hashes depend on them: neither can change.
+// Both forms are in docs/operators/security.md, and stored hashes depend on them: neither can change.
 const sha256 = (value) => hash('sha256', JSON.stringify(value));
 
 export const contentHashOf = ({ title, text, files, format, translations }) =>
