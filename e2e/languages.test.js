@@ -83,11 +83,8 @@ async function fromInviteToPayslip(code) {
     );
 }
 
-test(
-    'from an invite to a confirmed must-read and an opened payslip in Polish, with no English',
-    { todo: true },
-    () => fromInviteToPayslip('pl'),
-);
+test('from an invite to a confirmed must-read and an opened payslip in Polish, with no English', () =>
+    fromInviteToPayslip('pl'));
 
 test('a choice applies at once, keeps what was typed, turns the layout, and becomes the person’s own', async () => {
     const { name, translate: t } = hub.ctx.languages.named('qab');
