@@ -4,6 +4,7 @@ import { makePhoto, makeVideo } from '../server/testing/media.js';
 import { announce, twoDepartments } from '../server/testing/posts.js';
 import { answer, cardOf, compose, fromMenu } from './flows/feed.js';
 import { DESK } from './support/browser.js';
+import { stillness } from './support/inPage.js';
 import { browserSuite } from './support/suite.js';
 
 const { hub, visit } = await browserSuite();
@@ -102,7 +103,7 @@ test('the list holds still for a reader who has scrolled, pins fold, and search 
     await reader.page.mouse.wheel(0, 700);
     const top = async () => (await cardOf(reader, 'Post 20.').boundingBox()).y;
     while ((await top()) > 400) await reader.page.waitForTimeout(50);
-    await reader.page.waitForTimeout(300);
+    await reader.page.evaluate(stillness);
     const before = await top();
 
     await lea.post('/posts', { text: 'Fresh news' });

@@ -68,7 +68,7 @@ test('a kiosk stays one across Back and restarts, resets when idle, and is left 
     await kiosk.fill({ 'Admin PIN': PIN });
     await kiosk.press('Unlock');
     await kiosk.role('button', 'Sign in').waitFor();
-    assert.deepEqual(await kiosk.context.cookies(), []);
+    assert.deepEqual(await kiosk.signInCookies(), []);
 });
 
 test('without a camera the kiosk explains and blocks; an admin revokes it from elsewhere', async () => {

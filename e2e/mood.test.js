@@ -109,9 +109,11 @@ test('an offline mood is pending, then syncs once, to the day on which it was lo
 });
 
 test('a slow clock does not lose a change, and a form or dashboard left open moves on at midnight', async () => {
-    const { admin } = await hub.company({ timeZone: zoneAtNoon() });
+    const timezoneId = zoneAtNoon();
+    const { admin } = await hub.company({ timeZone: timezoneId });
     await admin.put('/mood', { score: 2, note: 'Tired' });
-    const [form, dashboard] = [await visit(admin), await visit(admin)];
+    // Playwright's stand-in for Date cannot be extended, so under it the app reads days in the browser's zone.
+    const [form, dashboard] = await Promise.all([1, 2].map(() => visit(admin, { timezoneId })));
     for (const { page } of [form, dashboard])
         await page.clock.install({ time: hub.ctx.nowMs() - 20 * MINUTE });
     await form.go('mood');

@@ -22,15 +22,17 @@ function setServerDown(down) {
 
 afterEach(() => setServerDown(false));
 
-/** The keys in one of the app's IndexedDB databases. */
-const keysIn = ({ page }, name) =>
-    page.evaluate(async (database) => {
+/** Calls a reading method on the store of one of the app's IndexedDB databases. */
+const storedIn = ({ page }, ...args) =>
+    page.evaluate(async ([database, method, key]) => {
         const result = (request) =>
             new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
         const db = await result(indexedDB.open(database));
         const [store] = db.objectStoreNames;
-        return result(db.transaction(store).objectStore(store).getAllKeys()).finally(() => db.close());
-    }, name);
+        return result(db.transaction(store).objectStore(store)[method](key)).finally(() => db.close());
+    }, args);
+
+const keysIn = (visitor, name) => storedIn(visitor, name, 'getAllKeys');
 
 const holds = (visitor, name, keys) =>
     eventually(async () => assert.deepEqual(await keysIn(visitor, name), keys));
@@ -142,12 +144,9 @@ test('two tabs share one outbox and one sign-in while the server is out of reach
     await sam.tab('Profile');
     await sam.press('Sign out');
     await other.getByRole('button', { name: 'Sign in' }).waitFor();
-    // The cookie that names the device outlasts a sign-in.
-    const signInCookies = async () =>
-        (await sam.context.cookies()).filter(({ name }) => name !== 'hr_hub_device');
-    const [cookie] = await signInCookies();
+    const [cookie] = await sam.signInCookies();
     setServerDown(false);
-    await eventually(async () => assert.deepEqual(await signInCookies(), []));
+    await eventually(async () => assert.deepEqual(await sam.signInCookies(), []));
     assert.equal(
         (await hub.anonymous.send('POST', '/auth/refresh', { refreshToken: cookie.value })).status,
         401,
@@ -167,12 +166,11 @@ test('a must-read that has left the first page of the feed opens offline, though
     const { id } = await admin.post('/posts', drill);
     for (let count = 0; count < 21; count++) await admin.post('/posts', { text: 'Chatter' });
     const ana = await visit(person);
-    await ana.page.waitForFunction(
-        (path) => performance.getEntriesByType('resource').some(({ name }) => name.endsWith(path)),
-        `/posts/${id}`,
+    await eventually(async () =>
+        assert.ok(
+            JSON.stringify(await storedIn(ana, 'hr-hub', 'get', `kept:${person.id}:details`)).includes(id),
+        ),
     );
-    // What was fetched is saved a moment later.
-    await ana.page.waitForTimeout(1000);
     await ana.goOffline();
     await ana.page.reload();
     await ana.press(/^Fire drill/);

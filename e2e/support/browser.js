@@ -58,6 +58,8 @@ export async function openVisitor(browser, url, { viewport = PHONE, ...options }
         /** A first visit fetches the other screens a moment after the first has shown. */
         hasWholeApp: () => page.waitForFunction(() => navigator.serviceWorker.controller),
         goOffline: () => visitor.hasWholeApp().then(() => context.setOffline(true)),
+        /** All but the one that names the device, which outlasts a sign-in. */
+        signInCookies: async () => (await context.cookies()).filter(({ name }) => name !== 'hr_hub_device'),
         sees: (content, timeout) => text(content).first().waitFor({ timeout }),
         seesNo: (content) => text(content).first().waitFor({ state: 'hidden' }),
         /** Signs in, and arrives at `path` or else the feed. */
