@@ -12,7 +12,7 @@ function textOf(path) {
     return value;
 }
 
-/** The English of a file's `t(message)` calls, of what its `phrases` and `faults` declare, and of its fields' faults. */
+/** The English of a file's `t(message)` calls, of what its `phrases`, `faults` and `holds` declare, and of its fields' faults. */
 function messagesIn(file) {
     const messages = [];
     const tree = parse(readFileSync(join(root, file), 'utf8'), { sourceType: 'module', plugins: ['jsx'] });
@@ -23,8 +23,10 @@ function messagesIn(file) {
             if (name === 't') messages.push(textOf(first));
             if (['lineField', 'textField'].includes(name))
                 messages.push(...Object.values(faultMessagesOf(textOf(first))));
-            if (['phrases', 'faults'].includes(name) && second.isObjectExpression())
-                messages.push(...second.get('properties').map((property) => textOf(property.get('value'))));
+            if (['phrases', 'faults', 'holds'].includes(name) && second?.isObjectExpression())
+                messages.push(
+                    ...second.get('properties').flatMap((property) => textOf(property.get('value'))),
+                );
         },
     });
     return messages;
