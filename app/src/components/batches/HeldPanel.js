@@ -63,7 +63,7 @@ function HeldPanel({ batch, entry, isShown, waitingCount, actions, decide, onNex
         },
     ];
     const answer = (label, key, onPress, look) => (
-        <Stack fill={!isWide}>
+        <Stack style={!isWide && { flexGrow: 1 }}>
             <ActionButton
                 small={!isWide}
                 kind="tinted"
@@ -89,11 +89,11 @@ function HeldPanel({ batch, entry, isShown, waitingCount, actions, decide, onNex
             <Recipient person={person} what={slotTitle(batch, entry)} size={isWide ? 56 : 40} />
             <Strip tone="warning" text={entry.reason} />
             {printsAnother && (
-                <Stack row={!isWide}>
+                <Stack>
                     {answer(t('Yes, as {month}', { month: printed }), 'M', asPrinted, { tone: 'success' })}
                 </Stack>
             )}
-            <Stack row={!isWide} gap="sm">
+            <Stack row={!isWide} wrap={!isWide} gap="sm">
                 {person && answer(t('Yes'), 'Y', yes, { kind: 'filled', tone: 'success' })}
                 {answer(isWide ? t('No, discard it') : t('Discard'), 'N', no, { tone: 'error' })}
                 {isWide && answer(person ? t('It is someone else’s') : t('Choose whose it is'), 'S', another)}

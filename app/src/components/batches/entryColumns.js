@@ -13,7 +13,7 @@ const missingColumns = () => [
 /** The columns of one group of a batch's review. */
 export function entryColumns(group, { isMonthly }, { currency }) {
     if (group === 'missing') return missingColumns();
-    const file = { title: t('File'), sort: 'name', flex: 2, text: ({ name }) => name };
+    const file = { title: t('File'), sort: 'name', flex: 2.6, text: ({ name }) => name };
     const person = {
         title: t('Employee'),
         sort: 'employee',
@@ -22,7 +22,7 @@ export function entryColumns(group, { isMonthly }, { currency }) {
     };
     const month = isMonthly && {
         title: t('Month'),
-        flex: 1.5,
+        flex: 2,
         from: 480,
         text: (entry) => entry.year && payslipTitle(entry),
     };

@@ -7,7 +7,7 @@ import { useFormField } from './useFormField';
 
 /** A code with one box a character. `clean` tidies what is typed or pasted; other props go to OtpInput. */
 function FormCode({ name, label, hint, length, clean = String, ...props }) {
-    const { tones } = useTheme();
+    const { tones, isRtl } = useTheme();
     const styles = useStyles();
     const { onChange, error } = useFormField(name);
     const boxes = useRef();
@@ -27,7 +27,7 @@ function FormCode({ name, label, hint, length, clean = String, ...props }) {
                     autoCorrect: false,
                 }}
                 theme={{
-                    containerStyle: styles.boxes,
+                    containerStyle: isRtl ? styles.turnedBoxes : styles.boxes,
                     pinCodeContainerStyle: styles.box,
                     pinCodeTextStyle: styles.character,
                 }}
@@ -39,6 +39,8 @@ function FormCode({ name, label, hint, length, clean = String, ...props }) {
 
 const useStyles = themed(({ colors }) => ({
     boxes: { gap: space.xs },
+    // A code reads from the left in every language.
+    turnedBoxes: { gap: space.xs, flexDirection: 'row-reverse' },
     box: {
         flex: 1,
         width: 'auto',

@@ -15,7 +15,7 @@ import { useFormField } from './useFormField';
 import { useFormFiles } from './useFormFiles';
 
 function Fields({ label, sendLabel, attachments }) {
-    const { colors } = useTheme();
+    const { colors, isRtl } = useTheme();
     const styles = useStyles();
     const form = useForm();
     const { value, onChange } = useFormField('text');
@@ -43,7 +43,7 @@ function Fields({ label, sendLabel, attachments }) {
                     placeholderTextColor={colors.secondary}
                     value={value}
                     onChangeText={onChange}
-                    style={styles.input}
+                    style={[styles.input, isRtl && styles.fromRight]}
                 />
                 <RoundButton
                     icon="paper-plane"
@@ -101,6 +101,7 @@ const useStyles = themed(({ colors, tones }) => ({
         backgroundColor: colors.field,
         color: colors.text,
     },
+    fromRight: { textAlign: 'right' },
     send: { backgroundColor: tones.primary.fill },
 }));
 

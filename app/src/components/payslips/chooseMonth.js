@@ -39,6 +39,7 @@ function MonthGrid({ current, none, onChoose }) {
                     <Pills
                         key={index}
                         segments
+                        even
                         label={t('Quarter {quarter} of {year}', { quarter: index + 1, year: String(year) })}
                         options={months.map((value) => ({ value, label: monthName(value) }))}
                         value={year === current?.year && current.month}

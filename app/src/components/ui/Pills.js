@@ -13,9 +13,9 @@ const countLabel = (count) => (typeof count === 'number' ? numberLabel(count) : 
 
 /**
  * A choice among `options` of `{ value, label, icon?, count?, dot? }`. With `multiple`, `value` is a list.
- * The pills wrap, or `scroll` sideways on a phone, or share the width as `segments`.
+ * The pills wrap, or `scroll` sideways on a phone, or fill their rows as `segments`, which can be `even` in width.
  */
-function Pills({ label, options, value, onChange, multiple, scroll, segments }) {
+function Pills({ label, options, value, onChange, multiple, scroll, segments, even }) {
     const styles = useStyles();
     const isWide = useIsWide();
     const scrolls = scroll && !isWide;
@@ -23,7 +23,7 @@ function Pills({ label, options, value, onChange, multiple, scroll, segments }) 
     const pills = (
         <Stack
             row
-            wrap={!scrolls && !segments}
+            wrap={!scrolls}
             gap="sm"
             role={multiple ? 'group' : 'radiogroup'}
             aria-label={label}
@@ -39,7 +39,12 @@ function Pills({ label, options, value, onChange, multiple, scroll, segments }) 
                         role={multiple ? 'checkbox' : 'radio'}
                         aria-checked={chosen}
                         onPress={() => onChange(multiple ? toggled(value, option.value) : option.value)}
-                        style={[styles.pill, chosen && styles.chosen, segments && styles.segment]}
+                        style={[
+                            styles.pill,
+                            chosen && styles.chosen,
+                            segments && styles.segment,
+                            even && styles.even,
+                        ]}
                     >
                         {icon && <Icon name={icon} size={13} color={color} />}
                         <Text variant="strong" color={color} style={styles.label}>
@@ -83,7 +88,8 @@ const useStyles = themed(({ colors, tones }) => ({
     },
     chosen: { borderColor: tones.primary.ink, backgroundColor: tones.primary.fill },
     // Equal shares would break the longer words.
-    segment: { flexGrow: 1, flexShrink: 1, gap: 6, paddingHorizontal: space.xs },
+    segment: { flexGrow: 1, gap: 6, paddingHorizontal: space.xs },
+    even: { flexBasis: 0 },
     group: { maxWidth: '100%' },
     label: { flexShrink: 1 },
     dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: tones.error.accent },

@@ -17,17 +17,20 @@ function Strip({ tone = 'primary', icon = ICONS[tone] ?? 'info-circle', text, ac
             style={[styles.strip, { backgroundColor: tones[tone].tint }]}
         >
             <Icon name={icon} color={tone} />
-            <Text color={tone} style={styles.text}>
-                {text}
-            </Text>
-            {action}
+            <Stack row wrap fill gap="xs">
+                <Text color={tone} style={styles.text}>
+                    {text}
+                </Text>
+                {action}
+            </Stack>
         </Stack>
     );
 }
 
 const styles = StyleSheet.create({
     strip: { padding: space.md, borderRadius: radius.button },
-    text: { flex: 1 },
+    // With less room than this, the action goes below.
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });
 
 export default Strip;

@@ -7,7 +7,6 @@ import { useList } from '../../components/list/useList';
 import Pills from '../../components/ui/Pills';
 import Screen from '../../components/ui/Screen';
 import { useChannel } from '../../hooks/useChannel';
-import { useIsWide } from '../../hooks/useIsWide';
 import { useSession } from '../../hooks/useSession';
 import { t, worded } from '../../i18n';
 import { useAnnouncementsInfiniteQuery, useOrderPinsMutation } from '../../services/announcements.service';
@@ -47,7 +46,6 @@ const SHELF_ORDERS = { published: '-createdAt', draft: '-createdAt', scheduled: 
 function AnnouncementsScreen({ navigation, route: { params } }) {
     const state = params?.state in EMPTY ? params.state : 'published';
     const list = useList({ sort: SHELF_ORDERS[state] });
-    const isWide = useIsWide();
     const { q } = list.params;
     const isPins = state === 'pinned';
     const query = useAnnouncementsInfiniteQuery(
@@ -77,15 +75,7 @@ function AnnouncementsScreen({ navigation, route: { params } }) {
                 {...{ list, query }}
                 label={t('Announcements')}
                 search={t('Search announcements')}
-                header={
-                    <Pills
-                        segments={!isWide}
-                        label={t('Show')}
-                        options={states()}
-                        value={state}
-                        onChange={show}
-                    />
-                }
+                header={<Pills scroll label={t('Show')} options={states()} value={state} onChange={show} />}
                 columns={announcementColumns({ state, timeZone, movesOf })}
                 card={(post) => <AnnouncementCard post={post} moves={movesOf?.(post)} onOpen={open} />}
                 onOpen={open}
