@@ -10,6 +10,8 @@ const { hub, visit } = await browserSuite();
 
 const MARKUP = '<img src=x onerror=alert(1)> [x](javascript:alert(1))';
 
+const inSpanish = hub.ctx.languages.named('es').translate;
+
 const weightOf = (text) =>
     text.evaluate((element) => element.ownerDocument.defaultView.getComputedStyle(element).fontWeight);
 
@@ -18,7 +20,7 @@ test('HR formats and translates a must-read, and a reader confirms it in their l
     await company.sam.put('/me/language', { language: 'es' });
     const [hr, sam, lea] = await Promise.all([
         visit(company.admin, { viewport: DESK }),
-        visit(company.sam),
+        visit({ ...company.sam, feedTitle: inSpanish('Feed') }),
         visit(company.lea),
     ]);
     const words = { 'Title (optional)': 'Dock 3', Message: `Rules\nWear a vest\nSee the map\n\n${MARKUP}` };
@@ -63,8 +65,6 @@ test('HR formats and translates a must-read, and a reader confirms it in their l
     await card.getByText(MARKUP).waitFor();
     assert.deepEqual(await card.getByRole('link').allInnerTexts(), ['map']);
 
-    // The buttons' own words depend on the catalogue, so they are found through it.
-    const inSpanish = (english) => hub.ctx.languages.named('es').app?.[english] || english;
     await cardOf(sam, 'Muelle 3').getByText('chaleco').waitFor();
     await sam.goOffline();
     await sam.press(inSpanish('Show the original'));

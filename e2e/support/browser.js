@@ -62,12 +62,12 @@ export async function openVisitor(browser, url, { viewport = PHONE, ...options }
         signInCookies: async () => (await context.cookies()).filter(({ name }) => name !== 'hr_hub_device'),
         sees: (content, timeout) => text(content).first().waitFor({ timeout }),
         seesNo: (content) => text(content).first().waitFor({ state: 'hidden' }),
-        /** Signs in, and arrives at `path` or else the feed. */
-        async signIn({ email }, password = SAMPLE_PASSWORD, path = 'sign-in') {
+        /** Signs in, and arrives at `path` or else the feed, whose title depends on the person's language. */
+        async signIn({ email, feedTitle = 'Feed' }, password = SAMPLE_PASSWORD, path = 'sign-in') {
             await visitor.go(path);
             await visitor.fill({ 'E-mail or employee number': email, Password: password });
             await visitor.press('Sign in');
-            await role('heading', path === 'sign-in' ? 'Feed' : /^(?!HR Hub$)/)
+            await role('heading', path === 'sign-in' ? feedTitle : /^(?!HR Hub$)/)
                 .first()
                 .waitFor();
         },
