@@ -84,6 +84,30 @@ test('a restored server erases nothing that was stored after its backup', async 
     assert.deepEqual(await readFile(shared), pdf);
 });
 
+test('an encrypted backup opens with any one of its keys, and with no other', async () => {
+    const keys = await Promise.all([1, 2, 3].map(() => generateIdentity()));
+    const [, second, stranger] = keys.map((key, at) => join(shelf, `key${at}.txt`));
+    for (const [at, key] of keys.entries())
+        await writeFile(join(shelf, `key${at}.txt`), `# a key\r\n${key}\r\n`);
+    const recipients = await Promise.all(keys.slice(0, 2).map(identityToRecipient));
+    const file = await backupNamed('secret.age', { ...quietly, recipients });
+    const flags = recipients.flatMap((recipient) => ['--recipient', recipient]);
+    assert.equal((await runCli(['backup', ...flags, file], live)).code, 0);
+    const bytes = await readFile(file);
+    assert.equal(bytes.includes(admin.email), false);
+
+    const target = await emptyPlace();
+    const attempt = (identity, from = file) => restore(settingsOf(target), from, { ...quietly, identity });
+    await assert.rejects(attempt(), /--identity FILE/);
+    await assert.rejects(attempt(stranger), /not encrypted to a key in/);
+    await assert.rejects(attempt(file), /not a key file/);
+    await writeFile(join(shelf, 'cut.age'), bytes.subarray(0, -1));
+    await assert.rejects(attempt(second, join(shelf, 'cut.age')), /is damaged/);
+    await assert.rejects(backupNamed('typo.age', { ...quietly, recipients: ['age1typo'] }), /--recipient/);
+    assert.equal((await runCli(['restore', '--identity', second, file], target)).code, 0);
+    assert.deepEqual((await contentsOf(target)).files, (await contentsOf(live)).files);
+});
+
 test('a backup gives no way into the live server', async () => {
     await invite();
     await admin.post('/welcome-letters');
@@ -107,30 +131,6 @@ test('a backup gives no way into the live server', async () => {
     const login = { email: admin.email, password: SAMPLE_PASSWORD };
     const { accessToken } = await copy.anonymous.post('/auth/login', login).finally(copy.close);
     assert.equal(hub.ctx.keys.unseal('access', accessToken), null);
-});
-
-test('an encrypted backup opens with any one of its keys, and with no other', async () => {
-    const keys = await Promise.all([1, 2, 3].map(() => generateIdentity()));
-    const [, second, stranger] = keys.map((key, at) => join(shelf, `key${at}.txt`));
-    for (const [at, key] of keys.entries())
-        await writeFile(join(shelf, `key${at}.txt`), `# a key\r\n${key}\r\n`);
-    const recipients = await Promise.all(keys.slice(0, 2).map(identityToRecipient));
-    const file = await backupNamed('secret.age', { ...quietly, recipients });
-    const flags = recipients.flatMap((recipient) => ['--recipient', recipient]);
-    assert.equal((await runCli(['backup', ...flags, file], live)).code, 0);
-    const bytes = await readFile(file);
-    assert.equal(bytes.includes(admin.email), false);
-
-    const target = await emptyPlace();
-    const attempt = (identity, from = file) => restore(settingsOf(target), from, { ...quietly, identity });
-    await assert.rejects(attempt(), /--identity FILE/);
-    await assert.rejects(attempt(stranger), /not encrypted to a key in/);
-    await assert.rejects(attempt(file), /not a key file/);
-    await writeFile(join(shelf, 'cut.age'), bytes.subarray(0, -1));
-    await assert.rejects(attempt(second, join(shelf, 'cut.age')), /is damaged/);
-    await assert.rejects(backupNamed('typo.age', { ...quietly, recipients: ['age1typo'] }), /--recipient/);
-    assert.equal((await runCli(['restore', '--identity', second, file], target)).code, 0);
-    assert.deepEqual((await contentsOf(target)).files, (await contentsOf(live)).files);
 });
 
 test('restore refuses a damaged backup before it writes, and a place that holds data', async () => {

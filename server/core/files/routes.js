@@ -5,6 +5,7 @@ import { MOST_FILES_A_CALL } from '../../../rules/files.js';
 import { Refusal, found } from '../../platform/errors.js';
 import { BYTES } from '../../platform/http/schemas.js';
 import { sendStored } from '../../platform/http/sendStored.js';
+import { word } from '../../platform/wording.js';
 import { followLink, issueLink } from './links.js';
 import { receiveUpload, receiveUploads, uploadFields } from './receive.js';
 import { whileReadable } from './whileReadable.js';
@@ -26,10 +27,12 @@ const uploadForm = uploadFields.extend({ file: z.file() });
 const uploadSchema = z.object({ id: z.string(), name: z.string(), mime: z.string(), size: z.int() });
 const uploadView = ({ id, name, mime, variants }) => ({ id, name, mime, size: variants.full.size });
 
-const outcomeView = (outcome) =>
-    outcome instanceof Refusal
-        ? { file: null, message: outcome.message }
-        : { file: uploadView(outcome), message: null };
+const outcomeView =
+    ({ language }) =>
+    (outcome) =>
+        outcome instanceof Refusal
+            ? { file: null, message: word(outcome.phrase, language) }
+            : { file: uploadView(outcome), message: null };
 
 export const routes = [
     {
@@ -53,7 +56,7 @@ export const routes = [
             items: z.array(z.object({ file: uploadSchema.nullable(), message: z.string().nullable() })),
         }),
         handler: async (ctx, { viewer, request }) => ({
-            items: (await receiveUploads(ctx, viewer, request)).map(outcomeView),
+            items: (await receiveUploads(ctx, viewer, request)).map(outcomeView(viewer)),
         }),
     },
     {

@@ -439,6 +439,7 @@ test('a limited right opens the documents of its own people, on every path, unti
     assert.deepEqual((await clerk.get(`/documents/${handbook.id}`)).can, {
         manage: false,
         edit: false,
+        withdraw: false,
         seeAllOpens: false,
         askHr: true,
     });

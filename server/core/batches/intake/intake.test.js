@@ -153,5 +153,8 @@ test('a letterhead that pages share takes no OCR, and its copies may come to gig
     assert.ok(!run.mock.calls.some(({ arguments: [, name] }) => name === 'readPictures'));
 
     checkLimits({ splitBytes: 10_000 * 660_000 });
-    assert.throws(() => checkLimits({ splitBytes: 2 ** 34 }), /more than the limit of 10,240 MB/);
+    assert.throws(
+        () => checkLimits({ splitBytes: 2 ** 34 }),
+        ({ status, phrase }) => status === 413 && phrase.params.most === 10_240,
+    );
 });
