@@ -47,10 +47,8 @@ function InboxScreen({ navigation }) {
     const header = (
         <>
             <PermissionStrip offerOnly />
-            <Stack row wrap gap="sm">
-                <Stack fill>
-                    <Pills label={t('Show')} options={options} value={view} onChange={setView} />
-                </Stack>
+            <Stack row wrap gap="sm" style={{ justifyContent: 'space-between' }}>
+                <Pills label={t('Show')} options={options} value={view} onChange={setView} />
                 {unreadCount > 0 && (
                     <ActionButton
                         small
