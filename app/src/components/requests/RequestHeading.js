@@ -11,13 +11,15 @@ function RequestHeading({ request }) {
     return (
         <Stack row>
             <IconTile round icon={icon} tone={tone} />
-            <Stack fill gap="none">
-                <Text variant="subtitle">{request.title}</Text>
-                <Text variant="caption" color="secondary">
-                    {label}
-                </Text>
+            <Stack row wrap fill gap="sm">
+                <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 }}>
+                    <Text variant="subtitle">{request.title}</Text>
+                    <Text variant="caption" color="secondary">
+                        {label}
+                    </Text>
+                </Stack>
+                {standing && <Tag label={standing.label} tone={standing.tone} />}
             </Stack>
-            {standing && <Tag label={standing.label} tone={standing.tone} />}
         </Stack>
     );
 }

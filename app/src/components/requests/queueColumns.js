@@ -26,7 +26,7 @@ export const queueColumns = () => [
         tags: (request) => [{ ...standingLook(request), icon: null }],
     },
     { title: t('Assigned to'), flex: 1.2, from: 700, text: ({ assignee }) => assignee?.fullName },
-    { title: t('Sent'), sort: '-sent', width: 100, text: ({ createdAt }) => dayLabel(createdAt) },
+    { title: t('Sent'), sort: '-sent', width: 110, text: ({ createdAt }) => dayLabel(createdAt) },
     {
         title: t('Last update'),
         sort: '-updated',
