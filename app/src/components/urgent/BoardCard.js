@@ -29,7 +29,7 @@ function BoardCard({ person, timeZone, onMarkSafe }) {
                         kind="tinted"
                         tone="success"
                         title={t('Mark safe')}
-                        label={t('Mark {name} safe', { name: person.fullName })}
+                        label={factsLabel([t('Mark safe'), person.fullName])}
                         onPress={onMarkSafe}
                     />
                 </Stack>
