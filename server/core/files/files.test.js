@@ -8,6 +8,7 @@ import { MAX_UPLOAD_BYTES, MEGABYTE, MOST_FILES_A_CALL } from '../../../rules/fi
 import { makePdf } from '../../demo/pdf.js';
 import { unavailable } from '../../platform/http/errorReplies.js';
 import { suiteHub } from '../../testing/suite.js';
+import { readableFile } from './access.js';
 
 const hub = await suiteHub();
 const { admin, hire, grant } = await hub.company();
@@ -204,4 +205,11 @@ test('PDFs and imports need a right that uses them', async () => {
         payslips: [201, 201],
         requests: [403, 403],
     });
+});
+
+test("a kiosk reads no one's files but their photo", async () => {
+    const { id } = await admin.upload('document', 'rules.pdf', pdf);
+    await admin.post('/documents', { fileId: id, title: 'Rules', category: 'other', employeeId: admin.id });
+    const { companyId } = await admin.get('/me');
+    assert.equal(await readableFile(hub.ctx, { id: admin.id, companyId, role: 'kiosk' }, id), undefined);
 });

@@ -174,6 +174,12 @@ export function thingsOf({ hub, owner, hr, company, pairKiosk }, keep) {
         },
         category: async () => kept(MEMBERS, await hr.post('/document-categories', { name: words(MEMBERS) })),
         document: () => document({ employeeId: owner.id }),
+        /** Once HR sends it in a request's thread, whoever reads that sees its name, though only its own readers open it. */
+        async answer() {
+            const sent = await make.document();
+            for (const text of [sent.title, sent.fileId]) keep(text, [...sent.seenBy, 'requestsIn']);
+            return sent;
+        },
         async openedDocument() {
             const opened = await make.document();
             await owner.get(opened.filePath);

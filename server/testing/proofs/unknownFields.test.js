@@ -42,7 +42,10 @@ test('a field is found at any depth, through lists, unions, records and transfor
         'byName.es.x': { byName: { es: { x: null } } },
         toString: { toString: 1 },
     }))
-        assert.throws(() => refuseUnknownFields(schema, input), naming(field));
+        assert.throws(
+            () => refuseUnknownFields(schema, input),
+            ({ status, phrase }) => status === 400 && phrase.params.field === field,
+        );
 });
 
 test('an upload refuses a field that it would not read, and a JSON route refuses a form', async () => {

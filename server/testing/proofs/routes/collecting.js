@@ -30,6 +30,6 @@ export const rows = {
     'POST /requests/:id/answers': [
         STAFF,
         'request',
-        async ({ make }) => ({ documentId: (await make.document()).id }),
+        async ({ make }) => ({ documentId: (await make.answer()).id }),
     ],
 };
