@@ -3,6 +3,8 @@ import { mkdir, open, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
+export const READ_BYTES = 256 * 1024;
+
 // Bare descriptors cost the event loop less than file handles.
 const [openDescriptor, writeFile, fsync] = [fs.open, fs.writeFile, fs.fsync].map(promisify);
 
@@ -53,7 +55,7 @@ export function folderStore(root, scratch) {
         },
         /** A stream of the bytes, or of `{start, end}` inclusive. */
         read: async (key, range) =>
-            (await open(pathOf(key))).createReadStream({ ...range, highWaterMark: 256 * 1024 }),
+            (await open(pathOf(key))).createReadStream({ ...range, highWaterMark: READ_BYTES }),
         /** Calls `use` with a local path that it may read until it resolves. */
         withPath: (key, use) => use(pathOf(key)),
         remove: (key) => rm(pathOf(key), { force: true }),
