@@ -10,7 +10,6 @@ const say = faults('accountField', {
     choosePassword: 'Choose a password.',
     passwordTooShort: 'Use at least {min} characters.',
     enterCode: 'Enter your invite code.',
-    oneName: 'Give either an e-mail address or an employee number.',
     enterLogin: 'Enter your e-mail address or employee number.',
     notAServer: 'Enter an address such as hr.example.com.',
     enterFactor: 'Enter the code.',
@@ -48,18 +47,6 @@ const factorField = z
 export const passwordSchema = z.object({ password: givenPasswordField });
 export const factorSchema = z.object({ secondFactor: factorField });
 export const bothFactorsSchema = passwordSchema.extend(factorSchema.shape);
-
-export const signInSchema = passwordSchema
-    .extend({
-        email: emailField.optional(),
-        employeeNumber: lineField('The employee number', 32).optional(),
-        company: lineField('The company name', 120).nullish(),
-        secondFactor: factorField.optional(),
-    })
-    .refine(({ email, employeeNumber }) => !email !== !employeeNumber, {
-        error: say.oneName(),
-        path: ['email'],
-    });
 
 export const isAddress = (login) => login.includes('@');
 

@@ -63,5 +63,3 @@ export const acceptanceSchema = z.object({ expiresOn: dayField.optional() });
 export const returnSchema = z.object({ reason: textField('The reason', DOCUMENT_NOTE_MAX) });
 
 export const filingSchema = z.object({ ...details, fileId: idField, expiresOn: dayField.nullish() });
-
-export const answerSchema = z.object({ id: idField.optional(), documentId: idField });

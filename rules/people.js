@@ -11,10 +11,6 @@ const say = faults('personField', {
     notAPhone: 'Enter a phone number such as +1 555 0100.',
 });
 
-/** Those who work here, joined or not. Only they are in audiences and counts. */
-export const CURRENT_STATUSES = ['invited', 'active'];
-/** Someone who has `left` can still fetch their own files. */
-export const FORMER_STATUSES = ['left', 'deactivated'];
 export const MOST_CHANGED_AT_ONCE = 1000;
 
 const MOST_GROUPS = 200;

@@ -1,18 +1,8 @@
-import * as z from 'zod';
-import { idField } from './fields.js';
-
 export const PROFILE_PHOTO_SIDE = 1024;
 export const MOST_ZOOM = 3;
 
 /** `x` and `y` say where the square is, from 0 at the left or top to 1 at the right or bottom. */
 export const CENTRED_CROP = { x: 0.5, y: 0.5, zoom: 1 };
-
-const share = z.number().min(0).max(1);
-
-export const photoSchema = z.object({
-    fileId: idField,
-    crop: z.object({ x: share, y: share, zoom: z.number().min(1).max(MOST_ZOOM) }).nullish(),
-});
 
 /** The square that a crop cuts from a picture, in whole pixels. */
 export function squareOf({ width, height }, { x, y, zoom }) {

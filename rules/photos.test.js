@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { CENTRED_CROP, draggedCrop, photoSchema, squareOf, zoomedCrop } from './photos.js';
+import { CENTRED_CROP, MOST_ZOOM, draggedCrop, squareOf, zoomedCrop } from './photos.js';
 
 test('the picture follows the finger', () => {
     const size = { width: 600, height: 400 };
@@ -25,7 +25,9 @@ test('no dragging or zooming takes the square out of the picture', () => {
                     (last, [dx, dy, by]) => draggedCrop(size, zoomedCrop(last, by), dx, dy),
                     CENTRED_CROP,
                 );
-                const { left, top, side } = squareOf(size, photoSchema.shape.crop.parse(crop));
+                assert.ok([crop.x, crop.y].every((share) => share >= 0 && share <= 1));
+                assert.ok(crop.zoom >= 1 && crop.zoom <= MOST_ZOOM);
+                const { left, top, side } = squareOf(size, crop);
                 assert.ok(
                     left >= 0 &&
                         top >= 0 &&

@@ -61,7 +61,7 @@ const translationSchema = z.object({
 });
 
 // No field has a default here: on a change, an absent field stays as it is.
-const postFields = z
+export const postFields = z
     .object({
         text: textField('The text', POST_TEXT_MAX, { min: 0 }).describe('Only a draft can do without.'),
         fileIds: z
@@ -94,8 +94,6 @@ const postFields = z
         draft: z.boolean(),
     })
     .partial();
-
-export const newPostSchema = postFields.extend({ id: idField.optional() });
 
 const OF_ONE_SENDING = [
     'isAnnouncement',

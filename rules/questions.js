@@ -57,6 +57,3 @@ export function tidied({ text, choices, right, translations = {} }) {
 export const questionsField = z
     .array(questionSchema)
     .max(MOST_QUESTIONS, say.tooMany({ most: MOST_QUESTIONS }));
-
-/** What a reader chose for each question, in their order. */
-export const choicesField = z.array(z.int().min(0).lt(MOST_CHOICES)).max(MOST_QUESTIONS);

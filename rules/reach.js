@@ -1,4 +1,3 @@
-import { HOUR, instantIn, later, shiftDay } from './days.js';
 import { phrases } from './wording.js';
 
 /** Why someone is missing, from furthest to nearest. */
@@ -29,8 +28,6 @@ export const TREND_DAYS = 90;
 /** Must-reads sort by due day; one with none sorts as this. */
 export const NO_DUE_DAY = '9999-12-31';
 
-const REMINDER_TIME = '09:00';
-
 const confirmationCounts = ({ ackVersion }, acknowledgedVersion) => (acknowledgedVersion ?? 0) >= ackVersion;
 
 /** Whether a subject that carries the viewer's receipt waits for their confirmation. */
@@ -46,9 +43,3 @@ export const receiptUnder = (
     acknowledgedAt: confirmationCounts(subject, acknowledgedVersion) ? acknowledgedAt : null,
     acknowledgedVersion,
 });
-
-/** When to remind by itself: the morning before the due day, else that morning, and never right after asking. */
-export const reminderInstant = (timeZone, dueDay, now) =>
-    [shiftDay(dueDay, -1), dueDay]
-        .map((day) => instantIn(timeZone, day, REMINDER_TIME))
-        .find((instant) => instant >= later(now, HOUR)) ?? null;

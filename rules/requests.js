@@ -23,7 +23,7 @@ export const REQUEST_TEXT_MAX = 4000;
 export const MOST_ATTACHMENTS = 5;
 
 /** The status machine. */
-const NEXT = {
+export const NEXT_STATUSES = {
     open: ['in_progress', 'cancelled'],
     in_progress: ['approved', 'rejected'],
     approved: ['done'],
@@ -32,12 +32,11 @@ const NEXT = {
     cancelled: [],
 };
 
-export const REQUEST_STATUSES = Object.keys(NEXT);
-export const REQUEST_OUTCOMES = NEXT.in_progress;
+export const REQUEST_STATUSES = Object.keys(NEXT_STATUSES);
+export const REQUEST_OUTCOMES = NEXT_STATUSES.in_progress;
 
-export const nextStatuses = (status) => NEXT[status];
 export const isDecision = (status) => REQUEST_OUTCOMES.includes(status);
-export const isClosed = (status) => NEXT[status].length === 0;
+export const isClosed = (status) => NEXT_STATUSES[status].length === 0;
 
 const attachmentsField = z
     .array(idField)

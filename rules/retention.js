@@ -9,7 +9,4 @@ const error = say.months({ most: MOST_MONTHS });
 
 export const monthsField = z.int({ error }).min(0, error).max(MOST_MONTHS, error).nullable();
 
-/** `payslips`, or a category of documents. */
-export const retentionKindField = z.string().regex(/^[\w-]{1,36}$/);
-
 export const erasureSchema = z.object({ fullName: lineField('The full name', 120) });

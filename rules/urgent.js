@@ -1,5 +1,3 @@
-export const ANSWERS = ['safe', 'help'];
-
 /** Where someone can stand in a roll call, in the order of its board. */
 export const BOARD_STANDINGS = ['help', 'waiting', 'safe'];
 

@@ -1,7 +1,6 @@
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { EVERYONE } from '../../../rules/audiences.js';
 import { inChunks } from '../../platform/database/rows.js';
-import { can, holdersOf } from '../permissions/index.js';
+import { can, holdersOf, CURRENT_STATUSES } from '../permissions/index.js';
 import { inAudience, memberTest } from './access.js';
 import { extentOf } from './extent.js';
 import { loadAudience } from './store.js';

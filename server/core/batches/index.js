@@ -12,4 +12,4 @@ export { actionRoute } from './routes.js';
 export { WRITES_A_STEP, batchStep, batchTransaction, openBatch, storedBatch, updateBatch } from './store.js';
 export { monthOf, periodOf } from './wording.js';
 export { eraseEntriesOf } from './holdings.js';
-export { periodFields } from './inputs.js';
+export { periodFields, yearField } from './inputs.js';

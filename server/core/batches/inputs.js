@@ -1,22 +1,29 @@
 import * as z from 'zod';
 import { idField, instantField, lineField } from '../../../rules/fields.js';
-import {
-    hasWholePeriod,
-    labelField,
-    monthField,
-    passwordField,
-    yearField,
-} from '../../../rules/payslipInputs.js';
+import { labelField, passwordField } from '../../../rules/payslipInputs.js';
 import { BATCH_LIMITS } from '../../../rules/files.js';
 import { faults } from '../../../rules/wording.js';
-
-export const periodFields = { year: yearField.nullish(), month: monthField.nullish() };
+import { FIRST_YEAR, LAST_YEAR } from '../../../rules/payslips.js';
 
 const say = faults('batchField', {
+    year: 'The year is from {first} to {last}.',
+    month: 'The month is from 1 to 12.',
+    halfPeriod: 'Give both the year and the month, or neither.',
     noFiles: 'Choose at least one file.',
     noDecisions: 'Send at least one decision.',
     action: 'The action is one of replace, keepBoth, assign or discard.',
 });
+
+const between = (least, most, message) => z.int({ error: message }).min(least, message).max(most, message);
+
+export const yearField = between(
+    FIRST_YEAR,
+    LAST_YEAR,
+    say.year({ first: String(FIRST_YEAR), last: String(LAST_YEAR) }),
+);
+export const monthField = between(1, 12, say.month());
+const hasWholePeriod = [({ year, month }) => !year === !month, say.halfPeriod()];
+export const periodFields = { year: yearField.nullish(), month: monthField.nullish() };
 
 const brief = z
     .boolean()

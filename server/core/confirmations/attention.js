@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
-import { FORMER_STATUSES } from '../../../rules/people.js';
 import { NO_DUE_DAY } from '../../../rules/reach.js';
 import { lookUp } from '../../../rules/wording.js';
 import { readCursor, toPage } from '../../platform/database/paging.js';
 import { subjectIsVisible } from '../../platform/subjects.js';
 import { wordFields } from '../../platform/wording.js';
-import { preparedFor } from '../permissions/index.js';
+import { preparedFor, FORMER_STATUSES } from '../permissions/index.js';
 import { addressedTo, shownOf } from './access.js';
 
 /** A query over `trackedSubjects` for the must-reads that are out. */

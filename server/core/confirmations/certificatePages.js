@@ -1,10 +1,10 @@
 import { plainText } from '../../../rules/markdown.js';
 import { standingNamed } from '../../../rules/reach.js';
-import { FORMER_STATUSES } from '../../../rules/people.js';
 import { listTranslations } from '../../../rules/translations.js';
 import { CONFIRMING_KINDS } from './lineKinds.js';
 import { titleOf } from './versions.js';
 import { printed } from './wording.js';
+import { FORMER_STATUSES } from '../permissions/index.js';
 
 /* What a certificate says, as the blocks of platform/pdf/writer.js, with phrases for its own words. */
 

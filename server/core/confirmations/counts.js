@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
-import { FORMER_STATUSES } from '../../../rules/people.js';
 import { isEveryone } from '../../../rules/audiences.js';
 import { countOf, hasAny } from '../../platform/database/rows.js';
 import { peopleIn } from '../audiences/index.js';
 import { audienceWithReceipts, hasConfirmed, hasDone, hasSeen, unaskedAuthorOf } from './standings.js';
 import { trackedSubjects } from './subjects.js';
+import { FORMER_STATUSES } from '../permissions/index.js';
 
 /*
  * HR's lists show the figures of many subjects at once, so these avoid looking up 10,000 people for each.

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { reminderInstant } from '../../../rules/reach.js';
 import { lookUp } from '../../../rules/wording.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { conflict } from '../../platform/errors.js';
@@ -10,6 +9,7 @@ import { letterAbout } from './letters.js';
 import { asOfToday, idsOf, isReachable, readersOf } from './standings.js';
 import { amendSubjects, lockSubject } from './subjects.js';
 import { say } from './wording.js';
+import { reminderInstant } from './reminderTime.js';
 
 const REMINDERS_LISTED = 5;
 

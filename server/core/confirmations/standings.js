@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
-import { FORMER_STATUSES } from '../../../rules/people.js';
 import { dayIn } from '../../../rules/days.js';
 import { NO_UNIT, REASONS } from '../../../rules/reach.js';
 import { inAudience, peopleIn } from '../audiences/index.js';
 import { lastDayOnlineBefore, savePresence } from '../live/index.js';
 import { companyOf } from '../people/index.js';
 import { ownPeople } from './access.js';
+import { FORMER_STATUSES } from '../permissions/index.js';
 
 // Once HR asks again, only the newer versions count as seen or confirmed.
 export const hasSeen = ({ ackVersion }) => sql`(coalesce(receipts."seenVersion", 0) >= ${ackVersion})`;

@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { paginate } from '../../platform/database/paging.js';
 import { countOf } from '../../platform/database/rows.js';
 import { emit } from '../../platform/events.js';
 import { MAIL_FAILURES } from '../../platform/mail.js';
-import { ANY_SCOPE } from '../permissions/index.js';
+import { ANY_SCOPE, CURRENT_STATUSES } from '../permissions/index.js';
 
 export const mailFailureSchema = z.enum(MAIL_FAILURES).nullable();
 

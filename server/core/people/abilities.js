@@ -1,6 +1,5 @@
-import { FORMER_STATUSES } from '../../../rules/people.js';
 import { GRANTABLE } from '../../../rules/permissions.js';
-import { can, placeOf } from '../permissions/index.js';
+import { can, placeOf, FORMER_STATUSES } from '../permissions/index.js';
 
 /** What a viewer may do on a person's page. */
 export function abilitiesOver(viewer, person) {

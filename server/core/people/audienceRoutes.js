@@ -1,10 +1,9 @@
 import * as z from 'zod';
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { audienceSchema } from '../../../rules/audiences.js';
 import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { extentOf, inAudience, peopleIn } from '../audiences/index.js';
-import { can, inScope } from '../permissions/index.js';
+import { can, inScope, CURRENT_STATUSES } from '../permissions/index.js';
 import { matchingWords, pageOfPeople, peopleInScope } from './queries.js';
 import { employeeSchema } from './views.js';
 

@@ -13,7 +13,7 @@ export {
 export { auditInvites, auditPerson } from './history.js';
 export { deactivate } from './leaving.js';
 export { checkPlace, joinGroups } from './moves.js';
-export { setPhoto } from './photos.js';
+export { photoSchema, setPhoto } from './photos.js';
 export {
     PEOPLE_SORTS,
     companyOf,

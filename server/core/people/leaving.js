@@ -1,11 +1,11 @@
 import { dayIn, shiftDay } from '../../../rules/days.js';
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { inSteps } from '../../platform/database/steps.js';
 import { endSessionsOf } from '../sessions/index.js';
 import { peopleMoved, tellOfMany } from './events.js';
 import { auditPerson } from './history.js';
 import { companyOf, lockRoster, updatePerson } from './queries.js';
 import { say } from './wording.js';
+import { CURRENT_STATUSES } from '../permissions/index.js';
 
 /*
  * Once their `leavingDay` has ended in the company's time zone, a person has `left`: they lose their role and rights,

@@ -1,10 +1,19 @@
-import { squareOf } from '../../../rules/photos.js';
+import * as z from 'zod';
+import { idField } from '../../../rules/fields.js';
+import { MOST_ZOOM, squareOf } from '../../../rules/photos.js';
 import { found } from '../../platform/errors.js';
 import { claimFiles, deleteFiles, ownUpload, saveFile } from '../files/index.js';
 import { tellOfPerson } from './events.js';
 import { auditPerson } from './history.js';
 import { lockRoster, readPerson } from './queries.js';
 import { say } from './wording.js';
+
+const share = z.number().min(0).max(1);
+
+export const photoSchema = z.object({
+    fileId: idField,
+    crop: z.object({ x: share, y: share, zoom: z.number().min(1).max(MOST_ZOOM) }).nullish(),
+});
 
 const cropWorker = new URL('./crop.worker.js', import.meta.url);
 

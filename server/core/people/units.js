@@ -1,4 +1,3 @@
-import { CURRENT_STATUSES, FORMER_STATUSES } from '../../../rules/people.js';
 import { EVERYONE } from '../../../rules/audiences.js';
 import { foldText } from '../../../rules/text.js';
 import { createOnce } from '../../platform/database/createOnce.js';
@@ -6,7 +5,14 @@ import { paginate } from '../../platform/database/paging.js';
 import { hasAny } from '../../platform/database/rows.js';
 import { conflict, found } from '../../platform/errors.js';
 import { accessChanged } from '../../platform/events.js';
-import { ANY_SCOPE, can, inScope, scopesOf } from '../permissions/index.js';
+import {
+    ANY_SCOPE,
+    can,
+    inScope,
+    scopesOf,
+    CURRENT_STATUSES,
+    FORMER_STATUSES,
+} from '../permissions/index.js';
 import { tellOfMany, tellOfRoster } from './events.js';
 import { lockRoster } from './queries.js';
 import { say } from './wording.js';

@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { CURRENT_STATUSES, FORMER_STATUSES } from '../../../rules/people.js';
 import { ROLES } from '../../../rules/roles.js';
 import { groupIdsOf } from '../audiences/index.js';
 import { mailFailureSchema } from '../delivery/index.js';
 import { signLink } from '../files/index.js';
+import { CURRENT_STATUSES, FORMER_STATUSES } from '../permissions/index.js';
 
 export const PERSON_STATUSES = [...CURRENT_STATUSES, ...FORMER_STATUSES];
 

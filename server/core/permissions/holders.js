@@ -1,5 +1,5 @@
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { can, rolesWith } from './access.js';
+import { CURRENT_STATUSES } from './statuses.js';
 
 /** The current employees, invited ones included, who hold a right over a target, by name. */
 export async function holdersOf(ctx, companyId, permission, target) {

@@ -11,3 +11,4 @@ export {
 } from './access.js';
 export { holdersOf } from './holders.js';
 export { preparedFor } from './preparedFor.js';
+export { CURRENT_STATUSES, FORMER_STATUSES } from './statuses.js';

@@ -1,15 +1,8 @@
 import * as z from 'zod';
-import {
-    forgottenSchema,
-    passwordChangeSchema,
-    redeemSchema,
-    setupSchema,
-    signInSchema,
-} from '../../../rules/accounts.js';
-import { photoSchema } from '../../../rules/photos.js';
+import { forgottenSchema, passwordChangeSchema, redeemSchema, setupSchema } from '../../../rules/accounts.js';
 import { countOf } from '../../platform/database/rows.js';
 import { NO_CONTENT } from '../../platform/http/schemas.js';
-import { employeeSchema, setPhoto } from '../../core/people/index.js';
+import { employeeSchema, photoSchema, setPhoto } from '../../core/people/index.js';
 import {
     clearCookie,
     endSessionHolding,
@@ -24,6 +17,7 @@ import { setUpFirstCompany } from './companies.js';
 import { askForReset } from './forgotten.js';
 import { meSchema, readMe } from './me.js';
 import { changePassword, redeemInvite, signIn } from './signIn.js';
+import { signInSchema } from './signInSchema.js';
 
 const tokenField = z.string().max(200).nullish();
 const refreshSchema = z.object({ refreshToken: tokenField });

@@ -2,8 +2,7 @@ import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
 import { languageField } from '../../../rules/languages.js';
 import { MOST_PINS } from '../../../rules/posts.js';
-import { choicesField } from '../../../rules/questions.js';
-import { ANSWERS } from '../../../rules/urgent.js';
+import { MOST_CHOICES, MOST_QUESTIONS } from '../../../rules/questions.js';
 import { sortField } from '../../platform/database/sorting.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { postSchema } from '../feed/index.js';
@@ -15,6 +14,9 @@ import { SHELF_NAMES, SORTS, listAnnouncements } from './list.js';
 import { orderPins } from './pins.js';
 import { confirmedVersionSchema, readConfirmedVersion } from './versions.js';
 import { writingRoutes } from './writingRoutes.js';
+
+/** What a reader chose for each question, in their order. */
+const choicesField = z.array(z.int().min(0).lt(MOST_CHOICES)).max(MOST_QUESTIONS);
 
 export const routes = [
     {
@@ -58,7 +60,7 @@ export const routes = [
     ...reachRoutes('post', '/posts', {
         confirmFields: {
             choices: choicesField.optional(),
-            answer: z.enum(ANSWERS).optional().describe('For a roll call. It can be given again.'),
+            answer: z.enum(['safe', 'help']).optional().describe('For a roll call. It can be given again.'),
             language: languageField
                 .nullish()
                 .describe(

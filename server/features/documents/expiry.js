@@ -1,4 +1,3 @@
-import { FORMER_STATUSES } from '../../../rules/people.js';
 import { dayIn, instantIn, shiftDay } from '../../../rules/days.js';
 import { daysLeft, EXPIRY_WINDOW_DAYS } from '../../../rules/documents.js';
 import { countOf } from '../../platform/database/rows.js';
@@ -8,6 +7,7 @@ import { documentVisibleTo, managedBy, viewersOf } from './access.js';
 import { pageOfManaged } from './lists.js';
 import { documentsOf, lockDocument } from './queries.js';
 import { namesOf, say } from './wording.js';
+import { FORMER_STATUSES } from '../../core/permissions/index.js';
 
 const NOTICE_DAYS = [EXPIRY_WINDOW_DAYS, 7];
 const NOTICE_TIME = '09:00';

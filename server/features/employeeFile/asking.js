@@ -1,4 +1,3 @@
-import { FORMER_STATUSES } from '../../../rules/people.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { paginate } from '../../platform/database/paging.js';
 import { groupBy, hasAny, inChunks } from '../../platform/database/rows.js';
@@ -7,7 +6,7 @@ import { checkAudience, loadAudience, peopleIn, saveAudience } from '../../core/
 import { audit } from '../../core/audit/index.js';
 import { noticesHeld, notify, notifyNow, withdrawNotices } from '../../core/notices/index.js';
 import { personInScope } from '../../core/people/index.js';
-import { ANY_SCOPE } from '../../core/permissions/index.js';
+import { ANY_SCOPE, FORMER_STATUSES } from '../../core/permissions/index.js';
 import { checkCategory } from '../documents/index.js';
 import { askedOf, askedOfRow, followedBy, managedBy, requestVisibleTo } from './access.js';
 import { noticeOf, tellChanged } from './events.js';

@@ -2,7 +2,6 @@ import * as z from 'zod';
 import {
     STANDINGS,
     acceptanceSchema,
-    answerSchema,
     documentRequestSchema,
     filingSchema,
     returnSchema,
@@ -135,7 +134,7 @@ export const routes = [
     }),
     postTo('/requests/:id/answers', answerWithDocument, {
         summary: "Send a document of its author's file in a request's thread",
-        body: answerSchema,
+        body: z.object({ id: idField.optional(), documentId: idField }),
         status: 201,
         response: entrySchema,
     }),

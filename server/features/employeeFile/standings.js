@@ -2,12 +2,11 @@ import { sql } from 'kysely';
 import { STANDINGS } from '../../../rules/collecting.js';
 import { dayIn, shiftDay } from '../../../rules/days.js';
 import { EXPIRY_WINDOW_DAYS } from '../../../rules/documents.js';
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { mapPage, paginate } from '../../platform/database/paging.js';
 import { countAll } from '../../platform/database/rows.js';
 import { paginateSorted } from '../../platform/database/sorting.js';
 import { PEOPLE_SORTS, colleagueOf, companyOf, matchingWords } from '../../core/people/index.js';
-import { inScope } from '../../core/permissions/index.js';
+import { inScope, CURRENT_STATUSES } from '../../core/permissions/index.js';
 import { askedOfRow, managedBy } from './access.js';
 
 /*

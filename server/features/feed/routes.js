@@ -3,9 +3,10 @@ import {
     AUDIENCE_FIELDS,
     REACTION_KINDS,
     audienceListsOf,
-    newPostSchema,
     postChangeSchema,
+    postFields,
 } from '../../../rules/posts.js';
+import { idField } from '../../../rules/fields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { picturedColleagueSchema } from '../../core/people/index.js';
 import { pageFields, searchField } from '../../platform/http/listFields.js';
@@ -50,7 +51,7 @@ export const postRoutes = [
         url: '/posts',
         access: ['member', 'announce'],
         summary: 'Publish a post, or publish, schedule or draft an announcement',
-        body: newPostSchema,
+        body: postFields.extend({ id: idField.optional() }),
         status: 201,
         response: postDetailSchema,
         handler: (ctx, { viewer, body }) => createPost(ctx, viewer, withOneAudience(body)),

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { kioskExitSchema, pairingSchema } from '../../../rules/kiosk.js';
-import { photoSchema } from '../../../rules/photos.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
-import { employeeSchema, setPhoto } from '../../core/people/index.js';
+import { employeeSchema, photoSchema, setPhoto } from '../../core/people/index.js';
 import { clearCookie, handOver, tokensSchema } from '../../core/sessions/index.js';
 import { pageFields, searchField } from '../../platform/http/listFields.js';
 import { exitKiosk, pairKiosk, revokeKiosk } from './actions.js';

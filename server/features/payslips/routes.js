@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
-import { yearField } from '../../../rules/payslipInputs.js';
 import { pageOf } from '../../platform/http/schemas.js';
 import { archiveRoutes } from '../../core/files/index.js';
 import { opensRoute } from '../../core/opens/index.js';
@@ -10,6 +9,7 @@ import { lastFileOf, listPayslips, openersOf, payslipById, payslipFilesOf } from
 import { recallPayslip } from './recall.js';
 import { payslipSchema, payslipView, recallSchema, yearSchema } from './views.js';
 import { say } from './wording.js';
+import { yearField } from '../../core/batches/index.js';
 
 export const payslipRoutes = [
     {

@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import { idField } from '../../../rules/fields.js';
-import { erasureSchema, monthsField, retentionKindField } from '../../../rules/retention.js';
+import { erasureSchema, monthsField } from '../../../rules/retention.js';
 import { archiveRoutes } from '../../core/files/index.js';
 import { pageFields } from '../../platform/http/listFields.js';
 import { NO_CONTENT, pageOf } from '../../platform/http/schemas.js';
 import { erasePerson, previewErasure } from './erasure.js';
 import { gatherPersonalData } from './export.js';
 import { countDue, eraseDue, listDue, readPeriods, setHold, setPeriods } from './retention.js';
+
+/** `payslips`, or a category of documents. */
+const retentionKindField = z.string().regex(/^[\w-]{1,36}$/);
 
 const periodsSchema = z.object({
     periods: z.array(z.object({ kind: retentionKindField, months: monthsField })).max(200),

@@ -1,4 +1,4 @@
-import { isDecision, nextStatuses } from '../../../rules/requests.js';
+import { isDecision, NEXT_STATUSES } from '../../../rules/requests.js';
 import {
     ANY_SCOPE,
     WHOLE_COMPANY,
@@ -52,7 +52,7 @@ export function mayGiveStatus({ isAuthor, works, decides }, status) {
 }
 
 export const abilitiesOf = (standing, request) => ({
-    giveStatus: nextStatuses(request.status).filter((status) => mayGiveStatus(standing, status)),
+    giveStatus: NEXT_STATUSES[request.status].filter((status) => mayGiveStatus(standing, status)),
     assign: standing.works,
     useFile: standing.holdsFile,
 });

@@ -1,4 +1,4 @@
-import { isClosed, isDecision, nextStatuses } from '../../../rules/requests.js';
+import { isClosed, isDecision, NEXT_STATUSES } from '../../../rules/requests.js';
 import { createOnce } from '../../platform/database/createOnce.js';
 import { json } from '../../platform/database/rows.js';
 import { conflict, forbidden, found } from '../../platform/errors.js';
@@ -60,7 +60,7 @@ async function lockedRequest(tx, viewer, id) {
 function checkMove(standing, { status: from }, status) {
     if (!mayGiveStatus(standing, status))
         throw forbidden(standing.works && isDecision(status) ? say.ownDecision() : say.notYourMove());
-    if (!nextStatuses(from).includes(status))
+    if (!NEXT_STATUSES[from].includes(status))
         throw conflict(from === status ? say.sameStatus({ from }) : say.wrongMove({ from }));
 }
 

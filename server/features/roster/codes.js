@@ -1,12 +1,12 @@
 import { INVITE_DAYS, inviteLink } from '../../../rules/accounts.js';
 import { DAY, later } from '../../../rules/days.js';
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { toCsv } from '../../platform/csv.js';
 import { inSteps } from '../../platform/database/steps.js';
 import { word } from '../../platform/wording.js';
 import { audit } from '../../core/audit/index.js';
 import { codeOf, employeesOf, issueInvites, lockRoster, openInvites } from '../../core/people/index.js';
 import { codeTitle, say } from './wording.js';
+import { CURRENT_STATUSES } from '../../core/permissions/index.js';
 
 /** The ids of a query's people in the order in which codes are handed out: by site, department and name. */
 export async function inHandOutOrder(people) {

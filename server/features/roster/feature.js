@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MEGABYTE } from '../../../rules/files.js';
-import { rosterImportSchema, welcomeLettersSchema } from '../../../rules/roster.js';
+import { welcomeLettersSchema } from '../../../rules/roster.js';
 import { word } from '../../platform/wording.js';
 import { downloadRoutes } from '../../core/files/index.js';
 import { exportCodes } from './codes.js';
@@ -10,6 +10,7 @@ import { makeLetters } from './letters/make.js';
 import { endRun, latestRun, runSchema, runSubject, startRun } from './letters/runs.js';
 import { reportSchema } from './report.js';
 import { say } from './wording.js';
+import { rosterImportSchema } from './inputs.js';
 
 export { holdings } from './holdings.js';
 

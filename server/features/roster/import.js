@@ -1,10 +1,9 @@
-import { FORMER_STATUSES } from '../../../rules/people.js';
 import { inSteps, pagesOf } from '../../platform/database/steps.js';
 import { invalid } from '../../platform/errors.js';
 import { groupIdsOf } from '../../core/audiences/index.js';
 import { audit } from '../../core/audit/index.js';
 import { employeesOf, isBeyondToken, tellOfMany, tellOfRoster, unitNames } from '../../core/people/index.js';
-import { WHOLE_COMPANY, can } from '../../core/permissions/index.js';
+import { WHOLE_COMPANY, can, FORMER_STATUSES } from '../../core/permissions/index.js';
 import { rosterPlanner } from './plan.js';
 import { readRoster, rememberChoices } from './reading/index.js';
 import { reportOf } from './report.js';

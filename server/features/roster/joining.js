@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { unitNames } from '../../core/people/index.js';
-import { inScope } from '../../core/permissions/index.js';
+import { inScope, CURRENT_STATUSES } from '../../core/permissions/index.js';
 
 const counts = { joined: z.int(), total: z.int() };
 const unitsSchema = z.array(z.object({ id: z.string().nullable(), name: z.string().nullable(), ...counts }));

@@ -1,8 +1,8 @@
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { foldText, wordsOf } from '../../../rules/text.js';
 import { numberKeyOf } from '../../core/people/index.js';
 import { FIRST_ADMIN_NUMBER } from '../accounts/index.js';
 import { say } from './wording.js';
+import { CURRENT_STATUSES } from '../../core/permissions/index.js';
 
 /** The same name, or one with a middle name more. A first or last name in common is not enough: relatives have that. */
 function haveOneName(...people) {

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import {
     auditInvites,
     deactivate,
@@ -13,6 +12,7 @@ import {
 } from '../../core/people/index.js';
 import { unitResolver } from './units.js';
 import { say } from './wording.js';
+import { CURRENT_STATUSES } from '../../core/permissions/index.js';
 
 /** Writes some steps of a plan in one transaction. Returns them as they turned out. */
 const inTurn = (write) => (ctx, viewer, steps, options) =>

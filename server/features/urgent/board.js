@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
-import { CURRENT_STATUSES } from '../../../rules/people.js';
 import { BOARD_STANDINGS } from '../../../rules/urgent.js';
 import { inAudience } from '../../core/audiences/index.js';
 import { managedSubject } from '../../core/confirmations/index.js';
 import { matchingWords } from '../../core/people/index.js';
-import { inScope } from '../../core/permissions/index.js';
+import { inScope, CURRENT_STATUSES } from '../../core/permissions/index.js';
 import { prepared } from '../../platform/database/prepared.js';
 import { countAll } from '../../platform/database/rows.js';
 import { paginateSorted } from '../../platform/database/sorting.js';

@@ -1,4 +1,3 @@
-import { CURRENT_STATUSES } from '../../../../rules/people.js';
 import { ENTRY_GROUPS } from '../../../../rules/batches.js';
 import { wordsOf } from '../../../../rules/text.js';
 import { paginate } from '../../../platform/database/paging.js';
@@ -6,7 +5,7 @@ import { countAll, countOf } from '../../../platform/database/rows.js';
 import { paginateSorted } from '../../../platform/database/sorting.js';
 import { inSteps, pagesOf } from '../../../platform/database/steps.js';
 import { word, wordAll } from '../../../platform/wording.js';
-import { inScope } from '../../permissions/index.js';
+import { inScope, CURRENT_STATUSES } from '../../permissions/index.js';
 import { batchVisibleTo, entryVisibleTo, isLimited } from '../access.js';
 import { BY_POSITION, OWNED, entriesOf } from '../entries.js';
 import { batchById, batchesFor } from '../store.js';

@@ -1,12 +1,11 @@
 import * as z from 'zod';
-import { CURRENT_STATUSES } from '../../../../rules/people.js';
 import { createOnce } from '../../../platform/database/createOnce.js';
 import { countOf } from '../../../platform/database/rows.js';
 import { invalid, tooLarge } from '../../../platform/errors.js';
 import { audit } from '../../../core/audit/index.js';
 import { deleteFilesOf } from '../../../core/files/index.js';
 import { checkPlace, employeesOf } from '../../../core/people/index.js';
-import { WHOLE_COMPANY, can } from '../../../core/permissions/index.js';
+import { WHOLE_COMPANY, can, CURRENT_STATUSES } from '../../../core/permissions/index.js';
 import { letter } from '../wording.js';
 
 /*

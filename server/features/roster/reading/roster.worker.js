@@ -1,4 +1,3 @@
-import { MOST_STATUS_QUESTIONS } from '../../../../rules/roster.js';
 import { ROSTER_COLUMNS } from '../../../core/people/onThread.js';
 import { excerpt, foldText } from '../../../../rules/text.js';
 import { digest } from '../../../platform/keys.js';
@@ -6,6 +5,7 @@ import { readGrid } from '../../../platform/tables/table.worker.js';
 import { guessFields, nameFields, valuesAt, withChosen } from './columns.js';
 import { recordReader, sharedAddresses } from './entries.js';
 import { isActiveStatus } from './statuses.js';
+import { MOST_STATUS_QUESTIONS } from '../inputs.js';
 
 const SAMPLES = 3;
 const LONGEST_STATUS = 200;
