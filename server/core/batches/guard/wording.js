@@ -21,7 +21,7 @@ export function holds(topic, pairs) {
 }
 
 // A file of one page has the `page` 0.
-const PAGE = '{page, plural, =0 {The page} other {Page #}}';
+const PAGE = '{page, plural, =0 {The page} one {Page #} other {Page #}}';
 
 export const holding = holds('guard', {
     anothers: ['Belongs to another employee', `${PAGE} belongs to {other}, not to {owner}.`],
@@ -37,11 +37,11 @@ export const holding = holds('guard', {
     noOne: ['Identifies no employee', 'No employee is identified here.'],
     several: [
         'Has several people on one page',
-        '{more, plural, =0 {Several people are on one page: {names}.} other {Several people are on one page: {names}, and # more.}}',
+        '{more, plural, =0 {Several people are on one page: {names}.} one {Several people are on one page: {names}, and one more.} other {Several people are on one page: {names}, and # more.}}',
     ],
     namesakes: [
         'Fits people who share a name',
-        '{more, plural, =0 {It could be any of {names}.} other {It could be any of {names}, or of # more.}}',
+        '{more, plural, =0 {It could be any of {names}.} one {It could be any of {names}, or one more.} other {It could be any of {names}, or of # more.}}',
     ],
     onlyMentioned: [
         'Has a name with no label, or part of one',
