@@ -7,7 +7,7 @@ import { WHOLE_COMPANY } from '../permissions/index.js';
 import { setTimeout as sleep } from 'node:timers/promises';
 import WebSocket, { WebSocketServer } from 'ws';
 import * as z from 'zod';
-import { HOUR } from '../../../rules/days.js';
+import { DAY, HOUR } from '../../../rules/days.js';
 import { accessChanged, emit } from '../../platform/events.js';
 import { POSTGRES_URL, newInstallation, startHub } from '../../testing/hub.js';
 import { openSocket } from '../../testing/listener.js';
@@ -226,10 +226,15 @@ async function secondServer(t) {
 
 test('someone connected to another process counts as online', { skip: !POSTGRES_URL }, async (t) => {
     const { admin, hire } = await hub.company();
-    await (await secondServer(t)).listen(await hire());
-    await hub.travel(1000);
+    const [person] = [await hire(), await hire()];
+    await hub.travel(DAY);
     const { id } = await admin.post('/posts', { isAnnouncement: true, text: 'News' });
-    await eventually(async () => assert.equal((await admin.get(`/posts/${id}/reach`)).missing.not_seen, 2));
+    await (await secondServer(t)).listen(person);
+    await hub.travel(DAY);
+    await eventually(async () => {
+        const { missing } = await admin.get(`/posts/${id}/reach`);
+        assert.deepEqual([missing.not_online, missing.not_seen], [1, 1]);
+    });
 });
 
 test('a server that stops tells its sockets to come back, and keeps who was online', async (t) => {
