@@ -1,4 +1,4 @@
-import { HOUR } from '../../../rules/days.js';
+import { MINUTE } from '../../../rules/days.js';
 import { ANY_SCOPE, can } from '../permissions/index.js';
 import { keptVersionVisibleTo, tellingVisibleTo } from './access.js';
 import { noteOpening } from './certificates.js';
@@ -29,7 +29,7 @@ export const jobs = {
     'reach.ask': writeToAudience,
     'reach.widened': welcomeAdded,
     'reach.remind': remindWhenDue,
-    'reach.keepWeeks': { everyMs: 6 * HOUR, run: keepFirstWeeks },
+    'reach.keepWeeks': { everyMs: 10 * MINUTE, run: keepFirstWeeks },
 };
 
 export const listeners = { 'people.moved': welcomeNewcomers };

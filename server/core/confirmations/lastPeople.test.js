@@ -270,3 +270,19 @@ test('the trends count who saw it in an hour, a day and a week, and name the har
     await hub.ctx.transaction((tx) => amendSubjects(tx, [post.id], old));
     assert.deepEqual((await admin.get('/reach-trends')).announcements.map(figures), ['Menu,2,,0,0']);
 });
+
+test('a backlog of first weeks is measured a few at a time, so that it does not crowd out the feed', async () => {
+    const { admin } = await hub.company();
+    const ids = [];
+    for (let count = 0; count < 7; count++) ids.push((await announce(admin, 'Old news')).id);
+    await hub.ctx.transaction((tx) => amendSubjects(tx, ids, { askedAt: later(hub.ctx.now(), -8 * DAY) }));
+    const subjects = hub.ctx.db
+        .selectFrom('trackedSubjects')
+        .select('subjectId')
+        .where('subjectId', 'in', ids);
+    const waiting = async () => (await subjects.where('firstWeek', 'is', null).execute()).length;
+    await hub.travel(HOUR);
+    assert.ok((await waiting()) >= 2);
+    for (let run = 0; run < 10; run++) await hub.travel(HOUR);
+    assert.equal(await waiting(), 0);
+});

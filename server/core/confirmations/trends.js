@@ -19,6 +19,7 @@ const FEWEST_FOR_HOUR = 5;
 const SPANS = { hour: HOUR, day: DAY, week: 7 * DAY };
 const FIGURES = ['audience', ...Object.keys(SPANS)];
 const MOST_LISTED = 500;
+const KEPT_A_RUN = 5;
 
 const sumOf = (paces) =>
     Object.fromEntries(FIGURES.map((name) => [name, paces.reduce((sum, pace) => sum + pace[name], 0)]));
@@ -93,21 +94,24 @@ const recentAnnouncements = (ctx) =>
         .selectAll()
         .where('subjectType', '=', sql.lit('post'))
         .where('askedAt', '>=', later(ctx.now(), -TREND_DAYS * DAY))
-        .where('state', '=', 'live');
+        .where('state', '=', 'live')
+        .orderBy('askedAt', 'desc')
+        .orderBy('seq', 'desc');
 
-/** The job that keeps each first week as it ends, so that the page measures only the current ones. */
+/**
+ * The job that keeps each first week as it ends, so that the page measures only the current ones. Measuring reads a row
+ * for each person, so a backlog is taken a few at a time.
+ */
 export async function keepFirstWeeks(ctx) {
-    const over = recentAnnouncements(ctx).where('askedAt', '<', later(ctx.now(), -SPANS.week));
+    const over = recentAnnouncements(ctx)
+        .where('askedAt', '<', later(ctx.now(), -SPANS.week))
+        .where('firstWeek', 'is', null)
+        .limit(KEPT_A_RUN);
     for await (const [row] of inSteps(await over.execute(), 1)) await pacesOf(ctx, row);
 }
 
 export async function readTrends(ctx, viewer) {
-    const rows = await recentAnnouncements(ctx)
-        .where(managedBy(viewer))
-        .orderBy('askedAt', 'desc')
-        .orderBy('seq', 'desc')
-        .limit(MOST_LISTED)
-        .execute();
+    const rows = await recentAnnouncements(ctx).where(managedBy(viewer)).execute();
     const [announcements, paces] = [[], []];
     for await (const [row] of inSteps(rows, 1)) {
         const own = await pacesOf(ctx, row);
