@@ -111,7 +111,7 @@ export async function keepFirstWeeks(ctx) {
 }
 
 export async function readTrends(ctx, viewer) {
-    const rows = await recentAnnouncements(ctx).where(managedBy(viewer)).execute();
+    const rows = await recentAnnouncements(ctx).where(managedBy(viewer)).limit(MOST_LISTED).execute();
     const [announcements, paces] = [[], []];
     for await (const [row] of inSteps(rows, 1)) {
         const own = await pacesOf(ctx, row);
