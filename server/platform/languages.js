@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import Negotiator from 'negotiator';
 import { bestLanguage } from '../../rules/languages.js';
 import { ENGLISH_CATALOGUE, translatorOf } from '../../rules/translator.js';
@@ -18,6 +19,13 @@ export function openLanguages({ locales }) {
     const all = loadCatalogues(locales).map(languageOf);
     const codes = all.map(({ code }) => code);
     const named = (code) => all.find((language) => language.code === code);
+    const negotiated = new LRUCache({
+        max: 200,
+        memoMethod(header) {
+            const tags = new Negotiator({ headers: { 'accept-language': header } }).languages();
+            return bestLanguage(tags, codes) ?? '';
+        },
+    });
     return {
         all,
         /** Undefined for a code that the server lacks. */
@@ -26,6 +34,6 @@ export function openLanguages({ locales }) {
         of: (person, company) =>
             named(person.language) ?? named(person.deviceLanguage) ?? named(company.language) ?? named('en'),
         /** The best for a request's Accept-Language, or undefined. */
-        accepted: (request) => named(bestLanguage(new Negotiator(request).languages(), codes)),
+        accepted: ({ headers }) => named(negotiated.memo(headers['accept-language'] ?? '*')),
     };
 }

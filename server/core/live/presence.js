@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { dayIn } from '../../../rules/days.js';
+import { MINUTE, dayIn } from '../../../rules/days.js';
 import { inChunks } from '../../platform/database/rows.js';
 
 /*
@@ -10,6 +10,8 @@ import { inChunks } from '../../platform/database/rows.js';
 
 const SAVE_DELAY_MS = 2000;
 const NOTES_A_STEP = 250;
+// In every time zone a day begins on a quarter of an hour, so a second note in the same quarter says nothing new.
+const QUARTER = 15 * MINUTE;
 
 const books = new WeakMap();
 
@@ -58,11 +60,21 @@ export function presenceBook(ctx) {
     let timer = null;
     let saving = Promise.resolve();
     let isClosed = false;
+    let recent = {};
 
-    function note(employeeId, atMs = ctx.nowMs()) {
+    function keep(employeeId, atMs) {
         if (isClosed) return;
         notes.set(employeeId, Math.max(atMs, notes.get(employeeId) ?? 0));
         timer ??= setTimeout(save, SAVE_DELAY_MS).unref();
+    }
+
+    function note(employeeId) {
+        const atMs = ctx.nowMs();
+        const quarter = Math.floor(atMs / QUARTER);
+        if (quarter !== recent.quarter) recent = { quarter, ids: new Set() };
+        if (recent.ids.has(employeeId)) return;
+        recent.ids.add(employeeId);
+        keep(employeeId, atMs);
     }
 
     async function saveNotes() {
@@ -72,7 +84,7 @@ export function presenceBook(ctx) {
         timer = null;
         await write(ctx, taken).catch((error) => {
             ctx.log.warn({ err: error }, 'presence could not be saved');
-            taken.forEach((atMs, employeeId) => note(employeeId, atMs));
+            taken.forEach((atMs, employeeId) => keep(employeeId, atMs));
         });
     }
 
