@@ -47,4 +47,6 @@ export const erasePerson = (ctx, viewer, id, { fullName }) =>
         const erasure = { person, actor: viewer, aliases: await aliasesOf(tx, person) };
         for (const { erase } of erasers(tx)) await erase(tx, erasure);
         await audit(tx, viewer, { action: 'person.erased', subjectId: id, summary: say.erased() });
+        // Brings the daily rewrite of the database forward, since stale copies of rows last until then.
+        await tx.enqueue('database.compact', {}, { key: 'database.compact' });
     });

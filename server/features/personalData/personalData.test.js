@@ -124,7 +124,7 @@ test('a person downloads all that is held about them, and HR does once they have
     assert.deepEqual(JSON.parse((await dataOf(company.admin, ofAda))['data.json']).moods, []);
 });
 
-test('an erased person leaves no name or text, the record still verifies, and the climate does not move', async () => {
+test('an erased person leaves no name or text, the record still verifies, and the climate does not move', async (t) => {
     const company = await hub.company();
     const { admin } = company;
     const ada = await busyPerson(company);
@@ -150,7 +150,10 @@ test('an erased person leaves no name or text, the record still verifies, and th
     assert.ok(canErase && parts.some(({ name, count }) => name === 'Payslips' && count === 1));
     assert.ok(!parts.some(({ name }) => name === 'Moods'));
     await assert.rejects(admin.post(`/people/${ada.id}/erase`, { fullName: 'Bo Tarn' }), { status: 400 });
+    const compactions = hub.ctx.erasure && t.mock.method(hub.ctx.erasure, 'compact').mock;
     await admin.post(`/people/${ada.id}/erase`, { fullName: ada.fullName.toUpperCase() });
+    await hub.settle();
+    if (compactions) assert.equal(compactions.callCount(), 1);
 
     assert.deepEqual(await tracesOf(hub, ...ada.words), []);
     assert.deepEqual(
