@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { SAMPLE_PASSWORD } from '../server/demo/client.js';
+import { eventually } from '../server/testing/remote.js';
 import { DESK } from './support/browser.js';
 import { browserSuite } from './support/suite.js';
 
@@ -28,7 +30,9 @@ test('a roll call goes out in three taps, is answered offline and changed, and e
     await coverOf(reader).getByRole('button', { name: 'I need help' }).click();
     await coverOf(reader).getByText('has not reached HR yet').waitFor();
     await reader.context.setOffline(false);
-    await coverOf(reader).getByText('You said that you need help.').waitFor();
+    await coverOf(reader)
+        .getByText('You said that you need help. If you are in danger, call the emergency number.')
+        .waitFor();
     await rowOf(hr, 'Sam Reis').getByText('Needs help').waitFor();
     await hr.role('button', 'Call Lea Roth on +44 7700 900123').waitFor();
 
@@ -81,4 +85,31 @@ test('a notice is read in translation and confirmed, takes private replies, and 
     await hr.press(/^Save/);
     await coverOf(reader).getByRole('button', { name: 'I am safe' }).click();
     await coverOf(reader).waitFor({ state: 'hidden' });
+});
+
+test('a roll call is answered in Polish, offline, and reaches the board', async () => {
+    const { admin, hire } = await hub.company();
+    const sam = await hire({ fullName: 'Sam Reis' });
+    await sam.put('/me/language', { language: 'pl' });
+    const { id } = await admin.post('/posts', {
+        ...{ isAnnouncement: true, urgent: true, rollCall: true, language: 'en' },
+        ...{ text: 'Leave hall 2', translations: { pl: { text: 'Opuść halę 2' } } },
+    });
+    const t = hub.ctx.languages.named('pl').translate;
+    const reader = await visit(null, { locale: 'pl' });
+    await reader.go('sign-in');
+    await reader.role('textbox').first().fill(sam.email);
+    await reader.fill({ [t('Password')]: SAMPLE_PASSWORD });
+    await reader.press(t('Sign in'));
+    const cover = reader.role('dialog', t('Urgent notice'));
+    await cover.getByText('Opuść halę 2').waitFor();
+
+    await reader.goOffline();
+    await cover.getByRole('button', { name: t('I need help') }).click();
+    await reader.context.setOffline(false);
+    await cover
+        .getByText(t('You said that you need help. If you are in danger, call the emergency number.'))
+        .waitFor();
+    assert.doesNotMatch(await cover.innerText(), /help|safe|notice/i);
+    await eventually(async () => assert.equal((await admin.get(`/posts/${id}/roll-call`)).counts.help, 1));
 });
